@@ -1,0 +1,21 @@
+import type { Socket, SocketListeners } from './platform';
+
+/** The part of the WebSocket interface that React Native, browsers and the ws package share. */
+interface StandardWebSocket extends Socket {
+  addEventListener(type: 'open' | 'error', listener: () => void): void;
+  addEventListener(type: 'message', listener: (event: { data: unknown }) => void): void;
+  addEventListener(type: 'close', listener: (event: { code: number }) => void): void;
+}
+
+/** Implements `Network.openSocket` for a standard WebSocket. */
+export function attachSocketListeners(
+  webSocket: StandardWebSocket,
+  listeners: SocketListeners,
+): Socket {
+  webSocket.addEventListener('open', () => listeners.onOpen());
+  webSocket.addEventListener('message', (event) => listeners.onFrame(String(event.data)));
+  webSocket.addEventListener('close', (event) => listeners.onClose(event.code));
+  // A close event follows every error event. The ws package throws if no listener exists.
+  webSocket.addEventListener('error', () => undefined);
+  return webSocket;
+}

@@ -1,0 +1,2 @@
+export * from './attach-socket-listeners';
+export type * from './platform';

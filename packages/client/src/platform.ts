@@ -1,0 +1,91 @@
+/** The device capabilities that the client needs. The app's entry point supplies them. */
+export interface ClientPlatform {
+  sqlite: SqliteStore;
+  secureStorage: SecureStorage;
+  files: FileStore;
+  network: Network;
+  /** The name that Settings shows for this device, such as "Pixel 9". */
+  deviceName: string;
+  /** Returns a version 4 UUID from a cryptographically secure generator. */
+  generateUuid(): string;
+}
+
+export type Unsubscribe = () => void;
+
+export type SqlValue = string | number | null;
+
+export interface SqliteConnection {
+  /** Executes one statement with positional parameters, and returns its rows keyed by column name. */
+  execute(sql: string, parameters: SqlValue[]): Promise<unknown[]>;
+  close(): Promise<void>;
+}
+
+/** The device's single SQLite database, with FTS5 and the JSON functions. */
+export interface SqliteStore {
+  openDatabase(): Promise<SqliteConnection>;
+  /** Deletes the database and its encryption key, if they exist. Requires a closed connection. */
+  deleteDatabase(): Promise<void>;
+}
+
+export interface SecureStorage {
+  /** Returns null if `key` is absent. Rejects if the storage is unreadable, as on a locked phone. */
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
+
+/** `uploads` is durable. The operating system may empty `downloads` at any time. */
+export type FileDirectory = 'uploads' | 'downloads';
+
+export interface FileLocation {
+  directory: FileDirectory;
+  name: string;
+}
+
+export interface UploadRequest {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  /** Receives the uploaded fraction of the file, from 0 to 1. */
+  onProgress(fraction: number): void;
+}
+
+export interface UploadResponse {
+  status: number;
+  body: string;
+}
+
+export interface FileStore {
+  /** Copies the file at `sourceUri`, such as an image picker's result, to `destination`. */
+  copyFile(sourceUri: string, destination: FileLocation): Promise<void>;
+  /** Writes the file atomically, so that `findFileUri` never returns a partial file. */
+  writeFile(destination: FileLocation, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** POSTs the file as the raw request body. Rejects only on a network error or an abort. */
+  uploadFile(source: FileLocation, request: UploadRequest): Promise<UploadResponse>;
+  /** Returns a URI that an image component can load, or null if the file does not exist. */
+  findFileUri(location: FileLocation): Promise<string | null>;
+  listFileNames(directory: FileDirectory): Promise<string[]>;
+  /** Does nothing if the file does not exist. */
+  deleteFile(location: FileLocation): Promise<void>;
+}
+
+export interface SocketListeners {
+  onOpen(): void;
+  onFrame(frame: string): void;
+  /** Called once, when the connection fails, drops or is closed by either side. */
+  onClose(code: number): void;
+}
+
+export interface Socket {
+  send(frame: string): void;
+  close(): void;
+}
+
+export interface Network {
+  fetch(url: string, options: RequestInit): Promise<Response>;
+  openSocket(url: string, listeners: SocketListeners): Socket;
+  /** Whether the device has a network connection. The server can still be unreachable. */
+  isOnline(): boolean;
+  /** Calls `listener` when `isOnline()` changes or the device moves to another network. */
+  subscribe(listener: () => void): Unsubscribe;
+}
