@@ -17,6 +17,7 @@ export const MIN_DISPLAY_NAME_LENGTH = 2;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_BIO_LENGTH = 160;
 export const MAX_TITLE_LENGTH = 60;
+export const MAX_REPORT_DETAILS_LENGTH = 500;
 
 export const MAX_GROUP_MEMBERS = 50;
 export const MAX_MESSAGE_LENGTH = 10_000;

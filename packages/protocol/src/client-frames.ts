@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import { emojiSchema, messageBodySchema, messageParamsSchema } from './messages';
+import { conversationParamsSchema, counterSchema, idSchema, ttlSecondsSchema } from './primitives';
+
+const MAX_REQUEST_ID_LENGTH = 100;
+
+/** The first frame on a socket. Every later frame is a command with an optional `requestId`. */
+export const authenticateFrameSchema = z.object({
+  type: z.literal('authenticate'),
+  accessToken: z.string(),
+});
+export type AuthenticateFrame = z.infer<typeof authenticateFrameSchema>;
+
+export const requestIdSchema = z.union([z.string().max(MAX_REQUEST_ID_LENGTH), z.number()]);
+export type RequestId = z.infer<typeof requestIdSchema>;
+
+/** The server acknowledges a command only if its frame has a `requestId`. */
+export const commandEnvelopeSchema = z.object({ requestId: requestIdSchema.optional() });
+
+/** An omitted `ttlSeconds` selects the conversation's default. */
+const newMessageSchema = messageParamsSchema.extend({ ttlSeconds: ttlSecondsSchema.optional() });
+
+export const sendCommandSchema = newMessageSchema
+  .extend({
+    type: z.literal('message.send'),
+    kind: z.enum(['text', 'image']),
+    body: messageBodySchema.nullish(),
+    attachmentId: idSchema.nullish(),
+    replyToId: idSchema.nullish(),
+  })
+  .refine((command) => command.kind !== 'text' || Boolean(command.body?.trim()), {
+    path: ['body'],
+    message: 'kind=text requires a body that is not blank',
+  })
+  .refine((command) => (command.kind === 'image') === Boolean(command.attachmentId), {
+    path: ['attachmentId'],
+    message: 'kind=image requires an attachmentId, and kind=text allows none',
+  });
+export type SendCommand = z.infer<typeof sendCommandSchema>;
+
+export const forwardCommandSchema = newMessageSchema.extend({
+  type: z.literal('message.forward'),
+  source: messageParamsSchema,
+});
+export type ForwardCommand = z.infer<typeof forwardCommandSchema>;
+
+export const editCommandSchema = messageParamsSchema.extend({
+  type: z.literal('message.edit'),
+  body: messageBodySchema,
+});
+export type EditCommand = z.infer<typeof editCommandSchema>;
+
+export const deleteCommandSchema = messageParamsSchema.extend({
+  type: z.literal('message.delete'),
+});
+export type DeleteCommand = z.infer<typeof deleteCommandSchema>;
+
+export const reactCommandSchema = messageParamsSchema.extend({
+  type: z.literal('message.react'),
+  emoji: emojiSchema.nullable(),
+});
+export type ReactCommand = z.infer<typeof reactCommandSchema>;
+
+export const readCommandSchema = conversationParamsSchema.extend({
+  type: z.literal('conversation.read'),
+  sequence: counterSchema,
+});
+export type ReadCommand = z.infer<typeof readCommandSchema>;
+
+export const typingCommandSchema = conversationParamsSchema.extend({
+  type: z.literal('conversation.typing'),
+});
+
+export const presenceCommandSchema = z.object({
+  type: z.literal('presence.update'),
+  /** Whether the app is in the foreground. A socket starts as active. */
+  isActive: z.boolean(),
+  /** The conversation whose members' online state this socket receives. */
+  conversationId: idSchema.nullable(),
+});
+export type PresenceCommand = z.infer<typeof presenceCommandSchema>;
+
+export const commandSchema = z.discriminatedUnion('type', [
+  sendCommandSchema,
+  forwardCommandSchema,
+  editCommandSchema,
+  deleteCommandSchema,
+  reactCommandSchema,
+  readCommandSchema,
+  typingCommandSchema,
+  presenceCommandSchema,
+]);
+export type Command = z.infer<typeof commandSchema>;

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+export const errorCodeSchema = z.enum([
+  'invalid_request',
+  'invalid_code',
+  'code_expired',
+  'own_phone_number',
+  'unauthorized',
+  'forbidden',
+  'account_suspended',
+  'not_found',
+  'attachment_not_found',
+  'group_full',
+  'message_has_ttl',
+  'message_deleted',
+  'message_expired',
+  'payload_too_large',
+  'image_too_large',
+  'invalid_image',
+  'rate_limited',
+  'internal_error',
+  'mail_unavailable',
+]);
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+export const HTTP_STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
+  invalid_request: 400,
+  invalid_code: 400,
+  code_expired: 400,
+  own_phone_number: 400,
+  unauthorized: 401,
+  forbidden: 403,
+  account_suspended: 403,
+  not_found: 404,
+  attachment_not_found: 404,
+  group_full: 409,
+  message_has_ttl: 409,
+  message_deleted: 410,
+  message_expired: 410,
+  payload_too_large: 413,
+  image_too_large: 413,
+  invalid_image: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  mail_unavailable: 503,
+};
+
+export const errorBodySchema = z.object({
+  code: errorCodeSchema,
+  /** For developers and logs. The app shows its own text for `code`. */
+  message: z.string(),
+  retryAfterMs: z.number().optional(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;
+
+/** An error that crosses the wire: the server throws it, and the client throws it again. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly retryAfterMs?: number,
+  ) {
+    super(message);
+  }
+
+  static fromBody(body: ErrorBody): ApiError {
+    return new ApiError(body.code, body.message, body.retryAfterMs);
+  }
+
+  toBody(): ErrorBody {
+    return { code: this.code, message: this.message, retryAfterMs: this.retryAfterMs };
+  }
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** Returns the parsed `input`, or throws `invalid_request` naming each invalid field. */
+export function parseRequest<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (!result.success) throw new ApiError('invalid_request', z.prettifyError(result.error));
+  return result.data;
+}

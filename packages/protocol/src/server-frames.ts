@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { requestIdSchema } from './client-frames';
+import { errorBodySchema } from './errors';
+import { messageSchema } from './messages';
+import { conversationParamsSchema, counterSchema, idSchema, timestampSchema } from './primitives';
+
+/** The socket's access token was refused, or its device was revoked. */
+export const UNAUTHORIZED_CLOSE_CODE = 4401;
+
+export const eventFrameSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('message.changed'), message: messageSchema }),
+  // These three name a resource to fetch again.
+  z.object({ type: z.literal('me.changed') }),
+  z.object({ type: z.literal('contacts.changed') }),
+  conversationParamsSchema.extend({ type: z.literal('conversation.changed') }),
+  conversationParamsSchema.extend({
+    type: z.literal('conversation.read'),
+    userId: idSchema,
+    sequence: counterSchema,
+  }),
+  conversationParamsSchema.extend({ type: z.literal('conversation.typing'), userId: idSchema }),
+  conversationParamsSchema.extend({
+    type: z.literal('presence.changed'),
+    onlineUserIds: z.array(idSchema),
+  }),
+]);
+export type EventFrame = z.infer<typeof eventFrameSchema>;
+
+export const serverFrameSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('ready'), serverTime: timestampSchema }),
+  z.object({ type: z.literal('heartbeat') }),
+  z.object({
+    type: z.literal('ack'),
+    requestId: requestIdSchema,
+    message: messageSchema.optional(),
+  }),
+  errorBodySchema.extend({ type: z.literal('error'), requestId: requestIdSchema.optional() }),
+  eventFrameSchema,
+]);
+export type ServerFrame = z.infer<typeof serverFrameSchema>;
