@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, SIZES } from './theme';
+
+interface LargeTitleHeaderProps {
+  title: string;
+  actions?: ReactNode;
+}
+
+export function LargeTitleHeader({ title, actions }: LargeTitleHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <Text
+        role="heading"
+        variant="largeTitle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: SIZES.header,
+    paddingStart: SIZES.screenMargin,
+    paddingEnd: SIZES.screenMargin - 2,
+  },
+  title: { flex: 1 },
+});

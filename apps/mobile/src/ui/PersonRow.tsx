@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RowContainer, type RowContainerProps } from './RowContainer';
+import { Text } from './Text';
+
+export const PERSON_ROW_AVATAR_SIZE = 46;
+
+interface PersonRowProps extends Omit<RowContainerProps, 'children'> {
+  /** An avatar of PERSON_ROW_AVATAR_SIZE. */
+  avatar: ReactNode;
+  title: string;
+  subtitle?: string | null;
+  trailing?: ReactNode;
+}
+
+export function PersonRow({
+  avatar,
+  title,
+  subtitle,
+  trailing,
+  ...containerProps
+}: PersonRowProps): ReactElement {
+  return (
+    <RowContainer {...containerProps}>
+      {avatar}
+      <View style={styles.text}>
+        <Text variant="headline" align="left" numberOfLines={1} directionFrom={title}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="subhead"
+            color="secondaryText"
+            align="left"
+            numberOfLines={1}
+            directionFrom={subtitle}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </RowContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

@@ -1,0 +1,84 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetBackdrop } from './SheetBackdrop';
+import { SheetContent, type SheetContentProps } from './SheetContent';
+import { createThemedStyles, DURATIONS_MS, RADII } from './theme';
+import { useAndroidBack } from './use-android-back';
+
+const ANIMATION = { duration: DURATIONS_MS.normal };
+
+export interface SheetProps extends SheetContentProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet. */
+  onClose: () => void;
+}
+
+/**
+ * Renders through a portal, not a native modal: iOS cannot present a picker or a dialog while a
+ * modal is closing. The children therefore have no navigation context.
+ */
+export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  // Stays true until the closing animation ends.
+  const [isMounted, setIsMounted] = useState(isOpen);
+  if (isOpen && !isMounted) setIsMounted(true);
+
+  useAndroidBack(isOpen, onClose);
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      sheetRef.current?.expand();
+    } else {
+      sheetRef.current?.close();
+    }
+  }, [isOpen]);
+
+  function handleClosed(): void {
+    setIsMounted(false);
+    if (isOpen) onClose();
+  }
+
+  if (!isMounted) return null;
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-label={contentProps.title}
+        aria-modal={isOpen}
+        aria-hidden={!isOpen}
+        style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+      >
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          enablePanDownToClose
+          topInset={insets.top}
+          animationConfigs={ANIMATION}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={null}
+          style={styles.sheet}
+          handleIndicatorStyle={styles.handle}
+          onClose={handleClosed}
+        >
+          <SheetContent {...contentProps} />
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  closing: { pointerEvents: 'none' },
+  sheet: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.cardBackground,
+  },
+  handle: { width: 36, height: 5, backgroundColor: colors.separator },
+}));

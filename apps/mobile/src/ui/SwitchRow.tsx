@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { ListRow, type ListRowProps } from './ListRow';
+import { createThemedStyles, DURATIONS_MS, useTheme } from './theme';
+
+const THUMB_TRAVEL = 20;
+const TIMING = { duration: DURATIONS_MS.fast };
+
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'iconGradient'
+> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+/** The whole row is the switch, for touch and for screen readers. */
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const trackColor = isOn ? colors.accentFill : colors.inactiveFill;
+  const trackStyle = useAnimatedStyle(() => ({ backgroundColor: withTiming(trackColor, TIMING) }));
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) }],
+  }));
+  return (
+    <ListRow
+      {...rowProps}
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      trailing={
+        <Animated.View style={[styles.track, trackStyle]}>
+          <Animated.View style={[styles.thumb, thumbStyle]} />
+        </Animated.View>
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { width: 30 + THUMB_TRAVEL, padding: 2, borderRadius: 15 },
+  thumb: { width: 26, height: 26, borderRadius: 13, backgroundColor: colors.onFill },
+}));
