@@ -1,0 +1,30 @@
+import type { ClientPlatform } from '@all-one/client';
+import { createContext, useContext } from 'react';
+import type { Clipboard } from './clipboard';
+import type { Haptics } from './haptics';
+import type { ImagePicker } from './image-picker';
+import type { Links } from './links';
+import type { QrScanner } from './qr-scanner';
+import type { Sharing } from './sharing';
+import type { SystemUi } from './system-ui';
+
+/** Every device capability that the app uses. The entry point passes them to `<App>`. */
+export interface Services extends ClientPlatform {
+  clipboard: Clipboard;
+  haptics: Haptics;
+  imagePicker: ImagePicker;
+  links: Links;
+  qrScanner: QrScanner;
+  sharing: Sharing;
+  systemUi: SystemUi;
+  /** The server that Sign-in offers. If null, Sign-in asks for an address. */
+  defaultServerUrl: string | null;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

@@ -1,0 +1,12 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <title>%WEB_TITLE%</title>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,51 @@
+import type { Services } from '@all-one/mobile/src/platform/services';
+import { emitDeviceEvent, subscribeToDeviceEvent } from '../device-events';
+import { parameters } from '../parameters';
+import { createFakeFileStore } from './files';
+import { fakeImagePicker } from './image-picker';
+import { fakeNetwork } from './network';
+import { fakeQrScanner } from './qr-scanner';
+import { createFakeSecureStorage } from './secure-storage';
+import { createFakeSqliteStore } from './sqlite';
+
+export function createFakeServices(): Services {
+  return {
+    sqlite: createFakeSqliteStore(),
+    secureStorage: createFakeSecureStorage(),
+    files: createFakeFileStore(),
+    network: fakeNetwork,
+    imagePicker: fakeImagePicker,
+    qrScanner: fakeQrScanner,
+    clipboard: {
+      copyText: (text) => navigator.clipboard.writeText(text),
+      readText: () => navigator.clipboard.readText().catch(() => ''),
+    },
+    haptics: {
+      playEffect: (effect) => void reportActivity(`Haptic effect: ${effect}`),
+    },
+    links: {
+      openUrl: (url) => reportActivity(`Opened ${url}`),
+      openSystemSettings: () => reportActivity('Opened the system settings'),
+      getInitialUrl: () => Promise.resolve(parameters.initialUrl),
+      subscribe: (listener) => subscribeToDeviceEvent('link', listener),
+    },
+    sharing: {
+      shareText: (text) => reportActivity(`Shared text: ${text}`),
+      shareFile: (uri, mimeType) => reportActivity(`Shared ${mimeType}: ${uri}`),
+    },
+    systemUi: {
+      setAppearance: (appearance) => {
+        document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
+      },
+      hideSplashScreen: () => void reportActivity('Launched the app'),
+    },
+    deviceName: `Preview device ${parameters.deviceId}`,
+    defaultServerUrl: parameters.serverUrl,
+    generateUuid: () => crypto.randomUUID(),
+  };
+}
+
+/** Lists in the panel an effect that a phone would show outside the app. */
+function reportActivity(description: string): Promise<void> {
+  return Promise.resolve(emitDeviceEvent('activity', description));
+}

@@ -1,0 +1,40 @@
+import { useAppFonts } from '@all-one/mobile/src/ui/use-app-fonts';
+import { useState, type ReactElement } from 'react';
+import { buildPreviewUrl, parameters } from '../parameters';
+import { ActivityLog } from './ActivityLog';
+import { DeviceEventForm } from './DeviceEventForm';
+import { DeviceSettingSwitch } from './DeviceSettingSwitch';
+import { SignInCodeList } from './SignInCodeList';
+import { StoryList } from './StoryList';
+import { Switch } from './Switch';
+import './page.css';
+import './panel.css';
+
+/** The screen is an iframe, so the app's window, modals and sheets have the size of a phone. */
+export function PreviewPage(): ReactElement {
+  useAppFonts();
+  const [isDark, setIsDark] = useState(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  return (
+    <div className="page" style={{ colorScheme: isDark ? 'dark' : 'light' }}>
+      <iframe className="phone" title="Phone" src={buildPreviewUrl('view', 'screen')} />
+      <aside className="panel">
+        <h1>Device {parameters.deviceId}</h1>
+        <div className="card">
+          <DeviceSettingSwitch label="Airplane mode" setting="airplaneMode" />
+          <DeviceSettingSwitch label="Camera permission" setting="cameraPermission" />
+          <Switch label="Dark mode" isOn={isDark} onChange={setIsDark} />
+        </div>
+        {parameters.controlUrl !== null && <SignInCodeList controlUrl={parameters.controlUrl} />}
+        <section>
+          <h2>Send to the phone</h2>
+          <div className="card">
+            <DeviceEventForm type="scan" label="QR code text" submitLabel="Scan" />
+            <DeviceEventForm type="link" label="allone:// link" submitLabel="Open" />
+          </div>
+        </section>
+        <ActivityLog />
+        <StoryList />
+      </aside>
+    </div>
+  );
+}

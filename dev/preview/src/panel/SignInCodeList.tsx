@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import useSWR from 'swr';
+
+const POLL_INTERVAL_MS = 1000;
+const MAX_CODE_COUNT = 3;
+
+interface SignInCode {
+  email: string;
+  code: string;
+  receivedAt: string;
+}
+
+export function SignInCodeList({ controlUrl }: { controlUrl: string }): ReactElement {
+  const { data: codes = [], error } = useSWR<SignInCode[], Error>(
+    `${controlUrl}/sign-in-codes`,
+    fetchCodes,
+    {
+      refreshInterval: POLL_INTERVAL_MS,
+      refreshWhenOffline: true,
+      dedupingInterval: 0,
+    },
+  );
+  return (
+    <section>
+      <h2>Sign-in codes</h2>
+      <ul className="card" aria-label="Sign-in codes">
+        {error && <li className="row note">Can't reach {controlUrl}</li>}
+        {!error && codes.length === 0 && <li className="row note">Emailed codes appear here.</li>}
+        {codes.slice(0, MAX_CODE_COUNT).map(({ email, code, receivedAt }) => (
+          <li key={`${receivedAt} ${code}`} className="row">
+            <div>
+              <code>{code}</code>
+              <div className="note">
+                {email} · {new Date(receivedAt).toLocaleTimeString()}
+              </div>
+            </div>
+            <button onClick={() => void navigator.clipboard.writeText(code)}>Copy</button>
+          </li>
+        ))}
+      </ul>
+    </section>
+  );
+}
+
+async function fetchCodes(url: string): Promise<SignInCode[]> {
+  const response = await fetch(url);
+  if (!response.ok) throw new Error(`GET ${url} returned status=${response.status}`);
+  return (await response.json()) as SignInCode[];
+}

@@ -1,0 +1,28 @@
+const query = new URLSearchParams(location.search);
+
+/** The preview's settings, from the page's query string. */
+export const parameters = {
+  /** Each id is a separate device with its own storage. */
+  deviceId: query.get('deviceId') ?? '1',
+  serverUrl: query.get('serverUrl') ?? process.env.EXPO_PUBLIC_SERVER_URL ?? null,
+  /** The development server's API for its fakes. */
+  controlUrl: query.get('controlUrl') ?? process.env.EXPO_PUBLIC_CONTROL_URL ?? null,
+  /** The link that launches the app. */
+  initialUrl: query.get('initialUrl'),
+  /** The story to show in place of the app. */
+  storyId: query.get('story'),
+  /** Shows the phone's screen alone, filling the window. The preview page embeds this view. */
+  isScreenOnly: query.get('view') === 'screen',
+};
+
+/** Returns this page's URL with one query parameter set, or removed if `value` is null. */
+export function buildPreviewUrl(name: string, value: string | null): string {
+  const url = new URL(location.href);
+  if (value === null) url.searchParams.delete(name);
+  else url.searchParams.set(name, value);
+  return url.href;
+}
+
+export function getDeviceKey(name: string): string {
+  return `device:${parameters.deviceId}:${name}`;
+}

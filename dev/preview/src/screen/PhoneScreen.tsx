@@ -1,0 +1,31 @@
+import { App } from '@all-one/mobile/src/app/App';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { createFakeServices } from '../fakes/services';
+import { parameters } from '../parameters';
+import { StoryHost } from './StoryHost';
+import { SystemBars } from './SystemBars';
+import './screen.css';
+
+const SAFE_AREA_INSETS = { top: 50, right: 0, bottom: 30, left: 0 };
+
+const services = createFakeServices();
+
+export function PhoneScreen(): ReactElement {
+  const { width, height } = useWindowDimensions();
+  return (
+    <div className="screen">
+      <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
+        <SafeAreaInsetsContext value={SAFE_AREA_INSETS}>
+          {parameters.storyId === null ? (
+            <App services={services} />
+          ) : (
+            <StoryHost storyId={parameters.storyId} services={services} />
+          )}
+        </SafeAreaInsetsContext>
+      </SafeAreaFrameContext>
+      <SystemBars />
+    </div>
+  );
+}

@@ -1,0 +1,49 @@
+.screen,
+.story {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+  min-height: 0;
+}
+
+/* A phone draws neither permanent scroll bars nor focus rings. */
+body:has(.screen) * {
+  scrollbar-width: none;
+  outline: none;
+}
+
+/* The blend mode makes the bars dark on a light screen and light on a dark one. */
+.system-bars {
+  position: fixed;
+  inset: 0;
+  z-index: 10000;
+  display: flex;
+  flex-direction: column;
+  justify-content: space-between;
+  color: white;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+
+.status-bar {
+  display: flex;
+  align-items: center;
+  gap: 7px;
+  padding: 17px 28px 0 42px;
+  font:
+    16px Inter_600SemiBold,
+    sans-serif;
+}
+
+.status-bar time {
+  flex: 1;
+}
+
+.home-bar {
+  width: 134px;
+  height: 5px;
+  margin: 0 auto 8px;
+  border-radius: 3px;
+  background: white;
+}
