@@ -1,2 +1,31 @@
-export * from './attach-socket-listeners';
+export type { UserChanges } from './account/account-service';
+export { attachSocketListeners } from './attach-socket-listeners';
+export { AuthClient } from './auth/auth-client';
+export { parseServerUrl } from './auth/server-url';
+export type { MessageImage } from './cache/outbox-store';
+export { matchesSearchQuery, normalizeSearchText, splitSearchTerms } from './cache/search-text';
+export type { UnreadRange } from './cache/unread-store';
+export { type CancelTimer, type Clock, systemClock } from './clock';
+export { coalesceRuns } from './coalesce-runs';
+export { findConversationProfile, findPeerProfile } from './conversations/conversation-profiles';
+export type { GroupChanges, NewGroup } from './conversations/conversation-service';
+export type { ConversationSummary } from './conversations/conversation-summaries';
+export type { Typist } from './conversations/typing-tracker';
+export { type FailureCode, getFailureCode, NetworkError, SessionClosedError } from './errors';
+export type { SessionEventMap } from './events';
+export type { LocalImage } from './files/upload-image';
+export {
+  listMessageReaders,
+  type LocalMessage,
+  type MessageStatus,
+} from './messages/local-message';
+export { isMessageExpired } from './messages/message-expiry';
+export { getMessagePermissions, type MessagePermissions } from './messages/message-permissions';
+export type { MessageReference, NewMessage } from './messages/message-service';
+export type { TimelineMessage } from './messages/read-timeline';
+export type { MessageSearchResult } from './messages/search-messages';
+export type { Timeline, TimelineState } from './messages/timeline';
 export type * from './platform';
+export { reuseEqualItems } from './reuse-equal-items';
+export type { Session } from './session';
+export type { ConnectionState } from './transport/connection';

@@ -50,7 +50,7 @@ export interface UploadRequest {
   onProgress(fraction: number): void;
 }
 
-export interface UploadResponse {
+export interface HttpResponse {
   status: number;
   body: string;
 }
@@ -61,7 +61,7 @@ export interface FileStore {
   /** Writes the file atomically, so that `findFileUri` never returns a partial file. */
   writeFile(destination: FileLocation, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** POSTs the file as the raw request body. Rejects only on a network error or an abort. */
-  uploadFile(source: FileLocation, request: UploadRequest): Promise<UploadResponse>;
+  uploadFile(source: FileLocation, request: UploadRequest): Promise<HttpResponse>;
   /** Returns a URI that an image component can load, or null if the file does not exist. */
   findFileUri(location: FileLocation): Promise<string | null>;
   listFileNames(directory: FileDirectory): Promise<string[]>;

@@ -44,8 +44,8 @@ export const conversationSchema = z.object({
   isAccepted: z.boolean(),
   isMuted: z.boolean(),
   isPinned: z.boolean(),
-  /** The caller cleared the messages up to this sequence from their own history. */
-  clearedSequence: counterSchema,
+  /** The caller sees only later messages. Joining sets it, and clearing the history raises it. */
+  historyStartSequence: counterSchema,
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 

@@ -1,0 +1,120 @@
+import type { Conversation } from '@all-one/protocol';
+import type { Sql } from './cache';
+
+/** A conversation with the state that only this device keeps. */
+export interface CachedConversation {
+  conversation: Conversation;
+  /** Every change up to this revision is cached. Null until the first page is loaded. */
+  revisionCursor: number | null;
+  /** Every message from this sequence on is cached. Zero once the whole history is. */
+  oldestLoadedSequence: number;
+  /** The user's read position. It is ahead of the server's until the server has been told. */
+  readSequence: number;
+  draft: string;
+}
+
+type ConversationRow = Omit<CachedConversation, 'conversation'> & { json: string };
+
+function getMemberReadSequence(conversation: Conversation, userId: string): number {
+  return conversation.members.find((member) => member.id === userId)?.lastReadSequence ?? 0;
+}
+
+export async function findCachedConversation(
+  sql: Sql,
+  conversationId: string,
+): Promise<CachedConversation | null> {
+  const [row] = await sql<ConversationRow>`
+    SELECT json, revision_cursor AS revisionCursor, oldest_loaded_sequence AS oldestLoadedSequence,
+      read_sequence AS readSequence, draft
+    FROM conversations WHERE id = ${conversationId}`;
+  if (!row) return null;
+  const { json, ...localState } = row;
+  return { ...localState, conversation: JSON.parse(json) as Conversation };
+}
+
+export async function listConversations(sql: Sql): Promise<Conversation[]> {
+  const rows = await sql<{ json: string }>`SELECT json FROM conversations`;
+  return rows.map((row) => JSON.parse(row.json) as Conversation);
+}
+
+/** Stores `conversation`, and deletes the messages that `userId` can no longer see. */
+export async function saveConversation(
+  sql: Sql,
+  conversation: Conversation,
+  userId: string,
+): Promise<void> {
+  const { id, historyStartSequence } = conversation;
+  await sql`
+    INSERT INTO conversations (id, json, read_sequence)
+    VALUES (${id}, ${JSON.stringify(conversation)}, ${getMemberReadSequence(conversation, userId)})
+    ON CONFLICT (id) DO UPDATE SET
+      json = excluded.json,
+      read_sequence = max(read_sequence, excluded.read_sequence),
+      last_message_at = iif(history_start_sequence = ${historyStartSequence}, last_message_at, NULL)`;
+  await sql`
+    DELETE FROM messages WHERE conversation_id = ${id} AND sequence <= ${historyStartSequence}`;
+}
+
+/** Also deletes the conversation's messages and outbox entries. */
+export async function deleteConversation(sql: Sql, conversationId: string): Promise<void> {
+  await sql`DELETE FROM conversations WHERE id = ${conversationId}`;
+}
+
+export async function advanceRevisionCursor(
+  sql: Sql,
+  conversationId: string,
+  revision: number,
+): Promise<void> {
+  await sql`
+    UPDATE conversations SET revision_cursor = max(coalesce(revision_cursor, 0), ${revision})
+    WHERE id = ${conversationId}`;
+}
+
+export async function setOldestLoadedSequence(
+  sql: Sql,
+  conversationId: string,
+  sequence: number,
+): Promise<void> {
+  await sql`
+    UPDATE conversations SET oldest_loaded_sequence = ${sequence} WHERE id = ${conversationId}`;
+}
+
+/** Returns whether the read position moved. */
+export async function advanceReadSequence(
+  sql: Sql,
+  conversationId: string,
+  sequence: number,
+): Promise<boolean> {
+  const rows = await sql<{ id: string }>`
+    UPDATE conversations SET read_sequence = ${sequence}
+    WHERE id = ${conversationId} AND read_sequence < ${sequence} RETURNING id`;
+  return rows.length > 0;
+}
+
+export async function saveDraft(sql: Sql, conversationId: string, draft: string): Promise<void> {
+  await sql`UPDATE conversations SET draft = ${draft} WHERE id = ${conversationId}`;
+}
+
+/** Lists the conversations whose cached messages are behind the server's last known revision. */
+export async function listOutdatedConversationIds(sql: Sql): Promise<string[]> {
+  const rows = await sql<{ id: string }>`
+    SELECT id FROM conversations
+    WHERE revision_cursor IS NULL OR revision_cursor < json ->> 'revision'`;
+  return rows.map((row) => row.id);
+}
+
+/** Lists the conversations whose local read position is ahead of the server's. */
+export async function listUnreportedReadIds(sql: Sql, userId: string): Promise<string[]> {
+  const rows = await sql<{ id: string }>`
+    SELECT conversations.id FROM conversations, json_each(conversations.json, '$.members') AS member
+    WHERE member.value ->> 'id' = ${userId} AND member.value ->> 'lastReadSequence' < read_sequence`;
+  return rows.map((row) => row.id);
+}
+
+/** Deletes all that is derived from the server's messages. Drafts and the outbox remain. */
+export async function resetMessageCache(sql: Sql): Promise<void> {
+  await sql`DELETE FROM messages`;
+  await sql`
+    UPDATE conversations
+    SET revision_cursor = NULL, oldest_loaded_sequence = 0, read_sequence = 0`;
+}

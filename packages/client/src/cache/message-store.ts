@@ -1,0 +1,131 @@
+import type { Message } from '@all-one/protocol';
+import type { Sql } from './cache';
+import { normalizeSearchText } from './search-text';
+
+/** An inclusive range of sequences. A null `toSequence` extends to the newest message. */
+export interface SequenceRange {
+  fromSequence: number;
+  toSequence: number | null;
+}
+
+export function parseMessageRow(row: { json: string }): Message {
+  return JSON.parse(row.json) as Message;
+}
+
+/**
+ * Stores messages of one conversation. A row is replaced only by a higher revision, so the order
+ * of calls does not matter.
+ */
+export async function saveMessages(
+  sql: Sql,
+  conversationId: string,
+  messages: Message[],
+): Promise<void> {
+  const rows = messages.map((message) => ({
+    id: message.id,
+    searchText: normalizeSearchText(message.body ?? ''),
+    message,
+  }));
+  await sql`
+    INSERT INTO messages (id, conversation_id, search_text, json)
+    SELECT value ->> 'id', conversations.id, value ->> 'searchText', value -> 'message'
+    FROM conversations, json_each(${JSON.stringify(rows)})
+    WHERE conversations.id = ${conversationId}
+      AND value ->> '$.message.sequence' > history_start_sequence
+    ON CONFLICT (id) DO UPDATE SET search_text = excluded.search_text, json = excluded.json
+    WHERE excluded.json ->> 'revision' > revision`;
+
+  // The server has these messages, even if their acknowledgements were lost.
+  await sql`
+    DELETE FROM outbox WHERE content_json IS NOT NULL
+      AND message_id IN (SELECT value FROM json_each(${JSON.stringify(rows.map((row) => row.id))}))`;
+
+  await sql`
+    UPDATE conversations SET last_message_at = newest.created_at
+    FROM (
+      SELECT created_at FROM messages WHERE conversation_id = ${conversationId}
+      ORDER BY sequence DESC LIMIT 1
+    ) AS newest
+    WHERE id = ${conversationId} AND coalesce(last_message_at, '') < newest.created_at`;
+}
+
+export async function findMessages(
+  sql: Sql,
+  messageIds: string[],
+  now: string,
+): Promise<Message[]> {
+  const rows = await sql<{ json: string }>`
+    SELECT json FROM messages
+    WHERE id IN (SELECT value FROM json_each(${JSON.stringify(messageIds)}))
+      AND (expires_at IS NULL OR expires_at > ${now})`;
+  return rows.map(parseMessageRow);
+}
+
+export async function listMessagesInRange(
+  sql: Sql,
+  conversationId: string,
+  { fromSequence, toSequence }: SequenceRange,
+  now: string,
+): Promise<Message[]> {
+  const rows = await sql<{ json: string }>`
+    SELECT json FROM messages
+    WHERE conversation_id = ${conversationId}
+      AND sequence BETWEEN ${fromSequence} AND ${toSequence ?? Number.MAX_SAFE_INTEGER}
+      AND (expires_at IS NULL OR expires_at > ${now})
+    ORDER BY sequence`;
+  return rows.map(parseMessageRow);
+}
+
+/** Returns the sequence `messageCount` cached messages before `sequence`, if that many exist. */
+export async function findSequenceBefore(
+  sql: Sql,
+  conversationId: string,
+  sequence: number,
+  messageCount: number,
+): Promise<number | null> {
+  const [row] = await sql<{ sequence: number }>`
+    SELECT sequence FROM messages WHERE conversation_id = ${conversationId} AND sequence < ${sequence}
+    ORDER BY sequence DESC LIMIT 1 OFFSET ${messageCount - 1}`;
+  return row?.sequence ?? null;
+}
+
+/** Returns the sequence `messageCount` cached messages after `sequence`, if that many exist. */
+export async function findSequenceAfter(
+  sql: Sql,
+  conversationId: string,
+  sequence: number,
+  messageCount: number,
+): Promise<number | null> {
+  const [row] = await sql<{ sequence: number }>`
+    SELECT sequence FROM messages WHERE conversation_id = ${conversationId} AND sequence > ${sequence}
+    ORDER BY sequence LIMIT 1 OFFSET ${messageCount - 1}`;
+  return row?.sequence ?? null;
+}
+
+export async function findLowestRevisionBefore(
+  sql: Sql,
+  conversationId: string,
+  sequence: number,
+): Promise<number | null> {
+  const [row] = await sql<{ revision: number | null }>`
+    SELECT min(revision) AS revision FROM messages
+    WHERE conversation_id = ${conversationId} AND sequence < ${sequence}`;
+  return row?.revision ?? null;
+}
+
+export interface ExpiredMessage {
+  conversationId: string;
+  expiresAt: string;
+}
+
+export function deleteExpiredMessages(sql: Sql, now: string): Promise<ExpiredMessage[]> {
+  return sql<ExpiredMessage>`
+    DELETE FROM messages WHERE expires_at <= ${now}
+    RETURNING conversation_id AS conversationId, expires_at AS expiresAt`;
+}
+
+export async function findNextExpiresAt(sql: Sql): Promise<string | null> {
+  const [row] = await sql<{ expiresAt: string | null }>`
+    SELECT min(expires_at) AS expiresAt FROM messages WHERE expires_at IS NOT NULL`;
+  return row?.expiresAt ?? null;
+}

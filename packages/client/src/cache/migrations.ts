@@ -1,0 +1,75 @@
+/**
+ * One list of statements per schema version. Append to it; never edit a released entry.
+ *
+ * `conversations` and `messages` hold the server's JSON unchanged, with generated columns for
+ * queries. Changes that the server has not acknowledged exist only in `outbox`.
+ */
+export const MIGRATIONS: string[][] = [
+  [
+    `CREATE TABLE key_values (key TEXT PRIMARY KEY, json TEXT NOT NULL)`,
+
+    `CREATE TABLE conversations (
+      id TEXT PRIMARY KEY,
+      revision_cursor INTEGER,
+      oldest_loaded_sequence INTEGER NOT NULL DEFAULT 0,
+      read_sequence INTEGER NOT NULL DEFAULT 0,
+      last_message_at TEXT,
+      draft TEXT NOT NULL DEFAULT '',
+      history_start_sequence INTEGER AS (json ->> 'historyStartSequence') STORED,
+      json TEXT NOT NULL
+    )`,
+
+    `CREATE TABLE messages (
+      row_id INTEGER PRIMARY KEY,
+      id TEXT NOT NULL UNIQUE,
+      conversation_id TEXT NOT NULL REFERENCES conversations ON DELETE CASCADE,
+      sender_id TEXT AS (json ->> 'senderId') STORED,
+      sequence INTEGER AS (json ->> 'sequence') STORED,
+      revision INTEGER AS (json ->> 'revision') STORED,
+      kind TEXT AS (json ->> 'kind') STORED,
+      attachment_id TEXT AS (json ->> '$.attachment.id') STORED,
+      created_at TEXT AS (json ->> 'createdAt') STORED,
+      expires_at TEXT AS (json ->> 'expiresAt') STORED,
+      deleted_at TEXT AS (json ->> 'deletedAt') STORED,
+      search_text TEXT NOT NULL,
+      json TEXT NOT NULL
+    )`,
+    `CREATE INDEX messages_sequence ON messages (conversation_id, sequence)`,
+    `CREATE INDEX messages_created_at ON messages (created_at)`,
+    `CREATE INDEX messages_expires_at ON messages (expires_at) WHERE expires_at IS NOT NULL`,
+    `CREATE INDEX messages_attachment ON messages (attachment_id) WHERE attachment_id IS NOT NULL`,
+
+    // Trigrams match inside words, so search also works in scripts that have no spaces.
+    `CREATE VIRTUAL TABLE message_search USING fts5 (
+      search_text, content = messages, content_rowid = row_id, tokenize = 'trigram case_sensitive 1'
+    )`,
+    // Without secure-delete, FTS5 keeps a deleted row's terms in the index until a merge.
+    `INSERT INTO message_search (message_search, rank) VALUES ('secure-delete', 1)`,
+    `CREATE TRIGGER messages_after_insert AFTER INSERT ON messages BEGIN
+      INSERT INTO message_search (rowid, search_text) VALUES (new.row_id, new.search_text);
+    END`,
+    `CREATE TRIGGER messages_after_delete AFTER DELETE ON messages BEGIN
+      INSERT INTO message_search (message_search, rowid, search_text)
+        VALUES ('delete', old.row_id, old.search_text);
+    END`,
+    `CREATE TRIGGER messages_after_update AFTER UPDATE ON messages
+    WHEN old.search_text <> new.search_text BEGIN
+      INSERT INTO message_search (message_search, rowid, search_text)
+        VALUES ('delete', old.row_id, old.search_text);
+      INSERT INTO message_search (rowid, search_text) VALUES (new.row_id, new.search_text);
+    END`,
+
+    `CREATE TABLE outbox (
+      id INTEGER PRIMARY KEY AUTOINCREMENT,
+      conversation_id TEXT NOT NULL REFERENCES conversations ON DELETE CASCADE,
+      message_id TEXT NOT NULL,
+      command_json TEXT NOT NULL,
+      content_json TEXT,
+      queued_at TEXT NOT NULL,
+      is_attempted INTEGER NOT NULL DEFAULT 0,
+      failure_code TEXT
+    )`,
+    `CREATE INDEX outbox_conversation ON outbox (conversation_id)`,
+    `CREATE INDEX outbox_message ON outbox (message_id)`,
+  ],
+];

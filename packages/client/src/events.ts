@@ -1,0 +1,26 @@
+import type { Emitter } from 'mitt';
+import type { FailureCode } from './errors';
+
+/** Events say what to read again. Each is emitted after its change is committed to the cache. */
+export type SessionEventMap = {
+  currentUserChanged: undefined;
+  /** Contacts or blocked users changed. */
+  contactsChanged: undefined;
+  /** A conversation was added or removed, or its details, read state or messages changed. */
+  conversationChanged: { conversationId: string };
+  draftChanged: { conversationId: string };
+  connectionChanged: undefined;
+  uploadProgressChanged: undefined;
+  typingChanged: undefined;
+  presenceChanged: undefined;
+  /** Emitted synchronously when messages may have expired, before they are purged. */
+  expiryCutoffChanged: undefined;
+  /** The server refused a queued edit, deletion, reaction or forward, which is now undone. */
+  commandRefused: { code: FailureCode };
+  /** Background work failed for a reason other than the network. */
+  backgroundError: unknown;
+  /** The user signed out or the device was revoked. The device's data is erased. */
+  ended: undefined;
+};
+
+export type SessionEvents = Emitter<SessionEventMap>;

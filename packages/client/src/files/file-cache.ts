@@ -1,0 +1,103 @@
+import { type AttachmentVariant, attachmentVariantSchema, MINUTE_MS } from '@all-one/protocol';
+import { coalesceRuns } from '../coalesce-runs';
+import { SessionClosedError } from '../errors';
+import type { FileLocation } from '../platform';
+import { runInBackground, type SessionContext } from '../session-context';
+import { deleteFilesExcept } from './delete-files-except';
+import { getDownloadLocation, getUploadLocation } from './file-locations';
+import { listReferencedAttachmentIds, listReferencedUploadIds } from './file-references';
+
+const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** The image files on this device. A file is kept only while the cache refers to it. */
+export class FileCache {
+  private readonly pendingLoads = new Map<string, Promise<string>>();
+  /** Uploads that are in use, but that no outbox entry refers to. */
+  private readonly retainedUploadIds = new Set<string>();
+  private cleanupCount = 0;
+  private isStopped = false;
+
+  constructor(private readonly context: SessionContext) {}
+
+  /** Returns the local URI of an attachment, and downloads it first if necessary. */
+  getAttachmentUri(attachmentId: string, variant: AttachmentVariant): Promise<string> {
+    const location = getDownloadLocation(attachmentId, variant);
+    const load =
+      this.pendingLoads.get(location.name) ??
+      this.loadFile(location, `/v1/attachments/${attachmentId}?variant=${variant}`).finally(() =>
+        this.pendingLoads.delete(location.name),
+      );
+    this.pendingLoads.set(location.name, load);
+    return load;
+  }
+
+  /** Returns the local URI of the image of an unsent message. */
+  getUploadUri(messageId: string): Promise<string> {
+    return this.getFileUri(getUploadLocation(messageId));
+  }
+
+  /** Copies `sourceUri` to the upload `uploadId`, and keeps it at least until `callback` settles. */
+  async runWithUpload<Result>(
+    uploadId: string,
+    sourceUri: string,
+    callback: (location: FileLocation) => Promise<Result>,
+  ): Promise<Result> {
+    const location = getUploadLocation(uploadId);
+    this.retainedUploadIds.add(uploadId);
+    try {
+      // A cleanup that started earlier does not know of uploadId, so it has to finish first.
+      await this.deleteUnreferencedFiles();
+      await this.context.platform.files.copyFile(sourceUri, location);
+      return await callback(location);
+    } finally {
+      this.retainedUploadIds.delete(uploadId);
+      this.scheduleCleanup();
+    }
+  }
+
+  /** Deletes the files that nothing refers to. Call it after removing a reference. */
+  scheduleCleanup(): void {
+    runInBackground(this.context, this.deleteUnreferencedFiles());
+  }
+
+  /** Prevents a pending download from writing a file after sign-out. */
+  stop(): void {
+    this.isStopped = true;
+  }
+
+  private readonly deleteUnreferencedFiles = coalesceRuns(async () => {
+    const { cache, platform } = this.context;
+    this.cleanupCount += 1;
+    const uploadIds = [...this.retainedUploadIds, ...(await listReferencedUploadIds(cache.sql))];
+    await deleteFilesExcept(platform.files, 'uploads', uploadIds);
+
+    const attachmentIds = await listReferencedAttachmentIds(cache.sql);
+    const downloadNames = attachmentVariantSchema.options.flatMap((variant) =>
+      attachmentIds.map((attachmentId) => getDownloadLocation(attachmentId, variant).name),
+    );
+    await deleteFilesExcept(platform.files, 'downloads', downloadNames);
+  });
+
+  private async loadFile(location: FileLocation, path: string): Promise<string> {
+    const { api, platform } = this.context;
+    const cachedUri = await platform.files.findFileUri(location);
+    if (cachedUri) return cachedUri;
+
+    const initialCleanupCount = this.cleanupCount;
+    const bytes = await api.runAuthorized((headers) =>
+      api.http.fetchBytes({ method: 'GET', path, headers }, DOWNLOAD_TIMEOUT_MS),
+    );
+    if (this.isStopped) throw new SessionClosedError('The file cache is stopped');
+    await platform.files.writeFile(location, bytes);
+    const uri = await this.getFileUri(location);
+    // The attachment's message may have been deleted during the download.
+    if (this.cleanupCount !== initialCleanupCount) this.scheduleCleanup();
+    return uri;
+  }
+
+  private async getFileUri(location: FileLocation): Promise<string> {
+    const uri = await this.context.platform.files.findFileUri(location);
+    if (!uri) throw new Error(`No file name=${location.name} in directory=${location.directory}`);
+    return uri;
+  }
+}

@@ -1,0 +1,98 @@
+import {
+  ApiError,
+  type Attachment,
+  type AttachmentPurpose,
+  attachmentSchema,
+  MAX_IMAGE_BYTES,
+  MINUTE_MS,
+} from '@all-one/protocol';
+import { NetworkError } from '../errors';
+import type { FileLocation, HttpResponse } from '../platform';
+import type { SessionContext } from '../session-context';
+import { assertSuccess, parseResponse } from '../transport/http-client';
+import type { FileCache } from './file-cache';
+
+/** An upload is aborted after this long without progress. */
+const STALL_TIMEOUT_MS = MINUTE_MS;
+const HTTP_CONTENT_TOO_LARGE = 413;
+
+/** An image on this device, as the image picker returns it. */
+export interface LocalImage {
+  uri: string;
+  width: number;
+  height: number;
+  sizeBytes: number;
+}
+
+export interface UploadOptions {
+  purpose: AttachmentPurpose;
+  controller: AbortController;
+  onProgress?(fraction: number): void;
+}
+
+export function assertImageSize({ sizeBytes }: LocalImage): void {
+  if (sizeBytes <= MAX_IMAGE_BYTES) return;
+  throw new ApiError('image_too_large', `sizeBytes=${sizeBytes}; the limit is ${MAX_IMAGE_BYTES}`);
+}
+
+async function sendFile(
+  { api, clock, platform }: SessionContext,
+  source: FileLocation,
+  headers: Record<string, string>,
+  options: UploadOptions,
+): Promise<HttpResponse> {
+  const abortUpload = (): void => options.controller.abort();
+  let cancelTimeout = clock.startTimer(STALL_TIMEOUT_MS, abortUpload);
+  try {
+    return await platform.files.uploadFile(source, {
+      url: `${api.http.serverUrl}/v1/attachments?purpose=${options.purpose}`,
+      headers: { ...headers, 'content-type': 'application/octet-stream' },
+      signal: options.controller.signal,
+      onProgress(fraction) {
+        cancelTimeout();
+        cancelTimeout = clock.startTimer(STALL_TIMEOUT_MS, abortUpload);
+        options.onProgress?.(fraction);
+      },
+    });
+  } catch (error) {
+    throw new NetworkError(`Upload of name=${source.name} failed`, { cause: error });
+  } finally {
+    cancelTimeout();
+  }
+}
+
+export function uploadImage(
+  context: SessionContext,
+  source: FileLocation,
+  options: UploadOptions,
+): Promise<Attachment> {
+  return context.api.runAuthorized(async (headers) => {
+    const response = await sendFile(context, source, headers, options);
+    // A reverse proxy with a lower limit answers without an API error body.
+    if (response.status === HTTP_CONTENT_TOO_LARGE) {
+      throw new ApiError('image_too_large', `Upload refused with status=${response.status}`);
+    }
+    assertSuccess(response);
+    return parseResponse(attachmentSchema, response);
+  });
+}
+
+/**
+ * Uploads an avatar or group photo, and returns its attachment id. Passes null (remove the photo)
+ * and undefined (leave it unchanged) through.
+ */
+export async function uploadAvatar(
+  context: SessionContext,
+  files: FileCache,
+  image: LocalImage | null | undefined,
+): Promise<string | null | undefined> {
+  if (!image) return image;
+  assertImageSize(image);
+  const attachment = await files.runWithUpload(
+    context.platform.generateUuid(),
+    image.uri,
+    (location) =>
+      uploadImage(context, location, { purpose: 'avatar', controller: new AbortController() }),
+  );
+  return attachment.id;
+}

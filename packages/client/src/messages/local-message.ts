@@ -1,0 +1,135 @@
+import { type Conversation, type Member, type Message, replaceReaction } from '@all-one/protocol';
+import type { MessageImage, OutboxEntry, PendingContent } from '../cache/outbox-store';
+import type { FailureCode } from '../errors';
+
+export type MessageStatus = 'sending' | 'failed' | 'sent' | 'read';
+
+/** A message as this device shows it: the server's version with the outbox's changes applied. */
+export interface LocalMessage extends Omit<Message, 'sequence' | 'revision' | 'attachment'> {
+  /** Null until the server has accepted the message. */
+  sequence: number | null;
+  isOwn: boolean;
+  image: MessageImage | null;
+  /** An own message is `read` once any other member has read it. Others' are always `sent`. */
+  status: MessageStatus;
+  failureCode: FailureCode | null;
+}
+
+/** Lists the members, other than its sender, who have read `message`. */
+export function listMessageReaders(
+  conversation: Conversation,
+  { senderId, sequence }: Pick<LocalMessage, 'senderId' | 'sequence'>,
+): Member[] {
+  if (sequence === null) return [];
+  return conversation.members.filter(
+    (member) =>
+      member.id !== senderId &&
+      member.joinedSequence < sequence &&
+      sequence <= member.lastReadSequence,
+  );
+}
+
+function convertServerMessage(
+  message: Message,
+  conversation: Conversation,
+  userId: string,
+): LocalMessage {
+  const { attachment, ...fields } = message;
+  const isOwn = message.senderId === userId;
+  return {
+    ...fields,
+    isOwn,
+    image: attachment && {
+      attachmentId: attachment.id,
+      width: attachment.width,
+      height: attachment.height,
+      thumbhash: attachment.thumbhash,
+    },
+    status: isOwn && listMessageReaders(conversation, message).length > 0 ? 'read' : 'sent',
+    failureCode: null,
+  };
+}
+
+function createPendingMessage(
+  entry: OutboxEntry,
+  content: PendingContent,
+  userId: string,
+): LocalMessage {
+  return {
+    ...content,
+    id: entry.command.messageId,
+    conversationId: entry.command.conversationId,
+    senderId: userId,
+    sequence: null,
+    kind: content.image ? 'image' : 'text',
+    systemEvent: null,
+    isForwarded: entry.command.type === 'message.forward',
+    reactions: [],
+    createdAt: entry.queuedAt,
+    expiresAt: null,
+    editedAt: null,
+    deletedAt: null,
+    isOwn: true,
+    status: entry.failureCode ? 'failed' : 'sending',
+    failureCode: entry.failureCode,
+  };
+}
+
+function applyEntry(
+  message: LocalMessage,
+  { command, queuedAt }: OutboxEntry,
+  userId: string,
+): LocalMessage {
+  if (command.messageId !== message.id || message.deletedAt) return message;
+  switch (command.type) {
+    case 'message.edit':
+      return { ...message, body: command.body || null, editedAt: queuedAt };
+    case 'message.react':
+      return { ...message, reactions: replaceReaction(message.reactions, userId, command.emoji) };
+    case 'message.delete':
+      return {
+        ...message,
+        body: null,
+        image: null,
+        replyToId: null,
+        isForwarded: false,
+        reactions: [],
+        editedAt: null,
+        deletedAt: queuedAt,
+      };
+    default:
+      return message;
+  }
+}
+
+/** Converts one conversation's cached messages and outbox entries to `LocalMessage`. */
+export class LocalMessageBuilder {
+  private readonly entries: OutboxEntry[];
+
+  constructor(
+    private readonly conversation: Conversation,
+    outboxEntries: OutboxEntry[],
+    private readonly userId: string,
+  ) {
+    this.entries = outboxEntries.filter(
+      (entry) => entry.command.conversationId === conversation.id,
+    );
+  }
+
+  buildMessage(message: Message): LocalMessage {
+    return this.applyEntries(convertServerMessage(message, this.conversation, this.userId));
+  }
+
+  /** Returns the messages that the server does not have yet, oldest first. */
+  buildPendingMessages(): LocalMessage[] {
+    return this.entries.flatMap((entry) =>
+      entry.content
+        ? [this.applyEntries(createPendingMessage(entry, entry.content, this.userId))]
+        : [],
+    );
+  }
+
+  private applyEntries(message: LocalMessage): LocalMessage {
+    return this.entries.reduce((result, entry) => applyEntry(result, entry, this.userId), message);
+  }
+}

@@ -1,0 +1,71 @@
+import { ApiError, type ErrorCode } from '@all-one/protocol';
+import {
+  deleteOutboxEntry,
+  markEntryAttempted,
+  markEntryFailed,
+  type OutboxEntry,
+  setEntryAttachmentId,
+} from '../cache/outbox-store';
+import type { FileCache } from '../files/file-cache';
+import type { SessionContext } from '../session-context';
+import type { ConversationSync } from '../sync/conversation-sync';
+import type { ImageUploads } from './image-uploads';
+
+const TRANSIENT_ERROR_CODES: ErrorCode[] = ['rate_limited', 'internal_error', 'unauthorized'];
+
+/** Takes one outbox entry one step further: uploads its image, or sends its command. */
+export class OutboxDelivery {
+  constructor(
+    private readonly context: SessionContext,
+    private readonly conversationSync: ConversationSync,
+    private readonly files: FileCache,
+    private readonly uploads: ImageUploads,
+  ) {}
+
+  /** Records a permanent refusal. Rejects only if the same step should be tried again later. */
+  async processEntry(entry: OutboxEntry): Promise<void> {
+    const { command } = entry;
+    this.context.connection.assertConnected();
+    try {
+      const needsUpload =
+        command.type === 'message.send' && command.kind === 'image' && !command.attachmentId;
+      await (needsUpload ? this.uploadImage(entry) : this.sendCommand(entry));
+    } catch (error) {
+      if (!(error instanceof ApiError) || TRANSIENT_ERROR_CODES.includes(error.code)) throw error;
+      await this.handleRefusal(entry, error.code);
+    }
+    this.context.events.emit('conversationChanged', { conversationId: command.conversationId });
+  }
+
+  private async uploadImage({ id, command }: OutboxEntry): Promise<void> {
+    const attachmentId = await this.uploads.uploadMessageImage(command.messageId);
+    await setEntryAttachmentId(this.context.cache.sql, id, attachmentId);
+    // With the thumbnail cached, the bubble keeps its picture when the local file is deleted.
+    await this.files.getAttachmentUri(attachmentId, 'thumbnail');
+  }
+
+  private async sendCommand({ id, command }: OutboxEntry): Promise<void> {
+    const { cache, connection } = this.context;
+    if (!(await markEntryAttempted(cache.sql, id))) return;
+    const message = await connection.executeCommand(command);
+    if (message) await this.conversationSync.receiveMessage(message);
+    await deleteOutboxEntry(cache.sql, id);
+  }
+
+  private async handleRefusal({ id, command }: OutboxEntry, code: ErrorCode): Promise<void> {
+    const { cache, events } = this.context;
+    if (command.type === 'message.send' && code === 'attachment_not_found') {
+      // The server removes uploads that stay unused, so the image is uploaded again.
+      return setEntryAttachmentId(cache.sql, id, null);
+    }
+    // message_expired means that an earlier attempt arrived, and its lifetime has passed.
+    if (command.type === 'message.send' && code !== 'message_expired') {
+      return markEntryFailed(cache.sql, id, code);
+    }
+
+    await deleteOutboxEntry(cache.sql, id);
+    this.files.scheduleCleanup();
+    const isTargetGone = code === 'not_found' && command.type !== 'message.forward';
+    if (!isTargetGone && code !== 'message_expired') events.emit('commandRefused', { code });
+  }
+}

@@ -1,0 +1,123 @@
+import { ApiError, DAY_MS } from '@all-one/protocol';
+import {
+  clearFailure,
+  deleteEntriesOfMessage,
+  failOverdueMessages,
+  findNextOutboxEntry,
+  insertOutboxEntry,
+  listOutboxEntries,
+  type OutboxCommand,
+  type PendingContent,
+} from '../cache/outbox-store';
+import type { CancelTimer } from '../clock';
+import { coalesceRuns } from '../coalesce-runs';
+import { runInBackground, type SessionContext } from '../session-context';
+import { getBackoffDelayMs } from '../transport/backoff';
+import type { OutboxDelivery } from './outbox-delivery';
+
+/** An unsent message fails after this long. Edits, deletions and reactions keep trying. */
+export const SEND_TIMEOUT_MS = DAY_MS;
+
+interface ScheduledRetry {
+  failureCount: number;
+  cancelTimer: CancelTimer;
+}
+
+/** The durable queue of message commands. Each conversation's entries are sent in order. */
+export class Outbox {
+  private readonly retries = new Map<string, ScheduledRetry>();
+  private isStopped = false;
+
+  constructor(
+    private readonly context: SessionContext,
+    private readonly delivery: OutboxDelivery,
+  ) {}
+
+  async enqueueCommand(
+    command: OutboxCommand,
+    content: PendingContent | null = null,
+  ): Promise<void> {
+    const { cache, serverClock } = this.context;
+    await insertOutboxEntry(cache.sql, { command, content, queuedAt: serverClock.getTimestamp() });
+    this.handleChange(command.conversationId);
+  }
+
+  /** Cancels what is queued for the message, and queues a deletion if the server may have it. */
+  async deleteMessage(conversationId: string, messageId: string): Promise<void> {
+    await this.context.cache.runTransaction(async (sql) => {
+      if (!(await deleteEntriesOfMessage(sql, messageId))) return;
+      await insertOutboxEntry(sql, {
+        command: { type: 'message.delete', conversationId, messageId },
+        content: null,
+        queuedAt: this.context.serverClock.getTimestamp(),
+      });
+    });
+    this.handleChange(conversationId);
+  }
+
+  async retryMessage(conversationId: string, messageId: string): Promise<void> {
+    await clearFailure(this.context.cache.sql, messageId, this.context.serverClock.getTimestamp());
+    this.handleChange(conversationId);
+  }
+
+  /** Tries every conversation's entries now, without waiting for their backoff. */
+  async flushAll(): Promise<void> {
+    const entries = await listOutboxEntries(this.context.cache.sql);
+    const conversationIds = new Set(entries.map((entry) => entry.command.conversationId));
+    for (const conversationId of conversationIds) this.flushConversation(conversationId);
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    for (const retry of this.retries.values()) retry.cancelTimer();
+  }
+
+  private handleChange(conversationId: string): void {
+    this.context.events.emit('conversationChanged', { conversationId });
+    this.flushConversation(conversationId);
+  }
+
+  private flushConversation(conversationId: string): void {
+    runInBackground(this.context, this.sendEntries(conversationId));
+  }
+
+  private readonly sendEntries = coalesceRuns(async (conversationId: string) => {
+    const { sql } = this.context.cache;
+    this.retries.get(conversationId)?.cancelTimer();
+    try {
+      await this.failOverdueMessages(conversationId);
+      let entry = await findNextOutboxEntry(sql, conversationId);
+      while (entry) {
+        await this.delivery.processEntry(entry);
+        this.retries.delete(conversationId);
+        entry = await findNextOutboxEntry(sql, conversationId);
+      }
+    } catch (error) {
+      this.scheduleRetry(
+        conversationId,
+        error instanceof ApiError ? error.retryAfterMs : undefined,
+      );
+      if (!(error instanceof ApiError)) throw error;
+    }
+  });
+
+  private async failOverdueMessages(conversationId: string): Promise<void> {
+    const { cache, events, serverClock } = this.context;
+    const cutoff = new Date(serverClock.now() - SEND_TIMEOUT_MS).toISOString();
+    if (await failOverdueMessages(cache.sql, conversationId, cutoff)) {
+      events.emit('conversationChanged', { conversationId });
+    }
+  }
+
+  private scheduleRetry(conversationId: string, retryAfterMs: number | undefined): void {
+    if (this.isStopped) return;
+    const failureCount = this.retries.get(conversationId)?.failureCount ?? 0;
+    const delayMs = retryAfterMs ?? getBackoffDelayMs(failureCount);
+    this.retries.set(conversationId, {
+      failureCount: failureCount + 1,
+      cancelTimer: this.context.clock.startTimer(delayMs, () =>
+        this.flushConversation(conversationId),
+      ),
+    });
+  }
+}

@@ -1,0 +1,203 @@
+import type { EventFrame } from '@all-one/protocol';
+import mitt from 'mitt';
+import { AccountService } from './account/account-service';
+import { ContactService } from './account/contact-service';
+import type { Credentials } from './auth/credentials';
+import { TokenManager } from './auth/token-manager';
+import type { Cache } from './cache/cache';
+import { saveValue } from './cache/value-store';
+import type { Clock } from './clock';
+import { ConversationService } from './conversations/conversation-service';
+import { PresenceTracker } from './conversations/presence-tracker';
+import { TypingTracker } from './conversations/typing-tracker';
+import type { SessionEvents } from './events';
+import { FileCache } from './files/file-cache';
+import { MessageExpiry } from './messages/message-expiry';
+import { MessageService } from './messages/message-service';
+import { ImageUploads } from './outbox/image-uploads';
+import { Outbox } from './outbox/outbox';
+import { OutboxDelivery } from './outbox/outbox-delivery';
+import type { ClientPlatform } from './platform';
+import { runInBackground, type SessionContext } from './session-context';
+import { AccountSync } from './sync/account-sync';
+import { ConversationSync } from './sync/conversation-sync';
+import { MessageSync } from './sync/message-sync';
+import { ReadStateSync } from './sync/read-state-sync';
+import { ApiClient } from './transport/api-client';
+import { Connection } from './transport/connection';
+import type { HttpClient } from './transport/http-client';
+import { ServerClock } from './transport/server-clock';
+
+export interface SessionOptions {
+  platform: ClientPlatform;
+  clock: Clock;
+  http: HttpClient;
+  credentials: Credentials;
+  cache: Cache;
+  serverTimeOffsetMs: number;
+  eraseDevice(): Promise<void>;
+}
+
+/** A signed-in user on this device. Wires the client's parts together; `AuthClient` creates it. */
+export class Session {
+  readonly userId: string;
+  readonly serverUrl: string;
+  readonly events: SessionEvents = mitt();
+  readonly serverClock: ServerClock;
+  readonly connection: Connection;
+  readonly account: AccountService;
+  readonly contacts: ContactService;
+  readonly conversations: ConversationService;
+  readonly messages: MessageService;
+  readonly readState: ReadStateSync;
+  readonly typing: TypingTracker;
+  readonly presence: PresenceTracker;
+  readonly expiry: MessageExpiry;
+  readonly files: FileCache;
+  readonly uploads: ImageUploads;
+
+  private readonly context: SessionContext;
+  private readonly tokens: TokenManager;
+  private readonly accountSync: AccountSync;
+  private readonly conversationSync: ConversationSync;
+  private readonly outbox: Outbox;
+  private pendingSignOut: Promise<void> | null = null;
+
+  constructor(private readonly options: SessionOptions) {
+    const { platform, clock, http, credentials, cache } = options;
+    this.userId = credentials.userId;
+    this.serverUrl = credentials.serverUrl;
+    this.serverClock = new ServerClock(clock, options.serverTimeOffsetMs);
+    this.tokens = new TokenManager(credentials, {
+      http,
+      clock,
+      secureStorage: platform.secureStorage,
+      onRevoked: () => runInBackground(this.context, this.signOut()),
+    });
+    this.connection = new Connection({
+      serverUrl: this.serverUrl,
+      network: platform.network,
+      clock,
+      tokens: this.tokens,
+      handlers: {
+        onReady: (serverTime) => this.reportFailure(this.syncAfterConnect(serverTime)),
+        onEvent: (frame) => this.reportFailure(this.handleEvent(frame)),
+        onStateChange: () => this.handleConnectionChange(),
+      },
+    });
+
+    const { userId, serverClock, connection, events } = this;
+    const api = new ApiClient(http, this.tokens);
+    const context = { userId, platform, clock, serverClock, cache, api, connection, events };
+    this.context = context;
+
+    this.files = new FileCache(context);
+    this.uploads = new ImageUploads(context);
+    this.readState = new ReadStateSync(context);
+    this.typing = new TypingTracker(context);
+    this.presence = new PresenceTracker(context);
+    this.expiry = new MessageExpiry(context, this.files);
+
+    const messageSync = new MessageSync(context, this.files, this.expiry);
+    this.accountSync = new AccountSync(context, this.files);
+    this.conversationSync = new ConversationSync(context, messageSync, this.files);
+    const delivery = new OutboxDelivery(context, this.conversationSync, this.files, this.uploads);
+    this.outbox = new Outbox(context, delivery);
+
+    this.account = new AccountService(context, this.accountSync, this.files);
+    this.contacts = new ContactService(context, this.accountSync);
+    this.conversations = new ConversationService(context, this.conversationSync, this.files);
+    this.messages = new MessageService(context, this.outbox, messageSync, this.files, this.uploads);
+  }
+
+  start(): void {
+    this.expiry.expireMessages();
+    this.files.scheduleCleanup();
+    runInBackground(this.context, this.outbox.flushAll());
+    this.connection.start();
+  }
+
+  /** Call when the app enters or leaves the foreground. */
+  setForeground(isForeground: boolean): void {
+    this.serverClock.setForeground(isForeground);
+    this.presence.setForeground(isForeground);
+    if (!isForeground) return;
+    this.expiry.expireMessages();
+    // The operating system can end a suspended app's socket without a close event.
+    this.connection.reconnect();
+  }
+
+  /** Stops all activity. The stored session remains for `AuthClient.restoreSession`. */
+  async close(): Promise<void> {
+    this.connection.stop();
+    this.tokens.close();
+    this.outbox.stop();
+    this.uploads.abortAllUploads();
+    this.typing.stop();
+    this.expiry.stop();
+    this.files.stop();
+    await this.context.cache.close();
+  }
+
+  /** Erases this device's data and emits `ended`. Works offline. */
+  signOut(): Promise<void> {
+    this.pendingSignOut ??= this.close()
+      .then(() => this.options.eraseDevice())
+      .finally(() => this.events.emit('ended'));
+    return this.pendingSignOut;
+  }
+
+  async deleteAccount(): Promise<void> {
+    await this.context.api.sendRequest({ method: 'DELETE', path: '/v1/me' });
+    await this.signOut();
+  }
+
+  /** The socket is already subscribed, so no change can fall between this snapshot and events. */
+  private async syncAfterConnect(serverTime: number): Promise<void> {
+    this.serverClock.setTime(serverTime);
+    this.expiry.expireMessages();
+    await Promise.all([
+      saveValue(this.context.cache.sql, 'serverTimeOffsetMs', this.serverClock.getOffsetMs()),
+      this.outbox.flushAll(),
+      this.accountSync.refreshCurrentUser(),
+      this.accountSync.refreshContacts(),
+      this.conversationSync.refreshAllConversations(),
+    ]);
+    await this.readState.reportPendingPositions();
+  }
+
+  private async handleEvent(frame: EventFrame): Promise<void> {
+    switch (frame.type) {
+      case 'message.changed':
+        this.typing.removeTypist(frame.message.conversationId, frame.message.senderId);
+        return this.conversationSync.receiveMessage(frame.message);
+      case 'me.changed':
+        return this.accountSync.refreshCurrentUser();
+      case 'contacts.changed':
+        return this.accountSync.refreshContacts();
+      case 'conversation.changed':
+        this.presence.reportPresence();
+        return this.conversationSync.refreshConversation(frame.conversationId);
+      case 'conversation.read':
+        return this.conversationSync.receiveReadSequence(
+          frame.conversationId,
+          frame.userId,
+          frame.sequence,
+        );
+      case 'conversation.typing':
+        return this.typing.addTypist(frame.conversationId, frame.userId);
+      case 'presence.changed':
+        return this.presence.receivePresence(frame.conversationId, frame.onlineUserIds);
+    }
+  }
+
+  private handleConnectionChange(): void {
+    if (this.connection.getState() !== 'online') this.presence.resetPresence();
+    this.events.emit('connectionChanged');
+  }
+
+  private reportFailure(work: Promise<void>): Promise<void> {
+    runInBackground(this.context, work);
+    return work;
+  }
+}

@@ -1,0 +1,38 @@
+import {
+  advanceReadSequence,
+  findCachedConversation,
+  listUnreportedReadIds,
+} from '../cache/conversation-store';
+import { coalesceRuns } from '../coalesce-runs';
+import { ignoreNotFound } from '../errors';
+import { runInBackground, type SessionContext } from '../session-context';
+
+/** Stores the user's read positions at once, and reports them to the server when connected. */
+export class ReadStateSync {
+  constructor(private readonly context: SessionContext) {}
+
+  async markRead(conversationId: string, sequence: number): Promise<void> {
+    const { cache, events } = this.context;
+    if (!(await advanceReadSequence(cache.sql, conversationId, sequence))) return;
+    events.emit('conversationChanged', { conversationId });
+    runInBackground(this.context, this.reportPosition(conversationId));
+  }
+
+  /** Reports the positions that moved while there was no connection. */
+  async reportPendingPositions(): Promise<void> {
+    const conversationIds = await listUnreportedReadIds(
+      this.context.cache.sql,
+      this.context.userId,
+    );
+    for (const conversationId of conversationIds) await this.reportPosition(conversationId);
+  }
+
+  private readonly reportPosition = coalesceRuns(async (conversationId: string) => {
+    const { cache, connection } = this.context;
+    const cached = await findCachedConversation(cache.sql, conversationId);
+    if (!cached) return;
+    await connection
+      .executeCommand({ type: 'conversation.read', conversationId, sequence: cached.readSequence })
+      .catch(ignoreNotFound);
+  });
+}
