@@ -1,15 +1,8 @@
-export interface PickedImage {
-  /** A temporary file. A HEIC photo has been converted to JPEG. */
-  uri: string;
-  /** 0 if the file cannot be decoded. */
-  width: number;
-  /** 0 if the file cannot be decoded. */
-  height: number;
-  sizeBytes: number;
-}
+import type { LocalImage } from '@all-one/client';
 
+/** HEIC photos are converted to JPEG. A file that cannot be decoded has a width and height of 0. */
 export type ImagePickerResult =
-  | { status: 'picked'; images: PickedImage[] }
+  | { status: 'picked'; images: LocalImage[] }
   | { status: 'cancelled' | 'permissionDenied' | 'cameraUnavailable' | 'failed' };
 
 export interface ImagePicker {

@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { cp, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { MOBILE_DIRECTORY, runExpo } from '../run-expo';
+
+const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets'];
+const EXPECTED_ANDROID_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'CAMERA', 'INTERNET', 'VIBRATE'];
+const EXPECTED_IOS_USAGE_DESCRIPTIONS = ['Camera', 'LocalNetwork', 'PhotoLibrary'];
+const EXPECTED_IOS_BACKGROUND_MODES: string[] = [];
+
+/** Generates both native projects from a copy of the configuration, and checks what they declare. */
+export async function checkPrebuild(projectDirectory: string): Promise<void> {
+  for (const name of PREBUILD_INPUTS) {
+    await cp(path.join(MOBILE_DIRECTORY, name), path.join(projectDirectory, name), {
+      recursive: true,
+    });
+  }
+  await runExpo(projectDirectory, ['prebuild', '--no-install']);
+
+  const manifestPath = path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
+  checkAndroidManifest(await readFile(manifestPath, 'utf8'));
+  checkInfoPlist(await readFile(path.join(projectDirectory, 'ios/AllOne/Info.plist'), 'utf8'));
+  console.log('Native projects: permissions, background modes and URL scheme are as expected');
+}
+
+function checkAndroidManifest(manifest: string): void {
+  // A blocked permission has a tools:node attribute after its name, so it does not match.
+  const permissions = listCaptures(
+    manifest,
+    /<uses-permission android:name="android\.permission\.(\w+)"\s*\/>/g,
+  );
+  assert.deepEqual(permissions, EXPECTED_ANDROID_PERMISSIONS);
+  assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(manifest, /android:scheme="allone"/);
+}
+
+function checkInfoPlist(plist: string): void {
+  const usageDescriptions = listCaptures(plist, /<key>NS(\w+)UsageDescription<\/key>/g);
+  assert.deepEqual(usageDescriptions, EXPECTED_IOS_USAGE_DESCRIPTIONS);
+  assert.deepEqual(readPlistArray(plist, 'UIBackgroundModes'), EXPECTED_IOS_BACKGROUND_MODES);
+  assert(
+    readPlistArray(plist, 'CFBundleURLSchemes').includes('allone'),
+    'CFBundleURLSchemes lacks allone',
+  );
+}
+
+function readPlistArray(plist: string, key: string): string[] {
+  const array = new RegExp(`<key>${key}</key>\\s*<array>.*?</array>`, 's').exec(plist);
+  return listCaptures(array?.[0] ?? '', /<string>(.*?)<\/string>/g);
+}
+
+function listCaptures(text: string, pattern: RegExp): string[] {
+  return [...text.matchAll(pattern)].flatMap((match) => match.slice(1)).sort();
+}
