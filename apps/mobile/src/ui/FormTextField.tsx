@@ -8,12 +8,15 @@ interface FormTextFieldProps<Input extends FieldValues, Output> extends Omit<
 > {
   control: Control<Input, unknown, Output>;
   name: FieldPathByValue<Input, string>;
+  /** Shown when the schema rejects the value. A schema's own messages are for developers. */
+  invalidMessage: string;
 }
 
-/** A TextField bound to a react-hook-form field. A validation error takes priority over `error`. */
+/** A TextField bound to a react-hook-form field. `invalidMessage` takes priority over `error`. */
 export function FormTextField<Input extends FieldValues, Output>({
   control,
   name,
+  invalidMessage,
   error,
   ...textFieldProps
 }: FormTextFieldProps<Input, Output>): ReactElement {
@@ -28,7 +31,7 @@ export function FormTextField<Input extends FieldValues, Output>({
           value={field.value}
           onChangeText={field.onChange}
           onBlur={field.onBlur}
-          error={fieldState.error?.message ?? error}
+          error={fieldState.invalid ? invalidMessage : error}
         />
       )}
     />

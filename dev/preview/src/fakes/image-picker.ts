@@ -1,8 +1,5 @@
-import type {
-  ImagePicker,
-  ImagePickerResult,
-  PickedImage,
-} from '@all-one/mobile/src/platform/image-picker';
+import type { LocalImage } from '@all-one/client';
+import type { ImagePicker, ImagePickerResult } from '@all-one/mobile/src/platform/image-picker';
 import { getDeviceSetting } from '../device-settings';
 
 /** The browser's file chooser serves as both the photo library and the camera. */
@@ -33,7 +30,7 @@ function chooseFiles(isMultiple: boolean): Promise<File[]> {
   });
 }
 
-function readImage(file: File): Promise<PickedImage> {
+function readImage(file: File): Promise<LocalImage> {
   const image = new Image();
   image.src = URL.createObjectURL(file);
   return new Promise((resolve) => {

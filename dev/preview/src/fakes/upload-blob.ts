@@ -1,8 +1,8 @@
-import type { UploadRequest, UploadResponse } from '@all-one/client';
+import type { HttpResponse, UploadRequest } from '@all-one/client';
 import { getAirplaneModeSignal } from './airplane-mode';
 
 /** Uses XMLHttpRequest, because fetch reports no upload progress. */
-export function uploadBlob(blob: Blob, request: UploadRequest): Promise<UploadResponse> {
+export function uploadBlob(blob: Blob, request: UploadRequest): Promise<HttpResponse> {
   return new Promise((resolve, reject) => {
     const signal = AbortSignal.any([request.signal, getAirplaneModeSignal()]);
     signal.throwIfAborted();

@@ -1,0 +1,33 @@
+import { useAtomValue } from 'jotai';
+import { useEffect, type ReactElement } from 'react';
+import { AppearanceProvider } from '../features/appearance/AppearanceProvider';
+import { useServices } from '../platform/services';
+import { sessionAtom } from '../session/session-atoms';
+import { useAppFonts } from '../ui/use-app-fonts';
+import { RootNavigator } from './navigation/RootNavigator';
+import { StartupErrorView } from './StartupErrorView';
+import { SwrProvider } from './SwrProvider';
+import { useSessionEffects } from './use-session-effects';
+import { useStartup } from './use-startup';
+
+export function AppContent(): ReactElement | null {
+  const { systemUi } = useServices();
+  const session = useAtomValue(sessionAtom);
+  const { status, ...startupActions } = useStartup();
+  const isReady = useAppFonts() && status !== 'loading';
+
+  useSessionEffects(session);
+  useEffect(() => {
+    if (isReady) systemUi.hideSplashScreen();
+  }, [isReady, systemUi]);
+
+  if (!isReady) return null;
+  return (
+    // The key discards an account's screens, sheets and fetched data at sign-out.
+    <SwrProvider key={session?.userId}>
+      <AppearanceProvider>
+        {status === 'failed' ? <StartupErrorView {...startupActions} /> : <RootNavigator />}
+      </AppearanceProvider>
+    </SwrProvider>
+  );
+}

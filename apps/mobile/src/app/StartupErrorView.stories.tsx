@@ -1,0 +1,6 @@
+import { ignoreEvent, type Story } from '../ui/story';
+import { StartupErrorView } from './StartupErrorView';
+
+export const StorageUnreadable: Story = () => (
+  <StartupErrorView onRetry={ignoreEvent} onReset={ignoreEvent} />
+);

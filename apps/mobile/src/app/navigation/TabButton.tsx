@@ -1,0 +1,78 @@
+import type { LucideIcon } from 'lucide-react-native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../ui/Badge';
+import { Icon } from '../../ui/Icon';
+import { Pressable } from '../../ui/Pressable';
+import { Text } from '../../ui/Text';
+import { createThemedStyles, MAX_BAR_FONT_SCALE } from '../../ui/theme';
+import type { TabParamList } from './routes';
+
+const TABS: Record<keyof TabParamList, { label: string; icon: LucideIcon }> = {
+  ConversationList: { label: 'Chats', icon: MessageCircle },
+  Settings: { label: 'Settings', icon: Settings },
+};
+
+export interface TabButtonProps {
+  name: keyof TabParamList;
+  /** The number of unread items. */
+  badge?: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({ name, badge, isSelected, onPress }: TabButtonProps): ReactElement {
+  const styles = useStyles();
+  const { label, icon } = TABS[name];
+  const color = isSelected ? 'accent' : 'secondaryText';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={badge ? `${label}, ${badge} unread` : label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon icon={icon} color={color} />
+        {badge !== undefined && (
+          <View style={styles.badge}>
+            <Badge text={badge} />
+          </View>
+        )}
+      </View>
+      <Text
+        variant="metadata"
+        weight={isSelected ? 'semibold' : 'medium'}
+        color={color}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8 },
+  indicator: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 54,
+    height: 30,
+    borderRadius: 15,
+    backgroundColor: colors.background,
+  },
+  selectedIndicator: { backgroundColor: colors.accentTint },
+  badge: {
+    position: 'absolute',
+    top: -6,
+    left: 30,
+    alignItems: 'flex-start',
+    width: 60,
+    transformOrigin: 'left',
+    transform: [{ scale: 0.84 }],
+  },
+}));

@@ -1,0 +1,27 @@
+import { useAppNavigation } from '../../app/navigation/routes';
+import { useServices } from '../../platform/services';
+import { useAuthClient } from '../../session/auth-client-context';
+import { useAsyncAction } from '../../session/use-async-action';
+import { getSignInErrorMessage } from './sign-in-error';
+import type { SignInViewProps } from './SignInView';
+import { useSignInForm, type SignInValues } from './use-sign-in-form';
+
+export function useSignIn(): SignInViewProps {
+  const { defaultServerUrl } = useServices();
+  const authClient = useAuthClient();
+  const navigation = useAppNavigation();
+  const { control, handleSubmit } = useSignInForm(defaultServerUrl);
+
+  const codeRequest = useAsyncAction(async ({ serverUrl, email }: SignInValues) => {
+    await authClient.requestSignInCode(serverUrl, email);
+    navigation.navigate('CodeEntry', { serverUrl, email });
+  });
+
+  return {
+    control,
+    defaultServerUrl,
+    isSubmitting: codeRequest.isPending,
+    error: codeRequest.error ? getSignInErrorMessage(codeRequest.error) : undefined,
+    onSubmit: () => void handleSubmit(codeRequest.runAction)(),
+  };
+}

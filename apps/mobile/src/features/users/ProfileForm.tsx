@@ -1,0 +1,84 @@
+import {
+  MAX_BIO_LENGTH,
+  MAX_DISPLAY_NAME_LENGTH,
+  MIN_DISPLAY_NAME_LENGTH,
+} from '@all-one/protocol';
+import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { EditableAvatar } from '../../ui/EditableAvatar';
+import { FormTextField } from '../../ui/FormTextField';
+import { InlineError } from '../../ui/InlineError';
+import { SIZES } from '../../ui/theme';
+import type { ProfileValues } from './use-profile-form';
+
+export interface ProfileFormProps {
+  control: Control<ProfileValues>;
+  userId: string;
+  avatarUri: string | null;
+  isSaving: boolean;
+  error?: string;
+  onEditPhoto: () => void;
+  onSave: () => void;
+}
+
+export function ProfileForm({
+  control,
+  userId,
+  avatarUri,
+  isSaving,
+  error,
+  onEditPhoto,
+  onSave,
+  saveLabel,
+}: ProfileFormProps & { saveLabel: string }): ReactElement {
+  const displayName = useWatch({ control, name: 'displayName' });
+  return (
+    <View style={styles.form}>
+      <EditableAvatar
+        name={displayName}
+        colorSeed={userId}
+        imageUri={avatarUri}
+        onPress={onEditPhoto}
+      />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Name"
+        variant="card"
+        placeholder="Your name"
+        autoCapitalize="words"
+        autoComplete="name"
+        enterKeyHint="done"
+        characterLimit={MAX_DISPLAY_NAME_LENGTH}
+        invalidMessage={`Use ${MIN_DISPLAY_NAME_LENGTH} to ${MAX_DISPLAY_NAME_LENGTH} characters`}
+      />
+      <FormTextField
+        control={control}
+        name="bio"
+        label="Bio"
+        variant="card"
+        placeholder="A few words about you"
+        hint="Optional"
+        multiline
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
+        characterLimit={MAX_BIO_LENGTH}
+        invalidMessage={`Use up to ${MAX_BIO_LENGTH} characters`}
+      />
+      <Button label={saveLabel} isLoading={isSaving} onPress={onSave} style={styles.button} />
+      {error !== undefined && (
+        <View style={styles.error}>
+          <InlineError message={error} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: 8, paddingTop: 8 },
+  button: { marginTop: 8 },
+  error: { paddingTop: 2, paddingHorizontal: SIZES.screenMargin },
+});

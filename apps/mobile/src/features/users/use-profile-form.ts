@@ -1,0 +1,18 @@
+import { bioSchema, displayNameSchema, type Profile } from '@all-one/protocol';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+const profileFormSchema = z.object({ displayName: displayNameSchema, bio: bioSchema });
+
+export type ProfileValues = z.infer<typeof profileFormSchema>;
+
+export function useProfileForm({
+  displayName,
+  bio,
+}: Pick<Profile, 'displayName' | 'bio'>): UseFormReturn<ProfileValues> {
+  return useForm({
+    resolver: zodResolver(profileFormSchema),
+    defaultValues: { displayName: displayName ?? '', bio },
+  });
+}

@@ -1,0 +1,58 @@
+import { getFailureCode, type FailureCode } from '@all-one/client';
+import {
+  ApiError,
+  HOUR_MS,
+  MAX_GROUP_MEMBERS,
+  MAX_IMAGE_BYTES,
+  MAX_IMAGE_PIXELS,
+  MINUTE_MS,
+} from '@all-one/protocol';
+
+const IMAGE_LIMITS = `${MAX_IMAGE_BYTES / 2 ** 20} MB and ${MAX_IMAGE_PIXELS / 1e6} megapixels`;
+
+const FAILURE_MESSAGES: Record<FailureCode, string> = {
+  account_suspended: 'This account is suspended. Contact the person who runs your server.',
+  attachment_not_found: 'This photo is no longer available.',
+  code_expired: 'That code no longer works. Request a new one.',
+  forbidden: "You don't have permission to do that.",
+  group_full: `A group can have up to ${MAX_GROUP_MEMBERS} members.`,
+  image_too_large: `This photo is too large. The limit is ${IMAGE_LIMITS}.`,
+  internal_error: 'The server ran into a problem. Try again.',
+  invalid_code: "That code isn't right. Check it and try again.",
+  invalid_image: "This file is damaged or isn't a photo.",
+  invalid_request: "That didn't work. Check what you entered and try again.",
+  mail_unavailable: "The server can't send email right now. Try again later.",
+  message_deleted: 'This message was deleted.',
+  message_expired: 'This message has disappeared.',
+  message_has_ttl: "Disappearing messages can't be quoted or forwarded.",
+  network_error: "Can't reach the server. Check your connection and try again.",
+  not_found: 'This is no longer available.',
+  own_phone_number: "That's your own number.",
+  payload_too_large: 'This is too large to send.',
+  rate_limited: 'Too many attempts. Try again later.',
+  send_timeout: "Couldn't send this for 24 hours.",
+  unauthorized: "You've been signed out. Sign in again.",
+  unexpected_error: 'Something went wrong. Try again.',
+};
+
+/** A screen's own words for the codes whose meaning depends on the action, such as `not_found`. */
+export type MessageOverrides = Partial<Record<FailureCode, string>>;
+
+export function getFailureMessage(code: FailureCode, overrides: MessageOverrides = {}): string {
+  return overrides[code] ?? FAILURE_MESSAGES[code];
+}
+
+/** Returns the text that users see for `error`. `error.message` is only for developers. */
+export function getErrorMessage(error: unknown, overrides?: MessageOverrides): string {
+  if (error instanceof ApiError && error.retryAfterMs !== undefined) {
+    const message = `Too many attempts. Try again in ${formatDelay(error.retryAfterMs)}.`;
+    return getFailureMessage(error.code, { rate_limited: message, ...overrides });
+  }
+  return getFailureMessage(getFailureCode(error), overrides);
+}
+
+function formatDelay(delayMs: number): string {
+  if (delayMs <= MINUTE_MS) return 'a minute';
+  if (delayMs <= HOUR_MS) return `${Math.ceil(delayMs / MINUTE_MS)} minutes`;
+  return `${Math.ceil(delayMs / HOUR_MS)} hours`;
+}

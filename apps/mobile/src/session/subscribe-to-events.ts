@@ -1,0 +1,14 @@
+import type { Session, SessionEventMap, Unsubscribe } from '@all-one/client';
+
+export type SessionEventType = keyof SessionEventMap;
+
+export function subscribeToEvents(
+  session: Session,
+  eventTypes: readonly SessionEventType[],
+  listener: () => void,
+): Unsubscribe {
+  for (const eventType of eventTypes) session.events.on(eventType, listener);
+  return () => {
+    for (const eventType of eventTypes) session.events.off(eventType, listener);
+  };
+}

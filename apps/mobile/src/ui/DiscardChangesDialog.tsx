@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { ConfirmationDialog } from './ConfirmationDialog';
+
+export interface DiscardChangesDialogProps {
+  isOpen: boolean;
+  onDiscard: () => void;
+  onCancel: () => void;
+}
+
+export function DiscardChangesDialog({
+  isOpen,
+  onDiscard,
+  onCancel,
+}: DiscardChangesDialogProps): ReactElement {
+  return (
+    <ConfirmationDialog
+      isOpen={isOpen}
+      title="Discard changes?"
+      description="What you changed here hasn't been saved."
+      confirmLabel="Discard"
+      isDestructive
+      onConfirm={onDiscard}
+      onCancel={onCancel}
+    />
+  );
+}
