@@ -27,7 +27,26 @@ const ITERATOR_HELPER_SELECTOR =
   'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0]' +
   '[callee.property.name=/^(keys|values|entries)$/]';
 
+// A server feature imports only the features that precede it in this list.
+const SERVER_FEATURES = [
+  'attachments',
+  'users',
+  'auth',
+  'contacts',
+  'memberships',
+  'presence',
+  'messages',
+  'conversations',
+  'reports',
+  'account-deletion',
+].map((name) => `./apps/server/src/features/${name}`);
+
 const IMPORT_BOUNDARIES = [
+  { target: './apps/server/src/infrastructure', from: './apps/server/src/features' },
+  ...SERVER_FEATURES.slice(0, -1).map((target, index) => ({
+    target,
+    from: SERVER_FEATURES.slice(index + 1),
+  })),
   { target: './packages', from: './apps' },
   { target: ['./apps', './packages'], from: ['./dev', './test', './benchmarks', './scripts'] },
   ...APP_NAMES.map((name) => ({ target: `./apps/${name}`, from: './apps', except: [name] })),

@@ -1,0 +1,36 @@
+import { HEARTBEAT_INTERVAL_MS } from '@all-one/protocol';
+import { deleteAccountContent } from './features/account-deletion/account-deletion-service';
+import { deleteAttachmentFiles } from './features/attachments/attachment-files';
+import { deleteUnusedUpload } from './features/attachments/attachment-service';
+import { deleteExpiredSignInCodes } from './features/auth/sign-in-code-repository';
+import { deleteExpiredMessages, EXPIRY_INTERVAL_MS } from './features/messages/message-expiry';
+import { startJobRunner } from './infrastructure/jobs';
+import { startPeriodicTask, type StopTask } from './infrastructure/periodic-task';
+import type { ServerContext } from './infrastructure/server-context';
+
+/** Starts the job runner and the timers. Every server process runs all of them. */
+export async function startBackgroundWork(
+  context: ServerContext,
+  databaseUrl: string,
+): Promise<StopTask> {
+  const { clock, connections, database, logger, storage } = context;
+  const jobRunner = await startJobRunner(databaseUrl, logger, {
+    deleteAttachmentFiles: ({ attachmentIds }) => deleteAttachmentFiles(storage, attachmentIds),
+    deleteUnusedUpload: ({ attachmentId }) => deleteUnusedUpload(database, attachmentId),
+    deleteAccountContent: ({ userId }) => deleteAccountContent(context, userId),
+    deleteExpiredSignInCodes: () => deleteExpiredSignInCodes(database, clock.now()),
+  });
+  // A timer, not a job: the job runner's schedule has a resolution of one minute.
+  const stopExpiry = startPeriodicTask(logger, 'deleteExpiredMessages', EXPIRY_INTERVAL_MS, () =>
+    deleteExpiredMessages(context),
+  );
+  const heartbeatTimer = setInterval(() => {
+    for (const connection of connections.listConnections()) connection.sendHeartbeat();
+  }, HEARTBEAT_INTERVAL_MS);
+
+  return async () => {
+    clearInterval(heartbeatTimer);
+    await stopExpiry();
+    await jobRunner.stop();
+  };
+}

@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import {
+  type Database,
+  matchAnyId,
+  type Transaction,
+} from '../../infrastructure/database/database';
+import { addJob } from '../../infrastructure/jobs';
+
+// Must name every foreign key to attachments. A forwarded message shares its source's attachment.
+const IS_UNREFERENCED = sql<boolean>`
+  NOT EXISTS (SELECT FROM messages WHERE attachment_id = attachments.id)
+  AND NOT EXISTS (SELECT FROM users WHERE avatar_id = attachments.id)
+  AND NOT EXISTS (SELECT FROM conversations WHERE photo_id = attachments.id)`;
+
+export async function isUnusedUpload(
+  database: Database,
+  attachmentId: string,
+  userId: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('attachments')
+    .select('id')
+    .where('id', '=', attachmentId)
+    .where('ownerId', '=', userId)
+    .where(IS_UNREFERENCED)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/**
+ * Deletes those of `candidateIds` that nothing refers to, and queues the deletion of their files.
+ * Call it in the transaction that removes a reference.
+ */
+export async function releaseAttachments(
+  transaction: Transaction,
+  candidateIds: (string | null)[],
+): Promise<void> {
+  const ids = candidateIds.filter((id) => id !== null);
+  if (ids.length === 0) return;
+
+  // Without the lock, two transactions that remove the last two references would each see the other's.
+  await transaction
+    .selectFrom('attachments')
+    .select('id')
+    .where('id', '=', matchAnyId(ids))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  const deletedRows = await transaction
+    .deleteFrom('attachments')
+    .where('id', '=', matchAnyId(ids))
+    .where(IS_UNREFERENCED)
+    .returning('id')
+    .execute();
+
+  const attachmentIds = deletedRows.map((row) => row.id);
+  if (attachmentIds.length > 0)
+    await addJob(transaction, 'deleteAttachmentFiles', { attachmentIds });
+}

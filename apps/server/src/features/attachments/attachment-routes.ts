@@ -1,0 +1,59 @@
+import {
+  ApiError,
+  attachmentParamsSchema,
+  attachmentSchema,
+  downloadQuerySchema,
+  MAX_IMAGE_BYTES,
+  uploadQuerySchema,
+} from '@all-one/protocol';
+import { z } from 'zod';
+import type { App } from '../../infrastructure/http/create-app';
+import type { ServerContext } from '../../infrastructure/server-context';
+import { getStorageKey } from './attachment-files';
+import { createImageAttachment } from './attachment-service';
+
+/** Later features decide who sees an attachment, so the check is passed in at start-up. */
+export type CanReadAttachment = (attachmentId: string, userId: string) => Promise<boolean>;
+
+function registerUploadRoute(app: App, context: ServerContext): void {
+  // The format is detected from the bytes, because phones mislabel the content type.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+
+  app.post(
+    '/v1/attachments',
+    {
+      bodyLimit: MAX_IMAGE_BYTES,
+      onRequest: ({ caller }) => context.rateLimiter.consumeLimit('uploads', caller.userId),
+      schema: {
+        querystring: uploadQuerySchema,
+        body: z.instanceof(Buffer),
+        response: { 200: attachmentSchema },
+      },
+    },
+    ({ caller, body, query }) => createImageAttachment(context, caller.userId, body, query.purpose),
+  );
+}
+
+export function registerAttachmentRoutes(
+  app: App,
+  context: ServerContext,
+  canReadAttachment: CanReadAttachment,
+): void {
+  app.register((uploadScope, _options, done) => {
+    registerUploadRoute(uploadScope, context);
+    done();
+  });
+
+  app.get(
+    '/v1/attachments/:attachmentId',
+    { schema: { params: attachmentParamsSchema, querystring: downloadQuerySchema } },
+    async ({ caller, params: { attachmentId }, query }, reply) => {
+      const content =
+        (await canReadAttachment(attachmentId, caller.userId)) &&
+        (await context.storage.readFile(getStorageKey(attachmentId, query.variant)));
+      if (!content) throw new ApiError('not_found', `attachmentId=${attachmentId} was not found`);
+      return reply.type('image/jpeg').send(content);
+    },
+  );
+}

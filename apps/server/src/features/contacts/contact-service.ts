@@ -1,0 +1,66 @@
+import { ApiError, type Contact, type Profile } from '@all-one/protocol';
+import type { Database } from '../../infrastructure/database/database';
+import type { Tables } from '../../infrastructure/database/tables';
+import { publishFrame } from '../../infrastructure/events/publish-event';
+import type { ServerContext } from '../../infrastructure/server-context';
+import { findProfileByPhoneNumber, lockExistingUsers } from '../users/user-repository';
+import { getContactList, saveContact } from './contact-repository';
+
+/**
+ * Counts each distinct unknown number against the user's limit. The use is counted before the
+ * lookup and refunded after it, so that a refusal reveals nothing about the number.
+ */
+async function lookUpPhoneNumber(
+  { database, rateLimiter }: ServerContext,
+  userId: string,
+  phoneNumber: string,
+): Promise<Profile> {
+  await rateLimiter.consumeLimit('unknownNumbers', userId);
+  const profile = await findProfileByPhoneNumber(database, phoneNumber);
+  if (!profile) {
+    await rateLimiter.refundRepeatedValue('unknownNumbers', userId, phoneNumber);
+    throw new ApiError('not_found', `phoneNumber=${phoneNumber} was not found`);
+  }
+  await rateLimiter.refundLimit('unknownNumbers', userId);
+  return profile;
+}
+
+export async function addContact(database: Database, contact: Tables['contacts']): Promise<void> {
+  const { ownerId, contactId } = contact;
+  if (ownerId === contactId)
+    throw new ApiError('own_phone_number', `userId=${contactId} is the caller`);
+
+  await database.transaction().execute(async (transaction) => {
+    await lockExistingUsers(transaction, [ownerId, contactId]);
+    await saveContact(transaction, contact);
+  });
+}
+
+export async function addContactByNumber(
+  context: ServerContext,
+  ownerId: string,
+  phoneNumber: string,
+): Promise<Contact> {
+  const { contacts } = await getContactList(context.database, ownerId);
+  const knownContact = contacts.find((contact) => contact.phoneNumber === phoneNumber);
+  if (knownContact) return knownContact;
+
+  const profile = await lookUpPhoneNumber(context, ownerId, phoneNumber);
+  await addContact(context.database, { ownerId, contactId: profile.id, isAddedByNumber: true });
+  return { ...profile, phoneNumber };
+}
+
+export function removeContact(
+  database: Database,
+  ownerId: string,
+  contactId: string,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await transaction
+      .deleteFrom('contacts')
+      .where('ownerId', '=', ownerId)
+      .where('contactId', '=', contactId)
+      .execute();
+    await publishFrame(transaction, [ownerId], { type: 'contacts.changed' });
+  });
+}

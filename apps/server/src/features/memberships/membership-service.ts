@@ -1,0 +1,37 @@
+import type { UpdateMembershipRequest } from '@all-one/protocol';
+import type { Database, Transaction } from '../../infrastructure/database/database';
+import { publishPresenceChange } from '../../infrastructure/events/publish-event';
+import { saveContact } from '../contacts/contact-repository';
+import { advanceReadSequence } from './member-activity';
+import { type Membership, runAsMember } from './membership-access';
+import { publishConversationChange, updateMembershipRow } from './membership-repository';
+
+/** Releases what a request withholds: the read position and the online state. */
+async function completeAcceptance(transaction: Transaction, membership: Membership): Promise<void> {
+  const { userId, inviterId, lastReadSequence } = membership;
+  await advanceReadSequence(transaction, { ...membership, isAccepted: true }, lastReadSequence);
+  await publishPresenceChange(transaction, [userId]);
+  if (membership.type === 'direct') {
+    await saveContact(transaction, {
+      ownerId: userId,
+      contactId: inviterId,
+      isAddedByNumber: false,
+    });
+  }
+}
+
+/** Accepts, mutes or pins a conversation for one member. */
+export function updateMembership(
+  database: Database,
+  conversationId: string,
+  userId: string,
+  changes: UpdateMembershipRequest,
+): Promise<void> {
+  return runAsMember(database, conversationId, userId, async (transaction, membership) => {
+    if (Object.keys(changes).length === 0) return;
+    await updateMembershipRow(transaction, membership, changes);
+    await publishConversationChange(transaction, conversationId, [userId]);
+    if (changes.isAccepted && !membership.isAccepted)
+      await completeAcceptance(transaction, membership);
+  });
+}

@@ -1,0 +1,103 @@
+import type { Message } from '@all-one/protocol';
+import { type RawBuilder, sql } from 'kysely';
+import { EVENT_CHANNEL, type ServerEvent } from '../../infrastructure/events/publish-event';
+import { buildBlockCondition } from '../contacts/block-service';
+
+export interface NewMessage extends Pick<
+  Message,
+  | 'id'
+  | 'conversationId'
+  | 'senderId'
+  | 'kind'
+  | 'body'
+  | 'attachment'
+  | 'systemEvent'
+  | 'replyToId'
+  | 'isForwarded'
+> {
+  /** Undefined selects the conversation's default. */
+  ttlSeconds: number | null | undefined;
+}
+
+export interface InsertedMessage {
+  /** The message's index in the batch. */
+  index: number;
+  sequence: number;
+  ttlSeconds: number | null;
+  /** The members who can see the message, including its sender. */
+  recipientIds: string[];
+  isSenderAccepted: boolean;
+}
+
+const IS_BLOCKED_PAIR = buildBlockCondition(sql`member_ids[1]`, sql`member_ids[2]`);
+
+function createInputRow(message: NewMessage, index: number): object {
+  // An undefined property is left out of the JSON, and PostgreSQL reads it as NULL.
+  return {
+    index,
+    id: message.id,
+    conversation_id: message.conversationId,
+    sender_id: message.senderId,
+    kind: message.kind,
+    body: message.body,
+    attachment_id: message.attachment?.id,
+    system_event: message.systemEvent ?? undefined,
+    reply_to_id: message.replyToId ?? undefined,
+    is_forwarded: message.isForwarded,
+    requested_ttl_seconds: message.ttlSeconds,
+    uses_default_ttl: message.ttlSeconds === undefined,
+  };
+}
+
+/**
+ * Builds the one statement that creates messages. It locks their conversations, assigns sequences,
+ * inserts the rows and publishes the event. It returns no row for a message whose sender is not a
+ * member or whose id is in use, so one refusal does not fail the batch.
+ */
+export function buildInsertStatement(
+  messages: NewMessage[],
+  now: Date,
+  deliveredByProcessId?: string,
+): RawBuilder<InsertedMessage> {
+  const conversationIds = messages.map((message) => message.conversationId);
+  const messageIds = messages.map((message) => message.id);
+  const event: ServerEvent = { type: 'messagesChanged', messageIds, deliveredByProcessId };
+
+  return sql`
+    WITH accepted AS (
+      SELECT input.*, member_ids,
+        sender_id <> ALL (unaccepted_member_ids) AS is_sender_accepted,
+        locked.type = 'direct' AND ${IS_BLOCKED_PAIR} AS is_sender_only,
+        CASE WHEN uses_default_ttl THEN default_ttl_seconds ELSE requested_ttl_seconds END AS ttl_seconds,
+        revision + row_number() OVER (PARTITION BY conversation_id ORDER BY index)::integer AS sequence
+      FROM json_to_recordset(${JSON.stringify(messages.map(createInputRow))}) AS input (
+        index integer, id uuid, conversation_id uuid, sender_id uuid, kind text, body text,
+        attachment_id uuid, system_event jsonb, reply_to_id uuid, is_forwarded boolean,
+        requested_ttl_seconds integer, uses_default_ttl boolean
+      )
+      JOIN lock_conversations(${conversationIds}) AS locked ON locked.id = conversation_id
+      -- IS TRUE and the scalar subqueries keep the planner from turning these lookups into joins.
+      WHERE (sender_id = ANY (member_ids)) IS TRUE
+        AND (SELECT id FROM messages WHERE id = input.id) IS NULL
+        AND (SELECT id FROM expired_messages WHERE id = input.id) IS NULL
+    ), inserted AS (
+      INSERT INTO messages (
+        id, conversation_id, sender_id, sequence, revision, kind, body, attachment_id, system_event,
+        reply_to_id, is_forwarded, is_sender_only, ttl_seconds, created_at, expires_at
+      )
+      SELECT id, conversation_id, sender_id, sequence, sequence, kind, body, attachment_id, system_event,
+        reply_to_id, is_forwarded, is_sender_only, ttl_seconds, ${now},
+        ${now}::timestamptz + make_interval(secs => ttl_seconds)
+      FROM accepted
+      ON CONFLICT (id) DO NOTHING
+      RETURNING conversation_id, sequence
+    ), advanced AS (
+      UPDATE conversations SET revision = latest.sequence
+      FROM (SELECT conversation_id, max(sequence) AS sequence FROM inserted GROUP BY 1) AS latest
+      WHERE id = latest.conversation_id
+    )
+    SELECT index, sequence, ttl_seconds AS "ttlSeconds", is_sender_accepted AS "isSenderAccepted",
+      to_json(CASE WHEN is_sender_only THEN ARRAY[sender_id] ELSE member_ids END) AS "recipientIds"
+    FROM accepted, pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})
+    WHERE ((conversation_id, sequence) IN (SELECT * FROM inserted)) IS TRUE`;
+}

@@ -1,0 +1,46 @@
+import type { Attachment, Message } from '@all-one/protocol';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../../infrastructure/database/database';
+import type { Tables } from '../../infrastructure/database/tables';
+import { ATTACHMENT_COLUMNS } from '../attachments/attachment-service';
+
+type MessageRow = Selectable<Tables['messages']> & { attachment: Attachment | null };
+export type MessageQuery = SelectQueryBuilder<Tables, 'messages', MessageRow>;
+
+/** Selects messages with their attachments, without any access check. */
+export function selectMessages(database: Database): MessageQuery {
+  return database
+    .selectFrom('messages')
+    .selectAll('messages')
+    .select((builder) =>
+      jsonObjectFrom(
+        builder
+          .selectFrom('attachments')
+          .select(ATTACHMENT_COLUMNS)
+          .whereRef('attachments.id', '=', 'messages.attachmentId'),
+      ).as('attachment'),
+    );
+}
+
+export function convertMessageRow(row: MessageRow): Message {
+  return {
+    id: row.id,
+    conversationId: row.conversationId,
+    senderId: row.senderId,
+    sequence: row.sequence,
+    revision: row.revision,
+    kind: row.kind,
+    body: row.body,
+    attachment: row.attachment,
+    systemEvent: row.systemEvent,
+    replyToId: row.replyToId,
+    isForwarded: row.isForwarded,
+    reactions: row.reactions,
+    ttlSeconds: row.ttlSeconds,
+    createdAt: row.createdAt.toISOString(),
+    expiresAt: row.expiresAt?.toISOString() ?? null,
+    editedAt: row.editedAt?.toISOString() ?? null,
+    deletedAt: row.deletedAt?.toISOString() ?? null,
+  };
+}

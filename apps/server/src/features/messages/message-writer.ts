@@ -1,0 +1,81 @@
+import { type Message, SECOND_MS } from '@all-one/protocol';
+import pg from 'pg';
+import { BatchQueue } from '../../infrastructure/batch-queue';
+import { addMilliseconds } from '../../infrastructure/clock';
+import { MAX_IDS_PER_EVENT } from '../../infrastructure/events/publish-event';
+import type { ServerContext } from '../../infrastructure/server-context';
+import { buildInsertStatement, type InsertedMessage, type NewMessage } from './insert-messages';
+
+const FOREIGN_KEY_VIOLATION_CODE = '23503';
+
+export interface WrittenMessage extends Pick<InsertedMessage, 'recipientIds' | 'isSenderAccepted'> {
+  message: Message;
+}
+
+type WriteResult = WrittenMessage | null;
+
+function buildWrittenMessage(
+  newMessage: NewMessage,
+  inserted: InsertedMessage,
+  now: Date,
+): WrittenMessage {
+  const { sequence, ttlSeconds, recipientIds, isSenderAccepted } = inserted;
+  const message: Message = {
+    ...newMessage,
+    sequence,
+    revision: sequence,
+    reactions: [],
+    ttlSeconds,
+    createdAt: now.toISOString(),
+    expiresAt:
+      ttlSeconds === null ? null : addMilliseconds(now, ttlSeconds * SECOND_MS).toISOString(),
+    editedAt: null,
+    deletedAt: null,
+  };
+  return { message, recipientIds, isSenderAccepted };
+}
+
+/** Group commit: the messages that arrive during one write share the next statement and commit. */
+export class MessageWriter {
+  private readonly queue = new BatchQueue<NewMessage, WriteResult>(MAX_IDS_PER_EVENT, (messages) =>
+    this.writeBatch(messages),
+  );
+
+  constructor(private readonly context: ServerContext) {}
+
+  /** Resolves after the commit. Null means that the sender is not a member or the id is in use. */
+  writeMessage(message: NewMessage): Promise<WriteResult> {
+    return this.queue.addItem(message);
+  }
+
+  private async writeBatch(
+    messages: NewMessage[],
+  ): Promise<WriteResult[] | Promise<WriteResult>[]> {
+    try {
+      return await this.insertMessages(messages);
+    } catch (error) {
+      if (!(error instanceof pg.DatabaseError) || error.code !== FOREIGN_KEY_VIOLATION_CODE)
+        throw error;
+      // One message's attachment was deleted after its check. Separate writes fail only that one.
+      return messages.map(async (message) => (await this.insertMessages([message]))[0] ?? null);
+    }
+  }
+
+  private async insertMessages(messages: NewMessage[]): Promise<WriteResult[]> {
+    const { clock, database, pool, processId } = this.context;
+    const now = clock.now();
+    const statement = buildInsertStatement(messages, now, processId).compile(database);
+    // A named statement is planned once per connection, which Kysely cannot request.
+    const { rows } = await pool.query<InsertedMessage>({
+      name: 'insert_messages',
+      text: statement.sql,
+      values: [...statement.parameters],
+    });
+
+    const rowsByIndex = new Map(rows.map((row) => [row.index, row]));
+    return messages.map((message, index) => {
+      const row = rowsByIndex.get(index);
+      return row ? buildWrittenMessage(message, row, now) : null;
+    });
+  }
+}

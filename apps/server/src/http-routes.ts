@@ -1,0 +1,62 @@
+import { registerAccountDeletionRoutes } from './features/account-deletion/account-deletion-routes';
+import { isUnusedUpload } from './features/attachments/attachment-references';
+import { registerAttachmentRoutes } from './features/attachments/attachment-routes';
+import { registerAuthRoutes } from './features/auth/auth-routes';
+import { registerDeviceRoutes } from './features/auth/device-routes';
+import { requireAccessToken } from './features/auth/require-access-token';
+import { registerContactRoutes } from './features/contacts/contact-routes';
+import { isGroupPhotoOfMember } from './features/conversations/conversation-repository';
+import { registerConversationRoutes } from './features/conversations/conversation-routes';
+import { registerMembershipRoutes } from './features/memberships/membership-routes';
+import { isInVisibleMessage } from './features/messages/message-access';
+import { registerMessageRoutes } from './features/messages/message-routes';
+import { registerReportRoutes } from './features/reports/report-routes';
+import { isAvatar } from './features/users/user-repository';
+import { registerUserRoutes } from './features/users/user-routes';
+import type { App } from './infrastructure/http/create-app';
+import type { ServerContext } from './infrastructure/server-context';
+
+/** The access check for downloads: a user can read an attachment of anything that they can see. */
+async function canReadAttachment(
+  { clock, database }: ServerContext,
+  attachmentId: string,
+  userId: string,
+): Promise<boolean> {
+  return (
+    (await isInVisibleMessage(database, attachmentId, userId, clock.now())) ||
+    (await isAvatar(database, attachmentId)) ||
+    (await isGroupPhotoOfMember(database, attachmentId, userId)) ||
+    isUnusedUpload(database, attachmentId, userId)
+  );
+}
+
+function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
+  requireAccessToken(app, context);
+  registerAttachmentRoutes(app, context, (attachmentId, userId) =>
+    canReadAttachment(context, attachmentId, userId),
+  );
+  registerUserRoutes(app, context);
+  registerDeviceRoutes(app, context);
+  registerContactRoutes(app, context);
+  registerMembershipRoutes(app, context);
+  registerMessageRoutes(app, context);
+  registerConversationRoutes(app, context);
+  registerReportRoutes(app, context);
+  registerAccountDeletionRoutes(app, context);
+}
+
+export function registerHttpRoutes(
+  app: App,
+  context: ServerContext,
+  assertReady: () => void,
+): void {
+  app.get('/health', { logLevel: 'warn' }, () => {
+    assertReady();
+    return { status: 'ready' };
+  });
+  registerAuthRoutes(app, context);
+  app.register((authenticatedScope, _options, done) => {
+    registerAuthenticatedRoutes(authenticatedScope, context);
+    done();
+  });
+}

@@ -1,0 +1,23 @@
+import { type Migration, Migrator, sql } from 'kysely';
+import type { Database } from './database';
+import { INFRASTRUCTURE_MIGRATION } from './migrations/0001-infrastructure';
+import { ACCOUNTS_MIGRATION } from './migrations/0002-accounts';
+import { CONVERSATIONS_MIGRATION } from './migrations/0003-conversations';
+
+function createMigration(statements: string): Migration {
+  return { up: async (database) => void (await sql.raw(statements).execute(database)) };
+}
+
+/** Append to this list; never edit a released migration. */
+const MIGRATIONS = {
+  '0001-infrastructure': createMigration(INFRASTRUCTURE_MIGRATION),
+  '0002-accounts': createMigration(ACCOUNTS_MIGRATION),
+  '0003-conversations': createMigration(CONVERSATIONS_MIGRATION),
+};
+
+/** Applies pending migrations in one transaction, under a lock that other servers wait for. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error) throw new Error('Database migration failed', { cause: error });
+}

@@ -1,0 +1,101 @@
+import type {
+  Conversation,
+  Member,
+  Message,
+  Reaction,
+  ReportReason,
+  SystemEvent,
+} from '@all-one/protocol';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+
+/** The schema that `migrations/` creates. Kysely converts these names to snake case. */
+export interface Tables {
+  rateLimits: { key: string; points: number; expire: number | null };
+  serverProcesses: { id: string; heartbeatAt: Generated<Date> };
+  users: {
+    id: Generated<string>;
+    email: string | null;
+    phoneNumber: string;
+    displayName: string | null;
+    bio: Generated<string>;
+    avatarId: string | null;
+    discoverable: Generated<boolean>;
+    defaultTtlSeconds: number | null;
+    isSuspended: Generated<boolean>;
+    isDeleted: Generated<boolean>;
+    createdAt: Date;
+  };
+  attachments: {
+    id: Generated<string>;
+    ownerId: string;
+    width: number;
+    height: number;
+    thumbhash: string;
+  };
+  signInCodes: { email: string; codeHash: string; attemptCount: number; expiresAt: Date };
+  devices: {
+    id: Generated<string>;
+    userId: string;
+    name: string;
+    tokenGeneration: Generated<number>;
+    createdAt: Date;
+    lastActiveAt: Date;
+  };
+  contacts: { ownerId: string; contactId: string; isAddedByNumber: boolean };
+  blocks: { blockerId: string; blockedId: string };
+  reports: {
+    id: Generated<string>;
+    reporterId: string;
+    reportedId: string;
+    reason: ReportReason;
+    details: string;
+    createdAt: Date;
+  };
+  presences: { userId: string; processId: string };
+  conversations: {
+    id: Generated<string>;
+    type: Conversation['type'];
+    directKey: string | null;
+    title: string | null;
+    photoId: string | null;
+    defaultTtlSeconds: number | null;
+    revision: Generated<number>;
+    createdAt: Date;
+  };
+  memberships: {
+    conversationId: string;
+    userId: string;
+    inviterId: string;
+    role: Member['role'];
+    joinOrder: GeneratedAlways<string>;
+    joinedSequence: number;
+    historyStartSequence: number;
+    lastReadSequence: Generated<number>;
+    sharedReadSequence: Generated<number>;
+    isAccepted: boolean;
+    isMuted: Generated<boolean>;
+    isPinned: Generated<boolean>;
+  };
+  formerMembers: { conversationId: string; userId: string; leftSequence: number };
+  messages: {
+    id: string;
+    conversationId: string;
+    senderId: string;
+    sequence: number;
+    revision: number;
+    kind: Message['kind'];
+    body: string | null;
+    attachmentId: string | null;
+    systemEvent: JSONColumnType<SystemEvent | null, string | null, string | null>;
+    replyToId: string | null;
+    isForwarded: boolean;
+    reactions: JSONColumnType<Reaction[]>;
+    isSenderOnly: boolean;
+    ttlSeconds: number | null;
+    createdAt: Date;
+    expiresAt: Date | null;
+    editedAt: Date | null;
+    deletedAt: Date | null;
+  };
+  expiredMessages: { id: string };
+}

@@ -1,0 +1,93 @@
+import { ApiError, SECOND_MS } from '@all-one/protocol';
+import pg from 'pg';
+import { CONNECT_TIMEOUT_MS } from '../database/database';
+import type { Logger } from '../logger';
+import { startPeriodicTask, type StopTask } from '../periodic-task';
+import { EVENT_CHANNEL, type ServerEvent } from './publish-event';
+
+export const LISTENER_APPLICATION_NAME = 'event-listener';
+const CHECK_INTERVAL_MS = SECOND_MS;
+
+export interface EventHandlers {
+  /** Called for one event at a time, in commit order. */
+  onEvent(event: ServerEvent): Promise<void>;
+  /** Called when the connection is lost or `onEvent` fails. */
+  onEventsLost(): void;
+}
+
+/** Receives server events over one PostgreSQL connection, and replaces it when it is lost. */
+export class EventListener {
+  private client: pg.Client | null = null;
+  private lastDispatch = Promise.resolve();
+  private stopChecks?: StopTask;
+
+  constructor(
+    private readonly databaseUrl: string,
+    private readonly logger: Logger,
+    private readonly handlers: EventHandlers,
+  ) {}
+
+  async start(): Promise<void> {
+    await this.openConnection();
+    this.stopChecks = startPeriodicTask(this.logger, 'checkEventListener', CHECK_INTERVAL_MS, () =>
+      this.checkConnection(),
+    );
+  }
+
+  async stop(): Promise<void> {
+    await this.stopChecks?.();
+    await this.client?.end();
+    this.client = null;
+    await this.lastDispatch;
+  }
+
+  assertListening(): void {
+    if (!this.client) throw new ApiError('internal_error', 'The event listener is not connected');
+  }
+
+  private async openConnection(): Promise<void> {
+    const client = new pg.Client({
+      connectionString: this.databaseUrl,
+      application_name: LISTENER_APPLICATION_NAME,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      query_timeout: CONNECT_TIMEOUT_MS,
+    });
+    client.on('error', (error) => this.handleConnectionLoss(client, error));
+    client.on('notification', ({ payload = '' }) => this.dispatchEvent(payload));
+    try {
+      await client.connect();
+      await client.query(`LISTEN ${EVENT_CHANNEL}`);
+      this.client = client;
+    } catch (error) {
+      void client.end();
+      throw error;
+    }
+  }
+
+  /** A connection that only receives cannot notice a dead peer, so this sends a query. */
+  private async checkConnection(): Promise<void> {
+    const { client } = this;
+    if (!client) return this.openConnection();
+    await client
+      .query('SELECT')
+      .catch((error: unknown) => this.handleConnectionLoss(client, error));
+  }
+
+  private handleConnectionLoss(client: pg.Client, error: unknown): void {
+    if (client !== this.client) return;
+    this.client = null;
+    void client.end();
+    this.reportLostEvents(error);
+  }
+
+  private dispatchEvent(payload: string): void {
+    this.lastDispatch = this.lastDispatch
+      .then(() => this.handlers.onEvent(JSON.parse(payload) as ServerEvent))
+      .catch((error: unknown) => this.reportLostEvents(error));
+  }
+
+  private reportLostEvents(error: unknown): void {
+    this.logger.error({ err: error }, 'Server events were lost');
+    this.handlers.onEventsLost();
+  }
+}

@@ -1,0 +1,90 @@
+import type { KeyObject } from 'node:crypto';
+import { ApiError, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@all-one/protocol';
+import type pg from 'pg';
+import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
+import { computeHmac } from './secret-keys';
+
+interface RateLimit {
+  maxCount: number;
+  windowMs: number;
+  /** `database` counts across server processes. `memory` counts per process, without a query. */
+  store: 'database' | 'memory';
+}
+
+/** Every rate limit of the server. A limit counts per user unless its name gives another key. */
+export const RATE_LIMITS = {
+  signInCodesPerEmailAndIp: { maxCount: 5, windowMs: HOUR_MS, store: 'database' },
+  signInCodesPerIp: { maxCount: 100, windowMs: HOUR_MS, store: 'database' },
+  signInCodesPerEmail: { maxCount: 20, windowMs: HOUR_MS, store: 'database' },
+  unknownNumbers: { maxCount: 30, windowMs: HOUR_MS, store: 'database' },
+  conversationRequests: { maxCount: 30, windowMs: DAY_MS, store: 'database' },
+  reports: { maxCount: 30, windowMs: DAY_MS, store: 'database' },
+  uploads: { maxCount: 600, windowMs: HOUR_MS, store: 'database' },
+  messageCommands: { maxCount: 600, windowMs: MINUTE_MS, store: 'memory' },
+  statusCommands: { maxCount: 1200, windowMs: MINUTE_MS, store: 'memory' },
+  writeRequests: { maxCount: 300, windowMs: MINUTE_MS, store: 'memory' },
+} satisfies Record<string, RateLimit>;
+
+export type RateLimitName = keyof typeof RATE_LIMITS;
+
+type Counter = RateLimiterMemory | RateLimiterPostgres;
+
+export class RateLimiter {
+  private readonly counters = new Map<RateLimitName, Counter>();
+
+  /** `multiplier` scales every `maxCount`. */
+  constructor(
+    private readonly pool: pg.Pool,
+    private readonly hashKey: KeyObject,
+    private readonly multiplier: number,
+  ) {}
+
+  /** Counts one use, and throws `rate_limited` if it is past the limit. */
+  async consumeLimit(name: RateLimitName, key: string): Promise<void> {
+    const counter = this.getCounter(name);
+    const { consumedPoints, msBeforeNext } = await counter.penalty(this.getStoredKey(name, key));
+    if (consumedPoints <= counter.points) return;
+    const message = `Rate limit ${name} allows ${counter.points} uses in ${counter.duration} s`;
+    throw new ApiError('rate_limited', message, msBeforeNext);
+  }
+
+  /** Takes back one use that `consumeLimit` counted. */
+  async refundLimit(name: RateLimitName, key: string): Promise<void> {
+    await this.getCounter(name).reward(this.getStoredKey(name, key));
+  }
+
+  /** For a limit on distinct values: takes back one use if `value` was counted in this window. */
+  async refundRepeatedValue(name: RateLimitName, key: string, value: string): Promise<void> {
+    const valueKey = this.getStoredKey(name, `${key} ${value}`);
+    const { consumedPoints } = await this.getCounter(name).penalty(valueKey);
+    if (consumedPoints > 1) await this.refundLimit(name, key);
+  }
+
+  /** Keys contain email and IP addresses, so the database stores only their hashes. */
+  private getStoredKey(name: RateLimitName, key: string): string {
+    return RATE_LIMITS[name].store === 'database' ? computeHmac(this.hashKey, key) : key;
+  }
+
+  private getCounter(name: RateLimitName): Counter {
+    const counter = this.counters.get(name) ?? this.createCounter(name);
+    this.counters.set(name, counter);
+    return counter;
+  }
+
+  private createCounter(name: RateLimitName): Counter {
+    const { maxCount, windowMs, store } = RATE_LIMITS[name];
+    const options = {
+      keyPrefix: name,
+      points: Math.ceil(maxCount * this.multiplier),
+      duration: windowMs / SECOND_MS,
+    };
+    if (store === 'memory') return new RateLimiterMemory(options);
+    return new RateLimiterPostgres({
+      ...options,
+      storeClient: this.pool,
+      storeType: 'pool',
+      tableName: 'rate_limits',
+      tableCreated: true,
+    });
+  }
+}

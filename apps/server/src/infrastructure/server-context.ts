@@ -1,0 +1,24 @@
+import type pg from 'pg';
+import type { Clock } from './clock';
+import type { Database } from './database/database';
+import type { FileStorage } from './file-storage';
+import type { Logger } from './logger';
+import type { Mailer } from './mailer';
+import type { RateLimiter } from './rate-limiter';
+import type { SecretKeys } from './secret-keys';
+import type { ConnectionRegistry } from './socket/connection-registry';
+
+/** The dependencies that every feature shares. `startServer` builds them once per process. */
+export interface ServerContext {
+  processId: string;
+  clock: Clock;
+  logger: Logger;
+  database: Database;
+  /** The pool behind `database`, for named prepared statements. */
+  pool: pg.Pool;
+  keys: SecretKeys;
+  storage: FileStorage;
+  mailer: Mailer;
+  rateLimiter: RateLimiter;
+  connections: ConnectionRegistry;
+}

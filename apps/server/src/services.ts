@@ -1,0 +1,19 @@
+import { MessageWriter } from './features/messages/message-writer';
+import { PresencePublisher } from './features/presence/presence-publisher';
+import { PresenceSubscriptions } from './features/presence/presence-subscriptions';
+import type { ServerContext } from './infrastructure/server-context';
+
+/** The parts of features that keep state in this process. All other feature code is functions. */
+export interface Services {
+  messageWriter: MessageWriter;
+  presencePublisher: PresencePublisher;
+  presenceSubscriptions: PresenceSubscriptions;
+}
+
+export function createServices(context: ServerContext): Services {
+  return {
+    messageWriter: new MessageWriter(context),
+    presencePublisher: new PresencePublisher(context),
+    presenceSubscriptions: new PresenceSubscriptions(context.database),
+  };
+}

@@ -1,0 +1,65 @@
+import type { Command, Message } from '@all-one/protocol';
+import { assertDeviceExists } from './features/auth/device-service';
+import { verifyAccessToken } from './features/auth/tokens';
+import { markConversationRead, publishTyping } from './features/memberships/member-activity';
+import { changeMessage } from './features/messages/change-message';
+import { composeForwardedMessage, composeMessage } from './features/messages/compose-message';
+import { sendMessage } from './features/messages/send-message';
+import type { ServerContext } from './infrastructure/server-context';
+import type { SocketConnection } from './infrastructure/socket/socket-connection';
+import type { SocketHandlers } from './infrastructure/socket/socket-session';
+import type { Services } from './services';
+
+async function executeCommand(
+  context: ServerContext,
+  services: Services,
+  connection: SocketConnection,
+  command: Command,
+): Promise<Message | void> {
+  const { database, rateLimiter } = context;
+  const { userId } = connection;
+  const limitName = command.type.startsWith('message.') ? 'messageCommands' : 'statusCommands';
+  await rateLimiter.consumeLimit(limitName, userId);
+
+  switch (command.type) {
+    case 'message.send': {
+      const message = await composeMessage(context, userId, command);
+      return sendMessage(context, services.messageWriter, message, connection.id);
+    }
+    case 'message.forward': {
+      const message = await composeForwardedMessage(context, userId, command);
+      return sendMessage(context, services.messageWriter, message, connection.id);
+    }
+    case 'message.edit':
+    case 'message.delete':
+    case 'message.react':
+      return changeMessage(context, connection, command);
+    case 'conversation.read':
+      return markConversationRead(database, userId, command);
+    case 'conversation.typing':
+      return publishTyping(database, userId, command.conversationId);
+    case 'presence.update':
+      services.presencePublisher.setConnectionActive(connection, command.isActive);
+      return services.presenceSubscriptions.setSubscription(connection, command.conversationId);
+  }
+}
+
+export function createSocketHandlers(
+  context: ServerContext,
+  services: Services,
+  assertReady: () => void,
+): SocketHandlers {
+  return {
+    verifyAccessToken: (accessToken) => verifyAccessToken(context, accessToken),
+    async authorizeCaller(caller) {
+      assertReady();
+      await assertDeviceExists(context.database, caller);
+    },
+    onOpen: (connection) => services.presencePublisher.setConnectionActive(connection, true),
+    onClose(connection) {
+      services.presencePublisher.setConnectionActive(connection, false);
+      services.presenceSubscriptions.removeSubscription(connection);
+    },
+    executeCommand: (connection, command) => executeCommand(context, services, connection, command),
+  };
+}
