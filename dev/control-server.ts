@@ -1,0 +1,21 @@
+import { fastify } from 'fastify';
+import { allowPreviewOrigins } from './allow-preview-origins';
+import type { FakeSmtpServer } from './fakes/fake-smtp-server';
+
+const MAX_CODE_COUNT = 20;
+
+export interface ControlServer {
+  url: string;
+  stop(): Promise<void>;
+}
+
+/** Gives the preview's panel access to the fakes. Listens on loopback only. */
+export async function startControlServer(
+  smtpServer: FakeSmtpServer,
+  port: number,
+): Promise<ControlServer> {
+  const app = fastify({ forceCloseConnections: true });
+  allowPreviewOrigins(app);
+  app.get('/sign-in-codes', () => smtpServer.codes.slice(-MAX_CODE_COUNT).reverse());
+  return { url: await app.listen({ host: '127.0.0.1', port }), stop: () => app.close() };
+}

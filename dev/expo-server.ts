@@ -1,0 +1,50 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { StartupError } from '@all-one/server/infrastructure/startup-error';
+import { execa } from 'execa';
+import getPort from 'get-port';
+
+const POLL_INTERVAL_MS = 250;
+const MAX_POLL_COUNT = 480;
+
+export interface ExpoServerOptions {
+  projectDirectory: string;
+  preferredPort: number;
+  isLoopbackOnly: boolean;
+  environment: Record<string, string>;
+}
+
+export interface ExpoServer {
+  port: number;
+  stop(): Promise<void>;
+}
+
+async function isMetroRunning(port: number): Promise<boolean> {
+  const response = await fetch(`http://localhost:${port}/status`).catch(() => null);
+  return response?.ok ?? false;
+}
+
+/** Starts Metro for one Expo project. It ends with this process at the latest. */
+export async function startExpoServer(options: ExpoServerOptions): Promise<ExpoServer> {
+  const port = await getPort({ port: options.preferredPort, host: 'localhost' });
+  const hostOption = options.isLoopbackOnly ? '--localhost' : '--lan';
+  const child = execa('expo', ['start', hostOption, `--port=${port}`], {
+    cwd: options.projectDirectory,
+    env: { ...options.environment, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+    preferLocal: true,
+    reject: false,
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+
+  async function stopServer(): Promise<void> {
+    child.kill();
+    await child;
+  }
+
+  for (let pollCount = 0; pollCount < MAX_POLL_COUNT && child.exitCode === null; pollCount++) {
+    if (await isMetroRunning(port)) return { port, stop: stopServer };
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new StartupError(
+    `Metro did not start in ${options.projectDirectory}. Its output is above.`,
+  );
+}

@@ -1,0 +1,76 @@
+import { systemClock } from '@all-one/server/infrastructure/clock';
+import { createLogger } from '@all-one/server/infrastructure/logger';
+import { waitForShutdownSignal } from '@all-one/server/infrastructure/shutdown-signal';
+import { exitWithError } from '@all-one/server/infrastructure/startup-error';
+import { startServer } from '@all-one/server/start-server';
+import getPort from 'get-port';
+import createPrettyStream from 'pino-pretty';
+import { copySqliteAssets } from '../scripts/copy-sqlite-assets';
+import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY } from '../scripts/run-expo';
+import { allowPreviewOrigins } from './allow-preview-origins';
+import { startControlServer } from './control-server';
+import { createDatabaseIfMissing, getDevelopmentDatabaseUrl } from './database';
+import { createDevelopmentConfig, getAnnouncedHost } from './development-config';
+import { startExpoServer } from './expo-server';
+import { FakeSmtpServer } from './fakes/fake-smtp-server';
+import { printAddresses } from './print-addresses';
+import { loadSampleDataOnce } from './sample-data/load-sample-data';
+
+const METRO_PORT = 8081;
+const PREVIEW_PORT = 8082;
+const CONTROL_PORT = 8083;
+
+async function main(): Promise<void> {
+  const databaseUrl = getDevelopmentDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+
+  const smtpServer = new FakeSmtpServer(({ email, code }) =>
+    console.log(`Sign-in code for ${email}: ${code}`),
+  );
+  const config = createDevelopmentConfig(databaseUrl, await smtpServer.start());
+  const logger = createLogger('warn', createPrettyStream());
+  const server = await startServer({
+    config,
+    clock: systemClock,
+    logger,
+    extendApp: allowPreviewOrigins,
+  });
+  await loadSampleDataOnce(server.context);
+  const controlServer = await startControlServer(
+    smtpServer,
+    await getPort({ port: CONTROL_PORT, host: '127.0.0.1' }),
+  );
+
+  const announcedHost = getAnnouncedHost(config.HOST);
+  const serverUrl = `http://${announcedHost}:${new URL(server.url).port}`;
+  await copySqliteAssets();
+  const [metro, preview] = await Promise.all([
+    startExpoServer({
+      projectDirectory: MOBILE_DIRECTORY,
+      preferredPort: METRO_PORT,
+      isLoopbackOnly: ['127.0.0.1', 'localhost'].includes(announcedHost),
+      environment: {},
+    }),
+    startExpoServer({
+      projectDirectory: PREVIEW_DIRECTORY,
+      preferredPort: PREVIEW_PORT,
+      isLoopbackOnly: true,
+      environment: {
+        EXPO_PUBLIC_SERVER_URL: server.url,
+        EXPO_PUBLIC_CONTROL_URL: controlServer.url,
+      },
+    }),
+  ]);
+  printAddresses({
+    serverUrl,
+    metroUrl: `http://${announcedHost}:${metro.port}`,
+    previewUrl: `http://localhost:${preview.port}`,
+  });
+
+  await waitForShutdownSignal();
+  await Promise.all(
+    [metro, preview, controlServer, server, smtpServer].map((service) => service.stop()),
+  );
+}
+
+await main().catch(exitWithError);

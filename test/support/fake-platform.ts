@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import type { ClientPlatform, Network, SecureStorage, SqliteStore } from '@all-one/client';
+import { FakeFileStore } from './fake-file-store';
+
+// Node's own loader, because Jest cannot compile this ES module.
+const requireWithNode = process.getBuiltinModule('node:module').createRequire(`${process.cwd()}/`);
+const sqlitePromise = requireWithNode('@sqlite.org/sqlite-wasm').default();
+
+/** Real SQLite in memory. The content survives closing the connection, as a file's does. */
+class FakeSqliteStore implements SqliteStore {
+  private database = null;
+
+  async openDatabase() {
+    this.database ??= new (await sqlitePromise).oo1.DB();
+    return { execute: async (sql, parameters) => this.queryRows(sql, parameters), close: async () => undefined };
+  }
+
+  async deleteDatabase() {
+    this.database?.close();
+    this.database = null;
+  }
+
+  queryRows(sql: string, parameters: unknown[] = []) {
+    return this.database.exec({ sql, bind: parameters, rowMode: 'object', returnValue: 'resultRows' });
+  }
+
+  /** Returns the bytes of the database file, including free pages. Empty if it is deleted. */
+  async exportFile() {
+    const { capi } = await sqlitePromise;
+    return Buffer.from(this.database ? capi.sqlite3_js_db_export(this.database) : []);
+  }
+}
+
+class FakeSecureStorage implements SecureStorage {
+  readonly items = new Map<string, string>();
+
+  async getItem(key: string) {
+    return this.items.get(key) ?? null;
+  }
+
+  async setItem(key: string, value: string) {
+    this.items.set(key, value);
+  }
+
+  async deleteItem(key: string) {
+    this.items.delete(key);
+  }
+}
+
+export function createFakePlatform<DeviceNetwork extends Network>(network: DeviceNetwork) {
+  return {
+    network,
+    sqlite: new FakeSqliteStore(),
+    secureStorage: new FakeSecureStorage(),
+    files: new FakeFileStore(network),
+    deviceName: 'Test phone',
+    generateUuid: randomUUID,
+  } satisfies ClientPlatform;
+}

@@ -1,0 +1,120 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { type Config, environmentSchema } from '@all-one/server/config';
+import type { Clock } from '@all-one/server/infrastructure/clock';
+import { createLogger } from '@all-one/server/infrastructure/logger';
+import { type RunningServer, type ServerOptions, startServer } from '@all-one/server/start-server';
+import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/database';
+import { FakeSmtpServer } from '../../dev/fakes/fake-smtp-server';
+import { waitUntil } from './wait-until';
+
+interface TestServerOptions extends Pick<ServerOptions, 'extendApp'> {
+  /** Rate limits are out of reach unless this sets `RATE_LIMIT_MULTIPLIER`. */
+  config?: Partial<Config>;
+  /** The base of the server's time. By default it stands still, except for `advanceTime`. */
+  clock?: Clock;
+}
+
+/** The real server on loopback, with its own database, storage directory and fake SMTP server. */
+export class TestServer {
+  readonly smtp = new FakeSmtpServer();
+  readonly logLines: string[] = [];
+  config: Config;
+  private database: TemporaryDatabase;
+  private process: RunningServer;
+  private readonly startTime = new Date();
+  private timeOffsetMs = 0;
+
+  constructor(private readonly options: TestServerOptions) {}
+
+  get url() {
+    return this.process.url;
+  }
+
+  get context() {
+    return this.process.context;
+  }
+
+  async start() {
+    this.database = await createTemporaryDatabase();
+    this.config = environmentSchema.parse({
+      DATABASE_URL: this.database.url,
+      SMTP_URL: await this.smtp.start(),
+      SECRET_KEY: randomBytes(32).toString('hex'),
+      PORT: 0,
+      STORAGE_DIRECTORY: await mkdtemp(join(tmpdir(), 'all-one-storage-')),
+      RATE_LIMIT_MULTIPLIER: 1000,
+      ...this.options.config,
+    });
+    this.process = await this.startProcess();
+  }
+
+  async stop() {
+    await this.process.stop();
+    await this.smtp.stop();
+    await this.database.drop();
+    await rm(this.config.STORAGE_DIRECTORY, { recursive: true });
+  }
+
+  /** Starts another server on the same database and storage. The caller stops it. */
+  startProcess(port = 0) {
+    return startServer({
+      config: { ...this.config, PORT: port },
+      clock: { now: () => this.getTime() },
+      logger: createLogger('debug', { write: (line) => this.logLines.push(line) }),
+      extendApp: this.options.extendApp,
+    });
+  }
+
+  /** Stops the server, runs `whileStopped`, and starts the server again at the same address. */
+  async restart(whileStopped?: () => unknown) {
+    const port = Number(new URL(this.url).port);
+    await this.process.stop();
+    await whileStopped?.();
+    this.process = await this.startProcess(port);
+  }
+
+  getTime() {
+    const baseTime = this.options.clock?.now() ?? this.startTime;
+    return new Date(baseTime.getTime() + this.timeOffsetMs);
+  }
+
+  advanceTime(durationMs: number) {
+    this.timeOffsetMs += durationMs;
+  }
+
+  async queryRows(sql: string, parameters: unknown[] = []) {
+    const { rows } = await this.context.pool.query(sql, parameters);
+    return rows;
+  }
+
+  /** Waits until every job that is due by the server's time has run, with the jobs that it adds. */
+  async runDueJobs() {
+    await waitUntil(async () => {
+      const jobs = await this.queryRows(
+        'SELECT id FROM graphile_worker.jobs WHERE run_at <= greatest(now(), $1)',
+        [this.getTime()],
+      );
+      await this.queryRows('SELECT FROM graphile_worker.reschedule_jobs($1, run_at := now())', [
+        jobs.map((job) => job.id),
+      ]);
+      return jobs.length === 0;
+    });
+  }
+
+  async listStoredFileNames() {
+    const entries = await readdir(this.config.STORAGE_DIRECTORY, {
+      recursive: true,
+      withFileTypes: true,
+    });
+    return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+  }
+}
+
+export async function startTestServer(options: TestServerOptions = {}) {
+  const server = new TestServer(options);
+  await server.start();
+  return server;
+}

@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{apps/server,packages/*}/src/**/*.test.ts', 'test/integration/**/*.test.ts'],
+    globalSetup: 'test/support/check-prerequisites.ts',
+    testTimeout: 30_000,
+    hookTimeout: 30_000,
+    expect: { poll: { timeout: 10_000, interval: 20 } },
+  },
+});
