@@ -72,6 +72,8 @@ export default defineConfig(
     rules: {
       eqeqeq: 'error',
       'max-lines': ['error', 300],
+      // A Playwright fixture without dependencies must still destructure its first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-nested-ternary': 'error',
       'import-x/no-duplicates': 'error',
       'import-x/order': [

@@ -29,7 +29,13 @@ export async function startExpoServer(options: ExpoServerOptions): Promise<ExpoS
   const hostOption = options.isLoopbackOnly ? '--localhost' : '--lan';
   const child = execa('expo', ['start', hostOption, `--port=${port}`], {
     cwd: options.projectDirectory,
-    env: { ...options.environment, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+    env: {
+      ...options.environment,
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+      // Headless, Expo neither advertises itself by Bonjour nor downloads the debugger's shell.
+      EXPO_UNSTABLE_HEADLESS: String(options.isLoopbackOnly),
+    },
     preferLocal: true,
     reject: false,
     stdio: ['ignore', 'inherit', 'inherit'],

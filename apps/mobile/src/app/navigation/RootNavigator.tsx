@@ -1,17 +1,18 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { CodeEntryScreen } from '../../features/auth/CodeEntryScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
+import { CONTACT_SCREENS } from '../../features/contacts/screens';
+import { CONVERSATION_SCREENS } from '../../features/conversations/screens';
+import { MESSAGE_SCREENS } from '../../features/messages/screens';
+import { SETTINGS_SCREENS } from '../../features/settings/screens';
 import { ProfileScreen } from '../../features/users/ProfileScreen';
 import { ProfileSetupScreen } from '../../features/users/ProfileSetupScreen';
 import { currentUserAtom } from '../../session/session-atoms';
-import type { RootStackParamList } from './routes';
+import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './use-navigation-theme';
-
-const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** Each view draws its own header, so that its stories show the whole screen. */
 export function RootNavigator(): ReactElement {
@@ -32,6 +33,10 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
+            {CONTACT_SCREENS}
+            {CONVERSATION_SCREENS}
+            {MESSAGE_SCREENS}
+            {SETTINGS_SCREENS}
           </>
         )}
       </Stack.Navigator>

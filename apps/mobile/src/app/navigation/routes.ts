@@ -3,19 +3,29 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { ContactParamList } from '../../features/contacts/routes';
+import type { ConversationParamList } from '../../features/conversations/routes';
+import type { MessageParamList } from '../../features/messages/routes';
+import type { SettingsParamList } from '../../features/settings/routes';
 
 export type TabParamList = {
   ConversationList: undefined;
   Settings: undefined;
 };
 
-export type RootStackParamList = {
+type ShellParamList = {
   SignIn: undefined;
   CodeEntry: { serverUrl: string; email: string };
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Profile: undefined;
 };
+
+export type RootStackParamList = ShellParamList &
+  ContactParamList &
+  ConversationParamList &
+  MessageParamList &
+  SettingsParamList;
 
 export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

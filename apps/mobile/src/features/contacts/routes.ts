@@ -1,0 +1,6 @@
+export type ContactParamList = {
+  PublicProfile: { userId: string };
+  AddContact: { phoneNumber?: string } | undefined;
+  ContactCode: undefined;
+  ScanContactCode: undefined;
+};

@@ -1,0 +1,4 @@
+export type ConversationParamList = {
+  NewConversation: undefined;
+  GroupInfo: { conversationId: string };
+};

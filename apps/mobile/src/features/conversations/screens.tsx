@@ -1,0 +1,3 @@
+import { Stack } from '../../app/navigation/stack';
+
+export const CONVERSATION_SCREENS = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,4 @@
+export type MessageParamList = {
+  /** Opens at `messageId`, or else at the first unread message. */
+  Conversation: { conversationId: string; messageId?: string };
+};

@@ -1,0 +1,4 @@
+export type SettingsParamList = {
+  BlockedUsers: undefined;
+  Devices: undefined;
+};

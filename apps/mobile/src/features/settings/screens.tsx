@@ -1,0 +1,3 @@
+import { Stack } from '../../app/navigation/stack';
+
+export const SETTINGS_SCREENS = <Stack.Group>{null}</Stack.Group>;
