@@ -1,0 +1,44 @@
+import type { Profile } from '@all-one/protocol';
+import type { ReactElement } from 'react';
+import { getErrorMessage } from '../../session/error-messages';
+import { useAsyncAction } from '../../session/use-async-action';
+import { useSession } from '../../session/use-session';
+import { BlockDialogView } from './BlockDialogView';
+
+interface BlockDialogProps {
+  profile: Profile;
+  isOpen: boolean;
+  /** Called on cancel, and on success before `onBlocked`. */
+  onClose: () => void;
+  onBlocked?: () => void;
+}
+
+export function BlockDialog({
+  profile,
+  isOpen,
+  onClose,
+  onBlocked,
+}: BlockDialogProps): ReactElement {
+  const { contacts } = useSession();
+  const block = useAsyncAction(async () => {
+    await contacts.blockUser(profile.id);
+    onClose();
+    onBlocked?.();
+  });
+
+  function cancelBlock(): void {
+    block.clearError();
+    onClose();
+  }
+
+  return (
+    <BlockDialogView
+      profile={profile}
+      isOpen={isOpen}
+      isConfirming={block.isPending}
+      error={block.error ? getErrorMessage(block.error) : undefined}
+      onConfirm={block.runAction}
+      onCancel={cancelBlock}
+    />
+  );
+}

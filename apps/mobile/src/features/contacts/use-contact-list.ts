@@ -1,0 +1,16 @@
+import type { ContactList } from '@all-one/protocol';
+import {
+  useCacheQuery,
+  type CacheQuery,
+  type CacheQueryResult,
+} from '../../session/use-cache-query';
+
+const CONTACT_LIST_QUERY: CacheQuery<ContactList> = {
+  readData: (session) => session.contacts.getContactList(),
+  eventTypes: ['contactsChanged'],
+};
+
+/** Follows the cached contacts and blocked users. */
+export function useContactList(): CacheQueryResult<ContactList> {
+  return useCacheQuery(CONTACT_LIST_QUERY);
+}
