@@ -1,0 +1,48 @@
+import type { Conversation, SystemEvent } from '@all-one/protocol';
+import { getMemberName } from './member-name';
+import { formatTtl } from './ttl-labels';
+
+const MAX_LISTED_NAMES = 3;
+
+function joinNames(names: string[]): string {
+  const shownCount = MAX_LISTED_NAMES - 1;
+  const parts =
+    names.length > MAX_LISTED_NAMES
+      ? [...names.slice(0, shownCount), `${names.length - shownCount} others`]
+      : names;
+  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+}
+
+export function getSystemEventText(
+  event: SystemEvent,
+  senderId: string,
+  conversation: Conversation,
+  currentUserId: string,
+): string {
+  const sender = getMemberName(conversation, senderId, currentUserId);
+  const getTargetName = (userId: string): string =>
+    userId === currentUserId ? 'you' : getMemberName(conversation, userId, currentUserId);
+
+  switch (event.type) {
+    case 'group_created':
+      return `${sender} created the group`;
+    case 'title_changed':
+      return `${sender} renamed the group to "${event.title}"`;
+    case 'photo_changed':
+      return `${sender} changed the group photo`;
+    case 'members_added':
+      return `${sender} added ${joinNames(event.userIds.map(getTargetName))}`;
+    case 'member_removed':
+      return `${sender} removed ${getTargetName(event.userId)}`;
+    case 'member_left':
+      return `${sender} left`;
+    case 'owner_changed':
+      return event.userId === currentUserId
+        ? 'You are now the owner'
+        : `${getTargetName(event.userId)} is now the owner`;
+    case 'ttl_changed':
+      return event.ttlSeconds === null
+        ? `${sender} turned off disappearing messages`
+        : `${sender} set messages to disappear after ${formatTtl(event.ttlSeconds)}`;
+  }
+}
