@@ -1,0 +1,8 @@
+import { findPeerProfile } from '@all-one/client';
+import type { Conversation } from '@all-one/protocol';
+import { getDisplayName } from '../users/display-name';
+
+export function getConversationTitle(conversation: Conversation, currentUserId: string): string {
+  const peer = findPeerProfile(conversation, currentUserId);
+  return peer ? getDisplayName(peer) : (conversation.title ?? '');
+}

@@ -1,0 +1,19 @@
+import type { Conversation } from '@all-one/protocol';
+import { useMemo } from 'react';
+import {
+  useCacheQuery,
+  type CacheQuery,
+  type CacheQueryResult,
+} from '../../session/use-cache-query';
+
+/** `data` is null if the user is not, or is no longer, a member. */
+export function useConversation(conversationId: string): CacheQueryResult<Conversation | null> {
+  const query = useMemo(
+    (): CacheQuery<Conversation | null> => ({
+      readData: (session) => session.conversations.findConversation(conversationId),
+      eventTypes: ['conversationChanged'],
+    }),
+    [conversationId],
+  );
+  return useCacheQuery(query);
+}
