@@ -1,26 +1,24 @@
-import { randomUUID } from 'node:crypto';
+import { createFakePlatform } from '@all-one/test-support/fake-platform';
 import { View } from 'react-native';
 import type { Services } from '../src/platform/services';
 import { SERVER_URL } from './fake-api';
-import { FakeNetwork } from './fake-network';
-import { createFakeSqliteStore } from './fake-sqlite';
-import { createFakeFileStore, createFakeSecureStorage } from './fake-storage';
+import { FakeSocketNetwork } from './fake-socket-network';
 
 export const PICKED_IMAGE = { uri: 'file:///picked.jpg', width: 400, height: 300, sizeBytes: 1000 };
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
 export function createFakeServices() {
+  const platform = createFakePlatform(new FakeSocketNetwork());
+  platform.files.contentByUri.set(PICKED_IMAGE.uri, new Uint8Array(PICKED_IMAGE.sizeBytes));
   return {
-    sqlite: createFakeSqliteStore(),
-    secureStorage: createFakeSecureStorage(),
-    files: createFakeFileStore(),
-    network: new FakeNetwork(),
+    ...platform,
     clipboard: { copyText: createAsyncMock(), readText: createAsyncMock('') },
     haptics: { playEffect: jest.fn() },
     imagePicker: {
       pickFromLibrary: createAsyncMock({ status: 'picked', images: [PICKED_IMAGE] }),
       takePhoto: createAsyncMock({ status: 'picked', images: [PICKED_IMAGE] }),
+      releaseImage: jest.fn(),
     },
     links: {
       openUrl: createAsyncMock(),
@@ -36,9 +34,7 @@ export function createFakeServices() {
     },
     sharing: { shareText: createAsyncMock(), shareFile: createAsyncMock() },
     systemUi: { setAppearance: jest.fn(), hideSplashScreen: jest.fn() },
-    deviceName: 'Test phone',
     defaultServerUrl: SERVER_URL,
-    generateUuid: randomUUID,
   } satisfies Services;
 }
 

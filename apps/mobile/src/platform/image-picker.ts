@@ -9,4 +9,6 @@ export interface ImagePicker {
   pickFromLibrary(maxCount: number): Promise<ImagePickerResult>;
   /** Requests the camera permission if necessary. */
   takePhoto(): Promise<ImagePickerResult>;
+  /** Deletes the picker's temporary copy, which would otherwise outlive an expired message. */
+  releaseImage(image: LocalImage): void;
 }

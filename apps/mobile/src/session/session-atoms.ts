@@ -8,11 +8,14 @@ export const currentUserAtom = atom<CurrentUser | null>(null);
 
 /** Makes `session` the app's session, and keeps `currentUserAtom` up to date, until it ends. */
 export const activateSessionAtom = atom(null, async (_get, set, session: Session) => {
-  async function readCurrentUser(): Promise<void> {
+  async function refreshCurrentUser(): Promise<void> {
     set(currentUserAtom, await session.account.getCurrentUser());
   }
 
-  session.events.on('currentUserChanged', () => void readCurrentUser().catch(logUnexpectedError));
+  session.events.on(
+    'currentUserChanged',
+    () => void refreshCurrentUser().catch(logUnexpectedError),
+  );
   session.events.on('backgroundError', logUnexpectedError);
   session.events.on('ended', () => {
     set(sessionAtom, null);

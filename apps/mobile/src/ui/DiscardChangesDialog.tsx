@@ -16,7 +16,7 @@ export function DiscardChangesDialog({
     <ConfirmationDialog
       isOpen={isOpen}
       title="Discard changes?"
-      description="What you changed here hasn't been saved."
+      description="Your changes aren't saved yet."
       confirmLabel="Discard"
       isDestructive
       onConfirm={onDiscard}

@@ -38,6 +38,11 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
     }
   }, [isOpen]);
 
+  // BottomSheet ignores close() until it has measured its content, and then opens.
+  function handleIndexChange(index: number): void {
+    if (index === 0 && !isOpen) sheetRef.current?.close();
+  }
+
   function handleClosed(): void {
     setIsMounted(false);
     if (isOpen) onClose();
@@ -64,6 +69,7 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
           backgroundComponent={null}
           style={styles.sheet}
           handleIndicatorStyle={styles.handle}
+          onChange={handleIndexChange}
           onClose={handleClosed}
         >
           <SheetContent {...contentProps} />

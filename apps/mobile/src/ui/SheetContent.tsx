@@ -1,7 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { SIZES } from './theme';
@@ -14,7 +14,7 @@ export interface SheetContentProps {
 
 export function SheetContent({ title, description, children }: SheetContentProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   // The sheet takes the height of its content, so this padding lifts it above the keyboard.
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + 8;
   return (
@@ -34,6 +34,19 @@ export function SheetContent({ title, description, children }: SheetContentProps
       </View>
     </BottomSheetScrollView>
   );
+}
+
+/** Starts at 0, because a keyboard that is open when the sheet mounts is being dismissed. */
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      KeyboardEvents.addListener('keyboardWillShow', (event) => setHeight(event.height)),
+      KeyboardEvents.addListener('keyboardWillHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
 }
 
 const styles = StyleSheet.create({

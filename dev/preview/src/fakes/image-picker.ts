@@ -9,6 +9,7 @@ export const fakeImagePicker: ImagePicker = {
     getDeviceSetting('cameraPermission')
       ? pickImages(1)
       : Promise.resolve({ status: 'permissionDenied' }),
+  releaseImage: ({ uri }) => URL.revokeObjectURL(uri),
 };
 
 async function pickImages(maxCount: number): Promise<ImagePickerResult> {

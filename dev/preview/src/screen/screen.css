@@ -13,6 +13,11 @@ body:has(.screen) * {
   outline: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+body:has(.screen) textarea {
+  field-sizing: content;
+}
+
 /* The blend mode makes the bars dark on a light screen and light on a dark one. */
 .system-bars {
   position: fixed;

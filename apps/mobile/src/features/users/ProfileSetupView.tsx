@@ -20,7 +20,7 @@ export function ProfileSetupView({ form, onSignOut }: ProfileSetupViewProps): Re
             Set up your profile
           </Text>
           <Text variant="subhead" color="secondaryText" align="center">
-            People you chat with see your name, photo and bio. You can change them later.
+            This is how people will see you.
           </Text>
         </View>
         <ProfileForm {...form} saveLabel="Continue" />
@@ -38,7 +38,7 @@ export function ProfileSetupView({ form, onSignOut }: ProfileSetupViewProps): Re
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 32, paddingBottom: 0 },
+  content: { paddingTop: 28, paddingBottom: 0 },
   heading: { gap: 8, paddingHorizontal: 12 },
   signOutButton: { marginTop: 'auto' },
 });

@@ -26,7 +26,7 @@ export function useExampleForm({
   }, [displayName, trigger]);
   return {
     control,
-    userId: 'alex',
+    userId: 'alex-novak',
     avatarUri: null,
     isSaving: false,
     onEditPhoto: ignoreEvent,

@@ -1,5 +1,6 @@
 import type { LocalImage } from '@all-one/client';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useServices } from '../../platform/services';
 import { getErrorMessage } from '../../session/error-messages';
 import { useAsyncAction } from '../../session/use-async-action';
 import { useCurrentUser, useSession } from '../../session/use-session';
@@ -18,6 +19,7 @@ interface ProfileEditor {
 
 /** The state that Profile setup and Profile share. Nothing is uploaded before the user saves. */
 export function useProfileEditor(): ProfileEditor {
+  const { imagePicker } = useServices();
   const { account } = useSession();
   const user = useCurrentUser();
   const showToast = useToast();
@@ -29,11 +31,20 @@ export function useProfileEditor(): ProfileEditor {
   const [isSaved, setIsSaved] = useState(false);
   const avatarUri = avatar === undefined ? savedAvatar.uri : (avatar?.uri ?? null);
 
+  useEffect(() => {
+    if (avatar) return () => imagePicker.releaseImage(avatar);
+  }, [avatar, imagePicker]);
+
   const update = useAsyncAction(async (values: ProfileValues) => {
     await account.updateCurrentUser({ ...values, avatar });
     showToast('Profile saved');
     setIsSaved(true);
   });
+
+  function changeAvatar(image: LocalImage | null | undefined): void {
+    setAvatar(image);
+    update.clearError();
+  }
 
   return {
     form: {
@@ -48,8 +59,8 @@ export function useProfileEditor(): ProfileEditor {
     photoSheet: {
       isOpen: isPhotoSheetOpen,
       title: 'Profile photo',
-      onPick: ([image]) => setAvatar(image),
-      onRemove: avatarUri ? () => setAvatar(null) : undefined,
+      onPick: ([image]) => changeAvatar(image),
+      onRemove: avatarUri ? () => changeAvatar(null) : undefined,
       onClose: () => setIsPhotoSheetOpen(false),
     },
     isSaved,

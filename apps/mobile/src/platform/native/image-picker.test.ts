@@ -1,4 +1,5 @@
 import { Camera } from 'expo-camera';
+import { File, Paths } from 'expo-file-system';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { nativeImagePicker } from './image-picker';
 
@@ -51,4 +52,13 @@ it('does not open the camera when its permission is refused', async () => {
 
   expect(result).toEqual({ status: 'permissionDenied' });
   expect(launchCamera).not.toHaveBeenCalled();
+});
+
+it('deletes the temporary file of a released image', () => {
+  const file = new File(Paths.cache, 'picked.jpg');
+  file.write('image bytes');
+
+  nativeImagePicker.releaseImage({ uri: file.uri });
+
+  expect(file.exists).toBe(false);
 });

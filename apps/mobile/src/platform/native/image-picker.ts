@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import {
   launchCamera,
   launchImageLibrary,
@@ -33,6 +34,10 @@ export const nativeImagePicker: ImagePicker = {
     return convertResponse(
       await launchCamera({ ...PICKER_OPTIONS, presentationStyle: 'fullScreen' }),
     );
+  },
+  releaseImage({ uri }) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
   },
 };
 

@@ -1,23 +1,17 @@
-import type { Network, SocketListeners } from '@all-one/client';
+import type { SocketListeners } from '@all-one/client';
 import type { Command, ServerFrame } from '@all-one/protocol';
+import { FakeNetwork } from '@all-one/test-support/fake-network';
 
 /** Sends HTTP requests to msw, and plays the server's side of the socket. */
-export class FakeNetwork implements Network {
+export class FakeSocketNetwork extends FakeNetwork {
   /** The commands that the app has sent, oldest first. */
   readonly commands: Command[] = [];
   /** Replace it to add a message to an ack, to refuse a command, or (with null) to not answer. */
   answerCommand: (command: Command) => Partial<ServerFrame> | null = () => ({ type: 'ack' });
 
-  private hasConnection = true;
   private socketListeners: SocketListeners | null = null;
-  private readonly subscribers = new Set<() => void>();
 
-  async fetch(url: string, options: RequestInit) {
-    if (!this.hasConnection) throw new TypeError('Network request failed');
-    return fetch(url, options);
-  }
-
-  openSocket(_url: string, listeners: SocketListeners) {
+  override openSocket(_url: string, listeners: SocketListeners) {
     this.socketListeners = listeners;
     void Promise.resolve().then(() => this.socketListeners?.onOpen());
     return {
@@ -25,20 +19,6 @@ export class FakeNetwork implements Network {
         void Promise.resolve().then(() => this.receiveFrame(JSON.parse(json))),
       close: () => void (this.socketListeners = null),
     };
-  }
-
-  isOnline() {
-    return this.hasConnection;
-  }
-
-  subscribe(subscriber: () => void) {
-    this.subscribers.add(subscriber);
-    return () => void this.subscribers.delete(subscriber);
-  }
-
-  setOnline(isOnline: boolean) {
-    this.hasConnection = isOnline;
-    this.subscribers.forEach((subscriber) => subscriber());
   }
 
   emitFrame(frame: Partial<ServerFrame>) {
