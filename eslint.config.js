@@ -7,8 +7,11 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**'];
-const PHONE_FILES = ['apps/mobile/{index.tsx,src/**}', 'packages/**'];
-const APP_NAMES = ['mobile', 'server'];
+const PHONE_FILES = [
+  'apps/mobile/{index.tsx,src/**}',
+  'packages/{client,common,protocol,room-client}/**',
+];
+const APP_NAMES = ['media-server', 'mobile', 'server'];
 
 const HERMES_MESSAGE = 'Hermes, the JavaScript engine on the phone, does not implement this API.';
 const PROPERTIES_MISSING_IN_HERMES = [
@@ -35,8 +38,12 @@ const SERVER_FEATURES = [
   'contacts',
   'memberships',
   'presence',
+  'push',
   'messages',
   'conversations',
+  'rooms',
+  'calls',
+  'push-to-talk',
   'reports',
   'account-deletion',
 ].map((name) => `./apps/server/src/features/${name}`);

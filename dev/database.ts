@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { loadEnvironmentFile, StartupError } from '@all-one/node-service';
 import { connectClient } from '@all-one/server/infrastructure/database/connect-client';
-import { StartupError } from '@all-one/server/infrastructure/startup-error';
-import { config as loadEnvironmentFile } from 'dotenv';
 import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/all_one_messenger';
@@ -14,7 +13,7 @@ export interface TemporaryDatabase {
 }
 
 export function getDevelopmentDatabaseUrl(): string {
-  loadEnvironmentFile({ quiet: true });
+  loadEnvironmentFile();
   const databaseUrl = process.env.DATABASE_URL?.trim() || DEFAULT_DATABASE_URL;
   if (!URL.parse(databaseUrl)?.pathname.slice(1)) {
     throw new StartupError(`DATABASE_URL must have the form ${DEFAULT_DATABASE_URL}`);

@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
-import { type Config, environmentSchema, parseEnvironment } from '@all-one/server/config';
+import { parseEnvironment } from '@all-one/node-service';
+import { type Config, environmentSchema } from '@all-one/server/config';
 
 const DATA_DIRECTORY = join(import.meta.dirname, '../.data');
 const ALL_INTERFACES_HOST = '0.0.0.0';

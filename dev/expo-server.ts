@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { StartupError } from '@all-one/server/infrastructure/startup-error';
+import { StartupError } from '@all-one/node-service';
 import { execa } from 'execa';
 import getPort from 'get-port';
 

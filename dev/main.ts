@@ -1,7 +1,5 @@
+import { createLogger, exitWithError, waitForShutdownSignal } from '@all-one/node-service';
 import { systemClock } from '@all-one/server/infrastructure/clock';
-import { createLogger } from '@all-one/server/infrastructure/logger';
-import { waitForShutdownSignal } from '@all-one/server/infrastructure/shutdown-signal';
-import { exitWithError } from '@all-one/server/infrastructure/startup-error';
 import { startServer } from '@all-one/server/start-server';
 import getPort from 'get-port';
 import createPrettyStream from 'pino-pretty';

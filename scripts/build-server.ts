@@ -1,4 +1,4 @@
-import { join } from 'node:path';
-import { bundleServer } from './bundle-server';
+import { bundleMediaServer, bundleServer } from './bundle-server';
 
-await bundleServer(join(import.meta.dirname, '../apps/server/dist'));
+await bundleServer();
+await bundleMediaServer();

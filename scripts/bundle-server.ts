@@ -1,24 +1,42 @@
 import { join } from 'node:path';
-import { build } from 'esbuild';
-import serverPackage from '../apps/server/package.json' with { type: 'json' };
+import { build, type Plugin } from 'esbuild';
 
-const SOURCE_DIRECTORY = join(import.meta.dirname, '../apps/server/src');
+const APPS_DIRECTORY = join(import.meta.dirname, '../apps');
 
-/**
- * Compiles the server's entry points and the workspace packages that they import. Other packages
- * load at run time, so `outputDirectory` must be inside the workspace.
- */
-export async function bundleServer(outputDirectory: string): Promise<void> {
+/** Workspace packages are TypeScript source, so they are bundled. Others load at run time. */
+const externalPackagesPlugin: Plugin = {
+  name: 'external-packages',
+  setup(builder) {
+    builder.onResolve({ filter: /^[^./]/ }, ({ path, kind }) =>
+      kind === 'entry-point' || path.startsWith('@all-one/') ? null : { external: true },
+    );
+  },
+};
+
+/** `outputDirectory` must be inside the workspace, where the external packages resolve. */
+async function bundleApp(
+  appName: string,
+  entryPoints: string[],
+  outputDirectory: string,
+): Promise<void> {
   await build({
-    entryPoints: ['main.ts', 'moderate.ts'].map((name) => join(SOURCE_DIRECTORY, name)),
+    entryPoints: entryPoints.map((entryPoint) => join(APPS_DIRECTORY, appName, 'src', entryPoint)),
     outdir: outputDirectory,
-    external: Object.keys(serverPackage.dependencies).filter(
-      (name) => !name.startsWith('@all-one/'),
-    ),
+    plugins: [externalPackagesPlugin],
     bundle: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',
     sourcemap: true,
   });
+}
+
+export function bundleServer(outputDirectory = join(APPS_DIRECTORY, 'server/dist')): Promise<void> {
+  return bundleApp('server', ['main.ts', 'moderate.ts'], outputDirectory);
+}
+
+export function bundleMediaServer(
+  outputDirectory = join(APPS_DIRECTORY, 'media-server/dist'),
+): Promise<void> {
+  return bundleApp('media-server', ['main.ts'], outputDirectory);
 }

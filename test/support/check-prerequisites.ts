@@ -1,4 +1,4 @@
-import { exitWithError } from '@all-one/server/infrastructure/startup-error';
+import { exitWithError } from '@all-one/node-service';
 import { createTemporaryDatabase } from '../../dev/database';
 
 /** Ends the run with one line, instead of one failure per file, if PostgreSQL is not usable. */

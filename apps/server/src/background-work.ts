@@ -1,3 +1,4 @@
+import { startPeriodicTask, type StopTask } from '@all-one/node-service';
 import { HEARTBEAT_INTERVAL_MS } from '@all-one/protocol';
 import { deleteAccountContent } from './features/account-deletion/account-deletion-service';
 import { deleteAttachmentFiles } from './features/attachments/attachment-files';
@@ -5,7 +6,6 @@ import { deleteUnusedUpload } from './features/attachments/attachment-service';
 import { deleteExpiredSignInCodes } from './features/auth/sign-in-code-repository';
 import { deleteExpiredMessages, EXPIRY_INTERVAL_MS } from './features/messages/message-expiry';
 import { startJobRunner } from './infrastructure/jobs';
-import { startPeriodicTask, type StopTask } from './infrastructure/periodic-task';
 import type { ServerContext } from './infrastructure/server-context';
 
 /** Starts the job runner and the timers. Every server process runs all of them. */

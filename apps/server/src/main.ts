@@ -1,13 +1,16 @@
-import { config as loadEnvironmentFile } from 'dotenv';
-import { environmentSchema, parseEnvironment } from './config';
+import {
+  createLogger,
+  exitWithError,
+  loadEnvironmentFile,
+  parseEnvironment,
+  waitForShutdownSignal,
+} from '@all-one/node-service';
+import { environmentSchema } from './config';
 import { systemClock } from './infrastructure/clock';
-import { createLogger } from './infrastructure/logger';
-import { waitForShutdownSignal } from './infrastructure/shutdown-signal';
-import { exitWithError } from './infrastructure/startup-error';
 import { startServer } from './start-server';
 
 async function main(): Promise<void> {
-  loadEnvironmentFile({ quiet: true });
+  loadEnvironmentFile();
   const config = parseEnvironment(environmentSchema, process.env);
   const server = await startServer({
     config,

@@ -1,11 +1,15 @@
+import {
+  createLogger,
+  exitWithError,
+  loadEnvironmentFile,
+  parseEnvironment,
+  StartupError,
+} from '@all-one/node-service';
 import { phoneNumberSchema } from '@all-one/protocol';
-import { config as loadEnvironmentFile } from 'dotenv';
-import { environmentSchema, parseEnvironment } from './config';
+import { environmentSchema } from './config';
 import { listReports, setUserSuspended } from './features/reports/report-service';
 import { checkDatabaseConnection } from './infrastructure/database/connect-client';
 import { createDatabase, createPool, type Database } from './infrastructure/database/database';
-import { createLogger } from './infrastructure/logger';
-import { exitWithError, StartupError } from './infrastructure/startup-error';
 
 const USAGE =
   'Usage: npm run moderate -- reports | suspend <8-digit number> | restore <8-digit number>';
@@ -34,7 +38,7 @@ async function main(): Promise<void> {
   const [command = '', ...numberParts] = process.argv.slice(2);
   if (!['reports', 'suspend', 'restore'].includes(command)) throw new StartupError(USAGE);
 
-  loadEnvironmentFile({ quiet: true });
+  loadEnvironmentFile();
   const { DATABASE_URL } = parseEnvironment(
     environmentSchema.pick({ DATABASE_URL: true }),
     process.env,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { type Logger, StartupError } from '@all-one/node-service';
 import { startBackgroundWork } from './background-work';
 import { type Config, getMailSender } from './config';
 import { createEventHandlers } from './event-handlers';
@@ -10,14 +11,12 @@ import { migrateDatabase } from './infrastructure/database/migrate-database';
 import { EventListener } from './infrastructure/events/event-listener';
 import { createDiskStorage } from './infrastructure/file-storage';
 import { type App, createApp } from './infrastructure/http/create-app';
-import type { Logger } from './infrastructure/logger';
 import { createSmtpMailer } from './infrastructure/mailer';
 import { RateLimiter } from './infrastructure/rate-limiter';
 import { deriveSecretKeys } from './infrastructure/secret-keys';
 import type { ServerContext } from './infrastructure/server-context';
 import { ConnectionRegistry } from './infrastructure/socket/connection-registry';
 import { registerSocketRoute } from './infrastructure/socket/socket-route';
-import { StartupError } from './infrastructure/startup-error';
 import { createServices } from './services';
 import { createSocketHandlers } from './socket-handlers';
 

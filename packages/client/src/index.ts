@@ -1,12 +1,18 @@
+export {
+  attachSocketListeners,
+  type CancelTimer,
+  type Clock,
+  coalesceRuns,
+  type Socket,
+  type SocketListeners,
+  systemClock,
+} from '@all-one/common';
 export type { UserChanges } from './account/account-service';
-export { attachSocketListeners } from './attach-socket-listeners';
 export { AuthClient } from './auth/auth-client';
 export { parseServerUrl } from './auth/server-url';
 export type { MessageImage } from './cache/outbox-store';
 export { matchesSearchQuery, normalizeSearchText, splitSearchTerms } from './cache/search-text';
 export type { UnreadRange } from './cache/unread-store';
-export { type CancelTimer, type Clock, systemClock } from './clock';
-export { coalesceRuns } from './coalesce-runs';
 export { findConversationProfile, findPeerProfile } from './conversations/conversation-profiles';
 export type { GroupChanges, NewGroup } from './conversations/conversation-service';
 export type { ConversationSummary } from './conversations/conversation-summaries';

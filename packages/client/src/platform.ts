@@ -1,3 +1,5 @@
+import type { Socket, SocketListeners } from '@all-one/common';
+
 /** The device capabilities that the client needs. The app's entry point supplies them. */
 export interface ClientPlatform {
   sqlite: SqliteStore;
@@ -67,18 +69,6 @@ export interface FileStore {
   listFileNames(directory: FileDirectory): Promise<string[]>;
   /** Does nothing if the file does not exist. */
   deleteFile(location: FileLocation): Promise<void>;
-}
-
-export interface SocketListeners {
-  onOpen(): void;
-  onFrame(frame: string): void;
-  /** Called once, when the connection fails, drops or is closed by either side. */
-  onClose(code: number): void;
-}
-
-export interface Socket {
-  send(frame: string): void;
-  close(): void;
 }
 
 export interface Network {

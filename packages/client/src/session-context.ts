@@ -1,5 +1,5 @@
+import type { Clock } from '@all-one/common';
 import type { Cache } from './cache/cache';
-import type { Clock } from './clock';
 import { NetworkError, SessionClosedError } from './errors';
 import type { SessionEvents } from './events';
 import type { ClientPlatform } from './platform';

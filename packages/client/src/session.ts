@@ -1,3 +1,4 @@
+import type { Clock } from '@all-one/common';
 import type { EventFrame } from '@all-one/protocol';
 import mitt from 'mitt';
 import { AccountService } from './account/account-service';
@@ -6,7 +7,6 @@ import type { Credentials } from './auth/credentials';
 import { TokenManager } from './auth/token-manager';
 import type { Cache } from './cache/cache';
 import { saveValue } from './cache/value-store';
-import type { Clock } from './clock';
 import { ConversationService } from './conversations/conversation-service';
 import { PresenceTracker } from './conversations/presence-tracker';
 import { TypingTracker } from './conversations/typing-tracker';

@@ -1,7 +1,7 @@
+import type { Logger } from '@all-one/node-service';
 import { run, type Runner, Logger as WorkerLogger, type TaskList } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Database } from './database/database';
-import type { Logger } from './logger';
 
 /** Jobs are stored in PostgreSQL, so a payload holds ids only. */
 interface JobPayloads {

@@ -1,6 +1,5 @@
-import { createHmac, createSecretKey, hkdfSync, type KeyObject } from 'node:crypto';
-
-const KEY_SIZE_BYTES = 32;
+import { createHmac, type KeyObject } from 'node:crypto';
+import { deriveKey } from '@all-one/node-service';
 
 export type SecretKeys = Record<
   'accessToken' | 'refreshToken' | 'signInCode' | 'rateLimit',
@@ -9,13 +8,11 @@ export type SecretKeys = Record<
 
 /** Derives an independent key for each purpose from the operator's one secret. */
 export function deriveSecretKeys(secretKey: string): SecretKeys {
-  const deriveKey = (purpose: keyof SecretKeys): KeyObject =>
-    createSecretKey(Buffer.from(hkdfSync('sha256', secretKey, '', purpose, KEY_SIZE_BYTES)));
   return {
-    accessToken: deriveKey('accessToken'),
-    refreshToken: deriveKey('refreshToken'),
-    signInCode: deriveKey('signInCode'),
-    rateLimit: deriveKey('rateLimit'),
+    accessToken: deriveKey(secretKey, 'accessToken'),
+    refreshToken: deriveKey(secretKey, 'refreshToken'),
+    signInCode: deriveKey(secretKey, 'signInCode'),
+    rateLimit: deriveKey(secretKey, 'rateLimit'),
   };
 }
 

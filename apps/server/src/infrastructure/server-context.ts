@@ -1,8 +1,8 @@
+import type { Logger } from '@all-one/node-service';
 import type pg from 'pg';
 import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { FileStorage } from './file-storage';
-import type { Logger } from './logger';
 import type { Mailer } from './mailer';
 import type { RateLimiter } from './rate-limiter';
 import type { SecretKeys } from './secret-keys';

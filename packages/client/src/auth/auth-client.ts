@@ -1,3 +1,4 @@
+import { type Clock, systemClock } from '@all-one/common';
 import {
   MAX_TITLE_LENGTH,
   parseRequest,
@@ -7,7 +8,6 @@ import {
 } from '@all-one/protocol';
 import { Cache } from '../cache/cache';
 import { findValue, saveValue } from '../cache/value-store';
-import { type Clock, systemClock } from '../clock';
 import { deleteFilesExcept } from '../files/delete-files-except';
 import type { ClientPlatform } from '../platform';
 import { Session } from '../session';

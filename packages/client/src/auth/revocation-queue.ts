@@ -1,5 +1,5 @@
+import type { Clock } from '@all-one/common';
 import { Mutex } from 'async-mutex';
-import type { Clock } from '../clock';
 import type { ClientPlatform } from '../platform';
 import { HttpClient } from '../transport/http-client';
 import type { Credentials } from './credentials';

@@ -1,5 +1,5 @@
+import type { Clock } from '@all-one/common';
 import { ACCESS_TOKEN_TTL_MS, hasErrorCode, MINUTE_MS, tokensSchema } from '@all-one/protocol';
-import type { Clock } from '../clock';
 import { SessionClosedError } from '../errors';
 import type { SecureStorage } from '../platform';
 import { type HttpClient, parseResponse } from '../transport/http-client';

@@ -1,5 +1,5 @@
+import type { CancelTimer } from '@all-one/common';
 import { TYPING_INTERVAL_MS, TYPING_TIMEOUT_MS } from '@all-one/protocol';
-import type { CancelTimer } from '../clock';
 import type { SessionContext } from '../session-context';
 
 export interface Typist {

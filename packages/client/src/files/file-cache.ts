@@ -1,5 +1,5 @@
+import { coalesceRuns } from '@all-one/common';
 import { type AttachmentVariant, attachmentVariantSchema, MINUTE_MS } from '@all-one/protocol';
-import { coalesceRuns } from '../coalesce-runs';
 import { SessionClosedError } from '../errors';
 import type { FileLocation } from '../platform';
 import { runInBackground, type SessionContext } from '../session-context';

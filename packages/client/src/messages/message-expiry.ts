@@ -1,8 +1,7 @@
+import { type CancelTimer, coalesceRuns } from '@all-one/common';
 import { DAY_MS } from '@all-one/protocol';
 import { deleteExpiredMessages, findNextExpiresAt } from '../cache/message-store';
 import { saveValue } from '../cache/value-store';
-import type { CancelTimer } from '../clock';
-import { coalesceRuns } from '../coalesce-runs';
 import type { FileCache } from '../files/file-cache';
 import { runInBackground, type SessionContext } from '../session-context';
 

@@ -1,8 +1,8 @@
+import { coalesceRuns } from '@all-one/common';
 import { Mutex } from 'async-mutex';
 import { findCachedConversation } from '../cache/conversation-store';
 import { findMessages, type SequenceRange } from '../cache/message-store';
 import { listUnreadRanges, type UnreadRange } from '../cache/unread-store';
-import { coalesceRuns } from '../coalesce-runs';
 import type { Unsubscribe } from '../platform';
 import { reuseEqualItems } from '../reuse-equal-items';
 import { runInBackground, type SessionContext } from '../session-context';

@@ -1,3 +1,4 @@
+import { type CancelTimer, coalesceRuns, getBackoffDelayMs } from '@all-one/common';
 import { ApiError, DAY_MS } from '@all-one/protocol';
 import {
   clearFailure,
@@ -9,10 +10,7 @@ import {
   type OutboxCommand,
   type PendingContent,
 } from '../cache/outbox-store';
-import type { CancelTimer } from '../clock';
-import { coalesceRuns } from '../coalesce-runs';
 import { runInBackground, type SessionContext } from '../session-context';
-import { getBackoffDelayMs } from '../transport/backoff';
 import type { OutboxDelivery } from './outbox-delivery';
 
 /** An unsent message fails after this long. Edits, deletions and reactions keep trying. */

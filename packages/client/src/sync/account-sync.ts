@@ -1,6 +1,6 @@
+import { coalesceRuns } from '@all-one/common';
 import { contactListSchema, currentUserSchema } from '@all-one/protocol';
 import { saveValue } from '../cache/value-store';
-import { coalesceRuns } from '../coalesce-runs';
 import type { FileCache } from '../files/file-cache';
 import type { SessionContext } from '../session-context';
 

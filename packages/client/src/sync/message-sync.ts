@@ -1,3 +1,4 @@
+import { coalesceRuns } from '@all-one/common';
 import {
   type Message,
   type MessagePage,
@@ -12,7 +13,6 @@ import {
   setOldestLoadedSequence,
 } from '../cache/conversation-store';
 import { findLowestRevisionBefore, saveMessages } from '../cache/message-store';
-import { coalesceRuns } from '../coalesce-runs';
 import type { FileCache } from '../files/file-cache';
 import type { MessageExpiry } from '../messages/message-expiry';
 import type { SessionContext } from '../session-context';

@@ -1,9 +1,9 @@
+import { coalesceRuns } from '@all-one/common';
 import {
   advanceReadSequence,
   findCachedConversation,
   listUnreportedReadIds,
 } from '../cache/conversation-store';
-import { coalesceRuns } from '../coalesce-runs';
 import { ignoreNotFound } from '../errors';
 import { runInBackground, type SessionContext } from '../session-context';
 

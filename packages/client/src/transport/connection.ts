@@ -1,9 +1,8 @@
+import { type CancelTimer, type Clock, getBackoffDelayMs } from '@all-one/common';
 import type { Command, EventFrame, Message } from '@all-one/protocol';
 import type { TokenManager } from '../auth/token-manager';
-import type { CancelTimer, Clock } from '../clock';
 import { NetworkError } from '../errors';
 import type { Network, Unsubscribe } from '../platform';
-import { getBackoffDelayMs } from './backoff';
 import { SocketChannel } from './socket-channel';
 
 /** `offline` means that the device has no network. `syncing` is connected and catching up. */

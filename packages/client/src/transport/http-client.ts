@@ -1,9 +1,8 @@
+import { type Clock, parseJson } from '@all-one/common';
 import { ApiError, errorBodySchema, SECOND_MS } from '@all-one/protocol';
 import type { z } from 'zod';
-import type { Clock } from '../clock';
 import { NetworkError } from '../errors';
 import type { HttpResponse, Network } from '../platform';
-import { parseJson } from './parse-json';
 
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 

@@ -1,4 +1,4 @@
-import type { Clock } from '../clock';
+import type { Clock } from '@all-one/common';
 
 interface TimeSample {
   serverTime: number;

@@ -1,3 +1,4 @@
+import { type CancelTimer, type Clock, parseJson } from '@all-one/common';
 import {
   ApiError,
   type AuthenticateFrame,
@@ -10,10 +11,8 @@ import {
   serverFrameSchema,
   UNAUTHORIZED_CLOSE_CODE,
 } from '@all-one/protocol';
-import type { CancelTimer, Clock } from '../clock';
 import { NetworkError } from '../errors';
 import type { Network, Socket } from '../platform';
-import { parseJson } from './parse-json';
 
 export const RESPONSE_TIMEOUT_MS = 15 * SECOND_MS;
 export const IDLE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + RESPONSE_TIMEOUT_MS;

@@ -1,5 +1,5 @@
+import { startPeriodicTask, type StopTask } from '@all-one/node-service';
 import { SECOND_MS } from '@all-one/protocol';
-import { startPeriodicTask, type StopTask } from '../../infrastructure/periodic-task';
 import type { ServerContext } from '../../infrastructure/server-context';
 import type { SocketConnection } from '../../infrastructure/socket/socket-connection';
 import {

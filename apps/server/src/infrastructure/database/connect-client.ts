@@ -1,5 +1,5 @@
+import { StartupError } from '@all-one/node-service';
 import pg from 'pg';
-import { StartupError } from '../startup-error';
 import { CONNECT_TIMEOUT_MS } from './database';
 
 const AUTHORIZATION_ERROR_CLASS = '28';

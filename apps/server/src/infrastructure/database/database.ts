@@ -1,3 +1,4 @@
+import type { Logger } from '@all-one/node-service';
 import { SECOND_MS } from '@all-one/protocol';
 import {
   CamelCasePlugin,
@@ -8,7 +9,6 @@ import {
   sql,
 } from 'kysely';
 import pg from 'pg';
-import type { Logger } from '../logger';
 import type { Tables } from './tables';
 
 export const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;

@@ -1,8 +1,7 @@
+import { type Logger, startPeriodicTask, type StopTask } from '@all-one/node-service';
 import { ApiError, SECOND_MS } from '@all-one/protocol';
 import pg from 'pg';
 import { CONNECT_TIMEOUT_MS } from '../database/database';
-import type { Logger } from '../logger';
-import { startPeriodicTask, type StopTask } from '../periodic-task';
 import { EVENT_CHANNEL, type ServerEvent } from './publish-event';
 
 export const LISTENER_APPLICATION_NAME = 'event-listener';

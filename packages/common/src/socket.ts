@@ -1,4 +1,14 @@
-import type { Socket, SocketListeners } from './platform';
+export interface SocketListeners {
+  onOpen(): void;
+  onFrame(frame: string): void;
+  /** Called once, when the connection fails, drops or is closed by either side. */
+  onClose(code: number): void;
+}
+
+export interface Socket {
+  send(frame: string): void;
+  close(): void;
+}
 
 /** The part of the WebSocket interface that React Native, browsers and the ws package share. */
 interface StandardWebSocket extends Socket {
@@ -7,7 +17,7 @@ interface StandardWebSocket extends Socket {
   addEventListener(type: 'close', listener: (event: { code: number }) => void): void;
 }
 
-/** Implements `Network.openSocket` for a standard WebSocket. */
+/** Adapts a standard WebSocket to `Socket`. */
 export function attachSocketListeners(
   webSocket: StandardWebSocket,
   listeners: SocketListeners,
