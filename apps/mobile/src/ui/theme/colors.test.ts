@@ -31,6 +31,7 @@ describe.each([
     ['danger', 'dangerTint'],
     ['danger', 'groupedBackground'],
     ['onFill', 'accentFill'],
+    ['secondaryOnFill', 'accentFill'],
     ['onFill', 'dangerFill'],
     ['onFill', 'toastFill'],
   ])('has readable %s on %s', (foreground, background) => {

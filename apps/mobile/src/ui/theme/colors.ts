@@ -8,6 +8,8 @@ export const LIGHT_COLORS = {
   secondaryText: '#5F6577',
   /** Text and icons on a `*Fill` colour, a gradient or a photo. */
   onFill: '#FFFFFF',
+  secondaryOnFill: '#E6EAFF',
+  tintOnFill: 'rgba(255, 255, 255, 0.11)',
   accent: '#3450E0',
   accentFill: '#3450E0',
   accentTint: '#E9EDFF',
@@ -23,8 +25,13 @@ export const LIGHT_COLORS = {
   pushToTalkTint: '#FFF0E6',
   inactiveFill: '#8D93A5',
   toastFill: '#232732',
+  /** Dark on light in both themes, because many scanners cannot read an inverted code. */
+  qrCode: '#12141C',
+  qrCodeBackground: '#FFFFFF',
   pressHighlight: 'rgba(18, 20, 28, 0.06)',
   backdrop: 'rgba(14, 16, 21, 0.45)',
+  /** Behind text and controls that lie on a photo. */
+  scrim: 'rgba(14, 16, 21, 0.62)',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -39,6 +46,8 @@ export const DARK_COLORS: Colors = {
   text: '#F2F3F7',
   secondaryText: '#9CA2B4',
   onFill: '#FFFFFF',
+  secondaryOnFill: '#E6EAFF',
+  tintOnFill: 'rgba(255, 255, 255, 0.11)',
   accent: '#93A4FF',
   accentFill: '#3D58E8',
   accentTint: '#1D2447',
@@ -54,6 +63,9 @@ export const DARK_COLORS: Colors = {
   pushToTalkTint: '#33200F',
   inactiveFill: '#666C80',
   toastFill: '#343949',
+  qrCode: '#12141C',
+  qrCodeBackground: '#FFFFFF',
   pressHighlight: 'rgba(242, 243, 247, 0.08)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
+  scrim: 'rgba(14, 16, 21, 0.62)',
 };
