@@ -29,6 +29,7 @@ export const LIGHT_COLORS = {
   qrCode: '#12141C',
   qrCodeBackground: '#FFFFFF',
   pressHighlight: 'rgba(18, 20, 28, 0.06)',
+  messageHighlight: 'rgba(52, 80, 224, 0.2)',
   backdrop: 'rgba(14, 16, 21, 0.45)',
   /** Behind text and controls that lie on a photo. */
   scrim: 'rgba(14, 16, 21, 0.62)',
@@ -66,6 +67,7 @@ export const DARK_COLORS: Colors = {
   qrCode: '#12141C',
   qrCodeBackground: '#FFFFFF',
   pressHighlight: 'rgba(242, 243, 247, 0.08)',
+  messageHighlight: 'rgba(147, 164, 255, 0.28)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   scrim: 'rgba(14, 16, 21, 0.62)',
 };
