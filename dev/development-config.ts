@@ -2,6 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
+import {
+  type Config as MediaConfig,
+  environmentSchema as mediaEnvironmentSchema,
+} from '@all-one/media-server/config';
 import { parseEnvironment } from '@all-one/node-service';
 import { type Config, environmentSchema } from '@all-one/server/config';
 
@@ -23,14 +27,32 @@ export function createDevelopmentConfig(databaseUrl: string, smtpUrl: string): C
   return parseEnvironment(environmentSchema, {
     HOST: ALL_INTERFACES_HOST,
     SECRET_KEY: loadOrCreateSecretKey(),
+    MEDIA_SECRET: loadOrCreateSecretKey(),
     ...process.env,
     DATABASE_URL: databaseUrl,
     SMTP_URL: smtpUrl,
   });
 }
 
+export function createDevelopmentMediaConfig(
+  { HOST, MEDIA_SECRET }: Config,
+  serverUrl: string,
+  port: number,
+): MediaConfig {
+  return mediaEnvironmentSchema.parse({
+    HOST,
+    MEDIA_SECRET,
+    SERVER_URL: serverUrl,
+    MEDIA_PUBLIC_URL: `ws://${getAnnouncedHost(HOST)}:${port}`,
+    MEDIA_PORT: port,
+    MEDIA_UDP_PORT: port,
+    MEDIA_UDP_HOST: getAnnouncedHost(HOST),
+  });
+}
+
 /** Returns the address at which a phone reaches a server that listens on `host`. */
 export function getAnnouncedHost(host: string): string {
+  if (host === 'localhost') return '127.0.0.1';
   if (host !== ALL_INTERFACES_HOST) return host;
   const addresses = Object.values(networkInterfaces()).flat();
   return (

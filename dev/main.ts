@@ -1,19 +1,26 @@
+import { startMediaServer } from '@all-one/media-server/start-media-server';
 import { createLogger, exitWithError, waitForShutdownSignal } from '@all-one/node-service';
 import { systemClock } from '@all-one/server/infrastructure/clock';
 import { startServer } from '@all-one/server/start-server';
 import getPort from 'get-port';
+import { cleanup as stopWebRtcThreads } from 'node-datachannel';
 import createPrettyStream from 'pino-pretty';
 import { copySqliteAssets } from '../scripts/copy-sqlite-assets';
 import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY } from '../scripts/run-expo';
 import { allowPreviewOrigins } from './allow-preview-origins';
 import { startControlServer } from './control-server';
 import { createDatabaseIfMissing, getDevelopmentDatabaseUrl } from './database';
-import { createDevelopmentConfig, getAnnouncedHost } from './development-config';
+import {
+  createDevelopmentConfig,
+  createDevelopmentMediaConfig,
+  getAnnouncedHost,
+} from './development-config';
 import { startExpoServer } from './expo-server';
 import { FakeSmtpServer } from './fakes/fake-smtp-server';
 import { printAddresses } from './print-addresses';
 import { loadSampleDataOnce } from './sample-data/load-sample-data';
 
+const MEDIA_PORT = 3001;
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
 const CONTROL_PORT = 8083;
@@ -34,6 +41,12 @@ async function main(): Promise<void> {
     extendApp: allowPreviewOrigins,
   });
   await loadSampleDataOnce(server.context);
+  const mediaPort = await getPort({ port: MEDIA_PORT, host: config.HOST });
+  const mediaServer = await startMediaServer({
+    config: createDevelopmentMediaConfig(config, server.url, mediaPort),
+    logger,
+    getTime: () => new Date(),
+  });
   const controlServer = await startControlServer(
     smtpServer,
     await getPort({ port: CONTROL_PORT, host: '127.0.0.1' }),
@@ -46,7 +59,7 @@ async function main(): Promise<void> {
     startExpoServer({
       projectDirectory: MOBILE_DIRECTORY,
       preferredPort: METRO_PORT,
-      isLoopbackOnly: ['127.0.0.1', 'localhost'].includes(announcedHost),
+      isLoopbackOnly: announcedHost === '127.0.0.1',
       environment: {},
     }),
     startExpoServer({
@@ -66,6 +79,8 @@ async function main(): Promise<void> {
   });
 
   await waitForShutdownSignal();
+  await mediaServer.stop();
+  stopWebRtcThreads();
   await Promise.all(
     [metro, preview, controlServer, server, smtpServer].map((service) => service.stop()),
   );

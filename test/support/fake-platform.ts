@@ -12,7 +12,10 @@ class FakeSqliteStore implements SqliteStore {
 
   async openDatabase() {
     this.database ??= new (await sqlitePromise).oo1.DB();
-    return { execute: async (sql, parameters) => this.queryRows(sql, parameters), close: async () => undefined };
+    return {
+      execute: async (sql, parameters) => this.queryRows(sql, parameters),
+      close: async () => undefined,
+    };
   }
 
   async deleteDatabase() {
@@ -21,7 +24,12 @@ class FakeSqliteStore implements SqliteStore {
   }
 
   queryRows(sql: string, parameters: unknown[] = []) {
-    return this.database.exec({ sql, bind: parameters, rowMode: 'object', returnValue: 'resultRows' });
+    return this.database.exec({
+      sql,
+      bind: parameters,
+      rowMode: 'object',
+      returnValue: 'resultRows',
+    });
   }
 
   /** Returns the bytes of the database file, including free pages. Empty if it is deleted. */
@@ -53,6 +61,8 @@ export function createFakePlatform<DeviceNetwork extends Network>(network: Devic
     sqlite: new FakeSqliteStore(),
     secureStorage: new FakeSecureStorage(),
     files: new FakeFileStore(network),
+    /** `createMediaDevice` sets this for the tests that need audio. */
+    webRtc: null,
     deviceName: 'Test phone',
     generateUuid: randomUUID,
   } satisfies ClientPlatform;

@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createLogger } from '@all-one/node-service';
 import { type Config, environmentSchema } from '@all-one/server/config';
+import { storeSignInCode } from '@all-one/server/features/auth/sign-in-code-repository';
+import { hashSignInCode } from '@all-one/server/features/auth/sign-in-service';
 import type { Clock } from '@all-one/server/infrastructure/clock';
 import { type RunningServer, type ServerOptions, startServer } from '@all-one/server/start-server';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/database';
@@ -43,6 +45,7 @@ export class TestServer {
       DATABASE_URL: this.database.url,
       SMTP_URL: await this.smtp.start(),
       SECRET_KEY: randomBytes(32).toString('hex'),
+      MEDIA_SECRET: randomBytes(32).toString('hex'),
       PORT: 0,
       STORAGE_DIRECTORY: await mkdtemp(join(tmpdir(), 'all-one-storage-')),
       RATE_LIMIT_MULTIPLIER: 1000,
@@ -83,6 +86,13 @@ export class TestServer {
 
   advanceTime(durationMs: number) {
     this.timeOffsetMs += durationMs;
+  }
+
+  /** Makes `code` valid for `email` without sending an email, and returns it. */
+  async issueSignInCode(email: string, code = '123456') {
+    const { database, keys } = this.context;
+    await storeSignInCode(database, email, hashSignInCode(keys, email, code), this.getTime());
+    return code;
   }
 
   async queryRows(sql: string, parameters: unknown[] = []) {

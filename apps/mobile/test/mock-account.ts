@@ -1,4 +1,11 @@
-import type { Contact, Conversation, CurrentUser, Message, Profile } from '@all-one/protocol';
+import type {
+  Contact,
+  Conversation,
+  CurrentUser,
+  Device,
+  Message,
+  Profile,
+} from '@all-one/protocol';
 import { createErrorResponse, mockRoute } from './fake-api';
 
 export const TEST_USER: CurrentUser = {
@@ -19,6 +26,7 @@ const TOKENS = { accessToken: 'access-token', refreshToken: 'refresh-token' };
 
 export interface AccountData {
   user?: Partial<CurrentUser>;
+  devices?: Device[];
   contacts?: Contact[];
   blockedUsers?: Profile[];
   conversations?: Conversation[];
@@ -29,6 +37,7 @@ export interface AccountData {
 export function mockAccount({ user, ...lists }: AccountData = {}) {
   const account = {
     user: { ...TEST_USER, ...user },
+    devices: [],
     contacts: [],
     blockedUsers: [],
     conversations: [],
@@ -45,6 +54,8 @@ export function mockAccount({ user, ...lists }: AccountData = {}) {
   mockRoute('POST /v1/auth/revocations');
   mockRoute('GET /v1/me', () => account.user);
   mockRoute('PATCH /v1/me', ({ body }) => Object.assign(account.user, body));
+  mockRoute('GET /v1/calls', () => ({ calls: [] }));
+  mockRoute('GET /v1/devices', () => ({ devices: account.devices }));
   mockRoute('GET /v1/contacts', () => ({
     contacts: account.contacts,
     blockedUsers: account.blockedUsers,

@@ -4,7 +4,9 @@ import { deleteAccountContent } from './features/account-deletion/account-deleti
 import { deleteAttachmentFiles } from './features/attachments/attachment-files';
 import { deleteUnusedUpload } from './features/attachments/attachment-service';
 import { deleteExpiredSignInCodes } from './features/auth/sign-in-code-repository';
+import { CALL_DEADLINE_INTERVAL_MS, enforceCallDeadlines } from './features/calls/call-deadlines';
 import { deleteExpiredMessages, EXPIRY_INTERVAL_MS } from './features/messages/message-expiry';
+import { deleteTimedOutMediaServers } from './features/rooms/media-server-repository';
 import { startJobRunner } from './infrastructure/jobs';
 import type { ServerContext } from './infrastructure/server-context';
 
@@ -24,6 +26,15 @@ export async function startBackgroundWork(
   const stopExpiry = startPeriodicTask(logger, 'deleteExpiredMessages', EXPIRY_INTERVAL_MS, () =>
     deleteExpiredMessages(context),
   );
+  const stopCallDeadlines = startPeriodicTask(
+    logger,
+    'enforceCallDeadlines',
+    CALL_DEADLINE_INTERVAL_MS,
+    async () => {
+      await deleteTimedOutMediaServers(database);
+      await enforceCallDeadlines(context);
+    },
+  );
   const heartbeatTimer = setInterval(() => {
     for (const connection of connections.listConnections()) connection.sendHeartbeat();
   }, HEARTBEAT_INTERVAL_MS);
@@ -31,6 +42,7 @@ export async function startBackgroundWork(
   return async () => {
     clearInterval(heartbeatTimer);
     await stopExpiry();
+    await stopCallDeadlines();
     await jobRunner.stop();
   };
 }

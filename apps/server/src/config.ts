@@ -1,5 +1,12 @@
-import { logLevelSchema, portSchema, secretSchema } from '@all-one/node-service';
+import {
+  deriveMediaKeys,
+  logLevelSchema,
+  portSchema,
+  secretSchema,
+  StartupError,
+} from '@all-one/node-service';
 import { z } from 'zod';
+import type { MediaSettings } from './infrastructure/server-context';
 
 export const environmentSchema = z.object({
   DATABASE_URL: z.string('expected a postgres:// URL').regex(/^postgres(ql)?:\/\//),
@@ -22,6 +29,20 @@ export const environmentSchema = z.object({
 });
 
 export type Config = z.infer<typeof environmentSchema>;
+
+export function createMediaSettings({
+  MEDIA_SECRET,
+  TURN_URLS,
+  TURN_SECRET,
+}: Config): MediaSettings | null {
+  if (Boolean(TURN_URLS) !== Boolean(TURN_SECRET)) {
+    throw new StartupError(
+      'Invalid configuration. Set both TURN_URLS and TURN_SECRET, or neither.',
+    );
+  }
+  const turn = TURN_URLS && TURN_SECRET ? { urls: TURN_URLS, secret: TURN_SECRET } : null;
+  return MEDIA_SECRET ? { keys: deriveMediaKeys(MEDIA_SECRET), turn } : null;
+}
 
 /** Defaults to the SMTP account's own address, the one sender that every provider accepts. */
 export function getMailSender({ MAIL_FROM, SMTP_URL }: Config): string {

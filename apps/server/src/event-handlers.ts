@@ -15,7 +15,10 @@ async function handleEvent(
     case 'messagesChanged':
       if (event.deliveredByProcessId === context.processId) return;
       return deliverMessages(context, event.messageIds, event.sourceConnectionId);
+    case 'roomAccessChanged':
+      return services.controlSockets.sendAccessChange({ userIds: event.userIds });
     case 'devicesRevoked':
+      services.controlSockets.sendAccessChange({ userIds: [event.userId] });
       return context.connections.closeRevokedConnections(event.userId, event.deviceId);
     case 'presenceChanged':
       return services.presenceSubscriptions.handlePresenceChange(event.userIds);
@@ -25,6 +28,9 @@ async function handleEvent(
 export function createEventHandlers(context: ServerContext, services: Services): EventHandlers {
   return {
     onEvent: (event) => handleEvent(context, services, event),
-    onEventsLost: () => context.connections.closeAllConnections(),
+    onEventsLost() {
+      context.connections.closeAllConnections();
+      services.controlSockets.closeAllSockets();
+    },
   };
 }

@@ -4,6 +4,8 @@ import { registerAttachmentRoutes } from './features/attachments/attachment-rout
 import { registerAuthRoutes } from './features/auth/auth-routes';
 import { registerDeviceRoutes } from './features/auth/device-routes';
 import { requireAccessToken } from './features/auth/require-access-token';
+import { handleCallRoomReport } from './features/calls/call-room-reports';
+import { registerCallRoutes } from './features/calls/call-routes';
 import { registerContactRoutes } from './features/contacts/contact-routes';
 import { isGroupPhotoOfMember } from './features/conversations/conversation-repository';
 import { registerConversationRoutes } from './features/conversations/conversation-routes';
@@ -11,10 +13,15 @@ import { registerMembershipRoutes } from './features/memberships/membership-rout
 import { isInVisibleMessage } from './features/messages/message-access';
 import { registerMessageRoutes } from './features/messages/message-routes';
 import { registerReportRoutes } from './features/reports/report-routes';
+import {
+  registerMediaServerRoutes,
+  requireMediaServerToken,
+} from './features/rooms/media-server-routes';
 import { isAvatar } from './features/users/user-repository';
 import { registerUserRoutes } from './features/users/user-routes';
 import type { App } from './infrastructure/http/create-app';
 import type { ServerContext } from './infrastructure/server-context';
+import type { Services } from './services';
 
 /** The access check for downloads: a user can read an attachment of anything that they can see. */
 async function canReadAttachment(
@@ -41,13 +48,23 @@ function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
   registerMembershipRoutes(app, context);
   registerMessageRoutes(app, context);
   registerConversationRoutes(app, context);
+  registerCallRoutes(app, context);
   registerReportRoutes(app, context);
   registerAccountDeletionRoutes(app, context);
+}
+
+function registerInternalRoutes(app: App, context: ServerContext, services: Services): void {
+  requireMediaServerToken(app, context);
+  registerMediaServerRoutes(app, context, services.controlSockets, {
+    call: handleCallRoomReport,
+    'push-to-talk': (_context, _report, memberGrants) => Promise.resolve(memberGrants),
+  });
 }
 
 export function registerHttpRoutes(
   app: App,
   context: ServerContext,
+  services: Services,
   assertReady: () => void,
 ): void {
   app.get('/health', { logLevel: 'warn' }, () => {
@@ -55,6 +72,15 @@ export function registerHttpRoutes(
     return { status: 'ready' };
   });
   registerAuthRoutes(app, context);
+  app.register((internalScope, _options, done) => {
+    // A control socket that opened while events are being lost would miss removals.
+    internalScope.addHook('preHandler', (_request, _reply, next) => {
+      assertReady();
+      next();
+    });
+    registerInternalRoutes(internalScope, context, services);
+    done();
+  });
   app.register((authenticatedScope, _options, done) => {
     registerAuthenticatedRoutes(authenticatedScope, context);
     done();

@@ -1,6 +1,7 @@
 import { MessageWriter } from './features/messages/message-writer';
 import { PresencePublisher } from './features/presence/presence-publisher';
 import { PresenceSubscriptions } from './features/presence/presence-subscriptions';
+import { ControlSockets } from './features/rooms/control-sockets';
 import type { ServerContext } from './infrastructure/server-context';
 
 /** The parts of features that keep state in this process. All other feature code is functions. */
@@ -8,6 +9,7 @@ export interface Services {
   messageWriter: MessageWriter;
   presencePublisher: PresencePublisher;
   presenceSubscriptions: PresenceSubscriptions;
+  controlSockets: ControlSockets;
 }
 
 export function createServices(context: ServerContext): Services {
@@ -15,5 +17,6 @@ export function createServices(context: ServerContext): Services {
     messageWriter: new MessageWriter(context),
     presencePublisher: new PresencePublisher(context),
     presenceSubscriptions: new PresenceSubscriptions(context.database),
+    controlSockets: new ControlSockets(),
   };
 }

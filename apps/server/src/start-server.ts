@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type Logger, StartupError } from '@all-one/node-service';
 import { startBackgroundWork } from './background-work';
-import { type Config, getMailSender } from './config';
+import { type Config, createMediaSettings, getMailSender } from './config';
 import { createEventHandlers } from './event-handlers';
 import { registerHttpRoutes } from './http-routes';
 import type { Clock } from './infrastructure/clock';
@@ -45,6 +45,7 @@ function createContext({ config, clock, logger }: ServerOptions): ServerContext 
     pool,
     keys,
     database: createDatabase(pool),
+    media: createMediaSettings(config),
     storage: createDiskStorage(config.STORAGE_DIRECTORY),
     mailer: createSmtpMailer(config.SMTP_URL, getMailSender(config)),
     rateLimiter: new RateLimiter(pool, keys.rateLimit, config.RATE_LIMIT_MULTIPLIER),
@@ -80,7 +81,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const app = createApp(logger, config.TRUSTED_PROXIES);
   options.extendApp?.(app);
   await registerSocketRoute(app, context, createSocketHandlers(context, services, assertReady));
-  registerHttpRoutes(app, context, assertReady);
+  registerHttpRoutes(app, context, services, assertReady);
   const url = await startListening(app, config);
 
   return {

@@ -1,8 +1,8 @@
+import { NetworkError } from '@all-one/common';
 import { ApiError, type ErrorCode, hasErrorCode } from '@all-one/protocol';
 
-/** The request got no answer from the server. It may or may not have taken effect. */
-export class NetworkError extends Error {
-  override readonly name = 'NetworkError';
+export class MicrophoneDeniedError extends Error {
+  override readonly name = 'MicrophoneDeniedError';
 }
 
 /** The session was closed or signed out while the operation was pending. */
@@ -11,10 +11,12 @@ export class SessionClosedError extends Error {
 }
 
 /** The server's error codes, and the failures that only the device can detect. */
-export type FailureCode = ErrorCode | 'network_error' | 'send_timeout' | 'unexpected_error';
+export type FailureCode =
+  ErrorCode | 'network_error' | 'send_timeout' | 'microphone_denied' | 'unexpected_error';
 
 export function getFailureCode(error: unknown): FailureCode {
   if (error instanceof ApiError) return error.code;
+  if (error instanceof MicrophoneDeniedError) return 'microphone_denied';
   return error instanceof NetworkError ? 'network_error' : 'unexpected_error';
 }
 

@@ -11,6 +11,10 @@ export type SessionEventMap = {
   draftChanged: { conversationId: string };
   connectionChanged: undefined;
   uploadProgressChanged: undefined;
+  /** The active calls or the call history changed. */
+  callsChanged: undefined;
+  /** This device's incoming or current call changed. */
+  currentCallChanged: undefined;
   typingChanged: undefined;
   presenceChanged: undefined;
   /** Emitted synchronously when messages may have expired, before they are purged. */

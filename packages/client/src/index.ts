@@ -3,6 +3,7 @@ export {
   type CancelTimer,
   type Clock,
   coalesceRuns,
+  NetworkError,
   type Socket,
   type SocketListeners,
   systemClock,
@@ -13,11 +14,13 @@ export { parseServerUrl } from './auth/server-url';
 export type { MessageImage } from './cache/outbox-store';
 export { matchesSearchQuery, normalizeSearchText, splitSearchTerms } from './cache/search-text';
 export type { UnreadRange } from './cache/unread-store';
+export type { CallHistoryEntry } from './calls/call-history';
+export type { CurrentCall, LocalCallEndReason } from './calls/call-participation';
 export { findConversationProfile, findPeerProfile } from './conversations/conversation-profiles';
 export type { GroupChanges, NewGroup } from './conversations/conversation-service';
 export type { ConversationSummary } from './conversations/conversation-summaries';
 export type { Typist } from './conversations/typing-tracker';
-export { type FailureCode, getFailureCode, NetworkError, SessionClosedError } from './errors';
+export { type FailureCode, getFailureCode, SessionClosedError } from './errors';
 export type { SessionEventMap } from './events';
 export type { LocalImage } from './files/upload-image';
 export {

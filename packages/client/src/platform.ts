@@ -1,4 +1,5 @@
 import type { Socket, SocketListeners } from '@all-one/common';
+import type { WebRtc } from '@all-one/room-client';
 
 /** The device capabilities that the client needs. The app's entry point supplies them. */
 export interface ClientPlatform {
@@ -6,6 +7,7 @@ export interface ClientPlatform {
   secureStorage: SecureStorage;
   files: FileStore;
   network: Network;
+  webRtc: WebRtc;
   /** The name that Settings shows for this device, such as "Pixel 9". */
   deviceName: string;
   /** Returns a version 4 UUID from a cryptographically secure generator. */

@@ -1,6 +1,6 @@
-import type { Clock } from '@all-one/common';
+import { type Clock, NetworkError } from '@all-one/common';
 import type { Cache } from './cache/cache';
-import { NetworkError, SessionClosedError } from './errors';
+import { SessionClosedError } from './errors';
 import type { SessionEvents } from './events';
 import type { ClientPlatform } from './platform';
 import type { ApiClient } from './transport/api-client';

@@ -7,6 +7,7 @@ import type { Credentials } from './auth/credentials';
 import { TokenManager } from './auth/token-manager';
 import type { Cache } from './cache/cache';
 import { saveValue } from './cache/value-store';
+import { CallService } from './calls/call-service';
 import { ConversationService } from './conversations/conversation-service';
 import { PresenceTracker } from './conversations/presence-tracker';
 import { TypingTracker } from './conversations/typing-tracker';
@@ -49,6 +50,7 @@ export class Session {
   readonly contacts: ContactService;
   readonly conversations: ConversationService;
   readonly messages: MessageService;
+  readonly calls: CallService;
   readonly readState: ReadStateSync;
   readonly typing: TypingTracker;
   readonly presence: PresenceTracker;
@@ -104,6 +106,7 @@ export class Session {
     const delivery = new OutboxDelivery(context, this.conversationSync, this.files, this.uploads);
     this.outbox = new Outbox(context, delivery);
 
+    this.calls = new CallService(context);
     this.account = new AccountService(context, this.accountSync, this.files);
     this.contacts = new ContactService(context, this.accountSync);
     this.conversations = new ConversationService(context, this.conversationSync, this.files);
@@ -129,6 +132,7 @@ export class Session {
 
   /** Stops all activity. The stored session remains for `AuthClient.restoreSession`. */
   async close(): Promise<void> {
+    this.calls.stop();
     this.connection.stop();
     this.tokens.close();
     this.outbox.stop();
@@ -162,6 +166,8 @@ export class Session {
       this.accountSync.refreshCurrentUser(),
       this.accountSync.refreshContacts(),
       this.conversationSync.refreshAllConversations(),
+      this.calls.sync.refreshAllCalls(),
+      this.calls.history.markSeenOnNewDevice(),
     ]);
     await this.readState.reportPendingPositions();
   }
@@ -175,6 +181,8 @@ export class Session {
         return this.accountSync.refreshCurrentUser();
       case 'contacts.changed':
         return this.accountSync.refreshContacts();
+      case 'call.changed':
+        return this.calls.sync.refreshCall(frame.callId);
       case 'conversation.changed':
         this.presence.reportPresence();
         return this.conversationSync.refreshConversation(frame.conversationId);

@@ -1,3 +1,4 @@
+export * from './convert-to-api-error';
 export * from './derive-key';
 export * from './environment';
 export * from './logger';

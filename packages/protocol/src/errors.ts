@@ -11,6 +11,9 @@ export const errorCodeSchema = z.enum([
   'not_found',
   'attachment_not_found',
   'group_full',
+  'call_full',
+  'already_in_call',
+  'call_ended',
   'message_has_ttl',
   'message_deleted',
   'message_expired',
@@ -20,6 +23,8 @@ export const errorCodeSchema = z.enum([
   'rate_limited',
   'internal_error',
   'mail_unavailable',
+  'media_not_configured',
+  'media_unavailable',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
@@ -34,6 +39,9 @@ export const HTTP_STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
   not_found: 404,
   attachment_not_found: 404,
   group_full: 409,
+  call_full: 409,
+  already_in_call: 409,
+  call_ended: 410,
   message_has_ttl: 409,
   message_deleted: 410,
   message_expired: 410,
@@ -43,6 +51,8 @@ export const HTTP_STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
   rate_limited: 429,
   internal_error: 500,
   mail_unavailable: 503,
+  media_not_configured: 409,
+  media_unavailable: 503,
 };
 
 export const errorBodySchema = z.object({

@@ -33,3 +33,13 @@ export const TYPING_INTERVAL_MS = 3 * SECOND_MS;
 export const TYPING_TIMEOUT_MS = 5 * SECOND_MS;
 /** The server sends a heartbeat frame to each socket at this interval. */
 export const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
+
+export const MAX_CALL_PARTICIPANTS = 8;
+export const CALL_RING_TIMEOUT_MS = 45 * SECOND_MS;
+/** A participant who has lost the media connection stays in the call for this long. */
+export const CALL_RECONNECT_TIMEOUT_MS = 30 * SECOND_MS;
+export const CALL_HISTORY_LENGTH = 200;
+
+export const ROOM_CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
+export const ROOM_HEARTBEAT_INTERVAL_MS = 2 * SECOND_MS;
+export const MAX_TRANSMISSION_DURATION_MS = 60 * SECOND_MS;

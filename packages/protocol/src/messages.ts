@@ -1,6 +1,7 @@
 import createEmojiPattern from 'emoji-regex';
 import { z } from 'zod';
 import { attachmentSchema } from './attachments';
+import { callEndReasonSchema } from './calls';
 import { MAX_MESSAGE_LENGTH } from './limits';
 import {
   conversationParamsSchema,
@@ -26,6 +27,12 @@ export const systemEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('member_left') }),
   z.object({ type: z.literal('owner_changed'), userId: idSchema }),
   z.object({ type: z.literal('ttl_changed'), ttlSeconds: ttlSecondsSchema }),
+  z.object({
+    type: z.literal('call_ended'),
+    endReason: callEndReasonSchema,
+    /** Null if nobody answered. */
+    durationSeconds: z.int().nullable(),
+  }),
 ]);
 export type SystemEvent = z.infer<typeof systemEventSchema>;
 

@@ -9,9 +9,10 @@ export const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 export const eventFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message.changed'), message: messageSchema }),
-  // These three name a resource to fetch again.
+  // These four name a resource to fetch again.
   z.object({ type: z.literal('me.changed') }),
   z.object({ type: z.literal('contacts.changed') }),
+  z.object({ type: z.literal('call.changed'), callId: idSchema }),
   conversationParamsSchema.extend({ type: z.literal('conversation.changed') }),
   conversationParamsSchema.extend({
     type: z.literal('conversation.read'),

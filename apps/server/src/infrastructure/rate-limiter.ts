@@ -19,6 +19,7 @@ export const RATE_LIMITS = {
   unknownNumbers: { maxCount: 30, windowMs: HOUR_MS, store: 'database' },
   conversationRequests: { maxCount: 30, windowMs: DAY_MS, store: 'database' },
   reports: { maxCount: 30, windowMs: DAY_MS, store: 'database' },
+  callInvitations: { maxCount: 120, windowMs: HOUR_MS, store: 'database' },
   uploads: { maxCount: 600, windowMs: HOUR_MS, store: 'database' },
   messageCommands: { maxCount: 600, windowMs: MINUTE_MS, store: 'memory' },
   statusCommands: { maxCount: 1200, windowMs: MINUTE_MS, store: 'memory' },

@@ -1,4 +1,4 @@
-import type { Logger } from '@all-one/node-service';
+import type { Logger, MediaKeys } from '@all-one/node-service';
 import type pg from 'pg';
 import type { Clock } from './clock';
 import type { Database } from './database/database';
@@ -7,6 +7,11 @@ import type { Mailer } from './mailer';
 import type { RateLimiter } from './rate-limiter';
 import type { SecretKeys } from './secret-keys';
 import type { ConnectionRegistry } from './socket/connection-registry';
+
+export interface MediaSettings {
+  keys: MediaKeys;
+  turn: { urls: string[]; secret: string } | null;
+}
 
 /** The dependencies that every feature shares. `startServer` builds them once per process. */
 export interface ServerContext {
@@ -17,6 +22,8 @@ export interface ServerContext {
   /** The pool behind `database`, for named prepared statements. */
   pool: pg.Pool;
   keys: SecretKeys;
+  /** Null if the operator runs no media server. */
+  media: MediaSettings | null;
   storage: FileStorage;
   mailer: Mailer;
   rateLimiter: RateLimiter;

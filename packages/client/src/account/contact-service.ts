@@ -8,12 +8,13 @@ import {
   profileSchema,
   type ReportRequest,
 } from '@all-one/protocol';
+import { listConversations } from '../cache/conversation-store';
 import { getContactList } from '../cache/value-store';
 import type { SessionContext } from '../session-context';
 import type { AccountSync } from '../sync/account-sync';
 import type { HttpRequest } from '../transport/http-client';
 
-/** Contacts, blocks, reports and other users' profiles. Only `getContactList` works offline. */
+/** Contacts, blocks, reports and other users' profiles. Only the cache reads work offline. */
 export class ContactService {
   constructor(
     private readonly context: SessionContext,
@@ -22,6 +23,14 @@ export class ContactService {
 
   getContactList(): Promise<ContactList> {
     return getContactList(this.context.cache.sql);
+  }
+
+  /** Finds a contact, a blocked user or a current or former member of any conversation. */
+  async findCachedProfile(userId: string): Promise<Profile | null> {
+    const { contacts, blockedUsers } = await this.getContactList();
+    const conversations = await listConversations(this.context.cache.sql);
+    const members = conversations.flatMap((item) => [...item.members, ...item.formerMembers]);
+    return [...members, ...contacts, ...blockedUsers].find(({ id }) => id === userId) ?? null;
   }
 
   fetchProfile(userId: string): Promise<Profile> {

@@ -103,6 +103,12 @@ export async function listOutdatedConversationIds(sql: Sql): Promise<string[]> {
   return rows.map((row) => row.id);
 }
 
+/** Whether any conversation still lacks its first page of messages. */
+export async function hasUnloadedConversation(sql: Sql): Promise<boolean> {
+  const rows = await sql`SELECT 1 FROM conversations WHERE revision_cursor IS NULL LIMIT 1`;
+  return rows.length > 0;
+}
+
 /** Lists the conversations whose local read position is ahead of the server's. */
 export async function listUnreportedReadIds(sql: Sql, userId: string): Promise<string[]> {
   const rows = await sql<{ id: string }>`

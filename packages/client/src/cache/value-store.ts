@@ -1,9 +1,12 @@
-import type { ContactList, CurrentUser } from '@all-one/protocol';
+import type { Call, ContactList, CurrentUser } from '@all-one/protocol';
 import type { Sql } from './cache';
 
 interface StoredValues {
   currentUser: CurrentUser;
   contactList: ContactList;
+  /** Newest first. */
+  endedCalls: Call[];
+  callHistorySeenAt: string;
   syncEpoch: string;
   serverTimeOffsetMs: number;
   /** The latest `expiresAt` among the messages that this device has purged. */

@@ -4,7 +4,13 @@ import {
   type CreateConversationRequest,
   type UpdateMembershipRequest,
 } from '@all-one/protocol';
-import { findCachedConversation, listConversations, saveDraft } from '../cache/conversation-store';
+import {
+  findCachedConversation,
+  hasUnloadedConversation,
+  listConversations,
+  saveDraft,
+} from '../cache/conversation-store';
+import { findValue } from '../cache/value-store';
 import type { FileCache } from '../files/file-cache';
 import { type LocalImage, uploadAvatar } from '../files/upload-image';
 import type { SessionContext } from '../session-context';
@@ -41,9 +47,21 @@ export class ConversationService {
     return listConversationSummaries(this.context);
   }
 
+  /** False on a new device until it has every conversation with its newest messages. */
+  async hasSynced(): Promise<boolean> {
+    const { sql } = this.context.cache;
+    return (await findValue(sql, 'syncEpoch')) !== null && !(await hasUnloadedConversation(sql));
+  }
+
   async findConversation(conversationId: string): Promise<Conversation | null> {
     const cached = await findCachedConversation(this.context.cache.sql, conversationId);
     return cached?.conversation ?? null;
+  }
+
+  async findDirectConversation(peerId: string): Promise<Conversation | null> {
+    const { cache, userId } = this.context;
+    const conversations = await listConversations(cache.sql);
+    return conversations.find((item) => findPeerProfile(item, userId)?.id === peerId) ?? null;
   }
 
   async getDraft(conversationId: string): Promise<string> {
@@ -59,9 +77,7 @@ export class ConversationService {
 
   /** Returns the id of the direct conversation with `peerId`. Works offline if it exists. */
   async openDirectConversation(peerId: string): Promise<string> {
-    const { cache, userId } = this.context;
-    const conversations = await listConversations(cache.sql);
-    const existing = conversations.find((item) => findPeerProfile(item, userId)?.id === peerId);
+    const existing = await this.findDirectConversation(peerId);
     return existing?.id ?? this.createConversation({ type: 'direct', memberIds: [peerId] });
   }
 

@@ -13,6 +13,8 @@ export interface ConversationSummary {
   lastMessage: LocalMessage | null;
   /** The time of the last message, even if that has since expired. */
   lastActivityAt: string;
+  /** The sequence of the newest cached message. Marking it read clears `unreadCount`. */
+  lastSequence: number;
   unreadCount: number;
   draft: string;
 }
@@ -76,6 +78,7 @@ export function listConversationSummaries({
         lastActivityAt: isPendingNewest
           ? pendingMessage.createdAt
           : (row.lastMessageAt ?? conversation.createdAt),
+        lastSequence: serverMessage?.sequence ?? 0,
         unreadCount: unreadCounts.get(row.id) ?? 0,
         draft: row.draft,
       };

@@ -1,3 +1,4 @@
+import { NetworkError } from '@all-one/common';
 import {
   ApiError,
   type Attachment,
@@ -6,7 +7,6 @@ import {
   MAX_IMAGE_BYTES,
   MINUTE_MS,
 } from '@all-one/protocol';
-import { NetworkError } from '../errors';
 import type { FileLocation, HttpResponse } from '../platform';
 import type { SessionContext } from '../session-context';
 import { assertSuccess, parseResponse } from '../transport/http-client';

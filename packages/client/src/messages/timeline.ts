@@ -20,6 +20,8 @@ export interface TimelineState {
   hasNewer: boolean;
   /** The messages that were unread when the timeline opened. Reading them does not change it. */
   initialUnreadRange: UnreadRange | null;
+  /** The messages that are unread now, including any beyond the window. */
+  unreadCount: number;
 }
 
 const FULL_RANGE: SequenceRange = { fromSequence: 0, toSequence: null };
@@ -32,6 +34,7 @@ export class Timeline {
     hasOlder: false,
     hasNewer: false,
     initialUnreadRange: null,
+    unreadCount: 0,
   };
   private range: SequenceRange | null = null;
   private listener: (() => void) | null = null;
@@ -137,12 +140,14 @@ export class Timeline {
     else this.range ??= await this.selectInitialRange();
 
     const range = this.range ?? FULL_RANGE;
+    const unreadRange = await this.findUnreadRange();
     const messages = await readTimeline(this.context, cached.conversation, range);
     this.setState({
       isLoading: this.range === null,
       messages: reuseEqualItems(this.state.messages, messages, (message) => message.id),
       hasOlder: range.fromSequence > 0,
       hasNewer: range.toSequence !== null,
+      unreadCount: unreadRange?.messageCount ?? 0,
     });
     for (const { replyToId, quotedMessage } of messages) {
       if (replyToId && !quotedMessage)
@@ -151,15 +156,20 @@ export class Timeline {
   });
 
   private async selectInitialRange(): Promise<SequenceRange> {
-    const { cache, serverClock, userId } = this.context;
-    const now = serverClock.getTimestamp();
-    const [unreadRange] = await listUnreadRanges(cache.sql, [this.conversationId], userId, now);
-    this.setState({ initialUnreadRange: unreadRange ?? null });
+    const unreadRange = await this.findUnreadRange();
+    this.setState({ initialUnreadRange: unreadRange });
 
     const sequence = this.anchorMessageId
       ? await this.findSequence(this.anchorMessageId)
       : unreadRange?.firstSequence;
-    return getRangeAround(cache.sql, this.conversationId, sequence);
+    return getRangeAround(this.context.cache.sql, this.conversationId, sequence);
+  }
+
+  private async findUnreadRange(): Promise<UnreadRange | null> {
+    const { cache, serverClock, userId } = this.context;
+    const now = serverClock.getTimestamp();
+    const [unreadRange] = await listUnreadRanges(cache.sql, [this.conversationId], userId, now);
+    return unreadRange ?? null;
   }
 
   private async findSequence(messageId: string): Promise<number | undefined> {

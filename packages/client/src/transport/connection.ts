@@ -1,7 +1,6 @@
-import { type CancelTimer, type Clock, getBackoffDelayMs } from '@all-one/common';
+import { type CancelTimer, type Clock, getBackoffDelayMs, NetworkError } from '@all-one/common';
 import type { Command, EventFrame, Message } from '@all-one/protocol';
 import type { TokenManager } from '../auth/token-manager';
-import { NetworkError } from '../errors';
 import type { Network, Unsubscribe } from '../platform';
 import { SocketChannel } from './socket-channel';
 

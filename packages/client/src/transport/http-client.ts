@@ -1,7 +1,6 @@
-import { type Clock, parseJson } from '@all-one/common';
+import { type Clock, NetworkError, parseJson } from '@all-one/common';
 import { ApiError, errorBodySchema, SECOND_MS } from '@all-one/protocol';
 import type { z } from 'zod';
-import { NetworkError } from '../errors';
 import type { HttpResponse, Network } from '../platform';
 
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;

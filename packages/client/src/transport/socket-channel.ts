@@ -1,4 +1,10 @@
-import { type CancelTimer, type Clock, parseJson } from '@all-one/common';
+import {
+  type CancelTimer,
+  type Clock,
+  NetworkError,
+  parseJson,
+  type Socket,
+} from '@all-one/common';
 import {
   ApiError,
   type AuthenticateFrame,
@@ -11,8 +17,7 @@ import {
   serverFrameSchema,
   UNAUTHORIZED_CLOSE_CODE,
 } from '@all-one/protocol';
-import { NetworkError } from '../errors';
-import type { Network, Socket } from '../platform';
+import type { Network } from '../platform';
 
 export const RESPONSE_TIMEOUT_MS = 15 * SECOND_MS;
 export const IDLE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + RESPONSE_TIMEOUT_MS;

@@ -1,3 +1,4 @@
+import { getBearerToken } from '../../infrastructure/http/bearer-token';
 import type { App } from '../../infrastructure/http/create-app';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { assertDeviceExists } from './device-service';
@@ -6,8 +7,7 @@ import { verifyAccessToken } from './tokens';
 /** Sets `request.caller` on every route of `app`, or answers 401 before the body is read. */
 export function requireAccessToken(app: App, context: ServerContext): void {
   app.addHook('onRequest', async (request) => {
-    const accessToken = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-    const caller = await verifyAccessToken(context, accessToken);
+    const caller = await verifyAccessToken(context, getBearerToken(request));
     await assertDeviceExists(context.database, caller);
     if (request.method !== 'GET')
       await context.rateLimiter.consumeLimit('writeRequests', caller.userId);

@@ -1,5 +1,5 @@
 import { signToken, verifyToken } from '@all-one/node-service';
-import { ACCESS_TOKEN_TTL_MS, ApiError, type Tokens } from '@all-one/protocol';
+import { ACCESS_TOKEN_TTL_MS, type Tokens } from '@all-one/protocol';
 import type { Caller } from '../../infrastructure/caller';
 import { addMilliseconds } from '../../infrastructure/clock';
 import type { ServerContext } from '../../infrastructure/server-context';

@@ -1,7 +1,11 @@
 import { ApiError } from '@all-one/protocol';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Database, Transaction } from '../../infrastructure/database/database';
-import { publishFrame, publishPresenceChange } from '../../infrastructure/events/publish-event';
+import {
+  publishEvents,
+  publishFrame,
+  publishPresenceChange,
+} from '../../infrastructure/events/publish-event';
 import { lockExistingUsers } from '../users/user-repository';
 
 type UserIdOperand = string | Expression<string>;
@@ -25,6 +29,7 @@ async function publishBlockChange(
 ): Promise<void> {
   await publishFrame(transaction, [blockerId], { type: 'contacts.changed' });
   await publishPresenceChange(transaction, [blockerId, blockedId]);
+  await publishEvents(transaction, [{ type: 'roomAccessChanged', userIds: [blockerId] }]);
 }
 
 export async function blockUser(

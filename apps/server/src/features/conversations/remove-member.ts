@@ -1,5 +1,6 @@
 import { ApiError } from '@all-one/protocol';
 import type { Transaction } from '../../infrastructure/database/database';
+import { publishEvents } from '../../infrastructure/events/publish-event';
 import type { ServerContext } from '../../infrastructure/server-context';
 import {
   assertGroupOwner,
@@ -24,6 +25,7 @@ async function endMembership(
   const { conversationId, userId } = membership;
   const memberIds = await listMemberIds(transaction, conversationId);
   await publishConversationChange(transaction, conversationId, memberIds);
+  await publishEvents(transaction, [{ type: 'roomAccessChanged', userIds: [userId] }]);
 
   const successorId = memberIds.find((memberId) => memberId !== userId);
   if (!successorId) return deleteConversation(transaction, conversationId);

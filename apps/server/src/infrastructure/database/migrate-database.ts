@@ -3,6 +3,7 @@ import type { Database } from './database';
 import { INFRASTRUCTURE_MIGRATION } from './migrations/0001-infrastructure';
 import { ACCOUNTS_MIGRATION } from './migrations/0002-accounts';
 import { CONVERSATIONS_MIGRATION } from './migrations/0003-conversations';
+import { CALLS_MIGRATION } from './migrations/0004-calls';
 
 function createMigration(statements: string): Migration {
   return { up: async (database) => void (await sql.raw(statements).execute(database)) };
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   '0001-infrastructure': createMigration(INFRASTRUCTURE_MIGRATION),
   '0002-accounts': createMigration(ACCOUNTS_MIGRATION),
   '0003-conversations': createMigration(CONVERSATIONS_MIGRATION),
+  '0004-calls': createMigration(CALLS_MIGRATION),
 };
 
 /** Applies pending migrations in one transaction, under a lock that other servers wait for. */

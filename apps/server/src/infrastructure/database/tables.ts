@@ -1,4 +1,7 @@
 import type {
+  Call,
+  CallEndReason,
+  CallParticipant,
   Conversation,
   Member,
   Message,
@@ -98,4 +101,26 @@ export interface Tables {
     deletedAt: Date | null;
   };
   expiredMessages: { id: string };
+  mediaServers: { id: string; url: string; heartbeatAt: Generated<Date> };
+  rooms: { id: string; conversationId: string; mediaServerId: string };
+  calls: {
+    id: Generated<string>;
+    conversationId: string;
+    initiatorId: string;
+    state: Call['state'];
+    endReason: CallEndReason | null;
+    createdAt: Date;
+    answeredAt: Date | null;
+    endedAt: Date | null;
+  };
+  callParticipants: {
+    callId: string;
+    userId: string;
+    inviterId: string;
+    state: CallParticipant['state'];
+    deviceId: string | null;
+    deadlineAt: Date | null;
+    isSilenced: boolean;
+    isHidden: boolean;
+  };
 }

@@ -18,6 +18,7 @@ export type ServerEvent =
       deliveredByProcessId?: string;
     }
   | { type: 'devicesRevoked'; userId: string; deviceId: string | null }
+  | { type: 'roomAccessChanged'; userIds: string[] }
   | { type: 'presenceChanged'; userIds: string[] };
 
 export function splitIdsIntoChunks(ids: string[]): string[][] {

@@ -1,3 +1,4 @@
+import { convertToApiError } from '@all-one/node-service';
 import {
   ApiError,
   HTTP_STATUS_BY_ERROR_CODE,
@@ -22,7 +23,6 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type { Caller } from '../caller';
-import { convertToApiError } from '../convert-to-api-error';
 
 /** Long enough for the largest image on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 15 * MINUTE_MS;

@@ -1,4 +1,5 @@
 import type { Socket } from 'node:net';
+import { convertToApiError } from '@all-one/node-service';
 import {
   ApiError,
   authenticateFrameSchema,
@@ -13,7 +14,6 @@ import {
 } from '@all-one/protocol';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../caller';
-import { convertToApiError } from '../convert-to-api-error';
 import type { ServerContext } from '../server-context';
 import { RETRY_CLOSE_CODE } from './connection-registry';
 import { SocketConnection } from './socket-connection';

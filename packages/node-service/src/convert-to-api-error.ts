@@ -1,5 +1,5 @@
-import type { Logger } from '@all-one/node-service';
 import { ApiError } from '@all-one/protocol';
+import type { Logger } from './logger';
 
 /** Logs an unexpected error and replaces it, so that its details never reach a client. */
 export function convertToApiError(error: unknown, logger: Pick<Logger, 'error'>): ApiError {

@@ -1,0 +1,48 @@
+import type { AudioPacket } from '../webrtc/audio-packet';
+
+const SPEECH_THRESHOLD_DECIBELS = -45;
+/** Bridges the pauses between words, so that the speaking indicator does not flicker. */
+const SPEECH_HOLD_MS = 600;
+/** A client sends packets also while it is silent or muted, so a gap means a network problem. */
+const INTERRUPTION_TIMEOUT_MS = 1500;
+
+/** The state of one call participant's microphone. */
+export class CallSource {
+  isMuted = false;
+  isSpeaking = false;
+  isInterrupted = false;
+  /** Replaced at each unmute, which makes receivers map the timestamps anew. */
+  sourceKey = {};
+  private lastSpeechTimeMs = -Infinity;
+  private readonly interruptionTimer = setTimeout(
+    () => this.updateState(false, true),
+    INTERRUPTION_TIMEOUT_MS,
+  );
+
+  constructor(private readonly onChange: () => void) {}
+
+  recordPacket({ levelDecibels = -Infinity }: AudioPacket): void {
+    const timeMs = performance.now();
+    if (levelDecibels > SPEECH_THRESHOLD_DECIBELS) this.lastSpeechTimeMs = timeMs;
+    this.interruptionTimer.refresh();
+    this.updateState(!this.isMuted && timeMs - this.lastSpeechTimeMs < SPEECH_HOLD_MS, false);
+  }
+
+  setMuted(isMuted: boolean): void {
+    if (isMuted === this.isMuted) return;
+    this.isMuted = isMuted;
+    this.sourceKey = {};
+    this.onChange();
+  }
+
+  stop(): void {
+    clearTimeout(this.interruptionTimer);
+  }
+
+  private updateState(isSpeaking: boolean, isInterrupted: boolean): void {
+    if (isSpeaking === this.isSpeaking && isInterrupted === this.isInterrupted) return;
+    this.isSpeaking = isSpeaking;
+    this.isInterrupted = isInterrupted;
+    this.onChange();
+  }
+}

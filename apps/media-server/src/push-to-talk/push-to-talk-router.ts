@@ -1,0 +1,87 @@
+import type { RoomCommand, RoomParticipant } from '@all-one/protocol';
+import type { AudioRouter } from '../rooms/audio-router';
+import type { Participant } from '../rooms/participant';
+import type { AudioPacket } from '../webrtc/audio-packet';
+import { ListenerStream } from './listener-stream';
+import type { RecordingSpool } from './recording-spool';
+import { Transmission } from './transmission';
+
+/** Owns a conversation's speaker lock. Only its holder is forwarded and recorded. */
+export class PushToTalkRouter implements AudioRouter {
+  private readonly streams = new Map<Participant, ListenerStream>();
+  private transmission: Transmission | null = null;
+
+  constructor(
+    private readonly conversationId: string,
+    private readonly spool: RecordingSpool,
+    private readonly onSpeakerChange: () => void,
+  ) {}
+
+  addParticipant(participant: Participant): void {
+    const stream = new ListenerStream(participant);
+    this.streams.set(participant, stream);
+    if (this.transmission) stream.startTransmission(this.transmission);
+  }
+
+  removeParticipant(participant: Participant): void {
+    this.streams.delete(participant);
+    if (this.transmission?.speaker === participant) this.transmission.end('speaker_lost');
+  }
+
+  handlePacket(source: Participant, packet: AudioPacket): void {
+    const { transmission } = this;
+    if (transmission?.speaker !== source) return;
+    const receivedPacket = transmission.addPacket(packet);
+    if (!receivedPacket) return;
+    for (const stream of this.streams.values()) stream.schedulePacket(transmission, receivedPacket);
+  }
+
+  handleCommand(source: Participant, command: RoomCommand): void {
+    if (command.type === 'transmission.start')
+      this.acquireSpeakerLock(source, command.messageId, command.ttlSeconds);
+    if (command.type === 'transmission.stop')
+      this.releaseSpeakerLock(source, command.messageId, command.isDiscarded);
+  }
+
+  describeParticipant(participant: Participant): RoomParticipant {
+    const isSpeaking = this.transmission?.speaker === participant;
+    return { userId: participant.userId, isSpeaking, isMuted: false, isInterrupted: false };
+  }
+
+  getActiveSpeakerId(): string | null {
+    return this.transmission?.speaker.userId ?? null;
+  }
+
+  private acquireSpeakerLock(
+    speaker: Participant,
+    messageId: string,
+    ttlSeconds: number | null,
+  ): void {
+    // A speaker who presses again at once must not be refused by their own release tail.
+    if (this.transmission?.speaker === speaker && this.transmission.isReleased)
+      this.transmission.end('released');
+    if (this.transmission) return speaker.sendFrame({ type: 'transmission.denied', messageId });
+
+    const { conversationId } = this;
+    const recording = this.spool.startRecording({
+      conversationId,
+      senderId: speaker.userId,
+      messageId,
+      ttlSeconds,
+    });
+    this.transmission = new Transmission(speaker, messageId, recording, () => {
+      this.transmission = null;
+      this.onSpeakerChange();
+    });
+    for (const stream of this.streams.values()) stream.startTransmission(this.transmission);
+    speaker.sendFrame({ type: 'transmission.granted', messageId });
+    this.onSpeakerChange();
+  }
+
+  private releaseSpeakerLock(speaker: Participant, messageId: string, isDiscarded: boolean): void {
+    const { transmission } = this;
+    if (transmission?.speaker !== speaker || transmission.messageId !== messageId) return;
+    if (isDiscarded) transmission.end('discarded');
+    else transmission.release();
+  }
+}

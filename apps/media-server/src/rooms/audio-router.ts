@@ -1,0 +1,14 @@
+import type { RoomCommand, RoomParticipant } from '@all-one/protocol';
+import type { AudioPacket } from '../webrtc/audio-packet';
+import type { Participant } from './participant';
+
+/** Decides who hears whom in one room. It sees only admitted and connected participants. */
+export interface AudioRouter {
+  addParticipant(participant: Participant): void;
+  removeParticipant(participant: Participant): void;
+  handlePacket(source: Participant, packet: AudioPacket): void;
+  /** Ignores the commands of the other room mode. */
+  handleCommand(source: Participant, command: RoomCommand): void;
+  describeParticipant(participant: Participant): RoomParticipant;
+  getActiveSpeakerId(): string | null;
+}

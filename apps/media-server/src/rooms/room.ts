@@ -1,0 +1,125 @@
+import { coalesceRuns } from '@all-one/common';
+import type { Logger } from '@all-one/node-service';
+import { ApiError, type RoomDescriptor } from '@all-one/protocol';
+import { CallRouter } from '../calls/call-router';
+import { PushToTalkRouter } from '../push-to-talk/push-to-talk-router';
+import type { RecordingSpool } from '../push-to-talk/recording-spool';
+import type { ServerApi } from '../server-link/server-api';
+import type { AudioRouter } from './audio-router';
+import type { Participant } from './participant';
+
+export interface RoomDependencies {
+  serverApi: ServerApi;
+  spool: RecordingSpool;
+  logger: Logger;
+}
+
+/** Tracks a room's participants, and keeps them equal to those whom the server allows. */
+export class Room {
+  readonly router: AudioRouter;
+  /** True while the server's view of the room is out of date, because a report failed. */
+  hasFailedReport = false;
+  private participants: Participant[] = [];
+
+  /** `onEmpty` is called once the server knows that the last participant has left. */
+  constructor(
+    private readonly descriptor: RoomDescriptor,
+    private readonly dependencies: RoomDependencies,
+    private readonly onEmpty: () => void,
+  ) {
+    this.router =
+      descriptor.mode === 'call'
+        ? new CallRouter(() => this.broadcastParticipants())
+        : new PushToTalkRouter(descriptor.conversationId, dependencies.spool, () =>
+            this.publishChange(),
+          );
+  }
+
+  /** Asks the server, because a token can outlive access. A refused participant is disconnected. */
+  admitParticipant(participant: Participant): Promise<void> {
+    this.participants
+      .find(({ participantId }) => participantId === participant.participantId)
+      ?.disconnect();
+    this.participants = [...this.participants, participant];
+    return this.reportState();
+  }
+
+  connectParticipant(participant: Participant): void {
+    participant.isConnected = true;
+    this.router.addParticipant(participant);
+    this.broadcastParticipants();
+  }
+
+  removeParticipant(participant: Participant): void {
+    const wasConnected = participant.isConnected;
+    participant.isConnected = false;
+    this.participants = this.participants.filter((item) => item !== participant);
+    if (wasConnected) this.router.removeParticipant(participant);
+    this.publishChange();
+  }
+
+  hasAnyUser(userIds: string[]): boolean {
+    return this.participants.some(({ userId }) => userIds.includes(userId));
+  }
+
+  scheduleReport(): void {
+    this.reportState().catch((error: unknown) => {
+      this.dependencies.logger.warn(
+        { err: error, roomId: this.descriptor.id },
+        'Room report failed',
+      );
+    });
+  }
+
+  private publishChange(): void {
+    this.broadcastParticipants();
+    this.scheduleReport();
+  }
+
+  /** While the server is unreachable, admitted participants keep their grants and their audio. */
+  private readonly reportState = coalesceRuns(async () => {
+    const { participants } = this;
+    this.hasFailedReport = false;
+    const grants = await this.dependencies.serverApi
+      .reportRoom({
+        room: this.descriptor,
+        participants: participants.map(({ participantId, userId }) => ({ participantId, userId })),
+        activeSpeakerId: this.router.getActiveSpeakerId(),
+      })
+      .catch((error: unknown) => {
+        this.hasFailedReport = true;
+        throw error;
+      });
+
+    for (const participant of participants) {
+      participant.grant =
+        grants.find((grant) => grant.participantId === participant.participantId) ?? null;
+    }
+    for (const participant of participants.filter(({ grant }) => grant === null)) {
+      participant.disconnect(
+        new ApiError('forbidden', `The participant has no access to roomId=${this.descriptor.id}`),
+      );
+    }
+    this.broadcastParticipants();
+    if (participants.length === 0 && this.participants === participants) this.onEmpty();
+  });
+
+  private broadcastParticipants(): void {
+    const entries = this.participants
+      .filter((participant) => participant.isConnected)
+      .map((participant) => ({
+        participant,
+        description: this.router.describeParticipant(participant),
+      }));
+
+    for (const { participant: receiver } of entries) {
+      const visibleEntries = entries.filter(
+        ({ participant, description }) =>
+          participant === receiver ||
+          (receiver.canReceiveFrom(participant) &&
+            (description.isSpeaking || !participant.grant?.isHidden)),
+      );
+      receiver.sendParticipantsIfChanged(visibleEntries.map((entry) => entry.description));
+    }
+  }
+}

@@ -1,0 +1,137 @@
+import { parseJson } from '@all-one/common';
+import { convertToApiError, type Logger } from '@all-one/node-service';
+import {
+  ApiError,
+  joinRoomFrameSchema,
+  ROOM_CONNECT_TIMEOUT_MS,
+  ROOM_HEARTBEAT_INTERVAL_MS,
+  roomCommandSchema,
+  type RoomTokenClaims,
+  TRACK_COUNT_BY_ROOM_MODE,
+} from '@all-one/protocol';
+import type { WebSocket } from 'ws';
+import type { Config } from '../config';
+import { PeerTransport } from '../webrtc/peer-transport';
+import { parseOffer } from '../webrtc/sdp';
+import { Participant, sendFrame } from './participant';
+import type { Room } from './room';
+import type { RoomRegistry } from './room-registry';
+
+const MAX_MISSED_PONG_COUNT = 3;
+// Per heartbeat interval. A client sends a few commands, and 50 or 100 packets a second.
+const MAX_COMMAND_COUNT = 100;
+const MAX_PACKET_COUNT = 1000;
+
+export interface SignallingDependencies {
+  config: Config;
+  logger: Logger;
+  rooms: RoomRegistry;
+  verifyRoomToken(token: string): Promise<RoomTokenClaims>;
+}
+
+/** One client's socket, from its join frame to its end. A failure ends only this session. */
+export class SignallingSession {
+  private transport: PeerTransport | null = null;
+  private membership: { room: Room; participant: Participant } | null = null;
+  private isClosed = false;
+  private missedPongCount = 0;
+  private commandCount = 0;
+  private packetCount = 0;
+  private readonly connectTimer = setTimeout(() => this.close(), ROOM_CONNECT_TIMEOUT_MS);
+  private readonly heartbeatTimer = setInterval(
+    () => this.sendHeartbeat(),
+    ROOM_HEARTBEAT_INTERVAL_MS,
+  );
+
+  constructor(
+    private readonly socket: WebSocket,
+    private readonly dependencies: SignallingDependencies,
+  ) {}
+
+  start(): void {
+    const { socket } = this;
+    socket.on('pong', () => (this.missedPongCount = 0));
+    socket.on('error', () => this.close());
+    socket.on('close', () => this.close());
+    socket.once('message', (joinData: Buffer) => {
+      socket.on('message', (data: Buffer) => this.handleCommand(data.toString()));
+      this.joinRoom(joinData.toString()).catch((error: unknown) => {
+        this.close(convertToApiError(error, this.dependencies.logger));
+      });
+    });
+  }
+
+  private async joinRoom(text: string): Promise<void> {
+    const frame = parseJson(joinRoomFrameSchema, text);
+    if (!frame)
+      throw new ApiError(
+        'invalid_request',
+        'The first frame must have type=join, token and offerSdp',
+      );
+    const claims = await this.dependencies.verifyRoomToken(frame.token);
+    const offer = parseOffer(frame.offerSdp, TRACK_COUNT_BY_ROOM_MODE[claims.room.mode]);
+    if (this.isClosed) return;
+
+    this.transport = new PeerTransport(this.dependencies.config);
+    const room = this.dependencies.rooms.findOrCreateRoom(claims.room);
+    const participant = new Participant(claims, this.socket, this.transport, (error) =>
+      this.close(error),
+    );
+    this.membership = { room, participant };
+    await room.admitParticipant(participant);
+    if (this.isClosed) return;
+
+    const answerSdp = await this.transport.acceptOffer(offer, {
+      onConnect: () => {
+        clearTimeout(this.connectTimer);
+        if (!this.isClosed) room.connectParticipant(participant);
+      },
+      onPacket: (packet) => {
+        if (participant.isConnected && ++this.packetCount <= MAX_PACKET_COUNT)
+          room.router.handlePacket(participant, packet);
+      },
+      onDisconnect: () => this.close(),
+    });
+    participant.sendFrame({ type: 'answer', answerSdp });
+  }
+
+  private handleCommand(text: string): void {
+    const command = parseJson(roomCommandSchema, text);
+    if (!command || !this.membership?.participant.isConnected) {
+      return this.close(
+        new ApiError(
+          'invalid_request',
+          'Expected a room command, after the first participants frame',
+        ),
+      );
+    }
+    if (++this.commandCount > MAX_COMMAND_COUNT) {
+      return this.close(
+        new ApiError(
+          'rate_limited',
+          `The limit is ${MAX_COMMAND_COUNT} commands in ${ROOM_HEARTBEAT_INTERVAL_MS} ms`,
+        ),
+      );
+    }
+    this.membership.room.router.handleCommand(this.membership.participant, command);
+  }
+
+  private sendHeartbeat(): void {
+    if (++this.missedPongCount > MAX_MISSED_PONG_COUNT) return this.socket.terminate();
+    this.commandCount = 0;
+    this.packetCount = 0;
+    this.socket.ping();
+    sendFrame(this.socket, { type: 'heartbeat' });
+  }
+
+  private close(error?: ApiError): void {
+    if (this.isClosed) return;
+    this.isClosed = true;
+    clearTimeout(this.connectTimer);
+    clearInterval(this.heartbeatTimer);
+    if (error) sendFrame(this.socket, { type: 'error', ...error.toBody() });
+    this.socket.close();
+    this.membership?.room.removeParticipant(this.membership.participant);
+    this.transport?.close();
+  }
+}

@@ -1,0 +1,41 @@
+import { deserializeAudioLevelIndication, RtpHeader, RtpPacket } from 'werift-rtp';
+import type { Offer } from './sdp';
+
+/** One Opus packet, with the RTP header fields that forwarding needs. */
+export interface AudioPacket {
+  sequenceNumber: number;
+  timestamp: number;
+  marker: boolean;
+  payload: Buffer;
+  /** The sender's measure of the loudness, from -127 (silence) to 0. */
+  levelDecibels?: number;
+}
+
+/** Returns null for RTCP, other codecs, padding and malformed packets. */
+export function parseAudioPacket(
+  buffer: Buffer,
+  {
+    opusPayloadType,
+    audioLevelExtensionId,
+  }: Pick<Offer, 'opusPayloadType' | 'audioLevelExtensionId'>,
+): AudioPacket | null {
+  try {
+    const { header, payload } = RtpPacket.deSerialize(buffer);
+    if (header.payloadType !== opusPayloadType || payload.length === 0) return null;
+    const extension = header.extensions.find(({ id }) => id === audioLevelExtensionId);
+    const levelDecibels = extension && -deserializeAudioLevelIndication(extension.payload).level;
+    const { sequenceNumber, timestamp, marker } = header;
+    return { sequenceNumber, timestamp, marker, payload, levelDecibels };
+  } catch {
+    return null;
+  }
+}
+
+export function serializeAudioPacket(
+  { sequenceNumber, timestamp, marker, payload }: AudioPacket,
+  payloadType: number,
+  ssrc: number,
+): Buffer {
+  const header = new RtpHeader({ sequenceNumber, timestamp, marker, payloadType, ssrc });
+  return new RtpPacket(header, payload).serialize();
+}

@@ -1,0 +1,80 @@
+import {
+  Audio,
+  type PeerConnection,
+  RtcpReceivingSession,
+  RtcpSrReporter,
+  RtpPacketizationConfig,
+  type Track,
+} from 'node-datachannel';
+import { RTP_EXTENSION_URI } from 'werift-rtp';
+import { type AudioPacket, parseAudioPacket, serializeAudioPacket } from './audio-packet';
+import { PacketRewriter } from './packet-rewriter';
+import type { Offer } from './sdp';
+
+const OPUS_CLOCK_RATE_HZ = 48_000;
+const OPUS_FORMAT_PARAMETERS = 'minptime=10;useinbandfec=1';
+
+export interface AudioTrackOptions {
+  offer: Offer;
+  mid: string;
+  ssrc: number;
+  /** Given only for the track that carries the client's microphone. */
+  onPacket: ((packet: AudioPacket) => void) | null;
+}
+
+/** One audio section of a peer connection. */
+export class AudioTrack {
+  private readonly track: Track;
+  private readonly rewriter = new PacketRewriter();
+
+  constructor(
+    connection: PeerConnection,
+    private readonly options: AudioTrackOptions,
+  ) {
+    const { offer, mid, ssrc, onPacket } = options;
+    const name = `audio-${ssrc}`;
+    const media = new Audio(mid, onPacket ? 'SendRecv' : 'SendOnly');
+    media.addOpusCodec(offer.opusPayloadType, OPUS_FORMAT_PARAMETERS);
+    media.addSSRC(ssrc, name, name, name);
+    if (offer.audioLevelExtensionId !== undefined) {
+      media.parseSdpLine(
+        `a=extmap:${offer.audioLevelExtensionId} ${RTP_EXTENSION_URI.audioLevelIndication}`,
+      );
+    }
+    this.track = connection.addTrack(media);
+
+    // Without RTCP reports the client never learns of packet loss, and leaves Opus FEC off.
+    const reporter = new RtcpSrReporter(
+      new RtpPacketizationConfig(ssrc, name, offer.opusPayloadType, OPUS_CLOCK_RATE_HZ),
+    );
+    if (onPacket) reporter.addToChain(new RtcpReceivingSession());
+    this.track.setMediaHandler(reporter);
+
+    // node-datachannel frees a track only from this callback.
+    this.track.onClosed(() => undefined);
+    this.track.onMessage((buffer) => {
+      const packet = onPacket && parseAudioPacket(buffer, offer);
+      if (packet) onPacket(packet);
+    });
+  }
+
+  /** `sourceKey` identifies one uninterrupted run of packets from one sender. */
+  sendPacket(sourceKey: object, packet: AudioPacket): void {
+    const rewritten = this.rewriter.rewritePacket(sourceKey, packet, performance.now());
+    if (!rewritten) return;
+    const { offer, ssrc } = this.options;
+    try {
+      this.track.sendMessageBinary(serializeAudioPacket(rewritten, offer.opusPayloadType, ssrc));
+    } catch {
+      // A native thread has closed the track. The connection's state change follows.
+    }
+  }
+
+  onOpen(callback: () => void): void {
+    this.track.onOpen(callback);
+  }
+
+  close(): void {
+    this.track.close();
+  }
+}

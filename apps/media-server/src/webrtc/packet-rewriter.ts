@@ -1,0 +1,63 @@
+import { randomInt } from 'node:crypto';
+import type { AudioPacket } from './audio-packet';
+
+export const FRAME_DURATION_MS = 20;
+export const FRAME_SAMPLE_COUNT = 960;
+
+interface SourceMapping {
+  sourceKey: object;
+  firstTimestamp: number;
+  sequenceOffset: number;
+  timestampOffset: number;
+}
+
+/** Compares 16-bit sequence numbers, which wrap around. */
+function isLaterSequenceNumber(first: number, second: number): boolean {
+  return ((first - second) << 16) >> 16 > 0;
+}
+
+/** Compares 32-bit timestamps, which wrap around. */
+function isEarlierTimestamp(first: number, second: number): boolean {
+  return ((first - second) | 0) < 0;
+}
+
+/**
+ * Joins the packets of successive sources into one RTP stream. Sequence numbers continue without a
+ * gap, and timestamps follow elapsed time: otherwise the receiver's jitter buffer grows.
+ */
+export class PacketRewriter {
+  private mapping: SourceMapping | null = null;
+  private latest = { sequenceNumber: randomInt(2 ** 15), timestamp: randomInt(2 ** 31), timeMs: 0 };
+
+  /** A new `sourceKey` starts a new mapping. Returns null for a packet that must be dropped. */
+  rewritePacket(sourceKey: object, packet: AudioPacket, timeMs: number): AudioPacket | null {
+    const previousMapping = this.mapping;
+    if (this.mapping?.sourceKey !== sourceKey)
+      this.mapping = this.createMapping(sourceKey, packet, timeMs);
+    const { firstTimestamp, sequenceOffset, timestampOffset } = this.mapping;
+    // A packet from before the mapping would reuse a sequence number of the previous source.
+    if (isEarlierTimestamp(packet.timestamp, firstTimestamp)) return null;
+
+    const sequenceNumber = (packet.sequenceNumber + sequenceOffset) & 0xffff;
+    const timestamp = (packet.timestamp + timestampOffset) >>> 0;
+    if (isLaterSequenceNumber(sequenceNumber, this.latest.sequenceNumber)) {
+      this.latest = { sequenceNumber, timestamp, timeMs };
+    }
+    const marker = packet.marker || this.mapping !== previousMapping;
+    return { sequenceNumber, timestamp, marker, payload: packet.payload };
+  }
+
+  private createMapping(sourceKey: object, packet: AudioPacket, timeMs: number): SourceMapping {
+    const elapsedFrameCount = Math.max(
+      1,
+      Math.round((timeMs - this.latest.timeMs) / FRAME_DURATION_MS),
+    );
+    return {
+      sourceKey,
+      firstTimestamp: packet.timestamp,
+      sequenceOffset: this.latest.sequenceNumber + 1 - packet.sequenceNumber,
+      timestampOffset:
+        this.latest.timestamp + elapsedFrameCount * FRAME_SAMPLE_COUNT - packet.timestamp,
+    };
+  }
+}

@@ -1,0 +1,82 @@
+import { randomInt } from 'node:crypto';
+import { ApiError } from '@all-one/protocol';
+import { PeerConnection } from 'node-datachannel';
+import type { Config } from '../config';
+import type { AudioPacket } from './audio-packet';
+import { AudioTrack } from './audio-track';
+import { announceAddress, type Offer } from './sdp';
+
+const FINAL_STATES = ['disconnected', 'failed', 'closed'];
+
+export interface TransportListeners {
+  onConnect: () => void;
+  onPacket: (packet: AudioPacket) => void;
+  onDisconnect: () => void;
+}
+
+/** One client's WebRTC connection. All connections share one UDP port. */
+export class PeerTransport {
+  private readonly connection: PeerConnection;
+  private readonly tracks: AudioTrack[] = [];
+
+  constructor(private readonly config: Config) {
+    this.connection = new PeerConnection('participant', {
+      iceServers: [],
+      bindAddress: config.MEDIA_UDP_HOST,
+      enableIceUdpMux: true,
+      portRangeBegin: config.MEDIA_UDP_PORT,
+      portRangeEnd: config.MEDIA_UDP_PORT,
+      disableAutoNegotiation: true,
+    });
+  }
+
+  /** Returns the answer's SDP, with all candidates. */
+  async acceptOffer(offer: Offer, listeners: TransportListeners): Promise<string> {
+    const { connection, config } = this;
+    connection.onStateChange((state) => {
+      if (FINAL_STATES.includes(state)) listeners.onDisconnect();
+    });
+    const gatheringComplete = new Promise<void>((resolve) => {
+      connection.onGatheringStateChange((state) => {
+        if (state === 'complete') resolve();
+      });
+    });
+
+    try {
+      this.addTracks(offer, listeners);
+      connection.setRemoteDescription(offer.sdp, 'offer');
+    } catch (error) {
+      throw new ApiError('invalid_request', `offerSdp was refused: ${String(error)}`);
+    }
+    connection.setLocalDescription('answer');
+    await gatheringComplete;
+
+    const answerSdp = connection.localDescription()?.sdp ?? '';
+    return config.MEDIA_ANNOUNCED_IP
+      ? announceAddress(answerSdp, config.MEDIA_ANNOUNCED_IP)
+      : answerSdp;
+  }
+
+  sendPacket(trackIndex: number, sourceKey: object, packet: AudioPacket): void {
+    this.tracks[trackIndex]?.sendPacket(sourceKey, packet);
+  }
+
+  close(): void {
+    for (const track of this.tracks) track.close();
+    this.connection.close();
+  }
+
+  private addTracks(offer: Offer, { onConnect, onPacket }: TransportListeners): void {
+    const firstSsrc = randomInt(1, 2 ** 31);
+    for (const [index, mid] of offer.mids.entries()) {
+      const options = {
+        offer,
+        mid,
+        ssrc: firstSsrc + index,
+        onPacket: index === 0 ? onPacket : null,
+      };
+      this.tracks.push(new AudioTrack(this.connection, options));
+    }
+    this.tracks[0]?.onOpen(onConnect);
+  }
+}

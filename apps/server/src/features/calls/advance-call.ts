@@ -1,0 +1,92 @@
+import { type CallEndReason, SECOND_MS } from '@all-one/protocol';
+import type { Transaction } from '../../infrastructure/database/database';
+import { publishEvents, publishFrame } from '../../infrastructure/events/publish-event';
+import { listMemberIds } from '../memberships/membership-repository';
+import { addSystemMessage } from '../messages/system-messages';
+import {
+  type CallRow,
+  listParticipants,
+  type ParticipantRow,
+  updateParticipant,
+} from './call-repository';
+import { getCallTransition } from './call-transition';
+
+export function isActiveParticipant({ state }: ParticipantRow): boolean {
+  return state === 'ringing' || state === 'joined';
+}
+
+/** Ends an active participant's part in the call, and removes them from its room. */
+export async function endParticipation(
+  transaction: Transaction,
+  participant: ParticipantRow,
+  unansweredState: 'missed' | 'declined' = 'missed',
+): Promise<void> {
+  const state = participant.state === 'joined' ? 'left' : unansweredState;
+  await updateParticipant(transaction, participant, { state, deviceId: null, deadlineAt: null });
+  if (state === 'left')
+    await publishEvents(transaction, [
+      { type: 'roomAccessChanged', userIds: [participant.userId] },
+    ]);
+}
+
+async function endCall(
+  transaction: Transaction,
+  call: CallRow,
+  participants: ParticipantRow[],
+  endReason: CallEndReason,
+  now: Date,
+): Promise<void> {
+  for (const participant of participants.filter(isActiveParticipant))
+    await endParticipation(transaction, participant);
+  await transaction
+    .updateTable('calls')
+    .set({ state: 'ended', endReason, endedAt: now })
+    .where('id', '=', call.id)
+    .execute();
+  await transaction.deleteFrom('rooms').where('id', '=', call.id).execute();
+
+  const durationSeconds =
+    call.answeredAt && Math.round((now.getTime() - call.answeredAt.getTime()) / SECOND_MS);
+  const initiator = { conversationId: call.conversationId, userId: call.initiatorId };
+  await addSystemMessage(
+    transaction,
+    initiator,
+    { type: 'call_ended', endReason, durationSeconds },
+    now,
+  );
+}
+
+/**
+ * Applies the state machine after a change to the participants, and tells the members. Requires
+ * the conversation's lock. `hasFailed` makes `failed` the reason if the call ends now.
+ */
+export async function advanceCall(
+  transaction: Transaction,
+  call: CallRow,
+  now: Date,
+  hasFailed = false,
+): Promise<void> {
+  const participants = await listParticipants(transaction, call.id);
+  const transition = getCallTransition(call.state, participants);
+  if (transition?.state === 'live') {
+    await transaction
+      .updateTable('calls')
+      .set({ state: 'live', answeredAt: now })
+      .where('id', '=', call.id)
+      .execute();
+  }
+  if (transition?.state === 'ended') {
+    await endCall(
+      transaction,
+      call,
+      participants,
+      hasFailed ? 'failed' : transition.endReason,
+      now,
+    );
+  }
+
+  const hiddenIds = participants.filter(({ isHidden }) => isHidden).map(({ userId }) => userId);
+  const memberIds = await listMemberIds(transaction, call.conversationId);
+  const recipientIds = memberIds.filter((userId) => !hiddenIds.includes(userId));
+  await publishFrame(transaction, recipientIds, { type: 'call.changed', callId: call.id });
+}

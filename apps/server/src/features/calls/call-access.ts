@@ -1,0 +1,80 @@
+import { ApiError, type Call, CALL_HISTORY_LENGTH } from '@all-one/protocol';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Caller } from '../../infrastructure/caller';
+import { type Database, matchAnyId } from '../../infrastructure/database/database';
+
+/** Returns those of `callIds` that `viewer` may see, newest first. */
+async function listVisibleCalls(
+  database: Database,
+  viewer: Caller,
+  callIds: string[],
+): Promise<Call[]> {
+  const rows = await database
+    .selectFrom('calls')
+    .innerJoin('memberships', 'memberships.conversationId', 'calls.conversationId')
+    .selectAll('calls')
+    .select((builder) =>
+      jsonArrayFrom(
+        builder
+          .selectFrom('callParticipants')
+          .selectAll('callParticipants')
+          .whereRef('callId', '=', 'calls.id')
+          .orderBy('userId'),
+      ).as('participants'),
+    )
+    .where('calls.id', '=', matchAnyId(callIds))
+    .where('memberships.userId', '=', viewer.userId)
+    .orderBy('createdAt', 'desc')
+    .execute();
+
+  return rows.flatMap((row) => {
+    const own = row.participants.find(({ userId }) => userId === viewer.userId);
+    const isVisible = own ? !own.isHidden : row.state !== 'ended';
+    if (!isVisible) return [];
+    return {
+      ...row,
+      createdAt: row.createdAt.toISOString(),
+      answeredAt: row.answeredAt?.toISOString() ?? null,
+      endedAt: row.endedAt?.toISOString() ?? null,
+      participants: row.participants.map(({ userId, state }) => ({ userId, state })),
+      ownParticipation: own
+        ? {
+            state: own.state,
+            inviterId: own.inviterId,
+            isSilenced: own.isSilenced,
+            isOnThisDevice: own.deviceId === viewer.deviceId,
+            deadlineAt: own.deadlineAt && new Date(own.deadlineAt).toISOString(),
+          }
+        : null,
+    };
+  });
+}
+
+/** The access check for calls. */
+export async function getCallForMember(
+  database: Database,
+  viewer: Caller,
+  callId: string,
+): Promise<Call> {
+  const [call] = await listVisibleCalls(database, viewer, [callId]);
+  if (!call) throw new ApiError('not_found', `callId=${callId} was not found`);
+  return call;
+}
+
+export async function listCalls(database: Database, viewer: Caller): Promise<Call[]> {
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM calls JOIN memberships USING (conversation_id)
+    WHERE user_id = ${viewer.userId} AND ended_at IS NULL
+    UNION (
+      SELECT id FROM calls JOIN call_participants ON call_id = id
+      WHERE user_id = ${viewer.userId} AND NOT is_hidden
+      ORDER BY created_at DESC LIMIT ${CALL_HISTORY_LENGTH}
+    )
+  `.execute(database);
+  return listVisibleCalls(
+    database,
+    viewer,
+    rows.map((row) => row.id),
+  );
+}

@@ -1,0 +1,46 @@
+import type { Selectable, Updateable } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+import type { Tables } from '../../infrastructure/database/tables';
+
+export type CallRow = Selectable<Tables['calls']>;
+export type ParticipantRow = Tables['callParticipants'];
+
+export function listParticipants(database: Database, callId: string): Promise<ParticipantRow[]> {
+  return database.selectFrom('callParticipants').selectAll().where('callId', '=', callId).execute();
+}
+
+export async function saveParticipant(
+  database: Database,
+  participant: ParticipantRow,
+): Promise<void> {
+  await database
+    .insertInto('callParticipants')
+    .values(participant)
+    .onConflict((conflict) => conflict.columns(['callId', 'userId']).doUpdateSet(participant))
+    .execute();
+}
+
+export async function updateParticipant(
+  database: Database,
+  { callId, userId }: ParticipantRow,
+  changes: Updateable<Tables['callParticipants']>,
+): Promise<void> {
+  await database
+    .updateTable('callParticipants')
+    .set(changes)
+    .where('callId', '=', callId)
+    .where('userId', '=', userId)
+    .execute();
+}
+
+export function findActiveCall(
+  database: Database,
+  conversationId: string,
+): Promise<CallRow | undefined> {
+  return database
+    .selectFrom('calls')
+    .selectAll()
+    .where('conversationId', '=', conversationId)
+    .where('endedAt', 'is', null)
+    .executeTakeFirst();
+}

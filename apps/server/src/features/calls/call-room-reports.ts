@@ -1,0 +1,37 @@
+import { CALL_RECONNECT_TIMEOUT_MS, type RoomGrant, type RoomReport } from '@all-one/protocol';
+import { sql } from 'kysely';
+import { addMilliseconds } from '../../infrastructure/clock';
+import { matchAnyId } from '../../infrastructure/database/database';
+import type { ServerContext } from '../../infrastructure/server-context';
+import { lockConversation } from '../memberships/membership-access';
+
+/** Admits the devices that have joined the call. Those not in the room get a deadline to return. */
+export function handleCallRoomReport(
+  { clock, database }: ServerContext,
+  { room }: RoomReport,
+  memberGrants: RoomGrant[],
+): Promise<RoomGrant[]> {
+  const presentDeviceIds = memberGrants.map((grant) => grant.participantId);
+  const deadlineAt = addMilliseconds(clock.now(), CALL_RECONNECT_TIMEOUT_MS);
+
+  return database.transaction().execute(async (transaction) => {
+    await lockConversation(transaction, room.conversationId);
+    const joinedRows = await transaction
+      .updateTable('callParticipants')
+      .set({
+        deadlineAt: sql`
+          CASE WHEN device_id = ${matchAnyId(presentDeviceIds)} THEN NULL
+          ELSE coalesce(deadline_at, ${deadlineAt}) END`,
+      })
+      .where('callId', '=', room.id)
+      .where('state', '=', 'joined')
+      .returning('deviceId')
+      .execute();
+    // The call has ended, and this report has restored its room's assignment.
+    if (joinedRows.length === 0)
+      await transaction.deleteFrom('rooms').where('id', '=', room.id).execute();
+    return memberGrants.filter((grant) =>
+      joinedRows.some((row) => row.deviceId === grant.participantId),
+    );
+  });
+}

@@ -1,0 +1,38 @@
+import type { MediaServerClaims } from '@all-one/protocol';
+import { sql } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+
+export const MEDIA_SERVER_TIMEOUT_SECONDS = 10;
+
+/** Registers the media server or renews its heartbeat. It replaces an earlier process at its URL. */
+export async function recordMediaServerHeartbeat(
+  database: Database,
+  { mediaServerId, url }: MediaServerClaims,
+): Promise<void> {
+  await database
+    .deleteFrom('mediaServers')
+    .where('url', '=', url)
+    .where('id', '!=', mediaServerId)
+    .execute();
+  await database
+    .insertInto('mediaServers')
+    .values({ id: mediaServerId, url })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ heartbeatAt: sql`now()` }))
+    .execute();
+}
+
+/** Also deletes its rooms, so that their next join assigns them anew. */
+export async function deleteMediaServer(database: Database, mediaServerId: string): Promise<void> {
+  await database.deleteFrom('mediaServers').where('id', '=', mediaServerId).execute();
+}
+
+export async function deleteTimedOutMediaServers(database: Database): Promise<void> {
+  await database
+    .deleteFrom('mediaServers')
+    .where(
+      'heartbeatAt',
+      '<',
+      sql<Date>`now() - make_interval(secs => ${MEDIA_SERVER_TIMEOUT_SECONDS})`,
+    )
+    .execute();
+}

@@ -1,0 +1,143 @@
+import type { CancelTimer } from '@all-one/common';
+import {
+  type ApiError,
+  type Call,
+  CALL_RECONNECT_TIMEOUT_MS,
+  type CallEndReason,
+  type ErrorCode,
+  ROOM_CONNECT_TIMEOUT_MS,
+  type RoomAccess,
+  type RoomParticipant,
+} from '@all-one/protocol';
+import type { MicrophoneTrack } from '@all-one/room-client';
+import { runInBackground, type SessionContext } from '../session-context';
+import { CallMedia } from './call-media';
+import { type CallTarget, requestJoin, requestLeave } from './call-requests';
+import type { CallSync } from './call-sync';
+
+/** `failed` means that audio never connected. An error code is the server's refusal to join. */
+export type LocalCallEndReason = CallEndReason | 'hung_up' | 'connection_lost' | ErrorCode;
+
+/** The call that this device is in, or has just left. */
+export interface CurrentCall {
+  conversationId: string;
+  /** Null until the server has answered. While its `state` is `ringing`, nobody else has joined. */
+  call: Call | null;
+  phase: 'connecting' | 'connected' | 'reconnecting' | 'ended';
+  endReason: LocalCallEndReason | null;
+  isMuted: boolean;
+  /** Those with a media connection. A participant who has joined but is not here is connecting. */
+  roomParticipants: RoomParticipant[];
+}
+
+/** This device's part in one call, from the first request to its end. */
+export class CallParticipation {
+  state: CurrentCall;
+  callId: string | null;
+  private readonly media: CallMedia;
+  private cancelTimeout?: CancelTimer;
+
+  constructor(
+    private readonly context: SessionContext,
+    private readonly sync: CallSync,
+    microphone: MicrophoneTrack,
+    { conversationId, callId }: CallTarget,
+  ) {
+    this.callId = callId;
+    const call = sync.getActiveCalls().find(({ id }) => id === callId) ?? null;
+    this.state = {
+      conversationId,
+      call,
+      phase: 'connecting',
+      endReason: null,
+      isMuted: false,
+      roomParticipants: [],
+    };
+    this.media = new CallMedia(context, microphone, {
+      fetchRoomAccess: () => this.fetchRoomAccess(),
+      onConnect: () => this.handleConnect(),
+      onDisconnect: () => this.handleDisconnect(),
+      onParticipants: (roomParticipants) => this.setState({ roomParticipants }),
+      onRefusal: (error) => runInBackground(context, this.handleRefusal(error)),
+    });
+  }
+
+  start(): void {
+    this.startTimeout(ROOM_CONNECT_TIMEOUT_MS, 'failed');
+    this.media.start();
+  }
+
+  isActive(): boolean {
+    return this.state.phase !== 'ended';
+  }
+
+  setMuted(isMuted: boolean): void {
+    if (!this.isActive()) return;
+    this.media.setMuted(isMuted);
+    this.setState({ isMuted });
+  }
+
+  /** Ends the call on this device at once. If the request is lost, the server's deadline applies. */
+  leave(endReason: LocalCallEndReason): void {
+    if (!this.isActive()) return;
+    this.end(endReason);
+    if (this.callId)
+      runInBackground(
+        this.context,
+        requestLeave(this.context.api, this.callId, endReason === 'failed'),
+      );
+  }
+
+  receiveCall(call: Call): void {
+    if (call.id !== this.callId) return;
+    this.setState({ call });
+    if (call.endReason) this.end(call.endReason);
+  }
+
+  private async fetchRoomAccess(): Promise<RoomAccess> {
+    const { conversationId } = this.state;
+    const { callId, room } = await requestJoin(this.context.api, {
+      conversationId,
+      callId: this.callId,
+    });
+    this.callId = callId;
+    runInBackground(this.context, this.sync.refreshCall(callId));
+    return room;
+  }
+
+  private handleConnect(): void {
+    this.cancelTimeout?.();
+    this.setState({ phase: 'connected' });
+  }
+
+  private handleDisconnect(): void {
+    if (this.state.phase !== 'connected') return;
+    this.startTimeout(CALL_RECONNECT_TIMEOUT_MS, 'connection_lost');
+    this.setState({ phase: 'reconnecting' });
+  }
+
+  /** A refusal usually means that the call has ended, and then the call has the better reason. */
+  private async handleRefusal(error: ApiError): Promise<void> {
+    try {
+      if (this.callId) await this.sync.refreshCall(this.callId);
+    } finally {
+      this.end(error.code);
+    }
+  }
+
+  private startTimeout(timeoutMs: number, endReason: LocalCallEndReason): void {
+    this.cancelTimeout = this.context.clock.startTimer(timeoutMs, () => this.leave(endReason));
+  }
+
+  private end(endReason: LocalCallEndReason): void {
+    if (!this.isActive()) return;
+    this.cancelTimeout?.();
+    this.media.stop();
+    this.setState({ phase: 'ended', endReason });
+  }
+
+  private setState(changes: Partial<CurrentCall>): void {
+    this.state = { ...this.state, ...changes };
+    this.context.events.emit('currentCallChanged');
+  }
+}
