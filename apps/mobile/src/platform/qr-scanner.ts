@@ -1,7 +1,8 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-export type PermissionStatus = 'granted' | 'denied';
+/** `undetermined` means that a request would show the system prompt. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
 export interface QrScannerViewProps {
   /** Called repeatedly for as long as a code is in view. */
