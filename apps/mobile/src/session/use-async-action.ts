@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../platform/services';
 import { logUnexpectedError } from './log-unexpected-error';
 
@@ -42,5 +42,6 @@ export function useAsyncAction<Arguments extends unknown[]>(
       });
   }
 
-  return { runAction, isPending, error, clearError: () => setError(undefined) };
+  const clearError = useCallback(() => setError(undefined), []);
+  return { runAction, isPending, error, clearError };
 }

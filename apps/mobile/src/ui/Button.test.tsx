@@ -19,3 +19,9 @@ it.each([{ isLoading: true }, { isDisabled: true }])('ignores a press when %j', 
 
   expect(onPress).not.toHaveBeenCalled();
 });
+
+it('announces aria-label in place of its label', () => {
+  renderView(<Button label="Unblock" aria-label="Unblock Sam" onPress={jest.fn()} />);
+
+  expect(screen.getByRole('button')).toHaveAccessibleName('Unblock Sam');
+});

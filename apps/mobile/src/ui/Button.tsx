@@ -19,6 +19,8 @@ const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground
 
 interface ButtonProps {
   label: string;
+  /** Replaces `label` for screen readers, where several buttons have the same one. */
+  'aria-label'?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: LucideIcon;
@@ -31,6 +33,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  'aria-label': accessibleName = label,
   onPress,
   variant = 'primary',
   icon,
@@ -43,7 +46,7 @@ export function Button({
   const { background, foreground } = VARIANT_COLORS[variant];
   return (
     <Pressable
-      aria-label={label}
+      aria-label={accessibleName}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

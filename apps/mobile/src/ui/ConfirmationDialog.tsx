@@ -5,17 +5,20 @@ import { InlineError } from './InlineError';
 import { Text } from './Text';
 import { createThemedStyles, FLOATING_SHADOW, RADII } from './theme';
 
-interface ConfirmationDialogProps {
+export interface ConfirmationState {
   isOpen: boolean;
-  title: string;
-  description: string;
-  confirmLabel: string;
-  isDestructive?: boolean;
   isConfirming?: boolean;
   /** Why the confirmed action failed. A toast would be hidden behind the dialog. */
   error?: string;
   onConfirm: () => void;
   onCancel: () => void;
+}
+
+interface ConfirmationDialogProps extends ConfirmationState {
+  title: string;
+  description: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
 }
 
 export function ConfirmationDialog({
