@@ -1,0 +1,25 @@
+import { createDevicePair, createTestDevice } from '@all-one/test-support/test-device';
+import { startTestServer } from '@all-one/test-support/test-server';
+import { afterAll, expect, it } from 'vitest';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+it("finds a conversation member's profile offline", async () => {
+  const { sender, recipient } = await createDevicePair(server);
+  sender.goOffline();
+
+  const profile = await sender.session.contacts.findCachedProfile(recipient.userId);
+
+  expect(profile).toMatchObject({ id: recipient.userId });
+});
+
+it("finds a contact's profile offline", async () => {
+  const [owner, contact] = await Promise.all([createTestDevice(server), createTestDevice(server)]);
+  await owner.session.contacts.addContact(contact.userId);
+  owner.goOffline();
+
+  const profile = await owner.session.contacts.findCachedProfile(contact.userId);
+
+  expect(profile).toMatchObject({ id: contact.userId });
+});
