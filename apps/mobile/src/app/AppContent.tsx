@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useEffect, type ReactElement } from 'react';
 import { AppearanceProvider } from '../features/appearance/AppearanceProvider';
+import { useContactLinkListener } from '../features/contacts/incoming-contact-link';
 import { useServices } from '../platform/services';
 import { sessionAtom } from '../session/session-atoms';
 import { useAppFonts } from '../ui/use-app-fonts';
@@ -17,6 +18,7 @@ export function AppContent(): ReactElement | null {
   const isReady = useAppFonts() && status !== 'loading';
 
   useSessionEffects(session);
+  useContactLinkListener();
   useEffect(() => {
     if (isReady) systemUi.hideSplashScreen();
   }, [isReady, systemUi]);

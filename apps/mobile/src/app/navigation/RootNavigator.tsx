@@ -1,8 +1,9 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { CodeEntryScreen } from '../../features/auth/CodeEntryScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
+import { useContactLinkNavigation } from '../../features/contacts/incoming-contact-link';
 import { CONTACT_SCREENS } from '../../features/contacts/screens';
 import { CONVERSATION_SCREENS } from '../../features/conversations/screens';
 import { MESSAGE_SCREENS } from '../../features/messages/screens';
@@ -10,6 +11,7 @@ import { SETTINGS_SCREENS } from '../../features/settings/screens';
 import { ProfileScreen } from '../../features/users/ProfileScreen';
 import { ProfileSetupScreen } from '../../features/users/ProfileSetupScreen';
 import { currentUserAtom } from '../../session/session-atoms';
+import type { RootStackParamList } from './routes';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './use-navigation-theme';
@@ -17,8 +19,11 @@ import { useNavigationTheme } from './use-navigation-theme';
 /** Each view draws its own header, so that its stories show the whole screen. */
 export function RootNavigator(): ReactElement {
   const user = useAtomValue(currentUserAtom);
+  const hasProfile = user !== null && user.displayName !== null;
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  useContactLinkNavigation(navigationRef, hasProfile);
   return (
-    <NavigationContainer theme={useNavigationTheme()}>
+    <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {!user && (
           <>
@@ -26,10 +31,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
           </>
         )}
-        {user && user.displayName === null && (
-          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
-        )}
-        {user && user.displayName !== null && (
+        {user && !hasProfile && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+        {hasProfile && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Profile" component={ProfileScreen} />

@@ -33,12 +33,11 @@ export interface ReportFormProps {
 }
 
 export function ReportForm({ isSending, error, onSend }: ReportFormProps): ReactElement {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<ReportValues>({
     resolver: zodResolver(reportFormSchema),
-    defaultValues: { details: '' },
+    defaultValues: { reason: 'spam', details: '' },
   });
   const reason = useController({ control, name: 'reason' });
-  const errorMessage = reason.fieldState.invalid ? 'Choose a reason' : error;
   return (
     <>
       <OptionList
@@ -56,7 +55,7 @@ export function ReportForm({ isSending, error, onSend }: ReportFormProps): React
           characterLimit={MAX_REPORT_DETAILS_LENGTH}
           invalidMessage={`Use up to ${MAX_REPORT_DETAILS_LENGTH} characters`}
         />
-        {errorMessage !== undefined && <InlineError message={errorMessage} />}
+        {error !== undefined && <InlineError message={error} />}
         <Button
           label="Send report"
           isLoading={isSending}

@@ -1,6 +1,7 @@
 export type ContactParamList = {
   PublicProfile: { userId: string };
-  AddContact: { phoneNumber?: string } | undefined;
+  /** `serverUrl` is the server of `phoneNumber`. The default is the session's server. */
+  AddContact: { phoneNumber?: string; serverUrl?: string } | undefined;
   ContactCode: undefined;
   ScanContactCode: undefined;
 };

@@ -1,15 +1,7 @@
 import type { ReactElement } from 'react';
-import { useAppNavigation } from '../../app/navigation/routes';
-import { LargeTitleHeader } from '../../ui/LargeTitleHeader';
-import { ListRow } from '../../ui/ListRow';
-import { Screen } from '../../ui/Screen';
+import { SettingsView } from './SettingsView';
+import { useSettings } from './use-settings';
 
 export function SettingsScreen(): ReactElement {
-  const navigation = useAppNavigation();
-  return (
-    <Screen variant="grouped">
-      <LargeTitleHeader title="Settings" />
-      <ListRow title="Edit profile" hasChevron onPress={() => navigation.navigate('Profile')} />
-    </Screen>
-  );
+  return <SettingsView {...useSettings()} />;
 }

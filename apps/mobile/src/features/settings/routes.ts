@@ -1,4 +1,5 @@
 export type SettingsParamList = {
   BlockedUsers: undefined;
   Devices: undefined;
+  DeleteAccount: undefined;
 };

@@ -1,0 +1,69 @@
+import type { Profile } from '@all-one/protocol';
+import type { ReactElement, ReactNode } from 'react';
+import { ignoreEvent, type Story } from '../../ui/story';
+import { createDirectConversation, MAYA, OMAR, SAM } from '../conversations/conversation.fixtures';
+import { ConversationSettingsSection } from '../conversations/settings/ConversationSettingsSection';
+import type { Relationship } from './cached-user-query';
+import { CURRENT_USER, LONG_NAME_PROFILE, MAYA_CONTACT, OFFLINE_MESSAGE } from './contact.fixtures';
+import { PublicProfileView } from './PublicProfileView';
+import type { ProfileActions } from './use-profile-actions';
+import type { PublicProfileState } from './use-public-profile';
+
+const ACTIONS: ProfileActions = {
+  isOpeningConversation: false,
+  isAddingContact: false,
+  isUnblocking: false,
+  onOpenConversation: ignoreEvent,
+  onAddContact: ignoreEvent,
+  onRemoveContact: ignoreEvent,
+  onCopyPhoneNumber: ignoreEvent,
+  onBlock: ignoreEvent,
+  onUnblock: ignoreEvent,
+  onReport: ignoreEvent,
+  onEditOwnProfile: ignoreEvent,
+};
+
+function createState(profile: Profile, overrides?: Partial<Relationship>): PublicProfileState {
+  const relationship = { contact: null, isBlocked: false, directConversation: null, ...overrides };
+  return { status: 'loaded', profile, relationship };
+}
+
+function Example(props: {
+  state: PublicProfileState;
+  conversationSettings?: ReactNode;
+}): ReactElement {
+  return <PublicProfileView {...props} actions={ACTIONS} onBack={ignoreEvent} />;
+}
+
+export const Contact: Story = () => (
+  <Example
+    state={createState(MAYA, { contact: MAYA_CONTACT })}
+    conversationSettings={
+      <ConversationSettingsSection
+        conversation={createDirectConversation(MAYA, { isPinned: true })}
+        onChangeTtl={ignoreEvent}
+        onChangeMembership={ignoreEvent}
+      />
+    }
+  />
+);
+
+export const NonContact: Story = () => <Example state={createState(OMAR)} />;
+
+export const Blocked: Story = () => <Example state={createState(SAM, { isBlocked: true })} />;
+
+export const LongText: Story = () => (
+  <Example state={createState({ ...LONG_NAME_PROFILE, bio: 'שלום Bob 123! '.repeat(11) })} />
+);
+
+export const Deleted: Story = () => (
+  <Example state={createState({ ...SAM, displayName: null, isDeleted: true })} />
+);
+
+export const Own: Story = () => <Example state={{ status: 'own', profile: CURRENT_USER }} />;
+
+export const Loading: Story = () => <Example state={{ status: 'loading' }} />;
+
+export const Offline: Story = () => (
+  <Example state={{ status: 'failed', error: OFFLINE_MESSAGE, onRetry: ignoreEvent }} />
+);

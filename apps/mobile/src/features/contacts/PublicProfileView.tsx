@@ -1,0 +1,82 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '../../ui/Button';
+import { ErrorState } from '../../ui/ErrorState';
+import { FormScrollView } from '../../ui/FormScrollView';
+import { Screen } from '../../ui/Screen';
+import { Skeleton } from '../../ui/Skeleton';
+import { StackHeader } from '../../ui/StackHeader';
+import { Text } from '../../ui/Text';
+import { RADII, SIZES } from '../../ui/theme';
+import { ProfileHeading, ProfileHeadingSkeleton } from './ProfileHeading';
+import { RelationshipSections } from './RelationshipSections';
+import type { ProfileActions } from './use-profile-actions';
+import type { PublicProfileState } from './use-public-profile';
+
+interface ProfileContentProps {
+  state: PublicProfileState;
+  actions: ProfileActions;
+  /** The settings of the direct conversation, if one exists. */
+  conversationSettings?: ReactNode;
+}
+
+export function PublicProfileView({
+  onBack,
+  ...contentProps
+}: ProfileContentProps & { onBack: () => void }): ReactElement {
+  return (
+    <Screen variant="grouped">
+      <StackHeader onBack={onBack} />
+      <ProfileContent {...contentProps} />
+    </Screen>
+  );
+}
+
+function ProfileContent({
+  state,
+  actions,
+  conversationSettings,
+}: ProfileContentProps): ReactElement {
+  switch (state.status) {
+    case 'loading':
+      return (
+        <FormScrollView>
+          <ProfileHeadingSkeleton />
+          <Skeleton width="100%" height={SIZES.control} radius={RADII.control} />
+          <Skeleton width="100%" height={3 * SIZES.control} radius={RADII.card} />
+        </FormScrollView>
+      );
+    case 'failed':
+      return (
+        <ErrorState
+          title="Can't show this profile"
+          description={state.error}
+          onRetry={state.onRetry}
+        />
+      );
+    case 'own':
+      return (
+        <FormScrollView>
+          <ProfileHeading profile={state.profile} />
+          <Button label="Edit profile" icon={Pencil} onPress={actions.onEditOwnProfile} />
+          <Text variant="footnote" color="secondaryText" align="center">
+            This is how other people see you.
+          </Text>
+        </FormScrollView>
+      );
+    case 'loaded':
+      return (
+        <FormScrollView>
+          <ProfileHeading profile={state.profile} isBlocked={state.relationship.isBlocked} />
+          {!state.profile.isDeleted && (
+            <RelationshipSections
+              profile={state.profile}
+              relationship={state.relationship}
+              actions={actions}
+              conversationSettings={conversationSettings}
+            />
+          )}
+        </FormScrollView>
+      );
+  }
+}

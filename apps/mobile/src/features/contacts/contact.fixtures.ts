@@ -1,0 +1,26 @@
+import type { CurrentUser } from '@all-one/protocol';
+import { getFailureMessage } from '../../session/error-messages';
+import type { ConfirmationState } from '../../ui/ConfirmationDialog';
+import { ignoreEvent } from '../../ui/story';
+import { ALEX, createProfile, MAYA } from '../conversations/conversation.fixtures';
+
+export const EXAMPLE_SERVER_URL = 'https://chat.example.org';
+export const OFFLINE_MESSAGE = getFailureMessage('network_error');
+
+export const CURRENT_USER: CurrentUser = {
+  ...ALEX,
+  bio: 'On a trail most weekends',
+  email: 'alex@example.org',
+  phoneNumber: '48210937',
+  discoverable: false,
+  defaultTtlSeconds: null,
+};
+
+export const MAYA_CONTACT = { ...MAYA, phoneNumber: '73015526' };
+export const LONG_NAME_PROFILE = createProfile(71, 'Maximiliana Featherstonehaugh-Montgomery');
+
+export const OPEN_DIALOG: ConfirmationState = {
+  isOpen: true,
+  onConfirm: ignoreEvent,
+  onCancel: ignoreEvent,
+};

@@ -1,0 +1,75 @@
+import type { Profile } from '@all-one/protocol';
+import { useState } from 'react';
+import { useAppNavigation } from '../../app/navigation/routes';
+import { useAsyncAction } from '../../session/use-async-action';
+import { useConfirmedAction } from '../../session/use-confirmed-action';
+import { useErrorToast } from '../../session/use-error-toast';
+import { useSession } from '../../session/use-session';
+import type { ConfirmationState } from '../../ui/ConfirmationDialog';
+import { useToast } from '../../ui/use-toast';
+import { useCopyPhoneNumber } from '../users/use-copy-phone-number';
+import { useUnblockUser } from './use-unblock-user';
+
+export interface ProfileActions {
+  isOpeningConversation: boolean;
+  isAddingContact: boolean;
+  isUnblocking: boolean;
+  onOpenConversation: () => void;
+  onAddContact: () => void;
+  onRemoveContact: () => void;
+  onCopyPhoneNumber: (phoneNumber: string) => void;
+  onBlock: () => void;
+  onUnblock: (profile: Profile) => void;
+  onReport: () => void;
+  onEditOwnProfile: () => void;
+}
+
+export interface ProfileOverlayState {
+  removeContactDialog: ConfirmationState;
+  openOverlay: 'block' | 'report' | null;
+  onClose: () => void;
+}
+
+export function useProfileActions(userId: string): {
+  actions: ProfileActions;
+  overlays: ProfileOverlayState;
+} {
+  const navigation = useAppNavigation();
+  const { contacts, conversations } = useSession();
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+  const [openOverlay, setOpenOverlay] = useState<ProfileOverlayState['openOverlay']>(null);
+
+  const openConversation = useAsyncAction(async () => {
+    const conversationId = await conversations.openDirectConversation(userId);
+    // popTo returns to the conversation if it is in the stack, and otherwise replaces this screen.
+    if (navigation.isFocused()) navigation.popTo('Conversation', { conversationId });
+  }, showErrorToast);
+  const addContact = useAsyncAction(async () => {
+    await contacts.addContact(userId);
+    showToast('Added to contacts');
+  }, showErrorToast);
+  const removeContact = useConfirmedAction(() => contacts.removeContact(userId));
+  const unblock = useUnblockUser();
+
+  return {
+    actions: {
+      isOpeningConversation: openConversation.isPending,
+      isAddingContact: addContact.isPending,
+      isUnblocking: unblock.isPending,
+      onOpenConversation: openConversation.runAction,
+      onAddContact: addContact.runAction,
+      onRemoveContact: removeContact.openDialog,
+      onCopyPhoneNumber: useCopyPhoneNumber(),
+      onBlock: () => setOpenOverlay('block'),
+      onUnblock: unblock.runAction,
+      onReport: () => setOpenOverlay('report'),
+      onEditOwnProfile: () => navigation.navigate('Profile'),
+    },
+    overlays: {
+      removeContactDialog: removeContact.dialog,
+      openOverlay,
+      onClose: () => setOpenOverlay(null),
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { APPEARANCES, type Appearance } from '../../platform/system-ui';
+import { ListRow } from '../../ui/ListRow';
+import { OptionList } from '../../ui/OptionList';
+import { Section } from '../../ui/Section';
+import { Sheet } from '../../ui/Sheet';
+import { formatShortTtl } from '../messages/ttl-labels';
+import { TtlSheet } from '../messages/TtlSheet';
+import type { OptionSheet } from './use-option-sheet';
+
+const APPEARANCE_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
+const APPEARANCE_OPTIONS = APPEARANCES.map((value) => ({ value, label: APPEARANCE_LABELS[value] }));
+
+export interface PreferenceSectionsProps {
+  defaultTtl: OptionSheet<number | null>;
+  appearance: OptionSheet<Appearance>;
+  blockedUserCount?: number;
+  deviceCount?: number;
+  onOpenBlockedUsers: () => void;
+  onOpenDevices: () => void;
+}
+
+export function PreferenceSections({
+  defaultTtl,
+  appearance,
+  blockedUserCount,
+  deviceCount,
+  onOpenBlockedUsers,
+  onOpenDevices,
+}: PreferenceSectionsProps): ReactElement {
+  return (
+    <>
+      <Section>
+        <ListRow
+          title="Default message lifetime"
+          value={formatShortTtl(defaultTtl.value)}
+          icon={Timer}
+          iconGradient="violet"
+          hasChevron
+          onPress={defaultTtl.onOpen}
+        />
+        <ListRow
+          title="Appearance"
+          value={APPEARANCE_LABELS[appearance.value]}
+          icon={SunMoon}
+          iconGradient="blue"
+          hasChevron
+          onPress={appearance.onOpen}
+        />
+      </Section>
+      <Section>
+        <ListRow
+          title="Blocked users"
+          value={blockedUserCount === 0 ? 'None' : blockedUserCount?.toString()}
+          icon={Ban}
+          iconGradient="pink"
+          hasChevron
+          onPress={onOpenBlockedUsers}
+        />
+        <ListRow
+          title="Devices"
+          value={deviceCount?.toString()}
+          icon={Smartphone}
+          iconGradient="amber"
+          hasChevron
+          onPress={onOpenDevices}
+        />
+      </Section>
+      <TtlSheet
+        {...defaultTtl}
+        title="Default message lifetime"
+        description="In new chats that you start, messages disappear this long after they are sent."
+      />
+      <Sheet
+        isOpen={appearance.isOpen}
+        title="Appearance"
+        description="System follows your phone's light or dark setting."
+        onClose={appearance.onClose}
+      >
+        <OptionList
+          options={APPEARANCE_OPTIONS}
+          selectedValue={appearance.value}
+          onSelect={appearance.onSelect}
+        />
+      </Sheet>
+    </>
+  );
+}

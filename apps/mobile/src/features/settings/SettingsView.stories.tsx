@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import type { Appearance } from '../../platform/system-ui';
+import { ignoreEvent, type Story } from '../../ui/story';
+import {
+  CURRENT_USER,
+  EXAMPLE_SERVER_URL,
+  LONG_NAME_PROFILE,
+  OPEN_DIALOG,
+} from '../contacts/contact.fixtures';
+import type { PreferenceSectionsProps } from './PreferenceSections';
+import { SettingsView, type SettingsViewProps } from './SettingsView';
+import type { OptionSheet } from './use-option-sheet';
+
+function createSheet<Value>(value: Value, isOpen = false): OptionSheet<Value> {
+  return { value, isOpen, onOpen: ignoreEvent, onSelect: ignoreEvent, onClose: ignoreEvent };
+}
+
+const PREFERENCES: PreferenceSectionsProps = {
+  defaultTtl: createSheet<number | null>(null),
+  appearance: createSheet<Appearance>('system'),
+  blockedUserCount: 2,
+  deviceCount: 2,
+  onOpenBlockedUsers: ignoreEvent,
+  onOpenDevices: ignoreEvent,
+};
+
+function Example(props: Partial<SettingsViewProps>): ReactElement {
+  return (
+    <SettingsView
+      user={CURRENT_USER}
+      serverUrl={EXAMPLE_SERVER_URL}
+      preferences={PREFERENCES}
+      signOutDialog={{ ...OPEN_DIALOG, isOpen: false }}
+      onEditProfile={ignoreEvent}
+      onShowCode={ignoreEvent}
+      onSignOut={ignoreEvent}
+      onDeleteAccount={ignoreEvent}
+      {...props}
+    />
+  );
+}
+
+export const Default: Story = () => <Example />;
+
+export const LongName: Story = () => <Example user={{ ...CURRENT_USER, ...LONG_NAME_PROFILE }} />;
+
+export const ChoosingTtl: Story = () => (
+  <Example preferences={{ ...PREFERENCES, defaultTtl: createSheet<number | null>(3600, true) }} />
+);
+
+export const ChoosingAppearance: Story = () => (
+  <Example preferences={{ ...PREFERENCES, appearance: createSheet<Appearance>('system', true) }} />
+);
+
+export const SigningOut: Story = () => <Example signOutDialog={OPEN_DIALOG} />;

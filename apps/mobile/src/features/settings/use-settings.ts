@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useAppNavigation } from '../../app/navigation/routes';
+import { useAsyncAction } from '../../session/use-async-action';
+import { useErrorToast } from '../../session/use-error-toast';
+import { useCurrentUser, useSession } from '../../session/use-session';
+import { useAppearance } from '../appearance/use-appearance';
+import { useContactList } from '../contacts/use-contact-list';
+import type { SettingsViewProps } from './SettingsView';
+import { useDefaultTtl } from './use-default-ttl';
+import { useDeviceList } from './use-device-list';
+import { useOptionSheet } from './use-option-sheet';
+
+export function useSettings(): SettingsViewProps {
+  const navigation = useAppNavigation();
+  const session = useSession();
+  const [isSignOutDialogOpen, setIsSignOutDialogOpen] = useState(false);
+  // The session ends even if erasing fails, so only a toast outlives this screen to say so.
+  const signOut = useAsyncAction(() => session.signOut(), useErrorToast());
+
+  return {
+    user: useCurrentUser(),
+    serverUrl: session.serverUrl,
+    preferences: {
+      defaultTtl: useOptionSheet(...useDefaultTtl()),
+      appearance: useOptionSheet(...useAppearance()),
+      blockedUserCount: useContactList().data?.blockedUsers.length,
+      deviceCount: useDeviceList().data?.length,
+      onOpenBlockedUsers: () => navigation.navigate('BlockedUsers'),
+      onOpenDevices: () => navigation.navigate('Devices'),
+    },
+    signOutDialog: {
+      isOpen: isSignOutDialogOpen,
+      isConfirming: signOut.isPending,
+      onConfirm: signOut.runAction,
+      onCancel: () => setIsSignOutDialogOpen(false),
+    },
+    onEditProfile: () => navigation.navigate('Profile'),
+    onShowCode: () => navigation.navigate('ContactCode'),
+    onSignOut: () => setIsSignOutDialogOpen(true),
+    onDeleteAccount: () => navigation.navigate('DeleteAccount'),
+  };
+}
