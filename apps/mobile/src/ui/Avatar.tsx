@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import type { LucideIcon } from 'lucide-react-native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,10 +15,19 @@ export interface AvatarProps {
   colorSeed: string;
   size: number;
   imageUri?: string | null;
+  /** Shown while `name` has no initials. */
+  placeholderIcon?: LucideIcon;
   isOnline?: boolean;
 }
 
-export function Avatar({ name, colorSeed, size, imageUri, isOnline }: AvatarProps): ReactElement {
+export function Avatar({
+  name,
+  colorSeed,
+  size,
+  imageUri,
+  placeholderIcon = UserRound,
+  isOnline,
+}: AvatarProps): ReactElement {
   const styles = useStyles();
   const initials = getInitials(name);
   const dotSize = Math.round(6 + size * 0.18);
@@ -26,7 +36,7 @@ export function Avatar({ name, colorSeed, size, imageUri, isOnline }: AvatarProp
       <View aria-hidden>
         <GradientTile gradient={getHue(colorSeed)} size={size}>
           {initials === '' ? (
-            <Icon icon={UserRound} color="onFill" size={size * 0.46} />
+            <Icon icon={placeholderIcon} color="onFill" size={size * 0.46} />
           ) : (
             <Text
               color="onFill"

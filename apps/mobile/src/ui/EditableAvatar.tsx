@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { createThemedStyles } from './theme';
 
-interface EditableAvatarProps extends Pick<AvatarProps, 'name' | 'colorSeed' | 'imageUri'> {
+interface EditableAvatarProps extends Omit<AvatarProps, 'size' | 'isOnline'> {
   onPress: () => void;
 }
 

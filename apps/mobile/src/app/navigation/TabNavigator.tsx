@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { ConversationListScreen } from '../../features/conversations/ConversationListScreen';
+import { ConversationListScreen } from '../../features/conversations/list/ConversationListScreen';
 import { SettingsScreen } from '../../features/settings/SettingsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';

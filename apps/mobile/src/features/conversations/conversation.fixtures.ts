@@ -23,6 +23,12 @@ export const TRAIL_CREW = createGroup(13, 'Trail crew', [ALEX, MAYA, JONAS, OMAR
 export const FAMILY = createGroup(24, 'Family', [ALEX, ELENA, SAM]);
 export const BOOK_CLUB = createGroup(32, 'Book club', [ELENA, ALEX, PRIYA, SAM]);
 
+export const CONTACTS: Contact[] = [
+  { ...ELENA, phoneNumber: '73019254' },
+  ...[JONAS, MAYA, OMAR, PRIYA].map(createContact),
+  { ...SAM, phoneNumber: '26480115' },
+];
+
 function createUuid(prefix: string, index: number): string {
   return `${prefix}-0000-4000-8000-${String(index).padStart(12, '0')}`;
 }
@@ -138,6 +144,7 @@ export function createSummary(
     conversation,
     lastMessage: null,
     lastActivityAt: overrides.lastMessage?.createdAt ?? conversation.createdAt,
+    lastSequence: overrides.lastMessage?.sequence ?? 0,
     unreadCount: 0,
     draft: '',
     ...overrides,

@@ -7,7 +7,10 @@ import {
 } from '../../session/use-cache-query';
 import { useSessionValue } from '../../session/use-session-value';
 
-/** The chat list. An unchanged summary keeps its identity, so that React skips its row. */
+/**
+ * The chat list. An unchanged summary keeps its identity, so that React skips its row. On a new
+ * device, `data` is undefined rather than empty until the first sync has finished.
+ */
 export function useConversationSummaries(): CacheQueryResult<ConversationSummary[]> {
   const [query] = useState(createSummaryQuery);
   const result = useCacheQuery(query);
@@ -19,16 +22,19 @@ export function useConversationSummaries(): CacheQueryResult<ConversationSummary
   return { ...result, data };
 }
 
-function createSummaryQuery(): CacheQuery<ConversationSummary[]> {
+function createSummaryQuery(): CacheQuery<ConversationSummary[] | undefined> {
   let summaries: ConversationSummary[] = [];
+  let hasSynced = false;
   return {
-    readData: async (session) => {
-      const newSummaries = await session.conversations.listSummaries();
+    readData: async ({ conversations }) => {
+      // Read first, so that the summaries are at least as new as this value.
+      hasSynced ||= await conversations.hasSynced();
+      const newSummaries = await conversations.listSummaries();
       summaries = reuseEqualItems(summaries, newSummaries, (summary) => summary.conversation.id);
-      return summaries;
+      return hasSynced || summaries.length > 0 ? summaries : undefined;
     },
-    // Blocking a user hides their requests.
-    eventTypes: ['conversationChanged', 'draftChanged', 'contactsChanged'],
+    // A block hides that user's requests, and an empty account's sync changes only the connection.
+    eventTypes: ['conversationChanged', 'draftChanged', 'contactsChanged', 'connectionChanged'],
   };
 }
 

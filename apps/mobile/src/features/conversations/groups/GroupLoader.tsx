@@ -1,0 +1,29 @@
+import type { Conversation } from '@all-one/protocol';
+import type { ComponentType, ReactElement } from 'react';
+import { useAppNavigation } from '../../../app/navigation/routes';
+import { useConversation } from '../use-conversation';
+import { GroupPlaceholderView } from './GroupPlaceholderView';
+
+interface GroupLoaderProps {
+  conversationId: string;
+  component: ComponentType<{ conversation: Conversation }>;
+}
+
+/** Renders `component` while the user is a member of the group, and otherwise says why not. */
+export function GroupLoader({
+  conversationId,
+  component: Component,
+}: GroupLoaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { data: conversation, hasFailed, retryQuery } = useConversation(conversationId);
+  if (conversation) return <Component conversation={conversation} />;
+  return (
+    <GroupPlaceholderView
+      hasMembershipEnded={conversation === null}
+      hasFailed={hasFailed}
+      onRetry={retryQuery}
+      onOpenConversationList={() => navigation.popToTop()}
+      onBack={() => navigation.goBack()}
+    />
+  );
+}

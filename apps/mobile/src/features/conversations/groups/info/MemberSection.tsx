@@ -1,0 +1,65 @@
+import { MAX_GROUP_MEMBERS, type Conversation, type Member } from '@all-one/protocol';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { ReactElement } from 'react';
+import { Badge } from '../../../../ui/Badge';
+import { PERSON_ROW_AVATAR_SIZE, PersonRow } from '../../../../ui/PersonRow';
+import { Section } from '../../../../ui/Section';
+import { Spinner } from '../../../../ui/Spinner';
+import { getDisplayName } from '../../../users/display-name';
+import { UserAvatar } from '../../../users/UserAvatar';
+import { ActionRow } from '../../ActionRow';
+import { isGroupOwner } from '../group-owner';
+
+export interface MemberSectionProps {
+  conversation: Conversation;
+  currentUserId: string;
+  onlineUserIds: string[];
+  /** The member whose direct conversation is being created. */
+  pendingUserId: string | null;
+  onAddMembers: () => void;
+  onSelectMember: (member: Member) => void;
+}
+
+export function MemberSection(props: MemberSectionProps): ReactElement {
+  const { conversation, currentUserId, onAddMembers } = props;
+  const { members } = conversation;
+  const isFull = members.length >= MAX_GROUP_MEMBERS;
+  return (
+    <Section title={isFull ? `Members (the limit of ${MAX_GROUP_MEMBERS} is reached)` : 'Members'}>
+      {isGroupOwner(conversation, currentUserId) && !isFull && (
+        <ActionRow icon={UserRoundPlus} title="Add members" onPress={onAddMembers} />
+      )}
+      {members.map((member) => (
+        <MemberRow key={member.id} {...props} member={member} />
+      ))}
+    </Section>
+  );
+}
+
+function MemberRow({
+  member,
+  currentUserId,
+  onlineUserIds,
+  pendingUserId,
+  onSelectMember,
+}: MemberSectionProps & { member: Member }): ReactElement {
+  const isCurrentUser = member.id === currentUserId;
+  const isOwner = member.role === 'owner';
+  const isOnline = onlineUserIds.includes(member.id);
+  const name = isCurrentUser ? 'You' : getDisplayName(member);
+  return (
+    <PersonRow
+      aria-label={[name, isOwner && 'Owner', isOnline && 'Online'].filter(Boolean).join(', ')}
+      avatar={<UserAvatar profile={member} size={PERSON_ROW_AVATAR_SIZE} isOnline={isOnline} />}
+      title={name}
+      subtitle={member.bio}
+      trailing={
+        <>
+          {member.id === pendingUserId && <Spinner />}
+          {isOwner && <Badge text="Owner" tone="accent" />}
+        </>
+      }
+      onPress={isCurrentUser ? undefined : () => onSelectMember(member)}
+    />
+  );
+}

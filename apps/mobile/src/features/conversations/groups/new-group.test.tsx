@@ -1,0 +1,89 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { mockRoute } from '../../../../test/fake-api';
+import { pressButton } from '../../../../test/press-button';
+import { renderSignedInApp } from '../../../../test/render-app';
+import { CONTACTS, FAMILY, MAYA, TRAIL_CREW } from '../conversation.fixtures';
+
+const ATTACHMENT = {
+  id: 'a77ac400-0000-4000-8000-000000000001',
+  width: 512,
+  height: 512,
+  thumbhash: '',
+};
+
+async function selectFirstMember() {
+  const app = await renderSignedInApp({ contacts: CONTACTS, conversations: [FAMILY] });
+  await pressButton('New chat');
+  await pressButton('New group');
+  await userEvent.press(await screen.findByRole('checkbox', { name: 'Maya Lind' }));
+  return app;
+}
+
+async function enterGroupName(title) {
+  const app = await selectFirstMember();
+  await pressButton('Next');
+  await userEvent.paste(screen.getByLabelText('Group name'), title);
+  return app;
+}
+
+it('counts the creator as a member', async () => {
+  await selectFirstMember();
+
+  expect(screen.getByText('2 of 50 members')).toBeOnTheScreen();
+});
+
+it('disables Next when the last chip is removed', async () => {
+  await selectFirstMember();
+
+  await pressButton('Remove Maya Lind');
+
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+it('creates the group with its members, trimmed name and photo', async () => {
+  const { account } = await enterGroupName('  Trail   crew ');
+  account.conversations.push(TRAIL_CREW);
+  mockRoute('POST /v1/attachments', () => ATTACHMENT);
+  const createGroup = mockRoute('POST /v1/conversations', () => TRAIL_CREW);
+
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+  await pressButton('Create group');
+  await screen.findByLabelText('Message');
+
+  expect(createGroup.mock.lastCall[0].body).toEqual({
+    type: 'group',
+    title: 'Trail crew',
+    memberIds: [MAYA.id],
+    photoId: ATTACHMENT.id,
+  });
+});
+
+it.each([
+  ['Give the group a name', '   '],
+  ['Use up to 60 characters', 'x'.repeat(61)],
+])('refuses a name with "%s"', async (expectedMessage, title) => {
+  await enterGroupName(title);
+
+  await pressButton('Create group');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('keeps the name when creating fails offline', async () => {
+  const { services } = await enterGroupName('Trail crew');
+  await act(async () => services.network.setOnline(false));
+
+  await pressButton('Create group');
+
+  expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Trail crew');
+});
+
+it('asks before discarding a typed name', async () => {
+  await enterGroupName('Trail crew');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});

@@ -1,0 +1,34 @@
+import type { Conversation } from '@all-one/protocol';
+import type { ReactElement } from 'react';
+import { useAppNavigation, type ScreenProps } from '../../../../app/navigation/routes';
+import { getErrorMessage } from '../../../../session/error-messages';
+import { useAsyncAction } from '../../../../session/use-async-action';
+import { useSession } from '../../../../session/use-session';
+import { GroupLoader } from '../GroupLoader';
+import { MemberPickerView } from './MemberPickerView';
+import { useMemberPicker } from './use-member-picker';
+
+export function AddMembersScreen({ route }: ScreenProps<'AddGroupMembers'>): ReactElement {
+  return <GroupLoader conversationId={route.params.conversationId} component={AddMembers} />;
+}
+
+function AddMembers({ conversation }: { conversation: Conversation }): ReactElement {
+  const navigation = useAppNavigation();
+  const { conversations } = useSession();
+  const picker = useMemberPicker(conversation.members.map((member) => member.id));
+  const { runAction, isPending, error } = useAsyncAction(async (userIds: string[]) => {
+    await conversations.addMembers(conversation.id, userIds);
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  return (
+    <MemberPickerView
+      title="Add members"
+      picker={picker}
+      submitLabel="Add"
+      isSubmitting={isPending}
+      error={error ? getErrorMessage(error) : undefined}
+      onSubmit={runAction}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Spinner } from '../../../ui/Spinner';
+import { Text } from '../../../ui/Text';
+import { MAX_BAR_FONT_SCALE } from '../../../ui/theme';
+
+/** Sits in the header's free space, so that the list does not move when it appears. */
+export function ConnectionStatus({ label }: { label: string }): ReactElement {
+  return (
+    <View accessible role="status" aria-live="polite" aria-label={label} style={styles.status}>
+      <View aria-hidden style={styles.spinner}>
+        <Spinner />
+      </View>
+      <Text
+        variant="footnote"
+        color="secondaryText"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flex: 1.3,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 4,
+    paddingEnd: 4,
+  },
+  spinner: { transform: [{ scale: 0.75 }] },
+  label: { flexShrink: 1 },
+});

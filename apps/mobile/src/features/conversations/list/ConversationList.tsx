@@ -1,0 +1,43 @@
+import type { ConversationSummary, Typist } from '@all-one/client';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { Keyboard } from 'react-native';
+import type { PreviewOptions } from '../preview/use-preview-options';
+import { getTypingLabel } from '../typing-label';
+import { ConversationRow, type ConversationRowHandlers } from './ConversationRow';
+
+export interface ConversationListProps {
+  summaries: ConversationSummary[];
+  typists: Typist[];
+  previewOptions: PreviewOptions;
+  rowHandlers: ConversationRowHandlers;
+  listRef?: Ref<FlashListRef<ConversationSummary>>;
+}
+
+export function ConversationList({
+  summaries,
+  typists,
+  previewOptions,
+  rowHandlers,
+  listRef,
+}: ConversationListProps): ReactElement {
+  return (
+    <FlashList
+      ref={listRef}
+      data={summaries}
+      keyExtractor={(summary) => summary.conversation.id}
+      // By default FlashList holds the first visible row still, which hides a row that moves above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+      renderItem={({ item }) => (
+        <ConversationRow
+          {...rowHandlers}
+          summary={item}
+          typingLabel={getTypingLabel(item.conversation, typists)}
+          previewOptions={previewOptions}
+        />
+      )}
+    />
+  );
+}

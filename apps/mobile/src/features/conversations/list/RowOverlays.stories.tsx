@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { getFailureMessage } from '../../../session/error-messages';
+import { ignoreEvent, type Story } from '../../../ui/story';
+import {
+  ALEX,
+  createDirectConversation,
+  createSummary,
+  MAYA,
+  TRAIL_CREW,
+} from '../conversation.fixtures';
+import { LIST_VIEW_PROPS } from './conversation-list.fixtures';
+import { ConversationListView } from './ConversationListView';
+import { RowOverlays, type RowOverlaysProps } from './RowOverlays';
+
+const OPEN_DIALOG = {
+  isOpen: true,
+  isConfirming: false,
+  onConfirm: ignoreEvent,
+  onCancel: ignoreEvent,
+};
+
+function Example(props: Partial<RowOverlaysProps>): ReactElement {
+  return (
+    <>
+      <ConversationListView {...LIST_VIEW_PROPS} />
+      <RowOverlays
+        selectedSummary={createSummary(createDirectConversation(MAYA), { unreadCount: 1 })}
+        currentUserId={ALEX.id}
+        isSheetOpen={false}
+        removalDialog={{ ...OPEN_DIALOG, isOpen: false }}
+        onAction={ignoreEvent}
+        onCloseSheet={ignoreEvent}
+        {...props}
+      />
+    </>
+  );
+}
+
+export const Actions: Story = () => <Example isSheetOpen />;
+
+export const Deleting: Story = () => <Example removalDialog={OPEN_DIALOG} />;
+
+export const LeaveFailed: Story = () => (
+  <Example
+    selectedSummary={createSummary(TRAIL_CREW)}
+    removalDialog={{ ...OPEN_DIALOG, error: getFailureMessage('network_error') }}
+  />
+);

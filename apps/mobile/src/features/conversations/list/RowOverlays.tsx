@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { ListRow } from '../../../ui/ListRow';
+import { Sheet } from '../../../ui/Sheet';
+import { getConversationTitle } from '../conversation-title';
+import { LeaveGroupDialog } from '../groups/LeaveGroupDialog';
+import { listConversationActions } from './conversation-actions';
+import { DeleteConversationDialog } from './DeleteConversationDialog';
+import type { RowActions } from './use-row-actions';
+
+export interface RowOverlaysProps extends Omit<RowActions, 'onOpenActions'> {
+  currentUserId: string;
+}
+
+/** The long-press sheet of a row, and the confirmation of its destructive action. */
+export function RowOverlays({
+  selectedSummary,
+  currentUserId,
+  isSheetOpen,
+  removalDialog,
+  onAction,
+  onCloseSheet,
+}: RowOverlaysProps): ReactElement | null {
+  if (!selectedSummary) return null;
+  const { conversation } = selectedSummary;
+  const title = getConversationTitle(conversation, currentUserId);
+  const RemovalDialog = conversation.type === 'group' ? LeaveGroupDialog : DeleteConversationDialog;
+  return (
+    <>
+      <Sheet isOpen={isSheetOpen} title={title} onClose={onCloseSheet}>
+        {listConversationActions(selectedSummary).map(({ name, label, icon, isDestructive }) => (
+          <ListRow
+            key={name}
+            title={label}
+            icon={icon}
+            tone={isDestructive ? 'destructive' : 'default'}
+            onPress={() => {
+              onCloseSheet();
+              onAction(name, selectedSummary);
+            }}
+          />
+        ))}
+      </Sheet>
+      <RemovalDialog {...removalDialog} conversation={conversation} currentUserId={currentUserId} />
+    </>
+  );
+}

@@ -1,0 +1,145 @@
+import type { ConversationSummary, LocalMessage } from '@all-one/client';
+import type { Conversation, Profile } from '@all-one/protocol';
+import { ignoreEvent } from '../../../ui/story';
+import {
+  ALEX,
+  BOOK_CLUB,
+  createDirectConversation,
+  createGroup,
+  createLocalMessage,
+  createProfile,
+  createSummary,
+  ELENA,
+  FAMILY,
+  getPastTimestamp,
+  JONAS,
+  MAYA,
+  OMAR,
+  PRIYA,
+  SAM,
+  TRAIL_CREW,
+} from '../conversation.fixtures';
+import { PREVIEW_OPTIONS } from '../preview/preview.fixtures';
+import type { ConversationListViewProps } from './ConversationListView';
+
+const DAY_MINUTES = 24 * 60;
+const IMAGE = { attachmentId: null, width: 400, height: 300, thumbhash: null };
+const NOA = createProfile(71, 'נועה לוי');
+const MAXIMILIANA = createProfile(72, 'Maximiliana Featherstonehaugh-Montgomery');
+const STRANGER = createProfile(73, 'Tomas Berg');
+const NEIGHBOURS = createGroup(74, 'Linden Street neighbours and allotment society', [
+  MAXIMILIANA,
+  ALEX,
+]);
+
+interface RowOptions extends Partial<LocalMessage> {
+  ageMinutes: number;
+  unreadCount?: number;
+  draft?: string;
+}
+
+function createRow(
+  conversation: Conversation,
+  sender: Profile,
+  body: string | null,
+  { ageMinutes, unreadCount = 0, draft = '', ...messageFields }: RowOptions,
+): ConversationSummary {
+  const fields = { createdAt: getPastTimestamp(ageMinutes), ...messageFields };
+  const lastMessage = createLocalMessage(conversation, sender, body, fields);
+  return createSummary(conversation, { lastMessage, unreadCount, draft });
+}
+
+export const TYPICAL_SUMMARIES = [
+  createRow(
+    createDirectConversation(OMAR, { isPinned: true }),
+    OMAR,
+    "It's 14 degrees and sunny.",
+    { ageMinutes: 99 },
+  ),
+  createRow(TRAIL_CREW, OMAR, 'Parking is behind the hut', { ageMinutes: 0, unreadCount: 3 }),
+  createRow(
+    createDirectConversation(MAYA, { defaultTtlSeconds: 3600 }),
+    MAYA,
+    'See you at the gate',
+    { ageMinutes: 3, unreadCount: 1, ttlSeconds: 3600 },
+  ),
+  createRow(FAMILY, ALEX, 'Leaving now, home by six', { ageMinutes: 29, status: 'read' }),
+  createRow(createDirectConversation(JONAS), JONAS, 'One second', { ageMinutes: 54 }),
+  createRow(createDirectConversation(PRIYA), PRIYA, null, {
+    ageMinutes: DAY_MINUTES,
+    kind: 'image',
+    image: IMAGE,
+  }),
+  createRow({ ...BOOK_CLUB, isMuted: true }, ELENA, 'Chapter nine changed my mind about her', {
+    ageMinutes: 3 * DAY_MINUTES,
+    unreadCount: 24,
+  }),
+  createRow(createDirectConversation(SAM), SAM, 'Any plans?', {
+    ageMinutes: 4 * DAY_MINUTES,
+    draft: 'About Saturday',
+  }),
+];
+
+export const EDGE_CASE_SUMMARIES = [
+  createRow(
+    { ...NEIGHBOURS, isPinned: true, isMuted: true, defaultTtlSeconds: 300 },
+    MAXIMILIANA,
+    'Who has the key to the shed?',
+    { ageMinutes: DAY_MINUTES, unreadCount: 1200 },
+  ),
+  createRow(
+    createDirectConversation(STRANGER, { isAccepted: false }),
+    STRANGER,
+    'Hi, we met at the trailhead',
+    { ageMinutes: 1, unreadCount: 1 },
+  ),
+  createRow(createDirectConversation(MAYA), ALEX, 'On my way', {
+    ageMinutes: 2,
+    status: 'sending',
+  }),
+  createRow(createDirectConversation(JONAS), ALEX, 'From the summit', {
+    ageMinutes: 9,
+    status: 'failed',
+    kind: 'image',
+    image: IMAGE,
+  }),
+  createRow(createDirectConversation(NOA), ALEX, 'שלום Bob 123!', { ageMinutes: 30 }),
+  createRow(createDirectConversation(SAM), SAM, null, {
+    ageMinutes: 9 * DAY_MINUTES,
+    deletedAt: getPastTimestamp(0),
+  }),
+  createSummary(createDirectConversation(PRIYA, { defaultTtlSeconds: 30 })),
+  createRow(FAMILY, ALEX, null, {
+    ageMinutes: 400 * DAY_MINUTES,
+    kind: 'system',
+    systemEvent: { type: 'group_created' },
+  }),
+];
+
+export const LIST_VIEW_PROPS: ConversationListViewProps = {
+  summaries: TYPICAL_SUMMARIES,
+  typists: [],
+  previewOptions: PREVIEW_OPTIONS,
+  hasFailed: false,
+  connectionLabel: null,
+  phoneNumber: '48210937',
+  search: {
+    isOpen: false,
+    query: '',
+    hasFailed: false,
+    pendingUserId: null,
+    onOpen: ignoreEvent,
+    onClose: ignoreEvent,
+    onChangeQuery: ignoreEvent,
+    onOpenContact: ignoreEvent,
+    onRetry: ignoreEvent,
+  },
+  rowHandlers: {
+    onOpenConversation: ignoreEvent,
+    onOpenActions: ignoreEvent,
+    onAction: ignoreEvent,
+  },
+  onNewConversation: ignoreEvent,
+  onShareNumber: ignoreEvent,
+  onRetry: ignoreEvent,
+};

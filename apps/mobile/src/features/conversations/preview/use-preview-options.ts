@@ -1,0 +1,29 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { useMemo } from 'react';
+import { useSession } from '../../../session/use-session';
+import { useSessionValue } from '../../../session/use-session-value';
+import { useIsAppActive } from '../../messages/use-is-app-active';
+
+/** What every row of Chats and of its search needs besides its own data. */
+export interface PreviewOptions {
+  currentUserId: string;
+  startOfTodayMs: number;
+  /**
+   * True in the background. The system shows the last frame again when the app resumes, and by
+   * then a message with a lifetime can have expired.
+   */
+  isExpiringContentHidden: boolean;
+}
+
+export function usePreviewOptions(): PreviewOptions {
+  const { userId } = useSession();
+  const isAppActive = useIsAppActive();
+  // The client emits this event on every return to the foreground and after every reconnect.
+  const startOfTodayMs = useSessionValue('expiryCutoffChanged', ({ serverClock }) =>
+    startOfDay(serverClock.now()).getTime(),
+  );
+  return useMemo(
+    () => ({ currentUserId: userId, startOfTodayMs, isExpiringContentHidden: !isAppActive }),
+    [userId, startOfTodayMs, isAppActive],
+  );
+}

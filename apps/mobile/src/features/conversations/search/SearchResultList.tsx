@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { PERSON_ROW_AVATAR_SIZE, PersonRow } from '../../../ui/PersonRow';
+import { Spinner } from '../../../ui/Spinner';
+import { ContactRow } from '../ContactRow';
+import { getConversationTitle } from '../conversation-title';
+import { ConversationAvatar } from '../ConversationAvatar';
+import { formatMemberCount } from '../groups/member-count';
+import type { PreviewOptions } from '../preview/use-preview-options';
+import { FilteredList } from './FilteredList';
+import { ListHeading } from './ListHeading';
+import { MessageResultRow } from './MessageResultRow';
+import { NoResults } from './NoResults';
+import { listSearchItems, type SearchItem, type SearchResults } from './search-items';
+
+interface SearchResultListProps {
+  results: SearchResults;
+  previewOptions: PreviewOptions;
+  pendingUserId: string | null;
+  onOpenConversation: (conversationId: string, messageId?: string) => void;
+  onOpenContact: (userId: string) => void;
+}
+
+export function SearchResultList(props: SearchResultListProps): ReactElement {
+  const items = listSearchItems(props.results);
+  if (items.length === 0) {
+    return <NoResults description="No chats, contacts or messages match. Try other words." />;
+  }
+  return (
+    <FilteredList
+      query={props.results.query}
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={({ item }) => <SearchItemRow {...props} item={item} />}
+    />
+  );
+}
+
+function SearchItemRow({
+  item,
+  results,
+  previewOptions,
+  pendingUserId,
+  onOpenConversation,
+  onOpenContact,
+}: SearchResultListProps & { item: SearchItem }): ReactElement {
+  const { currentUserId } = previewOptions;
+  switch (item.type) {
+    case 'heading':
+      return <ListHeading title={item.title} />;
+    case 'conversation': {
+      const { conversation } = item;
+      const title = getConversationTitle(conversation, currentUserId);
+      return (
+        <PersonRow
+          aria-label={title}
+          avatar={
+            <ConversationAvatar
+              conversation={conversation}
+              currentUserId={currentUserId}
+              size={PERSON_ROW_AVATAR_SIZE}
+            />
+          }
+          title={title}
+          subtitle={
+            conversation.type === 'group' ? formatMemberCount(conversation.members.length) : null
+          }
+          onPress={() => onOpenConversation(conversation.id)}
+        />
+      );
+    }
+    case 'contact':
+      return (
+        <ContactRow
+          contact={item.contact}
+          trailing={item.contact.id === pendingUserId && <Spinner />}
+          onPress={() => onOpenContact(item.contact.id)}
+        />
+      );
+    case 'message':
+      return (
+        <MessageResultRow
+          result={item.result}
+          query={results.query}
+          previewOptions={previewOptions}
+          onPress={() => onOpenConversation(item.result.conversation.id, item.result.message.id)}
+        />
+      );
+  }
+}

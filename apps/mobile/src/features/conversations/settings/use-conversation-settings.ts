@@ -1,0 +1,20 @@
+import type { Conversation } from '@all-one/protocol';
+import { useErrorToast } from '../../../session/use-error-toast';
+import { useSession } from '../../../session/use-session';
+import type { ConversationSettingsSectionProps } from './ConversationSettingsSection';
+
+export function useConversationSettings(
+  conversation: Conversation,
+): ConversationSettingsSectionProps {
+  const { conversations } = useSession();
+  const showErrorToast = useErrorToast();
+  return {
+    conversation,
+    onChangeTtl: (ttlSeconds) => {
+      conversations.setDefaultTtl(conversation.id, ttlSeconds).catch(showErrorToast);
+    },
+    onChangeMembership: (changes) => {
+      conversations.updateMembership(conversation.id, changes).catch(showErrorToast);
+    },
+  };
+}
