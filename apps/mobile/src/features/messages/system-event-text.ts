@@ -40,6 +40,10 @@ export function getSystemEventText(
       return event.userId === currentUserId
         ? 'You are now the owner'
         : `${getTargetName(event.userId)} is now the owner`;
+    case 'call_ended':
+      return event.durationSeconds === null && senderId !== currentUserId
+        ? `Unanswered call from ${sender}`
+        : `${sender} called`;
     case 'ttl_changed':
       return event.ttlSeconds === null
         ? `${sender} turned off disappearing messages`

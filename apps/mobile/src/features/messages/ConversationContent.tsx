@@ -1,0 +1,81 @@
+import type { Conversation } from '@all-one/protocol';
+import { BlurTargetView } from 'expo-blur';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type View } from 'react-native';
+import { useSession } from '../../session/use-session';
+import { MessageOverlays } from './actions/MessageOverlays';
+import { useMessageActions } from './actions/use-message-actions';
+import type { ComposerTarget } from './composer/composer-target';
+import { ConversationFooter } from './composer/ConversationFooter';
+import { useSendRestriction } from './composer/use-send-restriction';
+import { ComposerLayout } from './ComposerLayout';
+import { ConversationHeader } from './header/ConversationHeader';
+import { BubbleImage } from './images/BubbleImage';
+import { Thumbnail } from './images/Thumbnail';
+import { MessageContext, type MessageContextValue } from './message-context';
+import { TimelineView } from './timeline/TimelineView';
+import { useTimeline } from './timeline/use-timeline';
+
+interface ConversationContentProps {
+  conversation: Conversation;
+  anchorMessageId?: string;
+}
+
+/** Connects the header, timeline, composer and overlays, each of which holds its own state. */
+export function ConversationContent({
+  conversation,
+  anchorMessageId,
+}: ConversationContentProps): ReactElement {
+  const { serverClock, userId } = useSession();
+  const blurTargetRef = useRef<View>(null);
+  const restriction = useSendRestriction(conversation);
+  const canSend = restriction === null;
+  const [composerTarget, setComposerTarget] = useState<ComposerTarget | null>(null);
+  const { viewProps, scrollToMessage } = useTimeline(conversation, anchorMessageId);
+  const { handlers, selection, setSelection } = useMessageActions(
+    setComposerTarget,
+    scrollToMessage,
+  );
+
+  const context = useMemo(
+    (): MessageContextValue => ({
+      ...handlers,
+      currentUserId: userId,
+      canSend,
+      getServerTime: () => serverClock.now(),
+      BubbleImage,
+      Thumbnail,
+    }),
+    [handlers, userId, canSend, serverClock],
+  );
+
+  const footer = (
+    <ConversationFooter
+      conversation={conversation}
+      restriction={restriction}
+      target={composerTarget}
+      onClearTarget={() => setComposerTarget(null)}
+      onSent={viewProps.onScrollToNewest}
+    />
+  );
+
+  return (
+    <MessageContext value={context}>
+      <BlurTargetView ref={blurTargetRef} style={StyleSheet.absoluteFill}>
+        <ComposerLayout footer={footer}>
+          <ConversationHeader conversation={conversation} />
+          <TimelineView {...viewProps} />
+        </ComposerLayout>
+      </BlurTargetView>
+      {selection && (
+        <MessageOverlays
+          conversation={conversation}
+          items={viewProps.items}
+          selection={selection}
+          blurTargetRef={blurTargetRef}
+          onChange={setSelection}
+        />
+      )}
+    </MessageContext>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../app/navigation/routes';
+import { useConversation } from '../conversations/use-conversation';
+import { ConversationContent } from './ConversationContent';
+import { ConversationStatusView } from './ConversationStatusView';
+
+export function ConversationScreen({
+  route,
+  navigation,
+}: ScreenProps<'Conversation'>): ReactElement {
+  const { conversationId, messageId } = route.params;
+  const { data: conversation, isLoading, hasFailed, retryQuery } = useConversation(conversationId);
+  if (conversation) {
+    return (
+      <ConversationContent
+        key={messageId}
+        conversation={conversation}
+        anchorMessageId={messageId}
+      />
+    );
+  }
+  return (
+    <ConversationStatusView
+      isLoading={isLoading}
+      hasFailed={hasFailed}
+      onRetry={retryQuery}
+      onBack={() => navigation.goBack()}
+    />
+  );
+}

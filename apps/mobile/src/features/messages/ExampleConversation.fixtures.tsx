@@ -1,0 +1,115 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ignoreEvent, STORY_TIME_MS } from '../../ui/story';
+import { ALEX } from '../conversations/conversation.fixtures';
+import { EXAMPLE_PHOTO_URI } from '../users/profile-form.fixtures';
+import { ComposerView, type ComposerViewProps } from './composer/ComposerView';
+import { ComposerLayout } from './ComposerLayout';
+import {
+  ConversationHeaderView,
+  type ConversationHeaderViewProps,
+} from './header/ConversationHeaderView';
+import { DIRECT_MESSAGES } from './history.fixtures';
+import { BubbleImageView, type BubbleImageViewProps } from './images/BubbleImageView';
+import { MessageImage } from './images/MessageImage';
+import { MessageContext, type MessageContextValue, type MessageProps } from './message-context';
+import { createTimelineItems, MAYA_CONVERSATION } from './message.fixtures';
+import { UNREAD_DIVIDER_KEY, type TimelineSource } from './timeline/timeline-items';
+import { TimelineView, type TimelineViewProps } from './timeline/TimelineView';
+
+interface ExampleConversationProps extends Partial<TimelineSource> {
+  header?: Partial<ConversationHeaderViewProps>;
+  timeline?: Partial<TimelineViewProps>;
+  composer?: Partial<ComposerViewProps> | null;
+  image?: Partial<BubbleImageViewProps>;
+  /** A bar above the composer. */
+  notice?: ReactNode;
+  /** An overlay. */
+  children?: ReactNode;
+}
+
+export function ExampleImage({ message }: MessageProps): ReactElement {
+  return <MessageImage message={message} uri={EXAMPLE_PHOTO_URI} />;
+}
+
+function createContext(image: ExampleConversationProps['image']): MessageContextValue {
+  return {
+    currentUserId: ALEX.id,
+    canSend: true,
+    getServerTime: () => STORY_TIME_MS,
+    BubbleImage: (props) => (
+      <BubbleImageView
+        {...props}
+        uri={EXAMPLE_PHOTO_URI}
+        uploadProgress={0.6}
+        hasDownloadFailed={false}
+        onRetryDownload={ignoreEvent}
+        {...image}
+      />
+    ),
+    Thumbnail: ExampleImage,
+    onAction: ignoreEvent,
+    onOpenMenu: ignoreEvent,
+    onToggleReaction: ignoreEvent,
+    onOpenLink: ignoreEvent,
+  };
+}
+
+/** The views of the conversation screen, put together without a session. */
+export function ExampleConversation(props: ExampleConversationProps): ReactElement {
+  const { conversation = MAYA_CONVERSATION, messages = DIRECT_MESSAGES, composer } = props;
+  const listRef = useRef(null);
+  const footer = (
+    <>
+      {props.notice}
+      {composer !== null && (
+        <ComposerView
+          conversation={conversation}
+          target={null}
+          text=""
+          onChangeText={ignoreEvent}
+          onSubmit={ignoreEvent}
+          onClearTarget={ignoreEvent}
+          onAttach={ignoreEvent}
+          {...composer}
+        />
+      )}
+    </>
+  );
+  return (
+    <MessageContext value={createContext(props.image)}>
+      <ComposerLayout footer={footer}>
+        <ConversationHeaderView
+          conversation={conversation}
+          currentUserId={ALEX.id}
+          connectionLabel={null}
+          typingLabel={null}
+          onlineCount={0}
+          canSend={composer !== null}
+          onOpenInfo={ignoreEvent}
+          onChangeTtl={ignoreEvent}
+          onBack={ignoreEvent}
+          {...props.header}
+        />
+        <TimelineView
+          conversation={conversation}
+          currentUserId={ALEX.id}
+          items={createTimelineItems({ ...props, conversation, messages })}
+          listRef={listRef}
+          initialPosition={{ version: 0, itemKey: UNREAD_DIVIDER_KEY }}
+          highlightedId={null}
+          isLoading={false}
+          hasOlder={props.hasOlder ?? false}
+          hasNewer={false}
+          unreadCount={0}
+          historyFailureCode={null}
+          onLoadOlder={ignoreEvent}
+          onLoadNewer={ignoreEvent}
+          onScrollToNewest={ignoreEvent}
+          onViewportChange={ignoreEvent}
+          {...props.timeline}
+        />
+      </ComposerLayout>
+      {props.children}
+    </MessageContext>
+  );
+}

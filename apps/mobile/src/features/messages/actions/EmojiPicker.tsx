@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+// Inside a sheet, Android scrolls only the lists of the gesture handler.
+import { FlatList } from 'react-native-gesture-handler';
+import { SearchField } from '../../../ui/SearchField';
+import { Text } from '../../../ui/Text';
+import { SIZES } from '../../../ui/theme';
+import { listCategoryEmojis, searchEmojis } from './emoji-catalog';
+import { EmojiButton } from './EmojiButton';
+import { DEFAULT_EMOJI_CATEGORY, EmojiCategoryTabs } from './EmojiCategoryTabs';
+
+const ROW_COUNT = 5;
+
+interface EmojiPickerProps {
+  selectedEmoji: string | null;
+  onSelect: (emoji: string) => void;
+}
+
+/** The grid scrolls sideways, as on a keyboard, so that dragging down still closes the sheet. */
+export function EmojiPicker({ selectedEmoji, onSelect }: EmojiPickerProps): ReactElement {
+  const [query, setQuery] = useState('');
+  const [category, setCategory] = useState(DEFAULT_EMOJI_CATEGORY);
+  const isSearching = query.trim() !== '';
+  const emojis = isSearching ? searchEmojis(query) : listCategoryEmojis(category);
+
+  function selectCategory(selectedCategory: string): void {
+    setQuery('');
+    setCategory(selectedCategory);
+  }
+
+  return (
+    <View style={styles.picker}>
+      <View style={styles.search}>
+        <SearchField label="Search emoji" value={query} onChangeText={setQuery} />
+      </View>
+      <FlatList
+        key={`${category}:${query}`}
+        horizontal
+        data={splitIntoColumns(emojis)}
+        renderItem={({ item: column }) => (
+          <View>
+            {column.map((emoji) => (
+              <EmojiButton
+                key={emoji}
+                emoji={emoji}
+                isSelected={emoji === selectedEmoji}
+                onSelect={onSelect}
+              />
+            ))}
+          </View>
+        )}
+        ListEmptyComponent={<Text color="secondaryText">No emoji found</Text>}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.grid, emojis.length === 0 && styles.emptyGrid]}
+      />
+      <EmojiCategoryTabs
+        selectedCategory={isSearching ? null : category}
+        onSelect={selectCategory}
+      />
+    </View>
+  );
+}
+
+function splitIntoColumns(emojis: string[]): string[][] {
+  return Array.from({ length: Math.ceil(emojis.length / ROW_COUNT) }, (_, index) =>
+    emojis.slice(index * ROW_COUNT, (index + 1) * ROW_COUNT),
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: 8 },
+  search: { paddingHorizontal: 10 },
+  grid: { height: ROW_COUNT * SIZES.touchTarget, paddingHorizontal: 4 },
+  emptyGrid: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

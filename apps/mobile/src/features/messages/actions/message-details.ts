@@ -1,0 +1,46 @@
+import { findConversationProfile, listMessageReaders, type LocalMessage } from '@all-one/client';
+import type { Conversation, Profile } from '@all-one/protocol';
+import { formatDayAndTime } from '../message-time';
+
+export interface PeopleSection {
+  title: string;
+  people: { profile: Profile; emoji?: string }[];
+}
+
+/** Returns one line each for when the message was sent, was edited and disappears. */
+export function formatMessageTimes(message: LocalMessage, nowMs: number): string {
+  const times = {
+    Sent: message.createdAt,
+    Edited: message.editedAt,
+    Disappears: message.expiresAt,
+  };
+  return Object.entries(times)
+    .flatMap(([label, time]) => (time ? `${label}: ${formatDayAndTime(time, nowMs)}` : []))
+    .join('\n');
+}
+
+/** Lists who reacted and, for the sender only, who has and has not read the message. */
+export function listPeopleSections(
+  message: LocalMessage,
+  conversation: Conversation,
+): PeopleSection[] {
+  const readers = listMessageReaders(conversation, message);
+  const recipients = conversation.members.filter(
+    ({ id, joinedSequence }) =>
+      message.isOwn && id !== message.senderId && joinedSequence < (message.sequence ?? 0),
+  );
+  const listRecipients = (hasRead: boolean): PeopleSection['people'] =>
+    recipients
+      .filter((member) => readers.includes(member) === hasRead)
+      .map((profile) => ({ profile }));
+  const reactions = message.reactions.flatMap(({ userId, emoji }) => {
+    const profile = findConversationProfile(conversation, userId);
+    return profile ? { profile, emoji } : [];
+  });
+
+  return [
+    { title: 'Reactions', people: reactions },
+    { title: 'Read by', people: listRecipients(true) },
+    { title: 'Sent to', people: listRecipients(false) },
+  ].filter((section) => section.people.length > 0);
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../ui/Text';
+import { getTextDirectionStyle } from '../../../ui/text-direction';
+import { TYPOGRAPHY } from '../../../ui/theme';
+import type { ContentProps } from '../message-context';
+import { BUBBLE_PADDING, getBubbleColors } from './bubble-style';
+import { LinkedText } from './LinkedText';
+import { MessageMetadata } from './MessageMetadata';
+import { getMetadataSpacer } from './metadata-text';
+
+/**
+ * The text ends with an invisible spacer, and the metadata lies over it. The spacer wraps like a
+ * word, so the metadata shares the last line exactly when it fits.
+ */
+export function TextContent({ message, onLongPress }: ContentProps): ReactElement {
+  const text = message.body ?? '';
+  const colors = getBubbleColors(message);
+  // A right-to-left line starts in the corner where the metadata is.
+  const canShareLine = text
+    .split('\n')
+    .every((line) => getTextDirectionStyle(line).writingDirection === 'ltr');
+  return (
+    <View style={BUBBLE_PADDING}>
+      <Text directionFrom={text} textBreakStrategy="simple">
+        <LinkedText text={text} colors={colors} onLongPress={onLongPress} />
+        {canShareLine && (
+          <Text aria-hidden style={styles.spacer}>
+            {` ${getMetadataSpacer(message)}`}
+          </Text>
+        )}
+      </Text>
+      <MessageMetadata
+        message={message}
+        color={colors.secondaryText}
+        style={canShareLine ? styles.inlineMetadata : styles.metadata}
+      />
+    </View>
+  );
+}
+
+const { fontSize, letterSpacing } = TYPOGRAPHY.metadata;
+
+const styles = StyleSheet.create({
+  // It keeps the body's line height, which a nested span would otherwise set for its whole line.
+  spacer: { fontSize, letterSpacing, opacity: 0 },
+  inlineMetadata: { position: 'absolute', right: BUBBLE_PADDING.paddingHorizontal, bottom: 7 },
+  metadata: { marginTop: 2, marginBottom: -1 },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useUnblockUser } from '../../contacts/use-unblock-user';
+import { Composer } from './Composer';
+import { RequestBar } from './RequestBar';
+import { RestrictionBar } from './RestrictionBar';
+import type { ComposerProps } from './use-composer';
+import type { SendRestriction } from './use-send-restriction';
+
+interface ConversationFooterProps extends ComposerProps {
+  restriction: SendRestriction | null;
+}
+
+export function ConversationFooter({
+  restriction,
+  ...composerProps
+}: ConversationFooterProps): ReactElement {
+  const { conversation } = composerProps;
+  const unblock = useUnblockUser();
+  if (restriction) {
+    return (
+      <RestrictionBar
+        {...restriction}
+        isUnblocking={unblock.isPending}
+        onUnblock={() => unblock.runAction(restriction.peer)}
+      />
+    );
+  }
+  return (
+    <>
+      {!conversation.isAccepted && <RequestBar conversation={conversation} />}
+      <Composer {...composerProps} />
+    </>
+  );
+}

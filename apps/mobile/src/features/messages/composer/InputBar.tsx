@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { InlineError } from '../../../ui/InlineError';
+import { TextInput, type TextInputProps } from '../../../ui/TextInput';
+import { createThemedStyles, SIZES, TYPOGRAPHY } from '../../../ui/theme';
+import { getLengthError } from './message-length';
+
+const MAX_LINE_COUNT = 5;
+const { lineHeight } = TYPOGRAPHY.body;
+const VERTICAL_PADDING = (SIZES.touchTarget - lineHeight) / 2;
+
+interface InputBarProps extends Pick<TextInputProps, 'ref' | 'value' | 'onChangeText'> {
+  label: string;
+  leadingButton?: ReactNode;
+  trailingButton: ReactNode;
+}
+
+/** The input of a message or caption, between its buttons. */
+export function InputBar({
+  label,
+  leadingButton,
+  trailingButton,
+  ...inputProps
+}: InputBarProps): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const maxHeight = MAX_LINE_COUNT * lineHeight * fontScale + 2 * VERTICAL_PADDING;
+  const lengthError = getLengthError(inputProps.value);
+  return (
+    <View>
+      {lengthError !== null && (
+        <View style={styles.error}>
+          <InlineError message={lengthError} />
+        </View>
+      )}
+      <View style={styles.bar}>
+        <View style={styles.leading}>{leadingButton}</View>
+        <TextInput
+          {...inputProps}
+          multiline
+          aria-label={label}
+          placeholder={label}
+          style={[styles.input, { maxHeight }]}
+        />
+        {trailingButton}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  error: { paddingHorizontal: SIZES.screenMargin, paddingTop: 8 },
+  bar: { flexDirection: 'row', alignItems: 'flex-end', paddingVertical: 6, paddingRight: 12 },
+  leading: { minWidth: 12, paddingHorizontal: 4 },
+  input: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    marginRight: 8,
+    paddingHorizontal: 16,
+    paddingVertical: VERTICAL_PADDING,
+    borderRadius: SIZES.touchTarget / 2,
+    backgroundColor: colors.inputBackground,
+    lineHeight,
+  },
+}));

@@ -1,0 +1,7 @@
+import type { LocalMessage } from '@all-one/client';
+
+/** The message that the composer replies to or edits. */
+export interface ComposerTarget {
+  action: 'reply' | 'edit';
+  message: LocalMessage;
+}

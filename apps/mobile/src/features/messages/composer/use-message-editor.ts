@@ -1,0 +1,28 @@
+import type { LocalMessage } from '@all-one/client';
+import { useState } from 'react';
+import { useErrorToast } from '../../../session/use-error-toast';
+import { useSession } from '../../../session/use-session';
+import type { ComposerInput } from './ComposerView';
+
+/** Returns the input that edits `message`, or null without one. The draft is left as it is. */
+export function useMessageEditor(
+  message: LocalMessage | null,
+  onFinish: () => void,
+): ComposerInput | null {
+  const { messages } = useSession();
+  const showError = useErrorToast();
+  const [edit, setEdit] = useState<{ messageId: string; text: string } | null>(null);
+  if (edit && edit.messageId !== message?.id) setEdit(null);
+  if (!message) return null;
+
+  const originalText = message.body ?? '';
+  const text = edit?.text ?? originalText;
+  return {
+    text,
+    onChangeText: (newText) => setEdit({ messageId: message.id, text: newText }),
+    onSubmit() {
+      if (text.trim() === originalText) onFinish();
+      else messages.editMessage(message, text).then(onFinish, showError);
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { ColorSchemeContext } from '../../../ui/theme';
+import { Overlay, type OverlayProps } from '../Overlay';
+
+/** Photos are shown on a dark ground in both themes. */
+export function ImageOverlay({ children, ...overlayProps }: OverlayProps): ReactElement {
+  return (
+    <Overlay {...overlayProps}>
+      <StatusBar style="light" />
+      <ColorSchemeContext value="dark">{children}</ColorSchemeContext>
+    </Overlay>
+  );
+}

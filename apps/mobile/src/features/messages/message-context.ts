@@ -1,0 +1,44 @@
+import type { LocalMessage } from '@all-one/client';
+import { createContext, useContext, type ComponentType } from 'react';
+import type { LayoutRectangle } from 'react-native';
+import type { MessageAction } from './actions/message-actions';
+
+export interface MessageProps {
+  message: LocalMessage;
+}
+
+export interface ContentProps extends MessageProps {
+  /** A pressable part takes the touch from the bubble, so it has to open the menu itself. */
+  onLongPress?: () => void;
+}
+
+export interface MessageHandlers {
+  onAction: (action: MessageAction, message: LocalMessage) => void;
+  /** `bubbleFrame` is relative to the screen. */
+  onOpenMenu: (message: LocalMessage, bubbleFrame: LayoutRectangle) => void;
+  onToggleReaction: (message: LocalMessage, emoji: string) => void;
+  onOpenLink: (url: string) => void;
+}
+
+/**
+ * What every bubble needs from its screen, so that a story can render one without a session. A new
+ * value renders every row again.
+ */
+export interface MessageContextValue extends MessageHandlers {
+  currentUserId: string;
+  /** False if the peer is blocked or has deleted their account. */
+  canSend: boolean;
+  getServerTime: () => number;
+  /** Fills its parent with the message's image, and the state of its upload or download. */
+  BubbleImage: ComponentType<ContentProps>;
+  /** Fills its parent with the message's image alone. */
+  Thumbnail: ComponentType<MessageProps>;
+}
+
+export const MessageContext = createContext<MessageContextValue | null>(null);
+
+export function useMessageContext(): MessageContextValue {
+  const value = useContext(MessageContext);
+  if (!value) throw new Error('useMessageContext requires a MessageContext provider');
+  return value;
+}

@@ -1,0 +1,27 @@
+import { memo, type ReactElement } from 'react';
+import { DateSeparator } from './DateSeparator';
+import { MessageRow } from './MessageRow';
+import { SystemMessageRow } from './SystemMessageRow';
+import type { TimelineItem } from './timeline-items';
+import { UnreadDivider } from './UnreadDivider';
+
+interface TimelineRowProps {
+  item: TimelineItem;
+  isHighlighted: boolean;
+}
+
+export const TimelineRow = memo(function TimelineRow({
+  item,
+  isHighlighted,
+}: TimelineRowProps): ReactElement {
+  switch (item.type) {
+    case 'message':
+      return <MessageRow item={item} isHighlighted={isHighlighted} />;
+    case 'system':
+      return <SystemMessageRow eventType={item.event.type} text={item.text} />;
+    case 'date':
+      return <DateSeparator text={item.text} />;
+    case 'unread':
+      return <UnreadDivider messageCount={item.messageCount} />;
+  }
+});

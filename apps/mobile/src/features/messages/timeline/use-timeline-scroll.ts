@@ -1,0 +1,60 @@
+import type { Timeline } from '@all-one/client';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { UNREAD_DIVIDER_KEY, type TimelineItem } from './timeline-items';
+
+const HIGHLIGHT_DURATION_MS = 2000;
+
+export type TimelineListRef = RefObject<FlashListRef<TimelineItem> | null>;
+
+export interface InitialPosition {
+  /** Changes when a jump replaces all messages, so that the list is mounted again. */
+  version: number;
+  /** The list opens at its end if no item has this key. */
+  itemKey: string | null;
+}
+
+export interface TimelineScroll {
+  listRef: TimelineListRef;
+  initialPosition: InitialPosition;
+  highlightedId: string | null;
+  scrollToMessage: (messageId: string) => Promise<void>;
+  scrollToNewest: () => Promise<void>;
+}
+
+export function useTimelineScroll(timeline: Timeline, anchorMessageId?: string): TimelineScroll {
+  const listRef: TimelineListRef = useRef(null);
+  const [highlightedId, setHighlightedId] = useState(anchorMessageId ?? null);
+  const [initialPosition, setInitialPosition] = useState<InitialPosition>({
+    version: 0,
+    itemKey: anchorMessageId ?? UNREAD_DIVIDER_KEY,
+  });
+
+  useEffect(() => {
+    if (highlightedId === null) return;
+    const timer = setTimeout(() => setHighlightedId(null), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [highlightedId]);
+
+  const scrollToMessage = useCallback(
+    async (messageId: string) => {
+      const item = listRef.current?.props.data?.find(({ key }) => key === messageId);
+      if (item) {
+        listRef.current?.scrollToItem({ item, viewPosition: 0.3, animated: true });
+      } else {
+        await timeline.loadAround(messageId);
+        setInitialPosition(({ version }) => ({ version: version + 1, itemKey: messageId }));
+      }
+      setHighlightedId(messageId);
+    },
+    [timeline],
+  );
+
+  const scrollToNewest = useCallback(async () => {
+    if (!timeline.getState().hasNewer) return listRef.current?.scrollToEnd({ animated: true });
+    await timeline.loadNewest();
+    setInitialPosition(({ version }) => ({ version: version + 1, itemKey: null }));
+  }, [timeline]);
+
+  return { listRef, initialPosition, highlightedId, scrollToMessage, scrollToNewest };
+}
