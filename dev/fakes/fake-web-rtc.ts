@@ -8,12 +8,19 @@ import {
   FRAME_DURATION_MS,
   FRAME_SAMPLE_COUNT,
 } from '@all-one/media-server/webrtc/packet-rewriter';
-import type { AudioPeer, AudioPeerOptions, MicrophoneTrack, WebRtc } from '@all-one/room-client';
+import type {
+  AudioDirection,
+  AudioPeer,
+  AudioPeerOptions,
+  MicrophoneTrack,
+  WebRtc,
+} from '@all-one/room-client';
 import { Audio, PeerConnection, type Track } from 'node-datachannel';
 
 const CODEC = { opusPayloadType: 111, audioLevelExtensionId: undefined };
 /** One Opus frame of silence. */
 const SILENT_PAYLOAD = Buffer.from([0xf8, 0xff, 0xfe]);
+const MICROPHONE_LEVEL = 0.5;
 
 export interface FakeAudioDevice {
   /** Returns the payload of the next 20 ms of microphone audio. */
@@ -32,6 +39,7 @@ class LoopbackAudioPeer implements AudioPeer {
   private readonly tracks: Track[];
   private sentFrameCount = 0;
   private sendTimer?: NodeJS.Timeout;
+  private direction: AudioDirection = 'sendrecv';
   private isClosed = false;
 
   constructor(
@@ -72,6 +80,15 @@ class LoopbackAudioPeer implements AudioPeer {
     return Promise.resolve();
   }
 
+  setDirection(direction: AudioDirection): Promise<void> {
+    this.direction = direction;
+    return Promise.resolve();
+  }
+
+  getMicrophoneLevel(): Promise<number> {
+    return Promise.resolve(MICROPHONE_LEVEL);
+  }
+
   close(): void {
     this.isClosed = true;
     clearInterval(this.sendTimer);
@@ -87,14 +104,14 @@ class LoopbackAudioPeer implements AudioPeer {
     track.onClosed(() => undefined);
     track.onMessage((buffer) => {
       const packet = parseAudioPacket(buffer, CODEC);
-      if (packet) this.device.playPacket(packet, trackIndex);
+      if (packet && this.direction.includes('recv')) this.device.playPacket(packet, trackIndex);
     });
     return track;
   }
 
   private sendFrame(microphone: MicrophoneTrack): void {
     const [track] = this.tracks;
-    if (!track?.isOpen()) return;
+    if (!track?.isOpen() || !this.direction.includes('send')) return;
     const frameIndex = this.sentFrameCount++;
     const packet = {
       sequenceNumber: frameIndex & 0xffff,

@@ -1,8 +1,19 @@
-import type { AudioPeer, AudioPeerOptions, MicrophoneTrack } from './web-rtc';
+import type { AudioDirection, AudioPeer, AudioPeerOptions, MicrophoneTrack } from './web-rtc';
+
+const OPPOSITE_DIRECTIONS: Record<AudioDirection, AudioDirection> = {
+  sendrecv: 'sendrecv',
+  sendonly: 'recvonly',
+  recvonly: 'sendonly',
+  inactive: 'inactive',
+};
 
 interface SessionDescription {
   type: 'offer' | 'answer';
   sdp: string;
+}
+
+interface StatsReport {
+  forEach(callback: (stats: { type: string; audioLevel?: number }) => void): void;
 }
 
 /** The part of RTCPeerConnection that react-native-webrtc and browsers share. */
@@ -12,10 +23,11 @@ export interface StandardPeerConnection {
   addTransceiver(
     kind: 'audio',
     options: { direction: 'sendrecv' | 'recvonly' },
-  ): { sender: { replaceTrack(track: MicrophoneTrack | null): Promise<void> } };
+  ): { direction: string; sender: { replaceTrack(track: MicrophoneTrack | null): Promise<void> } };
   createOffer(): Promise<{ sdp?: string }>;
   setLocalDescription(description: SessionDescription): Promise<void>;
   setRemoteDescription(description: SessionDescription): Promise<void>;
+  getStats(): Promise<StatsReport>;
   close(): void;
 }
 
@@ -27,7 +39,7 @@ export function createStandardAudioPeer(
   connection: StandardPeerConnection,
   options: AudioPeerOptions,
 ): AudioPeer {
-  const { sender } = connection.addTransceiver('audio', { direction: 'sendrecv' });
+  const transceiver = connection.addTransceiver('audio', { direction: 'sendrecv' });
   for (let index = 1; index < options.trackCount; index++) {
     connection.addTransceiver('audio', { direction: 'recvonly' });
   }
@@ -35,14 +47,41 @@ export function createStandardAudioPeer(
     if (['disconnected', 'failed'].includes(connection.connectionState)) options.onDisconnect();
   });
 
+  let direction: AudioDirection = 'sendrecv';
+  let acceptedAnswerSdp: string | null = null;
+
+  async function createOffer(): Promise<string> {
+    const { sdp = '' } = await connection.createOffer();
+    await connection.setLocalDescription({ type: 'offer', sdp });
+    return sdp;
+  }
+
+  // The media server's first track is always sendrecv, so its one answer serves every direction.
+  function acceptAnswer(answerSdp: string): Promise<void> {
+    acceptedAnswerSdp = answerSdp;
+    const sdp = answerSdp.replace('a=sendrecv', `a=${OPPOSITE_DIRECTIONS[direction]}`);
+    return connection.setRemoteDescription({ type: 'answer', sdp });
+  }
+
   return {
-    async createOffer() {
-      const { sdp = '' } = await connection.createOffer();
-      await connection.setLocalDescription({ type: 'offer', sdp });
-      return sdp;
+    createOffer,
+    acceptAnswer,
+    setMicrophone: (track) => transceiver.sender.replaceTrack(track),
+    async setDirection(newDirection) {
+      if (newDirection === direction) return;
+      direction = newDirection;
+      transceiver.direction = newDirection;
+      if (acceptedAnswerSdp === null) return;
+      await createOffer();
+      await acceptAnswer(acceptedAnswerSdp);
     },
-    acceptAnswer: (sdp) => connection.setRemoteDescription({ type: 'answer', sdp }),
-    setMicrophone: (track) => sender.replaceTrack(track),
+    async getMicrophoneLevel() {
+      let level = 0;
+      (await connection.getStats()).forEach(({ type, audioLevel = 0 }) => {
+        if (type === 'media-source') level = audioLevel;
+      });
+      return level;
+    },
     close: () => connection.close(),
   };
 }

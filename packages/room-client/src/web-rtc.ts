@@ -16,12 +16,22 @@ export interface AudioPeerOptions {
   onDisconnect(): void;
 }
 
+export type AudioDirection = 'sendrecv' | 'sendonly' | 'recvonly' | 'inactive';
+
 /** An audio-only peer connection. It plays all audio that it receives. */
 export interface AudioPeer {
   createOffer(): Promise<string>;
   acceptAnswer(answerSdp: string): Promise<void>;
   /** Starts or stops sending, without renegotiation. */
   setMicrophone(track: MicrophoneTrack | null): Promise<void>;
+  /**
+   * Sets the direction of the first track, which starts as `sendrecv`. On a phone, a track that can
+   * send keeps the microphone open, and one that can receive interrupts other apps' audio.
+   * Calls must not overlap, or fall between `createOffer` and `acceptAnswer`.
+   */
+  setDirection(direction: AudioDirection): Promise<void>;
+  /** Returns the recent peak amplitude of the microphone, from 0 to 1. */
+  getMicrophoneLevel(): Promise<number>;
   close(): void;
 }
 
