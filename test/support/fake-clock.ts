@@ -26,6 +26,10 @@ export class FakeClock implements Clock {
     return () => void this.timers.delete(timer);
   }
 
+  hasTimer(delayMs: number) {
+    return [...this.timers].some((timer) => timer.dueTime === this.monotonicTime + delayMs);
+  }
+
   advanceTime(durationMs: number) {
     this.wallTime += durationMs;
     this.monotonicTime += durationMs;

@@ -35,3 +35,27 @@ export async function createGroup(server: TestServer) {
   await acceptConversation(otherMember, id);
   return { owner, member, otherMember, conversationId: id };
 }
+
+/** Sends the bodies "1" to `messageCount`, in order. */
+export async function sendNumberedMessages(
+  user: TestUser,
+  conversationId: string,
+  messageCount: number,
+) {
+  return Promise.all(
+    Array.from({ length: messageCount }, (_, index) =>
+      user.sendMessage(conversationId, { body: String(index + 1) }),
+    ),
+  );
+}
+
+/** Creates a group that only its owner, the first of `users`, has accepted. */
+export async function createLargeGroup(server: TestServer, memberCount: number) {
+  const users = await createTestUsers(server, memberCount);
+  const { id } = await users[0].callApi('POST', '/v1/conversations', {
+    type: 'group',
+    title: 'Everyone',
+    memberIds: users.slice(1).map((user) => user.id),
+  });
+  return { users, conversationId: id };
+}

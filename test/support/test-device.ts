@@ -1,8 +1,9 @@
-import { AuthClient, type Session } from '@all-one/client';
+import { AuthClient, type NewMessage, type Session } from '@all-one/client';
 import { expect, onTestFinished } from 'vitest';
 import { FakeClock } from './fake-clock';
 import { FakeNetwork } from './fake-network';
 import { createFakePlatform } from './fake-platform';
+import { createDirectConversation } from './test-conversations';
 import type { TestServer } from './test-server';
 import { generateEmail } from './test-user';
 import { waitUntil } from './wait-until';
@@ -31,11 +32,11 @@ export class TestDevice {
     return this.session.userId;
   }
 
-  async signIn() {
-    const { email, server } = this;
+  async signIn(email = this.email) {
+    const { server } = this;
     const authClient = new AuthClient(this.platform, this.clock);
-    await authClient.requestSignInCode(server.url, email);
-    this.attachSession(await authClient.signIn(server.url, email, server.smtp.getLatestCode(email)));
+    const code = await server.issueSignInCode(email);
+    this.attachSession(await authClient.signIn(server.url, email, code));
     await this.waitUntilOnline();
   }
 
@@ -66,6 +67,27 @@ export class TestDevice {
     return timeline;
   }
 
+  /** Sends a message, and returns the server's version once it is acknowledged. */
+  async sendMessage(message: NewMessage) {
+    return this.waitForMessage(await this.session.messages.sendMessage(message));
+  }
+
+  waitForMessage(messageId: string) {
+    return waitUntil(() => this.listCachedMessages().find((message) => message.id === messageId));
+  }
+
+  /** Returns the server's messages as SQLite holds them, in display order. */
+  listCachedMessages(conversationId?: string) {
+    return this.platform.sqlite
+      .queryRows('SELECT json FROM messages ORDER BY sequence')
+      .map((row) => JSON.parse(row.json))
+      .filter((message) => !conversationId || message.conversationId === conversationId);
+  }
+
+  async waitForEmptyOutbox() {
+    await waitUntil(() => this.platform.sqlite.queryRows('SELECT id FROM outbox').length === 0);
+  }
+
   private attachSession(session: Session | null) {
     this.session = session;
     session?.events.on('backgroundError', (error) => this.backgroundErrors.push(error));
@@ -80,9 +102,16 @@ export async function createTestDevice(server: TestServer, email?: string, netwo
 
 /** Creates two users' devices that both have their direct conversation cached and accepted. */
 export async function createDevicePair(server: TestServer) {
-  const [sender, recipient] = await Promise.all([createTestDevice(server), createTestDevice(server)]);
-  await recipient.session.contacts.addContact(sender.userId);
-  const conversationId = await sender.session.conversations.openDirectConversation(recipient.userId);
-  await recipient.openTimeline(conversationId);
-  return { sender, recipient, conversationId };
+  const { device: sender, peer, conversationId } = await createDeviceWithPeer(server);
+  await peer.socket.close();
+  return { sender, recipient: await createTestDevice(server, peer.email), conversationId };
+}
+
+/** Creates a device that has a direct conversation with `peer`, who speaks the wire protocol. */
+export async function createDeviceWithPeer(server: TestServer) {
+  const { sender, recipient: peer, conversationId } = await createDirectConversation(server);
+  // The device signs in after these events, so that it has no request in flight when a test starts.
+  await sender.waitForPendingEvents();
+  await sender.socket.close();
+  return { device: await createTestDevice(server, sender.email), peer, conversationId };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { SignInResponse } from '@all-one/protocol';
+import type { Message, SignInResponse } from '@all-one/protocol';
 import { publishFrame } from '@all-one/server/infrastructure/events/publish-event';
 import { sendRequest } from './send-request';
 import type { TestServer } from './test-server';
@@ -49,6 +49,15 @@ export class TestUser {
     return this.executeCommand(createSendCommand(conversationId, fields));
   }
 
+  /** Returns the `ack` or `error` frame of an edit, deletion or reaction. */
+  changeMessage({ id, conversationId }: Message, command: object) {
+    return this.socket.executeCommand({ ...command, conversationId, messageId: id });
+  }
+
+  getConversation(conversationId: string) {
+    return this.callApi('GET', `/v1/conversations/${conversationId}`);
+  }
+
   async listMessages(conversationId: string) {
     const page = await this.callApi('GET', `/v1/conversations/${conversationId}/messages`);
     return page.messages;
@@ -64,6 +73,18 @@ export class TestUser {
       (item) => item.conversationId === conversationId,
     );
     this.socket.frames.splice(this.socket.frames.indexOf(frame), 1);
+  }
+
+  /** Returns every frame of `type` that the changes committed so far send to this device. */
+  async listEvents(type: string) {
+    await this.waitForPendingEvents();
+    return this.socket.listFrames(type);
+  }
+
+  /** Subscribes to a conversation's online members. Returns a getter for the latest list. */
+  async watchPresence(conversationId: string) {
+    await this.executeCommand({ type: 'presence.update', isActive: true, conversationId });
+    return () => this.socket.listFrames('presence.changed').at(-1)?.onlineUserIds;
   }
 }
 
@@ -82,10 +103,9 @@ export function generateEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-/** Signs in by emailed code. An `email` that has an account gives another device of that user. */
+/** Signs in. An `email` that has an account gives another device of that user. */
 export async function createTestUser(server: TestServer, email = generateEmail()) {
-  await sendRequest(server.url, 'POST', '/v1/auth/codes', { body: { email } });
-  const code = server.smtp.getLatestCode(email);
+  const code = await server.issueSignInCode(email);
   const { body } = await sendRequest(server.url, 'POST', '/v1/auth/sessions', {
     body: { email, code },
   });
