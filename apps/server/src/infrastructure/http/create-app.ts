@@ -26,6 +26,8 @@ import type { Caller } from '../caller';
 
 /** Long enough for the largest image on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 15 * MINUTE_MS;
+/** How long the requests in progress can delay a shutdown. */
+const SHUTDOWN_TIMEOUT_MS = 5 * SECOND_MS;
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -61,6 +63,18 @@ function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyR
   reply.code(HTTP_STATUS_BY_ERROR_CODE[apiError.code]).send(apiError.toBody());
 }
 
+/** `app.close()` ends only the connections that are idle at that moment, and waits for the rest. */
+function closeConnectionsOnShutdown(app: App): void {
+  app.addHook('preClose', (done) => {
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+    done();
+  });
+  app.addHook('onResponse', (_request, _reply, done) => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+    done();
+  });
+}
+
 /** Creates an app without routes, which answers every failure with `{ code, message }`. */
 export function createApp(logger: FastifyBaseLogger, trustedProxies: string | undefined): App {
   const app = fastify({
@@ -78,6 +92,7 @@ export function createApp(logger: FastifyBaseLogger, trustedProxies: string | un
     throw new ApiError('not_found', `No route matches ${method} ${url}`);
   });
   app.decorateRequest('caller');
+  closeConnectionsOnShutdown(app);
   // Keeps messages and images out of the phone's HTTP cache, where expiry could not reach them.
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
