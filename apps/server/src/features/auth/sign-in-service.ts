@@ -55,7 +55,9 @@ export async function sendSignInCode(
   const code = generateSignInCode();
   await storeSignInCode(database, email, hashSignInCode(keys, email, code), clock.now());
   await mailer.sendEmail(createSignInEmail(email, code)).catch((error: unknown) => {
-    logger.error({ err: error }, 'Sending a sign-in code failed');
+    // An SMTP server's refusal usually quotes the recipient.
+    const reason = String(error).replaceAll(email, '[recipient]');
+    logger.error({ reason }, 'Sending a sign-in code failed');
     throw new ApiError('mail_unavailable', 'The SMTP server did not accept the email');
   });
 }
