@@ -21,12 +21,22 @@ function describeConnectionError(
   return `Cannot reach PostgreSQL at ${host}:${port} (${String(error)}). Start it, or set DATABASE_URL to a running server.`;
 }
 
+function createClient(databaseUrl: string): pg.Client {
+  try {
+    return new pg.Client({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    });
+  } catch (error) {
+    throw new StartupError(
+      `Cannot use DATABASE_URL (${String(error)}). Check its form, and percent-encode special characters in the password.`,
+    );
+  }
+}
+
 /** Opens one connection, or throws a `StartupError` that says how to fix `DATABASE_URL`. */
 export async function connectClient(databaseUrl: string): Promise<pg.Client> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-  });
+  const client = createClient(databaseUrl);
   try {
     await client.connect();
     return client;
