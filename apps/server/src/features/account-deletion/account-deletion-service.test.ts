@@ -1,0 +1,77 @@
+import { UNAUTHORIZED_CLOSE_CODE } from '@all-one/protocol';
+import { locateOnServer } from '@all-one/test-support/locate-content';
+import { createDirectConversation, createGroup } from '@all-one/test-support/test-conversations';
+import { startTestServer } from '@all-one/test-support/test-server';
+import { createTestUser, createTestUsers } from '@all-one/test-support/test-user';
+import { afterAll, expect, it } from 'vitest';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+it("ends the access of all the user's devices at once", async () => {
+  const user = await createTestUser(server);
+  const otherDevice = await createTestUser(server, user.email);
+
+  await user.callApi('DELETE', '/v1/me');
+
+  expect(await otherDevice.sendRequest('GET', '/v1/me')).toMatchObject({ status: 401 });
+  expect(await otherDevice.socket.waitForCloseCode()).toBe(UNAUTHORIZED_CLOSE_CODE);
+});
+
+it('passes a group to its longest-standing member', async () => {
+  const { owner, member, conversationId } = await createGroup(server);
+
+  await owner.callApi('DELETE', '/v1/me');
+  await server.runDueJobs();
+
+  expect(await member.getConversation(conversationId)).toMatchObject({
+    members: [{ id: member.id, role: 'owner' }, { role: 'member' }],
+  });
+});
+
+it("removes the user's reactions", async () => {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const message = await sender.sendMessage(conversationId);
+  await sender.changeMessage(message, { type: 'message.react', emoji: '🎉' });
+  await recipient.changeMessage(message, { type: 'message.react', emoji: '👍' });
+
+  await recipient.callApi('DELETE', '/v1/me');
+  await server.runDueJobs();
+
+  expect(await sender.listMessages(conversationId)).toMatchObject([
+    { reactions: [{ userId: sender.id, emoji: '🎉' }] },
+  ]);
+});
+
+it('deletes messages in a group that the user has left', async () => {
+  const { member, conversationId } = await createGroup(server);
+  const { body } = await member.sendMessage(conversationId, { body: 'Before leaving' });
+  await member.callApi('DELETE', `/v1/conversations/${conversationId}/members/${member.id}`);
+  expect(await locateOnServer(server, [body])).toEqual(['public.messages']);
+
+  await member.callApi('DELETE', '/v1/me');
+  await server.runDueJobs();
+
+  expect(await locateOnServer(server, [body])).toEqual([]);
+});
+
+it('keeps the number reserved, but unreachable', async () => {
+  const [user, otherUser] = await createTestUsers(server, 2);
+
+  await user.callApi('DELETE', '/v1/me');
+
+  expect(await locateOnServer(server, [user.phoneNumber])).toEqual(['public.users']);
+  expect(
+    await otherUser.sendRequest('POST', '/v1/contacts', { phoneNumber: user.phoneNumber }),
+  ).toMatchObject({ status: 404 });
+});
+
+it('gives the same address a new, empty account', async () => {
+  const { sender } = await createDirectConversation(server);
+  await sender.callApi('DELETE', '/v1/me');
+
+  const newUser = await createTestUser(server, sender.email);
+
+  expect(newUser.phoneNumber).not.toBe(sender.phoneNumber);
+  expect(await newUser.callApi('GET', '/v1/conversations')).toMatchObject({ conversations: [] });
+});
