@@ -1,0 +1,102 @@
+import { locateOnDevice } from '@all-one/test-support/locate-content';
+import { createGroup } from '@all-one/test-support/test-conversations';
+import { createDevicePair, createTestDevice } from '@all-one/test-support/test-device';
+import { sendImage } from '@all-one/test-support/test-images';
+import { startTestServer } from '@all-one/test-support/test-server';
+import { afterAll, expect, it } from 'vitest';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+async function createMemberDevice() {
+  const { owner, member, conversationId } = await createGroup(server);
+  const { body, attachment } = await sendImage(owner, conversationId, { body: 'Members only' });
+  const device = await createTestDevice(server, member.email);
+  await device.session.files.getAttachmentUri(attachment.id, 'full');
+  return {
+    owner,
+    device,
+    conversationId,
+    removeMember: () =>
+      owner.callApi('DELETE', `/v1/conversations/${conversationId}/members/${member.id}`),
+    locateContent: () => locateOnDevice(device, [body, attachment.id]),
+  };
+}
+
+it("purges a group's messages and images when the user is removed", async () => {
+  const { removeMember, locateContent } = await createMemberDevice();
+  expect(await locateContent()).toEqual(['database file', 'downloads', 'messages']);
+
+  await removeMember();
+
+  await expect.poll(locateContent).toEqual([]);
+});
+
+it('purges a group that the user was removed from while offline', async () => {
+  const { device, conversationId, removeMember } = await createMemberDevice();
+  device.goOffline();
+  await removeMember();
+
+  await device.goOnline();
+
+  expect(await device.session.conversations.findConversation(conversationId)).toBeNull();
+});
+
+it('purges the earlier history of a user who was removed and added again while offline', async () => {
+  const { owner, device, conversationId, removeMember, locateContent } = await createMemberDevice();
+  device.goOffline();
+  await removeMember();
+  await owner.callApi('POST', `/v1/conversations/${conversationId}/members`, {
+    memberIds: [device.userId],
+  });
+
+  await device.goOnline();
+
+  await expect.poll(locateContent).toEqual([]);
+});
+
+it('purges a history that another device clears', async () => {
+  const { device, conversationId, locateContent } = await createMemberDevice();
+  const otherDevice = await createTestDevice(server, device.email);
+
+  await otherDevice.session.conversations.clearHistory(conversationId);
+
+  await expect.poll(locateContent).toEqual([]);
+});
+
+it('follows a change of title', async () => {
+  const { owner, device, conversationId } = await createMemberDevice();
+
+  await owner.callApi('PATCH', `/v1/conversations/${conversationId}`, { title: 'Summit crew' });
+
+  await expect
+    .poll(() => device.session.conversations.findConversation(conversationId))
+    .toMatchObject({ title: 'Summit crew' });
+});
+
+it('reverts muting when its request fails', async () => {
+  const { device, conversationId } = await createMemberDevice();
+  device.goOffline();
+
+  await expect(
+    device.session.conversations.updateMembership(conversationId, { isMuted: true }),
+  ).rejects.toMatchObject({ name: 'NetworkError' });
+
+  expect(await device.session.conversations.findConversation(conversationId)).toMatchObject({
+    isMuted: false,
+  });
+});
+
+it('shows the sender a read position that was reached offline', async () => {
+  const { sender, recipient, conversationId } = await createDevicePair(server);
+  const timeline = await sender.openTimeline(conversationId);
+  const { id, sequence } = await sender.sendMessage({ conversationId, body: 'Hello' });
+  await recipient.waitForMessage(id);
+  recipient.goOffline();
+  await recipient.session.readState.markRead(conversationId, sequence);
+
+  await recipient.restart();
+  await recipient.goOnline();
+
+  await expect.poll(() => timeline.getState().messages).toMatchObject([{ status: 'read' }]);
+});
