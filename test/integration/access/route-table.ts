@@ -1,0 +1,82 @@
+import { drawImage } from '@all-one/test-support/test-images';
+import type { PrivateResources } from './private-resources';
+
+export interface RouteEntry {
+  /** The status for a signed-in user who has no access to the resources that the request names. */
+  outsiderStatus: number;
+  /** Returns a valid body. It names a private resource wherever the route accepts one. */
+  createBody?(resources: PrivateResources): unknown;
+}
+
+/** The routes that take no access token. */
+export const PUBLIC_ROUTES = [
+  'GET /health',
+  'GET /v1/socket',
+  'POST /v1/auth/codes',
+  'POST /v1/auth/sessions',
+  'POST /v1/auth/tokens',
+  'POST /v1/auth/revocations',
+];
+
+export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
+  'POST /v1/attachments': { outsiderStatus: 200, createBody: () => drawImage().toBuffer() },
+  'GET /v1/attachments/:attachmentId': { outsiderStatus: 404 },
+
+  'GET /v1/me': { outsiderStatus: 200 },
+  'PATCH /v1/me': {
+    outsiderStatus: 404,
+    createBody: ({ attachmentId }) => ({ avatarId: attachmentId }),
+  },
+  'DELETE /v1/me': { outsiderStatus: 204 },
+  'GET /v1/users/:userId': { outsiderStatus: 200 },
+  'GET /v1/devices': { outsiderStatus: 200 },
+  'DELETE /v1/devices/:deviceId': { outsiderStatus: 404 },
+
+  'GET /v1/push/status': { outsiderStatus: 200 },
+  'PUT /v1/push/token': {
+    outsiderStatus: 204,
+    createBody: () => ({ pushToken: 'a1'.repeat(32), isSandbox: false }),
+  },
+
+  'GET /v1/contacts': { outsiderStatus: 200 },
+  'POST /v1/contacts': {
+    outsiderStatus: 200,
+    createBody: ({ owner }) => ({ phoneNumber: owner.phoneNumber }),
+  },
+  'PUT /v1/contacts/:userId': { outsiderStatus: 204 },
+  'DELETE /v1/contacts/:userId': { outsiderStatus: 204 },
+  'PUT /v1/blocks/:userId': { outsiderStatus: 204 },
+  'DELETE /v1/blocks/:userId': { outsiderStatus: 204 },
+  'POST /v1/reports': {
+    outsiderStatus: 204,
+    createBody: ({ userId }) => ({ userId, reason: 'spam' }),
+  },
+
+  'GET /v1/conversations': { outsiderStatus: 200 },
+  'POST /v1/conversations': {
+    outsiderStatus: 404,
+    createBody: ({ userId, attachmentId }) => ({
+      type: 'group',
+      title: 'Group',
+      memberIds: [userId],
+      photoId: attachmentId,
+    }),
+  },
+  'GET /v1/conversations/:conversationId': { outsiderStatus: 404 },
+  'PATCH /v1/conversations/:conversationId': {
+    outsiderStatus: 404,
+    createBody: () => ({ defaultTtlSeconds: 30 }),
+  },
+  'PATCH /v1/conversations/:conversationId/membership': {
+    outsiderStatus: 404,
+    createBody: () => ({ isAccepted: true }),
+  },
+  'POST /v1/conversations/:conversationId/members': {
+    outsiderStatus: 404,
+    createBody: ({ outsider }) => ({ memberIds: [outsider.id] }),
+  },
+  'DELETE /v1/conversations/:conversationId/members/:userId': { outsiderStatus: 404 },
+  'GET /v1/conversations/:conversationId/messages': { outsiderStatus: 404 },
+  'DELETE /v1/conversations/:conversationId/messages': { outsiderStatus: 404 },
+  'GET /v1/conversations/:conversationId/messages/:messageId': { outsiderStatus: 404 },
+};
