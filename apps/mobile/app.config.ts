@@ -12,9 +12,13 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // Lets an incoming call through a Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       NSPhotoLibraryUsageDescription: 'Choose photos to send in chats or use as a profile picture.',
+      NSMicrophoneUsageDescription: 'Talk in calls and on the walkie-talkie.',
       NSLocalNetworkUsageDescription: 'Connect to an All One server on your own network.',
+      UIBackgroundModes: ['audio'],
     },
   },
   android: {
@@ -27,8 +31,13 @@ const config: ExpoConfig = {
     },
     permissions: [
       'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.BLUETOOTH_CONNECT',
       'android.permission.CAMERA',
       'android.permission.INTERNET',
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS',
+      'android.permission.USE_FULL_SCREEN_INTENT',
       'android.permission.VIBRATE',
     ],
     // Expo's template declares these. The system photo picker needs no storage permission.
@@ -36,15 +45,33 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // react-native-notify-kit declares this for timed notifications, which the app does not use.
+      'android.permission.SCHEDULE_EXACT_ALARM',
     ],
   },
   plugins: [
+    '@config-plugins/react-native-webrtc',
+    // The default adds a second Android foreground service, for lock-screen media controls.
+    ['expo-audio', { enableBackgroundPlayback: false }],
     [
       'expo-camera',
       {
         cameraPermission: "Take photos to send, and scan a friend's QR code.",
-        microphonePermission: false,
-        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-notifications', { enableBackgroundRemoteNotifications: true }],
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          foregroundService: {
+            types: ['specialUse', 'microphone'],
+            specialUseSubtype: 'Receives messages and calls from a self-hosted server',
+          },
+          icons: [
+            { name: 'notification_icon', path: './assets/notification-icon.png', type: 'small' },
+          ],
+        },
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],

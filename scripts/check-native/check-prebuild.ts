@@ -4,9 +4,26 @@ import path from 'node:path';
 import { MOBILE_DIRECTORY, runExpo } from '../run-expo';
 
 const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets'];
-const EXPECTED_ANDROID_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'CAMERA', 'INTERNET', 'VIBRATE'];
-const EXPECTED_IOS_USAGE_DESCRIPTIONS = ['Camera', 'LocalNetwork', 'PhotoLibrary'];
-const EXPECTED_IOS_BACKGROUND_MODES: string[] = [];
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'BLUETOOTH',
+  'BLUETOOTH_CONNECT',
+  'CAMERA',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_MICROPHONE',
+  'FOREGROUND_SERVICE_SPECIAL_USE',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+  'RECORD_AUDIO',
+  'REQUEST_IGNORE_BATTERY_OPTIMIZATIONS',
+  'USE_FULL_SCREEN_INTENT',
+  'VIBRATE',
+  'WAKE_LOCK',
+];
+const EXPECTED_IOS_USAGE_DESCRIPTIONS = ['Camera', 'LocalNetwork', 'Microphone', 'PhotoLibrary'];
+const EXPECTED_IOS_BACKGROUND_MODES = ['audio', 'remote-notification'];
 
 /** Generates both native projects from a copy of the configuration, and checks what they declare. */
 export async function checkPrebuild(projectDirectory: string): Promise<void> {
@@ -31,6 +48,9 @@ function checkAndroidManifest(manifest: string): void {
   );
   assert.deepEqual(permissions, EXPECTED_ANDROID_PERMISSIONS);
   assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(manifest, /android:foregroundServiceType="specialUse\|microphone"/);
+  // The one activity holds the chats, so it must stay behind the lock screen.
+  assert.doesNotMatch(manifest, /showWhenLocked/);
   assert.match(manifest, /android:scheme="allone"/);
 }
 

@@ -2,6 +2,8 @@ import { createFakePlatform } from '@all-one/test-support/fake-platform';
 import { View } from 'react-native';
 import type { Services } from '../src/platform/services';
 import { SERVER_URL } from './fake-api';
+import { createFakeAudio } from './fake-audio';
+import { createFakeSocketNotifications } from './fake-notifications';
 import { FakeSocketNetwork } from './fake-socket-network';
 
 export const PICKED_IMAGE = { uri: 'file:///picked.jpg', width: 400, height: 300, sizeBytes: 1000 };
@@ -13,6 +15,7 @@ export function createFakeServices() {
   platform.files.contentByUri.set(PICKED_IMAGE.uri, new Uint8Array(PICKED_IMAGE.sizeBytes));
   return {
     ...platform,
+    ...createFakeAudio(),
     clipboard: { copyText: createAsyncMock(), readText: createAsyncMock('') },
     haptics: { playEffect: jest.fn() },
     imagePicker: {
@@ -26,6 +29,7 @@ export function createFakeServices() {
       getInitialUrl: createAsyncMock(null),
       subscribe: jest.fn(() => () => undefined),
     },
+    notifications: createFakeSocketNotifications(),
     qrScanner: {
       getPermission: createAsyncMock('granted'),
       requestPermission: createAsyncMock('granted'),

@@ -1,7 +1,7 @@
 import { getDeviceKey } from './parameters';
 
-/** The panel sends `scan` and `link` to the phone's screen, and receives `activity` from it. */
-export type DeviceEventType = 'scan' | 'link' | 'activity';
+/** The panel sends `scan`, `link` and `notification` to the phone's screen, which sends the rest. */
+export type DeviceEventType = 'scan' | 'link' | 'notification' | 'activity' | 'tones';
 
 export function emitDeviceEvent(type: DeviceEventType, text: string): void {
   const channel = new BroadcastChannel(getDeviceKey(type));

@@ -1,11 +1,27 @@
 import { getDeviceKey } from './parameters';
 
 /** The switches of the panel. They are kept in localStorage, so they survive a reload. */
-export type DeviceSetting = 'airplaneMode' | 'cameraPermission';
+export type DeviceSetting =
+  | 'airplaneMode'
+  | 'appInBackground'
+  | 'batteryExemption'
+  | 'bluetoothHeadset'
+  | 'cameraPermission'
+  | 'fullScreenIntent'
+  | 'microphonePermission'
+  | 'notificationPermission'
+  | 'testToneMicrophone';
 
 const DEFAULT_VALUES: Record<DeviceSetting, boolean> = {
   airplaneMode: false,
+  appInBackground: false,
+  batteryExemption: true,
+  bluetoothHeadset: false,
   cameraPermission: true,
+  fullScreenIntent: true,
+  microphonePermission: true,
+  notificationPermission: true,
+  testToneMicrophone: true,
 };
 
 export function getDeviceSetting(setting: DeviceSetting): boolean {
@@ -17,7 +33,7 @@ export function setDeviceSetting(setting: DeviceSetting, isOn: boolean): void {
   localStorage.setItem(getDeviceKey(setting), String(isOn));
 }
 
-/** Calls `listener` when another frame, which is the panel, changes `setting`. */
+/** Calls `listener` when the other frame, the panel or the phone's screen, changes `setting`. */
 export function subscribeToDeviceSetting(setting: DeviceSetting, listener: () => void): () => void {
   function handleStorageEvent(event: StorageEvent): void {
     if (event.key === getDeviceKey(setting)) listener();

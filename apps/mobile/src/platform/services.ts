@@ -1,21 +1,29 @@
 import type { ClientPlatform } from '@all-one/client';
 import { createContext, useContext } from 'react';
+import type { AudioRouting } from './audio-routing';
+import type { AudioSession } from './audio-session';
 import type { Clipboard } from './clipboard';
 import type { Haptics } from './haptics';
 import type { ImagePicker } from './image-picker';
 import type { Links } from './links';
+import type { Notifications } from './notifications';
 import type { QrScanner } from './qr-scanner';
 import type { Sharing } from './sharing';
+import type { Sounds } from './sounds';
 import type { SystemUi } from './system-ui';
 
-/** Every device capability that the app uses. The entry point passes them to `<App>`. */
+/** Every device capability that the app uses. The entry point passes them to `AppRuntime`. */
 export interface Services extends ClientPlatform {
+  audioRouting: AudioRouting;
+  audioSession: AudioSession;
   clipboard: Clipboard;
   haptics: Haptics;
   imagePicker: ImagePicker;
   links: Links;
+  notifications: Notifications;
   qrScanner: QrScanner;
   sharing: Sharing;
+  sounds: Sounds;
   systemUi: SystemUi;
   /** The server that Sign-in offers. If null, Sign-in asks for an address. */
   defaultServerUrl: string | null;

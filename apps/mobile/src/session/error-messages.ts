@@ -2,6 +2,7 @@ import { getFailureCode, type FailureCode } from '@all-one/client';
 import {
   ApiError,
   HOUR_MS,
+  MAX_CALL_PARTICIPANTS,
   MAX_GROUP_MEMBERS,
   MAX_IMAGE_BYTES,
   MAX_IMAGE_PIXELS,
@@ -12,7 +13,10 @@ const IMAGE_LIMITS = `${MAX_IMAGE_BYTES / 2 ** 20} MB and ${MAX_IMAGE_PIXELS / 1
 
 const FAILURE_MESSAGES: Record<FailureCode, string> = {
   account_suspended: 'This account is suspended. Contact the person who runs your server.',
+  already_in_call: "You're already in a call.",
   attachment_not_found: 'This photo is no longer available.',
+  call_ended: 'This call has ended.',
+  call_full: `Call is full. A call can have up to ${MAX_CALL_PARTICIPANTS} people.`,
   code_expired: 'That code no longer works. Request a new one.',
   forbidden: "You don't have permission to do that.",
   group_full: `A group can have up to ${MAX_GROUP_MEMBERS} members.`,
@@ -22,9 +26,12 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   invalid_image: "This file is damaged or isn't a photo.",
   invalid_request: "That didn't work. Check what you entered and try again.",
   mail_unavailable: "The server can't send email right now. Try again later.",
+  media_not_configured: "This server isn't set up for calls or walkie-talkie.",
+  media_unavailable: "Calls and walkie-talkie aren't available right now. Try again later.",
   message_deleted: 'This message was deleted.',
   message_expired: 'This message has disappeared.',
   message_has_ttl: "Disappearing messages can't be quoted or forwarded.",
+  microphone_denied: "Allow All One to use the microphone in your phone's settings.",
   network_error: "Can't reach the server. Check your connection and try again.",
   not_found: 'This is no longer available.',
   own_phone_number: "That's your own number.",

@@ -1,12 +1,15 @@
 import type { Services } from '@all-one/mobile/src/platform/services';
 import { emitDeviceEvent, subscribeToDeviceEvent } from '../device-events';
 import { parameters } from '../parameters';
+import { createFakeAudio } from './audio';
 import { createFakeFileStore } from './files';
 import { fakeImagePicker } from './image-picker';
 import { fakeNetwork } from './network';
+import { createFakeNotifications } from './notifications';
 import { fakeQrScanner } from './qr-scanner';
 import { createFakeSecureStorage } from './secure-storage';
 import { createFakeSqliteStore } from './sqlite';
+import { fakeWebRtc } from './web-rtc';
 
 export function createFakeServices(): Services {
   return {
@@ -14,7 +17,10 @@ export function createFakeServices(): Services {
     secureStorage: createFakeSecureStorage(),
     files: createFakeFileStore(),
     network: fakeNetwork,
+    webRtc: fakeWebRtc,
+    ...createFakeAudio(),
     imagePicker: fakeImagePicker,
+    notifications: createFakeNotifications(),
     qrScanner: fakeQrScanner,
     clipboard: {
       copyText: (text) => navigator.clipboard.writeText(text),

@@ -2,8 +2,10 @@ import { useAppFonts } from '@all-one/mobile/src/ui/use-app-fonts';
 import { useState, type ReactElement } from 'react';
 import { buildPreviewUrl, parameters } from '../parameters';
 import { ActivityLog } from './ActivityLog';
+import { AudioSection } from './AudioSection';
 import { DeviceEventForm } from './DeviceEventForm';
 import { DeviceSettingSwitch } from './DeviceSettingSwitch';
+import { NotificationSection } from './NotificationSection';
 import { SignInCodeList } from './SignInCodeList';
 import { StoryList } from './StoryList';
 import { Switch } from './Switch';
@@ -25,6 +27,8 @@ export function PreviewPage(): ReactElement {
           <Switch label="Dark mode" isOn={isDark} onChange={setIsDark} />
         </div>
         {parameters.controlUrl !== null && <SignInCodeList controlUrl={parameters.controlUrl} />}
+        <NotificationSection />
+        <AudioSection />
         <section>
           <h2>Send to the phone</h2>
           <div className="card">

@@ -86,6 +86,10 @@
 .panel [type='text'] {
   flex: 1;
   min-width: 0;
+}
+
+.panel [type='text'],
+.panel select {
   padding: 6px 10px;
   border: 0;
   border-radius: 9px;

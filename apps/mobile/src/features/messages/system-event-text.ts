@@ -1,4 +1,5 @@
 import type { Conversation, SystemEvent } from '@all-one/protocol';
+import { formatOutcome, getEventOutcome } from '../calls/call-outcome';
 import { getMemberName } from './member-name';
 import { formatTtl } from './ttl-labels';
 
@@ -41,9 +42,7 @@ export function getSystemEventText(
         ? 'You are now the owner'
         : `${getTargetName(event.userId)} is now the owner`;
     case 'call_ended':
-      return event.durationSeconds === null && senderId !== currentUserId
-        ? `Unanswered call from ${sender}`
-        : `${sender} called`;
+      return formatOutcome(getEventOutcome(event, senderId === currentUserId));
     case 'ttl_changed':
       return event.ttlSeconds === null
         ? `${sender} turned off disappearing messages`

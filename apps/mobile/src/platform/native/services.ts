@@ -1,6 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
+import { createAudioRouteStore } from '../audio-route-store';
+import { AudioSession } from '../audio-session';
 import type { Services } from '../services';
+import { createNativeAudioDriver } from './audio-driver';
+import { createNativeAudioRouting } from './audio-routing';
 import { getCameraPermission, requestCameraPermission } from './camera-permission';
 import { nativeClipboard } from './clipboard';
 import { getDefaultServerUrl } from './default-server-url';
@@ -10,27 +14,36 @@ import { nativeImagePicker } from './image-picker';
 import { nativeLinks } from './links';
 import { NativeScannerView } from './NativeScannerView';
 import { createNativeNetwork } from './network';
+import { createNotifications } from './notifications/create-notifications';
 import { nativeSecureStorage } from './secure-storage';
 import { nativeSharing } from './sharing';
+import { nativeSounds } from './sounds';
 import { createNativeSqliteStore } from './sqlite';
 import { createNativeSystemUi } from './system-ui';
+import { nativeWebRtc } from './web-rtc';
 
 export function createNativeServices(): Services {
+  const routeStore = createAudioRouteStore();
   return {
     sqlite: createNativeSqliteStore(nativeSecureStorage),
     secureStorage: nativeSecureStorage,
     files: nativeFileStore,
     network: createNativeNetwork(),
+    webRtc: nativeWebRtc,
+    audioRouting: createNativeAudioRouting(routeStore),
+    audioSession: new AudioSession(createNativeAudioDriver(routeStore)),
     clipboard: nativeClipboard,
     haptics: nativeHaptics,
     imagePicker: nativeImagePicker,
     links: nativeLinks,
+    notifications: createNotifications(),
     qrScanner: {
       getPermission: getCameraPermission,
       requestPermission: requestCameraPermission,
       ScannerView: NativeScannerView,
     },
     sharing: nativeSharing,
+    sounds: nativeSounds,
     systemUi: createNativeSystemUi(),
     deviceName: modelName ?? 'Phone',
     defaultServerUrl: getDefaultServerUrl(),

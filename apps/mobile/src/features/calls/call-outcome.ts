@@ -1,0 +1,58 @@
+import type { CallHistoryEntry } from '@all-one/client';
+import { SECOND_MS, type CallEndReason, type SystemEvent } from '@all-one/protocol';
+import { formatCallDuration } from './call-duration';
+
+export type CallEndedEvent = Extract<SystemEvent, { type: 'call_ended' }>;
+
+/** How an ended call appears to one user, in a conversation and in the history. */
+export interface CallOutcome {
+  direction: CallHistoryEntry['direction'];
+  title: string;
+  /** The duration, or why an outgoing call was not answered. */
+  detail: string | null;
+}
+
+const UNANSWERED_DETAILS: Partial<Record<CallEndReason, string>> = {
+  busy: 'Busy',
+  cancelled: 'Cancelled',
+  declined: 'Declined',
+  failed: "Couldn't connect",
+};
+
+const MISSED_OUTCOME: CallOutcome = { direction: 'missed', title: 'Missed call', detail: null };
+const DECLINED_OUTCOME: CallOutcome = {
+  direction: 'incoming',
+  title: 'Declined call',
+  detail: null,
+};
+
+export function getEventOutcome(
+  { endReason, durationSeconds }: CallEndedEvent,
+  isOutgoing: boolean,
+): CallOutcome {
+  const duration = durationSeconds === null ? null : formatCallDuration(durationSeconds);
+  const detail = UNANSWERED_DETAILS[endReason] ?? duration ?? 'No answer';
+  if (isOutgoing) return { direction: 'outgoing', title: 'Outgoing call', detail };
+  if (duration !== null) return { direction: 'incoming', title: 'Incoming call', detail };
+  return endReason === 'declined' ? DECLINED_OUTCOME : MISSED_OUTCOME;
+}
+
+/** Unlike the event, an entry knows the user's own part in a group call. */
+export function getEntryOutcome({ call, direction }: CallHistoryEntry): CallOutcome {
+  if (direction === 'missed') return MISSED_OUTCOME;
+  if (call.ownParticipation?.state === 'declined') return DECLINED_OUTCOME;
+
+  const { answeredAt, endedAt, endReason } = call;
+  const durationSeconds =
+    answeredAt && endedAt
+      ? Math.round((Date.parse(endedAt) - Date.parse(answeredAt)) / SECOND_MS)
+      : null;
+  return getEventOutcome(
+    { type: 'call_ended', endReason: endReason ?? 'completed', durationSeconds },
+    direction === 'outgoing',
+  );
+}
+
+export function formatOutcome({ title, detail }: CallOutcome): string {
+  return detail === null ? title : `${title} · ${detail}`;
+}

@@ -1,0 +1,75 @@
+import { setAudioModeAsync } from 'expo-audio';
+import { PermissionsAndroid, Platform } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { createAudioRouteStore } from '../audio-route-store';
+import { createNativeAudioDriver } from './audio-driver';
+
+jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(), setIsAudioActiveAsync: jest.fn() }));
+jest.mock('react-native-incall-manager');
+
+const requestPermission = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+const routeStore = createAudioRouteStore();
+const driver = createNativeAudioDriver(routeStore);
+
+it.each([
+  ['call', 'audio'],
+  ['pushToTalk', 'video'],
+])('starts InCallManager for %s with media=%s', async (use, media) => {
+  await driver.activate(use);
+
+  expect(InCallManager.start).toHaveBeenCalledWith({ media });
+});
+
+it.each(['playback', 'recording', 'ringtone'])(
+  'leaves InCallManager stopped for %s',
+  async (use) => {
+    await driver.activate(use);
+
+    expect(InCallManager.start).not.toHaveBeenCalled();
+  },
+);
+
+it('sets the audio mode before InCallManager selects a route', async () => {
+  await driver.activate('call');
+
+  const [startOrder] = InCallManager.start.mock.invocationCallOrder;
+  expect(setAudioModeAsync.mock.invocationCallOrder.at(-1)).toBeLessThan(startOrder);
+});
+
+it('keeps the ringtone silent on a silenced phone', async () => {
+  await driver.activate('ringtone');
+
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentMode: false }),
+  );
+});
+
+it('stops InCallManager after a call', async () => {
+  await driver.deactivate('call');
+
+  expect(InCallManager.stop).toHaveBeenCalled();
+});
+
+it('does not carry the speaker over to the next call', async () => {
+  routeStore.updateRoutes({ selectedRoute: 'speaker' });
+
+  await driver.deactivate('call');
+
+  expect(routeStore.getRoutes().selectedRoute).toBe('earpiece');
+});
+
+it.each([
+  ['android', 31, 1],
+  ['android', 30, 0],
+  ['ios', '26.0', 0],
+])(
+  'on %s %s, requests the Bluetooth permission %i times',
+  async (system, version, expectedCount) => {
+    jest.replaceProperty(Platform, 'OS', system);
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+
+    await driver.activate('call');
+
+    expect(requestPermission).toHaveBeenCalledTimes(expectedCount);
+  },
+);

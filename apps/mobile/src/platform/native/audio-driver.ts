@@ -1,0 +1,53 @@
+import { setAudioModeAsync, setIsAudioActiveAsync, type AudioMode } from 'expo-audio';
+import { PermissionsAndroid, Platform } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import type { AudioRouteStore } from '../audio-route-store';
+import { BUILT_IN_AUDIO_ROUTES } from '../audio-routing';
+import type { AudioDriver, AudioUse } from '../audio-session';
+
+const ANDROID_12_API_LEVEL = 31;
+
+/** InCallManager holds Android's audio focus. `mixWithOthers` keeps a tone from taking it away. */
+const WEB_RTC_MODE: Partial<AudioMode> = {
+  playsInSilentMode: true,
+  allowsRecording: true,
+  shouldPlayInBackground: true,
+  interruptionMode: 'mixWithOthers',
+};
+
+const AUDIO_MODES: Record<AudioUse, Partial<AudioMode>> = {
+  playback: { playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' },
+  pushToTalk: WEB_RTC_MODE,
+  recording: { playsInSilentMode: true, allowsRecording: true, interruptionMode: 'doNotMix' },
+  ringtone: { playsInSilentMode: false, interruptionMode: 'doNotMix' },
+  // On Android this option enters communication mode, which InCallManager would restore on stop.
+  call: { ...WEB_RTC_MODE, shouldRouteThroughEarpiece: Platform.OS === 'ios' },
+};
+
+export function createNativeAudioDriver(routeStore: AudioRouteStore): AudioDriver {
+  return {
+    async activate(use) {
+      // This resets the route and the system's audio mode, so it must precede InCallManager.start.
+      await setAudioModeAsync(AUDIO_MODES[use]);
+      await setIsAudioActiveAsync(true);
+      // `video` selects the loudspeaker unless a headset is connected, and never blanks the screen.
+      if (use === 'pushToTalk') InCallManager.start({ media: 'video' });
+      if (use === 'call') {
+        await requestBluetoothPermission();
+        InCallManager.start({ media: 'audio' });
+      }
+    },
+
+    async deactivate(use) {
+      if (use === 'call' || use === 'pushToTalk') InCallManager.stop();
+      routeStore.updateRoutes(BUILT_IN_AUDIO_ROUTES);
+      await setIsAudioActiveAsync(false);
+    },
+  };
+}
+
+/** InCallManager checks the permission once, on start. Without it a call has no Bluetooth route. */
+async function requestBluetoothPermission(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_12_API_LEVEL) return;
+  await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+}

@@ -1,0 +1,4 @@
+declare module '*.m4a' {
+  const assetId: number;
+  export default assetId;
+}
