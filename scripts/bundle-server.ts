@@ -16,11 +16,14 @@ const externalPackagesPlugin: Plugin = {
 /** `outputDirectory` must be inside the workspace, where the external packages resolve. */
 async function bundleApp(
   appName: string,
-  entryPoints: string[],
+  sourcePathsByName: Record<string, string>,
   outputDirectory: string,
 ): Promise<void> {
   await build({
-    entryPoints: entryPoints.map((entryPoint) => join(APPS_DIRECTORY, appName, 'src', entryPoint)),
+    entryPoints: Object.entries(sourcePathsByName).map(([name, path]) => ({
+      in: join(APPS_DIRECTORY, appName, 'src', path),
+      out: name,
+    })),
     outdir: outputDirectory,
     plugins: [externalPackagesPlugin],
     bundle: true,
@@ -32,11 +35,19 @@ async function bundleApp(
 }
 
 export function bundleServer(outputDirectory = join(APPS_DIRECTORY, 'server/dist')): Promise<void> {
-  return bundleApp('server', ['main.ts', 'moderate.ts'], outputDirectory);
+  return bundleApp(
+    'server',
+    {
+      main: 'main.ts',
+      moderate: 'moderate.ts',
+      'voice-worker': 'features/attachments/voice/encode-voice.ts',
+    },
+    outputDirectory,
+  );
 }
 
 export function bundleMediaServer(
   outputDirectory = join(APPS_DIRECTORY, 'media-server/dist'),
 ): Promise<void> {
-  return bundleApp('media-server', ['main.ts'], outputDirectory);
+  return bundleApp('media-server', { main: 'main.ts' }, outputDirectory);
 }

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { type Message, MINUTE_MS } from '@all-one/protocol';
-import { createImageAttachment } from '@all-one/server/features/attachments/attachment-service';
+import { type Message, MINUTE_MS, type SendCommand } from '@all-one/protocol';
+import {
+  createImageAttachment,
+  createVoiceAttachment,
+} from '@all-one/server/features/attachments/attachment-service';
 import { addContact } from '@all-one/server/features/contacts/contact-service';
 import { createConversation } from '@all-one/server/features/conversations/create-conversation';
 import { markConversationRead } from '@all-one/server/features/memberships/member-activity';
@@ -10,6 +13,8 @@ import { sendMessage } from '@all-one/server/features/messages/send-message';
 import { findOrCreateUser } from '@all-one/server/features/users/user-repository';
 import { updateUser } from '@all-one/server/features/users/user-service';
 import type { ServerContext } from '@all-one/server/infrastructure/server-context';
+import { loadSampleCall } from './load-sample-call';
+import { synthesizeWhistle } from './sample-audio';
 import {
   SAMPLE_CONVERSATIONS,
   type SampleConversation,
@@ -50,22 +55,36 @@ async function loadContacts(context: ServerContext): Promise<void> {
   }
 }
 
+async function loadAttachment(
+  context: ServerContext,
+  senderId: string,
+  { scene, isVoice }: SampleMessage,
+): Promise<Pick<SendCommand, 'kind' | 'attachmentId'>> {
+  if (isVoice) {
+    const { id } = await createVoiceAttachment(context, senderId, {
+      format: 'wav',
+      content: synthesizeWhistle(),
+    });
+    return { kind: 'voice', attachmentId: id };
+  }
+  if (!scene) return { kind: 'text' };
+  const { id } = await createImageAttachment(context, senderId, await drawScene(scene), 'message');
+  return { kind: 'image', attachmentId: id };
+}
+
 async function loadMessage(
   context: ServerContext,
   conversationId: string,
-  { sender, body, scene }: SampleMessage,
+  sample: SampleMessage,
   replyToId: string | undefined,
 ): Promise<Message> {
-  const senderId = await getUserId(context, sender);
-  const attachment =
-    scene && (await createImageAttachment(context, senderId, await drawScene(scene), 'message'));
+  const senderId = await getUserId(context, sample.sender);
   const newMessage = await composeMessage(context, senderId, {
     type: 'message.send',
     conversationId,
     messageId: randomUUID(),
-    kind: attachment ? 'image' : 'text',
-    body,
-    attachmentId: attachment?.id,
+    ...(await loadAttachment(context, senderId, sample)),
+    body: sample.body,
     replyToId,
   });
   const message = await sendMessage(context, new MessageWriter(context), newMessage);
@@ -79,10 +98,13 @@ async function loadMessage(
 
 async function loadConversation(
   context: ServerContext,
-  { title, creator, invitees, messages }: SampleConversation,
+  { title, creator, invitees, messages, calls = [] }: SampleConversation,
 ): Promise<void> {
+  const samples = [...messages, ...calls].sort(
+    (first, second) => second.minutesAgo - first.minutesAgo,
+  );
   const conversationId = await createConversation(
-    createPastContext(context, Math.max(...messages.map((message) => message.minutesAgo))),
+    createPastContext(context, Math.max(...samples.map((sample) => sample.minutesAgo))),
     await getUserId(context, creator),
     title
       ? {
@@ -94,14 +116,15 @@ async function loadConversation(
   );
 
   let previousMessage: Message | undefined;
-  for (const sample of messages) {
+  for (const sample of samples) {
+    const pastContext = createPastContext(context, sample.minutesAgo);
+    if ('caller' in sample) {
+      const callerId = await getUserId(context, sample.caller);
+      await loadSampleCall(pastContext, conversationId, callerId, sample.durationSeconds);
+      continue;
+    }
     const replyToId = sample.isReplyToPrevious ? previousMessage?.id : undefined;
-    previousMessage = await loadMessage(
-      createPastContext(context, sample.minutesAgo),
-      conversationId,
-      sample,
-      replyToId,
-    );
+    previousMessage = await loadMessage(pastContext, conversationId, sample, replyToId);
   }
 }
 

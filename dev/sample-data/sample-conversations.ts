@@ -8,15 +8,24 @@ export interface SampleMessage {
   minutesAgo: number;
   body?: string;
   scene?: SceneName;
+  isVoice?: boolean;
   isReplyToPrevious?: boolean;
 }
 
 /** Each member has read the messages up to their own last one. */
+export interface SampleCall {
+  caller: SampleUser;
+  minutesAgo: number;
+  /** Null if nobody answered. */
+  durationSeconds: number | null;
+}
+
 export interface SampleConversation {
   /** Only a group has a title. */
   title?: string;
   creator: SampleUser;
   invitees: [SampleUser, ...SampleUser[]];
+  calls?: SampleCall[];
   messages: SampleMessage[];
 }
 
@@ -24,6 +33,10 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
   {
     creator: MAYA,
     invitees: [ALEX],
+    calls: [
+      { caller: ALEX, minutesAgo: DAY_MINUTES + 45, durationSeconds: null },
+      { caller: MAYA, minutesAgo: DAY_MINUTES - 5, durationSeconds: 727 },
+    ],
     messages: [
       { sender: ALEX, minutesAgo: DAY_MINUTES + 40, body: 'Did you make it up before dark?' },
       { sender: MAYA, minutesAgo: DAY_MINUTES, body: 'Just about. The last bit was all ice' },
@@ -42,6 +55,7 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
     title: 'Trail crew',
     creator: ALEX,
     invitees: [MAYA, JONAS, PRIYA, OMAR],
+    calls: [{ caller: ALEX, minutesAgo: 80, durationSeconds: 384 }],
     messages: [
       {
         sender: ALEX,
@@ -61,6 +75,7 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
   {
     creator: JONAS,
     invitees: [ALEX],
+    calls: [{ caller: JONAS, minutesAgo: 175, durationSeconds: null }],
     messages: [
       {
         sender: JONAS,
@@ -74,9 +89,12 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
   {
     creator: ALEX,
     invitees: [PRIYA],
+    calls: [{ caller: ALEX, minutesAgo: 3 * DAY_MINUTES, durationSeconds: 96 }],
     messages: [
       { sender: PRIYA, minutesAgo: DAY_MINUTES + 15, body: 'Could I borrow your spare headlamp?' },
       { sender: ALEX, minutesAgo: DAY_MINUTES + 5, body: 'Of course, I’ll bring it tomorrow' },
+      { sender: PRIYA, minutesAgo: DAY_MINUTES + 3, body: 'If we get split up, listen for this' },
+      { sender: PRIYA, minutesAgo: DAY_MINUTES + 2, isVoice: true },
     ],
   },
   {

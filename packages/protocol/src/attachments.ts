@@ -1,19 +1,37 @@
 import { z } from 'zod';
 import { idSchema } from './primitives';
 
-export const attachmentSchema = z.object({
+const imageAttachmentSchema = z.object({
   id: idSchema,
   width: z.int(),
   height: z.int(),
   /** A base64 ThumbHash: the blurred placeholder that is shown while the image loads. */
   thumbhash: z.string(),
 });
+export type ImageAttachment = z.infer<typeof imageAttachmentSchema>;
+
+const voiceAttachmentSchema = z.object({
+  id: idSchema,
+  durationMs: z.int(),
+  /** The result of `computeWaveform`. */
+  waveform: z.array(z.int()),
+});
+export type VoiceAttachment = z.infer<typeof voiceAttachmentSchema>;
+
+export const attachmentSchema = z.union([imageAttachmentSchema, voiceAttachmentSchema]);
 export type Attachment = z.infer<typeof attachmentSchema>;
+export type AttachmentKind = 'image' | 'voice';
 
-/** An `avatar` is cropped to a small square. Group photos use it too. */
-export const attachmentPurposeSchema = z.enum(['message', 'avatar']);
+export function isVoiceAttachment(attachment: Attachment): attachment is VoiceAttachment {
+  return 'durationMs' in attachment;
+}
+
+/** An `avatar` is cropped to a small square. Group photos use it too. `voice` takes a WAV file. */
+export const attachmentPurposeSchema = z.enum(['message', 'avatar', 'voice']);
 export type AttachmentPurpose = z.infer<typeof attachmentPurposeSchema>;
+export type ImagePurpose = Exclude<AttachmentPurpose, 'voice'>;
 
+/** A voice attachment has no thumbnail. */
 export const attachmentVariantSchema = z.enum(['full', 'thumbnail']);
 export type AttachmentVariant = z.infer<typeof attachmentVariantSchema>;
 

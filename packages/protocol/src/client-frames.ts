@@ -23,7 +23,7 @@ const newMessageSchema = messageParamsSchema.extend({ ttlSeconds: ttlSecondsSche
 export const sendCommandSchema = newMessageSchema
   .extend({
     type: z.literal('message.send'),
-    kind: z.enum(['text', 'image']),
+    kind: z.enum(['text', 'image', 'voice']),
     body: messageBodySchema.nullish(),
     attachmentId: idSchema.nullish(),
     replyToId: idSchema.nullish(),
@@ -32,9 +32,13 @@ export const sendCommandSchema = newMessageSchema
     path: ['body'],
     message: 'kind=text requires a body that is not blank',
   })
-  .refine((command) => (command.kind === 'image') === Boolean(command.attachmentId), {
+  .refine((command) => command.kind !== 'voice' || !command.body, {
+    path: ['body'],
+    message: 'kind=voice allows no body',
+  })
+  .refine((command) => (command.kind !== 'text') === Boolean(command.attachmentId), {
     path: ['attachmentId'],
-    message: 'kind=image requires an attachmentId, and kind=text allows none',
+    message: 'kind=image and kind=voice require an attachmentId, and kind=text allows none',
   });
 export type SendCommand = z.infer<typeof sendCommandSchema>;
 

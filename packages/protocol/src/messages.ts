@@ -47,7 +47,7 @@ export const messageSchema = z.object({
   sequence: counterSchema,
   /** The conversation's counter when the message last changed. */
   revision: counterSchema,
-  kind: z.enum(['text', 'image', 'system']),
+  kind: z.enum(['text', 'image', 'voice', 'system']),
   /** The text, or an image's caption. */
   body: z.string().nullable(),
   attachment: attachmentSchema.nullable(),

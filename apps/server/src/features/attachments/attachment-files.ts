@@ -1,6 +1,8 @@
 import { type AttachmentVariant, attachmentVariantSchema } from '@all-one/protocol';
 import type { FileStorage } from '../../infrastructure/file-storage';
 
+export type AttachmentFiles = Partial<Record<AttachmentVariant, Buffer>>;
+
 export function getStorageKey(attachmentId: string, variant: AttachmentVariant): string {
   return `${attachmentId}-${variant}`;
 }
@@ -8,13 +10,12 @@ export function getStorageKey(attachmentId: string, variant: AttachmentVariant):
 export async function writeAttachmentFiles(
   storage: FileStorage,
   attachmentId: string,
-  files: Record<AttachmentVariant, Buffer>,
+  files: AttachmentFiles,
 ): Promise<void> {
-  await Promise.all(
-    attachmentVariantSchema.options.map((variant) =>
-      storage.writeFile(getStorageKey(attachmentId, variant), files[variant]),
-    ),
-  );
+  for (const variant of attachmentVariantSchema.options) {
+    const content = files[variant];
+    if (content) await storage.writeFile(getStorageKey(attachmentId, variant), content);
+  }
 }
 
 export async function deleteAttachmentFiles(

@@ -10,7 +10,13 @@ import { z } from 'zod';
 import type { App } from '../../infrastructure/http/create-app';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { getStorageKey } from './attachment-files';
-import { createImageAttachment } from './attachment-service';
+import {
+  createImageAttachment,
+  createVoiceAttachment,
+  findAttachmentKind,
+} from './attachment-service';
+
+const CONTENT_TYPES = { image: 'image/jpeg', voice: 'audio/mp4' };
 
 /** Later features decide who sees an attachment, so the check is passed in at start-up. */
 export type CanReadAttachment = (attachmentId: string, userId: string) => Promise<boolean>;
@@ -31,7 +37,10 @@ function registerUploadRoute(app: App, context: ServerContext): void {
         response: { 200: attachmentSchema },
       },
     },
-    ({ caller, body, query }) => createImageAttachment(context, caller.userId, body, query.purpose),
+    ({ caller, body, query: { purpose } }) =>
+      purpose === 'voice'
+        ? createVoiceAttachment(context, caller.userId, { format: 'wav', content: body })
+        : createImageAttachment(context, caller.userId, body, purpose),
   );
 }
 
@@ -49,11 +58,14 @@ export function registerAttachmentRoutes(
     '/v1/attachments/:attachmentId',
     { schema: { params: attachmentParamsSchema, querystring: downloadQuerySchema } },
     async ({ caller, params: { attachmentId }, query }, reply) => {
-      const content =
+      const kind =
         (await canReadAttachment(attachmentId, caller.userId)) &&
-        (await context.storage.readFile(getStorageKey(attachmentId, query.variant)));
-      if (!content) throw new ApiError('not_found', `attachmentId=${attachmentId} was not found`);
-      return reply.type('image/jpeg').send(content);
+        (await findAttachmentKind(context.database, attachmentId));
+      const content =
+        kind && (await context.storage.readFile(getStorageKey(attachmentId, query.variant)));
+      if (!kind || !content)
+        throw new ApiError('not_found', `attachmentId=${attachmentId} was not found`);
+      return reply.type(CONTENT_TYPES[kind]).send(content);
     },
   );
 }

@@ -1,52 +1,95 @@
-import { ApiError, type Attachment, type AttachmentPurpose, HOUR_MS } from '@all-one/protocol';
+import {
+  ApiError,
+  type Attachment,
+  type AttachmentKind,
+  HOUR_MS,
+  type ImagePurpose,
+} from '@all-one/protocol';
+import { type Insertable, sql } from 'kysely';
 import { addMilliseconds } from '../../infrastructure/clock';
 import type { Database } from '../../infrastructure/database/database';
+import type { Tables } from '../../infrastructure/database/tables';
 import { addJob } from '../../infrastructure/jobs';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { writeAttachmentFiles } from './attachment-files';
+import { type AttachmentFiles, writeAttachmentFiles } from './attachment-files';
 import { releaseAttachments } from './attachment-references';
 import { processImage } from './process-image';
+import type { VoiceSource } from './voice/encode-voice';
+import { processVoice } from './voice/process-voice';
 
 export const UNUSED_UPLOAD_TTL_MS = HOUR_MS;
-export const ATTACHMENT_COLUMNS = ['attachments.id', 'width', 'height', 'thumbhash'] as const;
 
-export async function createImageAttachment(
+/** A row of `attachments` in its wire format: without the columns of the other kind. */
+export const ATTACHMENT_JSON = sql<Attachment>`json_strip_nulls(json_build_object(
+  'id', attachments.id, 'width', width, 'height', height, 'thumbhash', thumbhash,
+  'durationMs', duration_ms, 'waveform', waveform
+))`.as('attachment');
+
+async function storeAttachment(
   { clock, database, storage }: ServerContext,
-  ownerId: string,
-  content: Buffer,
-  purpose: AttachmentPurpose,
+  values: Insertable<Tables['attachments']>,
+  files: AttachmentFiles,
 ): Promise<Attachment> {
-  const { files, ...properties } = await processImage(content, purpose);
-
   // The row and its cleanup job come first, so that a crash cannot leave files that nothing tracks.
-  const attachment = await database.transaction().execute(async (transaction) => {
+  const { attachment } = await database.transaction().execute(async (transaction) => {
     const row = await transaction
       .insertInto('attachments')
-      .values({ ...properties, ownerId })
-      .returning(ATTACHMENT_COLUMNS)
+      .values(values)
+      .returning(ATTACHMENT_JSON)
       .executeTakeFirstOrThrow();
     const runAt = addMilliseconds(clock.now(), UNUSED_UPLOAD_TTL_MS);
-    await addJob(transaction, 'deleteUnusedUpload', { attachmentId: row.id }, runAt);
+    await addJob(transaction, 'deleteUnusedUpload', { attachmentId: row.attachment.id }, runAt);
     return row;
   });
   await writeAttachmentFiles(storage, attachment.id, files);
   return attachment;
 }
 
+export async function createImageAttachment(
+  context: ServerContext,
+  ownerId: string,
+  content: Buffer,
+  purpose: ImagePurpose,
+): Promise<Attachment> {
+  const { files, ...properties } = await processImage(content, purpose);
+  return storeAttachment(context, { ...properties, kind: 'image', ownerId }, files);
+}
+
+export async function createVoiceAttachment(
+  context: ServerContext,
+  ownerId: string,
+  source: VoiceSource,
+): Promise<Attachment> {
+  const { content, ...properties } = await processVoice(source);
+  const files = { full: Buffer.from(content) };
+  return storeAttachment(context, { ...properties, kind: 'voice', ownerId }, files);
+}
+
 /** The access check for using an attachment: only its uploader may attach it to something. */
-export function getAttachmentForOwner(
+export async function getAttachmentForOwner(
   database: Database,
   attachmentId: string,
   ownerId: string,
+  kind: AttachmentKind = 'image',
 ): Promise<Attachment> {
-  return database
+  const row = await database
     .selectFrom('attachments')
-    .select(ATTACHMENT_COLUMNS)
+    .select(ATTACHMENT_JSON)
     .where('id', '=', attachmentId)
     .where('ownerId', '=', ownerId)
-    .executeTakeFirstOrThrow(
-      () => new ApiError('attachment_not_found', `The caller has no attachmentId=${attachmentId}`),
-    );
+    .where('kind', '=', kind)
+    .executeTakeFirst();
+  if (row) return row.attachment;
+  const message = `The caller has no attachmentId=${attachmentId} of kind=${kind}`;
+  throw new ApiError('attachment_not_found', message);
+}
+
+export async function findAttachmentKind(
+  database: Database,
+  attachmentId: string,
+): Promise<AttachmentKind | undefined> {
+  const query = database.selectFrom('attachments').select('kind').where('id', '=', attachmentId);
+  return (await query.executeTakeFirst())?.kind;
 }
 
 export function deleteUnusedUpload(database: Database, attachmentId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import {
   ApiError,
-  type AttachmentPurpose,
   type AttachmentVariant,
+  type ImagePurpose,
   MAX_IMAGE_PIXELS,
 } from '@all-one/protocol';
 import createLimit from 'p-limit';
@@ -14,7 +14,7 @@ const THUMBHASH_SIZE_PIXELS = 64;
 const SIZES = {
   message: { fullPixels: 2560, thumbnailPixels: 800 },
   avatar: { fullPixels: 640, thumbnailPixels: 192 },
-} satisfies Record<AttachmentPurpose, object>;
+} satisfies Record<ImagePurpose, object>;
 
 // Leaves half of Node's four worker threads to token verification and file access.
 const limitConcurrency = createLimit(2);
@@ -52,7 +52,7 @@ async function readDimensions(content: Buffer): Promise<{ width: number; height:
 }
 
 /** Returns the upright, opaque pixels at their stored size. Raw pixels carry no metadata. */
-async function decodeImage(content: Buffer, purpose: AttachmentPurpose): Promise<Sharp> {
+async function decodeImage(content: Buffer, purpose: ImagePurpose): Promise<Sharp> {
   const { width, height } = await readDimensions(content);
   const { fullPixels } = SIZES[purpose];
   const squarePixels = Math.min(width, height, fullPixels);
@@ -77,7 +77,7 @@ async function computeThumbhash(image: Sharp): Promise<string> {
 }
 
 /** Decodes an uploaded image and encodes it again as JPEG, in each variant. */
-export function processImage(content: Buffer, purpose: AttachmentPurpose): Promise<ProcessedImage> {
+export function processImage(content: Buffer, purpose: ImagePurpose): Promise<ProcessedImage> {
   return limitConcurrency(async () => {
     const image = (await decodeImage(content, purpose)).jpeg({ quality: JPEG_QUALITY });
     const full = await image.clone().toBuffer({ resolveWithObject: true });

@@ -31,17 +31,18 @@ export async function composeMessage(
   senderId: string,
   command: SendCommand,
 ): Promise<NewMessage> {
-  const { conversationId, attachmentId, replyToId } = command;
+  const { conversationId, kind, attachmentId, replyToId } = command;
   if (replyToId) await getQuotableMessage(context, senderId, conversationId, replyToId);
   return {
     id: command.messageId,
     conversationId,
     senderId,
-    kind: command.kind,
+    kind,
     body: command.body || null,
-    attachment: attachmentId
-      ? await getAttachmentForOwner(context.database, attachmentId, senderId)
-      : null,
+    attachment:
+      attachmentId && kind !== 'text'
+        ? await getAttachmentForOwner(context.database, attachmentId, senderId, kind)
+        : null,
     systemEvent: null,
     replyToId: replyToId ?? null,
     isForwarded: false,

@@ -1,9 +1,8 @@
 import type { Attachment, Message } from '@all-one/protocol';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
-import { ATTACHMENT_COLUMNS } from '../attachments/attachment-service';
+import { ATTACHMENT_JSON } from '../attachments/attachment-service';
 
 type MessageRow = Selectable<Tables['messages']> & { attachment: Attachment | null };
 export type MessageQuery = SelectQueryBuilder<Tables, 'messages', MessageRow>;
@@ -14,12 +13,11 @@ export function selectMessages(database: Database): MessageQuery {
     .selectFrom('messages')
     .selectAll('messages')
     .select((builder) =>
-      jsonObjectFrom(
-        builder
-          .selectFrom('attachments')
-          .select(ATTACHMENT_COLUMNS)
-          .whereRef('attachments.id', '=', 'messages.attachmentId'),
-      ).as('attachment'),
+      builder
+        .selectFrom('attachments')
+        .select(ATTACHMENT_JSON)
+        .whereRef('attachments.id', '=', 'messages.attachmentId')
+        .as('attachment'),
     );
 }
 

@@ -1,0 +1,69 @@
+import { createGroup } from '@all-one/test-support/test-conversations';
+import { startTestMediaServer } from '@all-one/test-support/test-media-server';
+import { connectToPushToTalkRoom } from '@all-one/test-support/test-room';
+import { startTestServer } from '@all-one/test-support/test-server';
+import type { TestUser } from '@all-one/test-support/test-user';
+import { afterAll, expect, it } from 'vitest';
+
+const server = await startTestServer();
+const mediaServer = await startTestMediaServer(server);
+afterAll(async () => {
+  await mediaServer.stop();
+  await server.stop();
+});
+
+async function startTalking(speaker: TestUser, observer: TestUser, conversationId: string) {
+  const client = await connectToPushToTalkRoom(speaker, conversationId);
+  await client.startMicrophone();
+  const { messageId } = await client.requestSpeakerLock();
+  await observer.socket.waitForFrame('speaker.changed');
+  return async function stopTalking() {
+    await client.releaseSpeakerLock(messageId, true);
+    await observer.socket.waitForFrame('speaker.changed', ({ userId }) => userId === null);
+  };
+}
+
+async function listAnnouncedSpeakerIds(user: TestUser) {
+  return (await user.listEvents('speaker.changed')).map(({ userId }) => userId);
+}
+
+it('announces the start and the end of a transmission once each', async () => {
+  const { owner, member, conversationId } = await createGroup(server);
+  const stopTalking = await startTalking(owner, member, conversationId);
+
+  await connectToPushToTalkRoom(member, conversationId);
+  await stopTalking();
+
+  expect(await listAnnouncedSpeakerIds(member)).toEqual([owner.id, null]);
+});
+
+it('lists the current speaker for a member who connects later', async () => {
+  const { owner, member, conversationId } = await createGroup(server);
+
+  await startTalking(owner, member, conversationId);
+
+  expect(await member.callApi('GET', '/v1/speakers')).toEqual({
+    speakers: [{ conversationId, userId: owner.id }],
+  });
+});
+
+it('tells a blocked member nothing', async () => {
+  const { owner, member, otherMember, conversationId } = await createGroup(server);
+  await owner.callApi('PUT', `/v1/blocks/${otherMember.id}`);
+
+  const stopTalking = await startTalking(owner, member, conversationId);
+  const { speakers } = await otherMember.callApi('GET', '/v1/speakers');
+  await stopTalking();
+
+  expect(speakers).toEqual([]);
+  expect(await listAnnouncedSpeakerIds(otherMember)).toEqual([]);
+});
+
+it('announces the end when the media server has timed out', async () => {
+  const { owner, member, conversationId } = await createGroup(server);
+  await startTalking(owner, member, conversationId);
+
+  await server.queryRows('DELETE FROM media_servers');
+
+  await expect.poll(() => listAnnouncedSpeakerIds(member)).toContain(null);
+});

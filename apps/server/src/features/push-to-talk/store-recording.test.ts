@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { signToken } from '@all-one/node-service';
+import { sendRequest } from '@all-one/test-support/send-request';
+import { encodeOpusTone } from '@all-one/test-support/test-audio';
+import { createGroup } from '@all-one/test-support/test-conversations';
+import { startTestServer } from '@all-one/test-support/test-server';
+import { afterAll, expect, it } from 'vitest';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+async function createRecording(packets = encodeOpusTone(1000)) {
+  const { owner, member: speaker, conversationId } = await createGroup(server);
+  const header = { conversationId, senderId: speaker.id, messageId: randomUUID(), ttlSeconds: 300 };
+  return {
+    header,
+    owner,
+    content: [header, ...packets].map((line) => `${JSON.stringify(line)}\n`).join(''),
+    listVoiceMessages: async () =>
+      (await owner.listMessages(conversationId)).filter(({ kind }) => kind === 'voice'),
+    listAttachments: () =>
+      server.queryRows('SELECT id FROM attachments WHERE owner_id = $1', [speaker.id]),
+  };
+}
+
+async function uploadRecording(content: string) {
+  const claims = { mediaServerId: randomUUID(), url: 'ws://127.0.0.1' };
+  const expiresAt = new Date(server.getTime().getTime() + 60_000);
+  const { status } = await sendRequest(server.url, 'POST', '/internal/recordings', {
+    body: Buffer.from(content),
+    headers: { 'content-type': 'text/plain' },
+    accessToken: await signToken(claims, server.context.media.keys.mediaServerToken, expiresAt),
+  });
+  return status;
+}
+
+it('stores a recording as a voice message with the id and lifetime of its header', async () => {
+  const { header, content, listVoiceMessages } = await createRecording();
+
+  await uploadRecording(content);
+
+  expect(await listVoiceMessages()).toMatchObject([
+    {
+      id: header.messageId,
+      senderId: header.senderId,
+      ttlSeconds: 300,
+      attachment: { durationMs: 1000 },
+    },
+  ]);
+});
+
+it('keeps one message and one attachment when an upload is repeated', async () => {
+  const { content, listVoiceMessages, listAttachments } = await createRecording();
+
+  const statuses = await Promise.all([uploadRecording(content), uploadRecording(content)]);
+
+  expect(statuses).toEqual([204, 204]);
+  expect(await listVoiceMessages()).toHaveLength(1);
+  expect(await listAttachments()).toHaveLength(1);
+});
+
+it('ignores a truncated last line', async () => {
+  const { content, listVoiceMessages } = await createRecording();
+
+  await uploadRecording(content.slice(0, -10));
+
+  expect(await listVoiceMessages()).toMatchObject([{ attachment: { durationMs: 980 } }]);
+});
+
+it('accepts and discards the recording of a removed member', async () => {
+  const { header, owner, content, listAttachments } = await createRecording();
+  await owner.callApi(
+    'DELETE',
+    `/v1/conversations/${header.conversationId}/members/${header.senderId}`,
+  );
+
+  expect(await uploadRecording(content)).toBe(204);
+  expect(await listAttachments()).toEqual([]);
+});
+
+it('accepts and discards a recording without packets', async () => {
+  const { content, listVoiceMessages } = await createRecording([]);
+
+  expect(await uploadRecording(content)).toBe(204);
+  expect(await listVoiceMessages()).toEqual([]);
+});
+
+it.each(['', '{"conversationId":'])(
+  'accepts the file %j that a crash left behind',
+  async (content) => {
+    expect(await uploadRecording(content)).toBe(204);
+  },
+);

@@ -1,0 +1,115 @@
+import type { CancelTimer } from '@all-one/common';
+import { computeWaveform, MAX_TRANSMISSION_DURATION_MS } from '@all-one/protocol';
+import { runInBackground } from '../../session-context';
+import type { Capture, HoldTarget } from './capture';
+import {
+  getHoldOutcome,
+  type HoldEndReason,
+  type HoldOutcome,
+  isSavedOutcome,
+} from './hold-outcome';
+import { type CaptureDependencies, startCapture } from './start-capture';
+
+export const LEVEL_INTERVAL_MS = 100;
+/** People let go during their last syllable, and audio lags behind the touch. */
+export const RELEASE_DELAY_MS = 150;
+
+export interface HoldState {
+  conversationId: string;
+  /** The microphone is closed while the phase is `starting`. */
+  phase: 'starting' | Capture['mode'];
+  durationMs: number;
+  /** The microphone's peak amplitudes so far, from 0 to 1, one per `LEVEL_INTERVAL_MS`. */
+  levels: number[];
+  listenerCount: number;
+}
+
+/** One press of the talk button, from opening the microphone to saving the voice message. */
+export class Hold {
+  private state: HoldState;
+  private hasEnded = false;
+  private resolveEnd?: (reason: HoldEndReason) => void;
+  private readonly ended = new Promise<HoldEndReason>((resolve) => (this.resolveEnd = resolve));
+  private startTimeMs = 0;
+  private cancelUpdate?: CancelTimer;
+
+  constructor(
+    private readonly dependencies: CaptureDependencies,
+    private readonly target: HoldTarget,
+  ) {
+    const { conversationId } = target;
+    this.state = { conversationId, phase: 'starting', durationMs: 0, levels: [], listenerCount: 0 };
+  }
+
+  /** Null from the moment that the hold ends, although `run` may still be saving it. */
+  getState(): HoldState | null {
+    return this.hasEnded ? null : this.state;
+  }
+
+  async run(): Promise<HoldOutcome> {
+    try {
+      const capture = await startCapture(this.dependencies, {
+        target: this.target,
+        holdEnded: this.ended,
+        hasHoldEnded: () => this.hasEnded,
+        onEnd: (reason) => this.end(reason),
+      });
+      return typeof capture === 'string' ? capture : await this.captureUntilEnd(capture);
+    } finally {
+      this.end('interrupted');
+      await this.dependencies.liveAudio.setHold(null);
+    }
+  }
+
+  /** Only the first reason counts. */
+  end(reason: HoldEndReason): void {
+    if (this.hasEnded) return;
+    this.hasEnded = true;
+    this.cancelUpdate?.();
+    this.resolveEnd?.(reason);
+    this.dependencies.context.events.emit('holdChanged');
+  }
+
+  private async captureUntilEnd(capture: Capture): Promise<HoldOutcome> {
+    const { clock } = this.dependencies.context;
+    this.startTimeMs = clock.getMonotonicTime();
+    if (!this.hasEnded) this.updateProgress(capture);
+
+    const reason = await this.ended;
+    const durationMs = this.getDurationMs();
+    const outcome = getHoldOutcome(reason, durationMs);
+    if (!isSavedOutcome(outcome)) {
+      capture.discard();
+      return outcome;
+    }
+    if (reason === 'released') {
+      await new Promise<void>((resolve) => clock.startTimer(RELEASE_DELAY_MS, resolve));
+    }
+    await capture.save({ durationMs, waveform: computeWaveform(this.state.levels) });
+    return outcome;
+  }
+
+  private getDurationMs(): number {
+    const elapsedMs = this.dependencies.context.clock.getMonotonicTime() - this.startTimeMs;
+    return Math.min(Math.round(elapsedMs), MAX_TRANSMISSION_DURATION_MS);
+  }
+
+  private updateProgress(capture: Capture): void {
+    const { context } = this.dependencies;
+    const durationMs = this.getDurationMs();
+    if (durationMs === MAX_TRANSMISSION_DURATION_MS) return this.end('time_limit');
+
+    this.cancelUpdate = context.clock.startTimer(LEVEL_INTERVAL_MS, () =>
+      this.updateProgress(capture),
+    );
+    this.updateState({ phase: capture.mode, durationMs, listenerCount: capture.countListeners() });
+    const addLevel = (level: number): void =>
+      this.updateState({ levels: [...this.state.levels, level] });
+    runInBackground(context, capture.getLevel().then(addLevel));
+  }
+
+  private updateState(changes: Partial<HoldState>): void {
+    this.state = { ...this.state, ...changes };
+    this.dependencies.context.events.emit('holdChanged');
+  }
+}

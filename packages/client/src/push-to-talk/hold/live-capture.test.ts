@@ -1,0 +1,121 @@
+import { createPushToTalkPair, createTalkingPair } from '@all-one/test-support/push-to-talk-device';
+import { startTestMediaServer } from '@all-one/test-support/test-media-server';
+import { startTestServer } from '@all-one/test-support/test-server';
+import { afterAll, describe, expect, it } from 'vitest';
+import { LIVE_START_TIMEOUT_MS } from './start-capture';
+
+const server = await startTestServer();
+const mediaServer = await startTestMediaServer(server);
+afterAll(async () => {
+  await mediaServer.stop();
+  await server.stop();
+});
+
+describe('a press', () => {
+  it('goes live once a room that is still connecting is joined', async () => {
+    const { speaker, conversationId } = await createPushToTalkPair(server);
+
+    await speaker.startTalking(conversationId);
+
+    expect(speaker.pushToTalk.getHoldState().phase).toBe('live');
+  });
+
+  it('records locally if the room takes too long', async () => {
+    const { speaker, conversationId } = await createPushToTalkPair(server);
+    const responses = speaker.network.holdResponses(/room$/);
+    const start = speaker.startTalking(conversationId);
+    await responses.waitForResponse();
+
+    speaker.clock.advanceTime(LIVE_START_TIMEOUT_MS);
+    await start;
+
+    expect(speaker.pushToTalk.getHoldState().phase).toBe('local');
+  });
+
+  it('is refused without the microphone permission', async () => {
+    const { speaker, conversationId } = await createPushToTalkPair(server);
+    speaker.webRtc.isMicrophoneAllowed = false;
+
+    expect(await speaker.pressButton(conversationId)).toBe('microphone_denied');
+  });
+
+  it('is refused while another member talks', async () => {
+    const { listener, conversationId } = await createTalkingPair(server);
+
+    expect(await listener.pressButton(conversationId)).toBe('speaker_busy');
+  });
+
+  it('leaves one microphone open when two members press at once', async () => {
+    const { speaker, listener, conversationId } = await createPushToTalkPair(server);
+    await Promise.all([speaker, listener].map((device) => device.openConversation(conversationId)));
+
+    const outcome = await Promise.race(
+      [speaker, listener].map((device) => device.pressButton(conversationId)),
+    );
+
+    expect(outcome).toBe('speaker_busy');
+    expect(speaker.webRtc.openMicrophones.size + listener.webRtc.openMicrophones.size).toBe(1);
+  });
+});
+
+describe('a live hold', () => {
+  it('reports its duration and listeners', async () => {
+    const { speaker } = await createTalkingPair(server);
+
+    expect(speaker.pushToTalk.getHoldState()).toMatchObject({ durationMs: 1000, listenerCount: 1 });
+  });
+
+  it('becomes a voice message with the lifetime of its conversation', async () => {
+    const { speaker, listener } = await createTalkingPair(server, 300);
+
+    await speaker.releaseButton();
+
+    expect(await listener.waitForVoiceMessage()).toMatchObject({
+      senderId: speaker.userId,
+      ttlSeconds: 300,
+    });
+  });
+
+  it('is shown as sending from the release until its message arrives', async () => {
+    const { speaker, conversationId } = await createTalkingPair(server);
+    const timeline = await speaker.openTimeline(conversationId);
+    const statuses = new Set();
+    timeline.subscribe(() =>
+      statuses.add(
+        timeline
+          .getState()
+          .messages.map(({ status }) => status)
+          .join(),
+      ),
+    );
+
+    await speaker.releaseButton();
+
+    await expect.poll(() => [...statuses].filter(Boolean)).toEqual(['sending', 'sent']);
+  });
+
+  it.each([
+    ['discarded', 1000, 'discarded'],
+    ['released', 100, 'too_short'],
+  ] as const)(
+    'leaves no message when %s after %i ms',
+    async (reason, durationMs, expectedOutcome) => {
+      const { speaker, listener, conversationId } = await createPushToTalkPair(server);
+      await speaker.openConversation(conversationId);
+      const { outcome } = await speaker.startTalking(conversationId);
+      await listener.audio.waitForAudioFrom(speaker.userId);
+      speaker.continueTalking(durationMs);
+
+      speaker.pushToTalk.endHold(reason);
+
+      // Recordings are uploaded in order, so a later one arrives after any from the first hold.
+      await speaker.startTalking(conversationId, 300);
+      await listener.audio.listUserIdsHeardWith(speaker.userId);
+      speaker.continueTalking(1000);
+      await speaker.releaseButton();
+      await listener.waitForVoiceMessage();
+      expect(await outcome).toBe(expectedOutcome);
+      expect(listener.listVoiceMessages()).toMatchObject([{ ttlSeconds: 300 }]);
+    },
+  );
+});

@@ -1,0 +1,66 @@
+import { createPushToTalkPair } from '@all-one/test-support/push-to-talk-device';
+import { startTestServer } from '@all-one/test-support/test-server';
+import { afterAll, expect, it } from 'vitest';
+
+// No media server runs.
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+it('sends a local recording when there is no media server', async () => {
+  const { speaker, listener, conversationId } = await createPushToTalkPair(server);
+  await speaker.startTalking(conversationId, 300);
+
+  speaker.continueTalking(2000);
+  await speaker.releaseButton();
+
+  expect(await listener.waitForVoiceMessage()).toMatchObject({
+    ttlSeconds: 300,
+    attachment: { durationMs: 2000 },
+  });
+});
+
+it('sends an offline hold after a restart and a reconnect', async () => {
+  const { speaker, listener, conversationId } = await createPushToTalkPair(server);
+  speaker.goOffline();
+  const { outcome } = await speaker.startTalking(conversationId);
+  speaker.continueTalking(1000);
+  await speaker.releaseButton();
+  await outcome;
+
+  await speaker.restart();
+  await speaker.goOnline();
+
+  expect(await listener.waitForVoiceMessage()).toMatchObject({ attachment: { durationMs: 1000 } });
+  await expect.poll(() => speaker.platform.files.listFileNames('uploads')).toEqual([]);
+});
+
+it('cuts a local recording off at 60 s', async () => {
+  const { speaker, listener, conversationId } = await createPushToTalkPair(server);
+  await speaker.startTalking(conversationId);
+
+  speaker.continueTalking(65_000);
+
+  expect(await listener.waitForVoiceMessage()).toMatchObject({
+    attachment: { durationMs: 60_000 },
+  });
+});
+
+it('closes the microphone and stores nothing when discarded', async () => {
+  const { speaker, conversationId } = await createPushToTalkPair(server);
+  speaker.goOffline();
+  const { outcome } = await speaker.startTalking(conversationId);
+  speaker.continueTalking(1000);
+
+  speaker.pushToTalk.endHold('discarded');
+  await outcome;
+
+  expect(speaker.platform.audioRecorder.isRecording).toBe(false);
+  expect(await speaker.platform.files.listFileNames('uploads')).toEqual([]);
+});
+
+it('is refused without the microphone permission', async () => {
+  const { speaker, conversationId } = await createPushToTalkPair(server);
+  speaker.platform.audioRecorder.isAllowed = false;
+
+  expect(await speaker.pressButton(conversationId)).toBe('microphone_denied');
+});

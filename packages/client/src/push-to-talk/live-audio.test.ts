@@ -1,0 +1,89 @@
+import { createPushToTalkPair, createTalkingPair } from '@all-one/test-support/push-to-talk-device';
+import { startTestMediaServer } from '@all-one/test-support/test-media-server';
+import { startTestServer } from '@all-one/test-support/test-server';
+import { waitUntil } from '@all-one/test-support/wait-until';
+import { afterAll, expect, it } from 'vitest';
+import { LINGER_TIMEOUT_MS } from './live-audio';
+
+const server = await startTestServer();
+const mediaServer = await startTestMediaServer(server);
+afterAll(async () => {
+  await mediaServer.stop();
+  await server.stop();
+});
+
+it('leaves the audio session to other apps in an open, quiet conversation', async () => {
+  const { listener, conversationId } = await createPushToTalkPair(server);
+
+  await listener.openConversation(conversationId);
+
+  expect(listener.pushToTalk.liveAudio.rooms.hasAudioSession()).toBe(false);
+});
+
+it('plays a speaker on another screen, with the microphone closed', async () => {
+  const { speaker, listener } = await createTalkingPair(server);
+
+  expect(listener.audio.listHeardUserIds()).toEqual([speaker.userId]);
+  expect(listener.webRtc.openMicrophones.size).toBe(0);
+});
+
+it('plays a muted conversation while it is open', async () => {
+  const { speaker, listener, conversationId } = await createPushToTalkPair(server);
+  await listener.session.conversations.updateMembership(conversationId, { isMuted: true });
+  await listener.openConversation(conversationId);
+
+  await speaker.startTalking(conversationId);
+
+  expect(await listener.audio.listUserIdsHeardWith(speaker.userId)).toEqual([speaker.userId]);
+});
+
+it('plays a speaker who started while the device was offline', async () => {
+  const { speaker, listener, conversationId } = await createPushToTalkPair(server);
+  listener.goOffline();
+  await speaker.startTalking(conversationId);
+
+  await listener.goOnline();
+
+  expect(await listener.audio.listUserIdsHeardWith(speaker.userId)).toEqual([speaker.userId]);
+});
+
+it('plays in the background when the switch is on', async () => {
+  const { speaker, listener, conversationId } = await createPushToTalkPair(server);
+  await listener.pushToTalk.autoplay.setBackgroundListening(conversationId, true);
+  listener.session.setForeground(false);
+
+  await speaker.startTalking(conversationId);
+
+  expect(await listener.audio.listUserIdsHeardWith(speaker.userId)).toEqual([speaker.userId]);
+});
+
+it.each([
+  ['leaves the foreground', (session) => session.setForeground(false)],
+  [
+    'mutes the conversation',
+    (session, id) => session.conversations.updateMembership(id, { isMuted: true }),
+  ],
+  ['silences the speaker', (session) => session.pushToTalk.liveAudio.setSilenced(true)],
+])(
+  'leaves the room, and still shows the speaker, when the listener %s',
+  async (_title, stopListening) => {
+    const { speaker, listener, conversationId } = await createTalkingPair(server);
+
+    await stopListening(listener.session, conversationId);
+
+    await expect.poll(() => listener.isInRoom(conversationId)).toBe(false);
+    expect(listener.pushToTalk.speakers.findSpeakerId(conversationId)).toBe(speaker.userId);
+  },
+);
+
+it('stays in the room after the speaker ends, until the linger timeout', async () => {
+  const { speaker, listener, conversationId } = await createTalkingPair(server);
+  await speaker.releaseButton();
+  await waitUntil(() => listener.clock.hasTimer(LINGER_TIMEOUT_MS));
+  const wasInRoom = listener.isInRoom(conversationId);
+
+  listener.clock.advanceTime(LINGER_TIMEOUT_MS);
+
+  expect(wasInRoom).toBe(true);
+  await expect.poll(() => listener.pushToTalk.liveAudio.rooms.findRoom(conversationId)).toBeNull();
+});

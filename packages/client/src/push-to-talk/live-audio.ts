@@ -1,0 +1,128 @@
+import { type CancelTimer, coalesceRuns } from '@all-one/common';
+import { SECOND_MS } from '@all-one/protocol';
+import type { Unsubscribe } from '../platform';
+import { runInBackground, type SessionContext } from '../session-context';
+import type { AutoplaySettings } from './autoplay-settings';
+import { JoinedRooms } from './joined-rooms';
+import { type ListeningState, planRooms } from './room-plan';
+import type { SpeakerTracker } from './speaker-tracker';
+
+/** Covers the 5 s by which the media server can delay a late joiner's audio, and a quick reply. */
+export const LINGER_TIMEOUT_MS = 8 * SECOND_MS;
+
+/** Follows `planRooms` as speakers, screens, holds and calls change. */
+export class LiveAudio {
+  readonly rooms: JoinedRooms;
+  /** Screens overlap during a transition, so this is a stack. The last entry is on screen. */
+  private readonly openIds: string[] = [];
+  private isForeground = true;
+  private isInCall = false;
+  private hold: ListeningState['hold'] = null;
+  private selectedId: string | null = null;
+  private silencedId: string | null = null;
+  private recentId: string | null = null;
+  private cancelLinger: CancelTimer | null = null;
+
+  constructor(
+    private readonly context: SessionContext,
+    private readonly speakers: SpeakerTracker,
+    private readonly autoplay: AutoplaySettings,
+  ) {
+    this.rooms = new JoinedRooms(context, speakers, () => this.scheduleUpdate());
+    context.events.on('speakersChanged', () => this.scheduleUpdate());
+    context.events.on('conversationChanged', ({ conversationId }) => {
+      if (speakers.findSpeakerId(conversationId)) this.scheduleUpdate();
+    });
+  }
+
+  /** The conversation whose speaker this device plays. Changes with `liveAudioChanged`. */
+  getSelectedConversationId(): string | null {
+    return this.selectedId;
+  }
+
+  getOpenConversationId(): string | null {
+    return this.isForeground ? (this.openIds.at(-1) ?? null) : null;
+  }
+
+  isSilenced(): boolean {
+    return this.silencedId !== null;
+  }
+
+  /** Call while the conversation is on screen. */
+  watchConversation(conversationId: string): Unsubscribe {
+    this.openIds.push(conversationId);
+    this.scheduleUpdate();
+    return () => {
+      this.openIds.splice(this.openIds.lastIndexOf(conversationId), 1);
+      this.scheduleUpdate();
+    };
+  }
+
+  /** Silencing lasts until the current transmission ends, and frees the audio session. */
+  setSilenced(isSilenced: boolean): Promise<void> {
+    this.silencedId = isSilenced ? this.selectedId : null;
+    this.setRecentId(null);
+    return this.updateRooms();
+  }
+
+  setForeground(isForeground: boolean): void {
+    this.isForeground = isForeground;
+    this.scheduleUpdate();
+  }
+
+  setInCall(isInCall: boolean): void {
+    this.isInCall = isInCall;
+    this.scheduleUpdate();
+  }
+
+  /** Resolves once the hold's room exists and has its direction. */
+  setHold(hold: ListeningState['hold']): Promise<void> {
+    this.hold = hold;
+    return this.updateRooms();
+  }
+
+  stop(): void {
+    this.rooms.stop();
+    this.setRecentId(null);
+  }
+
+  private scheduleUpdate(): void {
+    runInBackground(this.context, this.updateRooms());
+  }
+
+  private readonly updateRooms = coalesceRuns(async () => {
+    const state = await this.readState();
+    const { selectedId, directions } = planRooms(state);
+    this.selectedId = selectedId;
+    if (selectedId !== this.silencedId) this.silencedId = null;
+
+    if (state.hold?.hasSpeakerLock) this.setRecentId(state.hold.conversationId);
+    else if (selectedId && !this.isSilenced()) this.setRecentId(selectedId);
+    else if (this.recentId) this.startLingerTimeout();
+
+    this.context.events.emit('liveAudioChanged');
+    await this.rooms.setRooms(directions);
+  });
+
+  private async readState(): Promise<ListeningState> {
+    const openId = this.getOpenConversationId();
+    const talkingIds = this.speakers.getSpeakers().map((speaker) => speaker.conversationId);
+    const otherIds = talkingIds.concat(this.recentId ?? []).filter((id) => id !== openId);
+    const autoplayIds = await this.autoplay.filterAutoplayIds(otherIds, this.isForeground);
+    const { isInCall, recentId, silencedId, hold } = this;
+    return { isInCall, openId, talkingIds, recentId, autoplayIds, silencedId, hold };
+  }
+
+  private setRecentId(conversationId: string | null): void {
+    this.recentId = conversationId;
+    this.cancelLinger?.();
+    this.cancelLinger = null;
+  }
+
+  private startLingerTimeout(): void {
+    this.cancelLinger ??= this.context.clock.startTimer(LINGER_TIMEOUT_MS, () => {
+      this.setRecentId(null);
+      this.scheduleUpdate();
+    });
+  }
+}

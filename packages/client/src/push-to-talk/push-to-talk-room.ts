@@ -1,0 +1,63 @@
+import { coalesceRuns, getBackoffDelayMs } from '@all-one/common';
+import { roomAccessSchema, type RoomEvent, type RoomParticipant } from '@all-one/protocol';
+import type { AudioDirection } from '@all-one/room-client';
+import { RoomLink } from '../rooms/room-link';
+import { runInBackground, type SessionContext } from '../session-context';
+
+export type TransmissionEvent =
+  Exclude<RoomEvent, { type: 'participants' }> | { type: 'disconnected' };
+
+/** This device's presence in one conversation's room. */
+export class PushToTalkRoom {
+  readonly link: RoomLink;
+  /** Set while this device requests or holds the speaker lock. */
+  onTransmissionEvent: ((event: TransmissionEvent) => void) | null = null;
+  private otherParticipants: RoomParticipant[] = [];
+
+  constructor(
+    private readonly context: SessionContext,
+    conversationId: string,
+    private direction: AudioDirection,
+    private readonly onParticipantsChange: () => void,
+  ) {
+    const path = `/v1/conversations/${conversationId}/room`;
+    this.link = new RoomLink(context, {
+      fetchRoomAccess: () => context.api.fetchJson(roomAccessSchema, { method: 'POST', path }),
+      preparePeer: (peer) => peer.setDirection(this.direction),
+      getRetryDelayMs: getBackoffDelayMs,
+      onEvent: (event) => this.handleEvent(event),
+      onConnect: () => runInBackground(context, this.applyDirection()),
+      onDisconnect: () => this.handleDisconnect(),
+      onRefusal: () => this.handleDisconnect(),
+    });
+  }
+
+  findSpeakerId(): string | null {
+    return this.otherParticipants.find(({ isSpeaking }) => isSpeaking)?.userId ?? null;
+  }
+
+  countListeners(): number {
+    return new Set(this.otherParticipants.map(({ userId }) => userId)).size;
+  }
+
+  setDirection(direction: AudioDirection): Promise<void> {
+    this.direction = direction;
+    return this.applyDirection();
+  }
+
+  private readonly applyDirection = coalesceRuns(async () => {
+    await this.link.findOpenConnection()?.peer.setDirection(this.direction);
+  });
+
+  private handleEvent(event: RoomEvent): void {
+    if (event.type !== 'participants') return this.onTransmissionEvent?.(event);
+    const { userId } = this.context;
+    this.otherParticipants = event.participants.filter((item) => item.userId !== userId);
+    this.onParticipantsChange();
+  }
+
+  private handleDisconnect(): void {
+    this.onTransmissionEvent?.({ type: 'disconnected' });
+    this.handleEvent({ type: 'participants', participants: [] });
+  }
+}
