@@ -20,8 +20,11 @@ async function renderList({ conversation = {}, message = {} } = {}) {
       createMessage(TRAIL_CREW, JONAS, 'Parking is full'),
     ],
   });
-  await screen.findByText('See you at the gate');
-  await waitFor(() => expect(services.network.commands).not.toEqual([]));
+  await waitFor(() => {
+    expect(screen.getByText('See you at the gate')).toBeOnTheScreen();
+    // The first command shows that the socket is ready for frames.
+    expect(services.network.commands).not.toEqual([]);
+  });
   return services.network;
 }
 
@@ -109,4 +112,6 @@ it('omits a preview that expired in the background from the first render after r
   getNow.mockRestore();
 
   expect(screen.getByLabelText(/^Maya Lind/)).toHaveTextContent(/No messages/);
+  // The purge that follows would otherwise render outside act.
+  screen.unmount();
 });

@@ -14,13 +14,14 @@ import {
 const MAYA_CONVERSATION = createDirectConversation(MAYA);
 const MESSAGE = createMessage(MAYA_CONVERSATION, MAYA, 'Meet at the Café?');
 
-async function searchFor(query) {
+async function searchFor(query, accountData = {}) {
   const { services } = await renderSignedInApp({
     contacts: CONTACTS,
     conversations: [MAYA_CONVERSATION, TRAIL_CREW],
     messages: [MESSAGE],
+    ...accountData,
   });
-  await screen.findByText(MESSAGE.body);
+  await screen.findByText('Trail crew');
   await userEvent.paste(screen.getByLabelText('Search'), query);
   return services;
 }
@@ -45,6 +46,14 @@ it('lists a contact who has a chat only once', async () => {
 
 it('says that nothing matches', async () => {
   await searchFor('"zebra* OR');
+
+  expect(await screen.findByText('No results')).toBeOnTheScreen();
+});
+
+it("omits the messages of a blocked user's request", async () => {
+  const conversations = [{ ...MAYA_CONVERSATION, isAccepted: false }, TRAIL_CREW];
+
+  await searchFor('cafe', { conversations, blockedUsers: [MAYA] });
 
   expect(await screen.findByText('No results')).toBeOnTheScreen();
 });

@@ -36,7 +36,11 @@ export function useSearchResults(
     .filter((item) => matchesSearchQuery(getConversationTitle(item, userId), data.query));
   const peerIds = new Set(conversations.map((item) => findPeerProfile(item, userId)?.id));
   const contacts = filterContacts(allContacts, data.query).filter(({ id }) => !peerIds.has(id));
-  const messages = data.messages.filter(({ message }) => !isMessageExpired(message, cutoff));
+  // The cache also holds the requests of blocked users, which the chat list omits.
+  const listedIds = new Set(summaries.map((summary) => summary.conversation.id));
+  const messages = data.messages.filter(
+    ({ message }) => listedIds.has(message.conversationId) && !isMessageExpired(message, cutoff),
+  );
   return { ...queryState, data: { query: data.query, conversations, contacts, messages } };
 }
 

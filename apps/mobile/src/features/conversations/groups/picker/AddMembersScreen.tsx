@@ -1,5 +1,5 @@
 import type { Conversation } from '@all-one/protocol';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../../../app/navigation/routes';
 import { getErrorMessage } from '../../../../session/error-messages';
 import { useAsyncAction } from '../../../../session/use-async-action';
@@ -15,7 +15,9 @@ export function AddMembersScreen({ route }: ScreenProps<'AddGroupMembers'>): Rea
 function AddMembers({ conversation }: { conversation: Conversation }): ReactElement {
   const navigation = useAppNavigation();
   const { conversations } = useSession();
-  const picker = useMemberPicker(conversation.members.map((member) => member.id));
+  // Fixed on mount, so that the added contacts do not vanish from the list while it closes.
+  const [memberIds] = useState(() => conversation.members.map((member) => member.id));
+  const picker = useMemberPicker(memberIds);
   const { runAction, isPending, error } = useAsyncAction(async (userIds: string[]) => {
     await conversations.addMembers(conversation.id, userIds);
     if (navigation.isFocused()) navigation.goBack();
