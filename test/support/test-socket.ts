@@ -3,13 +3,16 @@ import { once } from 'node:events';
 import { WebSocket } from 'ws';
 import { waitUntil } from './wait-until';
 
-/** A raw socket that records every frame. */
+/** A raw socket that records every frame except heartbeats, which follow real time. */
 export class TestSocket {
   readonly frames = [];
   closeCode: number | null = null;
 
   private constructor(readonly webSocket: WebSocket) {
-    webSocket.on('message', (data) => this.frames.push(JSON.parse(String(data))));
+    webSocket.on('message', (data) => {
+      const frame = JSON.parse(String(data));
+      if (frame.type !== 'heartbeat') this.frames.push(frame);
+    });
     webSocket.on('close', (code) => (this.closeCode = code));
   }
 
