@@ -1,5 +1,6 @@
 import type { NewMessage } from '@all-one/client';
 import type { Conversation } from '@all-one/protocol';
+import { useEffect } from 'react';
 import { useErrorToast } from '../../../session/use-error-toast';
 import { useSession } from '../../../session/use-session';
 import type { ComposerTarget } from './composer-target';
@@ -40,6 +41,10 @@ export function useComposer({
     onClearTarget,
   );
   const text = draft ?? '';
+
+  useEffect(() => {
+    if (props.target && !target) onClearTarget();
+  }, [props.target, target, onClearTarget]);
 
   async function sendMessage(content: MessageContent): Promise<void> {
     await messages.sendMessage({ ...content, conversationId, replyToId: target?.message.id });

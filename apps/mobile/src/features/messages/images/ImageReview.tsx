@@ -12,14 +12,12 @@ export function ImageReview(props: ImageReviewProps): ReactElement {
   const discardImages = (): void => props.images.forEach(props.onRemove);
   const requestClose = (): void => (hasCaption ? setIsDialogOpen(true) : discardImages());
   return (
-    <>
-      <ImageOverlay label="Review photos" onClose={requestClose}>
-        <ImageReviewForm
-          {...props}
-          onChangeCaption={(caption) => setHasCaption(caption.trim() !== '')}
-          onClose={requestClose}
-        />
-      </ImageOverlay>
+    <ImageOverlay label="Review photos" onClose={requestClose}>
+      <ImageReviewForm
+        {...props}
+        onChangeCaption={(caption) => setHasCaption(caption.trim() !== '')}
+        onClose={requestClose}
+      />
       <ConfirmationDialog
         isOpen={isDialogOpen}
         title={props.images.length === 1 ? 'Discard this photo?' : 'Discard these photos?'}
@@ -29,6 +27,6 @@ export function ImageReview(props: ImageReviewProps): ReactElement {
         onConfirm={discardImages}
         onCancel={() => setIsDialogOpen(false)}
       />
-    </>
+    </ImageOverlay>
   );
 }

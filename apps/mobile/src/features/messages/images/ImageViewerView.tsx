@@ -32,8 +32,9 @@ export function ImageViewerView({
 
   function handlePull({ translateY, released }: VerticalPullOptions): void {
     'worklet';
-    pullDistance.set(Math.abs(translateY));
-    if (released && Math.abs(translateY) > DISMISS_DISTANCE) scheduleOnRN(onClose);
+    // By the time a release is reported, translateY is already animating back.
+    if (released && pullDistance.get() > DISMISS_DISTANCE) scheduleOnRN(onClose);
+    else pullDistance.set(Math.abs(translateY));
   }
 
   function handleIndexChange(index: number): void {

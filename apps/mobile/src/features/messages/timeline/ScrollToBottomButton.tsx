@@ -5,8 +5,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
 import { Pressable } from '../../../ui/Pressable';
-import { createThemedStyles, DURATIONS_MS, FLOATING_SHADOW, SIZES } from '../../../ui/theme';
-import { AboveKeyboard } from '../AboveKeyboard';
+import { createThemedStyles, DURATIONS_MS, SIZES } from '../../../ui/theme';
 
 // The delay keeps the button from flashing while the list follows a tall new message.
 const ENTERING_ANIMATION = ZoomIn.duration(DURATIONS_MS.fast).delay(DURATIONS_MS.normal);
@@ -23,18 +22,16 @@ export function ScrollToBottomButton({
   const styles = useStyles();
   const label = unreadCount > 0 ? `Scroll to bottom, ${unreadCount} unread` : 'Scroll to bottom';
   return (
-    <AboveKeyboard style={styles.position}>
-      <Animated.View entering={ENTERING_ANIMATION}>
-        <Pressable aria-label={label} onPress={() => onPress()} style={styles.button}>
-          <Icon icon={ChevronDown} />
-          {unreadCount > 0 && (
-            <View style={styles.badge}>
-              <Badge text={String(unreadCount)} />
-            </View>
-          )}
-        </Pressable>
-      </Animated.View>
-    </AboveKeyboard>
+    <Animated.View entering={ENTERING_ANIMATION} style={styles.position}>
+      <Pressable aria-label={label} onPress={() => onPress()} style={styles.button}>
+        <Icon icon={ChevronDown} />
+        {unreadCount > 0 && (
+          <View style={styles.badge}>
+            <Badge text={String(unreadCount)} />
+          </View>
+        )}
+      </Pressable>
+    </Animated.View>
   );
 }
 
@@ -49,7 +46,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.separator,
     borderRadius: SIZES.touchTarget / 2,
     backgroundColor: colors.cardBackground,
-    boxShadow: FLOATING_SHADOW,
   },
   badge: { position: 'absolute', top: -13, left: -10, right: -10, alignItems: 'center' },
 }));

@@ -1,8 +1,6 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type NativeScrollEvent, type ScrollViewProps } from 'react-native';
-import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { HistoryStatus } from './HistoryStatus';
 import { ScrollToBottomButton } from './ScrollToBottomButton';
 import type { TimelineItem } from './timeline-items';
@@ -64,7 +62,9 @@ export function TimelineList({ listRef, ...props }: TimelineListProps): ReactEle
             onRetry={props.onLoadOlder}
           />
         }
-        renderScrollComponent={TimelineScrollView}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        onScrollEndDrag={(event) => dismissKeyboardAtTop(event.nativeEvent)}
         onStartReached={props.onLoadOlder}
         onStartReachedThreshold={1}
         onEndReached={hasNewer ? props.onLoadNewer : undefined}
@@ -79,17 +79,9 @@ export function TimelineList({ listRef, ...props }: TimelineListProps): ReactEle
   );
 }
 
-/** Lifts the messages with the keyboard by a content inset, so that no row is laid out again. */
-function TimelineScrollView(props: ScrollViewProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  return (
-    <KeyboardChatScrollView
-      {...props}
-      offset={insets.bottom}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-    />
-  );
+/** While the list is lifted, its first rows cannot be scrolled into view. */
+function dismissKeyboardAtTop({ contentOffset }: NativeScrollEvent): void {
+  if (contentOffset.y <= 0) Keyboard.dismiss();
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AboveKeyboard } from '../AboveKeyboard';
 import { EmptyTimeline, type EmptyTimelineProps } from './EmptyTimeline';
 import { TimelineList, type TimelineListProps } from './TimelineList';
 import { TimelineSkeleton } from './TimelineSkeleton';
@@ -14,8 +16,21 @@ export function TimelineView({
   ...listProps
 }: TimelineViewProps): ReactElement {
   if (listProps.items.length > 0 || listProps.hasOlder) {
-    return <TimelineList key={listProps.initialPosition.version} {...listProps} />;
+    // The whole list moves with the composer. KeyboardChatScrollView is not used, because it misses
+    // a keyboard that is already open when it mounts, as it is for a chat's first message.
+    return (
+      <View style={styles.viewport}>
+        <AboveKeyboard style={styles.list}>
+          <TimelineList key={listProps.initialPosition.version} {...listProps} />
+        </AboveKeyboard>
+      </View>
+    );
   }
   if (isLoading) return <TimelineSkeleton />;
   return <EmptyTimeline conversation={conversation} currentUserId={currentUserId} />;
 }
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  list: { flex: 1 },
+});

@@ -1,10 +1,16 @@
-import { getFailureCode, type FailureCode, type Timeline } from '@all-one/client';
+import {
+  getFailureCode,
+  type FailureCode,
+  type Timeline,
+  type TimelineState,
+} from '@all-one/client';
 import { useCallback, useEffect, useState } from 'react';
 import { logUnexpectedError } from '../../../session/log-unexpected-error';
-import { useSessionValue } from '../../../session/use-session-value';
+import { subscribeToEvents } from '../../../session/subscribe-to-events';
+import { useSession } from '../../../session/use-session';
 
-/** Fewer messages may not fill the screen, so scrolling could not request the next page. */
-const MIN_MESSAGE_COUNT = 30;
+/** With fewer messages the list stays near its start, so scrolling requests no further page. */
+const MIN_MESSAGE_COUNT = 40;
 
 export interface OlderMessages {
   /** Why the last page of history did not load. */
@@ -13,41 +19,36 @@ export interface OlderMessages {
 }
 
 /** Loads history on request. A request that failed is repeated when the connection returns. */
-export function useOlderMessages(timeline: Timeline, messageCount: number): OlderMessages {
-  const [isRequested, setIsRequested] = useState(false);
+export function useOlderMessages(
+  timeline: Timeline,
+  { hasOlder, messages }: TimelineState,
+): OlderMessages {
+  const session = useSession();
   const [failureCode, setFailureCode] = useState<FailureCode | null>(null);
-  const isOnline = useSessionValue(
-    'connectionChanged',
-    ({ connection }) => connection.getState() === 'online',
-  );
-  const isPageNeeded =
-    timeline.getState().hasOlder && (isRequested || messageCount < MIN_MESSAGE_COUNT);
 
-  const loadPage = useCallback(
-    () =>
-      timeline.loadOlder().then(
-        () => {
-          setIsRequested(false);
-          setFailureCode(null);
-        },
-        (error: unknown) => {
-          logUnexpectedError(error);
-          setFailureCode(getFailureCode(error));
-        },
-      ),
-    [timeline],
-  );
+  const loadPage = useCallback(() => {
+    if (!hasOlder) return;
+    timeline.loadOlder().catch((error: unknown) => {
+      logUnexpectedError(error);
+      setFailureCode(getFailureCode(error));
+    });
+  }, [timeline, hasOlder]);
+
+  const requestPage = useCallback(() => {
+    setFailureCode(null);
+    loadPage();
+  }, [loadPage]);
 
   useEffect(() => {
-    if (isPageNeeded) void loadPage();
-  }, [isPageNeeded, isOnline, loadPage]);
+    if (messages.length < MIN_MESSAGE_COUNT) loadPage();
+  }, [messages.length, loadPage]);
 
-  function requestPage(): void {
-    setIsRequested(timeline.getState().hasOlder);
+  useEffect(() => {
     if (failureCode === null) return;
-    setFailureCode(null);
-    void loadPage();
-  }
+    return subscribeToEvents(session, ['connectionChanged'], () => {
+      if (session.connection.getState() === 'online') requestPage();
+    });
+  }, [session, failureCode, requestPage]);
 
   return { historyFailureCode: failureCode, onLoadOlder: requestPage };
 }

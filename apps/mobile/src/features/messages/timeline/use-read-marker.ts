@@ -1,7 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThrottledCallback } from 'use-debounce';
 import { logUnexpectedError } from '../../../session/log-unexpected-error';
 import { useSession } from '../../../session/use-session';
@@ -15,7 +13,8 @@ const MIN_VISIBLE_HEIGHT = 20;
 
 /**
  * Marks messages as read, up to the last one on screen. Returns the function to call on scroll.
- * FlashList's viewability events are not used, because they count rows behind the keyboard.
+ * FlashList's viewability events are not used, because they compare indexes, and so miss a message
+ * that takes the index of an expired one.
  */
 export function useReadMarker(
   conversationId: string,
@@ -25,16 +24,13 @@ export function useReadMarker(
   const { readState } = useSession();
   const isFocused = useIsFocused();
   const isOnScreen = useIsAppActive() && isFocused;
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const coveredHeight = Math.max(keyboardHeight - insets.bottom, 0);
 
   const markVisibleMessages = useThrottledCallback(
     () => {
       const list = listRef.current;
       if (!list || !isOnScreen) return;
       const top = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
-      const bottom = top + list.getWindowSize().height - coveredHeight - MIN_VISIBLE_HEIGHT;
+      const bottom = top + list.getWindowSize().height - MIN_VISIBLE_HEIGHT;
       const sequence = items
         .map((item) => ('message' in item ? item.message.sequence : null))
         .findLast((value, index) => value && (list.getLayout(index)?.y ?? Infinity) < bottom);
@@ -46,7 +42,7 @@ export function useReadMarker(
 
   useEffect(() => {
     markVisibleMessages();
-  }, [markVisibleMessages, items, isOnScreen, coveredHeight]);
+  }, [markVisibleMessages, items, isOnScreen]);
 
   return markVisibleMessages;
 }

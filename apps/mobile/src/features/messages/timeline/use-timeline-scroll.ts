@@ -1,6 +1,7 @@
 import type { Timeline } from '@all-one/client';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { Keyboard } from 'react-native';
 import { UNREAD_DIVIDER_KEY, type TimelineItem } from './timeline-items';
 
 const HIGHLIGHT_DURATION_MS = 2000;
@@ -38,6 +39,7 @@ export function useTimelineScroll(timeline: Timeline, anchorMessageId?: string):
 
   const scrollToMessage = useCallback(
     async (messageId: string) => {
+      Keyboard.dismiss();
       const item = listRef.current?.props.data?.find(({ key }) => key === messageId);
       if (item) {
         listRef.current?.scrollToItem({ item, viewPosition: 0.3, animated: true });
@@ -51,9 +53,11 @@ export function useTimelineScroll(timeline: Timeline, anchorMessageId?: string):
   );
 
   const scrollToNewest = useCallback(async () => {
-    if (!timeline.getState().hasNewer) return listRef.current?.scrollToEnd({ animated: true });
+    const { hasNewer } = timeline.getState();
+    // This also waits for the row of a message that was just sent.
     await timeline.loadNewest();
-    setInitialPosition(({ version }) => ({ version: version + 1, itemKey: null }));
+    if (hasNewer) setInitialPosition(({ version }) => ({ version: version + 1, itemKey: null }));
+    else listRef.current?.scrollToEnd({ animated: true });
   }, [timeline]);
 
   return { listRef, initialPosition, highlightedId, scrollToMessage, scrollToNewest };

@@ -19,7 +19,7 @@ export function useTimeline(conversation: Conversation, anchorMessageId?: string
   const [timeline] = useState(() => messages.createTimeline(conversation.id, anchorMessageId));
   const state = useSyncExternalStore(timeline.subscribe, timeline.getState);
   const items = useTimelineItems(conversation, state);
-  const olderMessages = useOlderMessages(timeline, state.messages.length);
+  const olderMessages = useOlderMessages(timeline, state);
   const { scrollToMessage, scrollToNewest, ...position } = useTimelineScroll(
     timeline,
     anchorMessageId,
