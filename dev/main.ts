@@ -16,6 +16,7 @@ import {
   getAnnouncedHost,
 } from './development-config';
 import { startExpoServer } from './expo-server';
+import { FakeApnsServer } from './fakes/fake-apns-server';
 import { FakeSmtpServer } from './fakes/fake-smtp-server';
 import { printAddresses } from './print-addresses';
 import { loadSampleDataOnce } from './sample-data/load-sample-data';
@@ -32,10 +33,14 @@ async function main(): Promise<void> {
   const smtpServer = new FakeSmtpServer(({ email, code }) =>
     console.log(`Sign-in code for ${email}: ${code}`),
   );
+  const apnsServer = new FakeApnsServer(({ payload }) =>
+    console.log(`APNs push, not delivered: ${JSON.stringify(payload.aps)}`),
+  );
   const config = createDevelopmentConfig(databaseUrl, await smtpServer.start());
   const logger = createLogger('warn', createPrettyStream());
   const server = await startServer({
     config,
+    apns: await apnsServer.start(),
     clock: systemClock,
     logger,
     extendApp: allowPreviewOrigins,
@@ -82,7 +87,9 @@ async function main(): Promise<void> {
   await mediaServer.stop();
   stopWebRtcThreads();
   await Promise.all(
-    [metro, preview, controlServer, server, smtpServer].map((service) => service.stop()),
+    [metro, preview, controlServer, server, smtpServer, apnsServer].map((service) =>
+      service.stop(),
+    ),
   );
 }
 

@@ -12,7 +12,7 @@ import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/datab
 import { FakeSmtpServer } from '../../dev/fakes/fake-smtp-server';
 import { waitUntil } from './wait-until';
 
-interface TestServerOptions extends Pick<ServerOptions, 'extendApp'> {
+interface TestServerOptions extends Pick<ServerOptions, 'apns' | 'extendApp'> {
   /** Rate limits are out of reach unless this sets `RATE_LIMIT_MULTIPLIER`. */
   config?: Partial<Config>;
   /** The base of the server's time. By default it stands still, except for `advanceTime`. */
@@ -65,6 +65,7 @@ export class TestServer {
   startProcess(port = 0) {
     return startServer({
       config: { ...this.config, PORT: port },
+      apns: this.options.apns,
       clock: { now: () => this.getTime() },
       logger: createLogger('debug', { write: (line) => this.logLines.push(line) }),
       extendApp: this.options.extendApp,

@@ -6,6 +6,7 @@ import type {
   Message,
   Profile,
 } from '@all-one/protocol';
+import { DEFAULT_NOTIFICATION_SETTINGS } from '../src/features/push/notification.fixtures';
 import { createErrorResponse, mockRoute } from './fake-api';
 
 export const TEST_USER: CurrentUser = {
@@ -18,6 +19,7 @@ export const TEST_USER: CurrentUser = {
   phoneNumber: '48210937',
   discoverable: false,
   defaultTtlSeconds: null,
+  ...DEFAULT_NOTIFICATION_SETTINGS,
 };
 
 export const TEST_SIGN_IN_CODE = '004217';

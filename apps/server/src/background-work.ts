@@ -1,11 +1,17 @@
 import { startPeriodicTask, type StopTask } from '@all-one/node-service';
 import { HEARTBEAT_INTERVAL_MS } from '@all-one/protocol';
+import { buildDevicePush } from './build-device-push';
 import { deleteAccountContent } from './features/account-deletion/account-deletion-service';
 import { deleteAttachmentFiles } from './features/attachments/attachment-files';
 import { deleteUnusedUpload } from './features/attachments/attachment-service';
 import { deleteExpiredSignInCodes } from './features/auth/sign-in-code-repository';
 import { CALL_DEADLINE_INTERVAL_MS, enforceCallDeadlines } from './features/calls/call-deadlines';
 import { deleteExpiredMessages, EXPIRY_INTERVAL_MS } from './features/messages/message-expiry';
+import { sendDevicePushes } from './features/push/send-device-pushes';
+import {
+  deleteOrphanedSpeakers,
+  ORPHANED_SPEAKER_INTERVAL_MS,
+} from './features/push-to-talk/active-speakers';
 import { deleteTimedOutMediaServers } from './features/rooms/media-server-repository';
 import { startJobRunner } from './infrastructure/jobs';
 import type { ServerContext } from './infrastructure/server-context';
@@ -21,6 +27,7 @@ export async function startBackgroundWork(
     deleteUnusedUpload: ({ attachmentId }) => deleteUnusedUpload(database, attachmentId),
     deleteAccountContent: ({ userId }) => deleteAccountContent(context, userId),
     deleteExpiredSignInCodes: () => deleteExpiredSignInCodes(database, clock.now()),
+    sendDevicePushes: (queuedPushes) => sendDevicePushes(context, queuedPushes, buildDevicePush),
   });
   // A timer, not a job: the job runner's schedule has a resolution of one minute.
   const stopExpiry = startPeriodicTask(logger, 'deleteExpiredMessages', EXPIRY_INTERVAL_MS, () =>
@@ -35,6 +42,12 @@ export async function startBackgroundWork(
       await enforceCallDeadlines(context);
     },
   );
+  const stopSpeakerCleanup = startPeriodicTask(
+    logger,
+    'deleteOrphanedSpeakers',
+    ORPHANED_SPEAKER_INTERVAL_MS,
+    () => deleteOrphanedSpeakers(database),
+  );
   const heartbeatTimer = setInterval(() => {
     for (const connection of connections.listConnections()) connection.sendHeartbeat();
   }, HEARTBEAT_INTERVAL_MS);
@@ -43,6 +56,7 @@ export async function startBackgroundWork(
     clearInterval(heartbeatTimer);
     await stopExpiry();
     await stopCallDeadlines();
+    await stopSpeakerCleanup();
     await jobRunner.stop();
   };
 }

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import {
   deriveMediaKeys,
   logLevelSchema,
@@ -6,6 +7,7 @@ import {
   StartupError,
 } from '@all-one/node-service';
 import { z } from 'zod';
+import type { ApnsSettings } from './infrastructure/apns-provider';
 import type { MediaSettings } from './infrastructure/server-context';
 
 export const environmentSchema = z.object({
@@ -26,6 +28,10 @@ export const environmentSchema = z.object({
     .pipe(z.array(z.string().regex(/^turns?:/, 'expected turn: or turns: URLs')))
     .optional(),
   TURN_SECRET: z.string().optional(),
+  APNS_KEY_FILE: z.string().refine(existsSync, 'expected the path of a .p8 file').optional(),
+  APNS_KEY_ID: z.string().optional(),
+  APNS_TEAM_ID: z.string().optional(),
+  APNS_BUNDLE_ID: z.string().optional(),
 });
 
 export type Config = z.infer<typeof environmentSchema>;
@@ -42,6 +48,19 @@ export function createMediaSettings({
   }
   const turn = TURN_URLS && TURN_SECRET ? { urls: TURN_URLS, secret: TURN_SECRET } : null;
   return MEDIA_SECRET ? { keys: deriveMediaKeys(MEDIA_SECRET), turn } : null;
+}
+
+export function createApnsSettings({
+  APNS_KEY_FILE: key,
+  APNS_KEY_ID: keyId,
+  APNS_TEAM_ID: teamId,
+  APNS_BUNDLE_ID: bundleId,
+}: Config): ApnsSettings | undefined {
+  if (key && keyId && teamId && bundleId) return { token: { key, keyId, teamId }, bundleId };
+  if (!key && !keyId && !teamId && !bundleId) return undefined;
+  throw new StartupError(
+    'Invalid configuration. Set all of APNS_KEY_FILE, APNS_KEY_ID, APNS_TEAM_ID and APNS_BUNDLE_ID, or none.',
+  );
 }
 
 /** Defaults to the SMTP account's own address, the one sender that every provider accepts. */

@@ -14,7 +14,7 @@ async function handleEvent(
       return context.connections.sendFrame(event.userIds, event.frame);
     case 'messagesChanged':
       if (event.deliveredByProcessId === context.processId) return;
-      return deliverMessages(context, event.messageIds, event.sourceConnectionId);
+      return deliverMessages(context, event);
     case 'roomAccessChanged':
       return services.controlSockets.sendAccessChange({ userIds: event.userIds });
     case 'devicesRevoked':

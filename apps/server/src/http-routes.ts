@@ -12,6 +12,12 @@ import { registerConversationRoutes } from './features/conversations/conversatio
 import { registerMembershipRoutes } from './features/memberships/membership-routes';
 import { isInVisibleMessage } from './features/messages/message-access';
 import { registerMessageRoutes } from './features/messages/message-routes';
+import { registerPushRoutes } from './features/push/push-routes';
+import { handlePushToTalkRoomReport } from './features/push-to-talk/active-speakers';
+import {
+  registerPushToTalkRoutes,
+  registerRecordingRoute,
+} from './features/push-to-talk/push-to-talk-routes';
 import { registerReportRoutes } from './features/reports/report-routes';
 import {
   registerMediaServerRoutes,
@@ -46,9 +52,11 @@ function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
   registerDeviceRoutes(app, context);
   registerContactRoutes(app, context);
   registerMembershipRoutes(app, context);
+  registerPushRoutes(app, context);
   registerMessageRoutes(app, context);
   registerConversationRoutes(app, context);
   registerCallRoutes(app, context);
+  registerPushToTalkRoutes(app, context);
   registerReportRoutes(app, context);
   registerAccountDeletionRoutes(app, context);
 }
@@ -57,8 +65,9 @@ function registerInternalRoutes(app: App, context: ServerContext, services: Serv
   requireMediaServerToken(app, context);
   registerMediaServerRoutes(app, context, services.controlSockets, {
     call: handleCallRoomReport,
-    'push-to-talk': (_context, _report, memberGrants) => Promise.resolve(memberGrants),
+    'push-to-talk': handlePushToTalkRoomReport,
   });
+  registerRecordingRoute(app, context, services.messageWriter);
 }
 
 export function registerHttpRoutes(

@@ -5,7 +5,7 @@ import {
   parseEnvironment,
   waitForShutdownSignal,
 } from '@all-one/node-service';
-import { environmentSchema } from './config';
+import { createApnsSettings, environmentSchema } from './config';
 import { systemClock } from './infrastructure/clock';
 import { startServer } from './start-server';
 
@@ -14,6 +14,7 @@ async function main(): Promise<void> {
   const config = parseEnvironment(environmentSchema, process.env);
   const server = await startServer({
     config,
+    apns: createApnsSettings(config),
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL),
   });

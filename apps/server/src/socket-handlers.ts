@@ -3,8 +3,8 @@ import { assertDeviceExists } from './features/auth/device-service';
 import { verifyAccessToken } from './features/auth/tokens';
 import { markConversationRead, publishTyping } from './features/memberships/member-activity';
 import { changeMessage } from './features/messages/change-message';
-import { composeForwardedMessage, composeMessage } from './features/messages/compose-message';
-import { sendMessage } from './features/messages/send-message';
+import { executeSendCommand } from './features/messages/send-message';
+import { queueReadPushes } from './features/push/push-queue';
 import type { ServerContext } from './infrastructure/server-context';
 import type { SocketConnection } from './infrastructure/socket/socket-connection';
 import type { SocketHandlers } from './infrastructure/socket/socket-session';
@@ -22,20 +22,16 @@ async function executeCommand(
   await rateLimiter.consumeLimit(limitName, userId);
 
   switch (command.type) {
-    case 'message.send': {
-      const message = await composeMessage(context, userId, command);
-      return sendMessage(context, services.messageWriter, message, connection.id);
-    }
-    case 'message.forward': {
-      const message = await composeForwardedMessage(context, userId, command);
-      return sendMessage(context, services.messageWriter, message, connection.id);
-    }
+    case 'message.send':
+    case 'message.forward':
+      return executeSendCommand(context, services.messageWriter, connection, command);
     case 'message.edit':
     case 'message.delete':
     case 'message.react':
       return changeMessage(context, connection, command);
     case 'conversation.read':
-      return markConversationRead(database, userId, command);
+      await markConversationRead(database, userId, command);
+      return queueReadPushes(database, connection, command.conversationId);
     case 'conversation.typing':
       return publishTyping(database, userId, command.conversationId);
     case 'presence.update':

@@ -4,6 +4,7 @@ import { startBackgroundWork } from './background-work';
 import { type Config, createMediaSettings, getMailSender } from './config';
 import { createEventHandlers } from './event-handlers';
 import { registerHttpRoutes } from './http-routes';
+import { type ApnsSettings, createApnsProvider } from './infrastructure/apns-provider';
 import type { Clock } from './infrastructure/clock';
 import { checkDatabaseConnection } from './infrastructure/database/connect-client';
 import { createDatabase, createPool } from './infrastructure/database/database';
@@ -22,6 +23,8 @@ import { createSocketHandlers } from './socket-handlers';
 
 export interface ServerOptions {
   config: Config;
+  /** Without it, an iPhone is notified only while the app is open. */
+  apns?: ApnsSettings;
   clock: Clock;
   logger: Logger;
   /** Adds plugins or hooks before any route is registered. */
@@ -35,7 +38,7 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-function createContext({ config, clock, logger }: ServerOptions): ServerContext {
+function createContext({ config, apns, clock, logger }: ServerOptions): ServerContext {
   const pool = createPool(config.DATABASE_URL, logger);
   const keys = deriveSecretKeys(config.SECRET_KEY);
   return {
@@ -48,6 +51,7 @@ function createContext({ config, clock, logger }: ServerOptions): ServerContext 
     media: createMediaSettings(config),
     storage: createDiskStorage(config.STORAGE_DIRECTORY),
     mailer: createSmtpMailer(config.SMTP_URL, getMailSender(config)),
+    pushProvider: apns ? createApnsProvider(apns, logger) : null,
     rateLimiter: new RateLimiter(pool, keys.rateLimit, config.RATE_LIMIT_MULTIPLIER),
     connections: new ConnectionRegistry(),
   };
@@ -90,6 +94,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     async stop() {
       await app.close();
       await stopBackgroundWork();
+      await context.pushProvider?.close();
       await services.presencePublisher.stop();
       await listener.stop();
       await context.database.destroy();

@@ -1,3 +1,4 @@
+import type { PushPayload } from '@all-one/protocol';
 import type { Emitter } from 'mitt';
 import type { FailureCode } from './errors';
 
@@ -15,6 +16,8 @@ export type SessionEventMap = {
   callsChanged: undefined;
   /** This device's incoming or current call changed. */
   currentCallChanged: undefined;
+  /** The cache may not yet hold the message or call. */
+  pushReceived: PushPayload;
   typingChanged: undefined;
   presenceChanged: undefined;
   /** Emitted synchronously when messages may have expired, before they are purged. */

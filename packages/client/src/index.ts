@@ -35,6 +35,7 @@ export type { TimelineMessage } from './messages/read-timeline';
 export type { MessageSearchResult } from './messages/search-messages';
 export type { Timeline, TimelineState } from './messages/timeline';
 export type * from './platform';
+export type { UnreadConversation } from './push/notification-store';
 export { reuseEqualItems } from './reuse-equal-items';
 export type { Session } from './session';
 export type { ConnectionState } from './transport/connection';

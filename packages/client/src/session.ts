@@ -19,6 +19,7 @@ import { ImageUploads } from './outbox/image-uploads';
 import { Outbox } from './outbox/outbox';
 import { OutboxDelivery } from './outbox/outbox-delivery';
 import type { ClientPlatform } from './platform';
+import { PushService } from './push/push-service';
 import { runInBackground, type SessionContext } from './session-context';
 import { AccountSync } from './sync/account-sync';
 import { ConversationSync } from './sync/conversation-sync';
@@ -51,6 +52,7 @@ export class Session {
   readonly conversations: ConversationService;
   readonly messages: MessageService;
   readonly calls: CallService;
+  readonly push: PushService;
   readonly readState: ReadStateSync;
   readonly typing: TypingTracker;
   readonly presence: PresenceTracker;
@@ -107,6 +109,7 @@ export class Session {
     this.outbox = new Outbox(context, delivery);
 
     this.calls = new CallService(context);
+    this.push = new PushService(context, this.calls.history);
     this.account = new AccountService(context, this.accountSync, this.files);
     this.contacts = new ContactService(context, this.accountSync);
     this.conversations = new ConversationService(context, this.conversationSync, this.files);
@@ -124,6 +127,8 @@ export class Session {
   setForeground(isForeground: boolean): void {
     this.serverClock.setForeground(isForeground);
     this.presence.setForeground(isForeground);
+    // The device clock may have been corrected since connecting, and the next start may be offline.
+    runInBackground(this.context, this.saveServerTimeOffset());
     if (!isForeground) return;
     this.expiry.expireMessages();
     // The operating system can end a suspended app's socket without a close event.
@@ -161,7 +166,7 @@ export class Session {
     this.serverClock.setTime(serverTime);
     this.expiry.expireMessages();
     await Promise.all([
-      saveValue(this.context.cache.sql, 'serverTimeOffsetMs', this.serverClock.getOffsetMs()),
+      this.saveServerTimeOffset(),
       this.outbox.flushAll(),
       this.accountSync.refreshCurrentUser(),
       this.accountSync.refreshContacts(),
@@ -172,11 +177,17 @@ export class Session {
     await this.readState.reportPendingPositions();
   }
 
+  private saveServerTimeOffset(): Promise<void> {
+    return saveValue(this.context.cache.sql, 'serverTimeOffsetMs', this.serverClock.getOffsetMs());
+  }
+
   private async handleEvent(frame: EventFrame): Promise<void> {
     switch (frame.type) {
       case 'message.changed':
         this.typing.removeTypist(frame.message.conversationId, frame.message.senderId);
         return this.conversationSync.receiveMessage(frame.message);
+      case 'push':
+        return this.events.emit('pushReceived', frame.payload);
       case 'me.changed':
         return this.accountSync.refreshCurrentUser();
       case 'contacts.changed':

@@ -3,12 +3,14 @@ import { requestIdSchema } from './client-frames';
 import { errorBodySchema } from './errors';
 import { messageSchema } from './messages';
 import { conversationParamsSchema, counterSchema, idSchema, timestampSchema } from './primitives';
+import { pushPayloadSchema } from './push';
 
 /** The socket's access token was refused, or its device was revoked. */
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 export const eventFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message.changed'), message: messageSchema }),
+  z.object({ type: z.literal('push'), payload: pushPayloadSchema }),
   // These four name a resource to fetch again.
   z.object({ type: z.literal('me.changed') }),
   z.object({ type: z.literal('contacts.changed') }),
@@ -23,6 +25,10 @@ export const eventFrameSchema = z.discriminatedUnion('type', [
   conversationParamsSchema.extend({
     type: z.literal('presence.changed'),
     onlineUserIds: z.array(idSchema),
+  }),
+  conversationParamsSchema.extend({
+    type: z.literal('speaker.changed'),
+    userId: idSchema.nullable(),
   }),
 ]);
 export type EventFrame = z.infer<typeof eventFrameSchema>;

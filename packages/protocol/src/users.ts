@@ -6,6 +6,7 @@ import {
   PHONE_NUMBER_LENGTH,
 } from './limits';
 import { idSchema, ttlSecondsSchema } from './primitives';
+import { notificationSettingsSchema } from './push';
 import { createDigitsSchema, createSingleLineSchema } from './text';
 
 export const phoneNumberSchema = createDigitsSchema(PHONE_NUMBER_LENGTH);
@@ -31,6 +32,7 @@ export const currentUserSchema = profileSchema.extend({
   phoneNumber: z.string(),
   discoverable: z.boolean(),
   defaultTtlSeconds: ttlSecondsSchema,
+  ...notificationSettingsSchema.shape,
 });
 export type CurrentUser = z.infer<typeof currentUserSchema>;
 
@@ -41,6 +43,7 @@ export const updateUserRequestSchema = z
     avatarId: idSchema.nullable(),
     discoverable: z.boolean(),
     defaultTtlSeconds: ttlSecondsSchema,
+    ...notificationSettingsSchema.shape,
   })
   .partial();
 export type UpdateUserRequest = z.infer<typeof updateUserRequestSchema>;

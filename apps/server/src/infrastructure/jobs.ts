@@ -3,17 +3,30 @@ import { run, type Runner, Logger as WorkerLogger, type TaskList } from 'graphil
 import { sql } from 'kysely';
 import type { Database } from './database/database';
 
+/** A push that is due for one device. Its content is read when the job runs. */
+export interface QueuedPush {
+  reason:
+    'messageCreated' | 'messageChanged' | 'callRinging' | 'callRingEnded' | 'conversationRead';
+  /** The id of the message, call or conversation. */
+  subjectId: string;
+  deviceId: string;
+}
+
 /** Jobs are stored in PostgreSQL, so a payload holds ids only. */
 interface JobPayloads {
   deleteAttachmentFiles: { attachmentIds: string[] };
   deleteUnusedUpload: { attachmentId: string };
   deleteAccountContent: { userId: string };
   deleteExpiredSignInCodes: object;
+  sendDevicePushes: QueuedPush[];
 }
 
-/** A failed job is retried with backoff, so each handler must be idempotent. */
+/**
+ * A failed job is retried with backoff, so each handler must be idempotent. The handler of a list
+ * returns one promise per item, and only the items that fail are retried.
+ */
 export type JobHandlers = {
-  [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void>;
+  [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> | Promise<void>[];
 };
 
 const CRONTAB = '*/10 * * * * deleteExpiredSignInCodes';

@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { FileStorage } from './file-storage';
 import type { Mailer } from './mailer';
+import type { PushProvider } from './push-provider';
 import type { RateLimiter } from './rate-limiter';
 import type { SecretKeys } from './secret-keys';
 import type { ConnectionRegistry } from './socket/connection-registry';
@@ -26,6 +27,8 @@ export interface ServerContext {
   media: MediaSettings | null;
   storage: FileStorage;
   mailer: Mailer;
+  /** Null if the operator has supplied no APNs key. */
+  pushProvider: PushProvider | null;
   rateLimiter: RateLimiter;
   connections: ConnectionRegistry;
 }

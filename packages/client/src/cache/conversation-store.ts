@@ -60,23 +60,40 @@ export async function deleteConversation(sql: Sql, conversationId: string): Prom
   await sql`DELETE FROM conversations WHERE id = ${conversationId}`;
 }
 
+/** Records the first loaded page. */
+export async function initializeCursors(
+  sql: Sql,
+  conversationId: string,
+  revision: number,
+  oldestLoadedSequence: number,
+): Promise<void> {
+  await sql`
+    UPDATE conversations
+    SET revision_cursor = ${revision}, oldest_loaded_sequence = ${oldestLoadedSequence}
+    WHERE id = ${conversationId}`;
+}
+
+/** Leaves a null cursor null, so that a page requested before a reset cannot skip the reload. */
 export async function advanceRevisionCursor(
   sql: Sql,
   conversationId: string,
   revision: number,
 ): Promise<void> {
   await sql`
-    UPDATE conversations SET revision_cursor = max(coalesce(revision_cursor, 0), ${revision})
-    WHERE id = ${conversationId}`;
+    UPDATE conversations SET revision_cursor = ${revision}
+    WHERE id = ${conversationId} AND revision_cursor < ${revision}`;
 }
 
-export async function setOldestLoadedSequence(
+/** Records the page before `beforeSequence`, unless a reset has moved the history's start since. */
+export async function extendLoadedHistory(
   sql: Sql,
   conversationId: string,
-  sequence: number,
+  beforeSequence: number,
+  oldestLoadedSequence: number,
 ): Promise<void> {
   await sql`
-    UPDATE conversations SET oldest_loaded_sequence = ${sequence} WHERE id = ${conversationId}`;
+    UPDATE conversations SET oldest_loaded_sequence = ${oldestLoadedSequence}
+    WHERE id = ${conversationId} AND oldest_loaded_sequence = ${beforeSequence}`;
 }
 
 /** Returns whether the read position moved. */
@@ -122,5 +139,5 @@ export async function resetMessageCache(sql: Sql): Promise<void> {
   await sql`DELETE FROM messages`;
   await sql`
     UPDATE conversations
-    SET revision_cursor = NULL, oldest_loaded_sequence = 0, read_sequence = 0`;
+    SET revision_cursor = NULL, oldest_loaded_sequence = 0, read_sequence = 0, dismissed_sequence = 0`;
 }

@@ -72,4 +72,6 @@ export const MIGRATIONS: string[][] = [
     `CREATE INDEX outbox_conversation ON outbox (conversation_id)`,
     `CREATE INDEX outbox_message ON outbox (message_id)`,
   ],
+  // Messages up to this sequence raise no notification, even while they are unread.
+  [`ALTER TABLE conversations ADD dismissed_sequence INTEGER NOT NULL DEFAULT 0`],
 ];

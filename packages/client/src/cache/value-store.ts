@@ -7,6 +7,9 @@ interface StoredValues {
   /** Newest first. */
   endedCalls: Call[];
   callHistorySeenAt: string;
+  /** Missed calls whose notification the user has dismissed. Newest first. */
+  dismissedCallIds: string[];
+  isPermissionPromptDismissed: boolean;
   syncEpoch: string;
   serverTimeOffsetMs: number;
   /** The latest `expiresAt` among the messages that this device has purged. */

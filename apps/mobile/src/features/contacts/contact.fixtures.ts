@@ -3,6 +3,7 @@ import { getFailureMessage } from '../../session/error-messages';
 import type { ConfirmationState } from '../../ui/ConfirmationDialog';
 import { ignoreEvent } from '../../ui/story';
 import { ALEX, createProfile, MAYA } from '../conversations/conversation.fixtures';
+import { DEFAULT_NOTIFICATION_SETTINGS } from '../push/notification.fixtures';
 
 export const EXAMPLE_SERVER_URL = 'https://chat.example.org';
 export const OFFLINE_MESSAGE = getFailureMessage('network_error');
@@ -14,6 +15,7 @@ export const CURRENT_USER: CurrentUser = {
   phoneNumber: '48210937',
   discoverable: false,
   defaultTtlSeconds: null,
+  ...DEFAULT_NOTIFICATION_SETTINGS,
 };
 
 export const MAYA_CONTACT = { ...MAYA, phoneNumber: '73015526' };

@@ -3,6 +3,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import { publishEvents, publishFrame } from '../../infrastructure/events/publish-event';
 import { listMemberIds } from '../memberships/membership-repository';
 import { addSystemMessage } from '../messages/system-messages';
+import { pushRingEnd } from './call-push';
 import {
   type CallRow,
   listParticipants,
@@ -23,6 +24,7 @@ export async function endParticipation(
 ): Promise<void> {
   const state = participant.state === 'joined' ? 'left' : unansweredState;
   await updateParticipant(transaction, participant, { state, deviceId: null, deadlineAt: null });
+  await pushRingEnd(transaction, participant);
   if (state === 'left')
     await publishEvents(transaction, [
       { type: 'roomAccessChanged', userIds: [participant.userId] },
@@ -87,6 +89,8 @@ export async function advanceCall(
 
   const hiddenIds = participants.filter(({ isHidden }) => isHidden).map(({ userId }) => userId);
   const memberIds = await listMemberIds(transaction, call.conversationId);
-  const recipientIds = memberIds.filter((userId) => !hiddenIds.includes(userId));
+  // Tells also those whose membership has ended during the call, so that their phones stop ringing.
+  const userIds = new Set([...memberIds, ...participants.map(({ userId }) => userId)]);
+  const recipientIds = [...userIds].filter((userId) => !hiddenIds.includes(userId));
   await publishFrame(transaction, recipientIds, { type: 'call.changed', callId: call.id });
 }

@@ -1,5 +1,6 @@
 import {
   ApiError,
+  hasErrorCode,
   type JoinCallResponse,
   MAX_CALL_PARTICIPANTS,
   ROOM_CONNECT_TIMEOUT_MS,
@@ -15,6 +16,7 @@ import { listMemberIds } from '../memberships/membership-repository';
 import { createRoomAccess } from '../rooms/room-access';
 import { advanceCall } from './advance-call';
 import { getCallForMember } from './call-access';
+import { pushRingEnd } from './call-push';
 import {
   type CallRow,
   findActiveCall,
@@ -59,6 +61,7 @@ async function addJoinedParticipant(
   }
   assertCallHasSpace(participants);
 
+  if (own) await pushRingEnd(transaction, own, deviceId);
   await saveParticipant(transaction, {
     callId,
     userId,
@@ -66,6 +69,7 @@ async function addJoinedParticipant(
     inviterId: own?.inviterId ?? userId,
     state: 'joined',
     deadlineAt: addMilliseconds(now, JOIN_DEADLINE_MS),
+    hasEnteredRoom: false,
     isSilenced: false,
     isHidden: false,
   }).catch((error: unknown) => {
@@ -117,22 +121,22 @@ export async function startOrJoinCall(
   caller: Caller,
   conversationId: string,
 ): Promise<JoinCallResponse> {
-  await context.rateLimiter.consumeLimit('callInvitations', caller.userId);
-  return runAsMember(
-    context.database,
-    conversationId,
-    caller.userId,
-    async (transaction, { type }) => {
-      const activeCall = await findActiveCall(transaction, conversationId);
-      // A direct call that a block hides from the caller must not connect the two.
-      if (activeCall && type === 'direct')
-        await getCallForMember(transaction, caller, activeCall.id);
-      const call =
-        activeCall ??
-        (await createCall(transaction, conversationId, caller.userId, context.clock.now()));
-      return completeJoin(context, transaction, call, caller);
-    },
-  );
+  const { clock, database, rateLimiter } = context;
+  await rateLimiter.consumeLimit('callInvitations', caller.userId);
+  return runAsMember(database, conversationId, caller.userId, async (transaction, { type }) => {
+    const activeCall = await findActiveCall(transaction, conversationId);
+    // A direct call that a block hides from the caller must not connect the two.
+    if (activeCall && type === 'direct') await getCallForMember(transaction, caller, activeCall.id);
+    const call =
+      activeCall ?? (await createCall(transaction, conversationId, caller.userId, clock.now()));
+    return completeJoin(context, transaction, call, caller);
+  }).catch(async (error: unknown) => {
+    // The client retries every second while no media server runs, and nobody was rung.
+    if (hasErrorCode(error, 'media_unavailable')) {
+      await rateLimiter.refundLimit('callInvitations', caller.userId);
+    }
+    throw error;
+  });
 }
 
 /** Accepts a call, joins one in progress, or gets new room access after a lost connection. */

@@ -13,8 +13,9 @@ import { publishEvents } from '../../infrastructure/events/publish-event';
 import type { ServerContext } from '../../infrastructure/server-context';
 import type { SocketConnection } from '../../infrastructure/socket/socket-connection';
 import { releaseAttachments } from '../attachments/attachment-references';
-import { runAsMember } from '../memberships/membership-access';
-import { isPeerUnreachable } from '../memberships/membership-repository';
+import { type Membership, runAsMember } from '../memberships/membership-access';
+import { isPeerUnreachable, listMemberIds } from '../memberships/membership-repository';
+import { queueDevicePushes } from '../push/push-queue';
 import { getMessageForMember } from './message-access';
 import { getTombstoneValues } from './tombstone';
 
@@ -36,6 +37,8 @@ function getEditChanges(message: Message, userId: string, text: string, now: Dat
   assertSender(message, userId);
   assertNotDeleted(message);
   if (message.isForwarded) throw new ApiError('forbidden', `messageId=${message.id} is forwarded`);
+  if (message.kind === 'voice')
+    throw new ApiError('forbidden', `messageId=${message.id} has kind=voice`);
   const body = text.trim() ? text : null;
   if (body === null && message.kind === 'text') {
     throw new ApiError('invalid_request', 'kind=text requires a body that is not blank');
@@ -86,6 +89,21 @@ async function incrementRevision(
   return revision;
 }
 
+/** Whether a change to the message would reach the other side of a block. */
+async function isVisibleAcrossBlock(
+  transaction: Transaction,
+  membership: Membership,
+  messageId: string,
+): Promise<boolean> {
+  if (!(await isPeerUnreachable(transaction, membership))) return false;
+  const { isSenderOnly } = await transaction
+    .selectFrom('messages')
+    .select('isSenderOnly')
+    .where('id', '=', messageId)
+    .executeTakeFirstOrThrow();
+  return !isSenderOnly;
+}
+
 /** Edits, deletes or reacts to a message, and returns its new state. */
 export function changeMessage(
   { clock, database }: ServerContext,
@@ -99,7 +117,10 @@ export function changeMessage(
     const changes = getChanges(message, userId, command, now);
     if (!changes) return message;
     // An edit or a reaction would carry new content past a block. An error would reveal the block.
-    if (command.type !== 'message.delete' && (await isPeerUnreachable(transaction, membership)))
+    if (
+      command.type !== 'message.delete' &&
+      (await isVisibleAcrossBlock(transaction, membership, messageId))
+    )
       return message;
 
     const revision = await incrementRevision(transaction, conversationId);
@@ -110,6 +131,10 @@ export function changeMessage(
       .execute();
     if (command.type === 'message.delete')
       await releaseAttachments(transaction, [message.attachment?.id ?? null]);
+    if (command.type !== 'message.react') {
+      const push = { reason: 'messageChanged', subjectId: messageId } as const;
+      await queueDevicePushes(transaction, push, await listMemberIds(transaction, conversationId));
+    }
     await publishEvents(transaction, [
       { type: 'messagesChanged', messageIds: [messageId], sourceConnectionId },
     ]);

@@ -2,6 +2,8 @@ import type { Message } from '@all-one/protocol';
 import { type RawBuilder, sql } from 'kysely';
 import { EVENT_CHANNEL, type ServerEvent } from '../../infrastructure/events/publish-event';
 import { buildBlockCondition } from '../contacts/block-service';
+import { buildMessageAudience, type MessageAudience } from '../push/message-audience';
+import { buildQueueStatement } from '../push/push-queue';
 
 export interface NewMessage extends Pick<
   Message,
@@ -27,9 +29,19 @@ export interface InsertedMessage {
   /** The members who can see the message, including its sender. */
   recipientIds: string[];
   isSenderAccepted: boolean;
+  audience: MessageAudience;
 }
 
 const IS_BLOCKED_PAIR = buildBlockCondition(sql`member_ids[1]`, sql`member_ids[2]`);
+const AUDIENCE = buildMessageAudience({
+  conversationId: sql`written.conversation_id`,
+  senderId: sql`written.sender_id`,
+  viewerIds: sql`written.recipient_ids`,
+});
+const QUEUE_PUSHES = buildQueueStatement(
+  'messageCreated',
+  sql`SELECT id, array_remove(recipient_ids, sender_id) FROM written WHERE kind <> 'system'`,
+);
 
 function createInputRow(message: NewMessage, index: number): object {
   // An undefined property is left out of the JSON, and PostgreSQL reads it as NULL.
@@ -51,8 +63,8 @@ function createInputRow(message: NewMessage, index: number): object {
 
 /**
  * Builds the one statement that creates messages. It locks their conversations, assigns sequences,
- * inserts the rows and publishes the event. It returns no row for a message whose sender is not a
- * member or whose id is in use, so one refusal does not fail the batch.
+ * inserts the rows, queues their pushes and publishes the event. It returns no row for a message
+ * whose sender is not a member or whose id is in use, so one refusal does not fail the batch.
  */
 export function buildInsertStatement(
   messages: NewMessage[],
@@ -61,7 +73,12 @@ export function buildInsertStatement(
 ): RawBuilder<InsertedMessage> {
   const conversationIds = messages.map((message) => message.conversationId);
   const messageIds = messages.map((message) => message.id);
-  const event: ServerEvent = { type: 'messagesChanged', messageIds, deliveredByProcessId };
+  const event: ServerEvent = {
+    type: 'messagesChanged',
+    messageIds,
+    isNew: true,
+    deliveredByProcessId,
+  };
 
   return sql`
     WITH accepted AS (
@@ -95,9 +112,13 @@ export function buildInsertStatement(
       UPDATE conversations SET revision = latest.sequence
       FROM (SELECT conversation_id, max(sequence) AS sequence FROM inserted GROUP BY 1) AS latest
       WHERE id = latest.conversation_id
-    )
+    ), written AS (
+      SELECT *, CASE WHEN is_sender_only THEN ARRAY[sender_id] ELSE member_ids END AS recipient_ids
+      FROM accepted WHERE ((conversation_id, sequence) IN (SELECT * FROM inserted)) IS TRUE
+    ), queued AS (${QUEUE_PUSHES})
     SELECT index, sequence, ttl_seconds AS "ttlSeconds", is_sender_accepted AS "isSenderAccepted",
-      to_json(CASE WHEN is_sender_only THEN ARRAY[sender_id] ELSE member_ids END) AS "recipientIds"
-    FROM accepted, pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})
-    WHERE ((conversation_id, sequence) IN (SELECT * FROM inserted)) IS TRUE`;
+      to_json(recipient_ids) AS "recipientIds", ${AUDIENCE} AS audience
+    -- PostgreSQL runs a SELECT in a WITH clause only if the statement reads it.
+    FROM written, (SELECT count(*) FROM queued) AS jobs,
+      pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`;
 }

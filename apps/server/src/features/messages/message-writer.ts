@@ -8,7 +8,10 @@ import { buildInsertStatement, type InsertedMessage, type NewMessage } from './i
 
 const FOREIGN_KEY_VIOLATION_CODE = '23503';
 
-export interface WrittenMessage extends Pick<InsertedMessage, 'recipientIds' | 'isSenderAccepted'> {
+export interface WrittenMessage extends Pick<
+  InsertedMessage,
+  'recipientIds' | 'isSenderAccepted' | 'audience'
+> {
   message: Message;
 }
 
@@ -19,7 +22,7 @@ function buildWrittenMessage(
   inserted: InsertedMessage,
   now: Date,
 ): WrittenMessage {
-  const { sequence, ttlSeconds, recipientIds, isSenderAccepted } = inserted;
+  const { sequence, ttlSeconds, recipientIds, isSenderAccepted, audience } = inserted;
   const message: Message = {
     ...newMessage,
     sequence,
@@ -32,7 +35,7 @@ function buildWrittenMessage(
     editedAt: null,
     deletedAt: null,
   };
-  return { message, recipientIds, isSenderAccepted };
+  return { message, recipientIds, isSenderAccepted, audience };
 }
 
 /** Group commit: the messages that arrive during one write share the next statement and commit. */

@@ -1,16 +1,19 @@
-import { ApiError, type Message } from '@all-one/protocol';
+import { ApiError, type ForwardCommand, type Message, type SendCommand } from '@all-one/protocol';
 import type { ServerContext } from '../../infrastructure/server-context';
+import type { SocketConnection } from '../../infrastructure/socket/socket-connection';
 import { createConversationNotFoundError, getMembership } from '../memberships/membership-access';
 import { updateMembership } from '../memberships/membership-service';
+import { sendMessagePushFrames } from '../push/push-payloads';
+import { composeForwardedMessage, composeMessage } from './compose-message';
 import type { NewMessage } from './insert-messages';
 import { convertMessageRow, selectMessages } from './message-rows';
 import type { MessageWriter } from './message-writer';
 
-/** For a message that was not written: returns the earlier attempt's result, or throws the reason. */
-async function getEarlierAttempt(
+/** Returns the message that an earlier attempt stored. Throws if the sender may not have it. */
+async function findEarlierAttempt(
   { clock, database }: ServerContext,
-  { id, conversationId, senderId }: NewMessage,
-): Promise<Message> {
+  { id, conversationId, senderId }: Pick<Message, 'id' | 'conversationId' | 'senderId'>,
+): Promise<Message | null> {
   await getMembership(database, conversationId, senderId);
   const row = await selectMessages(database).where('id', '=', id).executeTakeFirst();
   if (row && (row.senderId !== senderId || row.conversationId !== conversationId)) {
@@ -25,9 +28,7 @@ async function getEarlierAttempt(
   if (expiredRow || (row?.expiresAt && row.expiresAt <= clock.now())) {
     throw new ApiError('message_expired', `messageId=${id} was sent earlier and has expired`);
   }
-  // No row at all means that the sender became a member only after the write was refused.
-  if (!row) throw createConversationNotFoundError(conversationId);
-  return convertMessageRow(row);
+  return row ? convertMessageRow(row) : null;
 }
 
 /** Stores a message and delivers it to this process's sockets. Sending it again changes nothing. */
@@ -38,14 +39,20 @@ export async function sendMessage(
   sourceConnectionId?: string,
 ): Promise<Message> {
   const written = await writer.writeMessage(newMessage);
-  if (!written) return getEarlierAttempt(context, newMessage);
+  if (!written) {
+    const earlierMessage = await findEarlierAttempt(context, newMessage);
+    if (earlierMessage) return earlierMessage;
+    // The sender became a member only after the write was refused.
+    throw createConversationNotFoundError(newMessage.conversationId);
+  }
 
-  const { message, recipientIds, isSenderAccepted } = written;
+  const { message, recipientIds, isSenderAccepted, audience } = written;
   context.connections.sendFrame(
     recipientIds,
     { type: 'message.changed', message },
     sourceConnectionId,
   );
+  sendMessagePushFrames(context.connections, message, audience);
   // Replying to a request accepts it.
   if (!isSenderAccepted) {
     await updateMembership(context.database, message.conversationId, message.senderId, {
@@ -53,4 +60,25 @@ export async function sendMessage(
     });
   }
   return message;
+}
+
+export async function executeSendCommand(
+  context: ServerContext,
+  writer: MessageWriter,
+  { id: connectionId, userId: senderId }: SocketConnection,
+  command: SendCommand | ForwardCommand,
+): Promise<Message> {
+  let newMessage: NewMessage;
+  try {
+    newMessage = await (command.type === 'message.send'
+      ? composeMessage(context, senderId, command)
+      : composeForwardedMessage(context, senderId, command));
+  } catch (error) {
+    // A retry can name an attachment or a message that was removed after the first attempt.
+    const { messageId: id, conversationId } = command;
+    const earlierMessage = await findEarlierAttempt(context, { id, conversationId, senderId });
+    if (earlierMessage) return earlierMessage;
+    throw error;
+  }
+  return sendMessage(context, writer, newMessage, connectionId);
 }

@@ -1,5 +1,11 @@
 import { randomInt } from 'node:crypto';
-import { ApiError, type CurrentUser, PHONE_NUMBER_LENGTH, type Profile } from '@all-one/protocol';
+import {
+  ApiError,
+  type CurrentUser,
+  notificationSettingsSchema,
+  PHONE_NUMBER_LENGTH,
+  type Profile,
+} from '@all-one/protocol';
 import type { NotNull } from 'kysely';
 import {
   type Database,
@@ -51,6 +57,7 @@ export function getCurrentUser(database: Database, userId: string): Promise<Curr
   return database
     .selectFrom('users')
     .select([...PROFILE_COLUMNS, 'email', 'phoneNumber', 'discoverable', 'defaultTtlSeconds'])
+    .select(notificationSettingsSchema.keyof().options)
     .where('id', '=', userId)
     .where('isDeleted', '=', false)
     .$narrowType<{ email: NotNull }>()

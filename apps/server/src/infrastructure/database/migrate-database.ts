@@ -4,6 +4,8 @@ import { INFRASTRUCTURE_MIGRATION } from './migrations/0001-infrastructure';
 import { ACCOUNTS_MIGRATION } from './migrations/0002-accounts';
 import { CONVERSATIONS_MIGRATION } from './migrations/0003-conversations';
 import { CALLS_MIGRATION } from './migrations/0004-calls';
+import { PUSH_MIGRATION } from './migrations/0005-push';
+import { PUSH_TO_TALK_MIGRATION } from './migrations/0006-push-to-talk';
 
 function createMigration(statements: string): Migration {
   return { up: async (database) => void (await sql.raw(statements).execute(database)) };
@@ -15,6 +17,8 @@ const MIGRATIONS = {
   '0002-accounts': createMigration(ACCOUNTS_MIGRATION),
   '0003-conversations': createMigration(CONVERSATIONS_MIGRATION),
   '0004-calls': createMigration(CALLS_MIGRATION),
+  '0005-push': createMigration(PUSH_MIGRATION),
+  '0006-push-to-talk': createMigration(PUSH_TO_TALK_MIGRATION),
 };
 
 /** Applies pending migrations in one transaction, under a lock that other servers wait for. */

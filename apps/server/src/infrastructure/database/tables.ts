@@ -1,4 +1,5 @@
 import type {
+  AttachmentKind,
   Call,
   CallEndReason,
   CallParticipant,
@@ -24,6 +25,10 @@ export interface Tables {
     avatarId: string | null;
     discoverable: Generated<boolean>;
     defaultTtlSeconds: number | null;
+    hasMessageNotifications: Generated<boolean>;
+    hasMessagePreviews: Generated<boolean>;
+    hasCallNotifications: Generated<boolean>;
+    isSilencingUnknownCallers: Generated<boolean>;
     isSuspended: Generated<boolean>;
     isDeleted: Generated<boolean>;
     createdAt: Date;
@@ -31,9 +36,12 @@ export interface Tables {
   attachments: {
     id: Generated<string>;
     ownerId: string;
-    width: number;
-    height: number;
-    thumbhash: string;
+    kind: AttachmentKind;
+    width: number | null;
+    height: number | null;
+    thumbhash: string | null;
+    durationMs: number | null;
+    waveform: number[] | null;
   };
   signInCodes: { email: string; codeHash: string; attemptCount: number; expiresAt: Date };
   devices: {
@@ -43,6 +51,13 @@ export interface Tables {
     tokenGeneration: Generated<number>;
     createdAt: Date;
     lastActiveAt: Date;
+  };
+  deviceTokens: {
+    pushToken: string;
+    isSandbox: boolean;
+    deviceId: string;
+    userId: string;
+    updatedAt: Date;
   };
   contacts: { ownerId: string; contactId: string; isAddedByNumber: boolean };
   blocks: { blockerId: string; blockedId: string };
@@ -101,8 +116,19 @@ export interface Tables {
     deletedAt: Date | null;
   };
   expiredMessages: { id: string };
-  mediaServers: { id: string; url: string; heartbeatAt: Generated<Date> };
+  mediaServers: {
+    id: string;
+    url: string;
+    registrationId: Generated<string>;
+    heartbeatAt: Generated<Date>;
+  };
   rooms: { id: string; conversationId: string; mediaServerId: string };
+  activeSpeakers: {
+    conversationId: string;
+    userId: string;
+    observerIds: string[];
+    roomId: string | null;
+  };
   calls: {
     id: Generated<string>;
     conversationId: string;
@@ -120,6 +146,7 @@ export interface Tables {
     state: CallParticipant['state'];
     deviceId: string | null;
     deadlineAt: Date | null;
+    hasEnteredRoom: boolean;
     isSilenced: boolean;
     isHidden: boolean;
   };

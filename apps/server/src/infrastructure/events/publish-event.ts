@@ -12,6 +12,8 @@ export type ServerEvent =
   | {
       type: 'messagesChanged';
       messageIds: string[];
+      /** The messages were created, so their recipients are notified. */
+      isNew?: boolean;
       /** This socket gets an acknowledgement instead of the event. */
       sourceConnectionId?: string;
       /** This process delivers the messages to its own sockets without waiting for the event. */

@@ -1,0 +1,92 @@
+import {
+  CALL_HISTORY_LENGTH,
+  type CallPushData,
+  type DeviceToken,
+  type MessagePushData,
+  type PushData,
+  type PushStatus,
+  pushStatusSchema,
+} from '@all-one/protocol';
+import { findCachedConversation } from '../cache/conversation-store';
+import { findValue, getCurrentUser, saveValue } from '../cache/value-store';
+import type { CallHistory, CallHistoryEntry } from '../calls/call-history';
+import type { SessionContext } from '../session-context';
+import {
+  advanceDismissedSequence,
+  hasMessageContent,
+  listUnreadConversations,
+  type UnreadConversation,
+} from './notification-store';
+
+/** Decides from the cache what this device notifies its user of. */
+export class PushService {
+  constructor(
+    private readonly context: SessionContext,
+    private readonly callHistory: CallHistory,
+  ) {}
+
+  async registerDeviceToken(body: DeviceToken): Promise<void> {
+    await this.context.api.sendRequest({ method: 'PUT', path: '/v1/push/token', body });
+  }
+
+  fetchStatus(): Promise<PushStatus> {
+    return this.context.api.getResource(pushStatusSchema, '/v1/push/status');
+  }
+
+  async listUnreadConversations(): Promise<UnreadConversation[]> {
+    const { cache, serverClock, userId } = this.context;
+    const { hasMessageNotifications } = await getCurrentUser(cache.sql);
+    if (!hasMessageNotifications) return [];
+    return listUnreadConversations(cache.sql, userId, serverClock.getTimestamp());
+  }
+
+  /** Omits calls that were silenced, dismissed or seen in the call history. */
+  async listMissedCalls(): Promise<CallHistoryEntry[]> {
+    const entries = await this.callHistory.listEntries();
+    const dismissedIds = await findValue(this.context.cache.sql, 'dismissedCallIds');
+    return entries.filter(
+      ({ call, isUnseen }) =>
+        isUnseen && !call.ownParticipation?.isSilenced && !dismissedIds?.includes(call.id),
+    );
+  }
+
+  /** Stops notifying of a missed call, or of a message and earlier ones. They stay unread. */
+  dismissNotification(data: PushData): Promise<void> {
+    return this.context.cache.runTransaction(async (sql) => {
+      if (data.type === 'message') return advanceDismissedSequence(sql, data.id, data.sequence);
+      const dismissedIds = (await findValue(sql, 'dismissedCallIds')) ?? [];
+      await saveValue(
+        sql,
+        'dismissedCallIds',
+        [data.id, ...dismissedIds].slice(0, CALL_HISTORY_LENGTH),
+      );
+    });
+  }
+
+  /** Whether the cache shows that a push needs no more attention. A push can be ahead of it. */
+  isPushObsolete(data: PushData): Promise<boolean> {
+    return data.type === 'message' ? this.isMessageObsolete(data) : this.isCallObsolete(data);
+  }
+
+  async isPermissionPromptDismissed(): Promise<boolean> {
+    return (await findValue(this.context.cache.sql, 'isPermissionPromptDismissed')) ?? false;
+  }
+
+  dismissPermissionPrompt(): Promise<void> {
+    return saveValue(this.context.cache.sql, 'isPermissionPromptDismissed', true);
+  }
+
+  private async isMessageObsolete({ id, sequence }: MessagePushData): Promise<boolean> {
+    const { cache, connection, serverClock } = this.context;
+    const cached = await findCachedConversation(cache.sql, id);
+    if (!cached) return connection.getState() === 'online';
+    if (sequence <= cached.readSequence) return true;
+    if (sequence > (cached.revisionCursor ?? 0)) return false;
+    return !(await hasMessageContent(cache.sql, id, sequence, serverClock.getTimestamp()));
+  }
+
+  private async isCallObsolete({ id }: CallPushData): Promise<boolean> {
+    const entries = await this.callHistory.listEntries();
+    return entries.some(({ call, isUnseen }) => call.id === id && !isUnseen);
+  }
+}

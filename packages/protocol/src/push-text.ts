@@ -1,0 +1,20 @@
+import type { Message } from './messages';
+
+/** In UTF-16 code units. Keeps a payload below the 4,096 bytes that APNs accepts. */
+const MAX_PREVIEW_LENGTH = 300;
+const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
+
+export type PreviewedMessage = Pick<Message, 'kind' | 'body' | 'ttlSeconds' | 'deletedAt'>;
+
+/** The text of a message in a notification, whether the server or the phone builds it. */
+export function getNotificationText(
+  { kind, body, ttlSeconds, deletedAt }: PreviewedMessage,
+  hasMessagePreviews: boolean,
+): string {
+  if (deletedAt !== null) return 'Message deleted';
+  // The operating system can keep a notification after its message has expired.
+  if (ttlSeconds !== null || !hasMessagePreviews) return 'New message';
+  if (body === null) return kind === 'image' ? 'Photo' : 'Voice message';
+  if (body.length <= MAX_PREVIEW_LENGTH) return body;
+  return `${body.slice(0, MAX_PREVIEW_LENGTH).replace(TRAILING_HIGH_SURROGATE_PATTERN, '')}…`;
+}
