@@ -9,8 +9,9 @@ import { Semaphore } from 'async-mutex';
 import type { Sql } from '../cache/cache';
 import {
   advanceRevisionCursor,
+  extendLoadedHistory,
   findCachedConversation,
-  setOldestLoadedSequence,
+  initializeCursors,
 } from '../cache/conversation-store';
 import { findLowestRevisionBefore, saveMessages } from '../cache/message-store';
 import type { FileCache } from '../files/file-cache';
@@ -67,12 +68,10 @@ export class MessageSync {
   readonly loadOlderPage = coalesceRuns(async (conversationId: string) => {
     const cached = await findCachedConversation(this.context.cache.sql, conversationId);
     if (!cached || cached.oldestLoadedSequence === 0) return;
-    const page = await this.fetchPage(
-      conversationId,
-      `?beforeSequence=${cached.oldestLoadedSequence}`,
-    );
+    const beforeSequence = cached.oldestLoadedSequence;
+    const page = await this.fetchPage(conversationId, `?beforeSequence=${beforeSequence}`);
     await this.storeMessages(conversationId, page.messages, (sql) =>
-      setOldestLoadedSequence(sql, conversationId, getOldestLoadedSequence(page)),
+      extendLoadedHistory(sql, conversationId, beforeSequence, getOldestLoadedSequence(page)),
     );
   });
 
@@ -103,8 +102,7 @@ export class MessageSync {
       // An earlier event may have cached an older message that has changed since.
       const revision = await findLowestRevisionBefore(sql, conversationId, oldestLoadedSequence);
       const cursor = Math.min(revision ?? Infinity, page.revision);
-      await setOldestLoadedSequence(sql, conversationId, oldestLoadedSequence);
-      await advanceRevisionCursor(sql, conversationId, cursor);
+      await initializeCursors(sql, conversationId, cursor, oldestLoadedSequence);
       return cursor;
     });
     if (revisionCursor < page.revision) await this.loadChanges(conversationId, revisionCursor);
