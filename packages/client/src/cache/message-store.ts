@@ -118,7 +118,11 @@ export interface ExpiredMessage {
   expiresAt: string;
 }
 
-export function deleteExpiredMessages(sql: Sql, now: string): Promise<ExpiredMessage[]> {
+/** Also deletes their queued edits, which hold text. */
+export async function deleteExpiredMessages(sql: Sql, now: string): Promise<ExpiredMessage[]> {
+  await sql`
+    DELETE FROM outbox WHERE command_json ->> 'type' = 'message.edit'
+      AND message_id IN (SELECT id FROM messages WHERE expires_at <= ${now})`;
   return sql<ExpiredMessage>`
     DELETE FROM messages WHERE expires_at <= ${now}
     RETURNING conversation_id AS conversationId, expires_at AS expiresAt`;
