@@ -150,3 +150,12 @@ it('keeps the object identity of an unchanged message', async () => {
 
   expect(timeline.getState().messages[0]).toBe(expected);
 });
+
+it('counts the messages that are still unread, including those beyond the window', async () => {
+  const { device, conversationId } = await createHistory(0);
+  const timeline = await device.openTimeline(conversationId);
+
+  await device.session.readState.markRead(conversationId, 5);
+
+  await expect.poll(() => timeline.getState().unreadCount).toBe(MESSAGE_COUNT - 5);
+});
