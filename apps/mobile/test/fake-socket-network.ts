@@ -1,9 +1,11 @@
 import type { SocketListeners } from '@all-one/client';
 import type { Command, ServerFrame } from '@all-one/protocol';
 import { FakeNetwork } from '@all-one/test-support/fake-network';
+import { FakeRoom, ROOM_URL } from './fake-room';
 
 /** Sends HTTP requests to msw, and plays the server's side of the socket. */
 export class FakeSocketNetwork extends FakeNetwork {
+  readonly room = new FakeRoom();
   /** The commands that the app has sent, oldest first. */
   readonly commands: Command[] = [];
   /** Replace it to add a message to an ack, to refuse a command, or (with null) to not answer. */
@@ -11,7 +13,8 @@ export class FakeSocketNetwork extends FakeNetwork {
 
   private socketListeners: SocketListeners | null = null;
 
-  override openSocket(_url: string, listeners: SocketListeners) {
+  override openSocket(url: string, listeners: SocketListeners) {
+    if (url === ROOM_URL) return this.room.openSocket(listeners);
     this.socketListeners = listeners;
     void Promise.resolve().then(() => this.socketListeners?.onOpen());
     return {

@@ -7,12 +7,14 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { RADII, SIZES, useTheme, type ColorName } from './theme';
 
-type ButtonVariant = 'primary' | 'tinted' | 'plain' | 'destructive' | 'destructiveTinted';
+type ButtonVariant =
+  'primary' | 'tinted' | 'plain' | 'success' | 'destructive' | 'destructiveTinted';
 
 const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground: ColorName }> = {
   primary: { background: 'accentFill', foreground: 'onFill' },
   tinted: { background: 'accentTint', foreground: 'accent' },
   plain: { foreground: 'accent' },
+  success: { background: 'successFill', foreground: 'onFill' },
   destructive: { background: 'dangerFill', foreground: 'onFill' },
   destructiveTinted: { background: 'dangerTint', foreground: 'danger' },
 };

@@ -3,10 +3,14 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { CodeEntryScreen } from '../../features/auth/CodeEntryScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
+import { CallLayout } from '../../features/calls/CallLayout';
+import { CALL_SCREENS } from '../../features/calls/screens';
 import { useContactLinkNavigation } from '../../features/contacts/incoming-contact-link';
 import { CONTACT_SCREENS } from '../../features/contacts/screens';
 import { CONVERSATION_SCREENS } from '../../features/conversations/screens';
 import { MESSAGE_SCREENS } from '../../features/messages/screens';
+import { PushOverlays } from '../../features/push/PushOverlays';
+import { AppSpeakerBanner } from '../../features/push-to-talk/listening/AppSpeakerBanner';
 import { SETTINGS_SCREENS } from '../../features/settings/screens';
 import { ProfileScreen } from '../../features/users/ProfileScreen';
 import { ProfileSetupScreen } from '../../features/users/ProfileSetupScreen';
@@ -24,7 +28,10 @@ export function RootNavigator(): ReactElement {
   useContactLinkNavigation(navigationRef, hasProfile);
   return (
     <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={hasProfile ? (props) => <CallLayout {...props} /> : undefined}
+      >
         {!user && (
           <>
             <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -36,6 +43,7 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
+            {CALL_SCREENS}
             {CONTACT_SCREENS}
             {CONVERSATION_SCREENS}
             {MESSAGE_SCREENS}
@@ -43,6 +51,8 @@ export function RootNavigator(): ReactElement {
           </>
         )}
       </Stack.Navigator>
+      {hasProfile && <AppSpeakerBanner />}
+      {hasProfile && <PushOverlays navigation={navigationRef} />}
     </NavigationContainer>
   );
 }

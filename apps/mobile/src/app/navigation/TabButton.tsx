@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,8 +11,9 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles, MAX_BAR_FONT_SCALE } from '../../ui/theme';
 import type { TabParamList } from './routes';
 
-const TABS: Record<keyof TabParamList, { label: string; icon: LucideIcon }> = {
+const TABS: Record<keyof TabParamList, { label: string; icon: LucideIcon; badgeLabel?: string }> = {
   ConversationList: { label: 'Chats', icon: MessageCircle },
+  CallHistory: { label: 'Calls', icon: Phone, badgeLabel: 'missed' },
   Settings: { label: 'Settings', icon: Settings },
 };
 
@@ -25,12 +27,12 @@ export interface TabButtonProps {
 
 export function TabButton({ name, badge, isSelected, onPress }: TabButtonProps): ReactElement {
   const styles = useStyles();
-  const { label, icon } = TABS[name];
+  const { label, icon, badgeLabel = 'unread' } = TABS[name];
   const color = isSelected ? 'accent' : 'secondaryText';
   return (
     <Pressable
       role="tab"
-      aria-label={badge ? `${label}, ${badge} unread` : label}
+      aria-label={badge ? `${label}, ${badge} ${badgeLabel}` : label}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { CallHistoryScreen } from '../../features/calls/history/CallHistoryScreen';
+import { useMissedCallBadge } from '../../features/calls/history/use-call-history-entries';
 import { ConversationListScreen } from '../../features/conversations/list/ConversationListScreen';
 import { SettingsScreen } from '../../features/settings/SettingsScreen';
 import type { TabParamList } from './routes';
@@ -8,9 +10,15 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  const missedCallBadge = useMissedCallBadge();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="ConversationList" component={ConversationListScreen} />
+      <Tab.Screen
+        name="CallHistory"
+        component={CallHistoryScreen}
+        options={{ tabBarBadge: missedCallBadge }}
+      />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

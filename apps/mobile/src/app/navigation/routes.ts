@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { CallParamList } from '../../features/calls/routes';
 import type { ContactParamList } from '../../features/contacts/routes';
 import type { ConversationParamList } from '../../features/conversations/routes';
 import type { MessageParamList } from '../../features/messages/routes';
@@ -10,6 +11,7 @@ import type { SettingsParamList } from '../../features/settings/routes';
 
 export type TabParamList = {
   ConversationList: undefined;
+  CallHistory: undefined;
   Settings: undefined;
 };
 
@@ -22,6 +24,7 @@ type ShellParamList = {
 };
 
 export type RootStackParamList = ShellParamList &
+  CallParamList &
   ContactParamList &
   ConversationParamList &
   MessageParamList &

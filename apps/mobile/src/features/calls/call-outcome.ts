@@ -1,6 +1,6 @@
 import type { CallHistoryEntry } from '@all-one/client';
 import { SECOND_MS, type CallEndReason, type SystemEvent } from '@all-one/protocol';
-import { formatCallDuration } from './call-duration';
+import { formatRoundedDuration } from './call-duration';
 
 export type CallEndedEvent = Extract<SystemEvent, { type: 'call_ended' }>;
 
@@ -30,7 +30,7 @@ export function getEventOutcome(
   { endReason, durationSeconds }: CallEndedEvent,
   isOutgoing: boolean,
 ): CallOutcome {
-  const duration = durationSeconds === null ? null : formatCallDuration(durationSeconds);
+  const duration = durationSeconds === null ? null : formatRoundedDuration(durationSeconds);
   const detail = UNANSWERED_DETAILS[endReason] ?? duration ?? 'No answer';
   if (isOutgoing) return { direction: 'outgoing', title: 'Outgoing call', detail };
   if (duration !== null) return { direction: 'incoming', title: 'Incoming call', detail };

@@ -1,5 +1,6 @@
 import type { Profile } from '@all-one/protocol';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,12 +30,23 @@ export function ProfileButtons({
   }
   return (
     <View style={styles.buttons}>
-      <Button
-        label="Message"
-        icon={MessageCircle}
-        isLoading={actions.isOpeningConversation}
-        onPress={actions.onOpenConversation}
-      />
+      <View style={styles.row}>
+        <Button
+          label="Message"
+          icon={MessageCircle}
+          isLoading={actions.isOpeningConversation}
+          onPress={actions.onOpenConversation}
+          style={styles.rowButton}
+        />
+        <Button
+          label="Call"
+          icon={Phone}
+          variant="tinted"
+          isLoading={actions.isStartingCall}
+          onPress={actions.onCall}
+          style={styles.rowButton}
+        />
+      </View>
       {!relationship.contact && (
         <Button
           label="Add to contacts"
@@ -50,4 +62,6 @@ export function ProfileButtons({
 
 const styles = StyleSheet.create({
   buttons: { gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  rowButton: { flexGrow: 1, minWidth: '48%' },
 });

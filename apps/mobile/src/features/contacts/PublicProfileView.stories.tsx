@@ -11,9 +11,11 @@ import type { PublicProfileState } from './use-public-profile';
 
 const ACTIONS: ProfileActions = {
   isOpeningConversation: false,
+  isStartingCall: false,
   isAddingContact: false,
   isUnblocking: false,
   onOpenConversation: ignoreEvent,
+  onCall: ignoreEvent,
   onAddContact: ignoreEvent,
   onRemoveContact: ignoreEvent,
   onCopyPhoneNumber: ignoreEvent,
@@ -41,6 +43,7 @@ export const Contact: Story = () => (
     conversationSettings={
       <ConversationSettingsSection
         conversation={createDirectConversation(MAYA, { isPinned: true })}
+        backgroundListening={{ isOn: false, onChange: ignoreEvent }}
         onChangeTtl={ignoreEvent}
         onChangeMembership={ignoreEvent}
       />

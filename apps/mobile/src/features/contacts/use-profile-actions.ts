@@ -7,14 +7,17 @@ import { useErrorToast } from '../../session/use-error-toast';
 import { useSession } from '../../session/use-session';
 import type { ConfirmationState } from '../../ui/ConfirmationDialog';
 import { useToast } from '../../ui/use-toast';
+import { useCallUser } from '../calls/use-start-call';
 import { useCopyPhoneNumber } from '../users/use-copy-phone-number';
 import { useUnblockUser } from './use-unblock-user';
 
 export interface ProfileActions {
   isOpeningConversation: boolean;
+  isStartingCall: boolean;
   isAddingContact: boolean;
   isUnblocking: boolean;
   onOpenConversation: () => void;
+  onCall: () => void;
   onAddContact: () => void;
   onRemoveContact: () => void;
   onCopyPhoneNumber: (phoneNumber: string) => void;
@@ -50,14 +53,17 @@ export function useProfileActions(userId: string): {
     showToast('Added to contacts');
   }, showErrorToast);
   const removeContact = useConfirmedAction(() => contacts.removeContact(userId));
+  const callUser = useCallUser();
   const unblock = useUnblockUser();
 
   return {
     actions: {
       isOpeningConversation: openConversation.isPending,
+      isStartingCall: callUser.pendingUserId !== null,
       isAddingContact: addContact.isPending,
       isUnblocking: unblock.isPending,
       onOpenConversation: openConversation.runAction,
+      onCall: () => callUser.runAction(userId),
       onAddContact: addContact.runAction,
       onRemoveContact: removeContact.openDialog,
       onCopyPhoneNumber: useCopyPhoneNumber(),

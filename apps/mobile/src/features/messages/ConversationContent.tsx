@@ -3,6 +3,10 @@ import { BlurTargetView } from 'expo-blur';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { useSession } from '../../session/use-session';
+import { JoinCallBar } from '../calls/conversation/JoinCallBar';
+import { useCallConversation } from '../calls/use-start-call';
+import { ListeningArea } from '../push-to-talk/listening/ListeningArea';
+import { VoiceContent } from '../voice-messages/VoiceContent';
 import { MessageOverlays } from './actions/MessageOverlays';
 import { useMessageActions } from './actions/use-message-actions';
 import type { ComposerTarget } from './composer/composer-target';
@@ -30,6 +34,7 @@ export function ConversationContent({
   const blurTargetRef = useRef<View>(null);
   const restriction = useSendRestriction(conversation);
   const canSend = restriction === null;
+  const callConversation = useCallConversation();
   const [composerTarget, setComposerTarget] = useState<ComposerTarget | null>(null);
   const { viewProps, scrollToMessage } = useTimeline(conversation, anchorMessageId);
   const { handlers, selection, setSelection } = useMessageActions(
@@ -42,11 +47,13 @@ export function ConversationContent({
       ...handlers,
       currentUserId: userId,
       canSend,
+      onCall: callConversation,
       getServerTime: () => serverClock.now(),
       BubbleImage,
       Thumbnail,
+      VoiceContent,
     }),
-    [handlers, userId, canSend, serverClock],
+    [handlers, userId, canSend, callConversation, serverClock],
   );
 
   const footer = (
@@ -64,7 +71,10 @@ export function ConversationContent({
       <BlurTargetView ref={blurTargetRef} style={StyleSheet.absoluteFill}>
         <ComposerLayout footer={footer}>
           <ConversationHeader conversation={conversation} />
-          <TimelineView {...viewProps} />
+          <JoinCallBar conversation={conversation} />
+          <ListeningArea conversation={conversation}>
+<TimelineView {...viewProps} />
+</ListeningArea>
         </ComposerLayout>
       </BlurTargetView>
       {selection && (

@@ -1,7 +1,13 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { ignoreEvent, STORY_TIME_MS } from '../../ui/story';
 import { ALEX } from '../conversations/conversation.fixtures';
+import type { TalkControl } from '../push-to-talk/hold/talk-control';
+import { IDLE_TALK_CONTROL } from '../push-to-talk/hold/talk-control.fixtures';
+import { TalkButton } from '../push-to-talk/hold/TalkButton';
+import { TalkOverlays } from '../push-to-talk/hold/TalkOverlays';
 import { EXAMPLE_PHOTO_URI } from '../users/profile-form.fixtures';
+import { VoiceContentView, type VoiceContentViewProps } from '../voice-messages/VoiceContentView';
 import { ComposerView, type ComposerViewProps } from './composer/ComposerView';
 import { ComposerLayout } from './ComposerLayout';
 import {
@@ -21,6 +27,12 @@ interface ExampleConversationProps extends Partial<TimelineSource> {
   timeline?: Partial<TimelineViewProps>;
   composer?: Partial<ComposerViewProps> | null;
   image?: Partial<BubbleImageViewProps>;
+  /** The state of every voice message. */
+  playback?: VoiceContentViewProps['playback'];
+  talk?: Partial<TalkControl>;
+  speakerBanner?: ReactNode;
+  /** A bar below the header. */
+  banner?: ReactNode;
   /** A bar above the composer. */
   notice?: ReactNode;
   /** An overlay. */
@@ -31,10 +43,11 @@ export function ExampleImage({ message }: MessageProps): ReactElement {
   return <MessageImage message={message} uri={EXAMPLE_PHOTO_URI} />;
 }
 
-function createContext(image: ExampleConversationProps['image']): MessageContextValue {
+function createContext({ image, playback = null }: ExampleConversationProps): MessageContextValue {
   return {
     currentUserId: ALEX.id,
     canSend: true,
+    onCall: ignoreEvent,
     getServerTime: () => STORY_TIME_MS,
     BubbleImage: (props) => (
       <BubbleImageView
@@ -47,6 +60,7 @@ function createContext(image: ExampleConversationProps['image']): MessageContext
       />
     ),
     Thumbnail: ExampleImage,
+    VoiceContent: (props) => <VoiceContentView {...props} playback={playback} onToggle={ignoreEvent} onSeek={ignoreEvent} onCycleRate={ignoreEvent} />,
     onAction: ignoreEvent,
     onOpenMenu: ignoreEvent,
     onToggleReaction: ignoreEvent,
@@ -58,6 +72,7 @@ function createContext(image: ExampleConversationProps['image']): MessageContext
 export function ExampleConversation(props: ExampleConversationProps): ReactElement {
   const { conversation = MAYA_CONVERSATION, messages = DIRECT_MESSAGES, composer } = props;
   const listRef = useRef(null);
+  const talkControl = { ...IDLE_TALK_CONTROL, ...props.talk };
   const footer = (
     <>
       {props.notice}
@@ -66,6 +81,7 @@ export function ExampleConversation(props: ExampleConversationProps): ReactEleme
           conversation={conversation}
           target={null}
           text=""
+          talkButton={<TalkButton {...talkControl} />}
           onChangeText={ignoreEvent}
           onSubmit={ignoreEvent}
           onClearTarget={ignoreEvent}
@@ -73,10 +89,11 @@ export function ExampleConversation(props: ExampleConversationProps): ReactEleme
           {...composer}
         />
       )}
+      <TalkOverlays {...talkControl} />
     </>
   );
   return (
-    <MessageContext value={createContext(props.image)}>
+    <MessageContext value={createContext(props)}>
       <ComposerLayout footer={footer}>
         <ConversationHeaderView
           conversation={conversation}
@@ -87,9 +104,12 @@ export function ExampleConversation(props: ExampleConversationProps): ReactEleme
           canSend={composer !== null}
           onOpenInfo={ignoreEvent}
           onChangeTtl={ignoreEvent}
+          onCall={ignoreEvent}
           onBack={ignoreEvent}
           {...props.header}
         />
+        {props.banner}
+<View style={{ flex: 1 }}>
         <TimelineView
           conversation={conversation}
           currentUserId={ALEX.id}
@@ -108,6 +128,8 @@ export function ExampleConversation(props: ExampleConversationProps): ReactEleme
           onViewportChange={ignoreEvent}
           {...props.timeline}
         />
+{props.speakerBanner}
+</View>
       </ComposerLayout>
       {props.children}
     </MessageContext>

@@ -1,4 +1,4 @@
-import type { LocalMessage } from '@all-one/client';
+import type { LocalMessage, MessageVoice } from '@all-one/client';
 import { createContext, useContext, type ComponentType } from 'react';
 import type { LayoutRectangle } from 'react-native';
 import type { MessageAction } from './actions/message-actions';
@@ -10,6 +10,11 @@ export interface MessageProps {
 export interface ContentProps extends MessageProps {
   /** A pressable part takes the touch from the bubble, so it has to open the menu itself. */
   onLongPress?: () => void;
+}
+
+export interface VoiceContentProps extends ContentProps {
+  voice: MessageVoice;
+  isUnplayed: boolean;
 }
 
 export interface MessageHandlers {
@@ -28,11 +33,14 @@ export interface MessageContextValue extends MessageHandlers {
   currentUserId: string;
   /** False if the peer is blocked or has deleted their account. */
   canSend: boolean;
+  onCall: (conversationId: string) => void;
   getServerTime: () => number;
   /** Fills its parent with the message's image, and the state of its upload or download. */
   BubbleImage: ComponentType<ContentProps>;
   /** Fills its parent with the message's image alone. */
   Thumbnail: ComponentType<MessageProps>;
+  /** The player of a voice message. */
+  VoiceContent: ComponentType<VoiceContentProps>;
 }
 
 export const MessageContext = createContext<MessageContextValue | null>(null);

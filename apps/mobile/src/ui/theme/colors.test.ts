@@ -33,6 +33,8 @@ describe.each([
     ['onFill', 'accentFill'],
     ['secondaryOnFill', 'accentFill'],
     ['onFill', 'dangerFill'],
+    ['onFill', 'successFill'],
+    ['secondaryOnFill', 'callGlow'],
     ['onFill', 'toastFill'],
   ])('has readable %s on %s', (foreground, background) => {
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(

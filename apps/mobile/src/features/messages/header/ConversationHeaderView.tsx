@@ -1,6 +1,8 @@
 import type { Conversation } from '@all-one/protocol';
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../ui/IconButton';
 import { Pressable } from '../../../ui/Pressable';
 import { StackHeader } from '../../../ui/StackHeader';
 import { Text } from '../../../ui/Text';
@@ -19,6 +21,7 @@ export interface ConversationHeaderViewProps {
   canSend: boolean;
   onOpenInfo: () => void;
   onChangeTtl: (ttlSeconds: number | null) => void;
+  onCall: () => void;
   onBack: () => void;
 }
 
@@ -27,7 +30,10 @@ export function ConversationHeaderView(props: ConversationHeaderViewProps): Reac
   const title = getConversationTitle(conversation, currentUserId);
   const subtitle = connectionLabel ?? typingLabel ?? getPresenceLabel(conversation, onlineCount);
   const actions = props.canSend && (
-    <TtlButton ttlSeconds={conversation.defaultTtlSeconds} onChange={props.onChangeTtl} />
+    <>
+      <TtlButton ttlSeconds={conversation.defaultTtlSeconds} onChange={props.onChangeTtl} />
+      <IconButton icon={Phone} label="Call" onPress={props.onCall} />
+    </>
   );
   return (
     <StackHeader hasSeparator actions={actions} onBack={props.onBack}>

@@ -16,6 +16,7 @@ export function useConversationHeader(conversation: Conversation): ConversationH
   const { conversations, presence, typing, userId } = useSession();
   const navigation = useAppNavigation();
   const showError = useErrorToast();
+  const { canSend, onCall } = useMessageContext();
 
   useFocusEffect(
     useCallback(() => presence.watchConversation(conversationId), [presence, conversationId]),
@@ -38,7 +39,8 @@ export function useConversationHeader(conversation: Conversation): ConversationH
       'presenceChanged',
       () => presence.getOnlineUserIds(conversationId).length,
     ),
-    canSend: useMessageContext().canSend,
+    canSend,
+    onCall: () => onCall(conversationId),
     onOpenInfo: openInfo,
     onChangeTtl: (ttlSeconds) =>
       void conversations.setDefaultTtl(conversationId, ttlSeconds).catch(showError),

@@ -4,7 +4,6 @@ import Crown from 'lucide-react-native/icons/crown';
 import ImageIcon from 'lucide-react-native/icons/image';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
 import Timer from 'lucide-react-native/icons/timer';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -14,7 +13,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 
-const EVENT_ICONS: Record<SystemEvent['type'], LucideIcon> = {
+/** A call has its own row. */
+type EventType = Exclude<SystemEvent['type'], 'call_ended'>;
+
+const EVENT_ICONS: Record<EventType, LucideIcon> = {
   group_created: Users,
   title_changed: Pencil,
   photo_changed: ImageIcon,
@@ -23,11 +25,10 @@ const EVENT_ICONS: Record<SystemEvent['type'], LucideIcon> = {
   member_left: LogOut,
   owner_changed: Crown,
   ttl_changed: Timer,
-  call_ended: Phone,
 };
 
 interface SystemMessageRowProps {
-  eventType: SystemEvent['type'];
+  eventType: EventType;
   text: string;
 }
 

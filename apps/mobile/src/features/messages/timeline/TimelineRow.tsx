@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { CallMessageRow } from '../../calls/conversation/CallMessageRow';
 import { DateSeparator } from './DateSeparator';
 import { MessageRow } from './MessageRow';
 import { SystemMessageRow } from './SystemMessageRow';
@@ -18,6 +19,9 @@ export const TimelineRow = memo(function TimelineRow({
     case 'message':
       return <MessageRow item={item} isHighlighted={isHighlighted} />;
     case 'system':
+      if (item.event.type === 'call_ended') {
+        return <CallMessageRow message={item.message} event={item.event} />;
+      }
       return <SystemMessageRow eventType={item.event.type} text={item.text} />;
     case 'date':
       return <DateSeparator text={item.text} />;

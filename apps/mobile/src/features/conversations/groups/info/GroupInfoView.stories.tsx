@@ -37,6 +37,7 @@ function Example(props: Partial<GroupInfoViewProps>): ReactElement {
       currentUserId={ALEX.id}
       onlineUserIds={[MAYA.id, OMAR.id]}
       pendingUserId={null}
+      backgroundListening={{ isOn: true, onChange: ignoreEvent }}
       onChangeTtl={ignoreEvent}
       onChangeMembership={ignoreEvent}
       onAddMembers={ignoreEvent}
@@ -65,6 +66,7 @@ export const MemberSelected: Story = () => (
       member={createMember(MAYA)}
       onViewProfile={ignoreEvent}
       onMessage={ignoreEvent}
+      onCall={ignoreEvent}
       onRemove={ignoreEvent}
       onClose={ignoreEvent}
     />

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../../../app/navigation/routes';
 import { useConfirmedAction } from '../../../../session/use-confirmed-action';
 import { useSession } from '../../../../session/use-session';
+import { useCallUser } from '../../../calls/use-start-call';
+import { useContactList } from '../../../contacts/use-contact-list';
 import { isGroupOwner } from '../group-owner';
 import { MemberSheet } from './MemberSheet';
 import { RemoveMemberDialog } from './RemoveMemberDialog';
@@ -24,12 +26,15 @@ export function MemberActions({
   const navigation = useAppNavigation();
   const { userId, conversations } = useSession();
   const removal = useConfirmedAction(() => conversations.removeMember(conversation.id, member.id));
+  const callUser = useCallUser();
+  const isBlocked = useContactList().data?.blockedUsers.some(({ id }) => id === member.id);
   return (
     <>
       <MemberSheet
         {...sheetProps}
         member={member}
         onViewProfile={() => navigation.navigate('PublicProfile', { userId: member.id })}
+        onCall={isBlocked ? undefined : () => callUser.runAction(member.id)}
         onRemove={isGroupOwner(conversation, userId) ? removal.openDialog : undefined}
       />
       <RemoveMemberDialog {...removal.dialog} member={member} />

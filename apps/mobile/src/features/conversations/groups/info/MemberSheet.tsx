@@ -1,5 +1,6 @@
 import type { Member } from '@all-one/protocol';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type { ReactElement } from 'react';
@@ -12,6 +13,8 @@ interface MemberSheetProps {
   member: Member;
   onViewProfile: () => void;
   onMessage: () => void;
+  /** Omitted if the user has blocked the member. */
+  onCall?: () => void;
   /** Omitted unless the user owns the group. */
   onRemove?: () => void;
   onClose: () => void;
@@ -21,6 +24,7 @@ export function MemberSheet({
   member,
   onViewProfile,
   onMessage,
+  onCall,
   onRemove,
   ...sheetProps
 }: MemberSheetProps): ReactElement {
@@ -33,6 +37,7 @@ export function MemberSheet({
     <Sheet {...sheetProps} title={getDisplayName(member)} description={member.bio || undefined}>
       <ListRow title="View profile" icon={UserRound} onPress={() => selectAction(onViewProfile)} />
       <ListRow title="Message" icon={MessageCircle} onPress={() => selectAction(onMessage)} />
+      {onCall && <ListRow title="Call" icon={Phone} onPress={() => selectAction(onCall)} />}
       {onRemove && (
         <ListRow
           title="Remove from group"

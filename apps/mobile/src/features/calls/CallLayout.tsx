@@ -1,0 +1,41 @@
+import type { NavigationHelpers, NavigationState } from '@react-navigation/native';
+import { useAtom } from 'jotai';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import type { RootStackParamList } from '../../app/navigation/routes';
+import { useSessionValue } from '../../session/use-session-value';
+import { CallBar } from './bar/CallBar';
+import { CallBarInset } from './bar/CallBarInset';
+import { MicrophonePermissionDialog } from './MicrophonePermissionDialog';
+import { isMicrophoneDialogOpenAtom } from './use-call-error';
+import { useCallConversationId, useIncomingCall } from './use-device-call';
+import { useEndedCallDismissal } from './use-ended-call-dismissal';
+
+interface CallLayoutProps {
+  state: NavigationState;
+  navigation: NavigationHelpers<RootStackParamList>;
+  children: ReactNode;
+}
+
+/** Surrounds the root stack. It opens the Call screen, and shows the call bar over all others. */
+export function CallLayout({ state, navigation, children }: CallLayoutProps): ReactElement {
+  const conversationId = useCallConversationId();
+  const incomingCallId = useIncomingCall()?.id;
+  const isInCall = useSessionValue('currentCallChanged', ({ calls }) => calls.isInCall());
+  const isMinimized = conversationId !== null && state.routes[state.index]?.name !== 'Call';
+  const [isDialogOpen, setIsDialogOpen] = useAtom(isMicrophoneDialogOpenAtom);
+
+  const openCallScreen = (): void => navigation.navigate('Call');
+  const handleCallStart = useEffectEvent(openCallScreen);
+  useEffect(() => {
+    if (incomingCallId || isInCall) handleCallStart();
+  }, [incomingCallId, isInCall]);
+  useEndedCallDismissal(isMinimized);
+
+  return (
+    <>
+      <CallBarInset isBarVisible={isMinimized}>{children}</CallBarInset>
+      {isMinimized && <CallBar conversationId={conversationId} onPress={openCallScreen} />}
+      <MicrophonePermissionDialog isOpen={isDialogOpen} onClose={() => setIsDialogOpen(false)} />
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import type { CurrentCall } from '@all-one/client';
+import type {
+  Call,
+  CallParticipant,
+  Conversation,
+  Profile,
+  RoomParticipant,
+} from '@all-one/protocol';
+import { STORY_TIME_MS } from '../../ui/story';
+import {
+  ALEX,
+  createDirectConversation,
+  getPastTimestamp,
+  MAYA,
+} from '../conversations/conversation.fixtures';
+import { describeCurrentCall, type DisplayedCall } from './displayed-call';
+
+export const DIRECT_CONVERSATION = createDirectConversation(MAYA);
+
+export function createParticipants(
+  state: CallParticipant['state'],
+  ...profiles: Profile[]
+): CallParticipant[] {
+  return profiles.map(({ id }) => ({ userId: id, state }));
+}
+
+export function createOwnParticipation(
+  state: CallParticipant['state'],
+  overrides: Partial<Call['ownParticipation']> = {},
+): Call['ownParticipation'] {
+  return {
+    state,
+    inviterId: MAYA.id,
+    isSilenced: false,
+    isOnThisDevice: state === 'joined',
+    deadlineAt: null,
+    ...overrides,
+  };
+}
+
+/** A call from MAYA that ALEX answered 12 min 30 s before the stories' current time. */
+export function createCall(overrides: Partial<Call> = {}): Call {
+  return {
+    id: 'ca110000-0000-4000-8000-000000000001',
+    conversationId: DIRECT_CONVERSATION.id,
+    initiatorId: MAYA.id,
+    state: 'live',
+    endReason: null,
+    createdAt: getPastTimestamp(13),
+    answeredAt: getPastTimestamp(12.5),
+    endedAt: null,
+    participants: createParticipants('joined', ALEX, MAYA),
+    ownParticipation: createOwnParticipation('joined'),
+    ...overrides,
+  };
+}
+
+export const OUTGOING_CALL = createCall({
+  initiatorId: ALEX.id,
+  state: 'ringing',
+  answeredAt: null,
+  participants: [...createParticipants('joined', ALEX), ...createParticipants('ringing', MAYA)],
+});
+
+export function createRoomParticipant(
+  { id }: Profile,
+  overrides: Partial<RoomParticipant> = {},
+): RoomParticipant {
+  return { userId: id, isMuted: false, isSpeaking: false, isInterrupted: false, ...overrides };
+}
+
+/** ALEX's device, connected to the call of `createCall`. */
+export function createCurrentCall(overrides: Partial<CurrentCall> = {}): CurrentCall {
+  return {
+    conversationId: DIRECT_CONVERSATION.id,
+    call: createCall(),
+    phase: overrides.endReason ? 'ended' : 'connected',
+    endReason: null,
+    isMuted: false,
+    roomParticipants: [createRoomParticipant(ALEX), createRoomParticipant(MAYA)],
+    enteredUserIds: [ALEX.id, MAYA.id],
+    ...overrides,
+  };
+}
+
+export function createDisplayedCall(
+  overrides: Partial<CurrentCall> = {},
+  conversation: Conversation | null = DIRECT_CONVERSATION,
+): DisplayedCall {
+  const context = { conversation, currentUserId: ALEX.id };
+  return describeCurrentCall(createCurrentCall(overrides), context, STORY_TIME_MS);
+}

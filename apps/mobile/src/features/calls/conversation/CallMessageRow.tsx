@@ -1,0 +1,63 @@
+import type { LocalMessage } from '@all-one/client';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../ui/Button';
+import { Text } from '../../../ui/Text';
+import { createThemedStyles, RADII, SIZES } from '../../../ui/theme';
+import { useMessageContext } from '../../messages/message-context';
+import { formatTime } from '../../messages/message-time';
+import { getEventOutcome, type CallEndedEvent } from '../call-outcome';
+import { OutcomeIcon } from '../OutcomeIcon';
+
+interface CallMessageRowProps {
+  message: LocalMessage;
+  event: CallEndedEvent;
+}
+
+export function CallMessageRow({ message, event }: CallMessageRowProps): ReactElement {
+  const styles = useStyles();
+  const { canSend, onCall } = useMessageContext();
+  const outcome = getEventOutcome(event, message.isOwn);
+  const time = formatTime(message.createdAt);
+  return (
+    <View style={styles.row}>
+      <View style={styles.card}>
+        <View style={[styles.icon, outcome.direction === 'missed' && styles.missedIcon]}>
+          <OutcomeIcon outcome={outcome} size={17} />
+        </View>
+        <View accessible style={styles.text}>
+          <Text variant="subhead" weight="semibold">
+            {outcome.title}
+          </Text>
+          <Text variant="footnote" color="secondaryText">
+            {outcome.detail === null ? time : `${time} · ${outcome.detail}`}
+          </Text>
+        </View>
+        {canSend && (
+          <Button
+            label={message.isOwn ? 'Call again' : 'Call back'}
+            variant="plain"
+            isCompact
+            onPress={() => onCall(message.conversationId)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { alignItems: 'center', paddingHorizontal: SIZES.screenMargin, paddingBottom: 10 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: 320,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    borderRadius: RADII.card,
+  },
+  icon: { margin: 10, padding: 9, borderRadius: 18, backgroundColor: colors.inputBackground },
+  missedIcon: { backgroundColor: colors.dangerTint },
+  text: { flex: 1, paddingVertical: 6 },
+}));

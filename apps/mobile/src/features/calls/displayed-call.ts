@@ -1,0 +1,71 @@
+import type { CurrentCall } from '@all-one/client';
+import { SECOND_MS, type Call, type Conversation } from '@all-one/protocol';
+import { getConversationTitle } from '../conversations/conversation-title';
+import { getMemberName } from '../messages/member-name';
+import { formatCallDuration } from './call-duration';
+import { getCallEnding, type CallEnding } from './call-ending';
+import { listParticipants, type Participant } from './call-participants';
+import { getCallStatus, type CallStatus } from './call-status';
+
+export interface CallContext {
+  /** Null until a new conversation is synced, and after the user is removed from a group. */
+  conversation: Conversation | null;
+  currentUserId: string;
+}
+
+/** The device's incoming or current call, as the Call screen and the call bar show it. */
+export interface DisplayedCall extends CallContext {
+  status: CallStatus;
+  statusText: string;
+  ending: CallEnding | null;
+  isMuted: boolean;
+  participants: Participant[];
+}
+
+export const PROGRESS_TEXTS: Partial<Record<CallStatus | Participant['status'], string>> = {
+  calling: 'Calling…',
+  ringing: 'Ringing…',
+  connecting: 'Connecting…',
+  reconnecting: 'Reconnecting…',
+};
+
+export function getCallTitle({ conversation, currentUserId }: CallContext): string {
+  return conversation ? getConversationTitle(conversation, currentUserId) : 'Call';
+}
+
+export function describeIncomingCall(call: Call, context: CallContext): DisplayedCall {
+  const { conversation, currentUserId } = context;
+  const inviterId = call.ownParticipation?.inviterId ?? call.initiatorId;
+  const statusText =
+    conversation?.type === 'group'
+      ? `Group call from ${getMemberName(conversation, inviterId, currentUserId)}`
+      : 'Incoming call';
+  return {
+    ...context,
+    status: 'incoming',
+    statusText,
+    ending: null,
+    isMuted: false,
+    participants: [],
+  };
+}
+
+export function describeCurrentCall(
+  currentCall: CurrentCall,
+  context: CallContext,
+  nowMs: number,
+): DisplayedCall {
+  const { call, endReason, isMuted } = currentCall;
+  const status = getCallStatus(currentCall, context.currentUserId);
+  const ending = endReason && getCallEnding(endReason);
+  const durationMs = call?.answeredAt ? Math.max(nowMs - Date.parse(call.answeredAt), 0) : 0;
+  const duration = formatCallDuration(Math.floor(durationMs / SECOND_MS));
+  return {
+    ...context,
+    status,
+    statusText: ending?.title ?? PROGRESS_TEXTS[status] ?? duration,
+    ending,
+    isMuted,
+    participants: listParticipants(currentCall, context.currentUserId),
+  };
+}

@@ -1,0 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useAppNavigation } from '../../../app/navigation/routes';
+import { logUnexpectedError } from '../../../session/log-unexpected-error';
+import { useSession } from '../../../session/use-session';
+import { useContactList } from '../../contacts/use-contact-list';
+import { usePreviewOptions } from '../../conversations/preview/use-preview-options';
+import { useConnectionLabel } from '../../conversations/use-connection-label';
+import { useIsAppActive } from '../../messages/use-is-app-active';
+import { useCallConversation } from '../use-start-call';
+import type { CallHistoryViewProps } from './CallHistoryView';
+import { countUnseenEntries, useCallHistoryEntries } from './use-call-history-entries';
+
+export function useCallHistory(): CallHistoryViewProps {
+  const navigation = useAppNavigation();
+  const { data: entries, hasFailed, retryQuery } = useCallHistoryEntries();
+  const { currentUserId, startOfTodayMs } = usePreviewOptions();
+  useSeenMarker(countUnseenEntries(entries ?? []));
+
+  return {
+    entries,
+    hasFailed,
+    currentUserId,
+    startOfTodayMs,
+    blockedUsers: useContactList().data?.blockedUsers ?? [],
+    connectionLabel: useConnectionLabel(),
+    onCall: useCallConversation(),
+    onOpenConversation: (conversationId) => navigation.navigate('Conversation', { conversationId }),
+    onNewCall: () => navigation.navigate('NewCall'),
+    onRetry: retryQuery,
+  };
+}
+
+function useSeenMarker(unseenCount: number): void {
+  const { calls } = useSession();
+  const isFocused = useIsFocused();
+  const isVisible = useIsAppActive() && isFocused;
+  useEffect(() => {
+    if (isVisible && unseenCount > 0) calls.history.markSeen().catch(logUnexpectedError);
+  }, [calls, isVisible, unseenCount]);
+}

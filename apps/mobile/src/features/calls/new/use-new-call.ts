@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useAppNavigation } from '../../../app/navigation/routes';
+import { useDirectConversationAction } from '../../conversations/use-direct-conversation-action';
+import { useUnblockedContacts } from '../../conversations/use-unblocked-contacts';
+import { useCallConversation } from '../use-start-call';
+import type { NewCallViewProps } from './NewCallView';
+
+export function useNewCall(): NewCallViewProps {
+  const navigation = useAppNavigation();
+  const { data: contacts, hasFailed, retryQuery } = useUnblockedContacts();
+  const [query, setQuery] = useState('');
+  const callConversation = useCallConversation();
+  const { pendingUserId, runAction: callUser } = useDirectConversationAction((conversationId) => {
+    navigation.goBack();
+    callConversation(conversationId);
+  });
+
+  return {
+    contacts,
+    hasFailed,
+    query,
+    pendingUserId,
+    onChangeQuery: setQuery,
+    onCall: callUser,
+    onAddContact: () => navigation.navigate('AddContact', {}),
+    onRetry: retryQuery,
+    onBack: () => navigation.goBack(),
+  };
+}

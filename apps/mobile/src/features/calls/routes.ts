@@ -1,0 +1,5 @@
+export type CallParamList = {
+  /** Shows the device's incoming or current call. */
+  Call: undefined;
+  NewCall: undefined;
+};

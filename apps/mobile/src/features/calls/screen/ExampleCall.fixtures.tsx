@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { BUILT_IN_AUDIO_ROUTES } from '../../../platform/audio-routing';
+import { ignoreEvent } from '../../../ui/story';
+import { createDisplayedCall } from '../call.fixtures';
+import { CallView, type CallViewProps } from './CallView';
+
+export function ExampleCall(props: Partial<CallViewProps>): ReactElement {
+  return (
+    <CallView
+      call={createDisplayedCall()}
+      routes={BUILT_IN_AUDIO_ROUTES}
+      onSelectRoute={ignoreEvent}
+      onAccept={ignoreEvent}
+      onDecline={ignoreEvent}
+      onInvite={ignoreEvent}
+      onChangeMuted={ignoreEvent}
+      onHangUp={ignoreEvent}
+      onCallAgain={ignoreEvent}
+      onClose={ignoreEvent}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { findConversationProfile } from '@all-one/client';
+import type { Conversation } from '@all-one/protocol';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from '../../../ui/Text';
+import { SIZES } from '../../../ui/theme';
+import type { Participant } from '../call-participants';
+import { ParticipantTile } from './ParticipantTile';
+import { getTileLayout } from './tile-layout';
+
+const MAX_AVATAR_SIZE = 88;
+/** The part of the window's height that the avatars of one column take together. */
+const AVATAR_HEIGHT_FRACTION = 0.26;
+
+interface ParticipantGridProps {
+  conversation: Conversation;
+  currentUserId: string;
+  participants: Participant[];
+}
+
+export function ParticipantGrid({
+  conversation,
+  currentUserId,
+  participants,
+}: ParticipantGridProps): ReactElement {
+  const { height } = useWindowDimensions();
+  const { rows, hiddenCount } = getTileLayout(participants);
+  const fittingSize = Math.round((height * AVATAR_HEIGHT_FRACTION) / rows.length);
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.grid}>
+      {rows.map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {row.map(({ userId, status }) => (
+            <ParticipantTile
+              key={userId}
+              profile={findConversationProfile(conversation, userId)}
+              isCurrentUser={userId === currentUserId}
+              status={status}
+              avatarSize={Math.min(fittingSize, MAX_AVATAR_SIZE)}
+            />
+          ))}
+        </View>
+      ))}
+      {hiddenCount > 0 && (
+        <Text variant="footnote" color="secondaryText" align="center">
+          Ringing {hiddenCount} more
+        </Text>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexGrow: 1, gap: 10, paddingHorizontal: SIZES.screenMargin, paddingVertical: 14 },
+  row: { flexGrow: 1, flexDirection: 'row', gap: 10 },
+});
