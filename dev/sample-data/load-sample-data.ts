@@ -87,7 +87,9 @@ async function loadMessage(
     body: sample.body,
     replyToId,
   });
-  const message = await sendMessage(context, new MessageWriter(context), newMessage);
+  // Only the message is dated back: an old upload would be deleted as unused before it is sent.
+  const pastContext = createPastContext(context, sample.minutesAgo);
+  const message = await sendMessage(pastContext, new MessageWriter(pastContext), newMessage);
   await markConversationRead(context.database, senderId, {
     type: 'conversation.read',
     conversationId,
@@ -117,14 +119,14 @@ async function loadConversation(
 
   let previousMessage: Message | undefined;
   for (const sample of samples) {
-    const pastContext = createPastContext(context, sample.minutesAgo);
     if ('caller' in sample) {
+      const pastContext = createPastContext(context, sample.minutesAgo);
       const callerId = await getUserId(context, sample.caller);
       await loadSampleCall(pastContext, conversationId, callerId, sample.durationSeconds);
       continue;
     }
     const replyToId = sample.isReplyToPrevious ? previousMessage?.id : undefined;
-    previousMessage = await loadMessage(pastContext, conversationId, sample, replyToId);
+    previousMessage = await loadMessage(context, conversationId, sample, replyToId);
   }
 }
 

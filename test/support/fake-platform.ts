@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { ClientPlatform, Network, SecureStorage, SqliteStore } from '@all-one/client';
+import {
+  AudioSession,
+  type ClientPlatform,
+  type Network,
+  type SecureStorage,
+  type SqliteStore,
+} from '@all-one/client';
+import { FakeAudioPlayer, FakeAudioRecorder } from './fake-audio-devices';
 import { FakeFileStore } from './fake-file-store';
 
 // Node's own loader, because Jest cannot compile this ES module.
@@ -63,6 +70,12 @@ export function createFakePlatform<DeviceNetwork extends Network>(network: Devic
     files: new FakeFileStore(network),
     /** `createMediaDevice` sets this for the tests that need audio. */
     webRtc: null,
+    audioSession: new AudioSession({
+      activate: async () => undefined,
+      deactivate: async () => undefined,
+    }),
+    audioRecorder: new FakeAudioRecorder(),
+    audioPlayer: new FakeAudioPlayer(),
     deviceName: 'Test phone',
     generateUuid: randomUUID,
   } satisfies ClientPlatform;

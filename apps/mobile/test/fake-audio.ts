@@ -1,5 +1,5 @@
+import { AudioSession, type AudioUse } from '@all-one/client';
 import { createAudioRouteStore } from '../src/platform/audio-route-store';
-import { AudioSession, type AudioUse } from '../src/platform/audio-session';
 import type { SoundName } from '../src/platform/sounds';
 
 /** The real audio session on a fake driver. `audioState` says what the device is doing now. */

@@ -18,11 +18,16 @@ export type SessionEventMap = {
   currentCallChanged: undefined;
   /** The cache may not yet hold the message or call. */
   pushReceived: PushPayload;
+  speakersChanged: undefined;
+  /** The conversation that plays live changed, or the user silenced it. */
+  liveAudioChanged: undefined;
+  holdChanged: undefined;
+  playbackChanged: undefined;
   typingChanged: undefined;
   presenceChanged: undefined;
   /** Emitted synchronously when messages may have expired, before they are purged. */
   expiryCutoffChanged: undefined;
-  /** The server refused a queued edit, deletion, reaction or forward, which is now undone. */
+  /** An edit, deletion, reaction, forward or transmission has failed for good, and is undone. */
   commandRefused: { code: FailureCode };
   /** Background work failed for a reason other than the network. */
   backgroundError: unknown;

@@ -9,9 +9,11 @@ export {
   systemClock,
 } from '@all-one/common';
 export type { UserChanges } from './account/account-service';
+export type * from './audio/audio-devices';
+export * from './audio/audio-session';
 export { AuthClient } from './auth/auth-client';
 export { parseServerUrl } from './auth/server-url';
-export type { MessageImage } from './cache/outbox-store';
+export type { MessageImage, MessageVoice } from './cache/outbox-store';
 export { matchesSearchQuery, normalizeSearchText, splitSearchTerms } from './cache/search-text';
 export type { UnreadRange } from './cache/unread-store';
 export type { CallHistoryEntry } from './calls/call-history';
@@ -36,6 +38,13 @@ export type { MessageSearchResult } from './messages/search-messages';
 export type { Timeline, TimelineState } from './messages/timeline';
 export type * from './platform';
 export type { UnreadConversation } from './push/notification-store';
+export type { HoldState } from './push-to-talk/hold/hold';
+export {
+  type HoldEndReason,
+  type HoldOutcome,
+  isSavedOutcome,
+} from './push-to-talk/hold/hold-outcome';
+export type { PlaybackState } from './push-to-talk/playback/voice-player';
 export { reuseEqualItems } from './reuse-equal-items';
 export type { Session } from './session';
 export type { ConnectionState } from './transport/connection';

@@ -1,5 +1,7 @@
 import type { Socket, SocketListeners } from '@all-one/common';
 import type { WebRtc } from '@all-one/room-client';
+import type { AudioPlayer, AudioRecorder } from './audio/audio-devices';
+import type { AudioSession } from './audio/audio-session';
 
 /** The device capabilities that the client needs. The app's entry point supplies them. */
 export interface ClientPlatform {
@@ -8,6 +10,9 @@ export interface ClientPlatform {
   files: FileStore;
   network: Network;
   webRtc: WebRtc;
+  audioSession: AudioSession;
+  audioRecorder: AudioRecorder;
+  audioPlayer: AudioPlayer;
   /** The name that Settings shows for this device, such as "Pixel 9". */
   deviceName: string;
   /** Returns a version 4 UUID from a cryptographically secure generator. */
@@ -66,7 +71,7 @@ export interface FileStore {
   writeFile(destination: FileLocation, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** POSTs the file as the raw request body. Rejects only on a network error or an abort. */
   uploadFile(source: FileLocation, request: UploadRequest): Promise<HttpResponse>;
-  /** Returns a URI that an image component can load, or null if the file does not exist. */
+  /** Returns a URI that an image or a player can load, or null if the file does not exist. */
   findFileUri(location: FileLocation): Promise<string | null>;
   listFileNames(directory: FileDirectory): Promise<string[]>;
   /** Does nothing if the file does not exist. */

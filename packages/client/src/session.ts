@@ -15,11 +15,14 @@ import type { SessionEvents } from './events';
 import { FileCache } from './files/file-cache';
 import { MessageExpiry } from './messages/message-expiry';
 import { MessageService } from './messages/message-service';
-import { ImageUploads } from './outbox/image-uploads';
+import { AttachmentUploads } from './outbox/attachment-uploads';
 import { Outbox } from './outbox/outbox';
 import { OutboxDelivery } from './outbox/outbox-delivery';
 import type { ClientPlatform } from './platform';
 import { PushService } from './push/push-service';
+import { VoicePlayer } from './push-to-talk/playback/voice-player';
+import { PushToTalkService } from './push-to-talk/push-to-talk-service';
+import { VoiceOutbox } from './push-to-talk/voice-outbox';
 import { runInBackground, type SessionContext } from './session-context';
 import { AccountSync } from './sync/account-sync';
 import { ConversationSync } from './sync/conversation-sync';
@@ -53,12 +56,14 @@ export class Session {
   readonly messages: MessageService;
   readonly calls: CallService;
   readonly push: PushService;
+  readonly pushToTalk: PushToTalkService;
+  readonly voicePlayer: VoicePlayer;
   readonly readState: ReadStateSync;
   readonly typing: TypingTracker;
   readonly presence: PresenceTracker;
   readonly expiry: MessageExpiry;
   readonly files: FileCache;
-  readonly uploads: ImageUploads;
+  readonly uploads: AttachmentUploads;
 
   private readonly context: SessionContext;
   private readonly tokens: TokenManager;
@@ -96,7 +101,7 @@ export class Session {
     this.context = context;
 
     this.files = new FileCache(context);
-    this.uploads = new ImageUploads(context);
+    this.uploads = new AttachmentUploads(context);
     this.readState = new ReadStateSync(context);
     this.typing = new TypingTracker(context);
     this.presence = new PresenceTracker(context);
@@ -110,6 +115,9 @@ export class Session {
 
     this.calls = new CallService(context);
     this.push = new PushService(context, this.calls.history);
+    const voiceOutbox = new VoiceOutbox(context, this.outbox, this.files);
+    this.pushToTalk = new PushToTalkService(context, this.calls, voiceOutbox);
+    this.voicePlayer = new VoicePlayer(context, this.files, this.pushToTalk);
     this.account = new AccountService(context, this.accountSync, this.files);
     this.contacts = new ContactService(context, this.accountSync);
     this.conversations = new ConversationService(context, this.conversationSync, this.files);
@@ -127,6 +135,7 @@ export class Session {
   setForeground(isForeground: boolean): void {
     this.serverClock.setForeground(isForeground);
     this.presence.setForeground(isForeground);
+    this.pushToTalk.setForeground(isForeground);
     // The device clock may have been corrected since connecting, and the next start may be offline.
     runInBackground(this.context, this.saveServerTimeOffset());
     if (!isForeground) return;
@@ -138,6 +147,8 @@ export class Session {
   /** Stops all activity. The stored session remains for `AuthClient.restoreSession`. */
   async close(): Promise<void> {
     this.calls.stop();
+    this.pushToTalk.stop();
+    this.voicePlayer.stop();
     this.connection.stop();
     this.tokens.close();
     this.outbox.stop();
@@ -173,6 +184,7 @@ export class Session {
       this.conversationSync.refreshAllConversations(),
       this.calls.sync.refreshAllCalls(),
       this.calls.history.markSeenOnNewDevice(),
+      this.pushToTalk.speakers.refreshSpeakers(),
     ]);
     await this.readState.reportPendingPositions();
   }
@@ -205,6 +217,8 @@ export class Session {
         );
       case 'conversation.typing':
         return this.typing.addTypist(frame.conversationId, frame.userId);
+      case 'speaker.changed':
+        return this.pushToTalk.speakers.receiveSpeaker(frame.conversationId, frame.userId);
       case 'presence.changed':
         return this.presence.receivePresence(frame.conversationId, frame.onlineUserIds);
     }

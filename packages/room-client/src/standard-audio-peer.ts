@@ -49,6 +49,8 @@ export function createStandardAudioPeer(
 
   let direction: AudioDirection = 'sendrecv';
   let acceptedAnswerSdp: string | null = null;
+  let resolveClosed: () => void;
+  const closed = new Promise<void>((resolve) => (resolveClosed = resolve));
 
   async function createOffer(): Promise<string> {
     const { sdp = '' } = await connection.createOffer();
@@ -71,9 +73,10 @@ export function createStandardAudioPeer(
       if (newDirection === direction) return;
       direction = newDirection;
       transceiver.direction = newDirection;
-      if (acceptedAnswerSdp === null) return;
-      await createOffer();
-      await acceptAnswer(acceptedAnswerSdp);
+      const answerSdp = acceptedAnswerSdp;
+      if (answerSdp === null) return;
+      // A connection that is closed meanwhile never settles its pending operations.
+      await Promise.race([createOffer().then(() => acceptAnswer(answerSdp)), closed]);
     },
     async getMicrophoneLevel() {
       let level = 0;
@@ -82,6 +85,9 @@ export function createStandardAudioPeer(
       });
       return level;
     },
-    close: () => connection.close(),
+    close() {
+      resolveClosed();
+      connection.close();
+    },
   };
 }

@@ -1,7 +1,6 @@
 import type { ClientPlatform } from '@all-one/client';
 import { createContext, useContext } from 'react';
 import type { AudioRouting } from './audio-routing';
-import type { AudioSession } from './audio-session';
 import type { Clipboard } from './clipboard';
 import type { Haptics } from './haptics';
 import type { ImagePicker } from './image-picker';
@@ -15,7 +14,6 @@ import type { SystemUi } from './system-ui';
 /** Every device capability that the app uses. The entry point passes them to `AppRuntime`. */
 export interface Services extends ClientPlatform {
   audioRouting: AudioRouting;
-  audioSession: AudioSession;
   clipboard: Clipboard;
   haptics: Haptics;
   imagePicker: ImagePicker;

@@ -22,6 +22,7 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   group_full: `A group can have up to ${MAX_GROUP_MEMBERS} members.`,
   image_too_large: `This photo is too large. The limit is ${IMAGE_LIMITS}.`,
   internal_error: 'The server ran into a problem. Try again.',
+  invalid_audio: "Your voice message couldn't be saved.",
   invalid_code: "That code isn't right. Check it and try again.",
   invalid_image: "This file is damaged or isn't a photo.",
   invalid_request: "That didn't work. Check what you entered and try again.",

@@ -1,9 +1,9 @@
+import { AudioSession } from '@all-one/client';
 import { createAudioRouteStore } from '@all-one/mobile/src/platform/audio-route-store';
 import {
   BUILT_IN_AUDIO_ROUTES,
   type AudioRoutes,
 } from '@all-one/mobile/src/platform/audio-routing';
-import { AudioSession } from '@all-one/mobile/src/platform/audio-session';
 import type { Services } from '@all-one/mobile/src/platform/services';
 import { SOUNDS, type SoundName, type StopSound } from '@all-one/mobile/src/platform/sounds';
 import { Asset } from 'expo-asset';

@@ -19,5 +19,6 @@ function createTestToneStream(): MediaStream {
   const destination = context.createMediaStreamDestination();
   oscillator.connect(new GainNode(context, { gain: TEST_TONE_GAIN })).connect(destination);
   oscillator.start();
+  window.addEventListener('storage', () => (oscillator.frequency.value = getTestToneHz()));
   return destination.stream;
 }

@@ -2,6 +2,8 @@ import type { Services } from '@all-one/mobile/src/platform/services';
 import { emitDeviceEvent, subscribeToDeviceEvent } from '../device-events';
 import { parameters } from '../parameters';
 import { createFakeAudio } from './audio';
+import { fakeAudioPlayer } from './audio-player';
+import { fakeAudioRecorder } from './audio-recorder';
 import { createFakeFileStore } from './files';
 import { fakeImagePicker } from './image-picker';
 import { fakeNetwork } from './network';
@@ -19,6 +21,8 @@ export function createFakeServices(): Services {
     network: fakeNetwork,
     webRtc: fakeWebRtc,
     ...createFakeAudio(),
+    audioPlayer: fakeAudioPlayer,
+    audioRecorder: fakeAudioRecorder,
     imagePicker: fakeImagePicker,
     notifications: createFakeNotifications(),
     qrScanner: fakeQrScanner,

@@ -9,7 +9,12 @@ export const fakeWebRtc: WebRtc = {
   createPeer(options) {
     const { iceServers } = options;
     const connection = new RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
-    connection.addEventListener('track', ({ track }) => playTrack(track));
+    // The event repeats for the same track each time that the direction allows receiving again.
+    const playingTracks = new Set<MediaStreamTrack>();
+    connection.addEventListener('track', ({ track }) => {
+      if (!playingTracks.has(track)) playTrack(track);
+      playingTracks.add(track);
+    });
     getAirplaneModeSignal().addEventListener('abort', () => connection.close());
     return createStandardAudioPeer(connection, options);
   },

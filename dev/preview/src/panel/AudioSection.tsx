@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { subscribeToDeviceEvent } from '../device-events';
 import { getTestToneHz, setTestToneHz, TEST_TONES_HZ } from '../test-tone';
 import { DeviceSettingSwitch } from './DeviceSettingSwitch';
+import { TalkButtonSwitch } from './TalkButtonSwitch';
 
 export function AudioSection(): ReactElement {
   const [heardTones, setHeardTones] = useState('');
@@ -14,6 +15,7 @@ export function AudioSection(): ReactElement {
         <DeviceSettingSwitch label="Microphone permission" setting="microphonePermission" />
         <DeviceSettingSwitch label="Bluetooth headset" setting="bluetoothHeadset" />
         <DeviceSettingSwitch label="Test-tone microphone" setting="testToneMicrophone" />
+        <TalkButtonSwitch />
         <label className="row">
           Tone sent
           <select

@@ -15,6 +15,7 @@ export const MIGRATIONS: string[][] = [
       read_sequence INTEGER NOT NULL DEFAULT 0,
       last_message_at TEXT,
       draft TEXT NOT NULL DEFAULT '',
+      has_background_listening INTEGER NOT NULL DEFAULT 0,
       history_start_sequence INTEGER AS (json ->> 'historyStartSequence') STORED,
       json TEXT NOT NULL
     )`,
@@ -32,6 +33,7 @@ export const MIGRATIONS: string[][] = [
       expires_at TEXT AS (json ->> 'expiresAt') STORED,
       deleted_at TEXT AS (json ->> 'deletedAt') STORED,
       search_text TEXT NOT NULL,
+      is_played INTEGER NOT NULL DEFAULT 0,
       json TEXT NOT NULL
     )`,
     `CREATE INDEX messages_sequence ON messages (conversation_id, sequence)`,
@@ -67,6 +69,7 @@ export const MIGRATIONS: string[][] = [
       content_json TEXT,
       queued_at TEXT NOT NULL,
       is_attempted INTEGER NOT NULL DEFAULT 0,
+      is_transmission INTEGER AS (content_json ->> '$.voice.isOnMediaServer' IS 1),
       failure_code TEXT
     )`,
     `CREATE INDEX outbox_conversation ON outbox (conversation_id)`,

@@ -19,10 +19,20 @@ export interface MessageImage {
   thumbhash: string | null;
 }
 
+export interface MessageVoice {
+  /** Null until the server has the message. */
+  attachmentId: string | null;
+  durationMs: number;
+  waveform: number[];
+  /** True for a transmission that the media server has yet to upload. This device has no copy. */
+  isOnMediaServer: boolean;
+}
+
 /** What the timeline shows of a message that the server does not have yet. */
 export interface PendingContent {
   body: string | null;
   image: MessageImage | null;
+  voice: MessageVoice | null;
   replyToId: string | null;
   ttlSeconds: number | null;
 }
@@ -35,6 +45,8 @@ export interface OutboxEntry {
   queuedAt: string;
   failureCode: FailureCode | null;
 }
+
+export type NewOutboxEntry = Pick<OutboxEntry, 'command' | 'content' | 'queuedAt'>;
 
 interface OutboxRow {
   id: number;
@@ -56,7 +68,7 @@ function parseOutboxRow(row: OutboxRow): OutboxEntry {
 
 export async function insertOutboxEntry(
   sql: Sql,
-  { command, content, queuedAt }: Pick<OutboxEntry, 'command' | 'content' | 'queuedAt'>,
+  { command, content, queuedAt }: NewOutboxEntry,
 ): Promise<void> {
   await sql`
     INSERT INTO outbox (conversation_id, message_id, command_json, content_json, queued_at)
@@ -70,7 +82,7 @@ export async function listOutboxEntries(sql: Sql): Promise<OutboxEntry[]> {
   return rows.map(parseOutboxRow);
 }
 
-/** Skips failed messages, and the edits and reactions that wait for them. */
+/** Skips transmissions, failed messages, and the edits and reactions that wait for the latter. */
 export async function findNextOutboxEntry(
   sql: Sql,
   conversationId: string,
@@ -79,7 +91,7 @@ export async function findNextOutboxEntry(
     SELECT * FROM outbox WHERE conversation_id = ${conversationId} AND NOT EXISTS (
       SELECT 1 FROM outbox AS failed
       WHERE failed.message_id = outbox.message_id AND failed.failure_code IS NOT NULL
-    )
+    ) AND NOT is_transmission
     ORDER BY id LIMIT 1`;
   return row ? parseOutboxRow(row) : null;
 }
@@ -115,7 +127,7 @@ export async function failOverdueMessages(
   const rows = await sql<{ id: number }>`
     UPDATE outbox SET failure_code = ${code}
     WHERE conversation_id = ${conversationId} AND queued_at <= ${cutoff}
-      AND content_json IS NOT NULL AND failure_code IS NULL
+      AND content_json IS NOT NULL AND failure_code IS NULL AND NOT is_transmission
     RETURNING id`;
   return rows.length > 0;
 }

@@ -1,15 +1,22 @@
 import { coalesceRuns } from '@all-one/common';
-import { type AttachmentVariant, attachmentVariantSchema, MINUTE_MS } from '@all-one/protocol';
+import { type AttachmentVariant, MINUTE_MS } from '@all-one/protocol';
 import { SessionClosedError } from '../errors';
+import type { LocalMessage } from '../messages/local-message';
 import type { FileLocation } from '../platform';
 import { runInBackground, type SessionContext } from '../session-context';
 import { deleteFilesExcept } from './delete-files-except';
-import { getDownloadLocation, getUploadLocation } from './file-locations';
+import {
+  getDownloadLocation,
+  getUploadLocation,
+  getVoiceDownloadLocation,
+  getVoiceUploadId,
+  listDownloadNames,
+} from './file-locations';
 import { listReferencedAttachmentIds, listReferencedUploadIds } from './file-references';
 
 const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** The image files on this device. A file is kept only while the cache refers to it. */
+/** The attachment files on this device. A file is kept only while the cache refers to it. */
 export class FileCache {
   private readonly pendingLoads = new Map<string, Promise<string>>();
   /** Uploads that are in use, but that no outbox entry refers to. */
@@ -22,32 +29,40 @@ export class FileCache {
   /** Returns the local URI of an attachment, and downloads it first if necessary. */
   getAttachmentUri(attachmentId: string, variant: AttachmentVariant): Promise<string> {
     const location = getDownloadLocation(attachmentId, variant);
-    const load =
-      this.pendingLoads.get(location.name) ??
-      this.loadFile(location, `/v1/attachments/${attachmentId}?variant=${variant}`).finally(() =>
-        this.pendingLoads.delete(location.name),
-      );
-    this.pendingLoads.set(location.name, load);
-    return load;
+    return this.loadFileOnce(location, `/v1/attachments/${attachmentId}?variant=${variant}`);
   }
 
-  /** Returns the local URI of the image of an unsent message. */
-  getUploadUri(messageId: string): Promise<string> {
-    return this.getFileUri(getUploadLocation(messageId));
+  getVoiceAttachmentUri(attachmentId: string): Promise<string> {
+    const location = getVoiceDownloadLocation(attachmentId);
+    return this.loadFileOnce(location, `/v1/attachments/${attachmentId}`);
   }
 
-  /** Copies `sourceUri` to the upload `uploadId`, and keeps it at least until `callback` settles. */
+  /** Returns the local URI of the audio of a sent or unsent voice message. */
+  getVoiceUri({ id, voice }: LocalMessage): Promise<string> {
+    return voice?.attachmentId
+      ? this.getVoiceAttachmentUri(voice.attachmentId)
+      : this.getUploadUri(getVoiceUploadId(id));
+  }
+
+  /** Returns the local URI of an unsent file. An image's `uploadId` is its message's id. */
+  getUploadUri(uploadId: string): Promise<string> {
+    return this.getFileUri(getUploadLocation(uploadId));
+  }
+
+  /** Stores `source`, a URI or bytes, as `uploadId`, and keeps it at least until `callback` settles. */
   async runWithUpload<Result>(
     uploadId: string,
-    sourceUri: string,
+    source: string | Uint8Array<ArrayBuffer>,
     callback: (location: FileLocation) => Promise<Result>,
   ): Promise<Result> {
+    const { files } = this.context.platform;
     const location = getUploadLocation(uploadId);
     this.retainedUploadIds.add(uploadId);
     try {
       // A cleanup that started earlier does not know of uploadId, so it has to finish first.
       await this.deleteUnreferencedFiles();
-      await this.context.platform.files.copyFile(sourceUri, location);
+      if (typeof source === 'string') await files.copyFile(source, location);
+      else await files.writeFile(location, source);
       return await callback(location);
     } finally {
       this.retainedUploadIds.delete(uploadId);
@@ -72,11 +87,16 @@ export class FileCache {
     await deleteFilesExcept(platform.files, 'uploads', uploadIds);
 
     const attachmentIds = await listReferencedAttachmentIds(cache.sql);
-    const downloadNames = attachmentVariantSchema.options.flatMap((variant) =>
-      attachmentIds.map((attachmentId) => getDownloadLocation(attachmentId, variant).name),
-    );
-    await deleteFilesExcept(platform.files, 'downloads', downloadNames);
+    await deleteFilesExcept(platform.files, 'downloads', attachmentIds.flatMap(listDownloadNames));
   });
+
+  private loadFileOnce(location: FileLocation, path: string): Promise<string> {
+    const load =
+      this.pendingLoads.get(location.name) ??
+      this.loadFile(location, path).finally(() => this.pendingLoads.delete(location.name));
+    this.pendingLoads.set(location.name, load);
+    return load;
+  }
 
   private async loadFile(location: FileLocation, path: string): Promise<string> {
     const { api, platform } = this.context;

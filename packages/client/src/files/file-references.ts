@@ -1,6 +1,7 @@
 import type { Sql } from '../cache/cache';
 import { listConversations } from '../cache/conversation-store';
 import { getContactList, getCurrentUser } from '../cache/value-store';
+import { getVoiceUploadId } from './file-locations';
 
 /** Lists the attachments that a cached message, conversation or profile refers to. */
 export async function listReferencedAttachmentIds(sql: Sql): Promise<string[]> {
@@ -23,9 +24,9 @@ export async function listReferencedAttachmentIds(sql: Sql): Promise<string[]> {
   ].filter((attachmentId) => attachmentId !== null);
 }
 
-/** An unsent image is stored under its message's id. */
+/** An unsent image or recording is stored under its message's id. */
 export async function listReferencedUploadIds(sql: Sql): Promise<string[]> {
   const rows = await sql<{ messageId: string }>`
     SELECT message_id AS messageId FROM outbox WHERE content_json IS NOT NULL`;
-  return rows.map((row) => row.messageId);
+  return rows.flatMap(({ messageId }) => [messageId, getVoiceUploadId(messageId)]);
 }

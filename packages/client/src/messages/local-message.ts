@@ -1,5 +1,17 @@
-import { type Conversation, type Member, type Message, replaceReaction } from '@all-one/protocol';
-import type { MessageImage, OutboxEntry, PendingContent } from '../cache/outbox-store';
+import {
+  type Attachment,
+  type Conversation,
+  isVoiceAttachment,
+  type Member,
+  type Message,
+  replaceReaction,
+} from '@all-one/protocol';
+import type {
+  MessageImage,
+  MessageVoice,
+  OutboxEntry,
+  PendingContent,
+} from '../cache/outbox-store';
 import type { FailureCode } from '../errors';
 
 export type MessageStatus = 'sending' | 'failed' | 'sent' | 'read';
@@ -10,6 +22,7 @@ export interface LocalMessage extends Omit<Message, 'sequence' | 'revision' | 'a
   sequence: number | null;
   isOwn: boolean;
   image: MessageImage | null;
+  voice: MessageVoice | null;
   /** An own message is `read` once any other member has read it. Others' are always `sent`. */
   status: MessageStatus;
   failureCode: FailureCode | null;
@@ -29,6 +42,22 @@ export function listMessageReaders(
   );
 }
 
+function convertAttachment(attachment: Attachment | null): Pick<LocalMessage, 'image' | 'voice'> {
+  if (!attachment) return { image: null, voice: null };
+  const attachmentId = attachment.id;
+  if (isVoiceAttachment(attachment)) {
+    const { durationMs, waveform } = attachment;
+    return { image: null, voice: { attachmentId, durationMs, waveform, isOnMediaServer: false } };
+  }
+  const { width, height, thumbhash } = attachment;
+  return { image: { attachmentId, width, height, thumbhash }, voice: null };
+}
+
+function getPendingKind({ image, voice }: PendingContent): Message['kind'] {
+  if (voice) return 'voice';
+  return image ? 'image' : 'text';
+}
+
 function convertServerMessage(
   message: Message,
   conversation: Conversation,
@@ -39,12 +68,7 @@ function convertServerMessage(
   return {
     ...fields,
     isOwn,
-    image: attachment && {
-      attachmentId: attachment.id,
-      width: attachment.width,
-      height: attachment.height,
-      thumbhash: attachment.thumbhash,
-    },
+    ...convertAttachment(attachment),
     status: isOwn && listMessageReaders(conversation, message).length > 0 ? 'read' : 'sent',
     failureCode: null,
   };
@@ -61,7 +85,7 @@ function createPendingMessage(
     conversationId: entry.command.conversationId,
     senderId: userId,
     sequence: null,
-    kind: content.image ? 'image' : 'text',
+    kind: getPendingKind(content),
     systemEvent: null,
     isForwarded: entry.command.type === 'message.forward',
     reactions: [],
@@ -91,6 +115,7 @@ function applyEntry(
         ...message,
         body: null,
         image: null,
+        voice: null,
         replyToId: null,
         isForwarded: false,
         reactions: [],

@@ -10,7 +10,7 @@ import { findCachedConversation } from '../cache/conversation-store';
 import type { MessageImage } from '../cache/outbox-store';
 import type { FileCache } from '../files/file-cache';
 import { assertImageSize, type LocalImage } from '../files/upload-image';
-import type { ImageUploads } from '../outbox/image-uploads';
+import type { AttachmentUploads } from '../outbox/attachment-uploads';
 import type { Outbox } from '../outbox/outbox';
 import type { SessionContext } from '../session-context';
 import type { MessageSync } from '../sync/message-sync';
@@ -40,7 +40,7 @@ export class MessageService {
     private readonly outbox: Outbox,
     private readonly messageSync: MessageSync,
     private readonly files: FileCache,
-    private readonly uploads: ImageUploads,
+    private readonly uploads: AttachmentUploads,
   ) {}
 
   createTimeline(conversationId: string, anchorMessageId?: string): Timeline {
@@ -75,7 +75,13 @@ export class MessageService {
       ttlSeconds,
     };
     const enqueueMessage = (messageImage: MessageImage | null): Promise<void> =>
-      this.outbox.enqueueCommand(command, { body, image: messageImage, replyToId, ttlSeconds });
+      this.outbox.enqueueCommand(command, {
+        body,
+        image: messageImage,
+        voice: null,
+        replyToId,
+        ttlSeconds,
+      });
 
     if (image) {
       assertImageSize(image);
@@ -96,7 +102,13 @@ export class MessageService {
     const source = { conversationId: message.conversationId, messageId: message.id };
     await this.outbox.enqueueCommand(
       { type: 'message.forward', conversationId, messageId, source, ttlSeconds },
-      { body: message.body, image: message.image, replyToId: null, ttlSeconds },
+      {
+        body: message.body,
+        image: message.image,
+        voice: message.voice,
+        replyToId: null,
+        ttlSeconds,
+      },
     );
     return messageId;
   }

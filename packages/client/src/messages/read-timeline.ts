@@ -1,6 +1,7 @@
 import type { Conversation } from '@all-one/protocol';
 import { findMessages, listMessagesInRange, type SequenceRange } from '../cache/message-store';
 import { listOutboxEntries } from '../cache/outbox-store';
+import { filterUnplayedIds } from '../cache/voice-store';
 import type { SessionContext } from '../session-context';
 import { type LocalMessage, LocalMessageBuilder } from './local-message';
 
@@ -10,6 +11,8 @@ export interface TimelineMessage extends LocalMessage {
    * fetched, or it is from before the user joined.
    */
   quotedMessage: LocalMessage | null;
+  /** True for another user's voice message that this device has never played. */
+  isUnplayed: boolean;
 }
 
 /** Reads the messages in `range`, followed by the unsent ones if the range has no upper end. */
@@ -33,9 +36,14 @@ export function readTimeline(
     const quotedMessagesById = new Map<string | null, LocalMessage>(
       quotedMessages.map((message) => [message.id, builder.buildMessage(message)]),
     );
+    const receivedVoiceIds = messages.flatMap(({ id, voice, isOwn }) =>
+      voice && !isOwn ? id : [],
+    );
+    const unplayedIds = new Set(await filterUnplayedIds(sql, receivedVoiceIds));
     return messages.map((message) => ({
       ...message,
       quotedMessage: quotedMessagesById.get(message.replyToId) ?? null,
+      isUnplayed: unplayedIds.has(message.id),
     }));
   });
 }

@@ -1,4 +1,4 @@
-import { ApiError, type ErrorCode } from '@all-one/protocol';
+import { ApiError, type AttachmentKind, type ErrorCode } from '@all-one/protocol';
 import {
   deleteOutboxEntry,
   markEntryAttempted,
@@ -9,17 +9,17 @@ import {
 import type { FileCache } from '../files/file-cache';
 import type { SessionContext } from '../session-context';
 import type { ConversationSync } from '../sync/conversation-sync';
-import type { ImageUploads } from './image-uploads';
+import type { AttachmentUploads } from './attachment-uploads';
 
 const TRANSIENT_ERROR_CODES: ErrorCode[] = ['rate_limited', 'internal_error', 'unauthorized'];
 
-/** Takes one outbox entry one step further: uploads its image, or sends its command. */
+/** Takes one outbox entry one step further: uploads its file, or sends its command. */
 export class OutboxDelivery {
   constructor(
     private readonly context: SessionContext,
     private readonly conversationSync: ConversationSync,
     private readonly files: FileCache,
-    private readonly uploads: ImageUploads,
+    private readonly uploads: AttachmentUploads,
   ) {}
 
   /** Records a permanent refusal. Rejects only if the same step should be tried again later. */
@@ -28,8 +28,8 @@ export class OutboxDelivery {
     this.context.connection.assertConnected();
     try {
       const needsUpload =
-        command.type === 'message.send' && command.kind === 'image' && !command.attachmentId;
-      await (needsUpload ? this.uploadImage(entry) : this.sendCommand(entry));
+        command.type === 'message.send' && command.kind !== 'text' && !command.attachmentId;
+      await (needsUpload ? this.uploadFile(entry) : this.sendCommand(entry));
     } catch (error) {
       if (!(error instanceof ApiError) || TRANSIENT_ERROR_CODES.includes(error.code)) throw error;
       await this.handleRefusal(entry, error.code);
@@ -37,11 +37,12 @@ export class OutboxDelivery {
     this.context.events.emit('conversationChanged', { conversationId: command.conversationId });
   }
 
-  private async uploadImage({ id, command }: OutboxEntry): Promise<void> {
-    const attachmentId = await this.uploads.uploadMessageImage(command.messageId);
+  private async uploadFile({ id, command, content }: OutboxEntry): Promise<void> {
+    const kind: AttachmentKind = content?.voice ? 'voice' : 'image';
+    const attachmentId = await this.uploads.uploadMessageFile(command.messageId, kind);
     await setEntryAttachmentId(this.context.cache.sql, id, attachmentId);
     // With the thumbnail cached, the bubble keeps its picture when the local file is deleted.
-    await this.files.getAttachmentUri(attachmentId, 'thumbnail');
+    if (kind === 'image') await this.files.getAttachmentUri(attachmentId, 'thumbnail');
   }
 
   private async sendCommand({ id, command }: OutboxEntry): Promise<void> {
@@ -55,7 +56,7 @@ export class OutboxDelivery {
   private async handleRefusal({ id, command }: OutboxEntry, code: ErrorCode): Promise<void> {
     const { cache, events } = this.context;
     if (command.type === 'message.send' && code === 'attachment_not_found') {
-      // The server removes uploads that stay unused, so the image is uploaded again.
+      // The server removes uploads that stay unused, so the file is uploaded again.
       return setEntryAttachmentId(cache.sql, id, null);
     }
     // message_expired means that an earlier attempt arrived, and its lifetime has passed.

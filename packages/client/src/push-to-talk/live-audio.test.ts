@@ -1,7 +1,6 @@
 import { createPushToTalkPair, createTalkingPair } from '@all-one/test-support/push-to-talk-device';
 import { startTestMediaServer } from '@all-one/test-support/test-media-server';
 import { startTestServer } from '@all-one/test-support/test-server';
-import { waitUntil } from '@all-one/test-support/wait-until';
 import { afterAll, expect, it } from 'vitest';
 import { LINGER_TIMEOUT_MS } from './live-audio';
 
@@ -79,10 +78,10 @@ it.each([
 it('stays in the room after the speaker ends, until the linger timeout', async () => {
   const { speaker, listener, conversationId } = await createTalkingPair(server);
   await speaker.releaseButton();
-  await waitUntil(() => listener.clock.hasTimer(LINGER_TIMEOUT_MS));
+  await listener.waitForVoiceMessage();
   const wasInRoom = listener.isInRoom(conversationId);
 
-  listener.clock.advanceTime(LINGER_TIMEOUT_MS);
+  listener.advanceTime(LINGER_TIMEOUT_MS);
 
   expect(wasInRoom).toBe(true);
   await expect.poll(() => listener.pushToTalk.liveAudio.rooms.findRoom(conversationId)).toBeNull();

@@ -17,6 +17,7 @@ export class LiveAudio {
   private readonly openIds: string[] = [];
   private isForeground = true;
   private isInCall = false;
+  private isStopped = false;
   private hold: ListeningState['hold'] = null;
   private selectedId: string | null = null;
   private silencedId: string | null = null;
@@ -82,6 +83,7 @@ export class LiveAudio {
   }
 
   stop(): void {
+    this.isStopped = true;
     this.rooms.stop();
     this.setRecentId(null);
   }
@@ -91,6 +93,7 @@ export class LiveAudio {
   }
 
   private readonly updateRooms = coalesceRuns(async () => {
+    if (this.isStopped) return;
     const state = await this.readState();
     const { selectedId, directions } = planRooms(state);
     this.selectedId = selectedId;

@@ -21,11 +21,11 @@ it('reports a transmission whose voice message never arrives', async () => {
     .link.findOpenConnection();
   const sendCommand = connection.sendCommand.bind(connection);
   connection.sendCommand = (command) => sendCommand({ ...command, isDiscarded: true });
-  speaker.continueTalking(1000);
+  speaker.advanceTime(1000);
   await speaker.releaseButton();
   await outcome;
 
-  speaker.continueTalking(TRANSMISSION_ARRIVAL_TIMEOUT_MS);
+  speaker.advanceTime(TRANSMISSION_ARRIVAL_TIMEOUT_MS);
 
   await speaker.waitForEmptyOutbox();
   expect(refusals).toEqual([{ code: 'invalid_audio' }]);

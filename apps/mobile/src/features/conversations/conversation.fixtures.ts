@@ -130,6 +130,7 @@ export function createLocalMessage(
     ...createMessage(conversation, sender, body, { sequence: overrides.sequence ?? 1 }),
     isOwn: sender.id === ALEX.id,
     image: null,
+    voice: null,
     status: 'sent',
     failureCode: null,
     ...overrides,

@@ -73,8 +73,8 @@ export function ConversationContent({
           <ConversationHeader conversation={conversation} />
           <JoinCallBar conversation={conversation} />
           <ListeningArea conversation={conversation}>
-<TimelineView {...viewProps} />
-</ListeningArea>
+            <TimelineView {...viewProps} />
+          </ListeningArea>
         </ComposerLayout>
       </BlurTargetView>
       {selection && (

@@ -60,7 +60,15 @@ function createContext({ image, playback = null }: ExampleConversationProps): Me
       />
     ),
     Thumbnail: ExampleImage,
-    VoiceContent: (props) => <VoiceContentView {...props} playback={playback} onToggle={ignoreEvent} onSeek={ignoreEvent} onCycleRate={ignoreEvent} />,
+    VoiceContent: (props) => (
+      <VoiceContentView
+        {...props}
+        playback={playback}
+        onToggle={ignoreEvent}
+        onSeek={ignoreEvent}
+        onCycleRate={ignoreEvent}
+      />
+    ),
     onAction: ignoreEvent,
     onOpenMenu: ignoreEvent,
     onToggleReaction: ignoreEvent,
@@ -109,27 +117,27 @@ export function ExampleConversation(props: ExampleConversationProps): ReactEleme
           {...props.header}
         />
         {props.banner}
-<View style={{ flex: 1 }}>
-        <TimelineView
-          conversation={conversation}
-          currentUserId={ALEX.id}
-          items={createTimelineItems({ ...props, conversation, messages })}
-          listRef={listRef}
-          initialPosition={{ version: 0, itemKey: UNREAD_DIVIDER_KEY }}
-          highlightedId={null}
-          isLoading={false}
-          hasOlder={props.hasOlder ?? false}
-          hasNewer={false}
-          unreadCount={0}
-          historyFailureCode={null}
-          onLoadOlder={ignoreEvent}
-          onLoadNewer={ignoreEvent}
-          onScrollToNewest={ignoreEvent}
-          onViewportChange={ignoreEvent}
-          {...props.timeline}
-        />
-{props.speakerBanner}
-</View>
+        <View style={{ flex: 1 }}>
+          <TimelineView
+            conversation={conversation}
+            currentUserId={ALEX.id}
+            items={createTimelineItems({ ...props, conversation, messages })}
+            listRef={listRef}
+            initialPosition={{ version: 0, itemKey: UNREAD_DIVIDER_KEY }}
+            highlightedId={null}
+            isLoading={false}
+            hasOlder={props.hasOlder ?? false}
+            hasNewer={false}
+            unreadCount={0}
+            historyFailureCode={null}
+            onLoadOlder={ignoreEvent}
+            onLoadNewer={ignoreEvent}
+            onScrollToNewest={ignoreEvent}
+            onViewportChange={ignoreEvent}
+            {...props.timeline}
+          />
+          {props.speakerBanner}
+        </View>
       </ComposerLayout>
       {props.children}
     </MessageContext>

@@ -1,5 +1,6 @@
 import type { LocalMessage } from '@all-one/client';
 import type { Conversation } from '@all-one/protocol';
+import { getVoiceLabel } from '../voice-messages/voice-labels';
 import { getSystemEventText } from './system-event-text';
 
 export const DELETED_MESSAGE_TEXT = 'Message deleted';
@@ -16,5 +17,6 @@ export function getMessagePreview(
   const { kind, body, systemEvent, senderId, deletedAt } = message;
   if (deletedAt !== null) return kind === 'system' ? '' : DELETED_MESSAGE_TEXT;
   if (systemEvent) return getSystemEventText(systemEvent, senderId, conversation, currentUserId);
+  if (message.voice) return getVoiceLabel(message.voice);
   return body?.replace(/\s+/g, ' ') ?? 'Photo';
 }

@@ -38,6 +38,7 @@ export function createTimelineMessages(
     createdAt: getPastTimestamp(entries.length - index),
     replyToId: overrides?.quotedMessage?.id ?? null,
     quotedMessage: null,
+    isUnplayed: false,
     ...overrides,
   }));
 }

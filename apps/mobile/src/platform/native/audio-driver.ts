@@ -1,9 +1,9 @@
+import type { AudioDriver, AudioUse } from '@all-one/client';
 import { setAudioModeAsync, setIsAudioActiveAsync, type AudioMode } from 'expo-audio';
 import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import type { AudioRouteStore } from '../audio-route-store';
 import { BUILT_IN_AUDIO_ROUTES } from '../audio-routing';
-import type { AudioDriver, AudioUse } from '../audio-session';
 
 const ANDROID_12_API_LEVEL = 31;
 

@@ -1,9 +1,11 @@
+import { AudioSession } from '@all-one/client';
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
 import { createAudioRouteStore } from '../audio-route-store';
-import { AudioSession } from '../audio-session';
 import type { Services } from '../services';
 import { createNativeAudioDriver } from './audio-driver';
+import { nativeAudioPlayer } from './audio-player';
+import { nativeAudioRecorder } from './audio-recorder';
 import { createNativeAudioRouting } from './audio-routing';
 import { getCameraPermission, requestCameraPermission } from './camera-permission';
 import { nativeClipboard } from './clipboard';
@@ -30,6 +32,8 @@ export function createNativeServices(): Services {
     files: nativeFileStore,
     network: createNativeNetwork(),
     webRtc: nativeWebRtc,
+    audioPlayer: nativeAudioPlayer,
+    audioRecorder: nativeAudioRecorder,
     audioRouting: createNativeAudioRouting(routeStore),
     audioSession: new AudioSession(createNativeAudioDriver(routeStore)),
     clipboard: nativeClipboard,

@@ -2,7 +2,10 @@ import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { mediaDevices } from 'react-native-webrtc';
 import { nativeWebRtc } from './web-rtc';
 
-jest.mock('expo-audio', () => ({ requestRecordingPermissionsAsync: jest.fn() }));
+jest.mock('expo-audio', () => ({
+  getRecordingPermissionsAsync: async () => ({ granted: false }),
+  requestRecordingPermissionsAsync: jest.fn(),
+}));
 jest.mock('react-native-webrtc', () => ({ mediaDevices: { getUserMedia: jest.fn() } }));
 
 it('opens no microphone without the permission', async () => {

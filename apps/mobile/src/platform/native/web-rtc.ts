@@ -1,6 +1,6 @@
 import { createStandardAudioPeer, type MicrophoneTrack, type WebRtc } from '@all-one/room-client';
-import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
+import { requestMicrophonePermission } from './microphone-permission';
 
 export const nativeWebRtc: WebRtc = {
   openMicrophone,
@@ -13,8 +13,7 @@ export const nativeWebRtc: WebRtc = {
 };
 
 async function openMicrophone(): Promise<MicrophoneTrack | null> {
-  const { granted } = await requestRecordingPermissionsAsync();
-  if (!granted) return null;
+  if (!(await requestMicrophonePermission())) return null;
 
   const stream = await mediaDevices.getUserMedia({ audio: true });
   const [track] = stream.getAudioTracks();

@@ -26,7 +26,7 @@ it.each([
 it('saves one clip, frees the lock and becomes idle at 60 s', async () => {
   const { speaker, listener, outcome } = await createTalkingPair(server);
 
-  speaker.continueTalking(64_000);
+  speaker.advanceTime(64_000);
 
   expect(await outcome).toBe('time_limit');
   expect(speaker.pushToTalk.getHoldState()).toBeNull();

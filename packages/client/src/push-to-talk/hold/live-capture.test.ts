@@ -104,14 +104,14 @@ describe('a live hold', () => {
       await speaker.openConversation(conversationId);
       const { outcome } = await speaker.startTalking(conversationId);
       await listener.audio.waitForAudioFrom(speaker.userId);
-      speaker.continueTalking(durationMs);
+      speaker.advanceTime(durationMs);
 
       speaker.pushToTalk.endHold(reason);
 
       // Recordings are uploaded in order, so a later one arrives after any from the first hold.
       await speaker.startTalking(conversationId, 300);
       await listener.audio.listUserIdsHeardWith(speaker.userId);
-      speaker.continueTalking(1000);
+      speaker.advanceTime(1000);
       await speaker.releaseButton();
       await listener.waitForVoiceMessage();
       expect(await outcome).toBe(expectedOutcome);

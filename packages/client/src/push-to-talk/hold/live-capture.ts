@@ -1,4 +1,5 @@
 import type { MicrophoneTrack, RoomConnection } from '@all-one/room-client';
+import { runInBackground, type SessionContext } from '../../session-context';
 import type { PushToTalkRoom } from '../push-to-talk-room';
 import type { VoiceOutbox } from '../voice-outbox';
 import type { Capture, HoldTarget, VoiceSummary } from './capture';
@@ -18,7 +19,10 @@ export interface LiveCaptureOptions {
 export class LiveCapture implements Capture {
   readonly mode = 'live';
 
-  constructor(private readonly options: LiveCaptureOptions) {}
+  constructor(
+    private readonly context: SessionContext,
+    private readonly options: LiveCaptureOptions,
+  ) {}
 
   acquireSpeakerLock(): Promise<'granted' | 'denied' | 'disconnected'> {
     const { room, connection, target, onEnd } = this.options;
@@ -65,6 +69,8 @@ export class LiveCapture implements Capture {
   private stopTransmission(isDiscarded: boolean): void {
     const { room, connection, microphone, target } = this.options;
     room.onTransmissionEvent = null;
+    // A phone frees a stopped track, so the peer must let go of it first.
+    if (connection.isOpen()) runInBackground(this.context, connection.peer.setMicrophone(null));
     microphone.stop();
     connection.sendCommand({ type: 'transmission.stop', messageId: target.messageId, isDiscarded });
   }

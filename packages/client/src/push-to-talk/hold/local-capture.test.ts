@@ -10,7 +10,7 @@ it('sends a local recording when there is no media server', async () => {
   const { speaker, listener, conversationId } = await createPushToTalkPair(server);
   await speaker.startTalking(conversationId, 300);
 
-  speaker.continueTalking(2000);
+  speaker.advanceTime(2000);
   await speaker.releaseButton();
 
   expect(await listener.waitForVoiceMessage()).toMatchObject({
@@ -23,7 +23,7 @@ it('sends an offline hold after a restart and a reconnect', async () => {
   const { speaker, listener, conversationId } = await createPushToTalkPair(server);
   speaker.goOffline();
   const { outcome } = await speaker.startTalking(conversationId);
-  speaker.continueTalking(1000);
+  speaker.advanceTime(1000);
   await speaker.releaseButton();
   await outcome;
 
@@ -38,7 +38,7 @@ it('cuts a local recording off at 60 s', async () => {
   const { speaker, listener, conversationId } = await createPushToTalkPair(server);
   await speaker.startTalking(conversationId);
 
-  speaker.continueTalking(65_000);
+  speaker.advanceTime(65_000);
 
   expect(await listener.waitForVoiceMessage()).toMatchObject({
     attachment: { durationMs: 60_000 },
@@ -49,7 +49,7 @@ it('closes the microphone and stores nothing when discarded', async () => {
   const { speaker, conversationId } = await createPushToTalkPair(server);
   speaker.goOffline();
   const { outcome } = await speaker.startTalking(conversationId);
-  speaker.continueTalking(1000);
+  speaker.advanceTime(1000);
 
   speaker.pushToTalk.endHold('discarded');
   await outcome;

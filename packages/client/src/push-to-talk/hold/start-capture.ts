@@ -1,3 +1,4 @@
+import type { CancelTimer } from '@all-one/common';
 import { SECOND_MS } from '@all-one/protocol';
 import type { SessionContext } from '../../session-context';
 import type { LiveAudio } from '../live-audio';
@@ -30,10 +31,11 @@ function waitForStep<Result>(
   { holdEnded }: CaptureRequest,
   result: Promise<Result>,
 ): Promise<Result | null> {
+  let cancelTimeout: CancelTimer;
   const timeout = new Promise<null>((resolve) => {
-    clock.startTimer(LIVE_START_TIMEOUT_MS, () => resolve(null));
+    cancelTimeout = clock.startTimer(LIVE_START_TIMEOUT_MS, () => resolve(null));
   });
-  return Promise.race([result, timeout, holdEnded.then(() => null)]);
+  return Promise.race([result, timeout, holdEnded.then(() => null)]).finally(() => cancelTimeout());
 }
 
 /** Resolves with null if the room cannot be reached. */
@@ -50,7 +52,14 @@ async function startLiveCapture(
 
   const microphone = await context.platform.webRtc.openMicrophone();
   if (!microphone) return 'microphone_denied';
-  const capture = new LiveCapture({ room, connection, microphone, voiceOutbox, target, onEnd });
+  const capture = new LiveCapture(context, {
+    room,
+    connection,
+    microphone,
+    voiceOutbox,
+    target,
+    onEnd,
+  });
   let isStarted = false;
   try {
     // The permission prompt ends the hold, and nobody must be told of a speaker then.

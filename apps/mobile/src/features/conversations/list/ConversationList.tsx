@@ -1,7 +1,9 @@
 import type { ConversationSummary, Typist } from '@all-one/client';
+import type { ActiveSpeaker } from '@all-one/protocol';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { Keyboard } from 'react-native';
+import { findSpeakerProfile } from '../../push-to-talk/speaker-label';
 import type { PreviewOptions } from '../preview/use-preview-options';
 import { getTypingLabel } from '../typing-label';
 import { ConversationRow, type ConversationRowHandlers } from './ConversationRow';
@@ -9,6 +11,7 @@ import { ConversationRow, type ConversationRowHandlers } from './ConversationRow
 export interface ConversationListProps {
   summaries: ConversationSummary[];
   typists: Typist[];
+  speakers: ActiveSpeaker[];
   previewOptions: PreviewOptions;
   rowHandlers: ConversationRowHandlers;
   listRef?: Ref<FlashListRef<ConversationSummary>>;
@@ -17,6 +20,7 @@ export interface ConversationListProps {
 export function ConversationList({
   summaries,
   typists,
+  speakers,
   previewOptions,
   rowHandlers,
   listRef,
@@ -35,6 +39,7 @@ export function ConversationList({
           {...rowHandlers}
           summary={item}
           typingLabel={getTypingLabel(item.conversation, typists)}
+          speaker={findSpeakerProfile(item.conversation, speakers)}
           previewOptions={previewOptions}
         />
       )}

@@ -1,7 +1,9 @@
 import type { ConversationSummary } from '@all-one/client';
+import type { Profile } from '@all-one/protocol';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { RowContainer } from '../../../ui/RowContainer';
+import { getSpeakerLabel } from '../../push-to-talk/speaker-label';
 import { ConversationAvatar } from '../ConversationAvatar';
 import { PreviewLine } from '../preview/PreviewLine';
 import type { PreviewOptions } from '../preview/use-preview-options';
@@ -23,19 +25,22 @@ export interface ConversationRowHandlers {
 interface ConversationRowProps extends ConversationRowHandlers {
   summary: ConversationSummary;
   typingLabel: string | null;
+  speaker: Profile | null;
   previewOptions: PreviewOptions;
 }
 
 export const ConversationRow = memo(function ConversationRow({
   summary,
   typingLabel,
+  speaker,
   previewOptions,
   onOpenConversation,
   onOpenActions,
   onAction,
 }: ConversationRowProps): ReactElement {
   const { conversation } = summary;
-  const content = getRowContent(summary, typingLabel, previewOptions);
+  const speakerLabel = speaker && getSpeakerLabel(speaker);
+  const content = getRowContent(summary, typingLabel, previewOptions, speakerLabel);
   const actions = listConversationActions(summary);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {

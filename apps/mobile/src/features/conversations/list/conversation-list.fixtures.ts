@@ -1,6 +1,7 @@
 import type { ConversationSummary, LocalMessage } from '@all-one/client';
 import type { Conversation, Profile } from '@all-one/protocol';
 import { ignoreEvent } from '../../../ui/story';
+import { createVoice } from '../../voice-messages/voice.fixtures';
 import {
   ALEX,
   BOOK_CLUB,
@@ -67,8 +68,8 @@ export const TYPICAL_SUMMARIES = [
   createRow(createDirectConversation(JONAS), JONAS, 'One second', { ageMinutes: 54 }),
   createRow(createDirectConversation(PRIYA), PRIYA, null, {
     ageMinutes: DAY_MINUTES,
-    kind: 'image',
-    image: IMAGE,
+    kind: 'voice',
+    voice: createVoice(12),
   }),
   createRow({ ...BOOK_CLUB, isMuted: true }, ELENA, 'Chapter nine changed my mind about her', {
     ageMinutes: 3 * DAY_MINUTES,
@@ -119,6 +120,7 @@ export const EDGE_CASE_SUMMARIES = [
 export const LIST_VIEW_PROPS: ConversationListViewProps = {
   summaries: TYPICAL_SUMMARIES,
   typists: [],
+  speakers: [],
   previewOptions: PREVIEW_OPTIONS,
   hasFailed: false,
   connectionLabel: null,

@@ -1,4 +1,5 @@
 import type { ConversationSummary, LocalMessage, MessageStatus } from '@all-one/client';
+import Radio from 'lucide-react-native/icons/radio';
 import { hasStatusIcon, STATUS_LABELS } from '../../messages/bubble/metadata-text';
 import { getConversationTitle } from '../conversation-title';
 import { formatActivityTime } from '../preview/activity-time';
@@ -17,8 +18,12 @@ export function getRowContent(
   summary: ConversationSummary,
   typingLabel: string | null,
   options: PreviewOptions,
+  speakerLabel: string | null = null,
 ): RowContent {
-  const preview = getRowPreview(summary, typingLabel, options);
+  const preview: Preview =
+    speakerLabel === null
+      ? getRowPreview(summary, typingLabel, options)
+      : { kind: 'talking', icon: Radio, text: speakerLabel };
   return {
     title: getConversationTitle(summary.conversation, options.currentUserId),
     time: formatActivityTime(summary.lastActivityAt, options.startOfTodayMs),

@@ -39,6 +39,9 @@ export function useConversationList({
     listRef,
     rowHandlers: { onOpenConversation, onOpenActions, onAction },
     typists: useSessionValue('typingChanged', (session) => session.typing.getTypists()),
+    speakers: useSessionValue('speakersChanged', ({ pushToTalk }) =>
+      pushToTalk.speakers.getSpeakers(),
+    ),
     previewOptions: usePreviewOptions(),
     connectionLabel: useConnectionLabel(),
     phoneNumber: useCurrentUser().phoneNumber,

@@ -2,7 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
+import type { ColorName } from '../../../ui/theme';
 import type { Preview } from './preview';
+
+const COLORS: Record<Preview['kind'], ColorName> = {
+  message: 'secondaryText',
+  draft: 'secondaryText',
+  typing: 'accent',
+  talking: 'pushToTalkAccent',
+};
 
 interface PreviewLineProps {
   preview: Preview;
@@ -25,10 +33,11 @@ export function PreviewLine({ preview, children }: PreviewLineProps): ReactEleme
           {prefix}:
         </Text>
       )}
-      {icon && <Icon icon={icon} color="secondaryText" size={16} />}
+      {icon && <Icon icon={icon} color={COLORS[kind]} size={16} />}
       <Text
         variant="subhead"
-        color={kind === 'typing' ? 'accent' : 'secondaryText'}
+        color={COLORS[kind]}
+        weight={kind === 'talking' ? 'medium' : 'regular'}
         numberOfLines={1}
         directionFrom={text}
         style={styles.text}

@@ -2,6 +2,7 @@ import { findConversationProfile, type LocalMessage } from '@all-one/client';
 import type { Conversation } from '@all-one/protocol';
 import type { LucideIcon } from 'lucide-react-native';
 import ImageIcon from 'lucide-react-native/icons/image';
+import Mic from 'lucide-react-native/icons/mic';
 import Timer from 'lucide-react-native/icons/timer';
 import { getMessagePreview } from '../../messages/message-preview';
 import { getFirstName } from '../first-name';
@@ -9,7 +10,7 @@ import type { PreviewOptions } from './use-preview-options';
 
 /** The second line of a row in Chats or in its search. */
 export interface Preview {
-  kind: 'message' | 'draft' | 'typing';
+  kind: 'message' | 'draft' | 'typing' | 'talking';
   /** The sender or "Draft", without the colon. */
   prefix?: string;
   icon?: LucideIcon;
@@ -26,11 +27,16 @@ export function createMessagePreview(
     return { kind: 'message', prefix, icon: Timer, text: 'Disappearing message' };
   }
   const text = getMessagePreview(message, conversation, currentUserId);
-  return { kind: 'message', prefix, icon: message.image ? ImageIcon : undefined, text };
+  return { kind: 'message', prefix, icon: getAttachmentIcon(message), text };
 }
 
 export function formatPreview({ prefix, text }: Preview): string {
   return prefix === undefined ? text : `${prefix}: ${text}`;
+}
+
+function getAttachmentIcon({ image, voice }: LocalMessage): LucideIcon | undefined {
+  if (voice) return Mic;
+  return image ? ImageIcon : undefined;
 }
 
 function getSenderPrefix(message: LocalMessage, conversation: Conversation): string | undefined {

@@ -8,15 +8,21 @@ import { Section } from '../../../ui/Section';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { formatTtl } from '../../messages/ttl-labels';
 import { TtlSheet } from '../../messages/TtlSheet';
+import {
+  BackgroundListeningSection,
+  type BackgroundListening,
+} from '../../push-to-talk/listening/BackgroundListeningSection';
 
 export interface ConversationSettingsSectionProps {
   conversation: Conversation;
+  backgroundListening: BackgroundListening;
   onChangeTtl: (ttlSeconds: number | null) => void;
   onChangeMembership: (changes: UpdateMembershipRequest) => void;
 }
 
 export function ConversationSettingsSection({
   conversation: { defaultTtlSeconds, isMuted, isPinned },
+  backgroundListening,
   onChangeTtl,
   onChangeMembership,
 }: ConversationSettingsSectionProps): ReactElement {
@@ -53,6 +59,7 @@ export function ConversationSettingsSection({
           onChange={(isOn) => onChangeMembership({ isPinned: isOn })}
         />
       </Section>
+      <BackgroundListeningSection {...backgroundListening} isMuted={isMuted} />
       <TtlSheet
         isOpen={isTtlSheetOpen}
         title="Message lifetime"

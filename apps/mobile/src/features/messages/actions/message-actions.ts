@@ -3,7 +3,14 @@ import { getMessagePermissions, type LocalMessage } from '@all-one/client';
 const MENU_ACTIONS = ['retry', 'reply', 'forward', 'copy', 'edit', 'info', 'delete'] as const;
 
 export type MenuAction = (typeof MENU_ACTIONS)[number];
-export type MessageAction = MenuAction | 'react' | 'openImage' | 'showOriginal' | 'cancelUpload';
+export type MessageAction =
+  | MenuAction
+  | 'react'
+  | 'openImage'
+  | 'showOriginal'
+  | 'cancelUpload'
+  | 'togglePlayback'
+  | 'cyclePlaybackRate';
 
 const ACTION_LABELS: Record<MessageAction, string> = {
   retry: 'Retry',
@@ -17,6 +24,8 @@ const ACTION_LABELS: Record<MessageAction, string> = {
   openImage: 'Open photo',
   showOriginal: 'Show original message',
   cancelUpload: 'Cancel upload',
+  togglePlayback: 'Play or pause',
+  cyclePlaybackRate: 'Change playback speed',
 };
 
 export function getActionLabel(action: MessageAction, message: LocalMessage): string {

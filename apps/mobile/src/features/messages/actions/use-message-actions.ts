@@ -6,6 +6,7 @@ import { useServices } from '../../../platform/services';
 import { useErrorToast } from '../../../session/use-error-toast';
 import { useSession } from '../../../session/use-session';
 import { useToast } from '../../../ui/use-toast';
+import { usePlaybackErrorToast } from '../../voice-messages/use-playback-error-toast';
 import type { ComposerTarget } from '../composer/composer-target';
 import type { MessageHandlers } from '../message-context';
 import { findReactionEmoji, type MessageAction } from './message-actions';
@@ -26,11 +27,12 @@ export function useMessageActions(
   setComposerTarget: (target: ComposerTarget) => void,
   scrollToMessage: (messageId: string) => Promise<void>,
 ): MessageActions {
-  const { messages, userId } = useSession();
+  const { messages, voicePlayer, userId } = useSession();
   const { clipboard, haptics, links } = useServices();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const showError = useErrorToast();
+  const showPlaybackError = usePlaybackErrorToast();
   const [selection, setSelection] = useState<MessageSelection | null>(null);
 
   const handlers = useMemo((): MessageHandlers => {
@@ -49,6 +51,10 @@ export function useMessageActions(
           return messages.retryMessage(message);
         case 'cancelUpload':
           return messages.deleteMessage(message);
+        case 'togglePlayback':
+          return voicePlayer.toggleMessage(message).catch(showPlaybackError);
+        case 'cyclePlaybackRate':
+          return voicePlayer.cycleRate();
         case 'showOriginal':
           return scrollToMessage(replyToId ?? messageId);
         default:
@@ -73,6 +79,7 @@ export function useMessageActions(
     };
   }, [
     messages,
+    voicePlayer,
     userId,
     clipboard,
     haptics,
@@ -80,6 +87,7 @@ export function useMessageActions(
     navigation,
     showToast,
     showError,
+    showPlaybackError,
     setComposerTarget,
     scrollToMessage,
   ]);

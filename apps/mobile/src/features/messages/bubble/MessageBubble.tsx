@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles, useTheme } from '../../../ui/theme';
 import { getBubbleImageSize } from '../images/image-size';
 import { ImageContent } from '../images/ImageContent';
-import type { ContentProps } from '../message-context';
+import { useMessageContext, type ContentProps } from '../message-context';
 import type { MessageItem } from '../timeline/timeline-items';
 import { TtlCover } from '../TtlCover';
 import { getBubbleColors, getBubbleCorners } from './bubble-style';
@@ -43,7 +43,9 @@ export function MessageBubble({ item, maxHeight, onLongPress }: MessageBubblePro
   );
 }
 
-function MessageContent(props: ContentProps): ReactElement | null {
+function MessageContent(props: ContentProps & Pick<MessageItem, 'message'>): ReactElement | null {
+  const { VoiceContent } = useMessageContext();
+  const { voice, isUnplayed } = props.message;
   if (props.message.deletedAt !== null) return <DeletedContent {...props} />;
   switch (props.message.kind) {
     case 'text':
@@ -54,6 +56,8 @@ function MessageContent(props: ContentProps): ReactElement | null {
       );
     case 'image':
       return <ImageContent {...props} />;
+    case 'voice':
+      return voice && <VoiceContent {...props} voice={voice} isUnplayed={isUnplayed} />;
     case 'system':
       return null;
   }

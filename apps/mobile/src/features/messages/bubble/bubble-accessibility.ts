@@ -1,3 +1,4 @@
+import { getVoiceLabel } from '../../voice-messages/voice-labels';
 import {
   canReact,
   getActionLabel,
@@ -24,6 +25,8 @@ export function getBubbleLabel({ message, senderName, quote }: MessageItem): str
     quote && `Reply to ${quote.title}: ${quote.text}`,
     message.deletedAt && DELETED_MESSAGE_TEXT,
     message.image && 'Photo',
+    message.voice && getVoiceLabel(message.voice),
+    message.isUnplayed && 'Not played',
     message.body,
     message.ttlSeconds && `Disappears after ${formatTtl(message.ttlSeconds)}`,
     getTimeLabel(message),
@@ -40,6 +43,8 @@ export function listAccessibilityActions(
   if (canReact(message, canSend)) actions.unshift('react');
   if (hasOriginalMessage(quote)) actions.unshift('showOriginal');
   if (message.image) actions.unshift('openImage');
+  if (message.voice?.isOnMediaServer === false)
+    actions.unshift('togglePlayback', 'cyclePlaybackRate');
 
   const linkActions = splitTextAtLinks(message.body ?? '').flatMap(({ text, url }) =>
     url === null ? [] : [{ label: `Open ${text}`, runAction: () => onOpenLink(url) }],

@@ -1,4 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { TalkButton } from '../../push-to-talk/hold/TalkButton';
+import { TalkOverlays } from '../../push-to-talk/hold/TalkOverlays';
+import { useTalkControl } from '../../push-to-talk/hold/use-talk-control';
 import { ImageComposer } from '../images/ImageComposer';
 import { ComposerView } from './ComposerView';
 import { useComposer, type ComposerProps } from './use-composer';
@@ -7,6 +10,7 @@ import { useComposer, type ComposerProps } from './use-composer';
 export function Composer(props: ComposerProps): ReactElement {
   const { conversation, onClearTarget } = props;
   const { input, target, sendMessage } = useComposer(props);
+  const talkControl = useTalkControl(conversation, props.onSent);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
@@ -14,9 +18,11 @@ export function Composer(props: ComposerProps): ReactElement {
         {...input}
         conversation={conversation}
         target={target}
+        talkButton={<TalkButton {...talkControl} />}
         onClearTarget={onClearTarget}
         onAttach={() => setIsPickerOpen(true)}
       />
+      <TalkOverlays {...talkControl} />
       <ImageComposer
         isPickerOpen={isPickerOpen}
         defaultTtlSeconds={conversation.defaultTtlSeconds}

@@ -22,6 +22,8 @@ export interface ComposerInput {
 export interface ComposerViewProps extends ComposerInput {
   conversation: Conversation;
   target: ComposerTarget | null;
+  /** Takes the place of Send while there is no text, reply or edit. */
+  talkButton: ReactElement;
   onClearTarget: () => void;
   onAttach: () => void;
 }
@@ -66,7 +68,7 @@ export function ComposerView(props: ComposerViewProps): ReactElement {
         label="Message"
         value={text}
         leadingButton={!editedMessage && attachButton}
-        trailingButton={trailingButton}
+        trailingButton={text === '' && !target ? props.talkButton : trailingButton}
         onChangeText={props.onChangeText}
       />
     </TtlCover>

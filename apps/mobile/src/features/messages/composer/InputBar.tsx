@@ -8,6 +8,9 @@ import { getLengthError } from './message-length';
 const MAX_LINE_COUNT = 5;
 const { lineHeight } = TYPOGRAPHY.body;
 const VERTICAL_PADDING = (SIZES.touchTarget - lineHeight) / 2;
+const BAR_PADDING = 6;
+/** With one line of text at the default size. */
+export const INPUT_BAR_HEIGHT = SIZES.touchTarget + 2 * BAR_PADDING;
 
 interface InputBarProps extends Pick<TextInputProps, 'ref' | 'value' | 'onChangeText'> {
   label: string;
@@ -50,7 +53,12 @@ export function InputBar({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   error: { paddingHorizontal: SIZES.screenMargin, paddingTop: 8 },
-  bar: { flexDirection: 'row', alignItems: 'flex-end', paddingVertical: 6, paddingRight: 12 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingVertical: BAR_PADDING,
+    paddingRight: 12,
+  },
   leading: { minWidth: 12, paddingHorizontal: 4 },
   input: {
     flex: 1,

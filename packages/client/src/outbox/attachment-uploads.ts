@@ -1,6 +1,6 @@
-import { ApiError } from '@all-one/protocol';
-import { getUploadLocation } from '../files/file-locations';
-import { uploadImage } from '../files/upload-image';
+import { ApiError, type AttachmentKind } from '@all-one/protocol';
+import { getUploadLocation, getVoiceUploadId } from '../files/file-locations';
+import { uploadAttachment } from '../files/upload-attachment';
 import type { SessionContext } from '../session-context';
 
 interface ActiveUpload {
@@ -8,30 +8,32 @@ interface ActiveUpload {
   progress: number;
 }
 
-/** The uploads in progress for unsent image messages, by message id. */
-export class ImageUploads {
+/** The uploads in progress for unsent messages, by message id. */
+export class AttachmentUploads {
   private readonly uploads = new Map<string, ActiveUpload>();
 
   constructor(private readonly context: SessionContext) {}
 
-  /** Returns the uploaded fraction, or null if the image is not being uploaded. */
+  /** Returns the uploaded fraction, or null if the file is not being uploaded. */
   getProgress(messageId: string): number | null {
     return this.uploads.get(messageId)?.progress ?? null;
   }
 
   /** Returns the id of the new attachment. */
-  async uploadMessageImage(messageId: string): Promise<string> {
+  async uploadMessageFile(messageId: string, kind: AttachmentKind): Promise<string> {
     const { events, platform } = this.context;
-    const location = getUploadLocation(messageId);
+    const isVoice = kind === 'voice';
+    const location = getUploadLocation(isVoice ? getVoiceUploadId(messageId) : messageId);
     if (!(await platform.files.findFileUri(location))) {
-      throw new ApiError('invalid_image', `The image file of messageId=${messageId} is missing`);
+      const code = isVoice ? 'invalid_audio' : 'invalid_image';
+      throw new ApiError(code, `The ${kind} file of messageId=${messageId} is missing`);
     }
 
     const upload = { controller: new AbortController(), progress: 0 };
     this.uploads.set(messageId, upload);
     try {
-      const attachment = await uploadImage(this.context, location, {
-        purpose: 'message',
+      const attachment = await uploadAttachment(this.context, location, {
+        purpose: isVoice ? 'voice' : 'message',
         controller: upload.controller,
         onProgress(fraction) {
           upload.progress = fraction;

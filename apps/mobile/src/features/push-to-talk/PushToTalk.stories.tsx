@@ -1,0 +1,98 @@
+import type { HoldState } from '@all-one/client';
+import type { ComponentProps, ReactElement } from 'react';
+import { makeMutable } from 'react-native-reanimated';
+import { ignoreEvent, type Story } from '../../ui/story';
+import {
+  ALEX,
+  createProfile,
+  OMAR,
+  PRIYA,
+  TRAIL_CREW,
+} from '../conversations/conversation.fixtures';
+import { LIST_VIEW_PROPS } from '../conversations/list/conversation-list.fixtures';
+import { ConversationListView } from '../conversations/list/ConversationListView';
+import { ExampleConversation } from '../messages/ExampleConversation.fixtures';
+import { createTimelineMessages } from '../messages/message.fixtures';
+import { createSpeechLevels, createVoice } from '../voice-messages/voice.fixtures';
+import { getOutcomeHint } from './hold/hold-labels';
+import { SpeakerBannerView } from './listening/SpeakerBannerView';
+
+const MESSAGES = createTimelineMessages(TRAIL_CREW, [
+  [PRIYA, 'North path is closed at the bridge. Taking the ridge instead.'],
+  [ALEX, "We'll wait at the hut"],
+  [OMAR, null, { kind: 'voice', voice: createVoice(5) }],
+  [ALEX, null, { kind: 'voice', voice: createVoice(3), status: 'sent' }],
+  [PRIYA, 'Ten minutes out 👍'],
+]);
+const HOLD: HoldState = {
+  conversationId: TRAIL_CREW.id,
+  phase: 'live',
+  durationMs: 3100,
+  levels: createSpeechLevels(31, 1),
+  listenerCount: 3,
+};
+const BANNER_PROPS = { speaker: OMAR, isSilenced: false, onChangeSilenced: ignoreEvent };
+const LONG_NAME_PROFILE = createProfile(72, 'Maximiliana-Featherstonehaugh Montgomery');
+
+function TrailCrew(props: ComponentProps<typeof ExampleConversation>): ReactElement {
+  return (
+    <ExampleConversation
+      {...props}
+      conversation={TRAIL_CREW}
+      messages={MESSAGES}
+      header={{ onlineCount: 3 }}
+    />
+  );
+}
+
+export const Connecting: Story = () => (
+  <TrailCrew talk={{ hold: { ...HOLD, phase: 'starting', durationMs: 0, levels: [] } }} />
+);
+
+export const Holding: Story = () => <TrailCrew talk={{ hold: HOLD }} />;
+
+export const Sliding: Story = () => (
+  <TrailCrew talk={{ hold: HOLD, slideDistance: makeMutable(60) }} />
+);
+
+export const NearTimeLimit: Story = () => (
+  <TrailCrew talk={{ hold: { ...HOLD, durationMs: 56_000, levels: createSpeechLevels(560) } }} />
+);
+
+export const Offline: Story = () => <TrailCrew talk={{ hold: { ...HOLD, phase: 'local' } }} />;
+
+export const Toggled: Story = () => <TrailCrew talk={{ hold: HOLD, mode: 'toggle' }} />;
+
+export const ShortTap: Story = () => (
+  <TrailCrew talk={{ hint: getOutcomeHint('too_short', null) }} />
+);
+
+export const MicrophoneDenied: Story = () => <TrailCrew talk={{ isPermissionDialogOpen: true }} />;
+
+export const Listening: Story = () => (
+  <TrailCrew
+    talk={{ isOtherUserTalking: true }}
+    speakerBanner={<SpeakerBannerView {...BANNER_PROPS} />}
+  />
+);
+
+export const SilencedAndRefused: Story = () => (
+  <TrailCrew
+    talk={{ isOtherUserTalking: true, hint: getOutcomeHint('speaker_busy', LONG_NAME_PROFILE) }}
+    speakerBanner={<SpeakerBannerView {...BANNER_PROPS} speaker={LONG_NAME_PROFILE} isSilenced />}
+  />
+);
+
+export const ListeningElsewhere: Story = () => (
+  <>
+    <ConversationListView
+      {...LIST_VIEW_PROPS}
+      speakers={[{ conversationId: TRAIL_CREW.id, userId: OMAR.id }]}
+    />
+    <SpeakerBannerView
+      {...BANNER_PROPS}
+      link={{ label: 'Trail crew', onPress: ignoreEvent }}
+      style={{ top: 103 }}
+    />
+  </>
+);

@@ -1,0 +1,93 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { renderConversation, typeMessage } from '../../../../test/render-conversation';
+import { createMessage, MAYA } from '../../conversations/conversation.fixtures';
+import { MAYA_CONVERSATION } from '../../messages/message.fixtures';
+import { DISCARD_DISTANCE } from './talk-control';
+
+const HELLO = createMessage(MAYA_CONVERSATION, MAYA, 'Hello');
+
+/** Sends one event, because `fireGestureHandler` always completes the gesture. */
+function fireTalkGesture(handlerName: string, event = {}) {
+  return act(async () => getByGestureTestId('talk').handlers[handlerName](event));
+}
+
+async function startRecording(pressButton = () => fireTalkGesture('onBegin')) {
+  const { services } = await renderOfflineConversation();
+  await pressButton();
+  await screen.findByText('0:01');
+  services.audioRecorder.emitAudio(1000);
+  return services;
+}
+
+async function renderOfflineConversation() {
+  const result = await renderConversation([HELLO]);
+  act(() => result.services.network.setOnline(false));
+  return result;
+}
+
+function findQueuedVoiceMessage() {
+  return screen.findByRole('article', { name: /^You, Voice message.*Sending$/ });
+}
+
+it('becomes Send when there is text', async () => {
+  await renderOfflineConversation();
+
+  typeMessage('Hi');
+
+  expect(screen.queryByRole('button', { name: 'Talk' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+});
+
+it('queues a voice message on release', async () => {
+  await startRecording();
+
+  await fireTalkGesture('onFinalize', { state: State.FAILED });
+
+  expect(await findQueuedVoiceMessage()).toBeOnTheScreen();
+});
+
+it('closes the microphone when the touch is cancelled', async () => {
+  const { audioRecorder } = await startRecording();
+
+  await fireTalkGesture('onFinalize', { state: State.CANCELLED });
+
+  await waitFor(() => expect(audioRecorder.isRecording).toBe(false));
+});
+
+it('discards the recording on a slide', async () => {
+  await startRecording();
+
+  await fireTalkGesture('onUpdate', { translationX: -DISCARD_DISTANCE });
+
+  expect(await screen.findByText('Recording discarded')).toBeOnTheScreen();
+  expect(screen.queryByRole('article', { name: /Voice message/ })).toBeNull();
+});
+
+it('shows a hint after a short tap', async () => {
+  await renderOfflineConversation();
+
+  act(() => fireGestureHandler(getByGestureTestId('talk')));
+
+  expect(await screen.findByText('Hold to talk, release to send')).toBeOnTheScreen();
+});
+
+it('works as a toggle for a screen reader', async () => {
+  const activateButton = async (name: string) =>
+    fireEvent(screen.getByRole('button', { name }), 'accessibilityTap');
+  await startRecording(() => activateButton('Talk'));
+
+  await activateButton('Stop talking');
+
+  expect(await findQueuedVoiceMessage()).toBeOnTheScreen();
+});
+
+it('explains a denied microphone', async () => {
+  const { services } = await renderOfflineConversation();
+  services.audioRecorder.isAllowed = false;
+
+  await fireTalkGesture('onBegin');
+
+  expect(await screen.findByText('Microphone is turned off')).toBeOnTheScreen();
+});

@@ -1,0 +1,67 @@
+import Mic from 'lucide-react-native/icons/mic';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Icon } from '../../../ui/Icon';
+import { createThemedStyles, SIZES } from '../../../ui/theme';
+import { DISCARD_DISTANCE, type TalkControl } from './talk-control';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
+export function TalkButton(props: TalkControl): ReactElement {
+  const { hold, slideDistance, isOtherUserTalking, onStart, onEnd } = props;
+  const styles = useStyles();
+
+  // A button that has left the screen can never be released.
+  useEffect(() => () => onEnd('interrupted'), [onEnd]);
+
+  const gesture = Gesture.Pan()
+    .withTestId('talk')
+    .minDistance(0)
+    .onBegin(() => scheduleOnRN(onStart, 'press'))
+    .onUpdate(({ translationX }) => {
+      slideDistance.set(clamp(-translationX, 0, DISCARD_DISTANCE));
+      if (-translationX >= DISCARD_DISTANCE) scheduleOnRN(onEnd, 'discarded');
+    })
+    .onFinalize(({ state }) => {
+      slideDistance.set(0);
+      scheduleOnRN(onEnd, state === State.CANCELLED ? 'interrupted' : 'released');
+    });
+
+  function toggleHold(): void {
+    if (hold) onEnd('released');
+    else onStart('toggle');
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="talk-button"
+        accessible
+        role="button"
+        aria-label={hold ? 'Stop talking' : 'Talk'}
+        // VoiceOver sends the tap, and TalkBack the action.
+        onAccessibilityTap={toggleHold}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={toggleHold}
+        style={[styles.button, isOtherUserTalking && styles.busyButton]}
+      >
+        <Icon icon={Mic} color={isOtherUserTalking ? 'secondaryText' : 'onFill'} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    borderRadius: SIZES.touchTarget / 2,
+    backgroundColor: colors.accentFill,
+  },
+  busyButton: { backgroundColor: colors.inputBackground },
+}));

@@ -1,0 +1,15 @@
+import { makeMutable } from 'react-native-reanimated';
+import { ignoreEvent } from '../../../ui/story';
+import type { TalkControl } from './talk-control';
+
+export const IDLE_TALK_CONTROL: TalkControl = {
+  hold: null,
+  mode: 'press',
+  slideDistance: makeMutable(0),
+  isOtherUserTalking: false,
+  hint: null,
+  isPermissionDialogOpen: false,
+  onStart: ignoreEvent,
+  onEnd: ignoreEvent,
+  onClosePermissionDialog: ignoreEvent,
+};

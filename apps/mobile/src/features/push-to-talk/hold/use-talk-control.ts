@@ -1,0 +1,65 @@
+import { isSavedOutcome, type HoldEndReason, type HoldOutcome } from '@all-one/client';
+import type { Conversation } from '@all-one/protocol';
+import { useCallback, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { useDebouncedCallback } from 'use-debounce';
+import type { HapticEffect } from '../../../platform/haptics';
+import { useServices } from '../../../platform/services';
+import { useErrorToast } from '../../../session/use-error-toast';
+import { useSession } from '../../../session/use-session';
+import { useSessionValue } from '../../../session/use-session-value';
+import { findSpeakerProfile } from '../speaker-label';
+import { useSpeaker } from '../use-speaker';
+import { getOutcomeHint } from './hold-labels';
+import type { HoldMode, TalkControl } from './talk-control';
+import { useHoldFeedback } from './use-hold-feedback';
+
+const HINT_TIMEOUT_MS = 3000;
+const OUTCOME_EFFECTS: Partial<Record<HoldOutcome, HapticEffect>> = {
+  sent: 'success',
+  time_limit: 'success',
+  discarded: 'selection',
+  too_short: 'selection',
+};
+
+export function useTalkControl(conversation: Conversation, onSent: () => void): TalkControl {
+  const { pushToTalk } = useSession();
+  const { haptics } = useServices();
+  const showError = useErrorToast();
+  const [mode, setMode] = useState<HoldMode>('press');
+  const [hint, setHint] = useState<string | null>(null);
+  const [isPermissionDialogOpen, setIsPermissionDialogOpen] = useState(false);
+  const hideHintLater = useDebouncedCallback(() => setHint(null), HINT_TIMEOUT_MS);
+  const hold = useSessionValue('holdChanged', () => {
+    const state = pushToTalk.getHoldState();
+    return state?.conversationId === conversation.id ? state : null;
+  });
+  useHoldFeedback(hold);
+
+  function showOutcome(outcome: HoldOutcome): void {
+    const speaker = findSpeakerProfile(conversation, pushToTalk.speakers.getSpeakers());
+    haptics.playEffect(OUTCOME_EFFECTS[outcome] ?? 'error');
+    setHint(getOutcomeHint(outcome, speaker));
+    hideHintLater();
+    setIsPermissionDialogOpen(outcome === 'microphone_denied');
+    if (isSavedOutcome(outcome)) onSent();
+  }
+
+  function startHold(newMode: HoldMode): void {
+    setMode(newMode);
+    setHint(null);
+    pushToTalk.startHold(conversation).then(showOutcome, showError);
+  }
+
+  return {
+    hold,
+    mode,
+    slideDistance: useSharedValue(0),
+    isOtherUserTalking: useSpeaker(conversation) !== null,
+    hint,
+    isPermissionDialogOpen,
+    onStart: startHold,
+    onEnd: useCallback((reason: HoldEndReason) => pushToTalk.endHold(reason), [pushToTalk]),
+    onClosePermissionDialog: () => setIsPermissionDialogOpen(false),
+  };
+}

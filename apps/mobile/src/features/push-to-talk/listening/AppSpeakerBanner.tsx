@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSessionValue } from '../../../session/use-session-value';
+import { SIZES } from '../../../ui/theme';
+import { useConversation } from '../../conversations/use-conversation';
+import { useOpenConversation } from '../../conversations/use-open-conversation';
+import { SpeakerBanner } from './SpeakerBanner';
+
+/** Names the speaker who is heard from a conversation that is not on screen, and leads there. */
+export function AppSpeakerBanner(): ReactElement | null {
+  const conversationId = useSessionValue('liveAudioChanged', ({ pushToTalk: { liveAudio } }) => {
+    const selectedId = liveAudio.getSelectedConversationId();
+    return selectedId === liveAudio.getOpenConversationId() ? null : selectedId;
+  });
+  return conversationId === null ? null : <LinkedBanner conversationId={conversationId} />;
+}
+
+function LinkedBanner({ conversationId }: { conversationId: string }): ReactElement | null {
+  const { data: conversation } = useConversation(conversationId);
+  const openConversation = useOpenConversation();
+  const insets = useSafeAreaInsets();
+  if (!conversation) return null;
+  return (
+    <SpeakerBanner
+      conversation={conversation}
+      link={{
+        label: conversation.title ?? 'Open chat',
+        onPress: () => openConversation(conversationId),
+      }}
+      style={{ top: insets.top + SIZES.header }}
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import type { Profile } from '@all-one/protocol';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { IconButton } from '../../../ui/IconButton';
+import { Pressable } from '../../../ui/Pressable';
+import { Text } from '../../../ui/Text';
+import {
+  createThemedStyles,
+  DURATIONS_MS,
+  FLOATING_SHADOW,
+  MAX_BAR_FONT_SCALE,
+  RADII,
+} from '../../../ui/theme';
+import { UserAvatar } from '../../users/UserAvatar';
+import { getSpeakerLabel } from '../speaker-label';
+import { SpeakingBars } from './SpeakingBars';
+
+const ENTERING_ANIMATION = FadeInUp.duration(DURATIONS_MS.fast);
+const EXITING_ANIMATION = FadeOut.duration(DURATIONS_MS.fast);
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
+
+export interface SpeakerBannerViewProps {
+  speaker: Profile;
+  isSilenced: boolean;
+  onChangeSilenced: (isSilenced: boolean) => void;
+  /** Given while the speaker's conversation is not on screen. */
+  link?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Floats at the top of its parent, so that nothing moves when someone starts talking. */
+export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
+  const { speaker, isSilenced, link } = props;
+  const styles = useStyles();
+  const summary = (
+    <>
+      <View style={styles.ring}>
+        <UserAvatar profile={speaker} size={36} />
+      </View>
+      <View style={styles.lines}>
+        <Text {...LINE_PROPS} variant="headline" color="pushToTalkAccent">
+          {getSpeakerLabel(speaker)}
+        </Text>
+        {link && (
+          <Text
+            {...LINE_PROPS}
+            variant="footnote"
+            color="secondaryText"
+            align="left"
+            directionFrom={link.label}
+          >
+            {link.label}
+          </Text>
+        )}
+      </View>
+      {!isSilenced && <SpeakingBars />}
+    </>
+  );
+  return (
+    <Animated.View
+      role="status"
+      entering={ENTERING_ANIMATION}
+      exiting={EXITING_ANIMATION}
+      style={[styles.banner, link && styles.raised, props.style]}
+    >
+      {link ? (
+        <Pressable
+          aria-label={`${getSpeakerLabel(speaker)}, ${link.label}`}
+          onPress={() => link.onPress()}
+          style={styles.summary}
+        >
+          {summary}
+        </Pressable>
+      ) : (
+        <View style={styles.summary}>{summary}</View>
+      )}
+      <IconButton
+        icon={isSilenced ? VolumeX : Volume2}
+        label={isSilenced ? 'Listen' : 'Silence'}
+        color="pushToTalkAccent"
+        onPress={() => props.onChangeSilenced(!isSilenced)}
+      />
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: {
+    position: 'absolute',
+    top: 8,
+    left: 12,
+    right: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: 2,
+    borderRadius: RADII.card,
+    backgroundColor: colors.pushToTalkTint,
+  },
+  raised: { boxShadow: FLOATING_SHADOW },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 6,
+    paddingLeft: 8,
+  },
+  ring: { padding: 2, borderWidth: 2, borderRadius: 22, borderColor: colors.pushToTalkAccent },
+  lines: { flex: 1 },
+}));

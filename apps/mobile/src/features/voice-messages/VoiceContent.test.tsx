@@ -1,0 +1,86 @@
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createErrorResponse, mockRoute } from '../../../test/fake-api';
+import { pressButton } from '../../../test/press-button';
+import { findBubble, renderConversation } from '../../../test/render-conversation';
+import { createMessage, MAYA } from '../conversations/conversation.fixtures';
+import { MAYA_CONVERSATION } from '../messages/message.fixtures';
+
+const LABEL = 'Voice message · 0:12';
+const HELLO = createMessage(MAYA_CONVERSATION, MAYA, 'Hello');
+const VOICE_MESSAGE = createMessage(MAYA_CONVERSATION, MAYA, null, {
+  sequence: 2,
+  kind: 'voice',
+  attachment: {
+    id: 'a0000000-0000-4000-8000-000000000001',
+    durationMs: 12_000,
+    waveform: [20, 100],
+  },
+});
+
+async function playMessage() {
+  const { services } = await renderConversation([VOICE_MESSAGE]);
+  await pressButton('Play');
+  await waitFor(() => expect(services.audioPlayer.playbacks).toHaveLength(1));
+  return services.audioPlayer;
+}
+
+it('is marked as not played until a screen reader plays it', async () => {
+  await renderConversation([VOICE_MESSAGE]);
+  const bubble = await findBubble(`${LABEL}, Not played`);
+
+  fireEvent(bubble, 'accessibilityAction', { nativeEvent: { actionName: 'Play or pause' } });
+
+  await waitFor(() => expect(bubble).not.toHaveAccessibleName(/Not played/));
+});
+
+it('changes the speed', async () => {
+  const audioPlayer = await playMessage();
+
+  await pressButton('Playback speed 1×');
+
+  expect(audioPlayer.playbacks).toMatchObject([{ rate: 1.5 }]);
+});
+
+it('seeks to a tapped position of the waveform', async () => {
+  const audioPlayer = await playMessage();
+  await fireEventAsync(screen.getByTestId('seek-bar'), 'layout', {
+    nativeEvent: { layout: { width: 180 } },
+  });
+
+  act(() => fireGestureHandler(getByGestureTestId('seek'), [{ x: 45 }]));
+
+  await waitFor(() => expect(audioPlayer.playbacks).toMatchObject([{ positionMs: 3000 }]));
+});
+
+it('stops when the chat is closed, and is previewed in Chats', async () => {
+  const audioPlayer = await playMessage();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText(LABEL)).toBeOnTheScreen();
+  expect(audioPlayer.playbacks).toEqual([]);
+});
+
+it('offers a retry after a failed download', async () => {
+  const { receiveMessage, services } = await renderConversation([HELLO]);
+  mockRoute('GET /v1/attachments/:id', () => createErrorResponse('internal_error'));
+  receiveMessage(VOICE_MESSAGE);
+  await pressButton('Play');
+  await screen.findByText("Couldn't load");
+  mockRoute('GET /v1/attachments/:id', () => new Response('audio bytes'));
+
+  await pressButton('Retry download');
+
+  await waitFor(() => expect(services.audioPlayer.playbacks).toHaveLength(1));
+});
+
+it('refuses to play during a call', async () => {
+  const { services } = await renderConversation([VOICE_MESSAGE]);
+  services.audioSession.claimAudio('call', jest.fn());
+
+  await pressButton('Play');
+
+  expect(await screen.findByText("Voice messages can't play during a call.")).toBeOnTheScreen();
+  expect(services.audioPlayer.playbacks).toEqual([]);
+});

@@ -1,0 +1,31 @@
+import { useEffect, type ReactElement } from 'react';
+import { logUnexpectedError } from '../../session/log-unexpected-error';
+import { useSession } from '../../session/use-session';
+import { useSessionValue } from '../../session/use-session-value';
+import { useMessageContext, type VoiceContentProps } from '../messages/message-context';
+import { usePlaybackErrorToast } from './use-playback-error-toast';
+import { VoiceContentView } from './VoiceContentView';
+
+export function VoiceContent(props: VoiceContentProps): ReactElement {
+  const { message } = props;
+  const { attachmentId } = props.voice;
+  const { files, voicePlayer } = useSession();
+  const { onAction } = useMessageContext();
+  const showError = usePlaybackErrorToast();
+  const playback = useSessionValue('playbackChanged', () => voicePlayer.getState(message.id));
+
+  // Downloading ahead makes Play instant, and possible offline. Play repeats a failed download.
+  useEffect(() => {
+    if (attachmentId) files.getVoiceAttachmentUri(attachmentId).catch(logUnexpectedError);
+  }, [files, attachmentId]);
+
+  return (
+    <VoiceContentView
+      {...props}
+      playback={playback}
+      onToggle={() => onAction('togglePlayback', message)}
+      onSeek={(positionMs) => void voicePlayer.seekMessage(message, positionMs).catch(showError)}
+      onCycleRate={() => onAction('cyclePlaybackRate', message)}
+    />
+  );
+}
