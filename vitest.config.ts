@@ -2,7 +2,10 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{apps/server,packages/*}/src/**/*.test.ts', 'test/integration/**/*.test.ts'],
+    include: [
+      '{apps/media-server,apps/server,packages/*}/src/**/*.test.ts',
+      'test/integration/**/*.test.ts',
+    ],
     globalSetup: 'test/support/check-prerequisites.ts',
     testTimeout: 30_000,
     hookTimeout: 30_000,

@@ -65,15 +65,12 @@ class LoopbackAudioPeer implements AudioPeer {
   setMicrophone(microphone: MicrophoneTrack | null): Promise<void> {
     clearInterval(this.sendTimer);
     if (microphone && !this.isClosed) {
-      let nextFrameTimeMs = performance.now();
+      let nextFrameTimeMs = performance.now() + FRAME_DURATION_MS;
       // Timers run late, so each turn sends every frame that is due.
       this.sendTimer = setInterval(() => {
-        for (
-          ;
-          nextFrameTimeMs + FRAME_DURATION_MS <= performance.now();
-          nextFrameTimeMs += FRAME_DURATION_MS
-        ) {
+        while (nextFrameTimeMs <= performance.now()) {
           this.sendFrame(microphone);
+          nextFrameTimeMs += FRAME_DURATION_MS;
         }
       }, FRAME_DURATION_MS / 4);
     }
@@ -101,7 +98,8 @@ class LoopbackAudioPeer implements AudioPeer {
     media.addOpusCodec(CODEC.opusPayloadType);
     if (trackIndex === 0) media.addSSRC(this.ssrc, 'microphone');
     const track = this.connection.addTrack(media);
-    track.onClosed(() => undefined);
+    // As in the media server's AudioTrack, the callback keeps the track alive until it is closed.
+    track.onClosed(() => track.close());
     track.onMessage((buffer) => {
       const packet = parseAudioPacket(buffer, CODEC);
       if (packet && this.direction.includes('recv')) this.device.playPacket(packet, trackIndex);

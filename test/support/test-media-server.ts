@@ -5,18 +5,25 @@ import { type Config, environmentSchema } from '@all-one/media-server/config';
 import { startMediaServer } from '@all-one/media-server/start-media-server';
 import { createLogger } from '@all-one/node-service';
 import getPort from 'get-port';
+import { findFreeUdpPort } from '../../dev/find-free-udp-port';
 import type { TestServer } from './test-server';
 
-/** Starts the real media server on loopback, registered with `server`. Stop it before `server`. */
-export async function startTestMediaServer(server: TestServer, overrides: Partial<Config> = {}) {
+export async function createTestMediaConfig(server: TestServer, overrides: Partial<Config> = {}) {
   const port = await getPort({ host: '127.0.0.1' });
-  const config = environmentSchema.parse({
+  return environmentSchema.parse({
     MEDIA_SECRET: server.config.MEDIA_SECRET,
     SERVER_URL: server.url,
     MEDIA_PUBLIC_URL: `ws://127.0.0.1:${port}`,
     MEDIA_PORT: port,
     MEDIA_UDP_HOST: '127.0.0.1',
-    MEDIA_UDP_PORT: port,
+    MEDIA_UDP_PORT: await findFreeUdpPort(),
+    ...overrides,
+  });
+}
+
+/** Starts the real media server on loopback, registered with `server`. Stop it before `server`. */
+export async function startTestMediaServer(server: TestServer, overrides: Partial<Config> = {}) {
+  const config = await createTestMediaConfig(server, {
     SPOOL_DIRECTORY: await mkdtemp(join(tmpdir(), 'all-one-spool-')),
     ...overrides,
   });

@@ -15,6 +15,10 @@ export interface MediaServerClaims {
   url: string;
 }
 
+/** The answer to a heartbeat. The id changes if the media server timed out and lost its rooms. */
+export const mediaServerRegistrationSchema = z.object({ registrationId: idSchema });
+export type MediaServerRegistration = z.infer<typeof mediaServerRegistrationSchema>;
+
 export const roomDescriptorSchema = z.object({
   id: idSchema,
   mode: roomModeSchema,
@@ -50,7 +54,10 @@ export const roomGrantSchema = z.object({
 export type RoomGrant = z.infer<typeof roomGrantSchema>;
 
 /** The answer to a report. The media server removes every reported participant without a grant. */
-export const roomGrantListSchema = z.object({ grants: z.array(roomGrantSchema) });
+export const roomGrantListSchema = z.object({
+  /** Null if the room belongs to another media server. */
+  grants: z.array(roomGrantSchema).nullable(),
+});
 
 /** Sent on the control socket. The media server reports each room that has one of these users. */
 export const accessChangeSchema = z.object({ userIds: z.array(idSchema) });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { recordMediaServerHeartbeat } from '@all-one/server/features/rooms/media-server-repository';
 import { createDirectConversation, createGroup } from '@all-one/test-support/test-conversations';
 import { sendImage } from '@all-one/test-support/test-images';
 import type { TestServer } from '@all-one/test-support/test-server';
@@ -12,6 +14,9 @@ export async function createPrivateResources(server: TestServer) {
   const { owner, member, conversationId } = await createGroup(server);
   const message = await sendImage(owner, conversationId);
   const { devices } = await owner.callApi('GET', '/v1/devices');
+  const mediaServer = { mediaServerId: randomUUID(), url: 'ws://127.0.0.1' };
+  await recordMediaServerHeartbeat(server.context.database, mediaServer);
+  const { callId } = await owner.callApi('POST', `/v1/conversations/${conversationId}/calls`);
   const { sender: outsider, conversationId: outsiderConversationId } =
     await createDirectConversation(server);
   return {
@@ -19,6 +24,7 @@ export async function createPrivateResources(server: TestServer) {
     outsider,
     outsiderConversationId,
     conversationId,
+    callId,
     userId: member.id,
     messageId: message.id,
     attachmentId: message.attachment.id,

@@ -18,6 +18,15 @@ export const PUBLIC_ROUTES = [
   'POST /v1/auth/revocations',
 ];
 
+/** The routes that take a media server's token. */
+export const INTERNAL_ROUTES = [
+  'PUT /internal/media-server',
+  'DELETE /internal/media-server',
+  'GET /internal/control-socket',
+  'POST /internal/room-reports',
+  'POST /internal/recordings',
+];
+
 export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'POST /v1/attachments': { outsiderStatus: 200, createBody: () => drawImage().toBuffer() },
   'GET /v1/attachments/:attachmentId': { outsiderStatus: 404 },
@@ -79,4 +88,17 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'GET /v1/conversations/:conversationId/messages': { outsiderStatus: 404 },
   'DELETE /v1/conversations/:conversationId/messages': { outsiderStatus: 404 },
   'GET /v1/conversations/:conversationId/messages/:messageId': { outsiderStatus: 404 },
+
+  'POST /v1/conversations/:conversationId/calls': { outsiderStatus: 404 },
+  'GET /v1/calls': { outsiderStatus: 200 },
+  'GET /v1/calls/:callId': { outsiderStatus: 404 },
+  'POST /v1/calls/:callId/join': { outsiderStatus: 404 },
+  'POST /v1/calls/:callId/leave': { outsiderStatus: 404, createBody: () => ({}) },
+  'POST /v1/calls/:callId/invitations': {
+    outsiderStatus: 404,
+    createBody: ({ outsider }) => ({ userId: outsider.id }),
+  },
+
+  'POST /v1/conversations/:conversationId/room': { outsiderStatus: 404 },
+  'GET /v1/speakers': { outsiderStatus: 200 },
 };

@@ -3,7 +3,7 @@ import { startTestServer } from '@all-one/test-support/test-server';
 import { createTestUser } from '@all-one/test-support/test-user';
 import { afterAll, expect, it } from 'vitest';
 import { createPrivateResources, type PrivateResources } from './private-resources';
-import { AUTHENTICATED_ROUTES, PUBLIC_ROUTES } from './route-table';
+import { AUTHENTICATED_ROUTES, INTERNAL_ROUTES, PUBLIC_ROUTES } from './route-table';
 
 const ROUTES = Object.keys(AUTHENTICATED_ROUTES);
 
@@ -27,11 +27,19 @@ it('has a table entry for every route', () => {
   // Fastify adds a HEAD route, with the same hooks and handler, for each GET route.
   const actual = registeredRoutes.filter((route) => !route.startsWith('HEAD '));
 
-  expect(actual.sort()).toEqual([...PUBLIC_ROUTES, ...ROUTES].sort());
+  expect(actual.sort()).toEqual([...PUBLIC_ROUTES, ...INTERNAL_ROUTES, ...ROUTES].sort());
 });
 
 it.each(ROUTES)('refuses %s to a signed-out caller', async (route) => {
   const response = await requestRoute(route, sharedResources);
+
+  expect(response).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
+});
+
+it.each(INTERNAL_ROUTES)("refuses %s to a user's access token", async (route) => {
+  const [method, path] = route.split(' ');
+
+  const response = await sharedResources.owner.sendRequest(method, path);
 
   expect(response).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
 });

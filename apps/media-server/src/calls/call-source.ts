@@ -2,9 +2,9 @@ import type { AudioPacket } from '../webrtc/audio-packet';
 
 const SPEECH_THRESHOLD_DECIBELS = -45;
 /** Bridges the pauses between words, so that the speaking indicator does not flicker. */
-const SPEECH_HOLD_MS = 600;
+export const SPEECH_HOLD_MS = 600;
 /** A client sends packets also while it is silent or muted, so a gap means a network problem. */
-const INTERRUPTION_TIMEOUT_MS = 1500;
+export const INTERRUPTION_TIMEOUT_MS = 1500;
 
 /** The state of one call participant's microphone. */
 export class CallSource {

@@ -35,7 +35,8 @@ export class ListenerStream {
     // The speaker's other devices stay silent: beside the speaker they would cause feedback.
     if (listener.userId === speaker.userId) return;
     const sendPacket = (): void => {
-      if (listener.canReceiveFrom(speaker)) listener.sendPacket(0, transmission.sourceKey, packet);
+      if (transmission.isDiscarded || !listener.canReceiveFrom(speaker)) return;
+      listener.sendPacket(0, transmission.sourceKey, packet);
     };
     if (this.delayMs === 0) return sendPacket();
 

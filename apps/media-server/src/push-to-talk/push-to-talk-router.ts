@@ -69,10 +69,9 @@ export class PushToTalkRouter implements AudioRouter {
       messageId,
       ttlSeconds,
     });
-    this.transmission = new Transmission(speaker, messageId, recording, () => {
-      this.transmission = null;
-      this.onSpeakerChange();
-    });
+    this.transmission = new Transmission(speaker, messageId, recording, (transmission) =>
+      this.handleTransmissionEnd(transmission),
+    );
     for (const stream of this.streams.values()) stream.startTransmission(this.transmission);
     speaker.sendFrame({ type: 'transmission.granted', messageId });
     this.onSpeakerChange();
@@ -83,5 +82,11 @@ export class PushToTalkRouter implements AudioRouter {
     if (transmission?.speaker !== speaker || transmission.messageId !== messageId) return;
     if (isDiscarded) transmission.end('discarded');
     else transmission.release();
+  }
+
+  private handleTransmissionEnd({ recording, isDiscarded, packets }: Transmission): void {
+    this.spool.finishRecording(recording, !isDiscarded && packets.length > 0);
+    this.transmission = null;
+    this.onSpeakerChange();
   }
 }

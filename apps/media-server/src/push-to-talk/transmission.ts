@@ -1,7 +1,7 @@
 import { MAX_TRANSMISSION_DURATION_MS, type TransmissionEndReason } from '@all-one/protocol';
 import type { Participant } from '../rooms/participant';
 import type { AudioPacket } from '../webrtc/audio-packet';
-import type { Recording } from './recording-spool';
+import type { Recording } from './recording';
 
 /** The speaker lock is freed after this long without a packet. ICE would take 30 s to notice. */
 export const SPEAKER_TIMEOUT_MS = 2500;
@@ -22,6 +22,7 @@ export class Transmission {
   /** Identifies the transmission to receiving tracks, without keeping its packets in memory. */
   readonly sourceKey = {};
   isReleased = false;
+  isDiscarded = false;
   private payloadBytes = 0;
   private readonly speakerTimer = setTimeout(
     () => this.end(this.isReleased ? 'released' : 'speaker_lost'),
@@ -36,8 +37,8 @@ export class Transmission {
   constructor(
     readonly speaker: Participant,
     readonly messageId: string,
-    private readonly recording: Recording,
-    private readonly onEnd: () => void,
+    readonly recording: Recording,
+    private readonly onEnd: (transmission: Transmission) => void,
   ) {}
 
   /** Records the packet. Returns null, and ends the transmission, if it is past the size limit. */
@@ -60,10 +61,11 @@ export class Transmission {
   }
 
   end(reason: TransmissionEndReason): void {
-    for (const timer of [this.speakerTimer, this.limitTimer, this.releaseTimer])
-      clearTimeout(timer);
-    this.recording.close(reason !== 'discarded' && this.packets.length > 0);
+    clearTimeout(this.speakerTimer);
+    clearTimeout(this.limitTimer);
+    clearTimeout(this.releaseTimer);
+    this.isDiscarded = reason === 'discarded';
     this.speaker.sendFrame({ type: 'transmission.ended', messageId: this.messageId, reason });
-    this.onEnd();
+    this.onEnd(this);
   }
 }

@@ -1,6 +1,6 @@
 import { coalesceRuns } from '@all-one/common';
 import type { Logger } from '@all-one/node-service';
-import { ApiError, type RoomDescriptor } from '@all-one/protocol';
+import { ApiError, type RoomDescriptor, type RoomGrant } from '@all-one/protocol';
 import { CallRouter } from '../calls/call-router';
 import { PushToTalkRouter } from '../push-to-talk/push-to-talk-router';
 import type { RecordingSpool } from '../push-to-talk/recording-spool';
@@ -91,18 +91,25 @@ export class Room {
         throw error;
       });
 
+    this.applyGrants(participants, grants);
+    if (participants.length === 0 && this.participants === participants) this.onEmpty();
+  });
+
+  private applyGrants(participants: Participant[], grants: RoomGrant[] | null): void {
     for (const participant of participants) {
       participant.grant =
-        grants.find((grant) => grant.participantId === participant.participantId) ?? null;
+        grants?.find((grant) => grant.participantId === participant.participantId) ?? null;
     }
+    const roomId = this.descriptor.id;
     for (const participant of participants.filter(({ grant }) => grant === null)) {
       participant.disconnect(
-        new ApiError('forbidden', `The participant has no access to roomId=${this.descriptor.id}`),
+        grants
+          ? new ApiError('forbidden', `The participant has no access to roomId=${roomId}`)
+          : new ApiError('media_unavailable', `roomId=${roomId} has moved to another media server`),
       );
     }
     this.broadcastParticipants();
-    if (participants.length === 0 && this.participants === participants) this.onEmpty();
-  });
+  }
 
   private broadcastParticipants(): void {
     const entries = this.participants

@@ -11,15 +11,16 @@ import {
 } from '@all-one/protocol';
 import type { WebSocket } from 'ws';
 import type { Config } from '../config';
+import type { AudioPacket } from '../webrtc/audio-packet';
+import { parseOffer } from '../webrtc/offer';
 import { PeerTransport } from '../webrtc/peer-transport';
-import { parseOffer } from '../webrtc/sdp';
 import { Participant, sendFrame } from './participant';
 import type { Room } from './room';
 import type { RoomRegistry } from './room-registry';
 
 const MAX_MISSED_PONG_COUNT = 3;
 // Per heartbeat interval. A client sends a few commands, and 50 or 100 packets a second.
-const MAX_COMMAND_COUNT = 100;
+export const MAX_COMMAND_COUNT = 100;
 const MAX_PACKET_COUNT = 1000;
 
 export interface SignallingDependencies {
@@ -63,16 +64,16 @@ export class SignallingSession {
 
   private async joinRoom(text: string): Promise<void> {
     const frame = parseJson(joinRoomFrameSchema, text);
-    if (!frame)
-      throw new ApiError(
-        'invalid_request',
-        'The first frame must have type=join, token and offerSdp',
-      );
+    if (!frame) throw new ApiError('invalid_request', 'Expected type=join, token and offerSdp');
     const claims = await this.dependencies.verifyRoomToken(frame.token);
     const offer = parseOffer(frame.offerSdp, TRACK_COUNT_BY_ROOM_MODE[claims.room.mode]);
     if (this.isClosed) return;
 
-    this.transport = new PeerTransport(this.dependencies.config);
+    this.transport = new PeerTransport(this.dependencies.config, {
+      onConnect: () => this.handleConnect(),
+      onPacket: (packet) => this.handlePacket(packet),
+      onDisconnect: () => this.close(),
+    });
     const room = this.dependencies.rooms.findOrCreateRoom(claims.room);
     const participant = new Participant(claims, this.socket, this.transport, (error) =>
       this.close(error),
@@ -81,37 +82,28 @@ export class SignallingSession {
     await room.admitParticipant(participant);
     if (this.isClosed) return;
 
-    const answerSdp = await this.transport.acceptOffer(offer, {
-      onConnect: () => {
-        clearTimeout(this.connectTimer);
-        if (!this.isClosed) room.connectParticipant(participant);
-      },
-      onPacket: (packet) => {
-        if (participant.isConnected && ++this.packetCount <= MAX_PACKET_COUNT)
-          room.router.handlePacket(participant, packet);
-      },
-      onDisconnect: () => this.close(),
-    });
-    participant.sendFrame({ type: 'answer', answerSdp });
+    participant.sendFrame({ type: 'answer', answerSdp: await this.transport.acceptOffer(offer) });
+  }
+
+  private handleConnect(): void {
+    clearTimeout(this.connectTimer);
+    if (!this.isClosed) this.membership?.room.connectParticipant(this.membership.participant);
+  }
+
+  private handlePacket(packet: AudioPacket): void {
+    if (!this.membership?.participant.isConnected || ++this.packetCount > MAX_PACKET_COUNT) return;
+    this.membership.room.router.handlePacket(this.membership.participant, packet);
   }
 
   private handleCommand(text: string): void {
     const command = parseJson(roomCommandSchema, text);
     if (!command || !this.membership?.participant.isConnected) {
-      return this.close(
-        new ApiError(
-          'invalid_request',
-          'Expected a room command, after the first participants frame',
-        ),
-      );
+      const message = 'Expected a room command, after the first participants frame';
+      return this.close(new ApiError('invalid_request', message));
     }
     if (++this.commandCount > MAX_COMMAND_COUNT) {
-      return this.close(
-        new ApiError(
-          'rate_limited',
-          `The limit is ${MAX_COMMAND_COUNT} commands in ${ROOM_HEARTBEAT_INTERVAL_MS} ms`,
-        ),
-      );
+      const message = `The limit is ${MAX_COMMAND_COUNT} commands in ${ROOM_HEARTBEAT_INTERVAL_MS} ms`;
+      return this.close(new ApiError('rate_limited', message));
     }
     this.membership.room.router.handleCommand(this.membership.participant, command);
   }

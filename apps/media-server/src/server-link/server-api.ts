@@ -2,6 +2,7 @@ import type { KeyObject } from 'node:crypto';
 import { signToken } from '@all-one/node-service';
 import {
   type MediaServerClaims,
+  mediaServerRegistrationSchema,
   MINUTE_MS,
   type RoomGrant,
   roomGrantListSchema,
@@ -29,8 +30,14 @@ export class ServerApi {
     return { authorization: `Bearer ${await signToken(this.claims, this.tokenKey, expiresAt)}` };
   }
 
-  async sendHeartbeat(): Promise<void> {
-    await this.sendRequest('PUT', '/internal/media-server');
+  async checkHealth(): Promise<void> {
+    await this.sendRequest('GET', '/health');
+  }
+
+  /** Returns the `registrationId`. */
+  async sendHeartbeat(): Promise<string> {
+    const text = await this.sendRequest('PUT', '/internal/media-server');
+    return mediaServerRegistrationSchema.parse(JSON.parse(text)).registrationId;
   }
 
   /** Makes the server assign this process's rooms to another. */
@@ -38,7 +45,8 @@ export class ServerApi {
     await this.sendRequest('DELETE', '/internal/media-server');
   }
 
-  async reportRoom(report: RoomReport): Promise<RoomGrant[]> {
+  /** Returns null if the room belongs to another media server. */
+  async reportRoom(report: RoomReport): Promise<RoomGrant[] | null> {
     const body = new Blob([JSON.stringify(report)], { type: 'application/json' });
     const text = await this.sendRequest('POST', '/internal/room-reports', body);
     return roomGrantListSchema.parse(JSON.parse(text)).grants;

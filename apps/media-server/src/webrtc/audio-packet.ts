@@ -1,5 +1,5 @@
 import { deserializeAudioLevelIndication, RtpHeader, RtpPacket } from 'werift-rtp';
-import type { Offer } from './sdp';
+import type { Offer } from './offer';
 
 /** One Opus packet, with the RTP header fields that forwarding needs. */
 export interface AudioPacket {

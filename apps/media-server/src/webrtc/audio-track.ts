@@ -8,10 +8,9 @@ import {
 } from 'node-datachannel';
 import { RTP_EXTENSION_URI } from 'werift-rtp';
 import { type AudioPacket, parseAudioPacket, serializeAudioPacket } from './audio-packet';
+import { type Offer, OPUS_CLOCK_RATE_HZ } from './offer';
 import { PacketRewriter } from './packet-rewriter';
-import type { Offer } from './sdp';
 
-const OPUS_CLOCK_RATE_HZ = 48_000;
 const OPUS_FORMAT_PARAMETERS = 'minptime=10;useinbandfec=1';
 
 export interface AudioTrackOptions {
@@ -50,8 +49,9 @@ export class AudioTrack {
     if (onPacket) reporter.addToChain(new RtcpReceivingSession());
     this.track.setMediaHandler(reporter);
 
-    // node-datachannel frees a track only from this callback.
-    this.track.onClosed(() => undefined);
+    // node-datachannel unregisters a track only after this callback. The reference to `this` keeps
+    // the track from being garbage-collected earlier, which would leave a dangling pointer.
+    this.track.onClosed(() => this.close());
     this.track.onMessage((buffer) => {
       const packet = onPacket && parseAudioPacket(buffer, offer);
       if (packet) onPacket(packet);

@@ -3,9 +3,12 @@ import type { AudioPacket } from './audio-packet';
 
 export const FRAME_DURATION_MS = 20;
 export const FRAME_SAMPLE_COUNT = 960;
+/** A packet arrives at most this long after a later one. */
+const MAX_REORDERING_MS = 5000;
 
 interface SourceMapping {
   sourceKey: object;
+  startTimeMs: number;
   firstTimestamp: number;
   sequenceOffset: number;
   timestampOffset: number;
@@ -34,9 +37,11 @@ export class PacketRewriter {
     const previousMapping = this.mapping;
     if (this.mapping?.sourceKey !== sourceKey)
       this.mapping = this.createMapping(sourceKey, packet, timeMs);
-    const { firstTimestamp, sequenceOffset, timestampOffset } = this.mapping;
+    const { startTimeMs, firstTimestamp, sequenceOffset, timestampOffset } = this.mapping;
     // A packet from before the mapping would reuse a sequence number of the previous source.
-    if (isEarlierTimestamp(packet.timestamp, firstTimestamp)) return null;
+    // The check is limited in time, because the comparison wraps around after 12 hours.
+    const isNewMapping = timeMs - startTimeMs < MAX_REORDERING_MS;
+    if (isNewMapping && isEarlierTimestamp(packet.timestamp, firstTimestamp)) return null;
 
     const sequenceNumber = (packet.sequenceNumber + sequenceOffset) & 0xffff;
     const timestamp = (packet.timestamp + timestampOffset) >>> 0;
@@ -54,6 +59,7 @@ export class PacketRewriter {
     );
     return {
       sourceKey,
+      startTimeMs: timeMs,
       firstTimestamp: packet.timestamp,
       sequenceOffset: this.latest.sequenceNumber + 1 - packet.sequenceNumber,
       timestampOffset:

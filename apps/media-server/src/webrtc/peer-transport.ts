@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { ApiError } from '@all-one/protocol';
 import { PeerConnection } from 'node-datachannel';
 import type { Config } from '../config';
+import { announceAddress } from './announce-address';
 import type { AudioPacket } from './audio-packet';
 import { AudioTrack } from './audio-track';
-import { announceAddress, type Offer } from './sdp';
+import { type Offer, serializeOffer } from './offer';
 
 const FINAL_STATES = ['disconnected', 'failed', 'closed'];
 
@@ -19,7 +19,10 @@ export class PeerTransport {
   private readonly connection: PeerConnection;
   private readonly tracks: AudioTrack[] = [];
 
-  constructor(private readonly config: Config) {
+  constructor(
+    private readonly config: Config,
+    private readonly listeners: TransportListeners,
+  ) {
     this.connection = new PeerConnection('participant', {
       iceServers: [],
       bindAddress: config.MEDIA_UDP_HOST,
@@ -28,26 +31,23 @@ export class PeerTransport {
       portRangeEnd: config.MEDIA_UDP_PORT,
       disableAutoNegotiation: true,
     });
+    // node-datachannel frees a connection only if it has this callback, so it is set at once.
+    this.connection.onStateChange((state) => {
+      if (FINAL_STATES.includes(state)) listeners.onDisconnect();
+    });
   }
 
   /** Returns the answer's SDP, with all candidates. */
-  async acceptOffer(offer: Offer, listeners: TransportListeners): Promise<string> {
+  async acceptOffer(offer: Offer): Promise<string> {
     const { connection, config } = this;
-    connection.onStateChange((state) => {
-      if (FINAL_STATES.includes(state)) listeners.onDisconnect();
-    });
     const gatheringComplete = new Promise<void>((resolve) => {
       connection.onGatheringStateChange((state) => {
         if (state === 'complete') resolve();
       });
     });
 
-    try {
-      this.addTracks(offer, listeners);
-      connection.setRemoteDescription(offer.sdp, 'offer');
-    } catch (error) {
-      throw new ApiError('invalid_request', `offerSdp was refused: ${String(error)}`);
-    }
+    this.addTracks(offer);
+    connection.setRemoteDescription(serializeOffer(offer), 'offer');
     connection.setLocalDescription('answer');
     await gatheringComplete;
 
@@ -66,7 +66,8 @@ export class PeerTransport {
     this.connection.close();
   }
 
-  private addTracks(offer: Offer, { onConnect, onPacket }: TransportListeners): void {
+  private addTracks(offer: Offer): void {
+    const { onConnect, onPacket } = this.listeners;
     const firstSsrc = randomInt(1, 2 ** 31);
     for (const [index, mid] of offer.mids.entries()) {
       const options = {

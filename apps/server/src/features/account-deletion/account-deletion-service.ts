@@ -3,6 +3,7 @@ import { addJob } from '../../infrastructure/jobs';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { releaseAttachments } from '../attachments/attachment-references';
 import { revokeAllDevices } from '../auth/device-service';
+import { eraseUserCalls } from '../calls/erase-user-calls';
 import { leaveConversation } from '../conversations/remove-member';
 import { findMembership, lockConversation } from '../memberships/membership-access';
 import { publishConversationChange } from '../memberships/membership-repository';
@@ -63,6 +64,7 @@ export async function deleteAccountContent(
   for (const conversationId of await listPastAndPresentConversationIds(database, userId)) {
     await database.transaction().execute(async (transaction) => {
       await lockConversation(transaction, conversationId);
+      await eraseUserCalls(transaction, conversationId, userId, clock.now());
       await eraseUserMessages(transaction, conversationId, userId, clock.now());
       await publishConversationChange(transaction, conversationId);
       const membership = await findMembership(transaction, conversationId, userId);

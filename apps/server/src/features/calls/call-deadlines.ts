@@ -1,67 +1,82 @@
 import { CALL_RECONNECT_TIMEOUT_MS } from '@all-one/protocol';
 import { sql } from 'kysely';
 import { addMilliseconds } from '../../infrastructure/clock';
-import type { Database } from '../../infrastructure/database/database';
+import type { Database, Transaction } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { buildBlockCondition } from '../contacts/block-service';
 import { lockConversation } from '../memberships/membership-access';
 import { advanceCall, endParticipation } from './advance-call';
-import { findActiveCall, type ParticipantRow } from './call-repository';
+import { findActiveCall, type ParticipantRow, updateParticipant } from './call-repository';
 
 export const CALL_DEADLINE_INTERVAL_MS = 500;
 
-/** Lists active participants who are past their deadline, signed out, removed or newly blocked. */
-async function listOverdueParticipants(
+interface StaleParticipant extends ParticipantRow {
+  conversationId: string;
+  /** Past the deadline, signed out, removed or newly blocked. Otherwise only without a room. */
+  mustLeave: boolean;
+}
+
+/** Lists the active participants who must leave, or whose media server has stopped. */
+async function listStaleParticipants(
   database: Database,
   now: Date,
   callId: string | null = null,
-): Promise<(ParticipantRow & { conversationId: string })[]> {
-  const { rows } = await sql<ParticipantRow & { conversationId: string }>`
-    SELECT participant.*, conversation_id
+): Promise<StaleParticipant[]> {
+  const { rows } = await sql<StaleParticipant>`
+    SELECT participant.*, conversation_id, must_leave
     FROM calls
     JOIN conversations ON conversations.id = conversation_id
     JOIN call_participants AS participant ON call_id = calls.id
+    CROSS JOIN LATERAL (
+      SELECT (deadline_at <= ${now}) IS TRUE
+        OR (participant.state = 'joined' AND device_id IS NULL)
+        OR NOT EXISTS (
+          SELECT FROM memberships
+          WHERE conversation_id = calls.conversation_id AND user_id = participant.user_id
+        )
+        OR (
+          NOT is_hidden AND (type = 'direct' OR participant.state = 'ringing')
+          AND ${buildBlockCondition(sql`user_id`, sql`inviter_id`)}
+        ) AS must_leave
+    ) AS checks
     WHERE ended_at IS NULL AND calls.id = coalesce(${callId}, calls.id)
-    AND participant.state IN ('ringing', 'joined') AND (
-      deadline_at <= ${now}
-      OR (participant.state = 'joined' AND device_id IS NULL)
-      OR NOT EXISTS (
-        SELECT FROM memberships
-        WHERE conversation_id = calls.conversation_id AND user_id = participant.user_id
-      )
-      OR (
-        NOT is_hidden AND (type = 'direct' OR participant.state = 'ringing')
-        AND ${buildBlockCondition(sql`user_id`, sql`inviter_id`)}
-      )
-    )
+      AND participant.state IN ('ringing', 'joined')
+      AND (must_leave OR (deadline_at IS NULL AND NOT EXISTS (SELECT FROM rooms WHERE id = call_id)))
   `.execute(database);
   return rows;
 }
 
-/** A media server that has died reports no leaves, so its calls' participants get a deadline here. */
-async function startDeadlinesWithoutRoom(database: Database, now: Date): Promise<void> {
-  await sql`
-    UPDATE call_participants SET deadline_at = ${addMilliseconds(now, CALL_RECONNECT_TIMEOUT_MS)}
-    WHERE state = 'joined' AND deadline_at IS NULL AND NOT EXISTS (SELECT FROM rooms WHERE id = call_id)
-  `.execute(database);
+async function enforceDeadlinesInConversation(
+  transaction: Transaction,
+  conversationId: string,
+  now: Date,
+): Promise<void> {
+  await lockConversation(transaction, conversationId);
+  // Read again under the lock, because a participant may have answered or reconnected meanwhile.
+  const call = await findActiveCall(transaction, conversationId);
+  if (!call) return;
+  const participants = await listStaleParticipants(transaction, now, call.id);
+
+  // A media server that has stopped reports no leaves, so its participants get their deadline here.
+  const deadlineAt = addMilliseconds(now, CALL_RECONNECT_TIMEOUT_MS);
+  for (const participant of participants) {
+    if (participant.mustLeave) await endParticipation(transaction, participant);
+    else await updateParticipant(transaction, participant, { deadlineAt });
+  }
+  const hasFailed = participants.some(
+    ({ state, hasEnteredRoom }) => state === 'joined' && !hasEnteredRoom,
+  );
+  await advanceCall(transaction, call, now, hasFailed);
 }
 
 /** Deadlines are rows, not timers, so they survive a restart and any server process enforces them. */
 export async function enforceCallDeadlines({ clock, database }: ServerContext): Promise<void> {
-  const now = clock.now();
-  await startDeadlinesWithoutRoom(database, now);
-  const candidates = await listOverdueParticipants(database, now);
-
-  for (const conversationId of new Set(candidates.map((row) => row.conversationId))) {
-    await database.transaction().execute(async (transaction) => {
-      await lockConversation(transaction, conversationId);
-      // Read again under the lock, because a participant may have answered meanwhile.
-      const call = await findActiveCall(transaction, conversationId);
-      if (!call) return;
-      for (const participant of await listOverdueParticipants(transaction, now, call.id)) {
-        await endParticipation(transaction, participant);
-      }
-      await advanceCall(transaction, call, now);
-    });
+  const participants = await listStaleParticipants(database, clock.now());
+  for (const conversationId of new Set(participants.map((row) => row.conversationId))) {
+    await database
+      .transaction()
+      .execute((transaction) =>
+        enforceDeadlinesInConversation(transaction, conversationId, clock.now()),
+      );
   }
 }

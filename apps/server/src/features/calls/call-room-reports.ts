@@ -12,6 +12,7 @@ export function handleCallRoomReport(
   memberGrants: RoomGrant[],
 ): Promise<RoomGrant[]> {
   const presentDeviceIds = memberGrants.map((grant) => grant.participantId);
+  const isPresent = sql`(device_id = ${matchAnyId(presentDeviceIds)}) IS TRUE`;
   const deadlineAt = addMilliseconds(clock.now(), CALL_RECONNECT_TIMEOUT_MS);
 
   return database.transaction().execute(async (transaction) => {
@@ -19,9 +20,8 @@ export function handleCallRoomReport(
     const joinedRows = await transaction
       .updateTable('callParticipants')
       .set({
-        deadlineAt: sql`
-          CASE WHEN device_id = ${matchAnyId(presentDeviceIds)} THEN NULL
-          ELSE coalesce(deadline_at, ${deadlineAt}) END`,
+        deadlineAt: sql`CASE WHEN ${isPresent} THEN NULL ELSE coalesce(deadline_at, ${deadlineAt}) END`,
+        hasEnteredRoom: sql`has_entered_room OR ${isPresent}`,
       })
       .where('callId', '=', room.id)
       .where('state', '=', 'joined')

@@ -1,4 +1,4 @@
-import type { MediaServerClaims } from '@all-one/protocol';
+import type { MediaServerClaims, MediaServerRegistration } from '@all-one/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 
@@ -8,17 +8,18 @@ export const MEDIA_SERVER_TIMEOUT_SECONDS = 10;
 export async function recordMediaServerHeartbeat(
   database: Database,
   { mediaServerId, url }: MediaServerClaims,
-): Promise<void> {
+): Promise<MediaServerRegistration> {
   await database
     .deleteFrom('mediaServers')
     .where('url', '=', url)
     .where('id', '!=', mediaServerId)
     .execute();
-  await database
+  return database
     .insertInto('mediaServers')
     .values({ id: mediaServerId, url })
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ heartbeatAt: sql`now()` }))
-    .execute();
+    .returning('registrationId')
+    .executeTakeFirstOrThrow();
 }
 
 /** Also deletes its rooms, so that their next join assigns them anew. */

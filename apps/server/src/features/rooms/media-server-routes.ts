@@ -1,5 +1,10 @@
 import { verifyToken } from '@all-one/node-service';
-import { type MediaServerClaims, roomGrantListSchema, roomReportSchema } from '@all-one/protocol';
+import {
+  type MediaServerClaims,
+  mediaServerRegistrationSchema,
+  roomGrantListSchema,
+  roomReportSchema,
+} from '@all-one/protocol';
 import { getBearerToken } from '../../infrastructure/http/bearer-token';
 import type { App } from '../../infrastructure/http/create-app';
 import type { ServerContext } from '../../infrastructure/server-context';
@@ -30,10 +35,11 @@ export function registerMediaServerRoutes(
   controlSockets: ControlSockets,
   reportHandlers: RoomReportHandlers,
 ): void {
-  app.put('/internal/media-server', { logLevel: 'warn' }, async ({ mediaServer }, reply) => {
-    await recordMediaServerHeartbeat(context.database, mediaServer);
-    return reply.code(204).send();
-  });
+  app.put(
+    '/internal/media-server',
+    { logLevel: 'warn', schema: { response: { 200: mediaServerRegistrationSchema } } },
+    ({ mediaServer }) => recordMediaServerHeartbeat(context.database, mediaServer),
+  );
 
   app.delete('/internal/media-server', async ({ mediaServer }, reply) => {
     await deleteMediaServer(context.database, mediaServer.mediaServerId);
@@ -46,9 +52,12 @@ export function registerMediaServerRoutes(
 
   app.post(
     '/internal/room-reports',
-    { schema: { body: roomReportSchema, response: { 200: roomGrantListSchema } } },
+    {
+      logLevel: 'warn',
+      schema: { body: roomReportSchema, response: { 200: roomGrantListSchema } },
+    },
     async ({ mediaServer, body }) => ({
-      grants: await handleRoomReport(context, reportHandlers, mediaServer, body),
+      grants: await handleRoomReport(context, reportHandlers, mediaServer.mediaServerId, body),
     }),
   );
 }

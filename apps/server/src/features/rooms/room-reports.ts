@@ -1,8 +1,13 @@
-import type { MediaServerClaims, RoomGrant, RoomMode, RoomReport } from '@all-one/protocol';
+import {
+  ApiError,
+  type RoomDescriptor,
+  type RoomGrant,
+  type RoomMode,
+  type RoomReport,
+} from '@all-one/protocol';
 import { sql } from 'kysely';
 import { type Database, matchAnyId } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { recordMediaServerHeartbeat } from './media-server-repository';
 
 /**
  * Records a report for the feature that owns the room's mode, and returns the final grants.
@@ -15,25 +20,35 @@ export type RoomReportHandler = (
 ) => Promise<RoomGrant[]>;
 export type RoomReportHandlers = Record<RoomMode, RoomReportHandler>;
 
-/** Returns whether the room belongs to this media server. Restores an assignment that timed out. */
-async function claimRoom(
+async function findOwnerId(database: Database, roomId: string): Promise<string | undefined> {
+  const room = await database
+    .selectFrom('rooms')
+    .select('mediaServerId')
+    .where('id', '=', roomId)
+    .executeTakeFirst();
+  return room?.mediaServerId;
+}
+
+/** Restores an assignment that timed out. Returns the owner, or nothing for a deleted conversation. */
+async function restoreAssignment(
   database: Database,
-  mediaServer: MediaServerClaims,
-  report: RoomReport,
-): Promise<boolean> {
-  const { id, conversationId } = report.room;
-  const ownerQuery = database.selectFrom('rooms').select('mediaServerId').where('id', '=', id);
-  let owner = await ownerQuery.executeTakeFirst();
-  if (!owner && report.participants.length > 0) {
-    await recordMediaServerHeartbeat(database, mediaServer);
-    await sql`
-      INSERT INTO rooms (id, conversation_id, media_server_id)
-      SELECT ${id}, id, ${mediaServer.mediaServerId} FROM conversations WHERE id = ${conversationId}
-      ON CONFLICT DO NOTHING
-    `.execute(database);
-    owner = await ownerQuery.executeTakeFirst();
-  }
-  return owner?.mediaServerId === mediaServer.mediaServerId;
+  mediaServerId: string,
+  { id, conversationId }: RoomDescriptor,
+): Promise<string | undefined> {
+  // Only a heartbeat registers a media server: a late report must not revive one that has stopped.
+  await database
+    .selectFrom('mediaServers')
+    .select('id')
+    .where('id', '=', mediaServerId)
+    .executeTakeFirstOrThrow(
+      () => new ApiError('media_unavailable', `mediaServerId=${mediaServerId} is not registered`),
+    );
+  await sql`
+    INSERT INTO rooms (id, conversation_id, media_server_id)
+    SELECT ${id}, id, ${mediaServerId} FROM conversations WHERE id = ${conversationId}
+    ON CONFLICT DO NOTHING
+  `.execute(database);
+  return findOwnerId(database, id);
 }
 
 function listMemberGrants(
@@ -60,17 +75,22 @@ function listMemberGrants(
     .execute();
 }
 
-/** The access check for rooms. It runs at each join, and again whenever access may have changed. */
+/**
+ * The access check for rooms. It runs at each join, and again whenever access may have changed.
+ * Returns null if the room belongs to another media server.
+ */
 export async function handleRoomReport(
   context: ServerContext,
   handlers: RoomReportHandlers,
-  mediaServer: MediaServerClaims,
+  mediaServerId: string,
   report: RoomReport,
-): Promise<RoomGrant[]> {
-  if (!(await claimRoom(context.database, mediaServer, report))) return [];
-  return handlers[report.room.mode](
-    context,
-    report,
-    await listMemberGrants(context.database, report),
-  );
+): Promise<RoomGrant[] | null> {
+  const { database } = context;
+  let ownerId = await findOwnerId(database, report.room.id);
+  if (!ownerId && report.participants.length > 0) {
+    ownerId = await restoreAssignment(database, mediaServerId, report.room);
+  }
+  if (!ownerId) return [];
+  if (ownerId !== mediaServerId) return null;
+  return handlers[report.room.mode](context, report, await listMemberGrants(database, report));
 }

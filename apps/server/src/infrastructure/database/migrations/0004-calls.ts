@@ -2,6 +2,7 @@ export const CALLS_MIGRATION = `
   CREATE TABLE media_servers (
     id uuid PRIMARY KEY,
     url text NOT NULL,
+    registration_id uuid NOT NULL DEFAULT gen_random_uuid(),
     heartbeat_at timestamptz NOT NULL DEFAULT now()
   );
 
@@ -35,6 +36,8 @@ export const CALLS_MIGRATION = `
     device_id uuid REFERENCES devices ON DELETE SET NULL,
     -- When a ringing participant has missed the call, or one without a media connection has left.
     deadline_at timestamptz,
+    -- Whether a media server has reported the participant since they last joined.
+    has_entered_room boolean NOT NULL,
     is_silenced boolean NOT NULL,
     -- Set under a block: the inviter sees the usual ringing, and the participant sees no call.
     is_hidden boolean NOT NULL,

@@ -1,0 +1,65 @@
+import { MAX_CALL_PARTICIPANTS } from '@all-one/protocol';
+import {
+  connectToCall,
+  createConnectedGroupCall,
+  leaveCall,
+  startCall,
+} from '@all-one/test-support/test-calls';
+import { createLargeGroup } from '@all-one/test-support/test-conversations';
+import { startTestMediaServer } from '@all-one/test-support/test-media-server';
+import { startTestServer } from '@all-one/test-support/test-server';
+import { waitUntil } from '@all-one/test-support/wait-until';
+import { afterAll, expect, it } from 'vitest';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+const mediaServer = await startTestMediaServer(server);
+afterAll(() => mediaServer.stop());
+
+async function createFullCall() {
+  const { users, conversationId } = await createLargeGroup(server, MAX_CALL_PARTICIPANTS + 1);
+  const { callId } = await startCall(users[0], conversationId);
+  const clients = await Promise.all(users.slice(0, -1).map((user) => connectToCall(user, callId)));
+  return { callId, clients, ninthUser: users.at(-1) };
+}
+
+function listUserIds(clients) {
+  return clients.map(({ user }) => user.id).sort();
+}
+
+it('plays each of eight participants the other seven, and not themselves', async () => {
+  const { clients } = await createFullCall();
+  const expected = clients.map((client) => listUserIds(clients.filter((item) => item !== client)));
+
+  await expect.poll(() => clients.map(({ audio }) => audio.listHeardUserIds())).toEqual(expected);
+});
+
+it('gives the track of a participant who left to the next one who joins', async () => {
+  const {
+    callId,
+    clients: [leavingClient, ...remainingClients],
+    ninthUser,
+  } = await createFullCall();
+  await leaveCall(leavingClient.user, callId);
+
+  const newClient = await connectToCall(ninthUser, callId);
+
+  await expect
+    .poll(() => newClient.audio.listHeardUserIds())
+    .toEqual(listUserIds(remainingClients));
+  await expect.poll(() => remainingClients[0].audio.listHeardUserIds()).toContain(ninthUser.id);
+});
+
+it('does not forward a muted participant who keeps sending', async () => {
+  const {
+    owner,
+    ownerClient,
+    memberClient,
+    otherMemberClient: listener,
+  } = await createConnectedGroupCall(server);
+
+  memberClient.connection.sendCommand({ type: 'mute', isMuted: true });
+  await waitUntil(() => ownerClient.listParticipants().some(({ isMuted }) => isMuted));
+
+  expect(await listener.audio.listUserIdsHeardWith(owner.id)).toEqual([owner.id]);
+});

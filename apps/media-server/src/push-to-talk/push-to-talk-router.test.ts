@@ -1,0 +1,192 @@
+import { MAX_TRANSMISSION_DURATION_MS } from '@all-one/protocol';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { FRAME_DURATION_MS } from '../webrtc/packet-rewriter';
+import { MAX_REPLAY_DELAY_MS } from './listener-stream';
+import { PushToTalkRouter } from './push-to-talk-router';
+import { RELEASE_TAIL_MS } from './transmission';
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
+
+/** Numbers its packets from 0, and records the numbers that it receives. */
+class FakeParticipant {
+  readonly frames = [];
+  readonly receivedNumbers = [];
+  private sentPacketCount = 0;
+
+  constructor(
+    private readonly router: PushToTalkRouter,
+    readonly userId: string,
+    private readonly blockedUserId?: string,
+  ) {
+    router.addParticipant(this);
+  }
+
+  canReceiveFrom({ userId }) {
+    return userId !== this.blockedUserId;
+  }
+
+  sendFrame(frame) {
+    this.frames.push(frame);
+  }
+
+  sendPacket(_trackIndex, _sourceKey, { sequenceNumber }) {
+    this.receivedNumbers.push(sequenceNumber);
+  }
+
+  startTransmission(messageId = 'first') {
+    this.router.handleCommand(this, { type: 'transmission.start', messageId, ttlSeconds: null });
+    return this.frames.at(-1).type;
+  }
+
+  stopTransmission(isDiscarded = false) {
+    this.router.handleCommand(this, { type: 'transmission.stop', messageId: 'first', isDiscarded });
+  }
+
+  sendAudio(packetCount: number) {
+    for (let index = 0; index < packetCount; index++) {
+      const packet = { sequenceNumber: this.sentPacketCount++, payload: Buffer.alloc(80) };
+      this.router.handlePacket(this, packet);
+      vi.advanceTimersByTime(FRAME_DURATION_MS);
+    }
+  }
+}
+
+/** Creates a room in which `speaker` has just been granted the lock. */
+function createRoomWithSpeaker() {
+  const uploadedPacketCounts = [];
+  const spool = {
+    startRecording: () => ({ appendPacket: vi.fn() }),
+    finishRecording: ({ appendPacket }, shouldUpload) =>
+      shouldUpload && uploadedPacketCounts.push(appendPacket.mock.calls.length),
+  };
+  const router = new PushToTalkRouter('conversation', spool, vi.fn());
+  const speaker = new FakeParticipant(router, 'speaker');
+  const listener = new FakeParticipant(router, 'listener');
+  speaker.startTransmission();
+  return { router, speaker, listener, uploadedPacketCounts };
+}
+
+it('frees the lock and saves the recording within 3 s of the last packet', () => {
+  const { speaker, listener, uploadedPacketCounts } = createRoomWithSpeaker();
+  speaker.sendAudio(5);
+
+  vi.advanceTimersByTime(3000 - FRAME_DURATION_MS);
+
+  expect(speaker.frames.at(-1)).toMatchObject({ reason: 'speaker_lost' });
+  expect(listener.startTransmission()).toBe('transmission.granted');
+  expect(uploadedPacketCounts).toEqual([5]);
+});
+
+it('stops a hold of 65 s at 60 s, and saves one recording', () => {
+  const { speaker, listener, uploadedPacketCounts } = createRoomWithSpeaker();
+  const expectedCount = MAX_TRANSMISSION_DURATION_MS / FRAME_DURATION_MS;
+
+  speaker.sendAudio(65_000 / FRAME_DURATION_MS);
+  speaker.stopTransmission();
+  vi.runAllTimers();
+
+  expect(speaker.frames.at(-1)).toMatchObject({ reason: 'time_limit' });
+  expect(listener.receivedNumbers).toHaveLength(expectedCount);
+  expect(uploadedPacketCounts).toEqual([expectedCount]);
+});
+
+it('forwards and records until the end of the release tail', () => {
+  const { speaker, listener, uploadedPacketCounts } = createRoomWithSpeaker();
+  const expectedCount = RELEASE_TAIL_MS / FRAME_DURATION_MS;
+
+  speaker.stopTransmission();
+  speaker.sendAudio(2 * expectedCount);
+
+  expect(listener.receivedNumbers).toHaveLength(expectedCount);
+  expect(uploadedPacketCounts).toEqual([expectedCount]);
+});
+
+it('grants a speaker who presses again during their own release tail', () => {
+  const { speaker, uploadedPacketCounts } = createRoomWithSpeaker();
+  speaker.sendAudio(5);
+  speaker.stopTransmission();
+
+  expect(speaker.startTransmission('second')).toBe('transmission.granted');
+  expect(uploadedPacketCounts).toEqual([5]);
+});
+
+it("ignores another participant's command to stop", () => {
+  const { router, listener } = createRoomWithSpeaker();
+
+  listener.stopTransmission(true);
+
+  expect(router.getActiveSpeakerId()).toBe('speaker');
+});
+
+it.each([
+  ['a discarded transmission', 5, true],
+  ['a transmission without audio', 0, false],
+])('does not upload %s', (_description, packetCount, isDiscarded) => {
+  const { router, speaker, uploadedPacketCounts } = createRoomWithSpeaker();
+  speaker.sendAudio(packetCount);
+
+  speaker.stopTransmission(isDiscarded);
+  vi.advanceTimersByTime(RELEASE_TAIL_MS);
+
+  expect(router.getActiveSpeakerId()).toBeNull();
+  expect(uploadedPacketCounts).toEqual([]);
+});
+
+it.each([
+  ["the speaker's other device", 'speaker', undefined],
+  ['a participant who has blocked the speaker', 'blocker', 'speaker'],
+])('plays nothing to %s', (_description, userId, blockedUserId) => {
+  const { router, speaker } = createRoomWithSpeaker();
+  const participant = new FakeParticipant(router, userId, blockedUserId);
+
+  speaker.sendAudio(5);
+
+  expect(participant.receivedNumbers).toEqual([]);
+});
+
+it('plays a late joiner the transmission from its first packet, at its original pace', () => {
+  const { router, speaker } = createRoomWithSpeaker();
+  speaker.sendAudio(20);
+
+  const lateJoiner = new FakeParticipant(router, 'late joiner');
+  vi.advanceTimersByTime(2 * FRAME_DURATION_MS);
+
+  expect(lateJoiner.receivedNumbers).toEqual([0, 1, 2]);
+});
+
+it('plays a late joiner the whole transmission before the next one', () => {
+  const { router, speaker, listener } = createRoomWithSpeaker();
+  speaker.sendAudio(4);
+  const lateJoiner = new FakeParticipant(router, 'late joiner');
+
+  router.removeParticipant(speaker);
+  listener.startTransmission();
+  listener.sendAudio(3);
+  vi.runAllTimers();
+
+  expect(lateJoiner.receivedNumbers).toEqual([0, 1, 2, 3, 0, 1, 2]);
+});
+
+it('plays a late joiner no more of a transmission once it is discarded', () => {
+  const { router, speaker } = createRoomWithSpeaker();
+  speaker.sendAudio(20);
+  const lateJoiner = new FakeParticipant(router, 'late joiner');
+  vi.advanceTimersByTime(FRAME_DURATION_MS);
+
+  speaker.stopTransmission(true);
+  vi.runAllTimers();
+
+  expect(lateJoiner.receivedNumbers).toEqual([0, 1]);
+});
+
+it('plays live audio to a participant who joins after the replay limit', () => {
+  const { router, speaker } = createRoomWithSpeaker();
+  const missedCount = MAX_REPLAY_DELAY_MS / FRAME_DURATION_MS + 1;
+  speaker.sendAudio(missedCount);
+
+  const lateJoiner = new FakeParticipant(router, 'late joiner');
+  speaker.sendAudio(1);
+
+  expect(lateJoiner.receivedNumbers).toEqual([missedCount]);
+});
