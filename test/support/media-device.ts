@@ -1,14 +1,28 @@
 import { FakeWebRtc } from '../../dev/fakes/fake-web-rtc';
+import { TestAudioDevice } from './test-audio-device';
+import { createDirectConversation } from './test-conversations';
 import { TestDevice } from './test-device';
 import type { TestServer } from './test-server';
+import { waitUntil } from './wait-until';
 
-/** A device with real WebRTC. Its microphone sends the user's id, so a test can tell who is heard. */
+/** A device with real WebRTC. */
 export class MediaDevice extends TestDevice {
-  readonly receivedPayloads: string[] = [];
-  readonly webRtc = new FakeWebRtc({
-    readFrame: () => Buffer.from(this.userId),
-    playPacket: ({ payload }) => this.receivedPayloads.push(payload.toString()),
-  });
+  readonly audio = new TestAudioDevice(() => this.userId);
+  readonly webRtc = new FakeWebRtc(this.audio);
+
+  get calls() {
+    return this.session.calls;
+  }
+
+  waitForIncomingCall() {
+    return waitUntil(() => this.calls.getIncomingCall());
+  }
+
+  /** Returns the current call once it has `phase`. */
+  async waitForCallPhase(phase: string) {
+    await waitUntil(() => this.calls.getCurrentCall()?.phase === phase);
+    return this.calls.getCurrentCall();
+  }
 }
 
 export async function createMediaDevice(server: TestServer, email?: string) {
@@ -16,4 +30,25 @@ export async function createMediaDevice(server: TestServer, email?: string) {
   device.platform.webRtc = device.webRtc;
   await device.signIn();
   return device;
+}
+
+export async function createCallDevices(server: TestServer) {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const caller = await createMediaDevice(server, sender.email);
+  const callee = await createMediaDevice(server, recipient.email);
+  return { caller, callee, conversationId };
+}
+
+export async function createRingingDevices(server: TestServer) {
+  const devices = await createCallDevices(server);
+  await devices.caller.calls.startCall(devices.conversationId);
+  await devices.caller.waitForCallPhase('connected');
+  return { ...devices, call: await devices.callee.waitForIncomingCall() };
+}
+
+export async function createDevicesInCall(server: TestServer) {
+  const devices = await createRingingDevices(server);
+  await devices.callee.calls.joinCall(devices.call);
+  await devices.callee.waitForCallPhase('connected');
+  return devices;
 }

@@ -19,7 +19,7 @@ import {
 } from '@all-one/protocol';
 import type { AudioPeer, WebRtc } from './web-rtc';
 
-const IDLE_TIMEOUT_MS = 2.5 * ROOM_HEARTBEAT_INTERVAL_MS;
+export const ROOM_IDLE_TIMEOUT_MS = 2.5 * ROOM_HEARTBEAT_INTERVAL_MS;
 
 export interface RoomConnectionOptions {
   access: RoomAccess;
@@ -52,6 +52,7 @@ export class RoomConnection {
 
   /** Resolves once audio flows and commands are accepted. */
   open(): Promise<void> {
+    if (this.isClosed) return Promise.reject(new NetworkError('The room connection is closed'));
     const { access, network } = this.options;
     const result = new Promise<void>((resolve, reject) => (this.pendingOpen = { resolve, reject }));
     this.restartTimeout(ROOM_CONNECT_TIMEOUT_MS);
@@ -106,7 +107,7 @@ export class RoomConnection {
       this.pendingOpen?.resolve();
       this.pendingOpen = null;
     }
-    if (this.isOpen()) this.restartTimeout(IDLE_TIMEOUT_MS);
+    if (this.isOpen()) this.restartTimeout(ROOM_IDLE_TIMEOUT_MS);
     if (frame.type !== 'heartbeat') this.options.onEvent(frame);
   }
 

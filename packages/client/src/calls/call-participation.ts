@@ -5,6 +5,7 @@ import {
   CALL_RECONNECT_TIMEOUT_MS,
   type CallEndReason,
   type ErrorCode,
+  hasErrorCode,
   ROOM_CONNECT_TIMEOUT_MS,
   type RoomAccess,
   type RoomParticipant,
@@ -26,8 +27,10 @@ export interface CurrentCall {
   phase: 'connecting' | 'connected' | 'reconnecting' | 'ended';
   endReason: LocalCallEndReason | null;
   isMuted: boolean;
-  /** Those with a media connection. A participant who has joined but is not here is connecting. */
+  /** Those with a media connection. */
   roomParticipants: RoomParticipant[];
+  /** Everyone who has been in `roomParticipants`. Tells a reconnect from a first connect. */
+  enteredUserIds: string[];
 }
 
 /** This device's part in one call, from the first request to its end. */
@@ -44,20 +47,20 @@ export class CallParticipation {
     { conversationId, callId }: CallTarget,
   ) {
     this.callId = callId;
-    const call = sync.getActiveCalls().find(({ id }) => id === callId) ?? null;
     this.state = {
       conversationId,
-      call,
+      call: this.findActiveCall() ?? null,
       phase: 'connecting',
       endReason: null,
       isMuted: false,
       roomParticipants: [],
+      enteredUserIds: [],
     };
     this.media = new CallMedia(context, microphone, {
       fetchRoomAccess: () => this.fetchRoomAccess(),
       onConnect: () => this.handleConnect(),
       onDisconnect: () => this.handleDisconnect(),
-      onParticipants: (roomParticipants) => this.setState({ roomParticipants }),
+      onParticipants: (participants) => this.handleParticipants(participants),
       onRefusal: (error) => runInBackground(context, this.handleRefusal(error)),
     });
   }
@@ -95,14 +98,21 @@ export class CallParticipation {
   }
 
   private async fetchRoomAccess(): Promise<RoomAccess> {
-    const { conversationId } = this.state;
-    const { callId, room } = await requestJoin(this.context.api, {
-      conversationId,
-      callId: this.callId,
+    const target = { conversationId: this.state.conversationId, callId: this.callId };
+    const { callId, room } = await requestJoin(this.context.api, target).catch((error: unknown) => {
+      // A reconnect waits for a rate limit to pass, but a new call is refused at once.
+      if (!this.callId && hasErrorCode(error, 'rate_limited')) this.end('rate_limited');
+      throw error;
     });
     this.callId = callId;
     runInBackground(this.context, this.sync.refreshCall(callId));
     return room;
+  }
+
+  private handleParticipants(roomParticipants: RoomParticipant[]): void {
+    const userIds = roomParticipants.map(({ userId }) => userId);
+    const enteredUserIds = [...new Set([...this.state.enteredUserIds, ...userIds])];
+    this.setState({ roomParticipants, enteredUserIds });
   }
 
   private handleConnect(): void {
@@ -113,7 +123,11 @@ export class CallParticipation {
   private handleDisconnect(): void {
     if (this.state.phase !== 'connected') return;
     this.startTimeout(CALL_RECONNECT_TIMEOUT_MS, 'connection_lost');
-    this.setState({ phase: 'reconnecting' });
+    const roomParticipants = this.state.roomParticipants.map((participant) => ({
+      ...participant,
+      isSpeaking: false,
+    }));
+    this.setState({ phase: 'reconnecting', roomParticipants });
   }
 
   /** A refusal usually means that the call has ended, and then the call has the better reason. */
@@ -121,8 +135,15 @@ export class CallParticipation {
     try {
       if (this.callId) await this.sync.refreshCall(this.callId);
     } finally {
-      this.end(error.code);
+      // A device that the server still counts as joined must leave, or its user stays busy.
+      const mustLeave = this.findActiveCall()?.ownParticipation?.isOnThisDevice;
+      if (mustLeave) this.leave(this.state.phase === 'connecting' ? 'failed' : 'connection_lost');
+      else this.end(error.code);
     }
+  }
+
+  private findActiveCall(): Call | undefined {
+    return this.sync.getActiveCalls().find(({ id }) => id === this.callId);
   }
 
   private startTimeout(timeoutMs: number, endReason: LocalCallEndReason): void {

@@ -7,14 +7,19 @@ import { CallParticipation, type CurrentCall } from './call-participation';
 import { type CallTarget, requestLeave } from './call-requests';
 import { CallSync } from './call-sync';
 
+/** A user can be rung into one call several times, each with its own deadline. */
+function getRingKey({ id, ownParticipation }: Call): string {
+  return `${id} ${ownParticipation?.deadlineAt}`;
+}
+
 /** Starts, answers and ends calls. A device is in at most one call. */
 export class CallService {
   readonly sync: CallSync;
   readonly history: CallHistory;
   private participation: CallParticipation | null = null;
   private incomingCall: Call | null = null;
-  /** The deadline of the last ring that the user answered or declined, which identifies that ring. */
-  private handledRingDeadline: string | null = null;
+  /** The rings that the user has answered or declined, which the server may not know yet. */
+  private readonly handledRingKeys = new Set<string>();
   private cancelRingTimeout?: CancelTimer;
   private isStopped = false;
 
@@ -95,7 +100,7 @@ export class CallService {
   }
 
   private stopRinging(): void {
-    this.handledRingDeadline = this.incomingCall?.ownParticipation?.deadlineAt ?? null;
+    if (this.incomingCall) this.handledRingKeys.add(getRingKey(this.incomingCall));
     this.updateIncomingCall();
   }
 
@@ -114,9 +119,10 @@ export class CallService {
   }
 
   /** Returns how much longer `call` rings on this device: zero or less if it does not. */
-  private getRemainingRingMs({ ownParticipation: own }: Call): number {
+  private getRemainingRingMs(call: Call): number {
+    const own = call.ownParticipation;
     if (own?.state !== 'ringing' || own.isSilenced || !own.deadlineAt) return 0;
-    if (own.deadlineAt === this.handledRingDeadline) return 0;
+    if (this.handledRingKeys.has(getRingKey(call))) return 0;
     return Math.ceil(Date.parse(own.deadlineAt) - this.context.serverClock.now());
   }
 
