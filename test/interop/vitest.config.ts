@@ -1,0 +1,6 @@
+import { defineConfig } from 'vitest/config';
+import baseConfig from '../../vitest.config.ts';
+
+export default defineConfig({
+  test: { ...baseConfig.test, include: ['test/interop/**/*.test.ts'], testTimeout: 60_000 },
+});
