@@ -6,7 +6,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx,android.ts,ios.ts}', '**/test/**'];
 const PHONE_FILES = [
   'apps/mobile/{index.tsx,src/**}',
   'packages/{client,common,protocol,room-client}/**',

@@ -31,6 +31,7 @@ const IMAGES = {
   'adaptive-background.png': drawBackground(0),
   // Android's masks keep only a centred circle with 61% of the width.
   'adaptive-foreground.png': drawBubble(0.64),
+  'notification-icon.png': drawBubble(1.5),
 };
 
 for (const [fileName, shapes] of Object.entries(IMAGES)) {

@@ -2,14 +2,16 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './src/app/App';
+import { AppRuntime } from './src/app/app-runtime';
 import { createNativeServices } from './src/platform/native/services';
 
-const services = createNativeServices();
+// At module scope, because a background task starts the process without mounting a component.
+const runtime = new AppRuntime(createNativeServices());
 
 function PhoneRoot(): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App services={services} />
+      <App runtime={runtime} />
     </SafeAreaProvider>
   );
 }

@@ -1,14 +1,22 @@
 import { AuthClient, type Session } from '@all-one/client';
 import { render, waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
 import { App } from '../src/app/App';
+import { AppRuntime } from '../src/app/app-runtime';
 import { SERVER_URL } from './fake-api';
 import { createFakeServices, type FakeServices } from './fake-services';
 import { mockAccount, TEST_SIGN_IN_CODE, TEST_USER, type AccountData } from './mock-account';
 
+/** Unmounting this ends the app's process, not only its activity. */
+function AppProcess({ runtime }: { runtime: AppRuntime }) {
+  useEffect(() => () => void runtime.close(), [runtime]);
+  return <App runtime={runtime} />;
+}
+
 /** Launches the whole app on the device that `services` represents. */
 export async function renderApp(services = createFakeServices()) {
   services.systemUi.hideSplashScreen.mockClear();
-  render(<App services={services} />);
+  render(<AppProcess runtime={new AppRuntime(services)} />);
   await waitFor(() => expect(services.systemUi.hideSplashScreen).toHaveBeenCalled());
   return { services };
 }

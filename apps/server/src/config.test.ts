@@ -1,6 +1,6 @@
 import { parseEnvironment } from '@all-one/node-service';
 import { expect, it } from 'vitest';
-import { environmentSchema, getMailSender } from './config';
+import { createApnsSettings, environmentSchema, getMailSender } from './config';
 
 const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://localhost/messenger',
@@ -45,4 +45,14 @@ it.each([
   [{ MAIL_FROM: 'chat@example.org' }, 'chat@example.org'],
 ])('derives the mail sender from %j', (variables, expected) => {
   expect(getMailSender(parseWith(variables))).toBe(expected);
+});
+
+it('refuses an incomplete set of APNs variables', () => {
+  const config = parseWith({ APNS_KEY_ID: 'ABC123DEFG' });
+
+  expect(() => createApnsSettings(config)).toThrow(/Set all of APNS_KEY_FILE/);
+});
+
+it('refuses an APNs key file that does not exist', () => {
+  expect(() => parseWith({ APNS_KEY_FILE: 'missing.p8' })).toThrow(/APNS_KEY_FILE/);
 });

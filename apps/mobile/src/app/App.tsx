@@ -1,18 +1,17 @@
-import { AuthClient } from '@all-one/client';
 import { Provider as AtomProvider } from 'jotai';
-import { useState, type ReactElement } from 'react';
-import { ServicesContext, type Services } from '../platform/services';
+import type { ReactElement } from 'react';
+import { ServicesContext } from '../platform/services';
 import { AuthClientContext } from '../session/auth-client-context';
+import type { AppRuntime } from './app-runtime';
 import { AppContent } from './AppContent';
 
-/** The entry point supplies `services`, and the safe-area insets through their context. */
-export function App({ services }: { services: Services }): ReactElement {
-  const [authClient] = useState(() => new AuthClient(services));
+/** The entry point supplies `runtime`, and the safe-area insets through their context. */
+export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
   return (
-    <ServicesContext value={services}>
-      <AuthClientContext value={authClient}>
-        <AtomProvider>
-          <AppContent />
+    <ServicesContext value={runtime.services}>
+      <AuthClientContext value={runtime.authClient}>
+        <AtomProvider store={runtime.store}>
+          <AppContent runtime={runtime} />
         </AtomProvider>
       </AuthClientContext>
     </ServicesContext>

@@ -5,19 +5,20 @@ import { useContactLinkListener } from '../features/contacts/incoming-contact-li
 import { useServices } from '../platform/services';
 import { sessionAtom } from '../session/session-atoms';
 import { useAppFonts } from '../ui/use-app-fonts';
+import type { AppRuntime } from './app-runtime';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StartupErrorView } from './StartupErrorView';
 import { SwrProvider } from './SwrProvider';
-import { useSessionEffects } from './use-session-effects';
+import { useRefusalToasts } from './use-refusal-toasts';
 import { useStartup } from './use-startup';
 
-export function AppContent(): ReactElement | null {
+export function AppContent({ runtime }: { runtime: AppRuntime }): ReactElement | null {
   const { systemUi } = useServices();
   const session = useAtomValue(sessionAtom);
-  const { status, ...startupActions } = useStartup();
+  const { status, ...startupActions } = useStartup(runtime);
   const isReady = useAppFonts() && status !== 'loading';
 
-  useSessionEffects(session);
+  useRefusalToasts(session);
   useContactLinkListener();
   useEffect(() => {
     if (isReady) systemUi.hideSplashScreen();

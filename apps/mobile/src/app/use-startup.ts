@@ -1,31 +1,24 @@
-import { useStore } from 'jotai';
 import { useCallback, useEffect, useState } from 'react';
 import { appearanceAtom, loadAppearance } from '../features/appearance/use-appearance';
-import { useServices } from '../platform/services';
-import { useAuthClient } from '../session/auth-client-context';
 import { logUnexpectedError } from '../session/log-unexpected-error';
-import { activateSessionAtom, sessionAtom } from '../session/session-atoms';
 import { useAsyncAction } from '../session/use-async-action';
 import { useErrorToast } from '../session/use-error-toast';
+import type { AppRuntime } from './app-runtime';
 import type { StartupErrorViewProps } from './StartupErrorView';
 
 interface Startup extends StartupErrorViewProps {
   status: 'loading' | 'ready' | 'failed';
 }
 
-/** Restores the stored appearance and session, and closes the session when the app unmounts. */
-export function useStartup(): Startup {
-  const { secureStorage } = useServices();
-  const authClient = useAuthClient();
-  const store = useStore();
+/** Restores the stored appearance and session. */
+export function useStartup(runtime: AppRuntime): Startup {
   const showErrorToast = useErrorToast();
   const [status, setStatus] = useState<Startup['status']>('loading');
 
   const restoreState = useCallback(async () => {
-    store.set(appearanceAtom, await loadAppearance(secureStorage));
-    const session = await authClient.restoreSession();
-    if (session) await store.set(activateSessionAtom, session);
-  }, [authClient, secureStorage, store]);
+    runtime.store.set(appearanceAtom, await loadAppearance(runtime.services.secureStorage));
+    await runtime.restoreSession();
+  }, [runtime]);
 
   useEffect(() => {
     restoreState().then(
@@ -35,9 +28,7 @@ export function useStartup(): Startup {
         setStatus('failed');
       },
     );
-    // Android can unmount and mount the app within one process.
-    return () => void store.get(sessionAtom)?.close();
-  }, [restoreState, store]);
+  }, [restoreState]);
 
   const recovery = useAsyncAction(async (recoverState: () => Promise<void>) => {
     await recoverState();
@@ -47,6 +38,6 @@ export function useStartup(): Startup {
   return {
     status,
     onRetry: () => recovery.runAction(restoreState),
-    onReset: () => recovery.runAction(() => authClient.eraseDevice()),
+    onReset: () => recovery.runAction(() => runtime.eraseDevice()),
   };
 }

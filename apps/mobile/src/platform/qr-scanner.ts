@@ -1,8 +1,6 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-
-/** `undetermined` means that a request would show the system prompt. */
-export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+import type { PermissionSource } from './permission';
 
 export interface QrScannerViewProps {
   /** Called repeatedly for as long as a code is in view. */
@@ -10,11 +8,7 @@ export interface QrScannerViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export interface QrScanner {
-  /** Reads the camera permission without a prompt, as on return from the system settings. */
-  getPermission(): Promise<PermissionStatus>;
-  /** Shows the system prompt, unless the user has already given a final answer. */
-  requestPermission(): Promise<PermissionStatus>;
+export interface QrScanner extends PermissionSource {
   /** The camera's live picture. Requires the permission. */
   ScannerView: ComponentType<QrScannerViewProps>;
 }

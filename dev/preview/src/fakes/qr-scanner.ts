@@ -1,4 +1,5 @@
-import type { PermissionStatus, QrScanner } from '@all-one/mobile/src/platform/qr-scanner';
+import type { PermissionStatus } from '@all-one/mobile/src/platform/permission';
+import type { QrScanner } from '@all-one/mobile/src/platform/qr-scanner';
 import { getDeviceSetting } from '../device-settings';
 import { FakeScannerView } from './FakeScannerView';
 

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
-import { getDeviceSetting, setDeviceSetting, type DeviceSetting } from '../device-settings';
+import type { ReactElement } from 'react';
+import type { DeviceSetting } from '../device-settings';
 import { Switch } from './Switch';
+import { useDeviceSetting } from './use-device-setting';
 
 interface DeviceSettingSwitchProps {
   label: string;
@@ -8,12 +9,6 @@ interface DeviceSettingSwitchProps {
 }
 
 export function DeviceSettingSwitch({ label, setting }: DeviceSettingSwitchProps): ReactElement {
-  const [isOn, setIsOn] = useState(() => getDeviceSetting(setting));
-
-  function handleChange(value: boolean): void {
-    setDeviceSetting(setting, value);
-    setIsOn(value);
-  }
-
-  return <Switch label={label} isOn={isOn} onChange={handleChange} />;
+  const [isOn, setIsOn] = useDeviceSetting(setting);
+  return <Switch label={label} isOn={isOn} onChange={setIsOn} />;
 }

@@ -1,7 +1,9 @@
 import { App } from '@all-one/mobile/src/app/App';
+import { AppRuntime } from '@all-one/mobile/src/app/app-runtime';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { installFakeAppState } from '../fakes/app-state';
 import { createFakeServices } from '../fakes/services';
 import { parameters } from '../parameters';
 import { StoryHost } from './StoryHost';
@@ -12,15 +14,22 @@ const SAFE_AREA_INSETS = { top: 50, right: 0, bottom: 30, left: 0 };
 
 const services = createFakeServices();
 
+function startAppProcess(): AppRuntime {
+  installFakeAppState();
+  return new AppRuntime(services);
+}
+
+// The panel's page loads this module too, and must not open the device's session.
+const runtime = parameters.isScreenOnly && parameters.storyId === null ? startAppProcess() : null;
+
 export function PhoneScreen(): ReactElement {
   const { width, height } = useWindowDimensions();
   return (
     <div className="screen">
       <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
         <SafeAreaInsetsContext value={SAFE_AREA_INSETS}>
-          {parameters.storyId === null ? (
-            <App services={services} />
-          ) : (
+          {runtime && <App runtime={runtime} />}
+          {parameters.storyId !== null && (
             <StoryHost storyId={parameters.storyId} services={services} />
           )}
         </SafeAreaInsetsContext>

@@ -52,3 +52,18 @@ body:has(.screen) textarea {
   border-radius: 3px;
   background: white;
 }
+
+body[data-in-background] .screen::after {
+  content: 'The app is in the background';
+  position: fixed;
+  inset: 0;
+  z-index: 9999;
+  display: grid;
+  place-items: center;
+  background: rgb(14 16 21 / 82%);
+  backdrop-filter: blur(18px);
+  color: white;
+  font:
+    16px Inter_600SemiBold,
+    sans-serif;
+}

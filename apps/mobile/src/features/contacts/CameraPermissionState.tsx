@@ -4,9 +4,9 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
+import type { Permission } from '../../session/use-permission';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import type { CameraPermission } from './use-camera-permission';
 
 const SATELLITE_ICONS = [QrCode, UserRoundPlus, ScanLine] as const;
 
@@ -14,7 +14,7 @@ export function CameraPermissionState({
   status,
   onRequest,
   onOpenSettings,
-}: CameraPermission): ReactElement | null {
+}: Permission): ReactElement | null {
   switch (status) {
     case 'undetermined':
       return (

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../app/navigation/routes';
+import { usePermission } from '../../session/use-permission';
 import { ScanContactCodeView } from './ScanContactCodeView';
-import { useCameraPermission } from './use-camera-permission';
 import { useContactCodeScan } from './use-contact-code-scan';
 
 export function ScanContactCodeScreen({
@@ -10,7 +10,7 @@ export function ScanContactCodeScreen({
 }: ScreenProps<'ScanContactCode'>): ReactElement {
   return (
     <ScanContactCodeView
-      permission={useCameraPermission()}
+      permission={usePermission('qrScanner')}
       scan={useContactCodeScan()}
       isFocused={useIsFocused()}
       onShowCode={() => navigation.replace('ContactCode')}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { PermissionStatus } from '../../platform/qr-scanner';
+import type { PermissionStatus } from '../../platform/permission';
 import { ignoreEvent, type Story } from '../../ui/story';
 import { EXAMPLE_SERVER_URL } from './contact.fixtures';
 import { getOtherServerMessage } from './other-server-message';

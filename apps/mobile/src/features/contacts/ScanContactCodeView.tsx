@@ -1,17 +1,17 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
+import type { Permission } from '../../session/use-permission';
 import { Button } from '../../ui/Button';
 import { FormScrollView } from '../../ui/FormScrollView';
 import { Screen } from '../../ui/Screen';
 import { StackHeader } from '../../ui/StackHeader';
 import { CameraPermissionState } from './CameraPermissionState';
 import { ScanStatus } from './ScanStatus';
-import type { CameraPermission } from './use-camera-permission';
 import type { ContactCodeScan } from './use-contact-code-scan';
 import { Viewfinder } from './Viewfinder';
 
 interface ScanContactCodeViewProps {
-  permission: CameraPermission;
+  permission: Permission;
   scan: ContactCodeScan;
   /** False while another screen covers this one, which turns the camera off. */
   isFocused: boolean;

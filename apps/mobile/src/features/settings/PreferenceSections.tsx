@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Timer from 'lucide-react-native/icons/timer';
@@ -18,8 +19,10 @@ const APPEARANCE_OPTIONS = APPEARANCES.map((value) => ({ value, label: APPEARANC
 export interface PreferenceSectionsProps {
   defaultTtl: OptionSheet<number | null>;
   appearance: OptionSheet<Appearance>;
+  hasNotifications: boolean;
   blockedUserCount?: number;
   deviceCount?: number;
+  onOpenNotifications: () => void;
   onOpenBlockedUsers: () => void;
   onOpenDevices: () => void;
 }
@@ -27,8 +30,10 @@ export interface PreferenceSectionsProps {
 export function PreferenceSections({
   defaultTtl,
   appearance,
+  hasNotifications,
   blockedUserCount,
   deviceCount,
+  onOpenNotifications,
   onOpenBlockedUsers,
   onOpenDevices,
 }: PreferenceSectionsProps): ReactElement {
@@ -42,6 +47,14 @@ export function PreferenceSections({
           iconGradient="violet"
           hasChevron
           onPress={defaultTtl.onOpen}
+        />
+        <ListRow
+          title="Notifications"
+          value={hasNotifications ? 'On' : 'Off'}
+          icon={Bell}
+          iconGradient="orange"
+          hasChevron
+          onPress={onOpenNotifications}
         />
         <ListRow
           title="Appearance"

@@ -18,8 +18,10 @@ function createSheet<Value>(value: Value, isOpen = false): OptionSheet<Value> {
 const PREFERENCES: PreferenceSectionsProps = {
   defaultTtl: createSheet<number | null>(null),
   appearance: createSheet<Appearance>('system'),
+  hasNotifications: true,
   blockedUserCount: 2,
   deviceCount: 2,
+  onOpenNotifications: ignoreEvent,
   onOpenBlockedUsers: ignoreEvent,
   onOpenDevices: ignoreEvent,
 };

@@ -1,4 +1,5 @@
 export type SettingsParamList = {
+  NotificationSettings: undefined;
   BlockedUsers: undefined;
   Devices: undefined;
   DeleteAccount: undefined;

@@ -5,6 +5,7 @@ import { useErrorToast } from '../../session/use-error-toast';
 import { useCurrentUser, useSession } from '../../session/use-session';
 import { useAppearance } from '../appearance/use-appearance';
 import { useContactList } from '../contacts/use-contact-list';
+import { useHasNotifications } from '../push/settings/use-has-notifications';
 import type { SettingsViewProps } from './SettingsView';
 import { useDefaultTtl } from './use-default-ttl';
 import { useDeviceList } from './use-device-list';
@@ -23,8 +24,10 @@ export function useSettings(): SettingsViewProps {
     preferences: {
       defaultTtl: useOptionSheet(...useDefaultTtl()),
       appearance: useOptionSheet(...useAppearance()),
+      hasNotifications: useHasNotifications(),
       blockedUserCount: useContactList().data?.blockedUsers.length,
       deviceCount: useDeviceList().data?.length,
+      onOpenNotifications: () => navigation.navigate('NotificationSettings'),
       onOpenBlockedUsers: () => navigation.navigate('BlockedUsers'),
       onOpenDevices: () => navigation.navigate('Devices'),
     },

@@ -1,10 +1,9 @@
 import { Camera } from 'expo-camera';
-import type { PermissionStatus } from '../qr-scanner';
+import type { PermissionStatus } from '../permission';
+import { getPermissionStatus } from './expo-permission';
 
 export async function getCameraPermission(): Promise<PermissionStatus> {
-  const { granted, canAskAgain } = await Camera.getCameraPermissionsAsync();
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+  return getPermissionStatus(await Camera.getCameraPermissionsAsync());
 }
 
 export async function requestCameraPermission(): Promise<PermissionStatus> {

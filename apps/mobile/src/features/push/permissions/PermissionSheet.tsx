@@ -1,0 +1,52 @@
+import BatteryCharging from 'lucide-react-native/icons/battery-charging';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../ui/Button';
+import { Sheet } from '../../../ui/Sheet';
+import { SIZES } from '../../../ui/theme';
+
+const CONTENT = {
+  notifications: {
+    title: 'Never miss a message or call',
+    description:
+      "Turn on notifications so that your phone rings and shows new messages when the app isn't open.",
+    label: 'Turn on notifications',
+    icon: Bell,
+  },
+  batteryExemption: {
+    title: 'Get calls while your phone sleeps',
+    description:
+      'Android pauses apps to save battery. Let All One run in the background so that calls and messages arrive on time.',
+    label: 'Run in the background',
+    icon: BatteryCharging,
+  },
+};
+
+export interface PermissionSheetProps {
+  permission: keyof typeof CONTENT;
+  isOpen: boolean;
+  onAllow: () => void;
+  onClose: () => void;
+}
+
+export function PermissionSheet({
+  permission,
+  isOpen,
+  onAllow,
+  onClose,
+}: PermissionSheetProps): ReactElement {
+  const { title, description, label, icon } = CONTENT[permission];
+  return (
+    <Sheet isOpen={isOpen} title={title} description={description} onClose={onClose}>
+      <View style={styles.buttons}>
+        <Button label={label} icon={icon} onPress={onAllow} />
+        <Button label="Not now" variant="plain" onPress={onClose} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: 4, paddingHorizontal: SIZES.screenMargin, paddingTop: 8 },
+});

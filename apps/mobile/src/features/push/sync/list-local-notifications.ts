@@ -1,0 +1,73 @@
+import {
+  findConversationProfile,
+  type CallHistoryEntry,
+  type Session,
+  type UnreadConversation,
+} from '@all-one/client';
+import { getNotificationText, type CurrentUser } from '@all-one/protocol';
+import type { LocalNotification } from '../../../platform/notifications';
+import { getConversationTitle } from '../../conversations/conversation-title';
+import { getDisplayName } from '../../users/display-name';
+
+function describeMessages(
+  { conversation, messages, lastSequence }: UnreadConversation,
+  user: CurrentUser,
+): LocalNotification {
+  const lines = messages.map((message) => {
+    const sender = findConversationProfile(conversation, message.senderId);
+    return {
+      senderName: sender ? getDisplayName(sender) : 'Someone',
+      text: getNotificationText(message, user.hasMessagePreviews),
+      timeMs: Date.parse(message.createdAt),
+    };
+  });
+  return {
+    kind: 'messages',
+    id: `messages:${conversation.id}`,
+    title: getConversationTitle(conversation, user.id),
+    body: lines.at(-1)?.text ?? '',
+    data: { type: 'message', id: conversation.id, sequence: lastSequence },
+    isGroup: conversation.type === 'group',
+    lines,
+  };
+}
+
+function describeMissedCall(
+  { call, conversation }: CallHistoryEntry,
+  userId: string,
+): LocalNotification {
+  return {
+    kind: 'missedCall',
+    id: `missedCall:${call.id}`,
+    title: getConversationTitle(conversation, userId),
+    body: 'Missed call',
+    data: { type: 'call', id: call.id, conversationId: conversation.id },
+    timeMs: Date.parse(call.createdAt),
+  };
+}
+
+async function describeIncomingCall(session: Session): Promise<LocalNotification | null> {
+  const call = session.calls.getIncomingCall();
+  const conversation = call && (await session.conversations.findConversation(call.conversationId));
+  if (!conversation) return null;
+  return {
+    kind: 'incomingCall',
+    id: `incomingCall:${call.id}`,
+    title: getConversationTitle(conversation, session.userId),
+    body: 'Incoming call',
+    data: { type: 'call', id: call.id, conversationId: conversation.id },
+  };
+}
+
+/** Lists everything in the session's current state that the user may be notified of. */
+export async function listLocalNotifications(session: Session): Promise<LocalNotification[]> {
+  const user = await session.account.getCurrentUser();
+  const unreadConversations = await session.push.listUnreadConversations();
+  const missedCalls = await session.push.listMissedCalls();
+  const incomingCall = await describeIncomingCall(session);
+  return [
+    ...unreadConversations.map((unread) => describeMessages(unread, user)),
+    ...missedCalls.map((entry) => describeMissedCall(entry, user.id)),
+    ...(incomingCall ? [incomingCall] : []),
+  ];
+}
