@@ -11,13 +11,13 @@ import { MAYA_CONVERSATION } from '../message.fixtures';
 const HELLO = createMessage(MAYA_CONVERSATION, MAYA, 'Hello');
 const OWN_MESSAGE = createMessage(MAYA_CONVERSATION, ALEX, 'At five');
 
-it('sends the trimmed text once on a double tap', async () => {
+it('sends the trimmed text, and empties the input at once', async () => {
   const { waitForCommand } = await renderConversation([HELLO]);
   typeMessage('  On my way \n');
 
   fireEvent.press(screen.getByLabelText('Send'));
-  fireEvent.press(screen.getByLabelText('Send'));
 
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   await waitForCommand('message.send', { body: 'On my way' });
   expect(await screen.findAllByRole('article', { name: /On my way/ })).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import type { Conversation } from '@all-one/protocol';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { StackHeader } from '../../../ui/StackHeader';
@@ -50,7 +50,9 @@ export function ForwardMessageView({
           {recipients.length === 0 ? 'Choose chats' : `${recipients.length} selected`}
         </Text>
       </StackHeader>
-      <SearchBar label="Search chats" query={query} onChangeQuery={setQuery} />
+      <View style={styles.search}>
+        <SearchBar label="Search chats" query={query} onChangeQuery={setQuery} />
+      </View>
       <RecipientList
         {...source}
         query={query}
@@ -63,4 +65,5 @@ export function ForwardMessageView({
 
 const styles = StyleSheet.create({
   button: { marginEnd: 12, paddingHorizontal: 18, borderRadius: SIZES.touchTarget / 2 },
+  search: { paddingTop: 4 },
 });

@@ -67,9 +67,9 @@ export function ImageViewerView({
         onIndexChange={handleIndexChange}
         onVerticalPull={handlePull}
       />
-      <Animated.View style={[StyleSheet.absoluteFill, styles.controls, fadeStyle]}>
+      <View style={[StyleSheet.absoluteFill, styles.controls]}>
         {hasControls && <ViewerControls {...controlProps} />}
-      </Animated.View>
+      </View>
     </>
   );
 }
