@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { CHROMIUM_WEB_RTC_FLAGS } from './scripts/chromium-flags';
 import { findChromium } from './scripts/find-chromium';
 
 export default defineConfig({
@@ -10,7 +11,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_WEB_RTC_FLAGS },
     viewport: { width: 900, height: 920 },
     locale: 'en-GB',
     screenshot: 'only-on-failure',
