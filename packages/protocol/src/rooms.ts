@@ -40,6 +40,8 @@ export type JoinRoomFrame = z.infer<typeof joinRoomFrameSchema>;
 /** The frames that a client can send after `join`. */
 export const roomCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('mute'), isMuted: z.boolean() }),
+  // Pauses push-to-talk audio to this client. Resuming replays a transmission, as joining does.
+  z.object({ type: z.literal('listen'), isListening: z.boolean() }),
   // Requests the speaker lock. The transmission becomes the voice message `messageId`.
   z.object({
     type: z.literal('transmission.start'),

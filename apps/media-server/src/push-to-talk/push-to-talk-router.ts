@@ -37,6 +37,7 @@ export class PushToTalkRouter implements AudioRouter {
   }
 
   handleCommand(source: Participant, command: RoomCommand): void {
+    if (command.type === 'listen') this.setListening(source, command.isListening);
     if (command.type === 'transmission.start')
       this.acquireSpeakerLock(source, command.messageId, command.ttlSeconds);
     if (command.type === 'transmission.stop')
@@ -50,6 +51,11 @@ export class PushToTalkRouter implements AudioRouter {
 
   getActiveSpeakerId(): string | null {
     return this.transmission?.speaker.userId ?? null;
+  }
+
+  private setListening(participant: Participant, isListening: boolean): void {
+    if (!isListening) this.streams.delete(participant);
+    else if (!this.streams.has(participant)) this.addParticipant(participant);
   }
 
   private acquireSpeakerLock(

@@ -1,19 +1,25 @@
+import type { CancelTimer } from '@all-one/common';
+import { SECOND_MS } from '@all-one/protocol';
 import type { AudioDirection } from '@all-one/room-client';
 import type { AudioClaim } from '../audio/audio-session';
 import type { SessionContext } from '../session-context';
 import { PushToTalkRoom } from './push-to-talk-room';
 import type { SpeakerTracker } from './speaker-tracker';
 
+const AUDIO_RETRY_DELAY_MS = SECOND_MS;
+
 /** The rooms that this device is in. Holds the audio session while one of them has audio. */
 export class JoinedRooms {
   private readonly rooms = new Map<string, PushToTalkRoom>();
   private audioClaim: AudioClaim | null = null;
+  private cancelAudioRetry?: CancelTimer;
   private isStopped = false;
 
+  /** `requestUpdate` must lead to another call of `setRooms`. */
   constructor(
     private readonly context: SessionContext,
     private readonly speakers: SpeakerTracker,
-    private readonly onAudioInterrupt: () => void,
+    private readonly requestUpdate: () => void,
   ) {}
 
   findRoom(conversationId: string): PushToTalkRoom | null {
@@ -31,6 +37,13 @@ export class JoinedRooms {
     // The session comes first, because the media server replays the first words right at the join.
     const hasAudio = needsAudio && !this.isStopped && (await this.claimAudio());
     if (this.isStopped) return;
+    this.cancelAudioRetry?.();
+    if (needsAudio && !hasAudio) {
+      this.cancelAudioRetry = this.context.clock.startTimer(
+        AUDIO_RETRY_DELAY_MS,
+        this.requestUpdate,
+      );
+    }
 
     await Promise.all(
       [...directions].map(([id, direction]) => this.setRoom(id, hasAudio ? direction : 'inactive')),
@@ -40,6 +53,7 @@ export class JoinedRooms {
 
   stop(): void {
     this.isStopped = true;
+    this.cancelAudioRetry?.();
     this.leaveRoomsExcept([]);
     this.releaseAudio();
   }
@@ -71,7 +85,7 @@ export class JoinedRooms {
   private async claimAudio(): Promise<boolean> {
     this.audioClaim ??= this.context.platform.audioSession.claimAudio('pushToTalk', () => {
       this.audioClaim = null;
-      this.onAudioInterrupt();
+      this.requestUpdate();
     });
     return this.audioClaim?.ready.catch(() => false) ?? false;
   }

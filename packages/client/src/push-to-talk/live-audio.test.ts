@@ -1,7 +1,7 @@
 import { createPushToTalkPair, createTalkingPair } from '@all-one/test-support/push-to-talk-device';
 import { startTestMediaServer } from '@all-one/test-support/test-media-server';
 import { startTestServer } from '@all-one/test-support/test-server';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, vi } from 'vitest';
 import { LINGER_TIMEOUT_MS } from './live-audio';
 
 const server = await startTestServer();
@@ -24,6 +24,20 @@ it('plays a speaker on another screen, with the microphone closed', async () => 
 
   expect(listener.audio.listHeardUserIds()).toEqual([speaker.userId]);
   expect(listener.webRtc.openMicrophones.size).toBe(0);
+});
+
+it('plays an open conversation from the first word when the audio session comes late', async () => {
+  const { speaker, listener, conversationId } = await createPushToTalkPair(server);
+  await listener.openConversation(conversationId);
+  const earlierClaim = listener.platform.audioSession.claimAudio('call', () => undefined);
+  const readFrame = vi.spyOn(speaker.audio, 'readFrame').mockReturnValueOnce(Buffer.from('first'));
+  await speaker.startTalking(conversationId);
+  await expect.poll(() => readFrame.mock.calls.length).toBeGreaterThan(10);
+
+  earlierClaim.release();
+  listener.advanceTime(1000);
+
+  await expect.poll(() => listener.audio.listHeardUserIds()).toContain('first');
 });
 
 it('plays a muted conversation while it is open', async () => {

@@ -13,6 +13,7 @@ export class PushToTalkRoom {
   /** Set while this device requests or holds the speaker lock. */
   onTransmissionEvent: ((event: TransmissionEvent) => void) | null = null;
   private otherParticipants: RoomParticipant[] = [];
+  private appliedDirection: AudioDirection | null = null;
 
   constructor(
     private readonly context: SessionContext,
@@ -46,7 +47,13 @@ export class PushToTalkRoom {
   }
 
   private readonly applyDirection = coalesceRuns(async () => {
-    await this.link.findOpenConnection()?.peer.setDirection(this.direction);
+    const { direction } = this;
+    const connection = this.link.findOpenConnection();
+    if (!connection || direction === this.appliedDirection) return;
+    this.appliedDirection = direction;
+    await connection.peer.setDirection(direction);
+    // A phone needs a moment to start playing, so the media server holds the first words until now.
+    connection.sendCommand({ type: 'listen', isListening: direction !== 'inactive' });
   });
 
   private handleEvent(event: RoomEvent): void {
@@ -57,6 +64,7 @@ export class PushToTalkRoom {
   }
 
   private handleDisconnect(): void {
+    this.appliedDirection = null;
     this.onTransmissionEvent?.({ type: 'disconnected' });
     this.handleEvent({ type: 'participants', participants: [] });
   }
