@@ -23,7 +23,8 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'WAKE_LOCK',
 ];
 const EXPECTED_IOS_USAGE_DESCRIPTIONS = ['Camera', 'LocalNetwork', 'Microphone', 'PhotoLibrary'];
-const EXPECTED_IOS_BACKGROUND_MODES = ['audio', 'remote-notification'];
+// expo-task-manager's plugin always adds `fetch`.
+const EXPECTED_IOS_BACKGROUND_MODES = ['audio', 'fetch', 'remote-notification'];
 
 /** Generates both native projects from a copy of the configuration, and checks what they declare. */
 export async function checkPrebuild(projectDirectory: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { cleanup, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createFakeServices } from '../../test/fake-services';
 import { mockAccount } from '../../test/mock-account';
@@ -14,7 +14,10 @@ import { App } from './App';
 import { AppRuntime } from './app-runtime';
 
 let runtime: AppRuntime;
-afterEach(() => runtime.close());
+afterEach(async () => {
+  cleanup();
+  await runtime.close();
+});
 
 /** Starts the process of a signed-in device, without an activity. */
 async function startHeadlessProcess() {

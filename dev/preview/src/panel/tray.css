@@ -21,6 +21,10 @@
   gap: 6px;
 }
 
+.panel .tray-entry input {
+  width: 0;
+}
+
 .panel button.tray-content {
   display: grid;
   padding: 8px 10px;

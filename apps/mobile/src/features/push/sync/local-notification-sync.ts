@@ -26,7 +26,9 @@ export class LocalNotificationSync {
 
   async syncNotifications(): Promise<void> {
     this.displayed ??= await this.notifications.listNotifications();
-    const expected = await this.listExpectedNotifications();
+    const isPermitted = (await this.notifications.getPermission()) === 'granted';
+    const due = await this.selectDueNotifications();
+    const expected = isPermitted ? due : [];
     const obsolete = this.displayed.filter(({ id }) => !expected.some((item) => item.id === id));
 
     for (const { id } of obsolete) await this.notifications.cancelNotification(id);
@@ -35,9 +37,8 @@ export class LocalNotificationSync {
     await this.syncServiceMode();
   }
 
-  /** In the foreground, the app itself rings and shows new messages. */
-  private async listExpectedNotifications(): Promise<LocalNotification[]> {
-    if ((await this.notifications.getPermission()) !== 'granted') return [];
+  /** In the foreground, the app itself rings and shows new messages, which dismisses them. */
+  private async selectDueNotifications(): Promise<LocalNotification[]> {
     const candidates = await listLocalNotifications(this.session);
     if (!isForeground()) return candidates;
 

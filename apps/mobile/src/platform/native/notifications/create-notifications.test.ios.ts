@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { createNotifications } from './create-notifications';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-application');
 jest.mock('expo-notifications');
 jest.mock('expo-task-manager');
