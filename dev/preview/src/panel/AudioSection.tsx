@@ -12,6 +12,10 @@ export function AudioSection(): ReactElement {
     <section>
       <h2>Audio</h2>
       <div className="card">
+        <label className="row">
+          Tones heard
+          <output>{heardTones || 'None'}</output>
+        </label>
         <DeviceSettingSwitch label="Microphone permission" setting="microphonePermission" />
         <DeviceSettingSwitch label="Bluetooth headset" setting="bluetoothHeadset" />
         <DeviceSettingSwitch label="Test-tone microphone" setting="testToneMicrophone" />
@@ -28,10 +32,6 @@ export function AudioSection(): ReactElement {
               </option>
             ))}
           </select>
-        </label>
-        <label className="row">
-          Tones heard
-          <output>{heardTones || 'None'}</output>
         </label>
       </div>
     </section>

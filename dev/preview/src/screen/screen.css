@@ -31,6 +31,11 @@ body:has(.screen) textarea {
   pointer-events: none;
 }
 
+/* A call's colours would tint blended bars. */
+body:has([role='dialog'][aria-label='Call'], [aria-label='Return to call']) .system-bars {
+  mix-blend-mode: normal;
+}
+
 .status-bar {
   display: flex;
   align-items: center;

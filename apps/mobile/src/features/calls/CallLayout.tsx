@@ -1,12 +1,10 @@
 import type { NavigationHelpers, NavigationState } from '@react-navigation/native';
-import { useAtom } from 'jotai';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import type { RootStackParamList } from '../../app/navigation/routes';
 import { useSessionValue } from '../../session/use-session-value';
 import { CallBar } from './bar/CallBar';
 import { CallBarInset } from './bar/CallBarInset';
-import { MicrophonePermissionDialog } from './MicrophonePermissionDialog';
-import { isMicrophoneDialogOpenAtom } from './use-call-error';
+import { MicrophonePrompt } from './MicrophonePrompt';
 import { useCallConversationId, useIncomingCall } from './use-device-call';
 import { useEndedCallDismissal } from './use-ended-call-dismissal';
 
@@ -21,8 +19,8 @@ export function CallLayout({ state, navigation, children }: CallLayoutProps): Re
   const conversationId = useCallConversationId();
   const incomingCallId = useIncomingCall()?.id;
   const isInCall = useSessionValue('currentCallChanged', ({ calls }) => calls.isInCall());
-  const isMinimized = conversationId !== null && state.routes[state.index]?.name !== 'Call';
-  const [isDialogOpen, setIsDialogOpen] = useAtom(isMicrophoneDialogOpenAtom);
+  const isCallScreenOpen = state.routes[state.index]?.name === 'Call';
+  const isMinimized = conversationId !== null && !isCallScreenOpen;
 
   const openCallScreen = (): void => navigation.navigate('Call');
   const handleCallStart = useEffectEvent(openCallScreen);
@@ -35,7 +33,7 @@ export function CallLayout({ state, navigation, children }: CallLayoutProps): Re
     <>
       <CallBarInset isBarVisible={isMinimized}>{children}</CallBarInset>
       {isMinimized && <CallBar conversationId={conversationId} onPress={openCallScreen} />}
-      <MicrophonePermissionDialog isOpen={isDialogOpen} onClose={() => setIsDialogOpen(false)} />
+      {!isCallScreenOpen && <MicrophonePrompt />}
     </>
   );
 }

@@ -7,7 +7,7 @@ export type CallEndedEvent = Extract<SystemEvent, { type: 'call_ended' }>;
 /** How an ended call appears to one user, in a conversation and in the history. */
 export interface CallOutcome {
   direction: CallHistoryEntry['direction'];
-  title: string;
+  label: 'Outgoing' | 'Incoming' | 'Missed' | 'Declined';
   /** The duration, or why an outgoing call was not answered. */
   detail: string | null;
 }
@@ -19,10 +19,10 @@ const UNANSWERED_DETAILS: Partial<Record<CallEndReason, string>> = {
   failed: "Couldn't connect",
 };
 
-const MISSED_OUTCOME: CallOutcome = { direction: 'missed', title: 'Missed call', detail: null };
+const MISSED_OUTCOME: CallOutcome = { direction: 'missed', label: 'Missed', detail: null };
 const DECLINED_OUTCOME: CallOutcome = {
   direction: 'incoming',
-  title: 'Declined call',
+  label: 'Declined',
   detail: null,
 };
 
@@ -32,8 +32,8 @@ export function getEventOutcome(
 ): CallOutcome {
   const duration = durationSeconds === null ? null : formatRoundedDuration(durationSeconds);
   const detail = UNANSWERED_DETAILS[endReason] ?? duration ?? 'No answer';
-  if (isOutgoing) return { direction: 'outgoing', title: 'Outgoing call', detail };
-  if (duration !== null) return { direction: 'incoming', title: 'Incoming call', detail };
+  if (isOutgoing) return { direction: 'outgoing', label: 'Outgoing', detail };
+  if (duration !== null) return { direction: 'incoming', label: 'Incoming', detail };
   return endReason === 'declined' ? DECLINED_OUTCOME : MISSED_OUTCOME;
 }
 
@@ -53,6 +53,10 @@ export function getEntryOutcome({ call, direction }: CallHistoryEntry): CallOutc
   );
 }
 
-export function formatOutcome({ title, detail }: CallOutcome): string {
-  return detail === null ? title : `${title} · ${detail}`;
+export function appendDetail(text: string, { detail }: CallOutcome): string {
+  return detail === null ? text : `${text} · ${detail}`;
+}
+
+export function formatOutcome(outcome: CallOutcome): string {
+  return appendDetail(`${outcome.label} call`, outcome);
 }

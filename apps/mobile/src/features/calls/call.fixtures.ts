@@ -6,13 +6,13 @@ import type {
   Profile,
   RoomParticipant,
 } from '@all-one/protocol';
-import { STORY_TIME_MS } from '../../ui/story';
 import {
   ALEX,
   createDirectConversation,
   getPastTimestamp,
   MAYA,
 } from '../conversations/conversation.fixtures';
+import { getCallStatus } from './call-status';
 import { describeCurrentCall, type DisplayedCall } from './displayed-call';
 
 export const DIRECT_CONVERSATION = createDirectConversation(MAYA);
@@ -38,7 +38,7 @@ export function createOwnParticipation(
   };
 }
 
-/** A call from MAYA that ALEX answered 12 min 30 s before the stories' current time. */
+/** A call from MAYA that ALEX has answered. */
 export function createCall(overrides: Partial<Call> = {}): Call {
   return {
     id: 'ca110000-0000-4000-8000-000000000001',
@@ -88,5 +88,6 @@ export function createDisplayedCall(
   conversation: Conversation | null = DIRECT_CONVERSATION,
 ): DisplayedCall {
   const context = { conversation, currentUserId: ALEX.id };
-  return describeCurrentCall(createCurrentCall(overrides), context, STORY_TIME_MS);
+  const currentCall = createCurrentCall(overrides);
+  return describeCurrentCall(currentCall, context, getCallStatus(currentCall, ALEX.id), 727);
 }

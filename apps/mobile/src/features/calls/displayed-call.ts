@@ -1,11 +1,11 @@
 import type { CurrentCall } from '@all-one/client';
-import { SECOND_MS, type Call, type Conversation } from '@all-one/protocol';
+import type { Call, Conversation } from '@all-one/protocol';
 import { getConversationTitle } from '../conversations/conversation-title';
 import { getMemberName } from '../messages/member-name';
 import { formatCallDuration } from './call-duration';
 import { getCallEnding, type CallEnding } from './call-ending';
 import { listParticipants, type Participant } from './call-participants';
-import { getCallStatus, type CallStatus } from './call-status';
+import type { CallStatus } from './call-status';
 
 export interface CallContext {
   /** Null until a new conversation is synced, and after the user is removed from a group. */
@@ -30,7 +30,7 @@ export const PROGRESS_TEXTS: Partial<Record<CallStatus | Participant['status'], 
 };
 
 export function getCallTitle({ conversation, currentUserId }: CallContext): string {
-  return conversation ? getConversationTitle(conversation, currentUserId) : 'Call';
+  return conversation ? getConversationTitle(conversation, currentUserId) : 'All One';
 }
 
 export function describeIncomingCall(call: Call, context: CallContext): DisplayedCall {
@@ -53,17 +53,15 @@ export function describeIncomingCall(call: Call, context: CallContext): Displaye
 export function describeCurrentCall(
   currentCall: CurrentCall,
   context: CallContext,
-  nowMs: number,
+  status: CallStatus,
+  durationSeconds: number,
 ): DisplayedCall {
-  const { call, endReason, isMuted } = currentCall;
-  const status = getCallStatus(currentCall, context.currentUserId);
+  const { endReason, isMuted } = currentCall;
   const ending = endReason && getCallEnding(endReason);
-  const durationMs = call?.answeredAt ? Math.max(nowMs - Date.parse(call.answeredAt), 0) : 0;
-  const duration = formatCallDuration(Math.floor(durationMs / SECOND_MS));
   return {
     ...context,
     status,
-    statusText: ending?.title ?? PROGRESS_TEXTS[status] ?? duration,
+    statusText: ending?.title ?? PROGRESS_TEXTS[status] ?? formatCallDuration(durationSeconds),
     ending,
     isMuted,
     participants: listParticipants(currentCall, context.currentUserId),

@@ -6,7 +6,7 @@ import { Text } from '../../../ui/Text';
 import { createThemedStyles, RADII, SIZES } from '../../../ui/theme';
 import { useMessageContext } from '../../messages/message-context';
 import { formatTime } from '../../messages/message-time';
-import { getEventOutcome, type CallEndedEvent } from '../call-outcome';
+import { appendDetail, getEventOutcome, type CallEndedEvent } from '../call-outcome';
 import { OutcomeIcon } from '../OutcomeIcon';
 
 interface CallMessageRowProps {
@@ -27,10 +27,10 @@ export function CallMessageRow({ message, event }: CallMessageRowProps): ReactEl
         </View>
         <View accessible style={styles.text}>
           <Text variant="subhead" weight="semibold">
-            {outcome.title}
+            {outcome.label} call
           </Text>
           <Text variant="footnote" color="secondaryText">
-            {outcome.detail === null ? time : `${time} · ${outcome.detail}`}
+            {appendDetail(time, outcome)}
           </Text>
         </View>
         {canSend && (

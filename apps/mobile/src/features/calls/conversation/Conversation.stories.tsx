@@ -1,17 +1,10 @@
 import type { LocalMessage } from '@all-one/client';
-import type { CallEndReason, CallParticipant, Profile } from '@all-one/protocol';
+import type { CallEndReason, CallParticipant } from '@all-one/protocol';
 import type { ReactElement } from 'react';
 import { ignoreEvent, type Story } from '../../../ui/story';
-import {
-  ALEX,
-  createLocalMessage,
-  getPastTimestamp,
-  MAYA,
-  OMAR,
-  PRIYA,
-  TRAIL_CREW,
-} from '../../conversations/conversation.fixtures';
+import { ALEX, MAYA, OMAR, PRIYA, TRAIL_CREW } from '../../conversations/conversation.fixtures';
 import { ExampleConversation } from '../../messages/ExampleConversation.fixtures';
+import { createTimelineMessages } from '../../messages/message.fixtures';
 import {
   createCall,
   createOwnParticipation,
@@ -20,28 +13,21 @@ import {
 } from '../call.fixtures';
 import { JoinCallBarView } from './JoinCallBarView';
 
-function createCallMessage(
-  sequence: number,
-  caller: Profile,
+function createCallFields(
   endReason: CallEndReason,
   durationSeconds: number | null = null,
-): LocalMessage {
-  return createLocalMessage(DIRECT_CONVERSATION, caller, null, {
-    sequence,
-    kind: 'system',
-    systemEvent: { type: 'call_ended', endReason, durationSeconds },
-    createdAt: getPastTimestamp(100 - sequence * 17),
-  });
+): Partial<LocalMessage> {
+  return { kind: 'system', systemEvent: { type: 'call_ended', endReason, durationSeconds } };
 }
 
-const MESSAGES = [
-  createCallMessage(1, ALEX, 'missed'),
-  createCallMessage(2, MAYA, 'completed', 727),
-  createCallMessage(3, MAYA, 'declined'),
-  createCallMessage(4, ALEX, 'completed', 48),
-  createCallMessage(5, MAYA, 'cancelled'),
-  createLocalMessage(DIRECT_CONVERSATION, MAYA, 'Call me when you reach the gate', { sequence: 6 }),
-];
+const MESSAGES = createTimelineMessages(DIRECT_CONVERSATION, [
+  [ALEX, null, createCallFields('missed')],
+  [MAYA, null, createCallFields('completed', 727)],
+  [MAYA, null, createCallFields('declined')],
+  [ALEX, null, createCallFields('failed')],
+  [MAYA, null, createCallFields('cancelled')],
+  [MAYA, 'Call me when you reach the gate'],
+]);
 
 function GroupWithCall({ ownState }: { ownState: CallParticipant['state'] }): ReactElement {
   const call = createCall({
@@ -51,7 +37,7 @@ function GroupWithCall({ ownState }: { ownState: CallParticipant['state'] }): Re
   return (
     <ExampleConversation
       conversation={TRAIL_CREW}
-      messages={[createLocalMessage(TRAIL_CREW, OMAR, 'Quick call about the route?')]}
+      messages={createTimelineMessages(TRAIL_CREW, [[OMAR, 'Quick call about the route?']])}
       banner={<JoinCallBarView call={call} conversation={TRAIL_CREW} onJoin={ignoreEvent} />}
     />
   );

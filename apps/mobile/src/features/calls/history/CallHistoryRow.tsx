@@ -12,7 +12,7 @@ import { getConversationTitle } from '../../conversations/conversation-title';
 import { ConversationAvatar } from '../../conversations/ConversationAvatar';
 import { formatActivityTime } from '../../conversations/preview/activity-time';
 import { findSendRestriction } from '../../messages/composer/use-send-restriction';
-import { formatOutcome, getEntryOutcome } from '../call-outcome';
+import { appendDetail, formatOutcome, getEntryOutcome } from '../call-outcome';
 import { OutcomeIcon } from '../OutcomeIcon';
 
 const BUTTON_MARGIN = SIZES.screenMargin - 2;
@@ -66,7 +66,7 @@ export function CallHistoryRow({
           <View style={styles.line}>
             <OutcomeIcon outcome={outcome} size={14} />
             <Text variant="subhead" color="secondaryText" numberOfLines={1} style={styles.flexible}>
-              {formatOutcome(outcome)}
+              {appendDetail(outcome.label, outcome)}
             </Text>
           </View>
         </View>

@@ -22,7 +22,7 @@ export function useNewCall(): NewCallViewProps {
     pendingUserId,
     onChangeQuery: setQuery,
     onCall: callUser,
-    onAddContact: () => navigation.navigate('AddContact', {}),
+    onAddContact: () => navigation.navigate('AddContact', { shouldGoBack: true }),
     onRetry: retryQuery,
     onBack: () => navigation.goBack(),
   };

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../app/navigation/routes';
 import { Overlay } from '../../messages/Overlay';
+import { MicrophonePrompt } from '../MicrophonePrompt';
 import { useCallConversationId } from '../use-device-call';
 import { useDisplayedCall } from '../use-displayed-call';
 import { CallBackground } from './CallBackground';
@@ -31,6 +32,7 @@ function CallOverlay({ conversationId }: { conversationId: string }): ReactEleme
   return (
     <Overlay label="Call" onClose={controls.onClose}>
       {call && <CallView {...controls} call={call} />}
+      <MicrophonePrompt />
     </Overlay>
   );
 }

@@ -6,7 +6,8 @@ import {
   ALEX,
   createDirectConversation,
   createProfile,
-  TRAIL_CREW, MAYA
+  TRAIL_CREW,
+  MAYA,
 } from '../../conversations/conversation.fixtures';
 import {
   createCall,

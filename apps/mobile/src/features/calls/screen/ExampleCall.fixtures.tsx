@@ -1,23 +1,26 @@
 import type { ReactElement } from 'react';
 import { BUILT_IN_AUDIO_ROUTES } from '../../../platform/audio-routing';
 import { ignoreEvent } from '../../../ui/story';
+import { Overlay } from '../../messages/Overlay';
 import { createDisplayedCall } from '../call.fixtures';
 import { CallView, type CallViewProps } from './CallView';
 
 export function ExampleCall(props: Partial<CallViewProps>): ReactElement {
   return (
-    <CallView
-      call={createDisplayedCall()}
-      routes={BUILT_IN_AUDIO_ROUTES}
-      onSelectRoute={ignoreEvent}
-      onAccept={ignoreEvent}
-      onDecline={ignoreEvent}
-      onInvite={ignoreEvent}
-      onChangeMuted={ignoreEvent}
-      onHangUp={ignoreEvent}
-      onCallAgain={ignoreEvent}
-      onClose={ignoreEvent}
-      {...props}
-    />
+    <Overlay label="Call" onClose={ignoreEvent}>
+      <CallView
+        call={createDisplayedCall()}
+        routes={BUILT_IN_AUDIO_ROUTES}
+        onSelectRoute={ignoreEvent}
+        onAccept={ignoreEvent}
+        onDecline={ignoreEvent}
+        onInvite={ignoreEvent}
+        onChangeMuted={ignoreEvent}
+        onHangUp={ignoreEvent}
+        onCallAgain={ignoreEvent}
+        onClose={ignoreEvent}
+        {...props}
+      />
+    </Overlay>
   );
 }

@@ -10,7 +10,7 @@ import { getTileLayout } from './tile-layout';
 
 const MAX_AVATAR_SIZE = 88;
 /** The part of the window's height that the avatars of one column take together. */
-const AVATAR_HEIGHT_FRACTION = 0.26;
+const AVATAR_HEIGHT_FRACTION = 0.23;
 
 interface ParticipantGridProps {
   conversation: Conversation;
@@ -51,6 +51,6 @@ export function ParticipantGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexGrow: 1, gap: 10, paddingHorizontal: SIZES.screenMargin, paddingVertical: 14 },
+  grid: { flexGrow: 1, gap: 10, paddingHorizontal: SIZES.screenMargin, paddingTop: 14 },
   row: { flexGrow: 1, flexDirection: 'row', gap: 10 },
 });

@@ -35,7 +35,7 @@ export function ParticipantTile({
       accessible
       role="group"
       aria-label={status === 'silent' ? name : `${name}, ${status}`}
-      style={[styles.tile, status === 'speaking' && styles.speakingTile]}
+      style={[styles.tile, { gap: avatarSize / 8 }, status === 'speaking' && styles.speakingTile]}
     >
       <View style={progressText !== undefined && styles.absentAvatar}>
         {profile ? (
@@ -65,12 +65,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 10,
     padding: 6,
     borderWidth: 2.5,
     borderColor: 'transparent',
     borderRadius: 24,
-    backgroundColor: colors.pressHighlight,
+    backgroundColor: colors.tintOnFill,
   },
   speakingTile: { borderColor: colors.success },
   absentAvatar: { opacity: 0.45 },
