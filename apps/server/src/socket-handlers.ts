@@ -3,6 +3,7 @@ import { assertDeviceExists } from './features/auth/device-service';
 import { verifyAccessToken } from './features/auth/tokens';
 import { markConversationRead, publishTyping } from './features/memberships/member-activity';
 import { changeMessage } from './features/messages/change-message';
+import { executeDeleteCommand } from './features/messages/delete-message';
 import { executeSendCommand } from './features/messages/send-message';
 import { queueReadPushes } from './features/push/push-queue';
 import type { ServerContext } from './infrastructure/server-context';
@@ -25,8 +26,9 @@ async function executeCommand(
     case 'message.send':
     case 'message.forward':
       return executeSendCommand(context, services.messageWriter, connection, command);
-    case 'message.edit':
     case 'message.delete':
+      return executeDeleteCommand(context, connection, command);
+    case 'message.edit':
     case 'message.react':
       return changeMessage(context, connection, command);
     case 'conversation.read':

@@ -96,7 +96,7 @@ export function buildInsertStatement(
       -- IS TRUE and the scalar subqueries keep the planner from turning these lookups into joins.
       WHERE (sender_id = ANY (member_ids)) IS TRUE
         AND (SELECT id FROM messages WHERE id = input.id) IS NULL
-        AND (SELECT id FROM expired_messages WHERE id = input.id) IS NULL
+        AND (SELECT id FROM retired_message_ids WHERE id = input.id) IS NULL
     ), inserted AS (
       INSERT INTO messages (
         id, conversation_id, sender_id, sequence, revision, kind, body, attachment_id, system_event,

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@all-one/protocol';
 import { type Database, matchAnyId } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { releaseAttachments } from '../attachments/attachment-references';
+import { retireMessageIds } from './retired-message-ids';
 
 export const EXPIRY_INTERVAL_MS = SECOND_MS;
 export const EXPIRY_BATCH_SIZE = 2000;
@@ -23,11 +24,7 @@ function deleteExpiredBatch(database: Database, now: Date): Promise<number> {
 
     const ids = rows.map((row) => row.id);
     await transaction.deleteFrom('messages').where('id', '=', matchAnyId(ids)).execute();
-    await transaction
-      .insertInto('expiredMessages')
-      .values(ids.map((id) => ({ id })))
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    await retireMessageIds(transaction, ids);
     await releaseAttachments(
       transaction,
       rows.map((row) => row.attachmentId),

@@ -8,6 +8,7 @@ import { composeForwardedMessage, composeMessage } from './compose-message';
 import type { NewMessage } from './insert-messages';
 import { convertMessageRow, selectMessages } from './message-rows';
 import type { MessageWriter } from './message-writer';
+import { isMessageIdRetired } from './retired-message-ids';
 
 /** Returns the message that an earlier attempt stored. Throws if the sender may not have it. */
 async function findEarlierAttempt(
@@ -20,13 +21,9 @@ async function findEarlierAttempt(
     throw new ApiError('invalid_request', `messageId=${id} is in use`);
   }
 
-  const expiredRow = await database
-    .selectFrom('expiredMessages')
-    .select('id')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (expiredRow || (row?.expiresAt && row.expiresAt <= clock.now())) {
-    throw new ApiError('message_expired', `messageId=${id} was sent earlier and has expired`);
+  const isExpired = row?.expiresAt && row.expiresAt <= clock.now();
+  if (row ? isExpired : await isMessageIdRetired(database, id)) {
+    throw new ApiError('message_expired', `messageId=${id} has expired or was cancelled`);
   }
   return row ? convertMessageRow(row) : null;
 }

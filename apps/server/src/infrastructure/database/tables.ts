@@ -115,7 +115,7 @@ export interface Tables {
     editedAt: Date | null;
     deletedAt: Date | null;
   };
-  expiredMessages: { id: string };
+  retiredMessageIds: { id: string };
   mediaServers: {
     id: string;
     url: string;

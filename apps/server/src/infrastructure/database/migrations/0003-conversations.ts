@@ -64,8 +64,8 @@ export const CONVERSATIONS_MIGRATION = `
   CREATE INDEX ON messages (expires_at) WHERE expires_at IS NOT NULL;
   CREATE INDEX ON messages (attachment_id) WHERE attachment_id IS NOT NULL;
 
-  -- Prevents a late retry from recreating a message that has expired.
-  CREATE TABLE expired_messages (id uuid PRIMARY KEY);
+  -- Prevents a late send from creating a message that has expired or was cancelled.
+  CREATE TABLE retired_message_ids (id uuid PRIMARY KEY);
 
   -- Locks conversations in id order, then reads their members. Each statement in a volatile
   -- function takes a new snapshot, so a caller needs only one round trip to check membership
