@@ -23,6 +23,7 @@ test('revoking a device signs it out at once', async ({ openSignedInPhone, openP
   await phone.getButton(/^Sign out Preview device/).click();
   await phone.getButton('Sign out device').click();
 
+  await expect(lostPhone.screen.getByText('This device was signed out')).toBeVisible();
   await expect(lostPhone.screen.getByRole('textbox', { name: 'Email address' })).toBeVisible();
 });
 

@@ -32,7 +32,7 @@ export type SessionEventMap = {
   /** Background work failed for a reason other than the network. */
   backgroundError: unknown;
   /** The user signed out or the device was revoked. The device's data is erased. */
-  ended: undefined;
+  ended: { isRevoked: boolean };
 };
 
 export type SessionEvents = Emitter<SessionEventMap>;

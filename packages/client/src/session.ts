@@ -11,7 +11,7 @@ import { CallService } from './calls/call-service';
 import { ConversationService } from './conversations/conversation-service';
 import { PresenceTracker } from './conversations/presence-tracker';
 import { TypingTracker } from './conversations/typing-tracker';
-import type { SessionEvents } from './events';
+import type { SessionEventMap, SessionEvents } from './events';
 import { FileCache } from './files/file-cache';
 import { MessageExpiry } from './messages/message-expiry';
 import { MessageService } from './messages/message-service';
@@ -81,7 +81,7 @@ export class Session {
       http,
       clock,
       secureStorage: platform.secureStorage,
-      onRevoked: () => runInBackground(this.context, this.signOut()),
+      onRevoked: () => runInBackground(this.context, this.endSession({ isRevoked: true })),
     });
     this.connection = new Connection({
       serverUrl: this.serverUrl,
@@ -161,15 +161,19 @@ export class Session {
 
   /** Erases this device's data and emits `ended`. Works offline. */
   signOut(): Promise<void> {
-    this.pendingSignOut ??= this.close()
-      .then(() => this.options.eraseDevice())
-      .finally(() => this.events.emit('ended'));
-    return this.pendingSignOut;
+    return this.endSession({ isRevoked: false });
   }
 
   async deleteAccount(): Promise<void> {
     await this.context.api.sendRequest({ method: 'DELETE', path: '/v1/me' });
     await this.signOut();
+  }
+
+  private endSession(event: SessionEventMap['ended']): Promise<void> {
+    this.pendingSignOut ??= this.close()
+      .then(() => this.options.eraseDevice())
+      .finally(() => this.events.emit('ended', event));
+    return this.pendingSignOut;
   }
 
   /** The socket is already subscribed, so no change can fall between this snapshot and events. */

@@ -9,7 +9,7 @@ import type { AppRuntime } from './app-runtime';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StartupErrorView } from './StartupErrorView';
 import { SwrProvider } from './SwrProvider';
-import { useRefusalToasts } from './use-refusal-toasts';
+import { useSessionToasts } from './use-session-toasts';
 import { useStartup } from './use-startup';
 
 export function AppContent({ runtime }: { runtime: AppRuntime }): ReactElement | null {
@@ -18,7 +18,7 @@ export function AppContent({ runtime }: { runtime: AppRuntime }): ReactElement |
   const { status, ...startupActions } = useStartup(runtime);
   const isReady = useAppFonts() && status !== 'loading';
 
-  useRefusalToasts(session);
+  useSessionToasts(session);
   useContactLinkListener();
   useEffect(() => {
     if (isReady) systemUi.hideSplashScreen();
