@@ -7,8 +7,8 @@ import { useAddContactForm } from './use-add-contact-form';
 
 export function AddContactScreen({ route }: ScreenProps<'AddContact'>): ReactElement {
   const ownServerUrl = useSession().serverUrl;
-  const { phoneNumber, serverUrl = ownServerUrl } = route.params ?? {};
-  const form = useAddContactForm(phoneNumber);
+  const { serverUrl = ownServerUrl } = route.params ?? {};
+  const form = useAddContactForm(route.params);
 
   if (serverUrl === ownServerUrl) return <AddContactView {...form} />;
   return (

@@ -9,6 +9,7 @@ function Example(props: Partial<AddContactViewProps>): ReactElement {
     <AddContactView
       text="7301 5526"
       ownPhoneNumber={CURRENT_USER.phoneNumber}
+      addLabel="Add and message"
       isAdding={false}
       onChangeText={ignoreEvent}
       onAdd={ignoreEvent}

@@ -16,6 +16,7 @@ import { formatPhoneNumber } from '../users/phone-number';
 export interface AddContactViewProps {
   text: string;
   ownPhoneNumber: string;
+  addLabel: string;
   isAdding: boolean;
   error?: string;
   onChangeText: (text: string) => void;
@@ -28,6 +29,7 @@ export interface AddContactViewProps {
 export function AddContactView({
   text,
   ownPhoneNumber,
+  addLabel,
   isAdding,
   error,
   onChangeText,
@@ -55,7 +57,7 @@ export function AddContactView({
             onChangeText={onChangeText}
             onSubmitEditing={onAdd}
           />
-          <Button label="Add and message" isLoading={isAdding} onPress={onAdd} />
+          <Button label={addLabel} isLoading={isAdding} onPress={onAdd} />
         </View>
         <Section title="Together in person?">
           <ListRow

@@ -1,7 +1,14 @@
+export interface AddContactParams {
+  phoneNumber?: string;
+  /** The server of `phoneNumber`. The default is the session's server. */
+  serverUrl?: string;
+  /** Goes back after adding, to a screen that picks contacts, instead of opening the chat. */
+  shouldGoBack?: boolean;
+}
+
 export type ContactParamList = {
   PublicProfile: { userId: string };
-  /** `serverUrl` is the server of `phoneNumber`. The default is the session's server. */
-  AddContact: { phoneNumber?: string; serverUrl?: string } | undefined;
+  AddContact: AddContactParams | undefined;
   ContactCode: undefined;
   ScanContactCode: undefined;
 };

@@ -20,8 +20,8 @@ interface AddContactByNumber {
   clearError: () => void;
 }
 
-/** Adds the user who has a number, and opens the conversation with them. */
-export function useAddContactByNumber(): AddContactByNumber {
+/** Adds the user who has a number, and opens the conversation with them or goes back. */
+export function useAddContactByNumber({ shouldGoBack = false } = {}): AddContactByNumber {
   const { haptics } = useServices();
   const { contacts, conversations } = useSession();
   const navigation = useAppNavigation();
@@ -34,7 +34,9 @@ export function useAddContactByNumber(): AddContactByNumber {
     haptics.playEffect('success');
     showToast(`${getDisplayName(contact)} is in your contacts`);
     // The user can leave the screen while the requests are pending.
-    if (navigation.isFocused()) openConversation(conversationId);
+    if (!navigation.isFocused()) return;
+    if (shouldGoBack) navigation.goBack();
+    else openConversation(conversationId);
   });
 
   return {

@@ -4,13 +4,17 @@ import { useCurrentUser } from '../../session/use-session';
 import { formatPhoneNumber } from '../users/phone-number';
 import type { AddContactViewProps } from './AddContactView';
 import { findContactLink } from './contact-link';
+import type { AddContactParams } from './routes';
 import { useAddContactByNumber } from './use-add-contact-by-number';
 
-export function useAddContactForm(initialPhoneNumber?: string): AddContactViewProps {
+export function useAddContactForm({
+  phoneNumber,
+  shouldGoBack = false,
+}: AddContactParams = {}): AddContactViewProps {
   const navigation = useAppNavigation();
   const currentUser = useCurrentUser();
-  const { addContact, isAdding, error, clearError } = useAddContactByNumber();
-  const [text, setText] = useState(initialPhoneNumber ? formatPhoneNumber(initialPhoneNumber) : '');
+  const { addContact, isAdding, error, clearError } = useAddContactByNumber({ shouldGoBack });
+  const [text, setText] = useState(phoneNumber ? formatPhoneNumber(phoneNumber) : '');
 
   // Many apps do not make an allone:// link tappable, so people paste it.
   function changeText(newText: string): void {
@@ -23,6 +27,7 @@ export function useAddContactForm(initialPhoneNumber?: string): AddContactViewPr
   return {
     text,
     ownPhoneNumber: currentUser.phoneNumber,
+    addLabel: shouldGoBack ? 'Add contact' : 'Add and message',
     isAdding,
     error,
     onChangeText: changeText,

@@ -1,7 +1,9 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { mockRoute } from '../../../../test/fake-api';
+import { mockAddContactRoutes } from '../../../../test/mock-contact-routes';
 import { pressButton } from '../../../../test/press-button';
 import { renderSignedInApp } from '../../../../test/render-app';
+import { MAYA_CONTACT } from '../../contacts/contact.fixtures';
 import { CONTACTS, FAMILY, MAYA, TRAIL_CREW } from '../conversation.fixtures';
 
 const ATTACHMENT = {
@@ -30,6 +32,19 @@ it('counts the creator as a member', async () => {
   await selectFirstMember();
 
   expect(screen.getByText('2 of 50 members')).toBeOnTheScreen();
+});
+
+it('returns to the member picker after adding a first contact', async () => {
+  const { account } = await renderSignedInApp({ conversations: [FAMILY] });
+  mockAddContactRoutes(account, MAYA_CONTACT);
+  await pressButton('New chat');
+  await pressButton('New group');
+  await pressButton('Add by number');
+  await userEvent.paste(screen.getByLabelText('Their All One number'), MAYA_CONTACT.phoneNumber);
+
+  await pressButton('Add contact');
+
+  expect(await screen.findByRole('checkbox', { name: 'Maya Lind' })).toBeOnTheScreen();
 });
 
 it('disables Next when the last chip is removed', async () => {

@@ -58,7 +58,7 @@ export function useMemberPicker(memberIds: string[]): MemberPicker {
     hasFailed,
     onChangeQuery: setQuery,
     onToggleContact: toggleContact,
-    onAddContact: () => navigation.navigate('AddContact'),
+    onAddContact: () => navigation.navigate('AddContact', { shouldGoBack: true }),
     onRetry: retryQuery,
     onBack: () => navigation.goBack(),
   };
