@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
 import {
   type AudioPacket,
+  createPacketSerializer,
   parseAudioPacket,
-  serializeAudioPacket,
 } from '@all-one/media-server/webrtc/audio-packet';
 import {
   FRAME_DURATION_MS,
@@ -36,6 +36,7 @@ class LoopbackAudioPeer implements AudioPeer {
     disableAutoNegotiation: true,
   });
   private readonly ssrc = randomInt(1, 2 ** 31);
+  private readonly serializePacket = createPacketSerializer(CODEC.opusPayloadType, this.ssrc);
   private readonly tracks: Track[];
   private sentFrameCount = 0;
   private sendTimer?: NodeJS.Timeout;
@@ -118,7 +119,7 @@ class LoopbackAudioPeer implements AudioPeer {
       payload: microphone.enabled ? this.device.readFrame() : SILENT_PAYLOAD,
     };
     try {
-      track.sendMessageBinary(serializeAudioPacket(packet, CODEC.opusPayloadType, this.ssrc));
+      track.sendMessageBinary(this.serializePacket(packet));
     } catch {
       // A native thread can close the track after isOpen().
     }

@@ -20,9 +20,8 @@ async function startCallWithTone() {
   return call;
 }
 
-async function listSpeakingUserIds(handle) {
-  const { participants } = await handle.evaluate((peer) => peer.events.at(-1));
-  return participants.filter(({ isSpeaking }) => isSpeaking).map(({ userId }) => userId);
+function listSpeakingUserIds(handle) {
+  return handle.evaluate((peer) => peer.listSpeakingUserIds());
 }
 
 it("plays a Chromium peer's tone to the other peer, and not to itself", async () => {

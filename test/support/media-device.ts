@@ -10,6 +10,11 @@ export class MediaDevice extends TestDevice {
   readonly audio = new TestAudioDevice(() => this.userId);
   readonly webRtc = new FakeWebRtc(this.audio);
 
+  constructor(server: TestServer, email?: string) {
+    super(server, email);
+    this.platform.webRtc = this.webRtc;
+  }
+
   get calls() {
     return this.session.calls;
   }
@@ -27,7 +32,6 @@ export class MediaDevice extends TestDevice {
 
 export async function createMediaDevice(server: TestServer, email?: string) {
   const device = new MediaDevice(server, email);
-  device.platform.webRtc = device.webRtc;
   await device.signIn();
   return device;
 }

@@ -1,4 +1,3 @@
-import { FakeWebRtc } from '../../dev/fakes/fake-web-rtc';
 import { RELEASE_DELAY_MS } from '../../packages/client/src/push-to-talk/hold/hold';
 import { MediaDevice } from './media-device';
 import { createDirectConversation } from './test-conversations';
@@ -6,23 +5,14 @@ import type { TestServer } from './test-server';
 import type { TestUser } from './test-user';
 import { waitUntil } from './wait-until';
 
-/** The header of a 20 ms Opus frame, after which any bytes decode as noise. */
-const OPUS_HEADER = Buffer.from([0xf8]);
 /** Less than the time after which a silent room connection is closed. */
 const MAX_CLOCK_STEP_MS = 4000;
 
-/** A device whose microphone sends audio that the server can turn into a voice message. */
 export class PushToTalkDevice extends MediaDevice {
-  override readonly webRtc = new FakeWebRtc({
-    readFrame: () => Buffer.concat([OPUS_HEADER, this.audio.readFrame()]),
-    playPacket: ({ payload }) =>
-      this.audio.playPacket({ payload: payload.subarray(OPUS_HEADER.length) }),
-  });
   private readonly socketListeners = [];
 
   constructor(server: TestServer, email: string) {
     super(server, email);
-    this.platform.webRtc = this.webRtc;
     const openSocket = this.network.openSocket.bind(this.network);
     this.network.openSocket = (url, listeners) => {
       this.socketListeners.push(listeners);

@@ -2,6 +2,12 @@ import type { FakeAudioDevice } from '../../dev/fakes/fake-web-rtc';
 import { waitUntil } from './wait-until';
 
 const AUDIBLE_PACKET_COUNT = 10;
+/** The header of a 20 ms Opus frame, after which any bytes decode as noise. */
+const OPUS_HEADER = Buffer.from([0xf8]);
+
+export function readSenderId(payload: Buffer) {
+  return payload.subarray(OPUS_HEADER.length).toString();
+}
 
 /** Sends its user's id in place of audio, so that a test can tell who is heard. */
 export class TestAudioDevice implements FakeAudioDevice {
@@ -11,11 +17,11 @@ export class TestAudioDevice implements FakeAudioDevice {
   constructor(private readonly getUserId: () => string) {}
 
   readFrame() {
-    return Buffer.from(this.getUserId());
+    return Buffer.concat([OPUS_HEADER, Buffer.from(this.getUserId())]);
   }
 
   playPacket({ payload }) {
-    this.senderIds.push(payload.toString());
+    this.senderIds.push(readSenderId(payload));
   }
 
   listHeardUserIds() {

@@ -8,6 +8,7 @@ import {
 } from '@all-one/node-service';
 import { MEDIA_SERVER_HEARTBEAT_INTERVAL_MS, SECOND_MS } from '@all-one/protocol';
 import type { Config } from './config';
+import { OverloadDetector } from './overload-detector';
 import { RecordingSpool } from './push-to-talk/recording-spool';
 import { RecordingUploader } from './push-to-talk/recording-uploader';
 import { RoomRegistry } from './rooms/room-registry';
@@ -49,10 +50,12 @@ export async function startMediaServer({
   });
 
   const releaseUdpPort = bindUdpPort(config);
+  const overloadDetector = new OverloadDetector();
   const stopSignalling = await startSignallingServer({
     config,
     logger,
     rooms,
+    overloadDetector,
     verifyRoomToken: (token) => verifyToken(token, keys.roomToken, getTime()),
   });
 
@@ -88,6 +91,7 @@ export async function startMediaServer({
     async stop() {
       await stopHeartbeats();
       await stopSignalling();
+      overloadDetector.stop();
       releaseUdpPort();
       controlSocket.close();
       await serverApi.unregister().catch(logServerFailure);

@@ -13,16 +13,17 @@ export interface ChromiumPeerOptions {
 
 /** The app's room client on Chromium's WebRTC, with a tone for a microphone. */
 export interface ChromiumPeer {
-  readonly events: RoomEvent[];
   /** The audio clock, which all peers of one browser share. */
   getTimeMs(): number;
   openServerSocket(): Promise<void>;
   /** Gets room access with a POST to `path`, and connects. */
   joinRoom(path: string, direction?: AudioDirection): Promise<void>;
   leaveRoom(): void;
+  listSpeakingUserIds(): string[];
   sendCommand(command: RoomCommand): void;
   /** Waits for the next frame of `type` from the room or from the server's socket. */
   waitForEvent(type: (RoomEvent | ServerFrame)['type']): Promise<void>;
+  /** Also pauses or resumes the media server's push-to-talk audio, as the app does. */
   setDirection(direction: AudioDirection): Promise<void>;
   setToneEnabled(isEnabled: boolean): void;
   isReceivingTone(): boolean;

@@ -13,7 +13,7 @@ const audioContext = new AudioContext({ sampleRate: 48_000 });
 const detectorLoaded = loadToneDetector(audioContext);
 
 class PagePeer implements ChromiumPeer {
-  readonly events = [];
+  private participants = [];
   private readonly eventTarget = new EventTarget();
   private readonly detector = new ToneDetector(audioContext);
   private readonly gainNode = new GainNode(audioContext, { gain: 0 });
@@ -54,19 +54,24 @@ class PagePeer implements ChromiumPeer {
       },
       webRtc: { createPeer: (options) => this.createAudioPeer(options) },
       onEvent: (event) => {
-        this.events.push(event);
+        if (event.type === 'participants') this.participants = event.participants;
         this.eventTarget.dispatchEvent(new Event(event.type));
       },
       onDisconnect: (error) => reportError(error),
     });
     await this.room.peer.setMicrophone(this.microphone.stream.getTracks()[0]);
-    await this.setDirection(direction);
+    await this.room.peer.setDirection(direction);
     await this.room.open();
+    await this.setDirection(direction);
   }
 
   leaveRoom() {
     this.room.close();
     this.detector.removeAllTracks();
+  }
+
+  listSpeakingUserIds() {
+    return this.participants.filter(({ isSpeaking }) => isSpeaking).map(({ userId }) => userId);
   }
 
   sendCommand(command) {
@@ -77,8 +82,9 @@ class PagePeer implements ChromiumPeer {
     await waitForDomEvent(this.eventTarget, type);
   }
 
-  setDirection(direction) {
-    return this.room.peer.setDirection(direction);
+  async setDirection(direction) {
+    await this.room.peer.setDirection(direction);
+    this.sendCommand({ type: 'listen', isListening: direction !== 'inactive' });
   }
 
   setToneEnabled(isEnabled: boolean) {

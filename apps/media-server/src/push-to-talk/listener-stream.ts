@@ -14,6 +14,7 @@ export class ListenerStream {
   private delayMs = 0;
   /** When the last scheduled packet will have been played. */
   private idleTimeMs = 0;
+  private isStopped = false;
 
   constructor(private readonly listener: Participant) {}
 
@@ -35,7 +36,7 @@ export class ListenerStream {
     // The speaker's other devices stay silent: beside the speaker they would cause feedback.
     if (listener.userId === speaker.userId) return;
     const sendPacket = (): void => {
-      if (transmission.isDiscarded || !listener.canReceiveFrom(speaker)) return;
+      if (this.isStopped || transmission.isDiscarded || !listener.canReceiveFrom(speaker)) return;
       listener.sendPacket(0, transmission.sourceKey, packet);
     };
     if (this.delayMs === 0) return sendPacket();
@@ -43,5 +44,10 @@ export class ListenerStream {
     const dueTimeMs = receivedTimeMs + this.delayMs;
     this.idleTimeMs = dueTimeMs + FRAME_DURATION_MS;
     setTimeout(sendPacket, Math.max(0, dueTimeMs - performance.now()));
+  }
+
+  /** Drops the packets that are still scheduled. */
+  stop(): void {
+    this.isStopped = true;
   }
 }

@@ -180,6 +180,18 @@ it('plays a late joiner no more of a transmission once it is discarded', () => {
   expect(lateJoiner.receivedNumbers).toEqual([0, 1]);
 });
 
+it('plays one replay to a listener who pauses and resumes during a replay', () => {
+  const { router, speaker } = createRoomWithSpeaker();
+  speaker.sendAudio(3);
+  const lateJoiner = new FakeParticipant(router, 'late joiner');
+
+  router.handleCommand(lateJoiner, { type: 'listen', isListening: false });
+  router.handleCommand(lateJoiner, { type: 'listen', isListening: true });
+  vi.runAllTimers();
+
+  expect(lateJoiner.receivedNumbers).toEqual([0, 1, 2]);
+});
+
 it('plays live audio to a participant who joins after the replay limit', () => {
   const { router, speaker } = createRoomWithSpeaker();
   const missedCount = MAX_REPLAY_DELAY_MS / FRAME_DURATION_MS + 1;

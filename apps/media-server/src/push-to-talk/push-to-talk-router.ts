@@ -24,7 +24,7 @@ export class PushToTalkRouter implements AudioRouter {
   }
 
   removeParticipant(participant: Participant): void {
-    this.streams.delete(participant);
+    this.removeStream(participant);
     if (this.transmission?.speaker === participant) this.transmission.end('speaker_lost');
   }
 
@@ -54,8 +54,13 @@ export class PushToTalkRouter implements AudioRouter {
   }
 
   private setListening(participant: Participant, isListening: boolean): void {
-    if (!isListening) this.streams.delete(participant);
+    if (!isListening) this.removeStream(participant);
     else if (!this.streams.has(participant)) this.addParticipant(participant);
+  }
+
+  private removeStream(participant: Participant): void {
+    this.streams.get(participant)?.stop();
+    this.streams.delete(participant);
   }
 
   private acquireSpeakerLock(

@@ -1,4 +1,5 @@
 import { MAX_GROUP_MEMBERS } from '@all-one/protocol';
+import { readSenderId } from '@all-one/test-support/test-audio-device';
 import { createGroup, createLargeGroup } from '@all-one/test-support/test-conversations';
 import { startTestMediaServer } from '@all-one/test-support/test-media-server';
 import { connectToPushToTalkRoom } from '@all-one/test-support/test-room';
@@ -11,7 +12,7 @@ const server = await startTestServer({
   extendApp: (app) =>
     app.addHook('preHandler', async ({ url, body }, reply) => {
       if (url !== '/internal/recordings') return;
-      // The test clients send no real Opus, so their recordings must not reach the encoder.
+      // The tests read the packets themselves, so they need no voice message.
       uploads.push(body);
       return reply.code(204).send();
     }),
@@ -43,7 +44,8 @@ async function startTransmission() {
 async function waitForRecordedUserIds(messageId: string) {
   const upload = await waitUntil(() => uploads.find((text) => text.includes(messageId)));
   const packetLines = upload.trim().split('\n').slice(1);
-  return [...new Set(packetLines.map((line) => atob(JSON.parse(line).payload)))];
+  const payloads = packetLines.map((line) => Buffer.from(JSON.parse(line).payload, 'base64'));
+  return [...new Set(payloads.map(readSenderId))];
 }
 
 it('grants exactly one of fifty simultaneous presses', { timeout: 120_000 }, async () => {

@@ -8,6 +8,9 @@ import type { ServerApi } from '../server-link/server-api';
 import type { AudioRouter } from './audio-router';
 import type { Participant } from './participant';
 
+/** Joins and leaves are announced in batches: a transmission can bring 49 listeners at once. */
+const BROADCAST_DELAY_MS = 100;
+
 export interface RoomDependencies {
   serverApi: ServerApi;
   spool: RecordingSpool;
@@ -20,6 +23,7 @@ export class Room {
   /** True while the server's view of the room is out of date, because a report failed. */
   hasFailedReport = false;
   private participants: Participant[] = [];
+  private broadcastTimer: NodeJS.Timeout | null = null;
 
   /** `onEmpty` is called once the server knows that the last participant has left. */
   constructor(
@@ -31,7 +35,7 @@ export class Room {
       descriptor.mode === 'call'
         ? new CallRouter(() => this.broadcastParticipants())
         : new PushToTalkRouter(descriptor.conversationId, dependencies.spool, () =>
-            this.publishChange(),
+            this.publishSpeakerChange(),
           );
   }
 
@@ -47,7 +51,8 @@ export class Room {
   connectParticipant(participant: Participant): void {
     participant.isConnected = true;
     this.router.addParticipant(participant);
-    this.broadcastParticipants();
+    this.sendParticipants(participant);
+    this.scheduleBroadcast();
   }
 
   removeParticipant(participant: Participant): void {
@@ -55,7 +60,8 @@ export class Room {
     participant.isConnected = false;
     this.participants = this.participants.filter((item) => item !== participant);
     if (wasConnected) this.router.removeParticipant(participant);
-    this.publishChange();
+    this.scheduleBroadcast();
+    this.scheduleReport();
   }
 
   hasAnyUser(userIds: string[]): boolean {
@@ -71,7 +77,7 @@ export class Room {
     });
   }
 
-  private publishChange(): void {
+  private publishSpeakerChange(): void {
     this.broadcastParticipants();
     this.scheduleReport();
   }
@@ -108,25 +114,33 @@ export class Room {
           : new ApiError('media_unavailable', `roomId=${roomId} has moved to another media server`),
       );
     }
-    this.broadcastParticipants();
+    this.scheduleBroadcast();
+  }
+
+  private scheduleBroadcast(): void {
+    this.broadcastTimer ??= setTimeout(() => {
+      this.broadcastTimer = null;
+      this.broadcastParticipants();
+    }, BROADCAST_DELAY_MS);
   }
 
   private broadcastParticipants(): void {
-    const entries = this.participants
-      .filter((participant) => participant.isConnected)
-      .map((participant) => ({
-        participant,
-        description: this.router.describeParticipant(participant),
-      }));
-
-    for (const { participant: receiver } of entries) {
-      const visibleEntries = entries.filter(
-        ({ participant, description }) =>
-          participant === receiver ||
-          (receiver.canReceiveFrom(participant) &&
-            (description.isSpeaking || !participant.grant?.isHidden)),
-      );
-      receiver.sendParticipantsIfChanged(visibleEntries.map((entry) => entry.description));
+    for (const participant of this.participants) {
+      if (participant.isConnected) this.sendParticipants(participant);
     }
+  }
+
+  private sendParticipants(receiver: Participant): void {
+    const speakerId = this.router.getActiveSpeakerId();
+    const isVisible = (participant: Participant): boolean =>
+      participant === receiver ||
+      (receiver.canReceiveFrom(participant) &&
+        (participant.userId === speakerId || !participant.grant?.isHidden));
+
+    receiver.sendParticipantsIfChanged(
+      this.participants
+        .filter((participant) => participant.isConnected && isVisible(participant))
+        .map((participant) => this.router.describeParticipant(participant)),
+    );
   }
 }

@@ -62,7 +62,7 @@ it.each([
   [
     'an extension id out of range',
     /a=mid:0/,
-    '$&\r\na=extmap:99999999999 urn:ietf:params:rtp-hdrext:ssrc-audio-level',
+    '$&\r\na=extmap:99999999999999999999 urn:ietf:params:rtp-hdrext:ssrc-audio-level',
   ],
 ])('refuses an offer with %s', async (_description, pattern, replacement) => {
   const result = joinWithEditedOffer(pattern, replacement);

@@ -11,6 +11,7 @@ import {
 } from '@all-one/protocol';
 import type { WebSocket } from 'ws';
 import type { Config } from '../config';
+import type { OverloadDetector } from '../overload-detector';
 import type { AudioPacket } from '../webrtc/audio-packet';
 import { parseOffer } from '../webrtc/offer';
 import { PeerTransport } from '../webrtc/peer-transport';
@@ -27,6 +28,7 @@ export interface SignallingDependencies {
   config: Config;
   logger: Logger;
   rooms: RoomRegistry;
+  overloadDetector: OverloadDetector;
   verifyRoomToken(token: string): Promise<RoomTokenClaims>;
 }
 
@@ -69,12 +71,13 @@ export class SignallingSession {
     const offer = parseOffer(frame.offerSdp, TRACK_COUNT_BY_ROOM_MODE[claims.room.mode]);
     if (this.isClosed) return;
 
-    this.transport = new PeerTransport(this.dependencies.config, {
+    const { config, overloadDetector, rooms } = this.dependencies;
+    this.transport = new PeerTransport(config, overloadDetector, {
       onConnect: () => this.handleConnect(),
       onPacket: (packet) => this.handlePacket(packet),
       onDisconnect: () => this.close(),
     });
-    const room = this.dependencies.rooms.findOrCreateRoom(claims.room);
+    const room = rooms.findOrCreateRoom(claims.room);
     const participant = new Participant(claims, this.socket, this.transport, (error) =>
       this.close(error),
     );

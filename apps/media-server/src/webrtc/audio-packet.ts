@@ -31,11 +31,15 @@ export function parseAudioPacket(
   }
 }
 
-export function serializeAudioPacket(
-  { sequenceNumber, timestamp, marker, payload }: AudioPacket,
-  payloadType: number,
-  ssrc: number,
-): Buffer {
-  const header = new RtpHeader({ sequenceNumber, timestamp, marker, payloadType, ssrc });
-  return new RtpPacket(header, payload).serialize();
+export type SerializePacket = (packet: AudioPacket) => Buffer;
+
+/** Serves one outgoing stream. It reuses one RtpPacket, because constructing one is slow. */
+export function createPacketSerializer(payloadType: number, ssrc: number): SerializePacket {
+  const header = new RtpHeader({ payloadType, ssrc });
+  const rtpPacket = new RtpPacket(header, Buffer.alloc(0));
+  return ({ sequenceNumber, timestamp, marker, payload }) => {
+    Object.assign(header, { sequenceNumber, timestamp, marker });
+    rtpPacket.payload = payload;
+    return rtpPacket.serialize();
+  };
 }

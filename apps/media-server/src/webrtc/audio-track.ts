@@ -7,7 +7,12 @@ import {
   type Track,
 } from 'node-datachannel';
 import { RTP_EXTENSION_URI } from 'werift-rtp';
-import { type AudioPacket, parseAudioPacket, serializeAudioPacket } from './audio-packet';
+import {
+  type AudioPacket,
+  createPacketSerializer,
+  parseAudioPacket,
+  type SerializePacket,
+} from './audio-packet';
 import { type Offer, OPUS_CLOCK_RATE_HZ } from './offer';
 import { PacketRewriter } from './packet-rewriter';
 
@@ -24,13 +29,11 @@ export interface AudioTrackOptions {
 /** One audio section of a peer connection. */
 export class AudioTrack {
   private readonly track: Track;
+  private readonly serializePacket: SerializePacket;
   private readonly rewriter = new PacketRewriter();
 
-  constructor(
-    connection: PeerConnection,
-    private readonly options: AudioTrackOptions,
-  ) {
-    const { offer, mid, ssrc, onPacket } = options;
+  constructor(connection: PeerConnection, { offer, mid, ssrc, onPacket }: AudioTrackOptions) {
+    this.serializePacket = createPacketSerializer(offer.opusPayloadType, ssrc);
     const name = `audio-${ssrc}`;
     const media = new Audio(mid, onPacket ? 'SendRecv' : 'SendOnly');
     media.addOpusCodec(offer.opusPayloadType, OPUS_FORMAT_PARAMETERS);
@@ -62,9 +65,8 @@ export class AudioTrack {
   sendPacket(sourceKey: object, packet: AudioPacket): void {
     const rewritten = this.rewriter.rewritePacket(sourceKey, packet, performance.now());
     if (!rewritten) return;
-    const { offer, ssrc } = this.options;
     try {
-      this.track.sendMessageBinary(serializeAudioPacket(rewritten, offer.opusPayloadType, ssrc));
+      this.track.sendMessageBinary(this.serializePacket(rewritten));
     } catch {
       // A native thread has closed the track. The connection's state change follows.
     }

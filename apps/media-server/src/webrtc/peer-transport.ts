@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { PeerConnection } from 'node-datachannel';
 import type { Config } from '../config';
+import type { OverloadDetector } from '../overload-detector';
 import { announceAddress } from './announce-address';
 import type { AudioPacket } from './audio-packet';
 import { AudioTrack } from './audio-track';
@@ -21,6 +22,7 @@ export class PeerTransport {
 
   constructor(
     private readonly config: Config,
+    private readonly overloadDetector: OverloadDetector,
     private readonly listeners: TransportListeners,
   ) {
     this.connection = new PeerConnection('participant', {
@@ -58,6 +60,7 @@ export class PeerTransport {
   }
 
   sendPacket(trackIndex: number, sourceKey: object, packet: AudioPacket): void {
+    if (this.overloadDetector.isOverloaded()) return;
     this.tracks[trackIndex]?.sendPacket(sourceKey, packet);
   }
 

@@ -32,6 +32,7 @@ it("plays only the other participant's audio", async () => {
 
 it('shows both devices that one has lost its network', async () => {
   const { caller, callee } = await createDevicesInCall(server);
+  await waitUntil(() => findRoomParticipant(caller, callee.userId));
 
   callee.goOffline();
 

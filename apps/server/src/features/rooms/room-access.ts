@@ -33,20 +33,27 @@ function createIceServers({ turn }: MediaSettings, userId: string, now: Date): I
   return [{ urls: turn.urls, username, credential }];
 }
 
-/** Returns the URL of the room's media server. A room without one is assigned one at random. */
-async function assignMediaServer(database: Database, room: RoomDescriptor): Promise<string> {
-  await sql`
-    INSERT INTO rooms (id, conversation_id, media_server_id)
-    SELECT ${room.id}, ${room.conversationId}, id FROM media_servers ORDER BY random() LIMIT 1 FOR KEY SHARE
-    ON CONFLICT DO NOTHING
-  `.execute(database);
-
-  const { url } = await database
+async function findMediaServerUrl(database: Database, roomId: string): Promise<string | undefined> {
+  const row = await database
     .selectFrom('rooms')
     .innerJoin('mediaServers', 'mediaServers.id', 'rooms.mediaServerId')
     .select('url')
-    .where('rooms.id', '=', room.id)
-    .executeTakeFirstOrThrow(() => new ApiError('media_unavailable', 'No media server is running'));
+    .where('rooms.id', '=', roomId)
+    .executeTakeFirst();
+  return row?.url;
+}
+
+/** Assigns a media server at random, unless a concurrent request has, and returns its URL. */
+async function assignMediaServer(database: Database, room: RoomDescriptor): Promise<string> {
+  await sql`
+    INSERT INTO rooms (id, conversation_id, media_server_id)
+    SELECT ${room.id}, ${room.conversationId}, id FROM media_servers
+    ORDER BY random() LIMIT 1 FOR KEY SHARE
+    ON CONFLICT DO NOTHING
+  `.execute(database);
+
+  const url = await findMediaServerUrl(database, room.id);
+  if (!url) throw new ApiError('media_unavailable', 'No media server is running');
   return url;
 }
 
@@ -62,7 +69,7 @@ export async function createRoomAccess(
   const claims: RoomTokenClaims = { room, userId, participantId: deviceId };
   return {
     mode: room.mode,
-    url: await assignMediaServer(database, room),
+    url: (await findMediaServerUrl(database, room.id)) ?? (await assignMediaServer(database, room)),
     token: await signToken(claims, media.keys.roomToken, addMilliseconds(now, ROOM_TOKEN_TTL_MS)),
     iceServers: createIceServers(media, userId, now),
   };
