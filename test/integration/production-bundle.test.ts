@@ -2,6 +2,7 @@ import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { UNAUTHORIZED_CLOSE_CODE } from '@all-one/protocol';
 import { sendRequest } from '@all-one/test-support/send-request';
+import { encodeWav, generateTone } from '@all-one/test-support/test-audio';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { createTestUser, createTestUsers } from '@all-one/test-support/test-user';
 import { execaNode } from 'execa';
@@ -35,12 +36,30 @@ function runEntryPoint(name: string, parameters: string[], variables: object = {
 }
 
 describe('the server', () => {
-  it('becomes ready, and exits cleanly on SIGTERM', async () => {
+  async function startBundledServer() {
     const port = await getPort({ host: '127.0.0.1' });
+    const url = `http://127.0.0.1:${port}`;
     const subprocess = runEntryPoint('main', [], { PORT: String(port) });
     await expect
-      .poll(() => sendRequest(`http://127.0.0.1:${port}`, 'GET', '/health'), { timeout: 25_000 })
+      .poll(() => sendRequest(url, 'GET', '/health'), { timeout: 25_000 })
       .toMatchObject({ status: 200 });
+    return { subprocess, url };
+  }
+
+  it('encodes a voice message in its worker thread', async () => {
+    const { url } = await startBundledServer();
+    const { accessToken } = await createTestUser(server);
+
+    const response = await sendRequest(url, 'POST', '/v1/attachments?purpose=voice', {
+      body: encodeWav(generateTone(1000)),
+      accessToken,
+    });
+
+    expect(response).toMatchObject({ status: 200, body: { durationMs: 1000 } });
+  });
+
+  it('becomes ready, and exits cleanly on SIGTERM', async () => {
+    const { subprocess } = await startBundledServer();
 
     subprocess.kill('SIGTERM');
 

@@ -2,10 +2,12 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ignoreEvent, STORY_TIME_MS } from '../../ui/story';
 import { ALEX } from '../conversations/conversation.fixtures';
-import type { TalkControl } from '../push-to-talk/hold/talk-control';
 import { IDLE_TALK_CONTROL } from '../push-to-talk/hold/talk-control.fixtures';
 import { TalkButton } from '../push-to-talk/hold/TalkButton';
-import { TalkOverlays } from '../push-to-talk/hold/TalkOverlays';
+import {
+  TalkOverlaysView,
+  type TalkOverlaysViewProps,
+} from '../push-to-talk/hold/TalkOverlaysView';
 import { EXAMPLE_PHOTO_URI } from '../users/profile-form.fixtures';
 import { VoiceContentView, type VoiceContentViewProps } from '../voice-messages/VoiceContentView';
 import { ComposerView, type ComposerViewProps } from './composer/ComposerView';
@@ -29,7 +31,7 @@ interface ExampleConversationProps extends Partial<TimelineSource> {
   image?: Partial<BubbleImageViewProps>;
   /** The state of every voice message. */
   playback?: VoiceContentViewProps['playback'];
-  talk?: Partial<TalkControl>;
+  talk?: Partial<TalkOverlaysViewProps>;
   speakerBanner?: ReactNode;
   /** A bar below the header. */
   banner?: ReactNode;
@@ -97,7 +99,7 @@ export function ExampleConversation(props: ExampleConversationProps): ReactEleme
           {...composer}
         />
       )}
-      <TalkOverlays {...talkControl} />
+      <TalkOverlaysView hold={null} {...talkControl} />
     </>
   );
   return (

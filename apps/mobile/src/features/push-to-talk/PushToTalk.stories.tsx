@@ -92,7 +92,7 @@ export const ListeningElsewhere: Story = () => (
     <SpeakerBannerView
       {...BANNER_PROPS}
       link={{ label: 'Trail crew', onPress: ignoreEvent }}
-      style={{ top: 103 }}
+      style={{ top: 106 }}
     />
   </>
 );

@@ -1,4 +1,5 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createErrorResponse, mockRoute } from '../../../test/fake-api';
 import { pressButton } from '../../../test/press-button';
@@ -48,7 +49,7 @@ it('seeks to a tapped position of the waveform', async () => {
     nativeEvent: { layout: { width: 180 } },
   });
 
-  act(() => fireGestureHandler(getByGestureTestId('seek'), [{ x: 45 }]));
+  act(() => fireGestureHandler(getByGestureTestId('seek'), [{ state: State.ACTIVE, x: 45 }]));
 
   await waitFor(() => expect(audioPlayer.playbacks).toMatchObject([{ positionMs: 3000 }]));
 });

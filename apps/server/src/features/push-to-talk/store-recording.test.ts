@@ -78,6 +78,15 @@ it('accepts and discards the recording of a removed member', async () => {
   expect(await listAttachments()).toEqual([]);
 });
 
+it("accepts and discards a recording past its sender's upload limit", async () => {
+  const { header, content, listVoiceMessages } = await createRecording();
+  await server.context.rateLimiter.consumeLimit('uploads', header.senderId);
+  await server.queryRows("UPDATE rate_limits SET points = 1e9 WHERE key LIKE 'uploads:%'");
+
+  expect(await uploadRecording(content)).toBe(204);
+  expect(await listVoiceMessages()).toEqual([]);
+});
+
 it('accepts and discards a recording without packets', async () => {
   const { content, listVoiceMessages } = await createRecording([]);
 

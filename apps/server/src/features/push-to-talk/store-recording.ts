@@ -18,6 +18,7 @@ export async function storeRecording(
   const packets = packetLines.flatMap((line) => parseJson(recordedPacketSchema, line) ?? []);
 
   const { messageId, conversationId, senderId, ttlSeconds } = header;
+  await context.rateLimiter.consumeLimit('uploads', senderId);
   const attachment = await createVoiceAttachment(context, senderId, { format: 'opus', packets });
   try {
     await sendMessage(context, messageWriter, {

@@ -31,6 +31,7 @@ export class Hold {
   private resolveEnd?: (reason: HoldEndReason) => void;
   private readonly ended = new Promise<HoldEndReason>((resolve) => (this.resolveEnd = resolve));
   private startTimeMs = 0;
+  private readonly levels: number[] = [];
   private cancelUpdate?: CancelTimer;
 
   constructor(
@@ -85,7 +86,7 @@ export class Hold {
     if (reason === 'released') {
       await new Promise<void>((resolve) => clock.startTimer(RELEASE_DELAY_MS, resolve));
     }
-    await capture.save({ durationMs, waveform: computeWaveform(this.state.levels) });
+    await capture.save({ durationMs, waveform: computeWaveform(this.levels) });
     return outcome;
   }
 
@@ -102,14 +103,18 @@ export class Hold {
     this.cancelUpdate = context.clock.startTimer(LEVEL_INTERVAL_MS, () =>
       this.updateProgress(capture),
     );
-    this.updateState({ phase: capture.mode, durationMs, listenerCount: capture.countListeners() });
-    const addLevel = (level: number): void =>
-      this.updateState({ levels: [...this.state.levels, level] });
-    runInBackground(context, capture.getLevel().then(addLevel));
+    this.state = {
+      ...this.state,
+      phase: capture.mode,
+      durationMs,
+      levels: [...this.levels],
+      listenerCount: capture.countListeners(),
+    };
+    context.events.emit('holdChanged');
+    runInBackground(context, this.measureLevel(capture));
   }
 
-  private updateState(changes: Partial<HoldState>): void {
-    this.state = { ...this.state, ...changes };
-    this.dependencies.context.events.emit('holdChanged');
+  private async measureLevel(capture: Capture): Promise<void> {
+    this.levels.push(await capture.getLevel());
   }
 }

@@ -1,5 +1,5 @@
 import { computePeaks } from '@all-one/protocol';
-import type { AudioChunk } from '../../audio/audio-devices';
+import type { AudioChunk, StopRecording } from '../../audio/audio-devices';
 import type { SessionContext } from '../../session-context';
 import type { VoiceOutbox } from '../voice-outbox';
 import type { Capture, HoldTarget } from './capture';
@@ -17,20 +17,18 @@ export async function startLocalCapture(
   if (!claim) return 'audio_busy';
 
   const chunks: AudioChunk[] = [];
-  const stopRecording = await claim.ready
-    .then(() => platform.audioRecorder.startRecording((chunk) => chunks.push(chunk)))
-    .catch((error: unknown) => {
-      claim.release();
-      throw error;
-    });
+  let stopRecording: StopRecording | null = null;
+  try {
+    if (!(await claim.ready)) return 'audio_busy';
+    stopRecording = await platform.audioRecorder.startRecording((chunk) => chunks.push(chunk));
+    if (!stopRecording) return 'microphone_denied';
+  } finally {
+    if (!stopRecording) claim.release();
+  }
   const closeMicrophone = (): void => {
-    stopRecording?.();
+    stopRecording();
     claim.release();
   };
-  if (!stopRecording) {
-    closeMicrophone();
-    return 'microphone_denied';
-  }
 
   return {
     mode: 'local',

@@ -17,7 +17,7 @@ export const UNREAD_DIVIDER_KEY = 'unread';
 export interface MessageItem {
   type: 'message';
   key: string;
-  message: TimelineMessage;
+  message: Omit<TimelineMessage, 'quotedMessage'>;
   senderName: string;
   senderAvatarId: string | null;
   /** Whether the sender's name and avatar are shown, as for others' messages in a group. */

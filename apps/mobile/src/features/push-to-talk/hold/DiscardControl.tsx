@@ -1,19 +1,19 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Pressable } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE } from '../../../ui/theme';
 import type { TalkControl } from './talk-control';
+import { useIsNarrow } from './use-is-narrow';
 
 const HIT_SLOP = 13;
-const MIN_FULL_LABEL_WIDTH = 360;
 
 /** Says how to discard. It is also a button, for a hold that has no finger to slide. */
 export function DiscardControl({ mode, onEnd }: Pick<TalkControl, 'mode' | 'onEnd'>): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isToggled = mode === 'toggle';
   const color = isToggled ? 'danger' : 'secondaryText';
   return (
@@ -31,7 +31,7 @@ export function DiscardControl({ mode, onEnd }: Pick<TalkControl, 'mode' | 'onEn
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {isToggled ? 'Discard' : 'Slide to discard'}
-        {width / fontScale >= MIN_FULL_LABEL_WIDTH && ' the recording'}
+        {!isNarrow && ' the recording'}
       </Text>
     </Pressable>
   );

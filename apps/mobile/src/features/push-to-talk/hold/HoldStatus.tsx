@@ -7,6 +7,7 @@ import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, MAX_BAR_FONT_SCALE, type ColorName } from '../../../ui/theme';
 import { getHoldTime, getHoldTitle, isNearTimeLimit } from './hold-labels';
+import { useIsNarrow } from './use-is-narrow';
 
 interface HoldStatusProps {
   hold: HoldState;
@@ -16,6 +17,7 @@ interface HoldStatusProps {
 export function HoldStatus({ hold, color }: HoldStatusProps): ReactElement {
   const styles = useStyles();
   const isNearLimit = isNearTimeLimit(hold);
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.line}>
       <Icon icon={hold.phase === 'local' ? CloudOff : Radio} color={color} size={18} />
@@ -26,7 +28,7 @@ export function HoldStatus({ hold, color }: HoldStatusProps): ReactElement {
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
       >
-        {getHoldTitle(hold)}
+        {getHoldTitle(hold, isNarrow)}
       </Text>
       <View style={isNearLimit && styles.warning}>
         <Text

@@ -11,7 +11,7 @@ import { DISCARD_DISTANCE, type TalkControl } from './talk-control';
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 export function TalkButton(props: TalkControl): ReactElement {
-  const { hold, slideDistance, isOtherUserTalking, onStart, onEnd } = props;
+  const { isHolding, slideDistance, isOtherUserTalking, onStart, onEnd } = props;
   const styles = useStyles();
 
   // A button that has left the screen can never be released.
@@ -31,7 +31,7 @@ export function TalkButton(props: TalkControl): ReactElement {
     });
 
   function toggleHold(): void {
-    if (hold) onEnd('released');
+    if (isHolding) onEnd('released');
     else onStart('toggle');
   }
 
@@ -41,7 +41,7 @@ export function TalkButton(props: TalkControl): ReactElement {
         testID="talk-button"
         accessible
         role="button"
-        aria-label={hold ? 'Stop talking' : 'Talk'}
+        aria-label={isHolding ? 'Stop talking' : 'Talk'}
         // VoiceOver sends the tap, and TalkBack the action.
         onAccessibilityTap={toggleHold}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

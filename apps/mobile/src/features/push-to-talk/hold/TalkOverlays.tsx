@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
-import { MicrophonePermissionDialog } from '../../calls/MicrophonePermissionDialog';
-import { HoldPanel } from './HoldPanel';
+import { useSessionValue } from '../../../session/use-session-value';
 import type { TalkControl } from './talk-control';
-import { TalkHint } from './TalkHint';
+import { TalkOverlaysView } from './TalkOverlaysView';
+import { useHoldFeedback } from './use-hold-feedback';
 
-/** What the talk button opens. Render it right after the input bar. */
+/** Follows the hold by itself, so that the meter's updates do not render the composer. */
 export function TalkOverlays(control: TalkControl): ReactElement {
-  const { hold, hint } = control;
-  return (
-    <>
-      {hold && <HoldPanel {...control} hold={hold} />}
-      {!hold && hint !== null && <TalkHint text={hint} />}
-      <MicrophonePermissionDialog
-        isOpen={control.isPermissionDialogOpen}
-        onClose={control.onClosePermissionDialog}
-      />
-    </>
+  const hold = useSessionValue('holdChanged', ({ pushToTalk }) =>
+    control.isHolding ? pushToTalk.getHoldState() : null,
   );
+  useHoldFeedback(hold);
+  return <TalkOverlaysView {...control} hold={hold} />;
 }

@@ -6,7 +6,7 @@ it.each([
   [{ phase: 'live', listenerCount: 0 }, 'Live'],
   [{ phase: 'live', listenerCount: 3 }, 'Live · 3 listening'],
 ])('titles the hold %j "%s"', (hold, expected) => {
-  expect(getHoldTitle(hold)).toBe(expected);
+  expect(getHoldTitle(hold, false)).toBe(expected);
 });
 
 it.each([

@@ -25,10 +25,14 @@ export function getOutcomeHint(outcome: HoldOutcome, speaker: Profile | null): s
     : OUTCOME_HINTS[outcome];
 }
 
-export function getHoldTitle({ phase, listenerCount }: HoldState): string {
+/** The title is shorter near the time limit, because the countdown is wider than the timer. */
+export function getHoldTitle(hold: HoldState, isNarrow: boolean): string {
+  const { phase, listenerCount } = hold;
   if (phase === 'starting') return 'Connecting…';
-  if (phase === 'local') return 'Recording, not live';
-  return listenerCount === 0 ? 'Live' : `Live · ${listenerCount} listening`;
+  if (phase === 'local')
+    return isNarrow || isNearTimeLimit(hold) ? 'Not live' : 'Recording, not live';
+  if (listenerCount === 0 || isNearTimeLimit(hold)) return 'Live';
+  return isNarrow ? `${listenerCount} listening` : `Live · ${listenerCount} listening`;
 }
 
 export function isNearTimeLimit({ durationMs }: HoldState): boolean {

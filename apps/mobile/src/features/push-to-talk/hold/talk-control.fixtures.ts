@@ -3,7 +3,7 @@ import { ignoreEvent } from '../../../ui/story';
 import type { TalkControl } from './talk-control';
 
 export const IDLE_TALK_CONTROL: TalkControl = {
-  hold: null,
+  isHolding: false,
   mode: 'press',
   slideDistance: makeMutable(0),
   isOtherUserTalking: false,

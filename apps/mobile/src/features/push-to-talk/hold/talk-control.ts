@@ -1,4 +1,4 @@
-import type { HoldEndReason, HoldState } from '@all-one/client';
+import type { HoldEndReason } from '@all-one/client';
 import type { SharedValue } from 'react-native-reanimated';
 
 export const DISCARD_DISTANCE = 120;
@@ -8,7 +8,7 @@ export type HoldMode = 'press' | 'toggle';
 
 /** The state and actions that the talk button shares with its panel, hint and dialog. */
 export interface TalkControl {
-  hold: HoldState | null;
+  isHolding: boolean;
   mode: HoldMode;
   /** How far the finger has moved toward discarding. */
   slideDistance: SharedValue<number>;

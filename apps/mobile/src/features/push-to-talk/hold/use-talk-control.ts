@@ -12,7 +12,6 @@ import { findSpeakerProfile } from '../speaker-label';
 import { useSpeaker } from '../use-speaker';
 import { getOutcomeHint } from './hold-labels';
 import type { HoldMode, TalkControl } from './talk-control';
-import { useHoldFeedback } from './use-hold-feedback';
 
 const HINT_TIMEOUT_MS = 3000;
 const OUTCOME_EFFECTS: Partial<Record<HoldOutcome, HapticEffect>> = {
@@ -30,11 +29,10 @@ export function useTalkControl(conversation: Conversation, onSent: () => void): 
   const [hint, setHint] = useState<string | null>(null);
   const [isPermissionDialogOpen, setIsPermissionDialogOpen] = useState(false);
   const hideHintLater = useDebouncedCallback(() => setHint(null), HINT_TIMEOUT_MS);
-  const hold = useSessionValue('holdChanged', () => {
-    const state = pushToTalk.getHoldState();
-    return state?.conversationId === conversation.id ? state : null;
-  });
-  useHoldFeedback(hold);
+  const isHolding = useSessionValue(
+    'holdChanged',
+    () => pushToTalk.getHoldState()?.conversationId === conversation.id,
+  );
 
   function showOutcome(outcome: HoldOutcome): void {
     const speaker = findSpeakerProfile(conversation, pushToTalk.speakers.getSpeakers());
@@ -52,7 +50,7 @@ export function useTalkControl(conversation: Conversation, onSent: () => void): 
   }
 
   return {
-    hold,
+    isHolding,
     mode,
     slideDistance: useSharedValue(0),
     isOtherUserTalking: useSpeaker(conversation) !== null,

@@ -27,7 +27,7 @@ function LinkedBanner({ conversationId }: { conversationId: string }): ReactElem
         label: conversation.title ?? 'Open chat',
         onPress: () => openConversation(conversationId),
       }}
-      style={{ top: insets.top + SIZES.header }}
+      style={{ top: insets.top + SIZES.header + 3 }}
     />
   );
 }

@@ -41,7 +41,7 @@ export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
         <UserAvatar profile={speaker} size={36} />
       </View>
       <View style={styles.lines}>
-        <Text {...LINE_PROPS} variant="headline" color="pushToTalkAccent">
+        <Text {...LINE_PROPS} variant="headline" color="pushToTalkAccent" ellipsizeMode="middle">
           {getSpeakerLabel(speaker)}
         </Text>
         {link && (
