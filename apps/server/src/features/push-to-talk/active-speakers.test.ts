@@ -63,7 +63,15 @@ it('announces the end when the media server has timed out', async () => {
   const { owner, member, conversationId } = await createGroup(server);
   await startTalking(owner, member, conversationId);
 
-  await server.queryRows('DELETE FROM media_servers');
+  // The running media server would register again, so the room moves to one that is silent.
+  await server.queryRows(
+    `WITH silent AS (
+      INSERT INTO media_servers (id, url, heartbeat_at)
+      VALUES (gen_random_uuid(), '', now() - interval '1 minute') RETURNING id
+    )
+    UPDATE rooms SET media_server_id = silent.id FROM silent WHERE rooms.id = $1`,
+    [conversationId],
+  );
 
   await expect.poll(() => listAnnouncedSpeakerIds(member)).toContain(null);
 });
