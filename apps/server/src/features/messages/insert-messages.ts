@@ -81,22 +81,25 @@ export function buildInsertStatement(
   };
 
   return sql`
-    WITH accepted AS (
-      SELECT input.*, member_ids,
-        sender_id <> ALL (unaccepted_member_ids) AS is_sender_accepted,
-        locked.type = 'direct' AND ${IS_BLOCKED_PAIR} AS is_sender_only,
-        CASE WHEN uses_default_ttl THEN default_ttl_seconds ELSE requested_ttl_seconds END AS ttl_seconds,
-        revision + row_number() OVER (PARTITION BY conversation_id ORDER BY index)::integer AS sequence
+    WITH locked AS MATERIALIZED (
+      SELECT input.*, type, revision, default_ttl_seconds, member_ids, unaccepted_member_ids
       FROM json_to_recordset(${JSON.stringify(messages.map(createInputRow))}) AS input (
         index integer, id uuid, conversation_id uuid, sender_id uuid, kind text, body text,
         attachment_id uuid, system_event jsonb, reply_to_id uuid, is_forwarded boolean,
         requested_ttl_seconds integer, uses_default_ttl boolean
       )
-      JOIN lock_conversations(${conversationIds}) AS locked ON locked.id = conversation_id
-      -- IS TRUE and the scalar subqueries keep the planner from turning these lookups into joins.
-      WHERE (sender_id = ANY (member_ids)) IS TRUE
-        AND (SELECT id FROM messages WHERE id = input.id) IS NULL
-        AND (SELECT id FROM retired_message_ids WHERE id = input.id) IS NULL
+      JOIN lock_conversations(${conversationIds}) AS conversation ON conversation.id = conversation_id
+    ), accepted AS (
+      SELECT *,
+        sender_id <> ALL (unaccepted_member_ids) AS is_sender_accepted,
+        type = 'direct' AND ${IS_BLOCKED_PAIR} AS is_sender_only,
+        CASE WHEN uses_default_ttl THEN default_ttl_seconds ELSE requested_ttl_seconds END AS ttl_seconds,
+        revision + row_number() OVER (PARTITION BY conversation_id ORDER BY index)::integer AS sequence
+      FROM locked
+      -- Unlike NOT EXISTS, a scalar subquery is never planned as a scan of the whole table per batch.
+      WHERE sender_id = ANY (member_ids)
+        AND (SELECT id FROM messages WHERE id = locked.id) IS NULL
+        AND (SELECT id FROM retired_message_ids WHERE id = locked.id) IS NULL
     ), inserted AS (
       INSERT INTO messages (
         id, conversation_id, sender_id, sequence, revision, kind, body, attachment_id, system_event,

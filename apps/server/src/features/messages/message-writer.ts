@@ -2,11 +2,13 @@ import { type Message, SECOND_MS } from '@all-one/protocol';
 import pg from 'pg';
 import { BatchQueue } from '../../infrastructure/batch-queue';
 import { addMilliseconds } from '../../infrastructure/clock';
-import { MAX_IDS_PER_EVENT } from '../../infrastructure/events/publish-event';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { buildInsertStatement, type InsertedMessage, type NewMessage } from './insert-messages';
 
 const FOREIGN_KEY_VIOLATION_CODE = '23503';
+// With two small batches, PostgreSQL writes one while this process delivers the other.
+// A batch's ids go into one event, so maxBatchSize cannot exceed MAX_IDS_PER_EVENT.
+const BATCH_LIMITS = { maxBatchSize: 32, maxConcurrentBatches: 2 };
 
 export interface WrittenMessage extends Pick<
   InsertedMessage,
@@ -24,7 +26,15 @@ function buildWrittenMessage(
 ): WrittenMessage {
   const { sequence, ttlSeconds, recipientIds, isSenderAccepted, audience } = inserted;
   const message: Message = {
-    ...newMessage,
+    id: newMessage.id,
+    conversationId: newMessage.conversationId,
+    senderId: newMessage.senderId,
+    kind: newMessage.kind,
+    body: newMessage.body,
+    attachment: newMessage.attachment,
+    systemEvent: newMessage.systemEvent,
+    replyToId: newMessage.replyToId,
+    isForwarded: newMessage.isForwarded,
     sequence,
     revision: sequence,
     reactions: [],
@@ -40,13 +50,16 @@ function buildWrittenMessage(
 
 /** Group commit: the messages that arrive during one write share the next statement and commit. */
 export class MessageWriter {
-  private readonly queue = new BatchQueue<NewMessage, WriteResult>(MAX_IDS_PER_EVENT, (messages) =>
+  private readonly queue = new BatchQueue<NewMessage, WriteResult>(BATCH_LIMITS, (messages) =>
     this.writeBatch(messages),
   );
 
   constructor(private readonly context: ServerContext) {}
 
-  /** Resolves after the commit. Null means that the sender is not a member or the id is in use. */
+  /**
+   * Resolves after the commit. Null means that the sender is not a member or the id is in use.
+   * Concurrent writes have no defined order, so a socket waits for each before its next.
+   */
   writeMessage(message: NewMessage): Promise<WriteResult> {
     return this.queue.addItem(message);
   }

@@ -24,11 +24,13 @@ export function createMessagePayloads(
   message: PushedMessage,
   audience: MessageAudience,
 ): PushPayload[] {
-  return audience.recipients.map(({ userId, hasMessagePreviews }) => ({
-    to: userId,
-    ...formatTitleAndBody(audience, getNotificationText(message, hasMessagePreviews)),
-    data: { type: 'message', id: message.conversationId, sequence: message.sequence },
-  }));
+  const data = { type: 'message', id: message.conversationId, sequence: message.sequence } as const;
+  const previewText = formatTitleAndBody(audience, getNotificationText(message, true));
+  const genericText = formatTitleAndBody(audience, getNotificationText(message, false));
+  return audience.recipients.map(({ userId, hasMessagePreviews }) => {
+    const { title, body } = hasMessagePreviews ? previewText : genericText;
+    return { to: userId, title, body, data };
+  });
 }
 
 /** Sends the `push` frames of a new message to the sockets on this process. */

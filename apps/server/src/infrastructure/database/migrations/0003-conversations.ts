@@ -40,8 +40,10 @@ export const CONVERSATIONS_MIGRATION = `
 
   CREATE TABLE messages (
     id uuid PRIMARY KEY,
-    conversation_id uuid NOT NULL REFERENCES conversations,
-    sender_id uuid NOT NULL REFERENCES users,
+    -- No foreign keys on these two: the insert checks the sender's membership under the
+    -- conversation's lock, and two more checks per row would add a fifth to its cost.
+    conversation_id uuid NOT NULL,
+    sender_id uuid NOT NULL,
     sequence integer NOT NULL,
     revision integer NOT NULL,
     kind text NOT NULL,
