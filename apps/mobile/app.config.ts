@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'org.allone.messenger';
 
@@ -53,6 +54,8 @@ const config: ExpoConfig = {
     '@config-plugins/react-native-webrtc',
     // The default adds a second Android foreground service, for lock-screen media controls.
     ['expo-audio', { enableBackgroundPlayback: false }],
+    // iOS ends an app at launch if it was built with Xcode 27 and has no scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
@@ -68,8 +71,9 @@ const config: ExpoConfig = {
             types: ['specialUse', 'microphone'],
             specialUseSubtype: 'Receives messages and calls from a self-hosted server',
           },
+          // expo-notifications' plugin deletes every resource named `notification_icon`.
           icons: [
-            { name: 'notification_icon', path: './assets/notification-icon.png', type: 'small' },
+            { name: 'status_bar_icon', path: './assets/notification-icon.png', type: 'small' },
           ],
         },
       },
@@ -87,4 +91,16 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/**
+ * Android otherwise mirrors every screen for a right-to-left system language, while the English
+ * text and the gestures' directions stay as they are.
+ */
+function withLeftToRightLayout(baseConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(baseConfig, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifestConfig;
+  });
+}
+
+export default withLeftToRightLayout(config);

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
-import { cp, readFile } from 'node:fs/promises';
+import { access, cp, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MOBILE_DIRECTORY, runExpo } from '../run-expo';
 
 const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets'];
+const STATUS_BAR_ICON_PATH = 'android/app/src/main/res/drawable-xxhdpi/status_bar_icon.png';
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
   'BLUETOOTH',
@@ -37,6 +38,7 @@ export async function checkPrebuild(projectDirectory: string): Promise<void> {
 
   const manifestPath = path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
   checkAndroidManifest(await readFile(manifestPath, 'utf8'));
+  await access(path.join(projectDirectory, STATUS_BAR_ICON_PATH));
   checkInfoPlist(await readFile(path.join(projectDirectory, 'ios/AllOne/Info.plist'), 'utf8'));
   console.log('Native projects: permissions, background modes and URL scheme are as expected');
 }
@@ -49,6 +51,7 @@ function checkAndroidManifest(manifest: string): void {
   );
   assert.deepEqual(permissions, EXPECTED_ANDROID_PERMISSIONS);
   assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(manifest, /android:supportsRtl="false"/);
   assert.match(manifest, /android:foregroundServiceType="specialUse\|microphone"/);
   // The one activity holds the chats, so it must stay behind the lock screen.
   assert.doesNotMatch(manifest, /showWhenLocked/);
@@ -59,6 +62,7 @@ function checkInfoPlist(plist: string): void {
   const usageDescriptions = listCaptures(plist, /<key>NS(\w+)UsageDescription<\/key>/g);
   assert.deepEqual(usageDescriptions, EXPECTED_IOS_USAGE_DESCRIPTIONS);
   assert.deepEqual(readPlistArray(plist, 'UIBackgroundModes'), EXPECTED_IOS_BACKGROUND_MODES);
+  assert.match(plist, /<key>UIApplicationSceneManifest<\/key>/);
   assert(
     readPlistArray(plist, 'CFBundleURLSchemes').includes('allone'),
     'CFBundleURLSchemes lacks allone',

@@ -22,5 +22,5 @@ const CHANNELS = {
 /** Creates the channel if it is missing, and returns the fields that its notifications share. */
 export async function prepareChannel(id: keyof typeof CHANNELS): Promise<NotificationAndroid> {
   await notifee.createChannel({ id, ...CHANNELS[id] });
-  return { channelId: id, smallIcon: 'notification_icon', color: LIGHT_COLORS.accentFill };
+  return { channelId: id, smallIcon: 'status_bar_icon', color: LIGHT_COLORS.accentFill };
 }
