@@ -50,6 +50,22 @@ it('stops InCallManager after a call', async () => {
   expect(InCallManager.stop).toHaveBeenCalled();
 });
 
+it.each([
+  ['activate', 'start'],
+  ['deactivate', 'stop'],
+])('resolves %s only after the native queue has run %s', async (operation, method) => {
+  const runNativeMethod = jest.fn();
+  let nativeQueue;
+  InCallManager[method].mockImplementationOnce(() => {
+    nativeQueue = new Promise(setImmediate).then(runNativeMethod);
+  });
+  InCallManager.getIsWiredHeadsetPluggedIn.mockImplementationOnce(() => nativeQueue);
+
+  await driver[operation]('pushToTalk');
+
+  expect(runNativeMethod).toHaveBeenCalled();
+});
+
 it('does not carry the speaker over to the next call', async () => {
   routeStore.updateRoutes({ selectedRoute: 'speaker' });
 

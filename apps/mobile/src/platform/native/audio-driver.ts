@@ -36,14 +36,24 @@ export function createNativeAudioDriver(routeStore: AudioRouteStore): AudioDrive
         await requestBluetoothPermission();
         InCallManager.start({ media: 'audio' });
       }
+      await waitForInCallManager();
     },
 
     async deactivate(use) {
       if (use === 'call' || use === 'pushToTalk') InCallManager.stop();
+      await waitForInCallManager();
       routeStore.updateRoutes(BUILT_IN_AUDIO_ROUTES);
       await setIsAudioActiveAsync(false);
     },
   };
+}
+
+/**
+ * On iOS, `start` and `stop` return before they change the audio session, and a late `stop` would
+ * deactivate it under the next use. This query resolves after them, because it shares their queue.
+ */
+async function waitForInCallManager(): Promise<void> {
+  await InCallManager.getIsWiredHeadsetPluggedIn();
 }
 
 /** InCallManager checks the permission once, on start. Without it a call has no Bluetooth route. */
