@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { expect, it, vi } from 'vitest';
 import { createStandardAudioPeer } from './standard-audio-peer';
 
@@ -34,4 +35,15 @@ it('finishes a change of direction that closing has left pending', async () => {
   peer.close();
 
   await expect(change).resolves.toBeUndefined();
+});
+
+it('sets no remote description after closing during a change of direction', async () => {
+  const { connection, peer } = await createConnectedPeer();
+  connection.setRemoteDescription.mockClear();
+  connection.setLocalDescription.mockImplementation(async () => peer.close());
+
+  await peer.setDirection('inactive');
+  await setImmediate();
+
+  expect(connection.setRemoteDescription).not.toHaveBeenCalled();
 });

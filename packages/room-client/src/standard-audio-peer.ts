@@ -49,6 +49,7 @@ export function createStandardAudioPeer(
 
   let direction: AudioDirection = 'sendrecv';
   let acceptedAnswerSdp: string | null = null;
+  let isClosed = false;
   let resolveClosed: () => void;
   const closed = new Promise<void>((resolve) => (resolveClosed = resolve));
 
@@ -60,6 +61,8 @@ export function createStandardAudioPeer(
 
   // The media server's first track is always sendrecv, so its one answer serves every direction.
   function acceptAnswer(answerSdp: string): Promise<void> {
+    // On Android, setRemoteDescription crashes the process once the connection has been disposed.
+    if (isClosed) return closed;
     acceptedAnswerSdp = answerSdp;
     const sdp = answerSdp.replace('a=sendrecv', `a=${OPPOSITE_DIRECTIONS[direction]}`);
     return connection.setRemoteDescription({ type: 'answer', sdp });
@@ -86,6 +89,7 @@ export function createStandardAudioPeer(
       return level;
     },
     close() {
+      isClosed = true;
       resolveClosed();
       connection.close();
     },
