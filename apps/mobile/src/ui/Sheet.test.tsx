@@ -38,3 +38,12 @@ it('hides its content from screen readers as soon as it starts to close', () => 
 
   expect(screen.queryByText('Disappearing messages')).toBeNull();
 });
+
+it('confines VoiceOver to its content while it is open', () => {
+  renderView(createSheet(true));
+
+  expect(screen.getByLabelText('Disappearing messages')).toHaveProp(
+    'accessibilityViewIsModal',
+    true,
+  );
+});

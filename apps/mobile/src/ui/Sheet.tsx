@@ -55,6 +55,8 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
         role="dialog"
         aria-label={contentProps.title}
         aria-modal={isOpen}
+        // A native View ignores aria-modal.
+        accessibilityViewIsModal={isOpen}
         aria-hidden={!isOpen}
         style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
       >

@@ -23,6 +23,8 @@ export function Overlay({ label, children, onClose }: OverlayProps): ReactElemen
         role="dialog"
         aria-label={label}
         aria-modal
+        // A native View ignores aria-modal.
+        accessibilityViewIsModal
         entering={ENTERING_ANIMATION}
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
