@@ -9,10 +9,14 @@ import Smile from 'lucide-react-native/icons/smile';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Volleyball from 'lucide-react-native/icons/volleyball';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
+import { SIZES } from '../../../ui/theme';
 
 export const DEFAULT_EMOJI_CATEGORY = 'Smileys & Emotion';
+
+/** Restores the height that a tab loses when it shrinks to fit a narrow phone. */
+const HIT_SLOP = { top: 6, bottom: 6 };
 
 const CATEGORY_ICONS: Record<string, LucideIcon> = {
   [DEFAULT_EMOJI_CATEGORY]: Smile,
@@ -36,7 +40,7 @@ export function EmojiCategoryTabs({
   onSelect,
 }: EmojiCategoryTabsProps): ReactElement {
   return (
-    <ScrollView role="tablist" horizontal showsHorizontalScrollIndicator={false}>
+    <View role="tablist" style={styles.tabs}>
       {Object.entries(CATEGORY_ICONS).map(([category, icon]) => {
         const isSelected = category === selectedCategory;
         return (
@@ -49,9 +53,16 @@ export function EmojiCategoryTabs({
             variant={isSelected ? 'tinted' : 'plain'}
             color={isSelected ? 'accent' : 'secondaryText'}
             onPress={() => onSelect(category)}
+            hitSlop={HIT_SLOP}
+            style={styles.tab}
           />
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', alignItems: 'center', height: SIZES.touchTarget },
+  tab: { flex: 1, width: 'auto', height: 'auto', aspectRatio: 1 },
+});

@@ -20,6 +20,8 @@ interface EmojiPickerProps {
 export function EmojiPicker({ selectedEmoji, onSelect }: EmojiPickerProps): ReactElement {
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState(DEFAULT_EMOJI_CATEGORY);
+  const [gridWidth, setGridWidth] = useState(SIZES.touchTarget);
+  const columnWidth = getColumnWidth(gridWidth);
   const isSearching = query.trim() !== '';
   const emojis = isSearching ? searchEmojis(query) : listCategoryEmojis(category);
 
@@ -29,16 +31,17 @@ export function EmojiPicker({ selectedEmoji, onSelect }: EmojiPickerProps): Reac
   }
 
   return (
-    <View style={styles.picker}>
+    <View onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)} style={styles.picker}>
       <View style={styles.search}>
         <SearchField label="Search emoji" value={query} onChangeText={setQuery} />
       </View>
       <FlatList
         key={`${category}:${query}`}
         horizontal
+        snapToInterval={columnWidth}
         data={splitIntoColumns(emojis)}
         renderItem={({ item: column }) => (
-          <View>
+          <View style={[styles.column, { width: columnWidth }]}>
             {column.map((emoji) => (
               <EmojiButton
                 key={emoji}
@@ -61,6 +64,11 @@ export function EmojiPicker({ selectedEmoji, onSelect }: EmojiPickerProps): Reac
   );
 }
 
+/** Stretches the columns so that a whole number of them fills `gridWidth`. */
+function getColumnWidth(gridWidth: number): number {
+  return gridWidth / Math.max(1, Math.floor(gridWidth / SIZES.touchTarget));
+}
+
 function splitIntoColumns(emojis: string[]): string[][] {
   return Array.from({ length: Math.ceil(emojis.length / ROW_COUNT) }, (_, index) =>
     emojis.slice(index * ROW_COUNT, (index + 1) * ROW_COUNT),
@@ -70,6 +78,7 @@ function splitIntoColumns(emojis: string[]): string[][] {
 const styles = StyleSheet.create({
   picker: { gap: 8 },
   search: { paddingHorizontal: 10 },
-  grid: { height: ROW_COUNT * SIZES.touchTarget, paddingHorizontal: 4 },
+  grid: { height: ROW_COUNT * SIZES.touchTarget },
+  column: { alignItems: 'center' },
   emptyGrid: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });
