@@ -1,6 +1,6 @@
 import type { CallHistoryEntry } from '@all-one/client';
 import { SECOND_MS, type CallEndReason, type SystemEvent } from '@all-one/protocol';
-import { formatRoundedDuration } from './call-duration';
+import { formatRoundedDuration } from '../../ui/duration-format';
 
 export type CallEndedEvent = Extract<SystemEvent, { type: 'call_ended' }>;
 

@@ -1,8 +1,8 @@
 import type { CurrentCall } from '@all-one/client';
 import type { Call, Conversation } from '@all-one/protocol';
+import { formatDuration } from '../../ui/duration-format';
 import { getConversationTitle } from '../conversations/conversation-title';
-import { getMemberName } from '../messages/member-name';
-import { formatCallDuration } from './call-duration';
+import { getMemberName } from '../conversations/member-name';
 import { getCallEnding, type CallEnding } from './call-ending';
 import { listParticipants, type Participant } from './call-participants';
 import type { CallStatus } from './call-status';
@@ -61,7 +61,7 @@ export function describeCurrentCall(
   return {
     ...context,
     status,
-    statusText: ending?.title ?? PROGRESS_TEXTS[status] ?? formatCallDuration(durationSeconds),
+    statusText: ending?.title ?? PROGRESS_TEXTS[status] ?? formatDuration(durationSeconds),
     ending,
     isMuted,
     participants: listParticipants(currentCall, context.currentUserId),

@@ -1,6 +1,6 @@
 import type { Typist } from '@all-one/client';
 import type { Conversation } from '@all-one/protocol';
-import { getFirstName } from './first-name';
+import { getFirstName } from '../users/first-name';
 
 /** Returns null if nobody types in `conversation`. `typists` may include other conversations'. */
 export function getTypingLabel(conversation: Conversation, typists: Typist[]): string | null {

@@ -5,12 +5,12 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
+import { CacheErrorState } from '../../ui/CacheErrorState';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
 import { StackHeader } from '../../ui/StackHeader';
 import { SIZES } from '../../ui/theme';
-import { CacheErrorState } from '../conversations/CacheErrorState';
 import { ComposerLayout } from './ComposerLayout';
 import { TimelineSkeleton } from './timeline/TimelineSkeleton';
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsAppActive } from './use-is-app-active';
+import { useIsAppActive } from '../../platform/use-is-app-active';
 
 interface TtlCoverProps {
   ttlSeconds: number | null;

@@ -1,6 +1,6 @@
 import type { LocalMessage } from '@all-one/client';
 import type { Conversation } from '@all-one/protocol';
-import { getMemberName } from './member-name';
+import { getMemberName } from '../conversations/member-name';
 import { getMessagePreview } from './message-preview';
 
 export interface Quote {

@@ -1,6 +1,6 @@
 import type { Conversation, SystemEvent } from '@all-one/protocol';
 import { formatOutcome, getEventOutcome } from '../calls/call-outcome';
-import { getMemberName } from './member-name';
+import { getMemberName } from '../conversations/member-name';
 import { formatTtl } from './ttl-labels';
 
 const MAX_LISTED_NAMES = 3;

@@ -1,6 +1,6 @@
 import { findConversationProfile } from '@all-one/client';
 import type { ActiveSpeaker, Conversation, Profile } from '@all-one/protocol';
-import { getFirstName } from '../conversations/first-name';
+import { getFirstName } from '../users/first-name';
 
 /** `speakers` may include other conversations'. */
 export function findSpeakerProfile(

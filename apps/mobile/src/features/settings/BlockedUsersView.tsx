@@ -5,6 +5,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
+import { CacheErrorState } from '../../ui/CacheErrorState';
 import { EmptyState } from '../../ui/EmptyState';
 import { FormScrollView } from '../../ui/FormScrollView';
 import { PersonListSkeleton } from '../../ui/PersonListSkeleton';
@@ -12,7 +13,6 @@ import { PERSON_ROW_AVATAR_SIZE, PersonRow } from '../../ui/PersonRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { StackHeader } from '../../ui/StackHeader';
-import { CacheErrorState } from '../conversations/CacheErrorState';
 import { getDisplayName } from '../users/display-name';
 import { UserAvatar } from '../users/UserAvatar';
 

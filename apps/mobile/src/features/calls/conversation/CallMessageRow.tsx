@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, RADII, SIZES } from '../../../ui/theme';
+import { formatTime } from '../../../ui/time-format';
 import { useMessageContext } from '../../messages/message-context';
-import { formatTime } from '../../messages/message-time';
 import { appendDetail, getEventOutcome, type CallEndedEvent } from '../call-outcome';
 import { OutcomeIcon } from '../OutcomeIcon';
 

@@ -6,7 +6,7 @@ import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, RADII } from '../../../ui/theme';
-import { getFirstName } from '../../conversations/first-name';
+import { getFirstName } from '../../users/first-name';
 
 interface JoinCallBarViewProps {
   call: Call;

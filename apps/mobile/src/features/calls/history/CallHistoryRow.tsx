@@ -11,7 +11,7 @@ import { SIZES } from '../../../ui/theme';
 import { getConversationTitle } from '../../conversations/conversation-title';
 import { ConversationAvatar } from '../../conversations/ConversationAvatar';
 import { formatActivityTime } from '../../conversations/preview/activity-time';
-import { findSendRestriction } from '../../messages/composer/use-send-restriction';
+import { findSendRestriction } from '../../conversations/use-send-restriction';
 import { appendDetail, formatOutcome, getEntryOutcome } from '../call-outcome';
 import { OutcomeIcon } from '../OutcomeIcon';
 

@@ -7,13 +7,13 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { Button } from '../../../ui/Button';
+import { CacheErrorState } from '../../../ui/CacheErrorState';
+import { ConnectionStatus } from '../../../ui/ConnectionStatus';
 import { EmptyState } from '../../../ui/EmptyState';
 import { IconButton } from '../../../ui/IconButton';
 import { LargeTitleHeader } from '../../../ui/LargeTitleHeader';
 import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
-import { CacheErrorState } from '../../conversations/CacheErrorState';
-import { ConnectionStatus } from '../../conversations/list/ConnectionStatus';
 import { CallHistoryRow, type CallHistoryRowProps } from './CallHistoryRow';
 
 export interface CallHistoryViewProps extends Omit<CallHistoryRowProps, 'entry'> {

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppNavigation } from '../../../app/navigation/routes';
+import { useIsAppActive } from '../../../platform/use-is-app-active';
 import { logUnexpectedError } from '../../../session/log-unexpected-error';
+import { useConnectionLabel } from '../../../session/use-connection-label';
 import { useSession } from '../../../session/use-session';
 import { useContactList } from '../../contacts/use-contact-list';
 import { usePreviewOptions } from '../../conversations/preview/use-preview-options';
-import { useConnectionLabel } from '../../conversations/use-connection-label';
-import { useIsAppActive } from '../../messages/use-is-app-active';
 import { useCallConversation } from '../use-start-call';
 import type { CallHistoryViewProps } from './CallHistoryView';
 import { countUnseenEntries, useCallHistoryEntries } from './use-call-history-entries';

@@ -6,18 +6,18 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { Button } from '../../../ui/Button';
+import { CacheErrorState } from '../../../ui/CacheErrorState';
 import { EmptyState } from '../../../ui/EmptyState';
+import { FilteredList } from '../../../ui/FilteredList';
 import { Icon } from '../../../ui/Icon';
+import { NoResults } from '../../../ui/NoResults';
 import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
+import { SearchBar } from '../../../ui/SearchBar';
 import { Spinner } from '../../../ui/Spinner';
 import { StackHeader } from '../../../ui/StackHeader';
-import { CacheErrorState } from '../../conversations/CacheErrorState';
-import { ContactRow } from '../../conversations/ContactRow';
-import { filterContacts } from '../../conversations/filter-contacts';
-import { FilteredList } from '../../conversations/search/FilteredList';
-import { NoResults } from '../../conversations/search/NoResults';
-import { SearchBar } from '../../conversations/search/SearchBar';
+import { ContactRow } from '../../contacts/ContactRow';
+import { filterContacts } from '../../contacts/filter-contacts';
 
 export interface NewCallViewProps {
   /** Undefined while loading. */

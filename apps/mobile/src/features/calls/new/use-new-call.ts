@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAppNavigation } from '../../../app/navigation/routes';
+import { useUnblockedContacts } from '../../contacts/use-unblocked-contacts';
 import { useDirectConversationAction } from '../../conversations/use-direct-conversation-action';
-import { useUnblockedContacts } from '../../conversations/use-unblocked-contacts';
 import { useCallConversation } from '../use-start-call';
 import type { NewCallViewProps } from './NewCallView';
 

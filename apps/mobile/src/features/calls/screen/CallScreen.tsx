@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../app/navigation/routes';
-import { Overlay } from '../../messages/Overlay';
+import { Overlay } from '../../../ui/Overlay';
 import { MicrophonePrompt } from '../MicrophonePrompt';
 import { useCallConversationId } from '../use-device-call';
 import { useDisplayedCall } from '../use-displayed-call';

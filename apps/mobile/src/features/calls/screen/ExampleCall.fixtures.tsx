@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { BUILT_IN_AUDIO_ROUTES } from '../../../platform/audio-routing';
+import { Overlay } from '../../../ui/Overlay';
 import { ignoreEvent } from '../../../ui/story';
-import { Overlay } from '../../messages/Overlay';
 import { createDisplayedCall } from '../call.fixtures';
 import { CallView, type CallViewProps } from './CallView';
 

@@ -7,7 +7,7 @@ import { Avatar } from '../../../ui/Avatar';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
-import { getFirstName } from '../../conversations/first-name';
+import { getFirstName } from '../../users/first-name';
 import { UserAvatar } from '../../users/UserAvatar';
 import type { ParticipantStatus } from '../call-participants';
 import { PROGRESS_TEXTS } from '../displayed-call';

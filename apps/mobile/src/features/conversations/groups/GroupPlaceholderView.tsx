@@ -2,6 +2,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
+import { CacheErrorState } from '../../../ui/CacheErrorState';
 import { Card } from '../../../ui/Card';
 import { EmptyState } from '../../../ui/EmptyState';
 import { FormScrollView } from '../../../ui/FormScrollView';
@@ -9,7 +10,6 @@ import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
 import { Skeleton } from '../../../ui/Skeleton';
 import { StackHeader } from '../../../ui/StackHeader';
-import { CacheErrorState } from '../CacheErrorState';
 
 export interface GroupPlaceholderViewProps {
   hasMembershipEnded: boolean;

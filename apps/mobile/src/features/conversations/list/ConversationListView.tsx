@@ -1,15 +1,15 @@
 import type { ConversationSummary } from '@all-one/client';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { CacheErrorState } from '../../../ui/CacheErrorState';
+import { ConnectionStatus } from '../../../ui/ConnectionStatus';
 import { IconButton } from '../../../ui/IconButton';
 import { LargeTitleHeader } from '../../../ui/LargeTitleHeader';
 import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
-import { CacheErrorState } from '../CacheErrorState';
-import { SearchBar } from '../search/SearchBar';
+import { SearchBar } from '../../../ui/SearchBar';
 import { SearchResultList } from '../search/SearchResultList';
 import type { Search } from '../search/use-search';
-import { ConnectionStatus } from './ConnectionStatus';
 import { ConversationList, type ConversationListProps } from './ConversationList';
 import { ROW_AVATAR_SIZE, ROW_HEIGHT } from './ConversationRow';
 import { NoConversations, type NoConversationsProps } from './NoConversations';

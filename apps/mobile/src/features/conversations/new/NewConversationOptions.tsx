@@ -2,7 +2,7 @@ import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { ActionRow } from '../ActionRow';
+import { ActionRow } from '../../../ui/ActionRow';
 
 export interface NewConversationOptionsProps {
   onNewGroup: () => void;

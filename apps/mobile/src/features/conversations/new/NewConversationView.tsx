@@ -1,19 +1,19 @@
 import { PHONE_NUMBER_LENGTH, phoneNumberSchema, type Contact } from '@all-one/protocol';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
+import { ActionRow } from '../../../ui/ActionRow';
+import { CacheErrorState } from '../../../ui/CacheErrorState';
+import { FilteredList } from '../../../ui/FilteredList';
+import { ListHeading } from '../../../ui/ListHeading';
+import { NoResults } from '../../../ui/NoResults';
 import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
+import { SearchBar } from '../../../ui/SearchBar';
 import { Spinner } from '../../../ui/Spinner';
 import { StackHeader } from '../../../ui/StackHeader';
+import { ContactRow } from '../../contacts/ContactRow';
+import { filterContacts } from '../../contacts/filter-contacts';
 import { formatPhoneNumber } from '../../users/phone-number';
-import { ActionRow } from '../ActionRow';
-import { CacheErrorState } from '../CacheErrorState';
-import { ContactRow } from '../ContactRow';
-import { filterContacts } from '../filter-contacts';
-import { FilteredList } from '../search/FilteredList';
-import { ListHeading } from '../search/ListHeading';
-import { NoResults } from '../search/NoResults';
-import { SearchBar } from '../search/SearchBar';
 import { NewConversationOptions, type NewConversationOptionsProps } from './NewConversationOptions';
 import { NoContactsCard } from './NoContactsCard';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAppNavigation } from '../../../app/navigation/routes';
+import { useUnblockedContacts } from '../../contacts/use-unblocked-contacts';
 import { useOpenDirectConversation } from '../use-open-conversation';
-import { useUnblockedContacts } from '../use-unblocked-contacts';
 import type { NewConversationViewProps } from './NewConversationView';
 
 export function useNewConversation(): NewConversationViewProps {

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
-import { formatTime } from '../../messages/message-time';
+import { formatTime } from '../../../ui/time-format';
 
 const DAYS_PER_WEEK = 7;
 

@@ -5,7 +5,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Mic from 'lucide-react-native/icons/mic';
 import Timer from 'lucide-react-native/icons/timer';
 import { getMessagePreview } from '../../messages/message-preview';
-import { getFirstName } from '../first-name';
+import { getFirstName } from '../../users/first-name';
 import type { PreviewOptions } from './use-preview-options';
 
 /** The second line of a row in Chats or in its search. */

@@ -1,8 +1,8 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { useMemo } from 'react';
+import { useIsAppActive } from '../../../platform/use-is-app-active';
 import { useSession } from '../../../session/use-session';
 import { useSessionValue } from '../../../session/use-session-value';
-import { useIsAppActive } from '../../messages/use-is-app-active';
 
 /** What every row of Chats and of its search needs besides its own data. */
 export interface PreviewOptions {

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
+import { FilteredList } from '../../../ui/FilteredList';
+import { ListHeading } from '../../../ui/ListHeading';
+import { NoResults } from '../../../ui/NoResults';
 import { PERSON_ROW_AVATAR_SIZE, PersonRow } from '../../../ui/PersonRow';
 import { Spinner } from '../../../ui/Spinner';
-import { ContactRow } from '../ContactRow';
+import { ContactRow } from '../../contacts/ContactRow';
 import { getConversationTitle } from '../conversation-title';
 import { ConversationAvatar } from '../ConversationAvatar';
 import { formatMemberCount } from '../groups/member-count';
 import type { PreviewOptions } from '../preview/use-preview-options';
-import { FilteredList } from './FilteredList';
-import { ListHeading } from './ListHeading';
 import { MessageResultRow } from './MessageResultRow';
-import { NoResults } from './NoResults';
 import { listSearchItems, type SearchItem, type SearchResults } from './search-items';
 
 interface SearchResultListProps {

@@ -13,9 +13,9 @@ import {
 } from '../../../session/use-cache-query';
 import { useSession } from '../../../session/use-session';
 import { useSessionValue } from '../../../session/use-session-value';
+import { filterContacts } from '../../contacts/filter-contacts';
+import { useUnblockedContacts } from '../../contacts/use-unblocked-contacts';
 import { getConversationTitle } from '../conversation-title';
-import { filterContacts } from '../filter-contacts';
-import { useUnblockedContacts } from '../use-unblocked-contacts';
 import type { SearchResults } from './search-items';
 
 /** `data` is undefined while `query` is blank, and until its first results arrive. */

@@ -5,8 +5,8 @@ import { PERSON_ROW_AVATAR_SIZE, PersonRow } from '../../../ui/PersonRow';
 import { SectionTitle } from '../../../ui/SectionTitle';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
+import { getMemberName } from '../../conversations/member-name';
 import { UserAvatar } from '../../users/UserAvatar';
-import { getMemberName } from '../member-name';
 import { useMessageContext, type MessageProps } from '../message-context';
 import { formatMessageTimes, listPeopleSections } from './message-details';
 

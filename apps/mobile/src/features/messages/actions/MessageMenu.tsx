@@ -1,10 +1,10 @@
 import type { ReactElement, RefObject } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from '../../../ui/Overlay';
 import { ROW_MARGIN } from '../bubble/bubble-style';
 import { MessageBubble } from '../bubble/MessageBubble';
 import { MessageContext, useMessageContext } from '../message-context';
-import { Overlay } from '../Overlay';
 import type { MessageItem } from '../timeline/timeline-items';
 import { MenuActionList } from './MenuActionList';
 import { MenuBackdrop } from './MenuBackdrop';

@@ -1,11 +1,11 @@
 import type { Conversation } from '@all-one/protocol';
 import type { ReactElement, RefObject } from 'react';
 import type { View } from 'react-native';
+import { useIsAppActive } from '../../../platform/use-is-app-active';
 import { useErrorToast } from '../../../session/use-error-toast';
 import { useSession } from '../../../session/use-session';
 import { ImageViewer } from '../images/ImageViewer';
 import type { MessageItem, TimelineItem } from '../timeline/timeline-items';
-import { useIsAppActive } from '../use-is-app-active';
 import { DeleteMessageDialog } from './DeleteMessageDialog';
 import { EmojiSheet } from './EmojiSheet';
 import { MessageInfoSheet } from './MessageInfoSheet';

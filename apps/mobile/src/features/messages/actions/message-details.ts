@@ -1,6 +1,6 @@
 import { findConversationProfile, listMessageReaders, type LocalMessage } from '@all-one/client';
 import type { Conversation, Profile } from '@all-one/protocol';
-import { formatDayAndTime } from '../message-time';
+import { formatDayAndTime } from '../../../ui/time-format';
 
 export interface PeopleSection {
   title: string;

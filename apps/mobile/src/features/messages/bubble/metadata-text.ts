@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import { formatTime } from '../message-time';
+import { formatTime } from '../../../ui/time-format';
 
 export const STATUS_ICONS: Record<MessageStatus, LucideIcon> = {
   sending: Clock,

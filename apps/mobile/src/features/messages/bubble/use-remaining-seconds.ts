@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@all-one/protocol';
 import { useEffect, useReducer } from 'react';
+import { useIsAppActive } from '../../../platform/use-is-app-active';
 import { useMessageContext } from '../message-context';
-import { useIsAppActive } from '../use-is-app-active';
 
 /** Renders its component again each minute, and each second of the last minute. */
 export function useRemainingSeconds(expiresAt: string | null): number | null {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useUnblockUser } from '../../contacts/use-unblock-user';
+import type { SendRestriction } from '../../conversations/use-send-restriction';
 import { Composer } from './Composer';
 import { RequestBar } from './RequestBar';
 import { RestrictionBar } from './RestrictionBar';
 import type { ComposerProps } from './use-composer';
-import type { SendRestriction } from './use-send-restriction';
 
 interface ConversationFooterProps extends ComposerProps {
   restriction: SendRestriction | null;

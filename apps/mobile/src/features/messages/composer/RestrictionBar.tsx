@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../ui/Button';
+import type { SendRestriction } from '../../conversations/use-send-restriction';
 import { getDisplayName } from '../../users/display-name';
 import { NoticeBar } from './NoticeBar';
-import type { SendRestriction } from './use-send-restriction';
 
 interface RestrictionBarProps extends SendRestriction {
   isUnblocking: boolean;

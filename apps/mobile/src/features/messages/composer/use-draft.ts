@@ -1,8 +1,8 @@
 import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
+import { useIsAppActive } from '../../../platform/use-is-app-active';
 import { logUnexpectedError } from '../../../session/log-unexpected-error';
 import { useSession } from '../../../session/use-session';
-import { useIsAppActive } from '../use-is-app-active';
 
 const SAVE_DELAY_MS = 400;
 

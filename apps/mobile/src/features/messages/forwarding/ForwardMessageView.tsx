@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
+import { SearchBar } from '../../../ui/SearchBar';
 import { StackHeader } from '../../../ui/StackHeader';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE, SIZES } from '../../../ui/theme';
-import { SearchBar } from '../../conversations/search/SearchBar';
 import { RecipientList, type RecipientSource } from './RecipientList';
 
 export interface ForwardMessageViewProps extends RecipientSource {

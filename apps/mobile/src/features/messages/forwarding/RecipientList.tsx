@@ -1,15 +1,15 @@
 import { matchesSearchQuery } from '@all-one/client';
 import type { Conversation } from '@all-one/protocol';
 import type { ReactElement } from 'react';
+import { CacheErrorState } from '../../../ui/CacheErrorState';
 import { CheckboxMark } from '../../../ui/CheckboxMark';
+import { FilteredList } from '../../../ui/FilteredList';
+import { NoResults } from '../../../ui/NoResults';
 import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { PERSON_ROW_AVATAR_SIZE, PersonRow } from '../../../ui/PersonRow';
-import { CacheErrorState } from '../../conversations/CacheErrorState';
 import { getConversationTitle } from '../../conversations/conversation-title';
 import { ConversationAvatar } from '../../conversations/ConversationAvatar';
 import { formatMemberCount } from '../../conversations/groups/member-count';
-import { FilteredList } from '../../conversations/search/FilteredList';
-import { NoResults } from '../../conversations/search/NoResults';
 
 export interface RecipientSource {
   /** Undefined while loading. */

@@ -9,7 +9,7 @@ import { useToast } from '../../../ui/use-toast';
 import { useContactList } from '../../contacts/use-contact-list';
 import { getConversationTitle } from '../../conversations/conversation-title';
 import { useConversationSummaries } from '../../conversations/use-conversation-summaries';
-import { findSendRestriction } from '../composer/use-send-restriction';
+import { findSendRestriction } from '../../conversations/use-send-restriction';
 import { useLiveMessage } from '../use-live-message';
 import type { ForwardMessageViewProps } from './ForwardMessageView';
 

@@ -3,11 +3,11 @@ import type { Conversation } from '@all-one/protocol';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useAppNavigation } from '../../../app/navigation/routes';
+import { useConnectionLabel } from '../../../session/use-connection-label';
 import { useErrorToast } from '../../../session/use-error-toast';
 import { useSession } from '../../../session/use-session';
 import { useSessionValue } from '../../../session/use-session-value';
 import { getTypingLabel } from '../../conversations/typing-label';
-import { useConnectionLabel } from '../../conversations/use-connection-label';
 import { useMessageContext } from '../message-context';
 import type { ConversationHeaderViewProps } from './ConversationHeaderView';
 

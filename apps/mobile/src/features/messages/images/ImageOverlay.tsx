@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { Overlay, type OverlayProps } from '../../../ui/Overlay';
 import { ColorSchemeContext } from '../../../ui/theme';
-import { Overlay, type OverlayProps } from '../Overlay';
 
 /** Photos are shown on a dark ground in both themes. */
 export function ImageOverlay({ children, ...overlayProps }: OverlayProps): ReactElement {

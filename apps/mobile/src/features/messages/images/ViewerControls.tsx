@@ -7,7 +7,7 @@ import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, SIZES } from '../../../ui/theme';
-import { formatDayAndTime } from '../message-time';
+import { formatDayAndTime } from '../../../ui/time-format';
 import type { MessageItem } from '../timeline/timeline-items';
 
 export interface ViewerControlsProps {

@@ -6,8 +6,8 @@ import {
 } from '@all-one/client';
 import { MINUTE_MS, type Conversation, type SystemEvent } from '@all-one/protocol';
 import { isSameDay } from 'date-fns/isSameDay';
-import { getMemberName } from '../member-name';
-import { formatDay } from '../message-time';
+import { formatDay } from '../../../ui/time-format';
+import { getMemberName } from '../../conversations/member-name';
 import { createQuote, type Quote } from '../quote';
 import { getSystemEventText } from '../system-event-text';
 

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useThrottledCallback } from 'use-debounce';
+import { useIsAppActive } from '../../../platform/use-is-app-active';
 import { logUnexpectedError } from '../../../session/log-unexpected-error';
 import { useSession } from '../../../session/use-session';
-import { useIsAppActive } from '../use-is-app-active';
 import type { TimelineItem } from './timeline-items';
 import type { TimelineListRef } from './use-timeline-scroll';
 

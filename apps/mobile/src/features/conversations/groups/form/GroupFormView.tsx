@@ -12,7 +12,7 @@ import { Screen } from '../../../../ui/Screen';
 import { Section } from '../../../../ui/Section';
 import { StackHeader } from '../../../../ui/StackHeader';
 import { SIZES } from '../../../../ui/theme';
-import { ContactRow } from '../../ContactRow';
+import { ContactRow } from '../../../contacts/ContactRow';
 import type { GroupValues } from './use-group-form';
 
 export interface GroupFormState {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../../app/navigation/routes';
 import { useSession } from '../../../../session/use-session';
+import { useUnblockedContacts } from '../../../contacts/use-unblocked-contacts';
 import { useOpenConversation } from '../../use-open-conversation';
-import { useUnblockedContacts } from '../../use-unblocked-contacts';
 import { GroupEditor } from './GroupEditor';
 
 export function NewGroupDetailsScreen({ route }: ScreenProps<'NewGroupDetails'>): ReactElement {

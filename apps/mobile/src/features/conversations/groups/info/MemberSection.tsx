@@ -1,13 +1,13 @@
 import { MAX_GROUP_MEMBERS, type Conversation, type Member } from '@all-one/protocol';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
+import { ActionRow } from '../../../../ui/ActionRow';
 import { Badge } from '../../../../ui/Badge';
 import { PERSON_ROW_AVATAR_SIZE, PersonRow } from '../../../../ui/PersonRow';
 import { Section } from '../../../../ui/Section';
 import { Spinner } from '../../../../ui/Spinner';
 import { getDisplayName } from '../../../users/display-name';
 import { UserAvatar } from '../../../users/UserAvatar';
-import { ActionRow } from '../../ActionRow';
 import { isGroupOwner } from '../group-owner';
 
 export interface MemberSectionProps {

@@ -5,14 +5,14 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { Button } from '../../../../ui/Button';
+import { CacheErrorState } from '../../../../ui/CacheErrorState';
 import { CheckboxMark } from '../../../../ui/CheckboxMark';
 import { EmptyState } from '../../../../ui/EmptyState';
+import { FilteredList } from '../../../../ui/FilteredList';
+import { NoResults } from '../../../../ui/NoResults';
 import { PersonListSkeleton } from '../../../../ui/PersonListSkeleton';
-import { CacheErrorState } from '../../CacheErrorState';
-import { ContactRow } from '../../ContactRow';
-import { filterContacts } from '../../filter-contacts';
-import { FilteredList } from '../../search/FilteredList';
-import { NoResults } from '../../search/NoResults';
+import { ContactRow } from '../../../contacts/ContactRow';
+import { filterContacts } from '../../../contacts/filter-contacts';
 import type { MemberPicker } from './use-member-picker';
 
 export function CandidateList({ picker }: { picker: MemberPicker }): ReactElement {

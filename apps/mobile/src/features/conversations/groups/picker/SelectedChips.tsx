@@ -7,8 +7,8 @@ import { Pressable } from '../../../../ui/Pressable';
 import { Text } from '../../../../ui/Text';
 import { createThemedStyles, MAX_BAR_FONT_SCALE, SIZES } from '../../../../ui/theme';
 import { getDisplayName } from '../../../users/display-name';
+import { getFirstName } from '../../../users/first-name';
 import { UserAvatar } from '../../../users/UserAvatar';
-import { getFirstName } from '../../first-name';
 
 interface SelectedChipsProps {
   contacts: Contact[];

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useAppNavigation } from '../../../../app/navigation/routes';
 import { useServices } from '../../../../platform/services';
 import { useToast } from '../../../../ui/use-toast';
-import { useUnblockedContacts } from '../../use-unblocked-contacts';
+import { useUnblockedContacts } from '../../../contacts/use-unblocked-contacts';
 
 const GROUP_FULL_MESSAGE = `A group can have up to ${MAX_GROUP_MEMBERS} members, including you.`;
 

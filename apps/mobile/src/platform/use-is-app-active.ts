@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '@all-one/client';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { isForeground } from '../../platform/foreground';
+import { isForeground } from './foreground';
 
 /** Stricter than `isForeground`: also false while iOS shows the app in its app switcher. */
 export function useIsAppActive(): boolean {

@@ -1,7 +1,7 @@
 import { findPeerProfile } from '@all-one/client';
 import type { Conversation, Profile } from '@all-one/protocol';
-import { useSession } from '../../../session/use-session';
-import { useContactList } from '../../contacts/use-contact-list';
+import { useSession } from '../../session/use-session';
+import { useContactList } from '../contacts/use-contact-list';
 
 export interface SendRestriction {
   reason: 'blocked' | 'accountDeleted';

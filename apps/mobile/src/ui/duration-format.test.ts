@@ -1,9 +1,9 @@
-import { formatCallDuration } from './call-duration';
+import { formatDuration } from './duration-format';
 
 it.each([
   [7, '0:07'],
   [727, '12:07'],
   [3727, '1:02:07'],
 ])('formats %i seconds as %s', (seconds, expected) => {
-  expect(formatCallDuration(seconds)).toBe(expected);
+  expect(formatDuration(seconds)).toBe(expected);
 });

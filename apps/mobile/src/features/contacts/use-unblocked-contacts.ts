@@ -1,8 +1,8 @@
 import type { Contact } from '@all-one/protocol';
 import { useMemo } from 'react';
 import type { CacheQueryResult } from '../../session/use-cache-query';
-import { useContactList } from '../contacts/use-contact-list';
 import { getDisplayName } from '../users/display-name';
+import { useContactList } from './use-contact-list';
 
 /** The contacts whom the user can message or add to a group, in the locale's alphabetical order. */
 export function useUnblockedContacts(): CacheQueryResult<Contact[]> {

@@ -2,8 +2,8 @@ import { Portal } from '@gorhom/portal';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { DURATIONS_MS } from '../../ui/theme';
-import { useAndroidBack } from '../../ui/use-android-back';
+import { DURATIONS_MS } from './theme';
+import { useAndroidBack } from './use-android-back';
 
 const ENTERING_ANIMATION = FadeIn.duration(DURATIONS_MS.fast);
 

@@ -1,10 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FormScrollView } from '../../../ui/FormScrollView';
-import { Icon } from '../../../ui/Icon';
-import { Text } from '../../../ui/Text';
-import { createThemedStyles } from '../../../ui/theme';
+import { FormScrollView } from './FormScrollView';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
 
 /** Smaller than EmptyState, so that it fits above the open keyboard. */
 export function NoResults({ description }: { description: string }): ReactElement {

@@ -1,4 +1,4 @@
-import { formatDay } from './message-time';
+import { formatDay } from './time-format';
 
 const NOW_MS = new Date('2026-06-12T00:05').getTime();
 

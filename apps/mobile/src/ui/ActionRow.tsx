@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../ui/Icon';
-import { PERSON_ROW_AVATAR_SIZE } from '../../ui/PersonRow';
-import { RowContainer } from '../../ui/RowContainer';
-import { Text } from '../../ui/Text';
-import { createThemedStyles } from '../../ui/theme';
+import { Icon } from './Icon';
+import { PERSON_ROW_AVATAR_SIZE } from './PersonRow';
+import { RowContainer } from './RowContainer';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
 
 interface ActionRowProps {
   icon: LucideIcon;

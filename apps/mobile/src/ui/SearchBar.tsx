@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../ui/Button';
-import { SearchField } from '../../../ui/SearchField';
-import { SIZES } from '../../../ui/theme';
+import { Button } from './Button';
+import { SearchField } from './SearchField';
+import { SIZES } from './theme';
 
 interface SearchBarProps {
   label?: string;

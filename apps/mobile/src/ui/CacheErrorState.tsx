@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../ui/ErrorState';
+import { ErrorState } from './ErrorState';
 
 interface CacheErrorStateProps {
   title: string;

@@ -1,4 +1,4 @@
-import { CONTACTS } from './conversation.fixtures';
+import { CONTACTS } from '../conversations/conversation.fixtures';
 import { filterContacts } from './filter-contacts';
 
 it.each([

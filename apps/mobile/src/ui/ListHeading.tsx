@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SectionTitle } from '../../../ui/SectionTitle';
+import { SectionTitle } from './SectionTitle';
 
 export function ListHeading({ title }: { title: string }): ReactElement {
   return <SectionTitle style={styles.heading}>{title}</SectionTitle>;

@@ -1,6 +1,6 @@
 import type { ConnectionState } from '@all-one/client';
 import { useEffect, useState } from 'react';
-import { useSessionValue } from '../../session/use-session-value';
+import { useSessionValue } from './use-session-value';
 
 /** The client reconnects on every return to the foreground, and usually finishes within this. */
 const RECONNECT_LABEL_DELAY_MS = 1000;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Spinner } from '../../../ui/Spinner';
-import { Text } from '../../../ui/Text';
-import { MAX_BAR_FONT_SCALE } from '../../../ui/theme';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE } from './theme';
 
 /** Sits in the header's free space, so that the list does not move when it appears. */
 export function ConnectionStatus({ label }: { label: string }): ReactElement {

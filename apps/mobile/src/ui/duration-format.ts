@@ -14,7 +14,7 @@ function padNumber(value: number): string {
 }
 
 /** Returns "0:07", "12:07" or "1:02:07". */
-export function formatCallDuration(totalSeconds: number): string {
+export function formatDuration(totalSeconds: number): string {
   const { hours, minutes, seconds } = splitDuration(totalSeconds);
   if (hours > 0) return `${hours}:${padNumber(minutes)}:${padNumber(seconds)}`;
   return `${minutes}:${padNumber(seconds)}`;
