@@ -1,8 +1,8 @@
 import type { ConversationSummary, LocalMessage, MessageStatus } from '@all-one/client';
 import Radio from 'lucide-react-native/icons/radio';
+import { formatActivityTime } from '../../../ui/time-format';
 import { hasStatusIcon, STATUS_LABELS } from '../../messages/bubble/metadata-text';
 import { getConversationTitle } from '../conversation-title';
-import { formatActivityTime } from '../preview/activity-time';
 import { createMessagePreview, formatPreview, type Preview } from '../preview/preview';
 import type { PreviewOptions } from '../preview/use-preview-options';
 
