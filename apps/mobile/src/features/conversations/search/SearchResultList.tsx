@@ -2,12 +2,9 @@ import type { ReactElement } from 'react';
 import { FilteredList } from '../../../ui/FilteredList';
 import { ListHeading } from '../../../ui/ListHeading';
 import { NoResults } from '../../../ui/NoResults';
-import { PERSON_ROW_AVATAR_SIZE, PersonRow } from '../../../ui/PersonRow';
 import { Spinner } from '../../../ui/Spinner';
 import { ContactRow } from '../../contacts/ContactRow';
-import { getConversationTitle } from '../conversation-title';
-import { ConversationAvatar } from '../ConversationAvatar';
-import { formatMemberCount } from '../groups/member-count';
+import { ConversationNameRow } from '../ConversationNameRow';
 import type { PreviewOptions } from '../preview/use-preview-options';
 import { MessageResultRow } from './MessageResultRow';
 import { listSearchItems, type SearchItem, type SearchResults } from './search-items';
@@ -44,31 +41,17 @@ function SearchItemRow({
   onOpenConversation,
   onOpenContact,
 }: SearchResultListProps & { item: SearchItem }): ReactElement {
-  const { currentUserId } = previewOptions;
   switch (item.type) {
     case 'heading':
       return <ListHeading title={item.title} />;
-    case 'conversation': {
-      const { conversation } = item;
-      const title = getConversationTitle(conversation, currentUserId);
+    case 'conversation':
       return (
-        <PersonRow
-          aria-label={title}
-          avatar={
-            <ConversationAvatar
-              conversation={conversation}
-              currentUserId={currentUserId}
-              size={PERSON_ROW_AVATAR_SIZE}
-            />
-          }
-          title={title}
-          subtitle={
-            conversation.type === 'group' ? formatMemberCount(conversation.members.length) : null
-          }
-          onPress={() => onOpenConversation(conversation.id)}
+        <ConversationNameRow
+          conversation={item.conversation}
+          currentUserId={previewOptions.currentUserId}
+          onPress={() => onOpenConversation(item.conversation.id)}
         />
       );
-    }
     case 'contact':
       return (
         <ContactRow

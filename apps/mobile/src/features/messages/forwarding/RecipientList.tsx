@@ -6,10 +6,8 @@ import { CheckboxMark } from '../../../ui/CheckboxMark';
 import { FilteredList } from '../../../ui/FilteredList';
 import { NoResults } from '../../../ui/NoResults';
 import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
-import { PERSON_ROW_AVATAR_SIZE, PersonRow } from '../../../ui/PersonRow';
 import { getConversationTitle } from '../../conversations/conversation-title';
-import { ConversationAvatar } from '../../conversations/ConversationAvatar';
-import { formatMemberCount } from '../../conversations/groups/member-count';
+import { ConversationNameRow } from '../../conversations/ConversationNameRow';
 
 export interface RecipientSource {
   /** Undefined while loading. */
@@ -41,18 +39,11 @@ export function RecipientList(props: RecipientListProps): ReactElement {
       data={matches}
       keyExtractor={(conversation) => conversation.id}
       renderItem={({ item }) => (
-        <PersonRow
+        <ConversationNameRow
+          conversation={item}
+          currentUserId={currentUserId}
           role="checkbox"
           aria-checked={selectedIds.includes(item.id)}
-          avatar={
-            <ConversationAvatar
-              conversation={item}
-              currentUserId={currentUserId}
-              size={PERSON_ROW_AVATAR_SIZE}
-            />
-          }
-          title={getConversationTitle(item, currentUserId)}
-          subtitle={item.type === 'group' ? formatMemberCount(item.members.length) : null}
           trailing={<CheckboxMark isSelected={selectedIds.includes(item.id)} />}
           onPress={() => onToggle(item.id)}
         />
