@@ -1,12 +1,9 @@
 import type { Conversation } from '@all-one/protocol';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../ui/Button';
+import { PickerHeader } from '../../../ui/PickerHeader';
 import { Screen } from '../../../ui/Screen';
 import { SearchBar } from '../../../ui/SearchBar';
-import { StackHeader } from '../../../ui/StackHeader';
-import { Text } from '../../../ui/Text';
-import { MAX_BAR_FONT_SCALE, SIZES } from '../../../ui/theme';
 import { RecipientList, type RecipientSource } from './RecipientList';
 
 export interface ForwardMessageViewProps extends RecipientSource {
@@ -30,26 +27,17 @@ export function ForwardMessageView({
     setSelectedIds(selectedIds.includes(conversationId) ? otherIds : [...otherIds, conversationId]);
   }
 
-  const forwardButton = (
-    <Button
-      label="Forward"
-      isCompact
-      isDisabled={recipients.length === 0}
-      isLoading={isForwarding}
-      onPress={() => onForward(recipients)}
-      style={styles.button}
-    />
-  );
   return (
     <Screen>
-      <StackHeader actions={forwardButton} onBack={onBack}>
-        <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          Forward to
-        </Text>
-        <Text variant="footnote" color="secondaryText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {recipients.length === 0 ? 'Choose chats' : `${recipients.length} selected`}
-        </Text>
-      </StackHeader>
+      <PickerHeader
+        title="Forward to"
+        subtitle={recipients.length === 0 ? 'Choose chats' : `${recipients.length} selected`}
+        submitLabel="Forward"
+        hasSelection={recipients.length > 0}
+        isSubmitting={isForwarding}
+        onSubmit={() => onForward(recipients)}
+        onBack={onBack}
+      />
       <View style={styles.search}>
         <SearchBar label="Search chats" query={query} onChangeQuery={setQuery} />
       </View>
@@ -64,6 +52,5 @@ export function ForwardMessageView({
 }
 
 const styles = StyleSheet.create({
-  button: { marginEnd: 12, paddingHorizontal: 18, borderRadius: SIZES.touchTarget / 2 },
   search: { paddingTop: 4 },
 });
