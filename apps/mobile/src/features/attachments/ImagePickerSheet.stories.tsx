@@ -1,6 +1,6 @@
+import { PermissionDialog } from '../../session/PermissionDialog';
 import { Screen } from '../../ui/Screen';
 import { ignoreEvent, type Story } from '../../ui/story';
-import { CameraPermissionDialog } from './CameraPermissionDialog';
 import { ImageSourceSheet } from './ImageSourceSheet';
 
 export const Sources: Story = () => (
@@ -17,6 +17,6 @@ export const Sources: Story = () => (
 
 export const PermissionDenied: Story = () => (
   <Screen>
-    <CameraPermissionDialog isOpen onOpenSettings={ignoreEvent} onCancel={ignoreEvent} />
+    <PermissionDialog permission="camera" isOpen onClose={ignoreEvent} />
   </Screen>
 );

@@ -2,8 +2,8 @@ import type { LocalImage } from '@all-one/client';
 import { useState, type ReactElement } from 'react';
 import type { ImagePickerResult } from '../../platform/image-picker';
 import { useServices } from '../../platform/services';
+import { PermissionDialog } from '../../session/PermissionDialog';
 import { useToast } from '../../ui/use-toast';
-import { CameraPermissionDialog } from './CameraPermissionDialog';
 import { ImageSourceSheet, type ImageAction } from './ImageSourceSheet';
 
 export interface ImagePickerSheetProps {
@@ -24,7 +24,7 @@ export function ImagePickerSheet({
   onRemove,
   ...sheetProps
 }: ImagePickerSheetProps): ReactElement {
-  const { imagePicker, links } = useServices();
+  const { imagePicker } = useServices();
   const showToast = useToast();
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
 
@@ -50,11 +50,6 @@ export function ImagePickerSheet({
     if (action === 'remove') onRemove?.();
   }
 
-  function openSettings(): void {
-    setIsPermissionDenied(false);
-    void links.openSystemSettings();
-  }
-
   return (
     <>
       <ImageSourceSheet
@@ -62,10 +57,10 @@ export function ImagePickerSheet({
         canRemove={onRemove !== undefined}
         onSelect={(action) => void runAction(action)}
       />
-      <CameraPermissionDialog
+      <PermissionDialog
+        permission="camera"
         isOpen={isPermissionDenied}
-        onOpenSettings={openSettings}
-        onCancel={() => setIsPermissionDenied(false)}
+        onClose={() => setIsPermissionDenied(false)}
       />
     </>
   );

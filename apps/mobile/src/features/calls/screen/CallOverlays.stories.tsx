@@ -1,5 +1,6 @@
 import type { Profile } from '@all-one/protocol';
 import type { ReactElement } from 'react';
+import { PermissionDialog } from '../../../session/PermissionDialog';
 import { ignoreEvent, type Story } from '../../../ui/story';
 import {
   ALEX,
@@ -9,7 +10,6 @@ import {
   TRAIL_CREW,
 } from '../../conversations/conversation.fixtures';
 import type { Participant } from '../call-participants';
-import { MicrophonePermissionDialog } from '../MicrophonePermissionDialog';
 import { AudioRouteSheet } from './AudioRouteSheet';
 import { InviteSheet } from './InviteSheet';
 
@@ -42,5 +42,5 @@ export const AudioRoutes: Story = () => (
 );
 
 export const MicrophoneDenied: Story = () => (
-  <MicrophonePermissionDialog isOpen onClose={ignoreEvent} />
+  <PermissionDialog permission="microphone" isOpen onClose={ignoreEvent} />
 );

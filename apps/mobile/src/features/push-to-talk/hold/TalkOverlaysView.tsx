@@ -1,6 +1,6 @@
 import type { HoldState } from '@all-one/client';
 import type { ReactElement } from 'react';
-import { MicrophonePermissionDialog } from '../../calls/MicrophonePermissionDialog';
+import { PermissionDialog } from '../../../session/PermissionDialog';
 import { HoldPanel } from './HoldPanel';
 import type { TalkControl } from './talk-control';
 import { TalkHint } from './TalkHint';
@@ -16,7 +16,8 @@ export function TalkOverlaysView(control: TalkOverlaysViewProps): ReactElement {
     <>
       {hold && <HoldPanel {...control} hold={hold} />}
       {!hold && hint !== null && <TalkHint text={hint} />}
-      <MicrophonePermissionDialog
+      <PermissionDialog
+        permission="microphone"
         isOpen={control.isPermissionDialogOpen}
         onClose={control.onClosePermissionDialog}
       />
