@@ -49,7 +49,7 @@ test('Group info tells a member that they were removed', async ({ openSignedInPh
   await maya.callApi('DELETE', `/v1/conversations/${conversationId}/members/${phone.user.id}`);
 
   await expect(
-    phone.screen.getByRole('heading', { name: "You're no longer in this group" }),
+    phone.screen.getByRole('heading', { name: "You're no longer a member" }),
   ).toBeVisible();
 });
 

@@ -22,7 +22,7 @@ export function StartupErrorView({ onRetry, onReset }: StartupErrorViewProps): R
       <EmptyState
         icon={LockKeyhole}
         satelliteIcons={[KeyRound, HardDrive, Smartphone]}
-        title="Can't open your chats"
+        title="Couldn't open your chats"
         description="Check that your phone has some free storage, then try again."
       >
         <Button label="Retry" icon={RotateCw} onPress={onRetry} />

@@ -96,7 +96,7 @@ export const LoadFailed: Story = () => (
   <Screen>
     <LargeTitleHeader title="People" />
     <ErrorState
-      title="Can't load people"
+      title="Couldn't load people"
       description="Check your connection and try again."
       onRetry={ignoreEvent}
     />

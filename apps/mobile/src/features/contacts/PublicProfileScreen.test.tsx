@@ -74,7 +74,7 @@ it('loads an uncached profile on Retry', async () => {
   await act(async () =>
     services.network.emitFrame({ type: 'conversation.changed', conversationId }),
   );
-  await screen.findByText("Can't show this profile");
+  await screen.findByText("Couldn't load this profile");
   getProfile.mockReturnValue(MAYA);
 
   await pressButton('Retry');

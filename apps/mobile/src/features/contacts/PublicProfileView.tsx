@@ -49,7 +49,7 @@ function ProfileContent({
     case 'failed':
       return (
         <ErrorState
-          title="Can't show this profile"
+          title="Couldn't load this profile"
           description={state.error}
           onRetry={state.onRetry}
         />

@@ -3,16 +3,25 @@ import { useCallback } from 'react';
 import { useAppNavigation } from '../../app/navigation/routes';
 import { useDirectConversationAction } from './use-direct-conversation-action';
 
+/** Closes every screen above the tabs, and selects Chats. */
+export function useOpenConversationList(): () => void {
+  const navigation = useAppNavigation();
+  return useCallback(() => {
+    // Unlike `popTo`, `dispatch` also exists outside the screens.
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'ConversationList' }));
+  }, [navigation]);
+}
+
 /** Opens a conversation in place of every screen above the tabs, so that Back returns to Chats. */
 export function useOpenConversation(): (conversationId: string) => void {
   const navigation = useAppNavigation();
+  const openConversationList = useOpenConversationList();
   return useCallback(
     (conversationId) => {
-      // Unlike `popTo`, `dispatch` also exists outside the screens.
-      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'ConversationList' }));
+      openConversationList();
       navigation.navigate('Conversation', { conversationId });
     },
-    [navigation],
+    [navigation, openConversationList],
   );
 }
 

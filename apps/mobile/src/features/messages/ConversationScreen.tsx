@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../app/navigation/routes';
 import { useConversation } from '../conversations/use-conversation';
+import { useOpenConversationList } from '../conversations/use-open-conversation';
 import { ConversationContent } from './ConversationContent';
 import { ConversationStatusView } from './ConversationStatusView';
 
@@ -10,6 +11,7 @@ export function ConversationScreen({
 }: ScreenProps<'Conversation'>): ReactElement {
   const { conversationId, messageId } = route.params;
   const { data: conversation, isLoading, hasFailed, retryQuery } = useConversation(conversationId);
+  const openConversationList = useOpenConversationList();
   if (conversation) {
     return (
       <ConversationContent
@@ -24,6 +26,7 @@ export function ConversationScreen({
       isLoading={isLoading}
       hasFailed={hasFailed}
       onRetry={retryQuery}
+      onOpenConversationList={openConversationList}
       onBack={() => navigation.goBack()}
     />
   );

@@ -1,7 +1,13 @@
 import { ignoreEvent, type Story } from '../../ui/story';
 import { ConversationStatusView } from './ConversationStatusView';
 
-const PROPS = { isLoading: false, hasFailed: false, onRetry: ignoreEvent, onBack: ignoreEvent };
+const PROPS = {
+  isLoading: false,
+  hasFailed: false,
+  onRetry: ignoreEvent,
+  onOpenConversationList: ignoreEvent,
+  onBack: ignoreEvent,
+};
 
 export const Loading: Story = () => <ConversationStatusView {...PROPS} isLoading />;
 

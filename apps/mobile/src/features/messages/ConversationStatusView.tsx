@@ -1,20 +1,18 @@
-import Lock from 'lucide-react-native/icons/lock';
-import LogOut from 'lucide-react-native/icons/log-out';
-import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/Button';
 import { CacheErrorState } from '../../ui/CacheErrorState';
-import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
 import { StackHeader } from '../../ui/StackHeader';
 import { SIZES } from '../../ui/theme';
+import {
+  MembershipEndedState,
+  type MembershipEndedStateProps,
+} from '../conversations/MembershipEndedState';
 import { ComposerLayout } from './ComposerLayout';
 import { TimelineSkeleton } from './timeline/TimelineSkeleton';
 
-interface ConversationStatusViewProps {
+interface ConversationStatusViewProps extends MembershipEndedStateProps {
   isLoading: boolean;
   hasFailed: boolean;
   onRetry: () => void;
@@ -26,6 +24,7 @@ export function ConversationStatusView({
   isLoading,
   hasFailed,
   onRetry,
+  onOpenConversationList,
   onBack,
 }: ConversationStatusViewProps): ReactElement {
   if (isLoading) return <ConversationSkeleton onBack={onBack} />;
@@ -35,14 +34,7 @@ export function ConversationStatusView({
       {hasFailed ? (
         <CacheErrorState title="Couldn't open this chat" onRetry={onRetry} />
       ) : (
-        <EmptyState
-          icon={MessageCircleOff}
-          satelliteIcons={[Users, Lock, LogOut]}
-          title="You're no longer a member"
-          description="You left this chat or were removed from it, so its messages are no longer on this phone."
-        >
-          <Button label="Go back" onPress={onBack} />
-        </EmptyState>
+        <MembershipEndedState onOpenConversationList={onOpenConversationList} />
       )}
     </Screen>
   );

@@ -42,7 +42,7 @@ function BlockedUserList({
   onUnblock,
   onRetry,
 }: Omit<BlockedUsersViewProps, 'onBack'>): ReactElement {
-  if (hasFailed) return <CacheErrorState title="Can't show blocked users" onRetry={onRetry} />;
+  if (hasFailed) return <CacheErrorState title="Couldn't load blocked users" onRetry={onRetry} />;
   if (blockedUsers?.length === 0) {
     return (
       <EmptyState

@@ -72,7 +72,7 @@ it('loads the list on Retry after a failure', async () => {
   const listDevices = mockRoute('GET /v1/devices', () => createErrorResponse('internal_error'));
   await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   await pressButton(/^Devices/);
-  await screen.findByText("Can't show your devices");
+  await screen.findByText("Couldn't load your devices");
   listDevices.mockReturnValue({ devices: [CURRENT_DEVICE] });
 
   await pressButton('Retry');

@@ -27,7 +27,7 @@ export function DevicesView({
     <Screen variant="grouped">
       <StackHeader title="Devices" onBack={onBack} />
       {error !== undefined && !devices ? (
-        <ErrorState title="Can't show your devices" description={error} onRetry={onRetry} />
+        <ErrorState title="Couldn't load your devices" description={error} onRetry={onRetry} />
       ) : (
         <DeviceList {...listProps} />
       )}

@@ -2,6 +2,7 @@ import type { Conversation } from '@all-one/protocol';
 import type { ComponentType, ReactElement } from 'react';
 import { useAppNavigation } from '../../../app/navigation/routes';
 import { useConversation } from '../use-conversation';
+import { useOpenConversationList } from '../use-open-conversation';
 import { GroupPlaceholderView } from './GroupPlaceholderView';
 
 interface GroupLoaderProps {
@@ -16,13 +17,14 @@ export function GroupLoader({
 }: GroupLoaderProps): ReactElement {
   const navigation = useAppNavigation();
   const { data: conversation, hasFailed, retryQuery } = useConversation(conversationId);
+  const openConversationList = useOpenConversationList();
   if (conversation) return <Component conversation={conversation} />;
   return (
     <GroupPlaceholderView
       hasMembershipEnded={conversation === null}
       hasFailed={hasFailed}
       onRetry={retryQuery}
-      onOpenConversationList={() => navigation.popToTop()}
+      onOpenConversationList={openConversationList}
       onBack={() => navigation.goBack()}
     />
   );

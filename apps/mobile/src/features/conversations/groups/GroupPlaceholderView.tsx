@@ -1,21 +1,18 @@
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../ui/Button';
 import { CacheErrorState } from '../../../ui/CacheErrorState';
 import { Card } from '../../../ui/Card';
-import { EmptyState } from '../../../ui/EmptyState';
 import { FormScrollView } from '../../../ui/FormScrollView';
 import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
 import { Skeleton } from '../../../ui/Skeleton';
 import { StackHeader } from '../../../ui/StackHeader';
+import { MembershipEndedState, type MembershipEndedStateProps } from '../MembershipEndedState';
 
-export interface GroupPlaceholderViewProps {
+export interface GroupPlaceholderViewProps extends MembershipEndedStateProps {
   hasMembershipEnded: boolean;
   hasFailed: boolean;
   onRetry: () => void;
-  onOpenConversationList: () => void;
   onBack: () => void;
 }
 
@@ -30,19 +27,9 @@ export function GroupPlaceholderView(props: GroupPlaceholderViewProps): ReactEle
 }
 
 function Content(props: GroupPlaceholderViewProps): ReactElement {
-  const { hasMembershipEnded, hasFailed, onRetry, onOpenConversationList } = props;
+  const { hasMembershipEnded, hasFailed, onRetry } = props;
   if (hasFailed) return <CacheErrorState title="Couldn't load this group" onRetry={onRetry} />;
-  if (hasMembershipEnded) {
-    return (
-      <EmptyState
-        icon={UserRoundX}
-        title="You're no longer in this group"
-        description="Its messages were removed from your devices. The owner can add you again."
-      >
-        <Button label="Back to Chats" onPress={onOpenConversationList} />
-      </EmptyState>
-    );
-  }
+  if (hasMembershipEnded) return <MembershipEndedState {...props} />;
   return (
     <FormScrollView>
       <View style={styles.heading}>
