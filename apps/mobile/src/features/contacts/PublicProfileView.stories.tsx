@@ -4,7 +4,7 @@ import { ignoreEvent, type Story } from '../../ui/story';
 import { createDirectConversation, MAYA, OMAR, SAM } from '../conversations/conversation.fixtures';
 import { ConversationSettingsSection } from '../conversations/settings/ConversationSettingsSection';
 import type { Relationship } from './cached-user-query';
-import { CURRENT_USER, LONG_NAME_PROFILE, MAYA_CONTACT, OFFLINE_MESSAGE } from './contact.fixtures';
+import { LONG_NAME_PROFILE, MAYA_CONTACT, OFFLINE_MESSAGE } from './contact.fixtures';
 import { PublicProfileView } from './PublicProfileView';
 import type { ProfileActions } from './use-profile-actions';
 import type { PublicProfileState } from './use-public-profile';
@@ -22,7 +22,6 @@ const ACTIONS: ProfileActions = {
   onBlock: ignoreEvent,
   onUnblock: ignoreEvent,
   onReport: ignoreEvent,
-  onEditOwnProfile: ignoreEvent,
 };
 
 function createState(profile: Profile, overrides?: Partial<Relationship>): PublicProfileState {
@@ -62,8 +61,6 @@ export const LongText: Story = () => (
 export const Deleted: Story = () => (
   <Example state={createState({ ...SAM, displayName: null, isDeleted: true })} />
 );
-
-export const Own: Story = () => <Example state={{ status: 'own', profile: CURRENT_USER }} />;
 
 export const Loading: Story = () => <Example state={{ status: 'loading' }} />;
 

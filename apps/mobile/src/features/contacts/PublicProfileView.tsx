@@ -1,12 +1,9 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement, ReactNode } from 'react';
-import { Button } from '../../ui/Button';
 import { ErrorState } from '../../ui/ErrorState';
 import { FormScrollView } from '../../ui/FormScrollView';
 import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
 import { StackHeader } from '../../ui/StackHeader';
-import { Text } from '../../ui/Text';
 import { RADII, SIZES } from '../../ui/theme';
 import { ProfileHeading, ProfileHeadingSkeleton } from './ProfileHeading';
 import { RelationshipSections } from './RelationshipSections';
@@ -53,16 +50,6 @@ function ProfileContent({
           description={state.error}
           onRetry={state.onRetry}
         />
-      );
-    case 'own':
-      return (
-        <FormScrollView>
-          <ProfileHeading profile={state.profile} />
-          <Button label="Edit profile" icon={Pencil} onPress={actions.onEditOwnProfile} />
-          <Text variant="footnote" color="secondaryText" align="center">
-            This is how other people see you.
-          </Text>
-        </FormScrollView>
       );
     case 'loaded':
       return (

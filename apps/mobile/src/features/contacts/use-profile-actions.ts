@@ -24,7 +24,6 @@ export interface ProfileActions {
   onBlock: () => void;
   onUnblock: (profile: Profile) => void;
   onReport: () => void;
-  onEditOwnProfile: () => void;
 }
 
 export interface ProfileOverlayState {
@@ -70,7 +69,6 @@ export function useProfileActions(userId: string): {
       onBlock: () => setOpenOverlay('block'),
       onUnblock: unblock.runAction,
       onReport: () => setOpenOverlay('report'),
-      onEditOwnProfile: () => navigation.navigate('Profile'),
     },
     overlays: {
       removeContactDialog: removeContact.dialog,

@@ -3,18 +3,16 @@ import { useMemo } from 'react';
 import useSWR from 'swr';
 import { getErrorMessage, getFailureMessage } from '../../session/error-messages';
 import { useCacheQuery } from '../../session/use-cache-query';
-import { useCurrentUser, useSession } from '../../session/use-session';
+import { useSession } from '../../session/use-session';
 import { createCachedUserQuery, type Relationship } from './cached-user-query';
 
 export type PublicProfileState =
   | { status: 'loading' }
   | { status: 'failed'; error: string; onRetry: () => void }
-  | { status: 'own'; profile: Profile }
   | { status: 'loaded'; profile: Profile; relationship: Relationship };
 
 export function usePublicProfile(userId: string): PublicProfileState {
   const { contacts } = useSession();
-  const currentUser = useCurrentUser();
   const cached = useCacheQuery(useMemo(() => createCachedUserQuery(userId), [userId]));
   // A cached user is fetched too, because removing or unblocking them can drop them from the cache.
   const fetched = useSWR<Profile, unknown>(['profile', userId], () =>
@@ -23,7 +21,6 @@ export function usePublicProfile(userId: string): PublicProfileState {
   // The cache takes priority, because the server's events keep it current.
   const profile = cached.data?.profile ?? fetched.data;
 
-  if (userId === currentUser.id) return { status: 'own', profile: currentUser };
   if (cached.hasFailed) {
     const error = getFailureMessage('unexpected_error');
     return { status: 'failed', error, onRetry: cached.retryQuery };
