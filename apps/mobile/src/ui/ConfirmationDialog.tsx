@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { Button } from './Button';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
 import { createThemedStyles, FLOATING_SHADOW, RADII } from './theme';
+
+/** A native modal covers every view, so it must be hidden for another view to be seen. */
+export const DialogsHiddenContext = createContext(false);
 
 export interface ConfirmationState {
   isOpen: boolean;
@@ -33,9 +36,10 @@ export function ConfirmationDialog({
   onCancel,
 }: ConfirmationDialogProps): ReactElement {
   const styles = useStyles();
+  const isHidden = use(DialogsHiddenContext);
   return (
     <Modal
-      visible={isOpen}
+      visible={isOpen && !isHidden}
       aria-label={title}
       transparent
       statusBarTranslucent

@@ -2,9 +2,9 @@ import { useAtom } from 'jotai';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATIONS_MS, SIZES } from './theme';
 import { Toast } from './Toast';
+import { useHeaderBottom } from './use-header-bottom';
 import { toastAtom, type ToastTone } from './use-toast';
 
 const TOAST_TIMEOUTS_MS: Record<ToastTone, number> = { success: 2500, error: 5000 };
@@ -14,7 +14,7 @@ const EXITING_ANIMATION = FadeOut.duration(DURATIONS_MS.fast);
 /** Shows the current toast below the header, where no keyboard, composer or tab bar covers it. */
 export function ToastHost(): ReactElement {
   const [toast, setToast] = useAtom(toastAtom);
-  const insets = useSafeAreaInsets();
+  const headerBottom = useHeaderBottom();
 
   useEffect(() => {
     if (!toast) return;
@@ -23,7 +23,7 @@ export function ToastHost(): ReactElement {
   }, [toast, setToast]);
 
   return (
-    <View style={[styles.host, { top: insets.top + SIZES.header + 4 }]}>
+    <View testID="toast-host" style={[styles.host, { top: headerBottom + 4 }]}>
       {toast && (
         <Animated.View entering={ENTERING_ANIMATION} exiting={EXITING_ANIMATION}>
           <Toast {...toast} />

@@ -2,6 +2,7 @@ import type { NavigationHelpers, NavigationState } from '@react-navigation/nativ
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import type { RootStackParamList } from '../../app/navigation/routes';
 import { useSessionValue } from '../../session/use-session-value';
+import { DialogsHiddenContext } from '../../ui/ConfirmationDialog';
 import { CallBar } from './bar/CallBar';
 import { CallBarInset } from './bar/CallBarInset';
 import { MicrophonePrompt } from './MicrophonePrompt';
@@ -31,7 +32,10 @@ export function CallLayout({ state, navigation, children }: CallLayoutProps): Re
 
   return (
     <>
-      <CallBarInset isBarVisible={isMinimized}>{children}</CallBarInset>
+      <CallBarInset isBarVisible={isMinimized}>
+        {/* The call's own dialog renders in a portal, outside this context. */}
+        <DialogsHiddenContext value={isCallScreenOpen}>{children}</DialogsHiddenContext>
+      </CallBarInset>
       {isMinimized && <CallBar conversationId={conversationId} onPress={openCallScreen} />}
       {!isCallScreenOpen && <MicrophonePrompt />}
     </>

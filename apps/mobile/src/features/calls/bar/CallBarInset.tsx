@@ -1,5 +1,7 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useSetAtom } from 'jotai';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { topBarHeightAtom } from '../../../ui/use-header-bottom';
 import { CALL_BAR_HEIGHT } from './CallBarView';
 
 interface CallBarInsetProps {
@@ -13,7 +15,17 @@ interface CallBarInsetProps {
  */
 export function CallBarInset({ isBarVisible, children }: CallBarInsetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const top = isBarVisible ? insets.top + CALL_BAR_HEIGHT : insets.top;
-  const screenInsets = useMemo(() => ({ ...insets, top }), [insets, top]);
+  const setTopBarHeight = useSetAtom(topBarHeightAtom);
+  const barHeight = isBarVisible ? CALL_BAR_HEIGHT : 0;
+  const screenInsets = useMemo(
+    () => ({ ...insets, top: insets.top + barHeight }),
+    [insets, barHeight],
+  );
+
+  useEffect(() => {
+    setTopBarHeight(barHeight);
+    return () => setTopBarHeight(0);
+  }, [barHeight, setTopBarHeight]);
+
   return <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>;
 }

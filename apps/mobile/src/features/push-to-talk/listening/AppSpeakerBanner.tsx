@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSessionValue } from '../../../session/use-session-value';
-import { SIZES } from '../../../ui/theme';
+import { useHeaderBottom } from '../../../ui/use-header-bottom';
 import { useConversation } from '../../conversations/use-conversation';
 import { useOpenConversation } from '../../conversations/use-open-conversation';
 import { SpeakerBanner } from './SpeakerBanner';
@@ -18,7 +17,7 @@ export function AppSpeakerBanner(): ReactElement | null {
 function LinkedBanner({ conversationId }: { conversationId: string }): ReactElement | null {
   const { data: conversation } = useConversation(conversationId);
   const openConversation = useOpenConversation();
-  const insets = useSafeAreaInsets();
+  const headerBottom = useHeaderBottom();
   if (!conversation) return null;
   return (
     <SpeakerBanner
@@ -27,7 +26,7 @@ function LinkedBanner({ conversationId }: { conversationId: string }): ReactElem
         label: conversation.title ?? 'Open chat',
         onPress: () => openConversation(conversationId),
       }}
-      style={{ top: insets.top + SIZES.header + 3 }}
+      style={{ top: headerBottom + 3 }}
     />
   );
 }
