@@ -8,6 +8,7 @@ import { MAX_BUBBLE_WIDTH, ROW_MARGIN, SENDER_COLUMN_WIDTH } from '../bubble/bub
 import { PressableBubble } from '../bubble/PressableBubble';
 import { ReactionPills } from '../bubble/ReactionPills';
 import { SendFailure } from '../bubble/SendFailure';
+import { TtlCover } from '../TtlCover';
 import type { MessageItem } from './timeline-items';
 import { useMessageAnimation } from './use-message-animation';
 
@@ -49,7 +50,9 @@ export function MessageRow({ item, isHighlighted }: MessageRowProps): ReactEleme
             <PressableBubble item={item} style={styles.bubble} />
           </View>
           {message.reactions.length > 0 && (
-            <ReactionPills message={message} style={isSenderShown && styles.indented} />
+            <TtlCover ttlSeconds={message.ttlSeconds}>
+              <ReactionPills message={message} style={isSenderShown && styles.indented} />
+            </TtlCover>
           )}
           <SendFailure message={message} />
         </Animated.View>

@@ -55,6 +55,16 @@ it('covers a message with a lifetime in the app switcher', async () => {
   expect(screen.getByText('Still there')).toBeVisible();
 });
 
+it('covers the reactions to a message with a lifetime in the app switcher', async () => {
+  const reactions = [{ userId: ALEX.id, emoji: '😍' }];
+  await renderConversation([{ ...createExpiringMessage(), reactions }]);
+  await findBubble('Secret');
+
+  setAppState('inactive');
+
+  expect(screen.getByText('😍')).not.toBeVisible();
+});
+
 it('omits a message that expired in the background from the first frame after resuming', async () => {
   const { services } = await renderConversation([createExpiringMessage()]);
   await findBubble('Secret');
