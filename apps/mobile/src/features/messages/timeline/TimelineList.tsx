@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { HistoryStatus } from './HistoryStatus';
+import { findInitialIndex } from './initial-index';
 import { ScrollToBottomButton } from './ScrollToBottomButton';
 import type { TimelineItem } from './timeline-items';
 import { TimelineRow } from './TimelineRow';
@@ -25,7 +26,6 @@ export interface TimelineListProps
 export function TimelineList({ listRef, ...props }: TimelineListProps): ReactElement {
   const { items, hasNewer, highlightedId, unreadCount, onViewportChange } = props;
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const initialIndex = items.findIndex((item) => item.key === props.initialPosition.itemKey);
   const renderItem = useCallback<ListRenderItem<TimelineItem>>(
     ({ item }) => <TimelineRow item={item} isHighlighted={item.key === highlightedId} />,
     [highlightedId],
@@ -50,7 +50,7 @@ export function TimelineList({ listRef, ...props }: TimelineListProps): ReactEle
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => (item.type === 'message' ? item.message.kind : item.type)}
-        initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
+        initialScrollIndex={findInitialIndex(items, props.initialPosition.itemKey)}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOW_THRESHOLD,
