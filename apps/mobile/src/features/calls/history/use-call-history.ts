@@ -5,8 +5,8 @@ import { useIsAppActive } from '../../../platform/use-is-app-active';
 import { logUnexpectedError } from '../../../session/log-unexpected-error';
 import { useConnectionLabel } from '../../../session/use-connection-label';
 import { useSession } from '../../../session/use-session';
+import { useStartOfToday } from '../../../session/use-start-of-today';
 import { useContactList } from '../../contacts/use-contact-list';
-import { usePreviewOptions } from '../../conversations/preview/use-preview-options';
 import { useCallConversation } from '../use-start-call';
 import type { CallHistoryViewProps } from './CallHistoryView';
 import { countUnseenEntries, useCallHistoryEntries } from './use-call-history-entries';
@@ -14,14 +14,13 @@ import { countUnseenEntries, useCallHistoryEntries } from './use-call-history-en
 export function useCallHistory(): CallHistoryViewProps {
   const navigation = useAppNavigation();
   const { data: entries, hasFailed, retryQuery } = useCallHistoryEntries();
-  const { currentUserId, startOfTodayMs } = usePreviewOptions();
   useSeenMarker(countUnseenEntries(entries ?? []));
 
   return {
     entries,
     hasFailed,
-    currentUserId,
-    startOfTodayMs,
+    currentUserId: useSession().userId,
+    startOfTodayMs: useStartOfToday(),
     blockedUsers: useContactList().data?.blockedUsers ?? [],
     connectionLabel: useConnectionLabel(),
     onCall: useCallConversation(),

@@ -1,8 +1,7 @@
-import { startOfDay } from 'date-fns/startOfDay';
 import { useMemo } from 'react';
 import { useIsAppActive } from '../../../platform/use-is-app-active';
 import { useSession } from '../../../session/use-session';
-import { useSessionValue } from '../../../session/use-session-value';
+import { useStartOfToday } from '../../../session/use-start-of-today';
 
 /** What every row of Chats and of its search needs besides its own data. */
 export interface PreviewOptions {
@@ -18,10 +17,7 @@ export interface PreviewOptions {
 export function usePreviewOptions(): PreviewOptions {
   const { userId } = useSession();
   const isAppActive = useIsAppActive();
-  // The client emits this event on every return to the foreground and after every reconnect.
-  const startOfTodayMs = useSessionValue('expiryCutoffChanged', ({ serverClock }) =>
-    startOfDay(serverClock.now()).getTime(),
-  );
+  const startOfTodayMs = useStartOfToday();
   return useMemo(
     () => ({ currentUserId: userId, startOfTodayMs, isExpiringContentHidden: !isAppActive }),
     [userId, startOfTodayMs, isAppActive],

@@ -1,15 +1,15 @@
 import { reuseEqualItems, type TimelineState } from '@all-one/client';
 import type { Conversation } from '@all-one/protocol';
-import { startOfDay } from 'date-fns/startOfDay';
 import { useMemo, useState } from 'react';
 import { useSession } from '../../../session/use-session';
+import { useStartOfToday } from '../../../session/use-start-of-today';
 import { buildTimelineItems, type TimelineItem, type TimelineSource } from './timeline-items';
 
 /** An unchanged item keeps its identity, and so does an unchanged list. */
 export function useTimelineItems(conversation: Conversation, state: TimelineState): TimelineItem[] {
-  const { serverClock, userId } = useSession();
+  const { userId } = useSession();
   const [buildItems] = useState(createItemBuilder);
-  const todayMs = startOfDay(serverClock.now()).getTime();
+  const todayMs = useStartOfToday();
   return useMemo(
     () => buildItems({ ...state, conversation, currentUserId: userId, todayMs }),
     [buildItems, state, conversation, userId, todayMs],
