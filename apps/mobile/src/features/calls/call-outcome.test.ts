@@ -13,11 +13,19 @@ it.each([
 ])(
   'describes endReason=%s durationSeconds=%s isOutgoing=%s as "%s"',
   (endReason, durationSeconds, isOutgoing, expected) => {
-    expect(formatOutcome(getEventOutcome({ endReason, durationSeconds }, isOutgoing))).toBe(
+    expect(formatOutcome(getEventOutcome({ endReason, durationSeconds }, { isOutgoing }))).toBe(
       expected,
     );
   },
 );
+
+it("describes another member's answered call in a group as a group call", () => {
+  const event = { endReason: 'completed', durationSeconds: 727 };
+
+  const outcome = getEventOutcome(event, { isOutgoing: false, isGroup: true });
+
+  expect(formatOutcome(outcome)).toBe('Group call · 12 min');
+});
 
 it('lists a group call that the user declined without the duration of those who talked', () => {
   const call = createCall({

@@ -7,7 +7,7 @@ export type CallEndedEvent = Extract<SystemEvent, { type: 'call_ended' }>;
 /** How an ended call appears to one user, in a conversation and in the history. */
 export interface CallOutcome {
   direction: CallHistoryEntry['direction'];
-  label: 'Outgoing' | 'Incoming' | 'Missed' | 'Declined';
+  label: 'Outgoing' | 'Incoming' | 'Group' | 'Missed' | 'Declined';
   /** The duration, or why an outgoing call was not answered. */
   detail: string | null;
 }
@@ -28,12 +28,15 @@ const DECLINED_OUTCOME: CallOutcome = {
 
 export function getEventOutcome(
   { endReason, durationSeconds }: CallEndedEvent,
-  isOutgoing: boolean,
+  { isOutgoing, isGroup = false }: { isOutgoing: boolean; isGroup?: boolean },
 ): CallOutcome {
   const duration = durationSeconds === null ? null : formatRoundedDuration(durationSeconds);
   const detail = UNANSWERED_DETAILS[endReason] ?? duration ?? 'No answer';
   if (isOutgoing) return { direction: 'outgoing', label: 'Outgoing', detail };
-  if (duration !== null) return { direction: 'incoming', label: 'Incoming', detail };
+  if (duration !== null) {
+    // The event does not say which members of a group answered.
+    return { direction: 'incoming', label: isGroup ? 'Group' : 'Incoming', detail };
+  }
   return endReason === 'declined' ? DECLINED_OUTCOME : MISSED_OUTCOME;
 }
 
@@ -49,7 +52,7 @@ export function getEntryOutcome({ call, direction }: CallHistoryEntry): CallOutc
       : null;
   return getEventOutcome(
     { type: 'call_ended', endReason: endReason ?? 'completed', durationSeconds },
-    direction === 'outgoing',
+    { isOutgoing: direction === 'outgoing' },
   );
 }
 

@@ -42,7 +42,12 @@ export function getSystemEventText(
         ? 'You are now the owner'
         : `${getTargetName(event.userId)} is now the owner`;
     case 'call_ended':
-      return formatOutcome(getEventOutcome(event, senderId === currentUserId));
+      return formatOutcome(
+        getEventOutcome(event, {
+          isOutgoing: senderId === currentUserId,
+          isGroup: conversation.type === 'group',
+        }),
+      );
     case 'ttl_changed':
       return event.ttlSeconds === null
         ? `${sender} turned off disappearing messages`

@@ -12,12 +12,13 @@ import { OutcomeIcon } from '../OutcomeIcon';
 interface CallMessageRowProps {
   message: LocalMessage;
   event: CallEndedEvent;
+  isGroup: boolean;
 }
 
-export function CallMessageRow({ message, event }: CallMessageRowProps): ReactElement {
+export function CallMessageRow({ message, event, isGroup }: CallMessageRowProps): ReactElement {
   const styles = useStyles();
   const { canSend, onCall } = useMessageContext();
-  const outcome = getEventOutcome(event, message.isOwn);
+  const outcome = getEventOutcome(event, { isOutgoing: message.isOwn, isGroup });
   const time = formatTime(message.createdAt);
   return (
     <View style={styles.row}>

@@ -20,7 +20,7 @@ export const TimelineRow = memo(function TimelineRow({
       return <MessageRow item={item} isHighlighted={isHighlighted} />;
     case 'system':
       if (item.event.type === 'call_ended') {
-        return <CallMessageRow message={item.message} event={item.event} />;
+        return <CallMessageRow message={item.message} event={item.event} isGroup={item.isGroup} />;
       }
       return <SystemMessageRow eventType={item.event.type} text={item.text} />;
     case 'date':

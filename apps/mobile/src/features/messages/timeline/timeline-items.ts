@@ -30,7 +30,14 @@ export interface MessageItem {
 /** One row. It holds all that the row shows, so an equal item needs no render. */
 export type TimelineItem =
   | MessageItem
-  | { type: 'system'; key: string; message: LocalMessage; event: SystemEvent; text: string }
+  | {
+      type: 'system';
+      key: string;
+      message: LocalMessage;
+      event: SystemEvent;
+      text: string;
+      isGroup: boolean;
+    }
   | { type: 'date'; key: string; text: string }
   | { type: 'unread'; key: string; messageCount: number };
 
@@ -88,7 +95,8 @@ function createItem(
   const { id, senderId, systemEvent } = message;
   if (systemEvent) {
     const text = getSystemEventText(systemEvent, senderId, conversation, currentUserId);
-    return { type: 'system', key: id, message, event: systemEvent, text };
+    const isGroup = conversation.type === 'group';
+    return { type: 'system', key: id, message, event: systemEvent, text, isGroup };
   }
   return {
     type: 'message',
