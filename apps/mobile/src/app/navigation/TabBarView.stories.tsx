@@ -9,6 +9,7 @@ export const WithUnreadCount: Story = () => (
     <TabBarView
       tabs={[
         { name: 'ConversationList', badge: '12', isSelected: true, onPress: ignoreEvent },
+        { name: 'CallHistory', badge: '1', isSelected: false, onPress: ignoreEvent },
         { name: 'Settings', isSelected: false, onPress: ignoreEvent },
       ]}
     />

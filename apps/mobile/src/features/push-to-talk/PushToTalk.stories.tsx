@@ -9,8 +9,7 @@ import {
   PRIYA,
   TRAIL_CREW,
 } from '../conversations/conversation.fixtures';
-import { LIST_VIEW_PROPS } from '../conversations/list/conversation-list.fixtures';
-import { ConversationListView } from '../conversations/list/ConversationListView';
+import { ExampleConversationList } from '../conversations/list/ExampleConversationList.fixtures';
 import { ExampleConversation } from '../messages/ExampleConversation.fixtures';
 import { createTimelineMessages } from '../messages/message.fixtures';
 import { createSpeechLevels, createVoice } from '../voice-messages/voice.fixtures';
@@ -85,10 +84,7 @@ export const SilencedAndRefused: Story = () => (
 
 export const ListeningElsewhere: Story = () => (
   <>
-    <ConversationListView
-      {...LIST_VIEW_PROPS}
-      speakers={[{ conversationId: TRAIL_CREW.id, userId: OMAR.id }]}
-    />
+    <ExampleConversationList speakers={[{ conversationId: TRAIL_CREW.id, userId: OMAR.id }]} />
     <SpeakerBannerView
       {...BANNER_PROPS}
       link={{ label: 'Trail crew', onPress: ignoreEvent }}

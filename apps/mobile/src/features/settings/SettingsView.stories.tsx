@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ExampleTabs } from '../../app/navigation/ExampleTabs.fixtures';
 import type { Appearance } from '../../platform/system-ui';
 import { ignoreEvent, type Story } from '../../ui/story';
 import {
@@ -28,17 +29,19 @@ const PREFERENCES: PreferenceSectionsProps = {
 
 function Example(props: Partial<SettingsViewProps>): ReactElement {
   return (
-    <SettingsView
-      user={CURRENT_USER}
-      serverUrl={EXAMPLE_SERVER_URL}
-      preferences={PREFERENCES}
-      signOutDialog={{ ...OPEN_DIALOG, isOpen: false }}
-      onEditProfile={ignoreEvent}
-      onShowCode={ignoreEvent}
-      onSignOut={ignoreEvent}
-      onDeleteAccount={ignoreEvent}
-      {...props}
-    />
+    <ExampleTabs selectedTab="Settings">
+      <SettingsView
+        user={CURRENT_USER}
+        serverUrl={EXAMPLE_SERVER_URL}
+        preferences={PREFERENCES}
+        signOutDialog={{ ...OPEN_DIALOG, isOpen: false }}
+        onEditProfile={ignoreEvent}
+        onShowCode={ignoreEvent}
+        onSignOut={ignoreEvent}
+        onDeleteAccount={ignoreEvent}
+        {...props}
+      />
+    </ExampleTabs>
   );
 }
 

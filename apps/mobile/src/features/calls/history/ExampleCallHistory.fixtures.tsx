@@ -2,6 +2,7 @@ import type { CallHistoryEntry } from '@all-one/client';
 import type { CallEndReason, Conversation } from '@all-one/protocol';
 import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactElement } from 'react';
+import { ExampleTabs } from '../../../app/navigation/ExampleTabs.fixtures';
 import { ignoreEvent, STORY_TIME_MS } from '../../../ui/story';
 import {
   ALEX,
@@ -48,18 +49,20 @@ const ENTRIES = [
 
 export function ExampleCallHistory(props: Partial<CallHistoryViewProps>): ReactElement {
   return (
-    <CallHistoryView
-      entries={ENTRIES}
-      hasFailed={false}
-      connectionLabel={null}
-      currentUserId={ALEX.id}
-      startOfTodayMs={startOfDay(STORY_TIME_MS).getTime()}
-      blockedUsers={[SAM]}
-      onCall={ignoreEvent}
-      onOpenConversation={ignoreEvent}
-      onNewCall={ignoreEvent}
-      onRetry={ignoreEvent}
-      {...props}
-    />
+    <ExampleTabs selectedTab="CallHistory">
+      <CallHistoryView
+        entries={ENTRIES}
+        hasFailed={false}
+        connectionLabel={null}
+        currentUserId={ALEX.id}
+        startOfTodayMs={startOfDay(STORY_TIME_MS).getTime()}
+        blockedUsers={[SAM]}
+        onCall={ignoreEvent}
+        onOpenConversation={ignoreEvent}
+        onNewCall={ignoreEvent}
+        onRetry={ignoreEvent}
+        {...props}
+      />
+    </ExampleTabs>
   );
 }

@@ -8,8 +8,7 @@ import {
   MAYA,
   TRAIL_CREW,
 } from '../conversation.fixtures';
-import { LIST_VIEW_PROPS } from './conversation-list.fixtures';
-import { ConversationListView } from './ConversationListView';
+import { ExampleConversationList } from './ExampleConversationList.fixtures';
 import { RowOverlays, type RowOverlaysProps } from './RowOverlays';
 
 const OPEN_DIALOG = {
@@ -22,7 +21,7 @@ const OPEN_DIALOG = {
 function Example(props: Partial<RowOverlaysProps>): ReactElement {
   return (
     <>
-      <ConversationListView {...LIST_VIEW_PROPS} />
+      <ExampleConversationList />
       <RowOverlays
         selectedSummary={createSummary(createDirectConversation(MAYA), { unreadCount: 1 })}
         currentUserId={ALEX.id}

@@ -17,7 +17,7 @@ import {
   TRAIL_CREW,
 } from '../conversation.fixtures';
 import { LIST_VIEW_PROPS } from '../list/conversation-list.fixtures';
-import { ConversationListView } from '../list/ConversationListView';
+import { ExampleConversationList } from '../list/ExampleConversationList.fixtures';
 import type { SearchResults } from './search-items';
 import type { Search } from './use-search';
 
@@ -50,7 +50,7 @@ function createResult(
 
 function Example(overrides: Partial<Search>): ReactElement {
   const search = { ...LIST_VIEW_PROPS.search, isOpen: true, query: RESULTS.query, ...overrides };
-  return <ConversationListView {...LIST_VIEW_PROPS} search={search} />;
+  return <ExampleConversationList search={search} />;
 }
 
 export const Results: Story = () => <Example results={RESULTS} />;
