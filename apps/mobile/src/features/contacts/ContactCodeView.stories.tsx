@@ -1,7 +1,8 @@
 import type { CurrentUser } from '@all-one/protocol';
 import type { ReactElement } from 'react';
 import { ignoreEvent, type Story } from '../../ui/story';
-import { CURRENT_USER, EXAMPLE_SERVER_URL, LONG_NAME_PROFILE } from './contact.fixtures';
+import { LONG_NAME_PROFILE } from '../conversations/conversation.fixtures';
+import { CURRENT_USER, EXAMPLE_SERVER_URL } from './contact.fixtures';
 import { ContactCodeView } from './ContactCodeView';
 
 function Example({ user }: { user: CurrentUser }): ReactElement {

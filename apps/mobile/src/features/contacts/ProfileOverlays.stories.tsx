@@ -1,7 +1,7 @@
 import { ignoreEvent, type Story } from '../../ui/story';
-import { MAYA, SAM } from '../conversations/conversation.fixtures';
+import { LONG_NAME_PROFILE, MAYA, SAM } from '../conversations/conversation.fixtures';
 import { BlockDialogView } from './BlockDialogView';
-import { LONG_NAME_PROFILE, OFFLINE_MESSAGE, OPEN_DIALOG } from './contact.fixtures';
+import { OFFLINE_MESSAGE, OPEN_DIALOG } from './contact.fixtures';
 import { RemoveContactDialog } from './RemoveContactDialog';
 import { ReportSheetView } from './ReportSheetView';
 

@@ -1,10 +1,16 @@
 import type { Profile } from '@all-one/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { ignoreEvent, type Story } from '../../ui/story';
-import { createDirectConversation, MAYA, OMAR, SAM } from '../conversations/conversation.fixtures';
+import {
+  LONG_NAME_PROFILE,
+  createDirectConversation,
+  MAYA,
+  OMAR,
+  SAM,
+} from '../conversations/conversation.fixtures';
 import { ConversationSettingsSection } from '../conversations/settings/ConversationSettingsSection';
 import type { Relationship } from './cached-user-query';
-import { LONG_NAME_PROFILE, MAYA_CONTACT, OFFLINE_MESSAGE } from './contact.fixtures';
+import { MAYA_CONTACT, OFFLINE_MESSAGE } from './contact.fixtures';
 import { PublicProfileView } from './PublicProfileView';
 import type { ProfileActions } from './use-profile-actions';
 import type { PublicProfileState } from './use-public-profile';

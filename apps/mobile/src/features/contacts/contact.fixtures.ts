@@ -2,7 +2,7 @@ import type { CurrentUser } from '@all-one/protocol';
 import { getFailureMessage } from '../../session/error-messages';
 import type { ConfirmationState } from '../../ui/ConfirmationDialog';
 import { ignoreEvent } from '../../ui/story';
-import { ALEX, createProfile, MAYA } from '../conversations/conversation.fixtures';
+import { ALEX, MAYA } from '../conversations/conversation.fixtures';
 import { DEFAULT_NOTIFICATION_SETTINGS } from '../push/notification.fixtures';
 
 export const EXAMPLE_SERVER_URL = 'https://chat.example.org';
@@ -19,7 +19,6 @@ export const CURRENT_USER: CurrentUser = {
 };
 
 export const MAYA_CONTACT = { ...MAYA, phoneNumber: '73015526' };
-export const LONG_NAME_PROFILE = createProfile(71, 'Maximiliana Featherstonehaugh-Montgomery');
 
 export const OPEN_DIALOG: ConfirmationState = {
   isOpen: true,

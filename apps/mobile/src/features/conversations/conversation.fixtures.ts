@@ -18,6 +18,7 @@ export const PRIYA = createProfile(32, 'Priya Rao');
 export const SAM = createProfile(43, 'Sam Weber');
 export const OMAR = createProfile(55, 'Omar Haddad', 'Ask me about mountains');
 export const ELENA = createProfile(63, 'Elena Rossi');
+export const LONG_NAME_PROFILE = createProfile(72, 'Maximiliana Featherstonehaugh-Montgomery');
 
 export const TRAIL_CREW = createGroup(13, 'Trail crew', [ALEX, MAYA, JONAS, OMAR, PRIYA]);
 export const FAMILY = createGroup(24, 'Family', [ALEX, ELENA, SAM]);

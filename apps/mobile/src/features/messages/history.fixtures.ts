@@ -8,6 +8,7 @@ import {
   PRIYA,
   TRAIL_CREW,
 } from '../conversations/conversation.fixtures';
+import { createVoice } from '../voice-messages/voice.fixtures';
 import { createTimelineMessages, EXAMPLE_IMAGE, MAYA_CONVERSATION } from './message.fixtures';
 
 const MINUTE_AGO = getPastTimestamp(1);
@@ -21,7 +22,7 @@ export const DIRECT_MESSAGES = createTimelineMessages(MAYA_CONVERSATION, [
   [MAYA, QUESTION.body],
   [ALEX, null, { kind: 'system', systemEvent: { type: 'ttl_changed', ttlSeconds: 3600 } }],
   [ALEX, "It's 4821, then the star key", { ...ONE_HOUR_TTL, quotedMessage: QUESTION }],
-  [ALEX, 'The light switch is behind the coats', ONE_HOUR_TTL],
+  [ALEX, null, { ...ONE_HOUR_TTL, kind: 'voice', voice: createVoice(7) }],
   [MAYA, 'See you at the gate', ONE_HOUR_TTL],
   [ALEX, 'On my way 🚗', { ttlSeconds: 3600, sequence: null, status: 'sending' }],
 ]);

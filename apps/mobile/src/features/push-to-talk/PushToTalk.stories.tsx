@@ -31,7 +31,7 @@ const HOLD: HoldState = {
   listenerCount: 3,
 };
 const BANNER_PROPS = { speaker: OMAR, isSilenced: false, onChangeSilenced: ignoreEvent };
-const LONG_NAME_PROFILE = createProfile(72, 'Maximiliana-Featherstonehaugh Montgomery');
+const LONG_FIRST_NAME_PROFILE = createProfile(72, 'Maximiliana-Featherstonehaugh Montgomery');
 
 function TrailCrew(props: ComponentProps<typeof ExampleConversation>): ReactElement {
   return (
@@ -77,8 +77,13 @@ export const Listening: Story = () => (
 
 export const SilencedAndRefused: Story = () => (
   <TrailCrew
-    talk={{ isOtherUserTalking: true, hint: getOutcomeHint('speaker_busy', LONG_NAME_PROFILE) }}
-    speakerBanner={<SpeakerBannerView {...BANNER_PROPS} speaker={LONG_NAME_PROFILE} isSilenced />}
+    talk={{
+      isOtherUserTalking: true,
+      hint: getOutcomeHint('speaker_busy', LONG_FIRST_NAME_PROFILE),
+    }}
+    speakerBanner={
+      <SpeakerBannerView {...BANNER_PROPS} speaker={LONG_FIRST_NAME_PROFILE} isSilenced />
+    }
   />
 );
 

@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ignoreEvent, type Story } from '../../ui/story';
-import { LONG_NAME_PROFILE } from '../contacts/contact.fixtures';
-import { SAM } from '../conversations/conversation.fixtures';
+import { LONG_NAME_PROFILE, SAM } from '../conversations/conversation.fixtures';
 import { BlockedUsersView } from './BlockedUsersView';
 
 function Example(props: Partial<ComponentProps<typeof BlockedUsersView>>): ReactElement {

@@ -7,10 +7,15 @@ export type ExampleFormOptions = Partial<ProfileValues & ProfileFormProps>;
 
 export const EXAMPLE_PHOTO_URI = `data:image/svg+xml,${encodeURIComponent(
   `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">
-    <rect width="100" height="100" fill="#F6B08E" />
-    <circle cx="66" cy="36" r="12" fill="#FFF1D0" />
-    <path d="M0 70 28 36 54 68 72 54 100 76V100H0Z" fill="#5B5395" />
-    <path d="M0 86 38 68 70 84 100 74V100H0Z" fill="#2F3166" />
+    <linearGradient id="sky" x2="0" y2="1">
+      <stop offset="0.16" stop-color="#5B66C8" />
+      <stop offset="0.48" stop-color="#E39C9C" />
+      <stop offset="0.62" stop-color="#FFB985" />
+    </linearGradient>
+    <rect width="100" height="100" fill="url(#sky)" />
+    <circle cx="67" cy="51" r="7" fill="#FFF1D0" />
+    <path d="M0 64 21 41 38 60 51 50 72 63 88 52 100 60V100H0Z" fill="#5B5395" />
+    <path d="M0 70 40 60 66 69 86 64 100 69V100H0Z" fill="#2F3166" />
   </svg>`,
 )}`;
 

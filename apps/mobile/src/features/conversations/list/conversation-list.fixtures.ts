@@ -14,6 +14,7 @@ import {
   FAMILY,
   getPastTimestamp,
   JONAS,
+  LONG_NAME_PROFILE,
   MAYA,
   OMAR,
   PRIYA,
@@ -26,10 +27,9 @@ import type { ConversationListViewProps } from './ConversationListView';
 const DAY_MINUTES = 24 * 60;
 const IMAGE = { attachmentId: null, width: 400, height: 300, thumbhash: null };
 const NOA = createProfile(71, 'נועה לוי');
-const MAXIMILIANA = createProfile(72, 'Maximiliana Featherstonehaugh-Montgomery');
 const STRANGER = createProfile(73, 'Tomas Berg');
 const NEIGHBOURS = createGroup(74, 'Linden Street neighbours and allotment society', [
-  MAXIMILIANA,
+  LONG_NAME_PROFILE,
   ALEX,
 ]);
 
@@ -50,7 +50,7 @@ function createRow(
   return createSummary(conversation, { lastMessage, unreadCount, draft });
 }
 
-export const TYPICAL_SUMMARIES = [
+const TYPICAL_SUMMARIES = [
   createRow(
     createDirectConversation(OMAR, { isPinned: true }),
     OMAR,
@@ -84,7 +84,7 @@ export const TYPICAL_SUMMARIES = [
 export const EDGE_CASE_SUMMARIES = [
   createRow(
     { ...NEIGHBOURS, isPinned: true, isMuted: true, defaultTtlSeconds: 300 },
-    MAXIMILIANA,
+    LONG_NAME_PROFILE,
     'Who has the key to the shed?',
     { ageMinutes: DAY_MINUTES, unreadCount: 1200 },
   ),

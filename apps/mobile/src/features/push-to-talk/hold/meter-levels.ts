@@ -1,4 +1,4 @@
-export const METER_BAR_COUNT = 48;
+const METER_BAR_COUNT = 48;
 /** Quieter sound is background noise. */
 const MIN_LEVEL_DB = -40;
 
