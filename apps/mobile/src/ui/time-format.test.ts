@@ -12,10 +12,8 @@ it.each([
   expect(formatDay(timestamp, NOW_MS)).toMatch(expected);
 });
 
-const START_OF_TODAY_MS = new Date('2026-06-12T00:00').getTime();
-
 it('names the previous calendar day "Yesterday", even one minute before midnight', () => {
-  expect(formatActivityTime('2026-06-11T23:59', START_OF_TODAY_MS)).toBe('Yesterday');
+  expect(formatActivityTime('2026-06-11T23:59', NOW_MS)).toBe('Yesterday');
 });
 
 it.each([
@@ -26,5 +24,5 @@ it.each([
 ])('formats %s as %j', (timestamp, format) => {
   const expected = new Intl.DateTimeFormat(undefined, format).format(new Date(timestamp));
 
-  expect(formatActivityTime(timestamp, START_OF_TODAY_MS)).toBe(expected);
+  expect(formatActivityTime(timestamp, NOW_MS)).toBe(expected);
 });

@@ -35,7 +35,7 @@ it('shows the dialog again after the call is declined', async () => {
 it('shows toasts below the call bar and the header', async () => {
   await renderLiveCall();
 
-  await pressButton(/^Minimi[sz]e/);
+  await pressButton('Minimize');
   await screen.findByRole('button', { name: 'Return to call' });
 
   expect(screen.getByTestId('toast-host')).toHaveStyle({ top: CALL_BAR_HEIGHT + SIZES.header + 4 });
