@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../platform/services';
+import { getErrorMessage } from './error-messages';
 import { logUnexpectedError } from './log-unexpected-error';
 
 export interface AsyncAction<Arguments extends unknown[]> {
@@ -8,6 +9,8 @@ export interface AsyncAction<Arguments extends unknown[]> {
   isPending: boolean;
   /** What the last call threw, or undefined. */
   error: unknown;
+  /** `error` in the users' words. */
+  errorMessage: string | undefined;
   clearError: () => void;
 }
 
@@ -43,5 +46,6 @@ export function useAsyncAction<Arguments extends unknown[]>(
   }
 
   const clearError = useCallback(() => setError(undefined), []);
-  return { runAction, isPending, error, clearError };
+  const errorMessage = error ? getErrorMessage(error) : undefined;
+  return { runAction, isPending, error, errorMessage, clearError };
 }

@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
 import type { ConfirmationState } from '../ui/ConfirmationDialog';
-import { getErrorMessage } from './error-messages';
 import { useAsyncAction } from './use-async-action';
 
 interface ConfirmedAction {
@@ -12,7 +11,7 @@ interface ConfirmedAction {
 /** Runs `action` from a ConfirmationDialog, which closes on success and shows a failure. */
 export function useConfirmedAction(action: () => Promise<unknown>): ConfirmedAction {
   const [isOpen, setIsOpen] = useState(false);
-  const { runAction, isPending, error, clearError } = useAsyncAction(async () => {
+  const { runAction, isPending, errorMessage, clearError } = useAsyncAction(async () => {
     await action();
     setIsOpen(false);
   });
@@ -27,7 +26,7 @@ export function useConfirmedAction(action: () => Promise<unknown>): ConfirmedAct
     dialog: {
       isOpen,
       isConfirming: isPending,
-      error: error ? getErrorMessage(error) : undefined,
+      error: errorMessage,
       onConfirm: runAction,
       onCancel: () => setIsOpen(false),
     },

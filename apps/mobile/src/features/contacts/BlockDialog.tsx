@@ -1,6 +1,5 @@
 import type { Profile } from '@all-one/protocol';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../session/error-messages';
 import { useAsyncAction } from '../../session/use-async-action';
 import { useSession } from '../../session/use-session';
 import { BlockDialogView } from './BlockDialogView';
@@ -36,7 +35,7 @@ export function BlockDialog({
       profile={profile}
       isOpen={isOpen}
       isConfirming={block.isPending}
-      error={block.error ? getErrorMessage(block.error) : undefined}
+      error={block.errorMessage}
       onConfirm={block.runAction}
       onCancel={cancelBlock}
     />

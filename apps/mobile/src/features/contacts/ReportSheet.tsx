@@ -1,6 +1,5 @@
 import type { Profile } from '@all-one/protocol';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../session/error-messages';
 import { useAsyncAction } from '../../session/use-async-action';
 import { useSession } from '../../session/use-session';
 import { useToast } from '../../ui/use-toast';
@@ -33,7 +32,7 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
       profile={profile}
       isOpen={isOpen}
       isSending={report.isPending}
-      error={report.error ? getErrorMessage(report.error) : undefined}
+      error={report.errorMessage}
       onSend={report.runAction}
       onClose={cancelReport}
     />

@@ -1,7 +1,6 @@
 import { normalizeDigits } from '@all-one/protocol';
 import { useState } from 'react';
 import { useAppNavigation } from '../../app/navigation/routes';
-import { getErrorMessage } from '../../session/error-messages';
 import { useAsyncAction } from '../../session/use-async-action';
 import { useCurrentUser, useSession } from '../../session/use-session';
 import { useToast } from '../../ui/use-toast';
@@ -36,7 +35,7 @@ export function useAccountDeletion(): DeleteAccountViewProps {
     confirmationText,
     hasMismatch,
     isDeleting: deletion.isPending,
-    error: deletion.error ? getErrorMessage(deletion.error) : undefined,
+    error: deletion.errorMessage,
     onChangeConfirmationText: changeConfirmationText,
     onDelete: deleteAccount,
     onBack: () => navigation.goBack(),

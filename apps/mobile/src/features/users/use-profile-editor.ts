@@ -1,6 +1,5 @@
 import type { UserChanges } from '@all-one/client';
 import { useState } from 'react';
-import { getErrorMessage } from '../../session/error-messages';
 import { useAsyncAction } from '../../session/use-async-action';
 import { useCurrentUser, useSession } from '../../session/use-session';
 import { useToast } from '../../ui/use-toast';
@@ -41,7 +40,7 @@ export function useProfileEditor(): ProfileEditor {
       userId: user.id,
       avatarUri: avatar.uri,
       isSaving: update.isPending,
-      error: update.error ? getErrorMessage(update.error) : undefined,
+      error: update.errorMessage,
       onEditPhoto: avatar.openSheet,
       onSave: () =>
         void handleSubmit((values) => update.runAction({ ...values, avatar: avatar.image }))(),

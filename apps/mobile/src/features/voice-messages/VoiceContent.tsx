@@ -11,7 +11,7 @@ export function VoiceContent(props: VoiceContentProps): ReactElement {
   const { attachmentId } = props.voice;
   const { files, voicePlayer } = useSession();
   const { onAction } = useMessageContext();
-  const showError = usePlaybackErrorToast();
+  const showErrorToast = usePlaybackErrorToast();
   const playback = useSessionValue('playbackChanged', () => voicePlayer.getState(message.id));
 
   // Downloading ahead makes Play instant, and possible offline. Play repeats a failed download.
@@ -24,7 +24,9 @@ export function VoiceContent(props: VoiceContentProps): ReactElement {
       {...props}
       playback={playback}
       onToggle={() => onAction('togglePlayback', message)}
-      onSeek={(positionMs) => void voicePlayer.seekMessage(message, positionMs).catch(showError)}
+      onSeek={(positionMs) =>
+        void voicePlayer.seekMessage(message, positionMs).catch(showErrorToast)
+      }
       onCycleRate={() => onAction('cyclePlaybackRate', message)}
     />
   );

@@ -29,7 +29,7 @@ export function MessageOverlays({
   onChange,
 }: MessageOverlaysProps): ReactElement | null {
   const { messages } = useSession();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const isAppActive = useIsAppActive();
   const messageItems = items.filter((item): item is MessageItem => item.type === 'message');
   const item = messageItems.find(({ key }) => key === selection.messageId);
@@ -42,7 +42,7 @@ export function MessageOverlays({
 
   function deleteMessage(): void {
     closeOverlay();
-    messages.deleteMessage(message).catch(showError);
+    messages.deleteMessage(message).catch(showErrorToast);
   }
 
   return (

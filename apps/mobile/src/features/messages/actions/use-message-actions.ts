@@ -31,7 +31,7 @@ export function useMessageActions(
   const { clipboard, haptics, links } = useServices();
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const showPlaybackError = usePlaybackErrorToast();
   const [selection, setSelection] = useState<MessageSelection | null>(null);
 
@@ -63,7 +63,7 @@ export function useMessageActions(
     }
 
     return {
-      onAction: (action, message) => void runAction(action, message).catch(showError),
+      onAction: (action, message) => void runAction(action, message).catch(showErrorToast),
       onOpenMenu(message, bubbleFrame) {
         haptics.playEffect('impact');
         setSelection({ overlay: 'menu', messageId: message.id, bubbleFrame });
@@ -71,7 +71,7 @@ export function useMessageActions(
       onToggleReaction(message, emoji) {
         haptics.playEffect('selection');
         const isSelected = findReactionEmoji(message, userId) === emoji;
-        messages.setReaction(message, isSelected ? null : emoji).catch(showError);
+        messages.setReaction(message, isSelected ? null : emoji).catch(showErrorToast);
       },
       onOpenLink(url) {
         links.openUrl(url).catch(() => showToast('No app can open this link.', 'error'));
@@ -86,7 +86,7 @@ export function useMessageActions(
     links,
     navigation,
     showToast,
-    showError,
+    showErrorToast,
     showPlaybackError,
     setComposerTarget,
     scrollToMessage,

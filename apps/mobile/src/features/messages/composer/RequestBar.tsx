@@ -11,19 +11,19 @@ import { RequestBarView } from './RequestBarView';
 export function RequestBar({ conversation }: { conversation: Conversation }): ReactElement | null {
   const { conversations } = useSession();
   const navigation = useAppNavigation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const [openOverlay, setOpenOverlay] = useState<'block' | 'report' | null>(null);
   const isGroup = conversation.type === 'group';
   const inviter = findConversationProfile(conversation, conversation.inviterId);
   if (!inviter) return null;
 
   function acceptRequest(): void {
-    conversations.updateMembership(conversation.id, { isAccepted: true }).catch(showError);
+    conversations.updateMembership(conversation.id, { isAccepted: true }).catch(showErrorToast);
   }
 
   function leaveConversation(): void {
     navigation.goBack();
-    if (isGroup) conversations.leaveGroup(conversation.id).catch(showError);
+    if (isGroup) conversations.leaveGroup(conversation.id).catch(showErrorToast);
   }
 
   return (

@@ -33,7 +33,7 @@ export function useComposer({
 }: ComposerProps): ComposerModel {
   const conversationId = conversation.id;
   const { messages, typing } = useSession();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const [draft, setDraft] = useDraft(conversationId);
   const target = useLiveTarget(conversationId, props.target);
   const editInput = useMessageEditor(
@@ -61,7 +61,7 @@ export function useComposer({
     setDraft('');
     sendMessage({ body: text, ttlSeconds }).catch((error: unknown) => {
       setDraft((laterText) => text + (laterText ?? ''));
-      showError(error);
+      showErrorToast(error);
     });
   }
 

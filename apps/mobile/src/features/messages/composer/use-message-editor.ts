@@ -10,7 +10,7 @@ export function useMessageEditor(
   onFinish: () => void,
 ): ComposerInput | null {
   const { messages } = useSession();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const [edit, setEdit] = useState<{ messageId: string; text: string } | null>(null);
   if (edit && edit.messageId !== message?.id) setEdit(null);
   if (!message) return null;
@@ -22,7 +22,7 @@ export function useMessageEditor(
     onChangeText: (newText) => setEdit({ messageId: message.id, text: newText }),
     onSubmit() {
       if (text.trim() === originalText) onFinish();
-      else messages.editMessage(message, text).then(onFinish, showError);
+      else messages.editMessage(message, text).then(onFinish, showErrorToast);
     },
   };
 }

@@ -15,7 +15,7 @@ export function useConversationHeader(conversation: Conversation): ConversationH
   const conversationId = conversation.id;
   const { conversations, presence, typing, userId } = useSession();
   const navigation = useAppNavigation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { canSend, onCall } = useMessageContext();
 
   useFocusEffect(
@@ -43,7 +43,7 @@ export function useConversationHeader(conversation: Conversation): ConversationH
     onCall: () => onCall(conversationId),
     onOpenInfo: openInfo,
     onChangeTtl: (ttlSeconds) =>
-      void conversations.setDefaultTtl(conversationId, ttlSeconds).catch(showError),
+      void conversations.setDefaultTtl(conversationId, ttlSeconds).catch(showErrorToast),
     onBack: () => navigation.goBack(),
   };
 }

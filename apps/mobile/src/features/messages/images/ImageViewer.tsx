@@ -18,7 +18,7 @@ export function ImageViewer(props: ImageViewerProps): ReactElement {
   const { image, ttlSeconds } = props.currentItem.message;
   const { sharing } = useServices();
   const { serverClock } = useSession();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { uri, hasFailed, retryDownload } = useAttachmentUri(image?.attachmentId ?? null, 'full');
   // A shared copy would outlive the message, as a forwarded one would.
   const canShare = uri !== null && ttlSeconds === null;
@@ -30,7 +30,9 @@ export function ImageViewer(props: ImageViewerProps): ReactElement {
         nowMs={serverClock.now()}
         hasDownloadFailed={hasFailed}
         onRetryDownload={retryDownload}
-        onShare={canShare ? () => void sharing.shareFile(uri, 'image/jpeg').catch(showError) : null}
+        onShare={
+          canShare ? () => void sharing.shareFile(uri, 'image/jpeg').catch(showErrorToast) : null
+        }
       />
     </ImageOverlay>
   );

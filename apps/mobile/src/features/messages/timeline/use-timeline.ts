@@ -15,7 +15,7 @@ interface TimelineModel extends Pick<TimelineScroll, 'scrollToMessage'> {
 /** `conversation.id` and `anchorMessageId` must not change while the component is mounted. */
 export function useTimeline(conversation: Conversation, anchorMessageId?: string): TimelineModel {
   const { messages, userId } = useSession();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const [timeline] = useState(() => messages.createTimeline(conversation.id, anchorMessageId));
   const state = useSyncExternalStore(timeline.subscribe, timeline.getState);
   const items = useTimelineItems(conversation, state);
@@ -38,8 +38,8 @@ export function useTimeline(conversation: Conversation, anchorMessageId?: string
       hasOlder: state.hasOlder,
       hasNewer: state.hasNewer,
       unreadCount: state.unreadCount,
-      onLoadNewer: () => void timeline.loadNewer().catch(showError),
-      onScrollToNewest: () => void scrollToNewest().catch(showError),
+      onLoadNewer: () => void timeline.loadNewer().catch(showErrorToast),
+      onScrollToNewest: () => void scrollToNewest().catch(showErrorToast),
       onViewportChange: markVisibleMessages,
     },
   };

@@ -24,7 +24,7 @@ const OUTCOME_EFFECTS: Partial<Record<HoldOutcome, HapticEffect>> = {
 export function useTalkControl(conversation: Conversation, onSent: () => void): TalkControl {
   const { pushToTalk } = useSession();
   const { haptics } = useServices();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const [mode, setMode] = useState<HoldMode>('press');
   const [hint, setHint] = useState<string | null>(null);
   const [isPermissionDialogOpen, setIsPermissionDialogOpen] = useState(false);
@@ -46,7 +46,7 @@ export function useTalkControl(conversation: Conversation, onSent: () => void): 
   function startHold(newMode: HoldMode): void {
     setMode(newMode);
     setHint(null);
-    pushToTalk.startHold(conversation).then(showOutcome, showError);
+    pushToTalk.startHold(conversation).then(showOutcome, showErrorToast);
   }
 
   return {

@@ -15,7 +15,7 @@ export function SpeakerBanner({
   ...viewProps
 }: SpeakerBannerProps): ReactElement | null {
   const { liveAudio } = useSession().pushToTalk;
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const speaker = useSpeaker(conversation);
   const isSilenced = useSessionValue('liveAudioChanged', () => liveAudio.isSilenced());
   // During a call nothing plays, so there is nothing to silence.
@@ -29,7 +29,7 @@ export function SpeakerBanner({
       {...viewProps}
       speaker={speaker}
       isSilenced={isSilenced}
-      onChangeSilenced={(value) => void liveAudio.setSilenced(value).catch(showError)}
+      onChangeSilenced={(value) => void liveAudio.setSilenced(value).catch(showErrorToast)}
     />
   );
 }

@@ -6,7 +6,7 @@ import type { BackgroundListening } from './BackgroundListeningSection';
 
 export function useBackgroundListening(conversationId: string): BackgroundListening {
   const { autoplay } = useSession().pushToTalk;
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const query = useMemo(
     (): CacheQuery<boolean> => ({
       readData: () => autoplay.hasBackgroundListening(conversationId),
@@ -16,6 +16,7 @@ export function useBackgroundListening(conversationId: string): BackgroundListen
   );
   return {
     isOn: useCacheQuery(query).data ?? false,
-    onChange: (isOn) => void autoplay.setBackgroundListening(conversationId, isOn).catch(showError),
+    onChange: (isOn) =>
+      void autoplay.setBackgroundListening(conversationId, isOn).catch(showErrorToast),
   };
 }

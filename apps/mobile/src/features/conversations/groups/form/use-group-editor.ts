@@ -1,7 +1,6 @@
 import type { NewGroup } from '@all-one/client';
 import type { Conversation } from '@all-one/protocol';
 import { useEffect, useState } from 'react';
-import { getErrorMessage } from '../../../../session/error-messages';
 import { useAsyncAction } from '../../../../session/use-async-action';
 import type { DiscardChangesDialogProps } from '../../../../ui/DiscardChangesDialog';
 import { useDiscardConfirmation } from '../../../../ui/use-discard-confirmation';
@@ -60,7 +59,7 @@ export function useGroupEditor({
       conversationId: conversation?.id,
       photoUri: photo.uri,
       isSaving: save.isPending,
-      error: save.error ? getErrorMessage(save.error) : undefined,
+      error: save.errorMessage,
       onEditPhoto: photo.openSheet,
       onSave: () => void handleSubmit(submitValues)(),
     },

@@ -1,7 +1,6 @@
 import type { Conversation } from '@all-one/protocol';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../../../app/navigation/routes';
-import { getErrorMessage } from '../../../../session/error-messages';
 import { useAsyncAction } from '../../../../session/use-async-action';
 import { useSession } from '../../../../session/use-session';
 import { GroupLoader } from '../GroupLoader';
@@ -18,7 +17,7 @@ function AddMembers({ conversation }: { conversation: Conversation }): ReactElem
   // Fixed on mount, so that the added contacts do not vanish from the list while it closes.
   const [memberIds] = useState(() => conversation.members.map((member) => member.id));
   const picker = useMemberPicker(memberIds);
-  const { runAction, isPending, error } = useAsyncAction(async (userIds: string[]) => {
+  const { runAction, isPending, errorMessage } = useAsyncAction(async (userIds: string[]) => {
     await conversations.addMembers(conversation.id, userIds);
     if (navigation.isFocused()) navigation.goBack();
   });
@@ -29,7 +28,7 @@ function AddMembers({ conversation }: { conversation: Conversation }): ReactElem
       picker={picker}
       submitLabel="Add"
       isSubmitting={isPending}
-      error={error ? getErrorMessage(error) : undefined}
+      error={errorMessage}
       onSubmit={runAction}
     />
   );
