@@ -1,11 +1,11 @@
 import Server from 'lucide-react-native/icons/server';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatServerAddress } from '../../session/server-address';
 import { Icon } from '../../ui/Icon';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { SIZES } from '../../ui/theme';
-import { formatServerAddress } from './server-address';
 
 interface ServerButtonProps {
   serverUrl: string;

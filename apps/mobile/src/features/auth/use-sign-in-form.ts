@@ -3,7 +3,7 @@ import { signInCodeRequestSchema } from '@all-one/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { formatServerAddress } from './server-address';
+import { formatServerAddress } from '../../session/server-address';
 
 const signInFormSchema = signInCodeRequestSchema.extend({
   serverUrl: z.string().transform(parseServerUrl).pipe(z.string()),

@@ -4,12 +4,12 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatServerAddress } from '../../session/server-address';
 import { Button } from '../../ui/Button';
 import { FormScrollView } from '../../ui/FormScrollView';
 import { Screen } from '../../ui/Screen';
 import { StackHeader } from '../../ui/StackHeader';
 import { Text } from '../../ui/Text';
-import { formatServerAddress } from '../auth/server-address';
 import { formatContactLink } from './contact-link';
 import { ContactCodeCard } from './ContactCodeCard';
 

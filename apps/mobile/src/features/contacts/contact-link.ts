@@ -1,6 +1,6 @@
 import { parseServerUrl } from '@all-one/client';
 import { phoneNumberSchema } from '@all-one/protocol';
-import { formatServerAddress } from '../auth/server-address';
+import { formatServerAddress } from '../../session/server-address';
 
 // The query ends with a word character, which leaves out the punctuation of a surrounding sentence.
 const CONTACT_LINK_PATTERN = /allone:\/\/contact\/(\d+)\?(\S*\w)/i;

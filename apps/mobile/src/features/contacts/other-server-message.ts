@@ -1,4 +1,4 @@
-import { formatServerAddress } from '../auth/server-address';
+import { formatServerAddress } from '../../session/server-address';
 
 /** Explains why a link or QR code for `linkServerUrl` cannot be used on `ownServerUrl`. */
 export function getOtherServerMessage(linkServerUrl: string, ownServerUrl: string): string {

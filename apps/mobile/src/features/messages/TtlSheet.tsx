@@ -9,7 +9,7 @@ const TTL_OPTIONS = [null, ...MESSAGE_TTL_OPTIONS_SECONDS].map((value): Option<n
   label: formatTtl(value),
 }));
 
-interface TtlSheetProps extends Omit<SheetProps, 'children'> {
+export interface TtlSheetProps extends Omit<SheetProps, 'children'> {
   value: number | null;
   /** The caller closes the sheet. */
   onSelect: (ttlSeconds: number | null) => void;

@@ -9,9 +9,9 @@ import { ListRow } from '../../ui/ListRow';
 import { OptionList } from '../../ui/OptionList';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
+import type { OptionSheet } from '../../ui/use-option-sheet';
 import { formatShortTtl } from '../messages/ttl-labels';
 import { TtlSheet } from '../messages/TtlSheet';
-import type { OptionSheet } from './use-option-sheet';
 
 const APPEARANCE_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 const APPEARANCE_OPTIONS = APPEARANCES.map((value) => ({ value, label: APPEARANCE_LABELS[value] }));

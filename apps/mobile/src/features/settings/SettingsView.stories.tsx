@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { ExampleTabs } from '../../app/navigation/ExampleTabs.fixtures';
 import type { Appearance } from '../../platform/system-ui';
 import { ignoreEvent, type Story } from '../../ui/story';
+import type { OptionSheet } from '../../ui/use-option-sheet';
 import { CURRENT_USER, EXAMPLE_SERVER_URL, OPEN_DIALOG } from '../contacts/contact.fixtures';
 import { LONG_NAME_PROFILE } from '../conversations/conversation.fixtures';
 import type { PreferenceSectionsProps } from './PreferenceSections';
 import { SettingsView, type SettingsViewProps } from './SettingsView';
-import type { OptionSheet } from './use-option-sheet';
 
 function createSheet<Value>(value: Value, isOpen = false): OptionSheet<Value> {
   return { value, isOpen, onOpen: ignoreEvent, onSelect: ignoreEvent, onClose: ignoreEvent };

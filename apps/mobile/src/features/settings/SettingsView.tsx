@@ -2,6 +2,7 @@ import type { CurrentUser } from '@all-one/protocol';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import packageJson from '../../../package.json';
+import { formatServerAddress } from '../../session/server-address';
 import { ConfirmationDialog, type ConfirmationState } from '../../ui/ConfirmationDialog';
 import { FormScrollView } from '../../ui/FormScrollView';
 import { LargeTitleHeader } from '../../ui/LargeTitleHeader';
@@ -9,7 +10,6 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { formatServerAddress } from '../auth/server-address';
 import { PreferenceSections, type PreferenceSectionsProps } from './PreferenceSections';
 import { ProfileCard } from './ProfileCard';
 

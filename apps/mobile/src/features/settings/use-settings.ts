@@ -3,13 +3,13 @@ import { useAppNavigation } from '../../app/navigation/routes';
 import { useAsyncAction } from '../../session/use-async-action';
 import { useErrorToast } from '../../session/use-error-toast';
 import { useCurrentUser, useSession } from '../../session/use-session';
+import { useOptionSheet } from '../../ui/use-option-sheet';
 import { useAppearance } from '../appearance/use-appearance';
 import { useContactList } from '../contacts/use-contact-list';
 import { useHasNotifications } from '../push/settings/use-has-notifications';
 import type { SettingsViewProps } from './SettingsView';
 import { useDefaultTtl } from './use-default-ttl';
 import { useDeviceList } from './use-device-list';
-import { useOptionSheet } from './use-option-sheet';
 
 export function useSettings(): SettingsViewProps {
   const navigation = useAppNavigation();

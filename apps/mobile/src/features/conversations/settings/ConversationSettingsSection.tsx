@@ -2,12 +2,13 @@ import type { Conversation, UpdateMembershipRequest } from '@all-one/protocol';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pin from 'lucide-react-native/icons/pin';
 import Timer from 'lucide-react-native/icons/timer';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { SwitchRow } from '../../../ui/SwitchRow';
+import { useOptionSheet } from '../../../ui/use-option-sheet';
+import { ConversationTtlSheet } from '../../messages/ConversationTtlSheet';
 import { formatTtl } from '../../messages/ttl-labels';
-import { TtlSheet } from '../../messages/TtlSheet';
 import {
   BackgroundListeningSection,
   type BackgroundListening,
@@ -26,12 +27,7 @@ export function ConversationSettingsSection({
   onChangeTtl,
   onChangeMembership,
 }: ConversationSettingsSectionProps): ReactElement {
-  const [isTtlSheetOpen, setIsTtlSheetOpen] = useState(false);
-
-  function selectTtl(ttlSeconds: number | null): void {
-    setIsTtlSheetOpen(false);
-    onChangeTtl(ttlSeconds);
-  }
+  const ttlSheet = useOptionSheet(defaultTtlSeconds, onChangeTtl);
 
   return (
     <>
@@ -42,7 +38,7 @@ export function ConversationSettingsSection({
           iconGradient="violet"
           value={formatTtl(defaultTtlSeconds)}
           hasChevron
-          onPress={() => setIsTtlSheetOpen(true)}
+          onPress={ttlSheet.onOpen}
         />
         <SwitchRow
           title="Mute"
@@ -60,14 +56,7 @@ export function ConversationSettingsSection({
         />
       </Section>
       <BackgroundListeningSection {...backgroundListening} isMuted={isMuted} />
-      <TtlSheet
-        isOpen={isTtlSheetOpen}
-        title="Message lifetime"
-        description="New messages in this chat disappear for everyone after this time."
-        value={defaultTtlSeconds}
-        onSelect={selectTtl}
-        onClose={() => setIsTtlSheetOpen(false)}
-      />
+      <ConversationTtlSheet {...ttlSheet} />
     </>
   );
 }

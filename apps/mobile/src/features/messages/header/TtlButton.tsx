@@ -1,12 +1,13 @@
 import Timer from 'lucide-react-native/icons/timer';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Pressable } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, MAX_BAR_FONT_SCALE, SIZES } from '../../../ui/theme';
+import { useOptionSheet } from '../../../ui/use-option-sheet';
+import { ConversationTtlSheet } from '../ConversationTtlSheet';
 import { formatShortTtl, formatTtl } from '../ttl-labels';
-import { TtlSheet } from '../TtlSheet';
 
 interface TtlButtonProps {
   ttlSeconds: number | null;
@@ -16,18 +17,13 @@ interface TtlButtonProps {
 /** Shows the conversation's default lifetime, and opens the sheet that changes it. */
 export function TtlButton({ ttlSeconds, onChange }: TtlButtonProps): ReactElement {
   const styles = useStyles();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function selectTtl(selectedSeconds: number | null): void {
-    setIsSheetOpen(false);
-    if (selectedSeconds !== ttlSeconds) onChange(selectedSeconds);
-  }
+  const ttlSheet = useOptionSheet(ttlSeconds, onChange);
 
   return (
     <>
       <Pressable
         aria-label={`Disappearing messages: ${formatTtl(ttlSeconds)}`}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={ttlSheet.onOpen}
         style={styles.button}
       >
         {ttlSeconds === null ? (
@@ -46,14 +42,7 @@ export function TtlButton({ ttlSeconds, onChange }: TtlButtonProps): ReactElemen
           </View>
         )}
       </Pressable>
-      <TtlSheet
-        isOpen={isSheetOpen}
-        title="Disappearing messages"
-        description="New messages vanish for everyone this long after they're sent."
-        value={ttlSeconds}
-        onSelect={selectTtl}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      <ConversationTtlSheet {...ttlSheet} />
     </>
   );
 }
