@@ -8,6 +8,7 @@ import { useSession } from '../../session/use-session';
 import type { ConfirmationState } from '../../ui/ConfirmationDialog';
 import { useToast } from '../../ui/use-toast';
 import { useCallUser } from '../calls/use-start-call';
+import { useDirectConversationAction } from '../conversations/use-direct-conversation-action';
 import { useCopyPhoneNumber } from '../users/use-copy-phone-number';
 import { useUnblockUser } from './use-unblock-user';
 
@@ -37,16 +38,15 @@ export function useProfileActions(userId: string): {
   overlays: ProfileOverlayState;
 } {
   const navigation = useAppNavigation();
-  const { contacts, conversations } = useSession();
+  const { contacts } = useSession();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const [openOverlay, setOpenOverlay] = useState<ProfileOverlayState['openOverlay']>(null);
 
-  const openConversation = useAsyncAction(async () => {
-    const conversationId = await conversations.openDirectConversation(userId);
-    // popTo returns to the conversation if it is in the stack, and otherwise replaces this screen.
-    if (navigation.isFocused()) navigation.popTo('Conversation', { conversationId });
-  }, showErrorToast);
+  // popTo returns to the conversation if it is in the stack, and otherwise replaces this screen.
+  const openConversation = useDirectConversationAction((conversationId) =>
+    navigation.popTo('Conversation', { conversationId }),
+  );
   const addContact = useAsyncAction(async () => {
     await contacts.addContact(userId);
     showToast('Added to contacts');
@@ -57,11 +57,11 @@ export function useProfileActions(userId: string): {
 
   return {
     actions: {
-      isOpeningConversation: openConversation.isPending,
+      isOpeningConversation: openConversation.pendingUserId !== null,
       isStartingCall: callUser.pendingUserId !== null,
       isAddingContact: addContact.isPending,
       isUnblocking: unblock.isPending,
-      onOpenConversation: openConversation.runAction,
+      onOpenConversation: () => openConversation.runAction(userId),
       onCall: () => callUser.runAction(userId),
       onAddContact: addContact.runAction,
       onRemoveContact: removeContact.openDialog,

@@ -1,9 +1,10 @@
-import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
+import { type NavigationContainerRef } from '@react-navigation/native';
 import { useAtom } from 'jotai';
 import { useEffect } from 'react';
 import type { RootStackParamList } from '../../app/navigation/routes';
 import { useSession } from '../../session/use-session';
 import { useCallError } from '../calls/use-call-error';
+import { useOpenConversation } from '../conversations/use-open-conversation';
 import { notificationTargetAtom } from './notification-target';
 
 export type RootNavigation = NavigationContainerRef<RootStackParamList>;
@@ -17,15 +18,10 @@ export function isConversationOpen(navigation: RootNavigation, conversationId: s
   );
 }
 
-function openConversation(navigation: RootNavigation, conversationId: string): void {
-  if (isConversationOpen(navigation, conversationId)) return;
-  navigation.dispatch(StackActions.popTo('Tabs', { screen: 'ConversationList' }));
-  navigation.navigate('Conversation', { conversationId });
-}
-
 /** Opens the screen that a pressed notification or banner names. */
 export function useNotificationNavigation(navigation: RootNavigation): void {
   const { calls } = useSession();
+  const openConversation = useOpenConversation();
   const showCallError = useCallError();
   const [target, setTarget] = useAtom(notificationTargetAtom);
 
@@ -34,11 +30,14 @@ export function useNotificationNavigation(navigation: RootNavigation): void {
     setTarget(null);
     const incomingCall = calls.getIncomingCall();
 
-    if (target.screen === 'Conversation') openConversation(navigation, target.conversationId);
-    else if (incomingCall && incomingCall.id === target.acceptedCallId)
+    if (target.screen === 'Conversation') {
+      const { conversationId } = target;
+      if (!isConversationOpen(navigation, conversationId)) openConversation(conversationId);
+    } else if (incomingCall && incomingCall.id === target.acceptedCallId) {
       calls.joinCall(incomingCall).catch(showCallError);
+    }
 
     // A ringing call stays on top of a conversation.
     if (incomingCall || (target.screen === 'Call' && calls.isInCall())) navigation.navigate('Call');
-  }, [target, setTarget, navigation, calls, showCallError]);
+  }, [target, setTarget, navigation, calls, openConversation, showCallError]);
 }
