@@ -1,13 +1,12 @@
 import type { Message } from '@all-one/protocol';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, View } from 'react-native';
+import { View } from 'react-native';
 import { getConversationTitle } from '../src/features/conversations/conversation-title';
 import { MAYA_CONVERSATION } from '../src/features/messages/message.fixtures';
 import { TEST_USER, type AccountData } from './mock-account';
 import { renderSignedInApp } from './render-app';
 
 beforeEach(() => {
-  AppState.currentState = 'active';
   jest
     .mocked(View.prototype.measure)
     .mockImplementation((callback) => callback(0, 0, 200, 38, 12, 400));
@@ -62,13 +61,4 @@ export function typeMessage(text: string) {
 export function markDeleted(message: Message): Message {
   const deletedAt = new Date().toISOString();
   return { ...message, body: null, attachment: null, deletedAt, revision: message.revision + 1 };
-}
-
-export function setAppState(state: 'active' | 'inactive' | 'background') {
-  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  const subscriptions = calls.filter(
-    (_call, index) => results[index].value.remove.mock.calls.length === 0,
-  );
-  AppState.currentState = state;
-  act(() => subscriptions.forEach(([, listener]) => listener(state)));
 }

@@ -1,7 +1,7 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../test/fake-services';
 import { renderApp, renderSignedInApp } from '../../test/render-app';
+import { setAppState } from '../../test/set-app-state';
 import { DARK_COLORS } from '../ui/theme/colors';
 
 it('stays signed in when it is launched with no network', async () => {
@@ -26,9 +26,7 @@ it('applies the stored appearance to the first screen', async () => {
 it('reports the user as inactive when it moves to the background', async () => {
   const { services } = await renderSignedInApp();
 
-  await act(async () => {
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background'));
-  });
+  setAppState('background');
 
   await waitFor(() =>
     expect(services.network.commands).toContainEqual(

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { createErrorResponse, mockRoute } from '../../../test/fake-api';
 import { mockAddContactRoutes } from '../../../test/mock-contact-routes';
 import { pressButton } from '../../../test/press-button';
 import { renderSettings } from '../../../test/render-settings';
+import { setAppState } from '../../../test/set-app-state';
 import { MAYA_CONTACT } from './contact.fixtures';
 
 const CONTACT_CODE = 'allone://contact/73015526?server=chat.test';
@@ -19,11 +19,6 @@ async function openScanner(permissionStatus = 'granted') {
 
 async function scanCode(text) {
   fireEvent(await screen.findByTestId('scanner'), 'scan', text);
-}
-
-async function emitAppState(state) {
-  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
-  await act(async () => listeners.forEach((listener) => listener(state)));
 }
 
 it('opens the conversation with the contact of a scanned code', async () => {
@@ -87,10 +82,10 @@ it('offers the system settings when the permission is denied', async () => {
 
 it('starts the camera on return from the system settings', async () => {
   const { services } = await openScanner('denied');
-  await emitAppState('background');
+  setAppState('background');
   services.qrScanner.getPermission.mockResolvedValue('granted');
 
-  await emitAppState('active');
+  setAppState('active');
 
   expect(await screen.findByTestId('scanner')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { renderSignedInApp } from '../../../../test/render-app';
+import { setAppState } from '../../../../test/set-app-state';
 import {
   createDirectConversation,
   createMessage,
@@ -31,15 +31,6 @@ async function renderList({ conversation = {}, message = {} } = {}) {
 function createTtlFields(ttlSeconds) {
   return { ttlSeconds, expiresAt: new Date(Date.now() + ttlSeconds * 1000).toISOString() };
 }
-
-function setAppState(state) {
-  AppState.currentState = state;
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
-}
-
-beforeEach(() => {
-  AppState.currentState = 'active';
-});
 
 it('counts unread messages on the tab', async () => {
   await renderList();

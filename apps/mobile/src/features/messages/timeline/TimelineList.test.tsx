@@ -1,11 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { mockRoute } from '../../../../test/fake-api';
-import {
-  findBubble,
-  renderConversation,
-  setAppState,
-  typeMessage,
-} from '../../../../test/render-conversation';
+import { findBubble, renderConversation, typeMessage } from '../../../../test/render-conversation';
+import { setAppState } from '../../../../test/set-app-state';
 import { ALEX, createMessage, MAYA } from '../../conversations/conversation.fixtures';
 import * as bubbleModule from '../bubble/MessageBubble';
 import { MAYA_CONVERSATION } from '../message.fixtures';

@@ -13,8 +13,8 @@ import {
 import { pressButton } from '../../../../test/press-button';
 import { renderSignedInApp } from '../../../../test/render-app';
 import { renderLiveCall } from '../../../../test/render-calls';
-import { setAppState } from '../../../../test/render-conversation';
 import { renderSettings } from '../../../../test/render-settings';
+import { setAppState } from '../../../../test/set-app-state';
 import { createMessage, MAYA } from '../../conversations/conversation.fixtures';
 
 const NEXT_MESSAGE = createMessage(CONVERSATION, MAYA, 'Or tea?', { sequence: 2 });
