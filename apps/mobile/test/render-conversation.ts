@@ -1,5 +1,5 @@
 import type { Message } from '@all-one/protocol';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { getConversationTitle } from '../src/features/conversations/conversation-title';
 import { MAYA_CONVERSATION } from '../src/features/messages/message.fixtures';
@@ -50,7 +50,7 @@ export async function openMenu(text: string) {
 
 export async function selectAction(text: string, action: string) {
   await openMenu(text);
-  fireEvent.press(screen.getByRole('menuitem', { name: action }));
+  await fireEventAsync.press(screen.getByRole('menuitem', { name: action }));
 }
 
 export function typeMessage(text: string) {
