@@ -14,10 +14,11 @@ import { createTimelineMessages, EXAMPLE_IMAGE, MAYA_CONVERSATION } from './mess
 const MINUTE_AGO = getPastTimestamp(1);
 const YESTERDAY = getPastTimestamp(20 * 60);
 const ONE_HOUR_TTL = { ttlSeconds: 3600, expiresAt: getPastTimestamp(-56) };
+const WIDE_IMAGE = { ...EXAMPLE_IMAGE, height: 675 };
 const QUESTION = createLocalMessage(MAYA_CONVERSATION, MAYA, 'Can you send me the door code?');
 
 export const DIRECT_MESSAGES = createTimelineMessages(MAYA_CONVERSATION, [
-  [MAYA, null, { image: EXAMPLE_IMAGE, reactions: [{ userId: ALEX.id, emoji: '😍' }] }],
+  [MAYA, null, { image: WIDE_IMAGE, reactions: [{ userId: ALEX.id, emoji: '😍' }] }],
   [MAYA, 'The view from the cabin'],
   [MAYA, QUESTION.body],
   [ALEX, null, { kind: 'system', systemEvent: { type: 'ttl_changed', ttlSeconds: 3600 } }],

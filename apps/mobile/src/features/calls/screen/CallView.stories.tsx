@@ -5,7 +5,7 @@ import type { Story } from '../../../ui/story';
 import {
   ALEX,
   createDirectConversation,
-  createProfile,
+  LONG_NAME_PROFILE,
   TRAIL_CREW,
   MAYA,
 } from '../../conversations/conversation.fixtures';
@@ -19,9 +19,7 @@ import {
 import { describeIncomingCall } from '../displayed-call';
 import { ExampleCall } from './ExampleCall.fixtures';
 
-const LONG_NAME_CONVERSATION = createDirectConversation(
-  createProfile(70, 'Maximiliane Wolkenstein-Rodenegg de Silv'),
-);
+const LONG_NAME_CONVERSATION = createDirectConversation(LONG_NAME_PROFILE);
 
 function IncomingCall({ conversation }: { conversation: Conversation | null }): ReactElement {
   return (

@@ -8,6 +8,7 @@ import {
   createProfile,
   ELENA,
   JONAS,
+  LONG_NAME_PROFILE,
   MAYA,
   OMAR,
   PRIYA,
@@ -22,14 +23,13 @@ import {
 import { ExampleCall } from './ExampleCall.fixtures';
 
 const LAYLA = createProfile(71, 'ليلى حداد');
-const LONG_NAME = createProfile(72, 'Maximiliane-Josephine Wolkenstein');
-const OTHERS = [OMAR, PRIYA, JONAS, MAYA, SAM, ELENA, LAYLA, LONG_NAME];
+const OTHERS = [OMAR, PRIYA, JONAS, MAYA, SAM, ELENA, LAYLA, LONG_NAME_PROFILE];
 const GROUP = createGroup(13, 'Trail crew', [ALEX, ...OTHERS]);
 
 /** MAYA has dropped out of the room, and SAM has not reached it yet. */
 const ROOM_PARTICIPANTS = [
   createRoomParticipant(OMAR, { isSpeaking: true }),
-  ...[PRIYA, LONG_NAME].map((profile) => createRoomParticipant(profile, { isMuted: true })),
+  ...[PRIYA, LONG_NAME_PROFILE].map((profile) => createRoomParticipant(profile, { isMuted: true })),
   ...[ALEX, ELENA, LAYLA].map((profile) => createRoomParticipant(profile)),
 ];
 
@@ -51,7 +51,7 @@ export const Two: Story = () => <Example joined={[OMAR]} ringing={[]} />;
 export const Three: Story = () => <Example joined={[OMAR, PRIYA]} ringing={[]} />;
 export const Four: Story = () => <Example joined={[OMAR, PRIYA]} ringing={[JONAS]} />;
 export const Eight: Story = () => (
-  <Example joined={[OMAR, PRIYA, MAYA, SAM, ELENA, LAYLA, LONG_NAME]} ringing={[]} />
+  <Example joined={[OMAR, PRIYA, MAYA, SAM, ELENA, LAYLA, LONG_NAME_PROFILE]} ringing={[]} />
 );
 export const RingingMoreThanFit: Story = () => <Example joined={[]} ringing={OTHERS} />;
 export const Full: Story = () => (

@@ -34,10 +34,15 @@ export const Highlighted: Story = () => (
 
 export const Uploading: Story = () => <ExampleConversation messages={IMAGE_MESSAGES} />;
 
-export const Downloading: Story = () => <ExampleConversation image={{ uri: null }} />;
+export const Downloading: Story = () => (
+  <ExampleConversation messages={IMAGE_MESSAGES.slice(0, 1)} image={{ uri: null }} />
+);
 
 export const DownloadFailed: Story = () => (
-  <ExampleConversation image={{ uri: null, hasDownloadFailed: true }} />
+  <ExampleConversation
+    messages={IMAGE_MESSAGES.slice(0, 1)}
+    image={{ uri: null, hasDownloadFailed: true }}
+  />
 );
 
 export const LoadingHistory: Story = () => <ExampleConversation {...PARTIAL_HISTORY} />;
