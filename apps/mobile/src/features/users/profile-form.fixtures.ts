@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { ignoreEvent } from '../../ui/story';
+import { ALEX } from '../conversations/conversation.fixtures';
 import type { ProfileFormProps } from './ProfileForm';
 import { useProfileForm, type ProfileValues } from './use-profile-form';
 
@@ -31,7 +32,7 @@ export function useExampleForm({
   }, [displayName, trigger]);
   return {
     control,
-    userId: 'alex-novak',
+    userId: ALEX.id,
     avatarUri: null,
     isSaving: false,
     onEditPhoto: ignoreEvent,
