@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 // Inside a sheet, Android scrolls only the lists of the gesture handler.
 import { FlatList } from 'react-native-gesture-handler';
@@ -18,6 +18,7 @@ interface EmojiPickerProps {
 
 /** The grid scrolls sideways, as on a keyboard, so that dragging down still closes the sheet. */
 export function EmojiPicker({ selectedEmoji, onSelect }: EmojiPickerProps): ReactElement {
+  const listRef = useRef<FlatList<string[]>>(null);
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState(DEFAULT_EMOJI_CATEGORY);
   const [gridWidth, setGridWidth] = useState(SIZES.touchTarget);
@@ -37,6 +38,7 @@ export function EmojiPicker({ selectedEmoji, onSelect }: EmojiPickerProps): Reac
       </View>
       <FlatList
         key={`${category}:${query}`}
+        ref={listRef}
         horizontal
         snapToInterval={columnWidth}
         data={splitIntoColumns(emojis)}
@@ -54,6 +56,8 @@ export function EmojiPicker({ selectedEmoji, onSelect }: EmojiPickerProps): Reac
         )}
         ListEmptyComponent={<Text color="secondaryText">No emoji found</Text>}
         keyboardShouldPersistTaps="handled"
+        // No partial column shows that the grid scrolls.
+        onContentSizeChange={() => listRef.current?.flashScrollIndicators()}
         contentContainerStyle={[styles.grid, emojis.length === 0 && styles.emptyGrid]}
       />
       <EmojiCategoryTabs
