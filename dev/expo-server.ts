@@ -10,6 +10,8 @@ export interface ExpoServerOptions {
   projectDirectory: string;
   preferredPort: number;
   isLoopbackOnly: boolean;
+  /** Errors are printed in any case. */
+  shouldPrintLogs: boolean;
   environment: Record<string, string>;
 }
 
@@ -38,7 +40,7 @@ export async function startExpoServer(options: ExpoServerOptions): Promise<ExpoS
     },
     preferLocal: true,
     reject: false,
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', options.shouldPrintLogs ? 'inherit' : 'ignore', 'inherit'],
   });
 
   async function stopServer(): Promise<void> {

@@ -65,12 +65,15 @@ async function main(): Promise<void> {
       projectDirectory: MOBILE_DIRECTORY,
       preferredPort: METRO_PORT,
       isLoopbackOnly: announcedHost === '127.0.0.1',
+      shouldPrintLogs: true,
       environment: {},
     }),
     startExpoServer({
       projectDirectory: PREVIEW_DIRECTORY,
       preferredPort: PREVIEW_PORT,
       isLoopbackOnly: true,
+      // The browser has its own console, and these lines would bury the sign-in codes.
+      shouldPrintLogs: false,
       environment: {
         EXPO_PUBLIC_SERVER_URL: server.url,
         EXPO_PUBLIC_CONTROL_URL: controlServer.url,
