@@ -6,7 +6,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx,android.ts,ios.ts}', '**/test/**'];
+const TEST_FILES = ['**/*.test.*', '**/test/**'];
 const PHONE_FILES = [
   'apps/mobile/{index.tsx,src/**}',
   'packages/{client,common,protocol,room-client}/**',
@@ -77,6 +77,7 @@ export default defineConfig(
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'max-lines': ['error', 300],
       // A Playwright fixture without dependencies must still destructure its first parameter.

@@ -35,8 +35,9 @@ async function runMaintenance(
   try {
     await callback(client);
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError) || error.code !== INSUFFICIENT_PRIVILEGE_CODE)
+    if (!(error instanceof pg.DatabaseError) || error.code !== INSUFFICIENT_PRIVILEGE_CODE) {
       throw error;
+    }
     throw new StartupError(
       `PostgreSQL role "${client.user}" may not create databases. Run ALTER ROLE "${client.user}" CREATEDB, or use another role in DATABASE_URL.`,
     );

@@ -114,8 +114,9 @@ describe('when the processes lose their event listeners', () => {
       [LISTENER_APPLICATION_NAME],
     );
     await socket.waitForCloseCode();
-    for (const { url } of [server, otherProcess])
+    for (const { url } of [server, otherProcess]) {
       await waitUntil(async () => (await fetch(`${url}/health`)).ok);
+    }
   }
 
   it('closes the sockets, so that clients catch up', async () => {

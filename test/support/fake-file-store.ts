@@ -1,4 +1,10 @@
-import type { FileDirectory, FileLocation, FileStore, Network, UploadRequest } from '@all-one/client';
+import type {
+  FileDirectory,
+  FileLocation,
+  FileStore,
+  Network,
+  UploadRequest,
+} from '@all-one/client';
 
 function getUri({ directory, name }: FileLocation) {
   return `file:///${directory}/${name}`;

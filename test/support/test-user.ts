@@ -33,8 +33,9 @@ export class TestUser {
   /** Returns the response body, and throws if the request fails. */
   async callApi(method: string, path: string, body?: unknown) {
     const response = await this.sendRequest(method, path, body);
-    if (response.status >= 400)
+    if (response.status >= 400) {
       throw new Error(`${method} ${path} failed: ${JSON.stringify(response)}`);
+    }
     return response.body;
   }
 

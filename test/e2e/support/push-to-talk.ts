@@ -23,15 +23,17 @@ export class PushToTalkChat extends Chat {
 
     await page.evaluate(
       async ({ select, holdSwitch, tones }) => {
-        const wait = (delayMs: number) => new Promise((resolve) => setTimeout(resolve, delayMs));
+        const sleepFor = (delayMs: number) =>
+          new Promise((resolve) => setTimeout(resolve, delayMs));
         const screen = document.querySelector('iframe').contentDocument.body;
         holdSwitch.click();
         const deadline = Date.now() + 10_000;
-        while (!/Live|Recording/.test(screen.textContent) && Date.now() < deadline) await wait(10);
+        while (!/Live|Recording/.test(screen.textContent) && Date.now() < deadline)
+          await sleepFor(10);
         for (const { toneHz, durationMs } of tones) {
           select.value = toneHz;
           select.dispatchEvent(new Event('change', { bubbles: true }));
-          await wait(durationMs);
+          await sleepFor(durationMs);
         }
         holdSwitch.click();
       },

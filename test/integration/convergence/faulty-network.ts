@@ -15,7 +15,8 @@ export class FaultyNetwork extends FakeNetwork {
 
     deliverFrame();
     if (fault === 'duplicate') deliverFrame();
-    for (const deliverDelayedFrame of this.delayedDeliveries.splice(0).reverse())
+    for (const deliverDelayedFrame of this.delayedDeliveries.splice(0).reverse()) {
       deliverDelayedFrame();
+    }
   };
 }

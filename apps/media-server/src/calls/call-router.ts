@@ -53,8 +53,9 @@ export class CallRouter implements AudioRouter {
     if (source.isMuted) return;
     for (const [receiver, { senderByTrackIndex }] of this.members) {
       const trackIndex = senderByTrackIndex.indexOf(sender);
-      if (trackIndex >= 0 && receiver.canReceiveFrom(sender))
+      if (trackIndex >= 0 && receiver.canReceiveFrom(sender)) {
         receiver.sendPacket(trackIndex, source.sourceKey, packet);
+      }
     }
   }
 

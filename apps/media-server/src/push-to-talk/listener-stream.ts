@@ -26,8 +26,9 @@ export class ListenerStream {
 
     this.delayMs = backlogMs + (shouldReplay ? missedMs : 0);
     if (!shouldReplay) return;
-    for (const receivedPacket of transmission.packets)
+    for (const receivedPacket of transmission.packets) {
       this.schedulePacket(transmission, receivedPacket);
+    }
   }
 
   schedulePacket(transmission: Transmission, { packet, receivedTimeMs }: ReceivedPacket): void {

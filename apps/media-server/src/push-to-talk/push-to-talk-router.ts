@@ -38,10 +38,12 @@ export class PushToTalkRouter implements AudioRouter {
 
   handleCommand(source: Participant, command: RoomCommand): void {
     if (command.type === 'listen') this.setListening(source, command.isListening);
-    if (command.type === 'transmission.start')
+    if (command.type === 'transmission.start') {
       this.acquireSpeakerLock(source, command.messageId, command.ttlSeconds);
-    if (command.type === 'transmission.stop')
+    }
+    if (command.type === 'transmission.stop') {
       this.releaseSpeakerLock(source, command.messageId, command.isDiscarded);
+    }
   }
 
   describeParticipant(participant: Participant): RoomParticipant {
@@ -69,8 +71,9 @@ export class PushToTalkRouter implements AudioRouter {
     ttlSeconds: number | null,
   ): void {
     // A speaker who presses again at once must not be refused by their own release tail.
-    if (this.transmission?.speaker === speaker && this.transmission.isReleased)
+    if (this.transmission?.speaker === speaker && this.transmission.isReleased) {
       this.transmission.end('released');
+    }
     if (this.transmission) return speaker.sendFrame({ type: 'transmission.denied', messageId });
 
     const { conversationId } = this;

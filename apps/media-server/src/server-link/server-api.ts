@@ -72,8 +72,9 @@ export class ServerApi {
       signal: AbortSignal.timeout(timeoutMs),
     });
     const text = await response.text();
-    if (!response.ok)
+    if (!response.ok) {
       throw new Error(`${method} ${path} failed with status=${response.status}: ${text}`);
+    }
     return text;
   }
 }

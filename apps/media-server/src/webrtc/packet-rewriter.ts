@@ -35,8 +35,9 @@ export class PacketRewriter {
   /** A new `sourceKey` starts a new mapping. Returns null for a packet that must be dropped. */
   rewritePacket(sourceKey: object, packet: AudioPacket, timeMs: number): AudioPacket | null {
     const previousMapping = this.mapping;
-    if (this.mapping?.sourceKey !== sourceKey)
+    if (this.mapping?.sourceKey !== sourceKey) {
       this.mapping = this.createMapping(sourceKey, packet, timeMs);
+    }
     const { startTimeMs, firstTimestamp, sequenceOffset, timestampOffset } = this.mapping;
     // A packet from before the mapping would reuse a sequence number of the previous source.
     // The check is limited in time, because the comparison wraps around after 12 hours.

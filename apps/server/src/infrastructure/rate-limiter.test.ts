@@ -29,8 +29,9 @@ async function collectStatuses(
   sendIndexedRequest: (index: number) => Promise<{ status: number }>,
 ) {
   const statuses = [];
-  for (let index = 0; index < requestCount; index++)
+  for (let index = 0; index < requestCount; index++) {
     statuses.push((await sendIndexedRequest(index)).status);
+  }
   return statuses;
 }
 

@@ -84,11 +84,12 @@ export class CallParticipation {
   leave(endReason: LocalCallEndReason): void {
     if (!this.isActive()) return;
     this.end(endReason);
-    if (this.callId)
+    if (this.callId) {
       runInBackground(
         this.context,
         requestLeave(this.context.api, this.callId, endReason === 'failed'),
       );
+    }
   }
 
   receiveCall(call: Call): void {

@@ -61,8 +61,9 @@ export class MessageExpiry {
     });
 
     const conversationIds = new Set(expiredMessages.map((message) => message.conversationId));
-    for (const conversationId of conversationIds)
+    for (const conversationId of conversationIds) {
       events.emit('conversationChanged', { conversationId });
+    }
     if (expiredMessages.length > 0) this.files.scheduleCleanup();
     this.restartTimer(await findNextExpiresAt(cache.sql));
   });

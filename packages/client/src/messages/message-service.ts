@@ -59,8 +59,9 @@ export class MessageService {
     ...input
   }: NewMessage): Promise<string> {
     const body = parseRequest(messageBodySchema, input.body?.trim() ?? '') || null;
-    if (!body && !image)
+    if (!body && !image) {
       throw new ApiError('invalid_request', 'A message needs a body or an image');
+    }
     const ttlSeconds =
       input.ttlSeconds === undefined ? await this.getDefaultTtl(conversationId) : input.ttlSeconds;
 

@@ -72,8 +72,9 @@ export class Timeline {
     const { sql } = this.context.cache;
     return this.changeRange(async (range) => {
       const cachedStart = await getPageStart(sql, this.conversationId, range.fromSequence);
-      if (cachedStart === range.fromSequence)
+      if (cachedStart === range.fromSequence) {
         await this.messageSync.loadOlderPage(this.conversationId);
+      }
       return {
         ...range,
         fromSequence: await getPageStart(sql, this.conversationId, range.fromSequence),
@@ -150,8 +151,9 @@ export class Timeline {
       unreadCount: unreadRange?.messageCount ?? 0,
     });
     for (const { replyToId, quotedMessage } of messages) {
-      if (replyToId && !quotedMessage)
+      if (replyToId && !quotedMessage) {
         runInBackground(this.context, this.loadQuotedMessage(replyToId));
+      }
     }
   });
 

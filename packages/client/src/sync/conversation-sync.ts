@@ -85,9 +85,9 @@ export class ConversationSync {
     await this.mutex.runExclusive(async () => {
       const path = `/v1/conversations/${conversationId}`;
       const conversation = await api.findResource(conversationSchema, path);
-      if (conversation)
+      if (conversation) {
         await cache.runTransaction((sql) => saveConversation(sql, conversation, userId));
-      else await deleteConversation(cache.sql, conversationId);
+      } else await deleteConversation(cache.sql, conversationId);
     });
     this.reportChanges([conversationId]);
   }

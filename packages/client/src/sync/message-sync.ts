@@ -46,8 +46,9 @@ export class MessageSync {
       const cached = await findCachedConversation(sql, conversationId);
       if (!cached) return 'conversation';
       // Advancing past a gap would skip the missed changes permanently.
-      if (cached.revisionCursor === null || revision > cached.revisionCursor + 1)
+      if (cached.revisionCursor === null || revision > cached.revisionCursor + 1) {
         return 'revisions';
+      }
       await advanceRevisionCursor(sql, conversationId, revision);
       return 'nothing';
     });
@@ -135,8 +136,9 @@ export class MessageSync {
     this.context.events.emit('conversationChanged', { conversationId });
     if (messages.some((message) => message.expiresAt)) this.expiry.schedulePurge();
     // A deletion releases a download, and an own image that has arrived releases its upload.
-    if (messages.some((message) => message.deletedAt ?? message.attachment))
+    if (messages.some((message) => message.deletedAt ?? message.attachment)) {
       this.files.scheduleCleanup();
+    }
     return result;
   }
 }

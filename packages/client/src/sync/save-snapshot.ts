@@ -46,8 +46,9 @@ export async function saveSnapshot(
   const changedConversations = snapshot.conversations.filter(
     (conversation) => isInvalid || !cachedJson.has(JSON.stringify(conversation)),
   );
-  for (const conversation of changedConversations)
+  for (const conversation of changedConversations) {
     await saveConversation(sql, conversation, userId);
+  }
 
   return [...removedConversations, ...changedConversations].map(({ id }) => id);
 }

@@ -27,8 +27,9 @@ export function startCallAudio(session: Session, services: AudioServices): () =>
 
 function getAudioState({ calls, userId }: Session): AudioState {
   // In the background, the call's notification rings.
-  if (calls.getIncomingCall())
+  if (calls.getIncomingCall()) {
     return isForeground() ? { use: 'ringtone', soundName: 'ringtone' } : {};
+  }
 
   const currentCall = calls.getCurrentCall();
   if (!currentCall) return {};

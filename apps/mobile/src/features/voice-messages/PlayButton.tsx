@@ -40,8 +40,9 @@ export function PlayButton({ status, isOwn, ...pressableProps }: PlayButtonProps
 function StatusIcon({ status, color }: { status: Status; color: ColorName }): ReactElement {
   const { colors } = useTheme();
   if (status === 'loading') return <Spinner color={color} />;
-  if (status === 'failed')
+  if (status === 'failed') {
     return <Icon icon={RotateCw} color={color} size={18} strokeWidth={2.5} />;
+  }
   const Glyph = status === 'playing' ? Pause : Play;
   return <Glyph color={colors[color]} fill={colors[color]} size={16} />;
 }

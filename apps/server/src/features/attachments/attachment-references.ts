@@ -54,6 +54,7 @@ export async function releaseAttachments(
     .execute();
 
   const attachmentIds = deletedRows.map((row) => row.id);
-  if (attachmentIds.length > 0)
+  if (attachmentIds.length > 0) {
     await addJob(transaction, 'deleteAttachmentFiles', { attachmentIds });
+  }
 }

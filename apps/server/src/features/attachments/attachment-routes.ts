@@ -63,8 +63,9 @@ export function registerAttachmentRoutes(
         (await findAttachmentKind(context.database, attachmentId));
       const content =
         kind && (await context.storage.readFile(getStorageKey(attachmentId, query.variant)));
-      if (!kind || !content)
+      if (!kind || !content) {
         throw new ApiError('not_found', `attachmentId=${attachmentId} was not found`);
+      }
       return reply.type(CONTENT_TYPES[kind]).send(content);
     },
   );

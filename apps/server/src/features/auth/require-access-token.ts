@@ -9,8 +9,9 @@ export function requireAccessToken(app: App, context: ServerContext): void {
   app.addHook('onRequest', async (request) => {
     const caller = await verifyAccessToken(context, getBearerToken(request));
     await assertDeviceExists(context.database, caller);
-    if (request.method !== 'GET')
+    if (request.method !== 'GET') {
       await context.rateLimiter.consumeLimit('writeRequests', caller.userId);
+    }
     request.caller = caller;
   });
 }

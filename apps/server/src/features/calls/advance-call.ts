@@ -25,10 +25,11 @@ export async function endParticipation(
   const state = participant.state === 'joined' ? 'left' : unansweredState;
   await updateParticipant(transaction, participant, { state, deviceId: null, deadlineAt: null });
   await pushRingEnd(transaction, participant);
-  if (state === 'left')
+  if (state === 'left') {
     await publishEvents(transaction, [
       { type: 'roomAccessChanged', userIds: [participant.userId] },
     ]);
+  }
 }
 
 async function endCall(
@@ -38,8 +39,9 @@ async function endCall(
   endReason: CallEndReason,
   now: Date,
 ): Promise<void> {
-  for (const participant of participants.filter(isActiveParticipant))
+  for (const participant of participants.filter(isActiveParticipant)) {
     await endParticipation(transaction, participant);
+  }
   await transaction
     .updateTable('calls')
     .set({ state: 'ended', endReason, endedAt: now })

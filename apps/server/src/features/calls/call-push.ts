@@ -91,8 +91,9 @@ export async function buildCallPush(
   if (!ring) return null;
   const push = { type: 'alert', payload: ring.payload, collapseId: subjectId } as const;
 
-  if (ring.state !== 'ringing')
+  if (ring.state !== 'ringing') {
     return reason === 'callRingEnded' ? { ...push, isPassive: true, expiresAt: null } : null;
+  }
   const isCurrent = reason === 'callRinging' && ring.deadlineAt && ring.deadlineAt > clock.now();
   return isCurrent ? { ...push, isPassive: false, expiresAt: ring.deadlineAt } : null;
 }

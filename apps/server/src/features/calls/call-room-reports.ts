@@ -28,8 +28,9 @@ export function handleCallRoomReport(
       .returning('deviceId')
       .execute();
     // The call has ended, and this report has restored its room's assignment.
-    if (joinedRows.length === 0)
+    if (joinedRows.length === 0) {
       await transaction.deleteFrom('rooms').where('id', '=', room.id).execute();
+    }
     return memberGrants.filter((grant) =>
       joinedRows.some((row) => row.deviceId === grant.participantId),
     );

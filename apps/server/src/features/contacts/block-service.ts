@@ -37,8 +37,9 @@ export async function blockUser(
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
-  if (blockerId === blockedId)
+  if (blockerId === blockedId) {
     throw new ApiError('invalid_request', `userId=${blockedId} is the caller`);
+  }
 
   await database.transaction().execute(async (transaction) => {
     await lockExistingUsers(transaction, [blockerId, blockedId]);

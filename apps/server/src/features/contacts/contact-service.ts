@@ -27,8 +27,9 @@ async function lookUpPhoneNumber(
 
 export async function addContact(database: Database, contact: Tables['contacts']): Promise<void> {
   const { ownerId, contactId } = contact;
-  if (ownerId === contactId)
+  if (ownerId === contactId) {
     throw new ApiError('own_phone_number', `userId=${contactId} is the caller`);
+  }
 
   await database.transaction().execute(async (transaction) => {
     await lockExistingUsers(transaction, [ownerId, contactId]);

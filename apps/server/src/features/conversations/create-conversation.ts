@@ -102,8 +102,9 @@ export async function createConversation(
   creatorId: string,
   request: CreateConversationRequest,
 ): Promise<string> {
-  if (request.memberIds.includes(creatorId))
+  if (request.memberIds.includes(creatorId)) {
     throw new ApiError('invalid_request', 'memberIds must not include the caller');
+  }
   return request.type === 'direct'
     ? findOrCreateDirectConversation(context, creatorId, request.memberIds[0])
     : createGroup(context, creatorId, request);

@@ -33,8 +33,9 @@ export async function prepareInvitees(
     FROM unnest(${[...new Set(userIds)]}::uuid[]) AS user_id
   `.execute(database);
 
-  if (rows.some((row) => !row.isContact))
+  if (rows.some((row) => !row.isContact)) {
     await rateLimiter.consumeLimit('conversationRequests', inviterId);
+  }
   return rows.map(({ userId, isContact, isBlocked }) => ({
     userId,
     role: 'member',

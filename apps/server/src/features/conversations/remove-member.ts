@@ -64,8 +64,9 @@ export async function leaveConversation(
   membership: Membership,
   now: Date,
 ): Promise<void> {
-  if (membership.type === 'group')
+  if (membership.type === 'group') {
     await addSystemMessage(transaction, membership, { type: 'member_left' }, now);
+  }
   await endMembership(transaction, membership, now);
 }
 
@@ -77,8 +78,9 @@ export function removeMember(
   userId: string,
 ): Promise<void> {
   return runAsMember(database, conversationId, callerId, async (transaction, caller) => {
-    if (caller.type !== 'group')
+    if (caller.type !== 'group') {
       throw new ApiError('forbidden', `conversationId=${conversationId} has type=${caller.type}`);
+    }
     if (userId === callerId) return leaveConversation(transaction, caller, clock.now());
 
     assertGroupOwner(caller);

@@ -17,8 +17,9 @@ function listSystemEvents(current: Membership, changes: UpdateConversationReques
   const events: SystemEvent[] = [];
   if (title && title !== current.title) events.push({ type: 'title_changed', title });
   if (photoId !== current.photoId) events.push({ type: 'photo_changed' });
-  if (defaultTtlSeconds !== current.defaultTtlSeconds)
+  if (defaultTtlSeconds !== current.defaultTtlSeconds) {
     events.push({ type: 'ttl_changed', ttlSeconds: defaultTtlSeconds });
+  }
   return events;
 }
 

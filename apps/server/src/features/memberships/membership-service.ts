@@ -31,7 +31,8 @@ export function updateMembership(
     if (Object.keys(changes).length === 0) return;
     await updateMembershipRow(transaction, membership, changes);
     await publishConversationChange(transaction, conversationId, [userId]);
-    if (changes.isAccepted && !membership.isAccepted)
+    if (changes.isAccepted && !membership.isAccepted) {
       await completeAcceptance(transaction, membership);
+    }
   });
 }

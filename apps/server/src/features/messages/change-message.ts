@@ -29,16 +29,18 @@ function assertSender(message: Message, userId: string): void {
 }
 
 function assertNotDeleted(message: Message): void {
-  if (message.deletedAt)
+  if (message.deletedAt) {
     throw new ApiError('message_deleted', `messageId=${message.id} is deleted`);
+  }
 }
 
 function getEditChanges(message: Message, userId: string, text: string, now: Date): MessageChanges {
   assertSender(message, userId);
   assertNotDeleted(message);
   if (message.isForwarded) throw new ApiError('forbidden', `messageId=${message.id} is forwarded`);
-  if (message.kind === 'voice')
+  if (message.kind === 'voice') {
     throw new ApiError('forbidden', `messageId=${message.id} has kind=voice`);
+  }
   const body = text.trim() ? text : null;
   if (body === null && message.kind === 'text') {
     throw new ApiError('invalid_request', 'kind=text requires a body that is not blank');
@@ -63,8 +65,9 @@ function getChanges(
   command: ChangeCommand,
   now: Date,
 ): MessageChanges {
-  if (message.kind === 'system')
+  if (message.kind === 'system') {
     throw new ApiError('forbidden', `messageId=${message.id} has kind=system`);
+  }
   switch (command.type) {
     case 'message.edit':
       return getEditChanges(message, userId, command.body, now);
@@ -120,8 +123,9 @@ export function changeMessage(
     if (
       command.type !== 'message.delete' &&
       (await isVisibleAcrossBlock(transaction, membership, messageId))
-    )
+    ) {
       return message;
+    }
 
     const revision = await incrementRevision(transaction, conversationId);
     await transaction
@@ -129,8 +133,9 @@ export function changeMessage(
       .set({ ...changes, revision })
       .where('id', '=', messageId)
       .execute();
-    if (command.type === 'message.delete')
+    if (command.type === 'message.delete') {
       await releaseAttachments(transaction, [message.attachment?.id ?? null]);
+    }
     if (command.type !== 'message.react') {
       const push = { reason: 'messageChanged', subjectId: messageId } as const;
       await queueDevicePushes(transaction, push, await listMemberIds(transaction, conversationId));

@@ -14,8 +14,9 @@ async function getQuotableMessage(
 ): Promise<Message> {
   const membership = await getMembership(database, conversationId, userId);
   const message = await getMessageForMember(database, membership, messageId, clock.now());
-  if (message.kind === 'system')
+  if (message.kind === 'system') {
     throw new ApiError('forbidden', `messageId=${messageId} has kind=system`);
+  }
   if (message.ttlSeconds !== null) {
     throw new ApiError(
       'message_has_ttl',

@@ -35,7 +35,8 @@ export async function deliverMessages(
       { type: 'message.changed', message },
       sourceConnectionId,
     );
-    if (isNew && message.kind !== 'system' && !message.deletedAt)
+    if (isNew && message.kind !== 'system' && !message.deletedAt) {
       sendMessagePushFrames(connections, message, row.audience);
+    }
   }
 }

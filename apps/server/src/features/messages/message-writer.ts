@@ -70,8 +70,9 @@ export class MessageWriter {
     try {
       return await this.insertMessages(messages);
     } catch (error) {
-      if (!(error instanceof pg.DatabaseError) || error.code !== FOREIGN_KEY_VIOLATION_CODE)
+      if (!(error instanceof pg.DatabaseError) || error.code !== FOREIGN_KEY_VIOLATION_CODE) {
         throw error;
+      }
       // One message's attachment was deleted after its check. Separate writes fail only that one.
       return messages.map(async (message) => (await this.insertMessages([message]))[0] ?? null);
     }

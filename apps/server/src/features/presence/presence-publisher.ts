@@ -74,7 +74,8 @@ export class PresencePublisher {
       await insertProcess(database, processId);
       for (const { userId } of connections.listConnections()) this.changedUserIds.add(userId);
     }
-    for (const timedOutId of await listTimedOutProcessIds(database))
+    for (const timedOutId of await listTimedOutProcessIds(database)) {
       await deleteProcess(database, timedOutId);
+    }
   }
 }

@@ -39,6 +39,7 @@ export function sendMessagePushFrames(
   message: PushedMessage,
   audience: MessageAudience,
 ): void {
-  for (const payload of createMessagePayloads(message, audience))
+  for (const payload of createMessagePayloads(message, audience)) {
     connections.sendFrame([payload.to], { type: 'push', payload });
+  }
 }

@@ -23,8 +23,9 @@ export function updateUser(
     await releaseAttachments(transaction, [previous.avatarId]);
 
     await publishFrame(transaction, [userId], { type: 'me.changed' });
-    if (PROFILE_FIELDS.some((field) => field in changes))
+    if (PROFILE_FIELDS.some((field) => field in changes)) {
       await publishProfileChange(transaction, userId);
+    }
     return getCurrentUser(transaction, userId);
   });
 }

@@ -58,8 +58,9 @@ function convertRequestError(error: FastifyError, request: FastifyRequest): ApiE
 
 function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const apiError = convertRequestError(error, request);
-  if (apiError.retryAfterMs)
+  if (apiError.retryAfterMs) {
     reply.header('retry-after', Math.ceil(apiError.retryAfterMs / SECOND_MS));
+  }
   reply.code(HTTP_STATUS_BY_ERROR_CODE[apiError.code]).send(apiError.toBody());
 }
 

@@ -40,8 +40,9 @@ export class ConnectionRegistry {
   /** Closes the sockets of one device, or of all the user's devices if `deviceId` is null. */
   closeRevokedConnections(userId: string, deviceId: string | null): void {
     for (const connection of this.listUserConnections(userId)) {
-      if (deviceId === null || connection.deviceId === deviceId)
+      if (deviceId === null || connection.deviceId === deviceId) {
         connection.close(UNAUTHORIZED_CLOSE_CODE);
+      }
     }
   }
 

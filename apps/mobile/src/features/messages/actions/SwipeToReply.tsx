@@ -40,8 +40,9 @@ export function SwipeToReply({ message, children }: SwipeToReplyProps): ReactEle
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => {
       const newDistance = clamp(-translationX, 0, MAX_DISTANCE);
-      if (distance.get() < REPLY_DISTANCE && newDistance >= REPLY_DISTANCE)
+      if (distance.get() < REPLY_DISTANCE && newDistance >= REPLY_DISTANCE) {
         scheduleOnRN(playHaptic);
+      }
       distance.set(newDistance);
     })
     .onEnd((_event, hasSucceeded) => {

@@ -43,8 +43,9 @@ export function listAccessibilityActions(
   if (canReact(message, canSend)) actions.unshift('react');
   if (hasOriginalMessage(quote)) actions.unshift('showOriginal');
   if (message.image) actions.unshift('openImage');
-  if (message.voice?.isOnMediaServer === false)
+  if (message.voice?.isOnMediaServer === false) {
     actions.unshift('togglePlayback', 'cyclePlaybackRate');
+  }
 
   const linkActions = splitTextAtLinks(message.body ?? '').flatMap(({ text, url }) =>
     url === null ? [] : [{ label: `Open ${text}`, runAction: () => onOpenLink(url) }],

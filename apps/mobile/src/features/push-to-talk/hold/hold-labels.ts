@@ -29,8 +29,9 @@ export function getOutcomeHint(outcome: HoldOutcome, speaker: Profile | null): s
 export function getHoldTitle(hold: HoldState, isNarrow: boolean): string {
   const { phase, listenerCount } = hold;
   if (phase === 'starting') return 'Connecting…';
-  if (phase === 'local')
+  if (phase === 'local') {
     return isNarrow || isNearTimeLimit(hold) ? 'Not live' : 'Recording, not live';
+  }
   if (listenerCount === 0 || isNearTimeLimit(hold)) return 'Live';
   return isNarrow ? `${listenerCount} listening` : `Live · ${listenerCount} listening`;
 }

@@ -12,8 +12,9 @@ export function convertAndroidEvent({ type, detail }: Event): NotificationEvent 
   if (type === EventType.PRESS) return { type: 'open', data };
   if (type === EventType.DISMISSED) return { type: 'dismiss', data };
 
-  if (data.type === 'call')
+  if (data.type === 'call') {
     return actionId === 'accept' || actionId === 'decline' ? { type: actionId, data } : null;
+  }
   if (actionId === 'reply') return { type: actionId, data, text: detail.input ?? '' };
   return actionId === 'markRead' ? { type: actionId, data } : null;
 }
