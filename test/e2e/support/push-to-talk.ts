@@ -28,8 +28,9 @@ export class PushToTalkChat extends Chat {
         const screen = document.querySelector('iframe').contentDocument.body;
         holdSwitch.click();
         const deadline = Date.now() + 10_000;
-        while (!/Live|Recording/.test(screen.textContent) && Date.now() < deadline)
+        while (!/Live|Recording/.test(screen.textContent) && Date.now() < deadline) {
           await sleepFor(10);
+        }
         for (const { toneHz, durationMs } of tones) {
           select.value = toneHz;
           select.dispatchEvent(new Event('change', { bubbles: true }));
