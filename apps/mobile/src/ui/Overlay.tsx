@@ -1,7 +1,7 @@
-import { Portal } from '@gorhom/portal';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { Portal } from './Portal';
 import { DURATIONS_MS } from './theme';
 import { useAndroidBack } from './use-android-back';
 

@@ -1,8 +1,8 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Portal } from './Portal';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { createThemedStyles, DURATIONS_MS, RADII } from './theme';
