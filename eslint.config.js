@@ -11,7 +11,7 @@ const PHONE_FILES = [
   'apps/mobile/{index.tsx,src/**}',
   'packages/{client,common,protocol,room-client}/**',
 ];
-const APP_NAMES = ['media-server', 'mobile', 'server'];
+const APP_NAMES = ['media-server', 'mobile', 'server', 'sip-gateway'];
 
 const HERMES_MESSAGE = 'Hermes, the JavaScript engine on the phone, does not implement this API.';
 const PROPERTIES_MISSING_IN_HERMES = [
@@ -44,6 +44,10 @@ const SERVER_FEATURES = [
   'rooms',
   'calls',
   'push-to-talk',
+  'sip-endpoints',
+  'nearby',
+  'circles',
+  'assistant',
   'reports',
   'account-deletion',
 ].map((name) => `./apps/server/src/features/${name}`);

@@ -5,6 +5,7 @@ export * from './client-frames';
 export * from './contacts';
 export * from './conversations';
 export * from './errors';
+export * from './geography';
 export * from './limits';
 export * from './media-server-api';
 export * from './messages';
