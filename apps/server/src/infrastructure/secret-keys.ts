@@ -2,7 +2,7 @@ import { createHmac, type KeyObject } from 'node:crypto';
 import { deriveKey } from '@all-one/node-service';
 
 export type SecretKeys = Record<
-  'accessToken' | 'refreshToken' | 'signInCode' | 'rateLimit',
+  'accessToken' | 'refreshToken' | 'signInCode' | 'rateLimit' | 'storedSecret',
   KeyObject
 >;
 
@@ -13,6 +13,7 @@ export function deriveSecretKeys(secretKey: string): SecretKeys {
     refreshToken: deriveKey(secretKey, 'refreshToken'),
     signInCode: deriveKey(secretKey, 'signInCode'),
     rateLimit: deriveKey(secretKey, 'rateLimit'),
+    storedSecret: deriveKey(secretKey, 'storedSecret'),
   };
 }
 
