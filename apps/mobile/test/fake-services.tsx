@@ -5,8 +5,11 @@ import { SERVER_URL } from './fake-api';
 import { createFakeAudio } from './fake-audio';
 import { createFakeSocketNotifications } from './fake-notifications';
 import { FakeSocketNetwork } from './fake-socket-network';
+import { FakeMapView } from './FakeMapView';
 
 export const PICKED_IMAGE = { uri: 'file:///picked.jpg', width: 400, height: 300, sizeBytes: 1000 };
+
+export const DEVICE_POSITION = { lat: 60.1699, lng: 24.9441, accuracyMeters: 15 };
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -29,6 +32,14 @@ export function createFakeServices() {
       getInitialUrl: createAsyncMock(null),
       subscribe: jest.fn(() => () => undefined),
     },
+    location: {
+      getPermission: createAsyncMock('granted'),
+      requestPermission: createAsyncMock('granted'),
+      areServicesEnabled: createAsyncMock(true),
+      openServicesSettings: createAsyncMock(),
+      findPosition: createAsyncMock(DEVICE_POSITION),
+    },
+    maps: { isSupported: true, loadTiles: createAsyncMock(), MapView: FakeMapView },
     notifications: createFakeSocketNotifications(),
     qrScanner: {
       getPermission: createAsyncMock('granted'),

@@ -1,7 +1,8 @@
 import { getDeviceKey } from './parameters';
 
-/** The panel sends `scan`, `link` and `notification` to the phone's screen, which sends the rest. */
-export type DeviceEventType = 'scan' | 'link' | 'notification' | 'activity' | 'tones';
+/** The phone's screen sends `activity` and `tones` to the panel, which sends the rest. */
+export type DeviceEventType =
+  'scan' | 'link' | 'notification' | 'systemSettings' | 'activity' | 'tones';
 
 export function emitDeviceEvent(type: DeviceEventType, text: string): void {
   const channel = new BroadcastChannel(getDeviceKey(type));

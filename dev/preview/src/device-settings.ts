@@ -1,4 +1,5 @@
 import { getDeviceKey } from './parameters';
+import { subscribeToStorageKey } from './subscribe-to-storage-key';
 
 /** The switches of the panel. They are kept in localStorage, so they survive a reload. */
 export type DeviceSetting =
@@ -8,6 +9,7 @@ export type DeviceSetting =
   | 'bluetoothHeadset'
   | 'cameraPermission'
   | 'fullScreenIntent'
+  | 'mapSupport'
   | 'microphonePermission'
   | 'notificationPermission'
   | 'testToneMicrophone';
@@ -19,6 +21,7 @@ const DEFAULT_VALUES: Record<DeviceSetting, boolean> = {
   bluetoothHeadset: false,
   cameraPermission: true,
   fullScreenIntent: true,
+  mapSupport: true,
   microphonePermission: true,
   notificationPermission: true,
   testToneMicrophone: true,
@@ -35,9 +38,5 @@ export function setDeviceSetting(setting: DeviceSetting, isOn: boolean): void {
 
 /** Calls `listener` when the other frame, the panel or the phone's screen, changes `setting`. */
 export function subscribeToDeviceSetting(setting: DeviceSetting, listener: () => void): () => void {
-  function handleStorageEvent(event: StorageEvent): void {
-    if (event.key === getDeviceKey(setting)) listener();
-  }
-  window.addEventListener('storage', handleStorageEvent);
-  return () => window.removeEventListener('storage', handleStorageEvent);
+  return subscribeToStorageKey(getDeviceKey(setting), listener);
 }

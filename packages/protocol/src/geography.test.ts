@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getDistanceMeters } from './geography';
+import { getDestination, getDistanceMeters } from './geography';
 
 describe('getDistanceMeters', () => {
   it.each([
@@ -11,5 +11,21 @@ describe('getDistanceMeters', () => {
     const distanceMeters = getDistanceMeters(from, to);
 
     expect(Math.round(distanceMeters / 1000)).toBe(expectedKm);
+  });
+});
+
+describe('getDestination', () => {
+  it('returns a point at the given distance', () => {
+    const origin = { lat: 60.1699, lng: 24.9384 };
+
+    const destination = getDestination(origin, 40_000, 135);
+
+    expect(getDistanceMeters(origin, destination)).toBeCloseTo(40_000);
+  });
+
+  it('wraps the longitude at the antimeridian', () => {
+    const destination = getDestination({ lat: 0, lng: 179.5 }, 111_195, 90);
+
+    expect(destination.lng).toBeCloseTo(-179.5);
   });
 });

@@ -27,3 +27,22 @@ export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   const haversine = Math.min(1, latitudeTerm + longitudeScale * longitudeTerm);
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine));
 }
+
+/** Follows the great circle that leaves `origin` at `bearingDegrees`, clockwise from north. */
+export function getDestination(
+  origin: Coordinates,
+  distanceMeters: number,
+  bearingDegrees: number,
+): Coordinates {
+  const { sin, cos } = Math;
+  const angle = distanceMeters / EARTH_RADIUS_METERS;
+  const bearing = convertToRadians(bearingDegrees);
+  const originLat = convertToRadians(origin.lat);
+  const lat = Math.asin(sin(originLat) * cos(angle) + cos(originLat) * sin(angle) * cos(bearing));
+  const lngOffset = Math.atan2(
+    sin(bearing) * sin(angle) * cos(originLat),
+    cos(angle) - sin(originLat) * sin(lat),
+  );
+  const lng = origin.lng + convertToDegrees(lngOffset);
+  return { lat: convertToDegrees(lat), lng: ((lng + 540) % 360) - 180 };
+}

@@ -5,6 +5,8 @@ import type { Clipboard } from './clipboard';
 import type { Haptics } from './haptics';
 import type { ImagePicker } from './image-picker';
 import type { Links } from './links';
+import type { Location } from './location';
+import type { Maps } from './maps';
 import type { Notifications } from './notifications';
 import type { QrScanner } from './qr-scanner';
 import type { Sharing } from './sharing';
@@ -18,6 +20,8 @@ export interface Services extends ClientPlatform {
   haptics: Haptics;
   imagePicker: ImagePicker;
   links: Links;
+  location: Location;
+  maps: Maps;
   notifications: Notifications;
   qrScanner: QrScanner;
   sharing: Sharing;

@@ -7,6 +7,7 @@ import { useErrorToast } from './use-error-toast';
 
 /** Shared, so that every mounted screen sees the answer to one screen's request. */
 const STATUS_ATOMS = {
+  location: atom<PermissionStatus>(),
   notifications: atom<PermissionStatus>(),
   qrScanner: atom<PermissionStatus>(),
 };

@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Pressable, type PressableProps } from './Pressable';
-import { createThemedStyles, SIZES, type ColorName } from './theme';
+import { createThemedStyles, MAP_SHADOW, SIZES, type ColorName } from './theme';
 
-type IconButtonVariant = 'plain' | 'filled' | 'tinted';
+type IconButtonVariant = 'plain' | 'filled' | 'tinted' | 'floating';
 
 const ICON_COLORS: Record<IconButtonVariant, ColorName> = {
   plain: 'text',
   filled: 'onFill',
   tinted: 'accent',
+  floating: 'text',
 };
 
 interface IconButtonProps extends Omit<PressableProps, 'children'> {
@@ -59,5 +60,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   filled: { backgroundColor: colors.accentFill },
   tinted: { backgroundColor: colors.accentTint },
+  floating: { backgroundColor: colors.cardBackground, boxShadow: MAP_SHADOW },
   disabled: { opacity: 0.45 },
 }));

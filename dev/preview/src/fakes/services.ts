@@ -1,11 +1,15 @@
 import type { Services } from '@all-one/mobile/src/platform/services';
 import { emitDeviceEvent, subscribeToDeviceEvent } from '../device-events';
+import { getDeviceSetting } from '../device-settings';
 import { parameters } from '../parameters';
 import { createFakeAudio } from './audio';
 import { fakeAudioPlayer } from './audio-player';
 import { fakeAudioRecorder } from './audio-recorder';
 import { createFakeFileStore } from './files';
 import { fakeImagePicker } from './image-picker';
+import { fakeLocation } from './location';
+import { FakeMapView } from './maps/FakeMapView';
+import { loadTiles } from './maps/tile-layer';
 import { fakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
 import { fakeQrScanner } from './qr-scanner';
@@ -24,6 +28,12 @@ export function createFakeServices(): Services {
     audioPlayer: fakeAudioPlayer,
     audioRecorder: fakeAudioRecorder,
     imagePicker: fakeImagePicker,
+    location: fakeLocation,
+    maps: {
+      isSupported: getDeviceSetting('mapSupport'),
+      loadTiles,
+      MapView: FakeMapView,
+    },
     notifications: createFakeNotifications(),
     qrScanner: fakeQrScanner,
     clipboard: {

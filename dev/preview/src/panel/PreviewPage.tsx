@@ -5,6 +5,7 @@ import { ActivityLog } from './ActivityLog';
 import { AudioSection } from './AudioSection';
 import { DeviceEventForm } from './DeviceEventForm';
 import { DeviceSettingSwitch } from './DeviceSettingSwitch';
+import { LocationSection } from './LocationSection';
 import { NotificationSection } from './NotificationSection';
 import { SignInCodeList } from './SignInCodeList';
 import { StoryList } from './StoryList';
@@ -29,6 +30,7 @@ export function PreviewPage(): ReactElement {
         {parameters.controlUrl !== null && <SignInCodeList controlUrl={parameters.controlUrl} />}
         <NotificationSection />
         <AudioSection />
+        <LocationSection />
         <section>
           <h2>Send to the phone</h2>
           <div className="card">

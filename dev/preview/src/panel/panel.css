@@ -33,6 +33,22 @@
   overflow-wrap: anywhere;
 }
 
+.panel .row.wrapping {
+  flex-wrap: wrap;
+  justify-content: start;
+}
+
+.panel .row.position {
+  align-items: end;
+}
+
+.panel .row.position input {
+  box-sizing: border-box;
+  width: 100%;
+  padding-inline: 6px;
+  appearance: textfield;
+}
+
 .panel .note {
   color: var(--secondary-text);
   font-size: 12px;
@@ -89,6 +105,7 @@
 }
 
 .panel [type='text'],
+.panel [type='number'],
 .panel select {
   padding: 6px 10px;
   border: 0;

@@ -14,6 +14,8 @@ import { nativeFileStore } from './files';
 import { nativeHaptics } from './haptics';
 import { nativeImagePicker } from './image-picker';
 import { nativeLinks } from './links';
+import { nativeLocation } from './location';
+import { createNativeMaps } from './maps/maps';
 import { NativeScannerView } from './NativeScannerView';
 import { createNativeNetwork } from './network';
 import { createNotifications } from './notifications/create-notifications';
@@ -40,6 +42,8 @@ export function createNativeServices(): Services {
     haptics: nativeHaptics,
     imagePicker: nativeImagePicker,
     links: nativeLinks,
+    location: nativeLocation,
+    maps: createNativeMaps(),
     notifications: createNotifications(),
     qrScanner: {
       getPermission: getCameraPermission,

@@ -29,6 +29,11 @@ export const LIGHT_COLORS = {
   callBackground: '#0E1015',
   inactiveFill: '#8D93A5',
   toastFill: '#232732',
+  sliderTrack: '#D5D8E2',
+  mapLand: '#F2F1EC',
+  /** A circle on a map: a distance ring, a position's accuracy or a geofence. */
+  mapAreaFill: 'rgba(52, 80, 224, 0.1)',
+  mapAreaStroke: 'rgba(52, 80, 224, 0.4)',
   /** Dark on light in both themes, because many scanners cannot read an inverted code. */
   qrCode: '#12141C',
   qrCodeBackground: '#FFFFFF',
@@ -71,6 +76,10 @@ export const DARK_COLORS: Colors = {
   callBackground: '#0E1015',
   inactiveFill: '#666C80',
   toastFill: '#343949',
+  sliderTrack: '#3A3F4F',
+  mapLand: '#1A1D25',
+  mapAreaFill: 'rgba(61, 88, 232, 0.16)',
+  mapAreaStroke: 'rgba(147, 164, 255, 0.4)',
   qrCode: '#12141C',
   qrCodeBackground: '#FFFFFF',
   pressHighlight: 'rgba(242, 243, 247, 0.08)',

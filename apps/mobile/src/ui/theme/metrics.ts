@@ -20,3 +20,4 @@ export const DURATIONS_MS = {
 };
 
 export const FLOATING_SHADOW = '0 8px 24px rgba(14, 16, 21, 0.22)';
+export const MAP_SHADOW = '0 1px 4px rgba(14, 16, 21, 0.28)';

@@ -1,0 +1,9 @@
+declare module '*.m4a' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.zip' {
+  const assetId: number;
+  export default assetId;
+}

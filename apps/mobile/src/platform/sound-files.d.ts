@@ -1,4 +1,0 @@
-declare module '*.m4a' {
-  const assetId: number;
-  export default assetId;
-}

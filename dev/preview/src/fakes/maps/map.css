@@ -1,0 +1,7 @@
+.map.leaflet-container {
+  position: absolute !important;
+  inset: 0;
+  z-index: 0;
+  background: none;
+  font: inherit;
+}
