@@ -15,6 +15,8 @@ const voiceAttachmentSchema = z.object({
   durationMs: z.int(),
   /** The result of `computeWaveform`. */
   waveform: z.array(z.int()),
+  /** Absent for AAC in M4A. The assistant's replies stay in the format in which they arrive. */
+  format: z.literal('mp3').optional(),
 });
 export type VoiceAttachment = z.infer<typeof voiceAttachmentSchema>;
 
@@ -26,10 +28,13 @@ export function isVoiceAttachment(attachment: Attachment): attachment is VoiceAt
   return 'durationMs' in attachment;
 }
 
-/** An `avatar` is cropped to a small square. Group photos use it too. `voice` takes a WAV file. */
-export const attachmentPurposeSchema = z.enum(['message', 'avatar', 'voice']);
+/**
+ * An `avatar` is cropped to a small square. Group photos use it too. `voice` takes a WAV file, and
+ * so does `speech`, which is a spoken request to the assistant.
+ */
+export const attachmentPurposeSchema = z.enum(['message', 'avatar', 'voice', 'speech']);
 export type AttachmentPurpose = z.infer<typeof attachmentPurposeSchema>;
-export type ImagePurpose = Exclude<AttachmentPurpose, 'voice'>;
+export type ImagePurpose = Exclude<AttachmentPurpose, 'voice' | 'speech'>;
 
 /** A voice attachment has no thumbnail. */
 export const attachmentVariantSchema = z.enum(['full', 'thumbnail']);

@@ -28,7 +28,7 @@ export type Member = z.infer<typeof memberSchema>;
 /** A conversation as one of its members, the caller, sees it. */
 export const conversationSchema = z.object({
   id: idSchema,
-  type: z.enum(['direct', 'group']),
+  type: z.enum(['direct', 'group', 'assistant']),
   title: z.string().nullable(),
   photoId: idSchema.nullable(),
   defaultTtlSeconds: ttlSecondsSchema,

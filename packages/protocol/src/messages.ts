@@ -1,5 +1,6 @@
 import createEmojiPattern from 'emoji-regex';
 import { z } from 'zod';
+import { assistantFailureReasonSchema } from './assistant';
 import { attachmentSchema } from './attachments';
 import { callEndReasonSchema } from './calls';
 import { MAX_MESSAGE_LENGTH } from './limits';
@@ -19,6 +20,12 @@ export const emojiSchema = z.string().regex(SINGLE_EMOJI_PATTERN, 'Expected one 
 
 /** What a system message reports. The message's sender is the user who did it. */
 export const systemEventSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('assistant_failed'),
+    reason: assistantFailureReasonSchema,
+    /** The id of the message that got no reply. */
+    requestId: idSchema,
+  }),
   z.object({ type: z.literal('group_created') }),
   z.object({ type: z.literal('title_changed'), title: z.string() }),
   z.object({ type: z.literal('photo_changed') }),
@@ -48,7 +55,7 @@ export const messageSchema = z.object({
   /** The conversation's counter when the message last changed. */
   revision: counterSchema,
   kind: z.enum(['text', 'image', 'voice', 'system']),
-  /** The text, or an image's caption. */
+  /** The text, an image's caption, or the transcript of the assistant's reply. */
   body: z.string().nullable(),
   attachment: attachmentSchema.nullable(),
   systemEvent: systemEventSchema.nullable(),

@@ -1,9 +1,13 @@
-import { type AttachmentVariant, attachmentVariantSchema } from '@all-one/protocol';
+import { attachmentVariantSchema } from '@all-one/protocol';
 import type { FileStorage } from '../../infrastructure/file-storage';
 
-export type AttachmentFiles = Partial<Record<AttachmentVariant, Buffer>>;
+/** `speech` is a spoken request in the format of speech recognition. It cannot be downloaded. */
+const STORED_VARIANTS = [...attachmentVariantSchema.options, 'speech'] as const;
 
-export function getStorageKey(attachmentId: string, variant: AttachmentVariant): string {
+type StoredVariant = (typeof STORED_VARIANTS)[number];
+export type AttachmentFiles = Partial<Record<StoredVariant, Buffer>>;
+
+export function getStorageKey(attachmentId: string, variant: StoredVariant): string {
   return `${attachmentId}-${variant}`;
 }
 
@@ -12,7 +16,7 @@ export async function writeAttachmentFiles(
   attachmentId: string,
   files: AttachmentFiles,
 ): Promise<void> {
-  for (const variant of attachmentVariantSchema.options) {
+  for (const variant of STORED_VARIANTS) {
     const content = files[variant];
     if (content) await storage.writeFile(getStorageKey(attachmentId, variant), content);
   }
@@ -23,7 +27,7 @@ export async function deleteAttachmentFiles(
   attachmentIds: string[],
 ): Promise<void> {
   for (const attachmentId of attachmentIds) {
-    for (const variant of attachmentVariantSchema.options) {
+    for (const variant of STORED_VARIANTS) {
       await storage.deleteFile(getStorageKey(attachmentId, variant));
     }
   }

@@ -13,10 +13,8 @@ import { getStorageKey } from './attachment-files';
 import {
   createImageAttachment,
   createVoiceAttachment,
-  findAttachmentKind,
+  findContentType,
 } from './attachment-service';
-
-const CONTENT_TYPES = { image: 'image/jpeg', voice: 'audio/mp4' };
 
 /** Later features decide who sees an attachment, so the check is passed in at start-up. */
 export type CanReadAttachment = (attachmentId: string, userId: string) => Promise<boolean>;
@@ -38,8 +36,12 @@ function registerUploadRoute(app: App, context: ServerContext): void {
       },
     },
     ({ caller, body, query: { purpose } }) =>
-      purpose === 'voice'
-        ? createVoiceAttachment(context, caller.userId, { format: 'wav', content: body })
+      purpose === 'voice' || purpose === 'speech'
+        ? createVoiceAttachment(context, caller.userId, {
+            format: 'wav',
+            content: body,
+            isAssistantRequest: purpose === 'speech',
+          })
         : createImageAttachment(context, caller.userId, body, purpose),
   );
 }
@@ -58,15 +60,15 @@ export function registerAttachmentRoutes(
     '/v1/attachments/:attachmentId',
     { schema: { params: attachmentParamsSchema, querystring: downloadQuerySchema } },
     async ({ caller, params: { attachmentId }, query }, reply) => {
-      const kind =
+      const contentType =
         (await canReadAttachment(attachmentId, caller.userId)) &&
-        (await findAttachmentKind(context.database, attachmentId));
+        (await findContentType(context.database, attachmentId));
       const content =
-        kind && (await context.storage.readFile(getStorageKey(attachmentId, query.variant)));
-      if (!kind || !content) {
+        contentType && (await context.storage.readFile(getStorageKey(attachmentId, query.variant)));
+      if (!contentType || !content) {
         throw new ApiError('not_found', `attachmentId=${attachmentId} was not found`);
       }
-      return reply.type(CONTENT_TYPES[kind]).send(content);
+      return reply.type(contentType).send(content);
     },
   );
 }

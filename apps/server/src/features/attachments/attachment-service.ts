@@ -14,15 +14,18 @@ import type { ServerContext } from '../../infrastructure/server-context';
 import { type AttachmentFiles, writeAttachmentFiles } from './attachment-files';
 import { releaseAttachments } from './attachment-references';
 import { processImage } from './process-image';
-import type { VoiceSource } from './voice/encode-voice';
+import type { AudioSummary } from './voice/pcm-audio';
 import { processVoice } from './voice/process-voice';
+import type { VoiceSource } from './voice/voice-source';
 
 export const UNUSED_UPLOAD_TTL_MS = HOUR_MS;
+
+const CONTENT_TYPES = { image: 'image/jpeg', voice: 'audio/mp4', mp3: 'audio/mpeg' };
 
 /** A row of `attachments` in its wire format: without the columns of the other kind. */
 export const ATTACHMENT_JSON = sql<Attachment>`json_strip_nulls(json_build_object(
   'id', attachments.id, 'width', width, 'height', height, 'thumbhash', thumbhash,
-  'durationMs', duration_ms, 'waveform', waveform
+  'durationMs', duration_ms, 'waveform', waveform, 'format', format
 ))`.as('attachment');
 
 async function storeAttachment(
@@ -60,9 +63,20 @@ export async function createVoiceAttachment(
   ownerId: string,
   source: VoiceSource,
 ): Promise<Attachment> {
-  const { content, ...properties } = await processVoice(source);
-  const files = { full: Buffer.from(content) };
+  const { content, speech, ...properties } = await processVoice(source);
+  const files = { full: Buffer.from(content), speech: speech && Buffer.from(speech) };
   return storeAttachment(context, { ...properties, kind: 'voice', ownerId }, files);
+}
+
+/** Stores audio from a trusted source unchanged: phones play MP3, and encoding takes time. */
+export function createMp3Attachment(
+  context: ServerContext,
+  ownerId: string,
+  content: Buffer,
+  summary: AudioSummary,
+): Promise<Attachment> {
+  const values = { ...summary, kind: 'voice', format: 'mp3', ownerId } as const;
+  return storeAttachment(context, values, { full: content });
 }
 
 /** The access check for using an attachment: only its uploader may attach it to something. */
@@ -84,12 +98,16 @@ export async function getAttachmentForOwner(
   throw new ApiError('attachment_not_found', message);
 }
 
-export async function findAttachmentKind(
+export async function findContentType(
   database: Database,
   attachmentId: string,
-): Promise<AttachmentKind | undefined> {
-  const query = database.selectFrom('attachments').select('kind').where('id', '=', attachmentId);
-  return (await query.executeTakeFirst())?.kind;
+): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('attachments')
+    .select(['kind', 'format'])
+    .where('id', '=', attachmentId)
+    .executeTakeFirst();
+  return row && CONTENT_TYPES[row.format ?? row.kind];
 }
 
 export function deleteUnusedUpload(database: Database, attachmentId: string): Promise<void> {

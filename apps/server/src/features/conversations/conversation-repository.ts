@@ -1,10 +1,15 @@
-import type { Conversation } from '@all-one/protocol';
+import { ASSISTANT_PROFILE, type Conversation, type Member } from '@all-one/protocol';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database, Transaction } from '../../infrastructure/database/database';
 import { releaseAttachments } from '../attachments/attachment-references';
 import { createConversationNotFoundError } from '../memberships/membership-access';
 import { PROFILE_COLUMNS } from '../users/user-repository';
+
+/** The assistant has no account, so it has no row in `memberships`. */
+function createAssistantMember(lastReadSequence: number): Member {
+  return { ...ASSISTANT_PROFILE, role: 'member', joinedSequence: 0, lastReadSequence };
+}
 
 /** Returns the conversations of `viewerId` as that user sees them, or only `conversationId`. */
 export async function listConversations(
@@ -21,6 +26,7 @@ export async function listConversations(
     .innerJoin('conversations', 'conversations.id', 'viewer.conversationId')
     .select(['id', 'type', 'title', 'photoId', 'defaultTtlSeconds', 'revision', 'createdAt'])
     .select(['inviterId', 'isAccepted', 'isMuted', 'isPinned', 'historyStartSequence'])
+    .select('assistantReadSequence')
     .select((builder) => [
       jsonArrayFrom(
         builder
@@ -46,7 +52,14 @@ export async function listConversations(
   const rows = await (
     conversationId ? query.where('conversations.id', '=', conversationId) : query
   ).execute();
-  return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+  return rows.map(({ assistantReadSequence, members, ...row }) => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    members:
+      row.type === 'assistant'
+        ? [...members, createAssistantMember(assistantReadSequence ?? 0)]
+        : members,
+  }));
 }
 
 export async function getConversation(

@@ -56,7 +56,7 @@ export function registerConversationRoutes(app: App, context: ServerContext): vo
     '/v1/conversations/:conversationId/messages',
     { schema: { params: conversationParamsSchema } },
     async ({ caller, params }, reply) => {
-      await clearHistory(database, params.conversationId, caller.userId);
+      await clearHistory(context, params.conversationId, caller.userId);
       return reply.code(204).send();
     },
   );

@@ -10,7 +10,10 @@ import type { Tables } from '../../infrastructure/database/tables';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { getAttachmentForOwner } from '../attachments/attachment-service';
 import { saveContact } from '../contacts/contact-repository';
-import { publishConversationChange } from '../memberships/membership-repository';
+import {
+  publishConversationChange,
+  updateMembershipRow,
+} from '../memberships/membership-repository';
 import { addSystemMessage } from '../messages/system-messages';
 import { getCurrentUser } from '../users/user-repository';
 import { insertMembers, type NewMember, prepareInvitees } from './invitees';
@@ -94,6 +97,24 @@ async function createGroup(
     );
   });
   return id;
+}
+
+/** Creates the pinned conversation of `userId` with the assistant, and returns its id. */
+export async function createAssistantConversation(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): Promise<string> {
+  const row = await transaction
+    .insertInto('conversations')
+    .values({ type: 'assistant', createdAt: now })
+    .returning(['id as conversationId', 'revision'])
+    .executeTakeFirstOrThrow();
+  const creator = { ...row, userId };
+  await insertMembers(transaction, creator, [{ userId, role: 'member', isAccepted: true }]);
+  await updateMembershipRow(transaction, creator, { isPinned: true });
+  await publishConversationChange(transaction, row.conversationId);
+  return row.conversationId;
 }
 
 /** Returns the conversation's id. Two users have at most one direct conversation. */

@@ -1,14 +1,19 @@
 import type { SystemEvent, UpdateConversationRequest } from '@all-one/protocol';
-import type { Database } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { releaseAttachments } from '../attachments/attachment-references';
 import { getAttachmentForOwner } from '../attachments/attachment-service';
-import { assertGroupOwner, type Membership, runAsMember } from '../memberships/membership-access';
+import {
+  assertGroupOwner,
+  assertNotAssistantConversation,
+  type Membership,
+  runAsMember,
+} from '../memberships/membership-access';
 import {
   isPeerUnreachable,
   publishConversationChange,
   updateMembershipRow,
 } from '../memberships/membership-repository';
+import { expireAllMessages } from '../messages/message-expiry';
 import { addSystemMessage } from '../messages/system-messages';
 
 /** Returns one event for each field of `changes` that differs from its current value. */
@@ -31,6 +36,7 @@ export function updateConversation(
   changes: UpdateConversationRequest,
 ): Promise<void> {
   return runAsMember(database, conversationId, userId, async (transaction, membership) => {
+    assertNotAssistantConversation(membership);
     if ('title' in changes || 'photoId' in changes) assertGroupOwner(membership);
     if (changes.photoId) await getAttachmentForOwner(transaction, changes.photoId, userId);
     const events = listSystemEvents(membership, changes);
@@ -49,7 +55,7 @@ export function updateConversation(
 
 /** Hides all existing messages from this member. The other members keep them. */
 export function clearHistory(
-  database: Database,
+  { clock, database }: ServerContext,
   conversationId: string,
   userId: string,
 ): Promise<void> {
@@ -57,6 +63,10 @@ export function clearHistory(
     await updateMembershipRow(transaction, membership, {
       historyStartSequence: membership.revision,
     });
+    // Nobody else has a copy of the assistant's conversation.
+    if (membership.type === 'assistant') {
+      await expireAllMessages(transaction, conversationId, clock.now());
+    }
     await publishConversationChange(transaction, conversationId, [userId]);
   });
 }

@@ -13,7 +13,11 @@ import { publishEvents } from '../../infrastructure/events/publish-event';
 import type { ServerContext } from '../../infrastructure/server-context';
 import type { SocketConnection } from '../../infrastructure/socket/socket-connection';
 import { releaseAttachments } from '../attachments/attachment-references';
-import { type Membership, runAsMember } from '../memberships/membership-access';
+import {
+  assertNotAssistantConversation,
+  type Membership,
+  runAsMember,
+} from '../memberships/membership-access';
 import { isPeerUnreachable, listMemberIds } from '../memberships/membership-repository';
 import { queueDevicePushes } from '../push/push-queue';
 import { getMessageForMember } from './message-access';
@@ -115,6 +119,7 @@ export function changeMessage(
 ): Promise<Message> {
   const { conversationId, messageId } = command;
   return runAsMember(database, conversationId, userId, async (transaction, membership) => {
+    if (command.type !== 'message.delete') assertNotAssistantConversation(membership);
     const now = clock.now();
     const message = await getMessageForMember(transaction, membership, messageId, now);
     const changes = getChanges(message, userId, command, now);

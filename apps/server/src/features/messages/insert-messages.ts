@@ -1,5 +1,6 @@
 import type { Message } from '@all-one/protocol';
 import { type RawBuilder, sql } from 'kysely';
+import type { Transaction } from '../../infrastructure/database/database';
 import { EVENT_CHANNEL, type ServerEvent } from '../../infrastructure/events/publish-event';
 import { buildBlockCondition } from '../contacts/block-service';
 import { buildMessageAudience, type MessageAudience } from '../push/message-audience';
@@ -32,6 +33,13 @@ export interface InsertedMessage {
   audience: MessageAudience;
 }
 
+interface InsertOptions {
+  deliveredByProcessId?: string;
+  /** Which messages may be written. The default is `IS_MEMBER_MESSAGE`. */
+  accessCondition?: RawBuilder<unknown>;
+}
+
+const IS_MEMBER_MESSAGE = sql`sender_id = ANY (member_ids) AND type <> 'assistant'`;
 const IS_BLOCKED_PAIR = buildBlockCondition(sql`member_ids[1]`, sql`member_ids[2]`);
 const AUDIENCE = buildMessageAudience({
   conversationId: sql`written.conversation_id`,
@@ -64,12 +72,12 @@ function createInputRow(message: NewMessage, index: number): object {
 /**
  * Builds the one statement that creates messages. It locks their conversations, assigns sequences,
  * inserts the rows, queues their pushes and publishes the event. It returns no row for a message
- * whose sender is not a member or whose id is in use, so one refusal does not fail the batch.
+ * that fails `accessCondition` or whose id is in use, so one refusal does not fail the batch.
  */
 export function buildInsertStatement(
   messages: NewMessage[],
   now: Date,
-  deliveredByProcessId?: string,
+  { deliveredByProcessId, accessCondition = IS_MEMBER_MESSAGE }: InsertOptions = {},
 ): RawBuilder<InsertedMessage> {
   const conversationIds = messages.map((message) => message.conversationId);
   const messageIds = messages.map((message) => message.id);
@@ -97,7 +105,7 @@ export function buildInsertStatement(
         revision + row_number() OVER (PARTITION BY conversation_id ORDER BY index)::integer AS sequence
       FROM locked
       -- Unlike NOT EXISTS, a scalar subquery is never planned as a scan of the whole table per batch.
-      WHERE sender_id = ANY (member_ids)
+      WHERE ${accessCondition}
         AND (SELECT id FROM messages WHERE id = locked.id) IS NULL
         AND (SELECT id FROM retired_message_ids WHERE id = locked.id) IS NULL
     ), inserted AS (
@@ -124,4 +132,15 @@ export function buildInsertStatement(
     -- PostgreSQL runs a SELECT in a WITH clause only if the statement reads it.
     FROM written, (SELECT count(*) FROM queued) AS jobs,
       pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`;
+}
+
+/** The only way to write to a conversation of type `assistant`. The caller checks access. */
+export async function insertAssistantMessages(
+  transaction: Transaction,
+  messages: NewMessage[],
+  now: Date,
+): Promise<InsertedMessage[]> {
+  const options = { accessCondition: sql`type = 'assistant'` };
+  const { rows } = await buildInsertStatement(messages, now, options).execute(transaction);
+  return rows;
 }

@@ -1,5 +1,9 @@
 import { SECOND_MS } from '@all-one/protocol';
-import { type Database, matchAnyId } from '../../infrastructure/database/database';
+import {
+  type Database,
+  matchAnyId,
+  type Transaction,
+} from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { releaseAttachments } from '../attachments/attachment-references';
 import { retireMessageIds } from './retired-message-ids';
@@ -39,4 +43,17 @@ export async function deleteExpiredMessages({ clock, database }: ServerContext):
   do {
     deletedCount = await deleteExpiredBatch(database, clock.now());
   } while (deletedCount === EXPIRY_BATCH_SIZE);
+}
+
+/** Hands all messages of a locked conversation to `deleteExpiredMessages`. */
+export async function expireAllMessages(
+  transaction: Transaction,
+  conversationId: string,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('messages')
+    .set({ expiresAt: now })
+    .where('conversationId', '=', conversationId)
+    .execute();
 }

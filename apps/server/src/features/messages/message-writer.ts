@@ -57,8 +57,9 @@ export class MessageWriter {
   constructor(private readonly context: ServerContext) {}
 
   /**
-   * Resolves after the commit. Null means that the sender is not a member or the id is in use.
-   * Concurrent writes have no defined order, so a socket waits for each before its next.
+   * Resolves after the commit. Null means that the sender is not a member, the id is in use, or the
+   * conversation is the assistant's. Concurrent writes have no defined order, so a socket waits for
+   * each before its next.
    */
   writeMessage(message: NewMessage): Promise<WriteResult> {
     return this.queue.addItem(message);
@@ -81,7 +82,8 @@ export class MessageWriter {
   private async insertMessages(messages: NewMessage[]): Promise<WriteResult[]> {
     const { clock, database, pool, processId } = this.context;
     const now = clock.now();
-    const statement = buildInsertStatement(messages, now, processId).compile(database);
+    const options = { deliveredByProcessId: processId };
+    const statement = buildInsertStatement(messages, now, options).compile(database);
     // A named statement is planned once per connection, which Kysely cannot request.
     const { rows } = await pool.query<InsertedMessage>({
       name: 'insert_messages',

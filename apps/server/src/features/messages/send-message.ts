@@ -10,6 +10,9 @@ import { convertMessageRow, selectMessages } from './message-rows';
 import type { MessageWriter } from './message-writer';
 import { isMessageIdRetired } from './retired-message-ids';
 
+/** The assistant is a later feature, so this is passed in. */
+type SubmitAssistantRequest = (context: ServerContext, message: NewMessage) => Promise<Message>;
+
 /** Returns the message that an earlier attempt stored. Throws if the sender may not have it. */
 async function findEarlierAttempt(
   { clock, database }: ServerContext,
@@ -28,20 +31,15 @@ async function findEarlierAttempt(
   return row ? convertMessageRow(row) : null;
 }
 
-/** Stores a message and delivers it to this process's sockets. Sending it again changes nothing. */
-export async function sendMessage(
+/** Returns null if `writer` refuses a member's new message. */
+async function writeAndDeliverMessage(
   context: ServerContext,
   writer: MessageWriter,
   newMessage: NewMessage,
   sourceConnectionId?: string,
-): Promise<Message> {
+): Promise<Message | null> {
   const written = await writer.writeMessage(newMessage);
-  if (!written) {
-    const earlierMessage = await findEarlierAttempt(context, newMessage);
-    if (earlierMessage) return earlierMessage;
-    // The sender became a member only after the write was refused.
-    throw createConversationNotFoundError(newMessage.conversationId);
-  }
+  if (!written) return findEarlierAttempt(context, newMessage);
 
   const { message, recipientIds, isSenderAccepted, audience } = written;
   context.connections.sendFrame(
@@ -59,11 +57,23 @@ export async function sendMessage(
   return message;
 }
 
+/** Stores a message and delivers it to this process's sockets. Sending it again changes nothing. */
+export async function sendMessage(
+  context: ServerContext,
+  writer: MessageWriter,
+  newMessage: NewMessage,
+): Promise<Message> {
+  const message = await writeAndDeliverMessage(context, writer, newMessage);
+  if (!message) throw createConversationNotFoundError(newMessage.conversationId);
+  return message;
+}
+
 export async function executeSendCommand(
   context: ServerContext,
   writer: MessageWriter,
   { id: connectionId, userId: senderId }: SocketConnection,
   command: SendCommand | ForwardCommand,
+  submitAssistantRequest: SubmitAssistantRequest,
 ): Promise<Message> {
   let newMessage: NewMessage;
   try {
@@ -77,5 +87,7 @@ export async function executeSendCommand(
     if (earlierMessage) return earlierMessage;
     throw error;
   }
-  return sendMessage(context, writer, newMessage, connectionId);
+  // The writer refuses a request to the assistant, so no other send has to look up its conversation.
+  const message = await writeAndDeliverMessage(context, writer, newMessage, connectionId);
+  return message ?? submitAssistantRequest(context, newMessage);
 }

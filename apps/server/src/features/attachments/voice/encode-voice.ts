@@ -1,22 +1,21 @@
-import { computePeaks, computeWaveform, type RecordedPacket, SECOND_MS } from '@all-one/protocol';
+import { computePeaks } from '@all-one/protocol';
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
 import { AudioSample, AudioSampleSource, BufferTarget, Mp4OutputFormat, Output } from 'mediabunny';
 import { decodeOpus } from './decode-opus';
 import { decodeWav } from './decode-wav';
-import type { PcmAudio } from './pcm-audio';
+import { encodeSpeech } from './encode-speech';
+import { type AudioSummary, type PcmAudio, summarizeAudio } from './pcm-audio';
+import { getMaxDurationMs, isAssistantRequest, type VoiceSource } from './voice-source';
 
 const BITS_PER_SECOND = 48_000;
 const TARGET_PEAK = 0.8;
 /** Limits how much the noise of a silent recording is amplified. */
 const MAX_GAIN = 4;
 
-export type VoiceSource =
-  { format: 'opus'; packets: RecordedPacket[] } | { format: 'wav'; content: Uint8Array };
-
-export interface EncodedVoice {
+export interface EncodedVoice extends AudioSummary {
   content: ArrayBuffer;
-  durationMs: number;
-  waveform: number[];
+  /** Present for a request to the assistant. */
+  speech: ArrayBuffer | undefined;
 }
 
 registerAacEncoder();
@@ -52,11 +51,14 @@ async function encodeM4a({ samples, sampleRateHz }: PcmAudio): Promise<ArrayBuff
 /** The worker thread's task. Returns null if `source` is not valid audio. */
 export async function encodeVoice(source: VoiceSource): Promise<EncodedVoice | null> {
   const audio =
-    source.format === 'opus' ? await decodeOpus(source.packets) : await decodeWav(source.content);
+    source.format === 'opus'
+      ? await decodeOpus(source.packets)
+      : await decodeWav(source.content, getMaxDurationMs(source));
   if (!audio) return null;
+  const normalizedAudio = normalizeVolume(audio);
   return {
-    content: await encodeM4a(normalizeVolume(audio)),
-    durationMs: Math.round((audio.samples.length / audio.sampleRateHz) * SECOND_MS),
-    waveform: computeWaveform(audio.samples),
+    ...summarizeAudio(audio),
+    content: await encodeM4a(normalizedAudio),
+    speech: isAssistantRequest(source) ? await encodeSpeech(normalizedAudio) : undefined,
   };
 }

@@ -1,22 +1,18 @@
-import { ApiError, MAX_TRANSMISSION_DURATION_MS, MINUTE_MS } from '@all-one/protocol';
-import { Piscina } from 'piscina';
-import type { EncodedVoice, VoiceSource } from './encode-voice';
+import { ApiError } from '@all-one/protocol';
+import { createWorkerPool } from '../../../infrastructure/worker-pool';
+import type { EncodedVoice } from './encode-voice';
+import { getMaxDurationMs, type VoiceSource } from './voice-source';
 
-// Idle threads do not keep the process alive, so the pool needs no shutdown.
-const workerPool = new Piscina<VoiceSource, EncodedVoice | null>({
-  filename: new URL('./voice-worker.js', import.meta.url).href,
-  name: 'encodeVoice',
-  minThreads: 0,
-  maxThreads: 2,
-  idleTimeout: 10 * MINUTE_MS,
-});
+const workerPool = createWorkerPool<VoiceSource, EncodedVoice | null>(
+  new URL('./voice-worker.js', import.meta.url),
+);
 
 /** Encodes audio as AAC in M4A, in a worker thread. */
 export async function processVoice(source: VoiceSource): Promise<EncodedVoice> {
-  const encodedVoice = await workerPool.run(source);
+  const encodedVoice = await workerPool.run(source, { name: 'encodeVoice' });
   if (encodedVoice) return encodedVoice;
   throw new ApiError(
     'invalid_audio',
-    `Expected intact audio with format=${source.format} of at most ${MAX_TRANSMISSION_DURATION_MS} ms`,
+    `Expected intact audio with format=${source.format} of at most ${getMaxDurationMs(source)} ms`,
   );
 }
