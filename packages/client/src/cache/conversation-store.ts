@@ -32,6 +32,12 @@ export async function findCachedConversation(
   return { ...localState, conversation: JSON.parse(json) as Conversation };
 }
 
+export async function isAssistantConversation(sql: Sql, conversationId: string): Promise<boolean> {
+  const rows = await sql`
+    SELECT 1 FROM conversations WHERE id = ${conversationId} AND json ->> 'type' = 'assistant'`;
+  return rows.length > 0;
+}
+
 export async function listConversations(sql: Sql): Promise<Conversation[]> {
   const rows = await sql<{ json: string }>`SELECT json FROM conversations`;
   return rows.map((row) => JSON.parse(row.json) as Conversation);

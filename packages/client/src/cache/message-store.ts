@@ -102,6 +102,11 @@ export async function findSequenceAfter(
   return row?.sequence ?? null;
 }
 
+/** Returns the sequence of the newest cached message, or 0. */
+export async function getLastSequence(sql: Sql, conversationId: string): Promise<number> {
+  return (await findSequenceBefore(sql, conversationId, Number.MAX_SAFE_INTEGER, 1)) ?? 0;
+}
+
 export async function findLowestRevisionBefore(
   sql: Sql,
   conversationId: string,

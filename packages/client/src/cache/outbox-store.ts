@@ -4,6 +4,7 @@ import type {
   ForwardCommand,
   ReactCommand,
   SendCommand,
+  VoiceAttachment,
 } from '@all-one/protocol';
 import type { FailureCode } from '../errors';
 import type { Sql } from './cache';
@@ -24,6 +25,7 @@ export interface MessageVoice {
   attachmentId: string | null;
   durationMs: number;
   waveform: number[];
+  format?: VoiceAttachment['format'];
   /** True for a transmission that the media server has yet to upload. This device has no copy. */
   isOnMediaServer: boolean;
 }
@@ -122,8 +124,8 @@ export async function failOverdueMessages(
   sql: Sql,
   conversationId: string,
   cutoff: string,
+  code: FailureCode,
 ): Promise<boolean> {
-  const code: FailureCode = 'send_timeout';
   const rows = await sql<{ id: number }>`
     UPDATE outbox SET failure_code = ${code}
     WHERE conversation_id = ${conversationId} AND queued_at <= ${cutoff}

@@ -36,16 +36,20 @@ function selectSummaryRows(sql: Sql, now: string): Promise<SummaryRow[]> {
       ORDER BY sequence DESC LIMIT 1
     ) AS lastMessageJson
     FROM conversations
-    WHERE last_message_at IS NOT NULL OR draft <> '' OR json ->> 'type' = 'group'
+    WHERE last_message_at IS NOT NULL OR draft <> '' OR json ->> 'type' <> 'direct'
       OR id IN (SELECT conversation_id FROM outbox WHERE content_json IS NOT NULL)`;
 }
 
+function getPinRank({ type, isPinned }: Conversation): number {
+  return type === 'assistant' ? 2 : Number(isPinned);
+}
+
 function compareSummaries(first: ConversationSummary, second: ConversationSummary): number {
-  const pinOrder = Number(second.conversation.isPinned) - Number(first.conversation.isPinned);
+  const pinOrder = getPinRank(second.conversation) - getPinRank(first.conversation);
   return pinOrder || Date.parse(second.lastActivityAt) - Date.parse(first.lastActivityAt);
 }
 
-/** Returns the chat list: pinned first, then newest first, without requests from blocked users. */
+/** Returns the chat list without requests from blocked users: assistant, pinned, then newest. */
 export function listConversationSummaries({
   cache,
   serverClock,

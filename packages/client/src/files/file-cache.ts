@@ -11,6 +11,7 @@ import {
   getVoiceDownloadLocation,
   getVoiceUploadId,
   listDownloadNames,
+  type VoiceFormat,
 } from './file-locations';
 import { listReferencedAttachmentIds, listReferencedUploadIds } from './file-references';
 
@@ -32,15 +33,15 @@ export class FileCache {
     return this.loadFileOnce(location, `/v1/attachments/${attachmentId}?variant=${variant}`);
   }
 
-  getVoiceAttachmentUri(attachmentId: string): Promise<string> {
-    const location = getVoiceDownloadLocation(attachmentId);
+  getVoiceAttachmentUri(attachmentId: string, format?: VoiceFormat): Promise<string> {
+    const location = getVoiceDownloadLocation(attachmentId, format);
     return this.loadFileOnce(location, `/v1/attachments/${attachmentId}`);
   }
 
   /** Returns the local URI of the audio of a sent or unsent voice message. */
   getVoiceUri({ id, voice }: LocalMessage): Promise<string> {
     return voice?.attachmentId
-      ? this.getVoiceAttachmentUri(voice.attachmentId)
+      ? this.getVoiceAttachmentUri(voice.attachmentId, voice.format)
       : this.getUploadUri(getVoiceUploadId(id));
   }
 

@@ -46,8 +46,11 @@ function convertAttachment(attachment: Attachment | null): Pick<LocalMessage, 'i
   if (!attachment) return { image: null, voice: null };
   const attachmentId = attachment.id;
   if (isVoiceAttachment(attachment)) {
-    const { durationMs, waveform } = attachment;
-    return { image: null, voice: { attachmentId, durationMs, waveform, isOnMediaServer: false } };
+    const { durationMs, waveform, format } = attachment;
+    return {
+      image: null,
+      voice: { attachmentId, durationMs, waveform, format, isOnMediaServer: false },
+    };
   }
   const { width, height, thumbhash } = attachment;
   return { image: { attachmentId, width, height, thumbhash }, voice: null };

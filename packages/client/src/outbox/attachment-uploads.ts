@@ -1,4 +1,4 @@
-import { ApiError, type AttachmentKind } from '@all-one/protocol';
+import { ApiError, type AttachmentPurpose } from '@all-one/protocol';
 import { getUploadLocation, getVoiceUploadId } from '../files/file-locations';
 import { uploadAttachment } from '../files/upload-attachment';
 import type { SessionContext } from '../session-context';
@@ -20,20 +20,20 @@ export class AttachmentUploads {
   }
 
   /** Returns the id of the new attachment. */
-  async uploadMessageFile(messageId: string, kind: AttachmentKind): Promise<string> {
+  async uploadMessageFile(messageId: string, purpose: AttachmentPurpose): Promise<string> {
     const { events, platform } = this.context;
-    const isVoice = kind === 'voice';
+    const isVoice = purpose === 'voice' || purpose === 'speech';
     const location = getUploadLocation(isVoice ? getVoiceUploadId(messageId) : messageId);
     if (!(await platform.files.findFileUri(location))) {
       const code = isVoice ? 'invalid_audio' : 'invalid_image';
-      throw new ApiError(code, `The ${kind} file of messageId=${messageId} is missing`);
+      throw new ApiError(code, `The file of messageId=${messageId} is missing`);
     }
 
     const upload = { controller: new AbortController(), progress: 0 };
     this.uploads.set(messageId, upload);
     try {
       const attachment = await uploadAttachment(this.context, location, {
-        purpose: isVoice ? 'voice' : 'message',
+        purpose,
         controller: upload.controller,
         onProgress(fraction) {
           upload.progress = fraction;

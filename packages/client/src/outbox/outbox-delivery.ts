@@ -1,4 +1,5 @@
-import { ApiError, type AttachmentKind, type ErrorCode } from '@all-one/protocol';
+import { ApiError, type AttachmentPurpose, type ErrorCode } from '@all-one/protocol';
+import { isAssistantConversation } from '../cache/conversation-store';
 import {
   deleteOutboxEntry,
   markEntryAttempted,
@@ -37,12 +38,19 @@ export class OutboxDelivery {
     this.context.events.emit('conversationChanged', { conversationId: command.conversationId });
   }
 
-  private async uploadFile({ id, command, content }: OutboxEntry): Promise<void> {
-    const kind: AttachmentKind = content?.voice ? 'voice' : 'image';
-    const attachmentId = await this.uploads.uploadMessageFile(command.messageId, kind);
+  private async getUploadPurpose({ command, content }: OutboxEntry): Promise<AttachmentPurpose> {
+    if (!content?.voice) return 'message';
+    const { sql } = this.context.cache;
+    return (await isAssistantConversation(sql, command.conversationId)) ? 'speech' : 'voice';
+  }
+
+  private async uploadFile(entry: OutboxEntry): Promise<void> {
+    const { id, command } = entry;
+    const purpose = await this.getUploadPurpose(entry);
+    const attachmentId = await this.uploads.uploadMessageFile(command.messageId, purpose);
     await setEntryAttachmentId(this.context.cache.sql, id, attachmentId);
     // With the thumbnail cached, the bubble keeps its picture when the local file is deleted.
-    if (kind === 'image') await this.files.getAttachmentUri(attachmentId, 'thumbnail');
+    if (purpose === 'message') await this.files.getAttachmentUri(attachmentId, 'thumbnail');
   }
 
   private async sendCommand({ id, command }: OutboxEntry): Promise<void> {

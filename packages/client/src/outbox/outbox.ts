@@ -1,5 +1,6 @@
 import { type CancelTimer, coalesceRuns, getBackoffDelayMs } from '@all-one/common';
-import { ApiError, DAY_MS } from '@all-one/protocol';
+import { ApiError, ASSISTANT_SEND_TIMEOUT_MS, DAY_MS } from '@all-one/protocol';
+import { isAssistantConversation } from '../cache/conversation-store';
 import {
   clearFailure,
   deleteEntriesOfMessage,
@@ -8,6 +9,7 @@ import {
   insertOutboxEntry,
   listOutboxEntries,
   type OutboxCommand,
+  type OutboxEntry,
   type PendingContent,
 } from '../cache/outbox-store';
 import { runInBackground, type SessionContext } from '../session-context';
@@ -80,15 +82,13 @@ export class Outbox {
   }
 
   private readonly sendEntries = coalesceRuns(async (conversationId: string) => {
-    const { sql } = this.context.cache;
     this.retries.get(conversationId)?.cancelTimer();
     try {
-      await this.failOverdueMessages(conversationId);
-      let entry = await findNextOutboxEntry(sql, conversationId);
+      let entry = await this.findNextEntry(conversationId);
       while (entry) {
         await this.delivery.processEntry(entry);
         this.retries.delete(conversationId);
-        entry = await findNextOutboxEntry(sql, conversationId);
+        entry = await this.findNextEntry(conversationId);
       }
     } catch (error) {
       this.scheduleRetry(
@@ -99,10 +99,19 @@ export class Outbox {
     }
   });
 
+  /** A message can become overdue during an upload, so this checks before every step. */
+  private async findNextEntry(conversationId: string): Promise<OutboxEntry | null> {
+    await this.failOverdueMessages(conversationId);
+    return findNextOutboxEntry(this.context.cache.sql, conversationId);
+  }
+
   private async failOverdueMessages(conversationId: string): Promise<void> {
     const { cache, events, serverClock } = this.context;
-    const cutoff = new Date(serverClock.now() - SEND_TIMEOUT_MS).toISOString();
-    if (await failOverdueMessages(cache.sql, conversationId, cutoff)) {
+    const isAssistant = await isAssistantConversation(cache.sql, conversationId);
+    const timeoutMs = isAssistant ? ASSISTANT_SEND_TIMEOUT_MS : SEND_TIMEOUT_MS;
+    const code = isAssistant ? 'assistant_send_timeout' : 'send_timeout';
+    const cutoff = new Date(serverClock.now() - timeoutMs).toISOString();
+    if (await failOverdueMessages(cache.sql, conversationId, cutoff, code)) {
       events.emit('conversationChanged', { conversationId });
     }
   }
