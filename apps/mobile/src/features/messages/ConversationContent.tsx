@@ -3,6 +3,7 @@ import { BlurTargetView } from 'expo-blur';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { useSession } from '../../session/use-session';
+import { AssistantThread } from '../assistant/thread/AssistantThread';
 import { JoinCallBar } from '../calls/conversation/JoinCallBar';
 import { useCallConversation } from '../calls/use-start-call';
 import { useSendRestriction } from '../conversations/use-send-restriction';
@@ -33,7 +34,8 @@ export function ConversationContent({
   const { serverClock, userId } = useSession();
   const blurTargetRef = useRef<View>(null);
   const restriction = useSendRestriction(conversation);
-  const canSend = restriction === null;
+  const isAssistant = conversation.type === 'assistant';
+  const canSend = restriction === null && !isAssistant;
   const callConversation = useCallConversation();
   const [composerTarget, setComposerTarget] = useState<ComposerTarget | null>(null);
   const { viewProps, scrollToMessage } = useTimeline(conversation, anchorMessageId);
@@ -69,13 +71,17 @@ export function ConversationContent({
   return (
     <MessageContext value={context}>
       <BlurTargetView ref={blurTargetRef} style={StyleSheet.absoluteFill}>
-        <ComposerLayout footer={footer}>
-          <ConversationHeader conversation={conversation} />
-          <JoinCallBar conversation={conversation} />
-          <ListeningArea conversation={conversation}>
-            <TimelineView {...viewProps} />
-          </ListeningArea>
-        </ComposerLayout>
+        {isAssistant ? (
+          <AssistantThread timeline={viewProps} />
+        ) : (
+          <ComposerLayout footer={footer}>
+            <ConversationHeader conversation={conversation} />
+            <JoinCallBar conversation={conversation} />
+            <ListeningArea conversation={conversation}>
+              <TimelineView {...viewProps} />
+            </ListeningArea>
+          </ComposerLayout>
+        )}
       </BlurTargetView>
       {selection && (
         <MessageOverlays

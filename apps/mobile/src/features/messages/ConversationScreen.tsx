@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../app/navigation/routes';
+import { useCloseOnDisconnect } from '../assistant/thread/use-close-on-disconnect';
 import { useConversation } from '../conversations/use-conversation';
 import { useOpenConversationList } from '../conversations/use-open-conversation';
 import { ConversationContent } from './ConversationContent';
@@ -12,6 +13,7 @@ export function ConversationScreen({
   const { conversationId, messageId } = route.params;
   const { data: conversation, isLoading, hasFailed, retryQuery } = useConversation(conversationId);
   const openConversationList = useOpenConversationList();
+  useCloseOnDisconnect(conversation);
   if (conversation) {
     return (
       <ConversationContent

@@ -45,7 +45,10 @@ export function ExampleImage({ message }: MessageProps): ReactElement {
   return <MessageImage message={message} uri={EXAMPLE_PHOTO_URI} />;
 }
 
-function createContext({ image, playback = null }: ExampleConversationProps): MessageContextValue {
+export function createExampleContext({
+  image,
+  playback = null,
+}: ExampleConversationProps): MessageContextValue {
   return {
     currentUserId: ALEX.id,
     canSend: true,
@@ -78,6 +81,27 @@ function createContext({ image, playback = null }: ExampleConversationProps): Me
   };
 }
 
+export function createExampleTimeline(
+  source: Partial<TimelineSource> & Pick<TimelineSource, 'conversation'>,
+): Omit<TimelineViewProps, 'listRef'> {
+  return {
+    conversation: source.conversation,
+    currentUserId: ALEX.id,
+    items: createTimelineItems(source),
+    initialPosition: { version: 0, itemKey: UNREAD_DIVIDER_KEY },
+    highlightedId: null,
+    isLoading: false,
+    hasOlder: source.hasOlder ?? false,
+    hasNewer: false,
+    unreadCount: 0,
+    historyFailureCode: null,
+    onLoadOlder: ignoreEvent,
+    onLoadNewer: ignoreEvent,
+    onScrollToNewest: ignoreEvent,
+    onViewportChange: ignoreEvent,
+  };
+}
+
 /** The views of the conversation screen, put together without a session. */
 export function ExampleConversation(props: ExampleConversationProps): ReactElement {
   const { conversation = MAYA_CONVERSATION, messages = DIRECT_MESSAGES, composer } = props;
@@ -103,7 +127,7 @@ export function ExampleConversation(props: ExampleConversationProps): ReactEleme
     </>
   );
   return (
-    <MessageContext value={createContext(props)}>
+    <MessageContext value={createExampleContext(props)}>
       <ComposerLayout footer={footer}>
         <ConversationHeaderView
           conversation={conversation}
@@ -121,21 +145,8 @@ export function ExampleConversation(props: ExampleConversationProps): ReactEleme
         {props.banner}
         <View style={{ flex: 1 }}>
           <TimelineView
-            conversation={conversation}
-            currentUserId={ALEX.id}
-            items={createTimelineItems({ ...props, conversation, messages })}
+            {...createExampleTimeline({ ...props, conversation, messages })}
             listRef={listRef}
-            initialPosition={{ version: 0, itemKey: UNREAD_DIVIDER_KEY }}
-            highlightedId={null}
-            isLoading={false}
-            hasOlder={props.hasOlder ?? false}
-            hasNewer={false}
-            unreadCount={0}
-            historyFailureCode={null}
-            onLoadOlder={ignoreEvent}
-            onLoadNewer={ignoreEvent}
-            onScrollToNewest={ignoreEvent}
-            onViewportChange={ignoreEvent}
             {...props.timeline}
           />
           {props.speakerBanner}

@@ -31,7 +31,7 @@ export interface MessageHandlers {
  */
 export interface MessageContextValue extends MessageHandlers {
   currentUserId: string;
-  /** False if the peer is blocked or has deleted their account. */
+  /** Allows replies, edits, reactions and calls. False for a blocked or deleted peer, or Alexa. */
   canSend: boolean;
   onCall: (conversationId: string) => void;
   getServerTime: () => number;

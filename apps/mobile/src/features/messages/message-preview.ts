@@ -17,6 +17,6 @@ export function getMessagePreview(
   const { kind, body, systemEvent, senderId, deletedAt } = message;
   if (deletedAt !== null) return kind === 'system' ? '' : DELETED_MESSAGE_TEXT;
   if (systemEvent) return getSystemEventText(systemEvent, senderId, conversation, currentUserId);
-  if (message.voice) return getVoiceLabel(message.voice);
+  if (message.voice && body === null) return getVoiceLabel(message.voice);
   return body?.replace(/\s+/g, ' ') ?? 'Photo';
 }

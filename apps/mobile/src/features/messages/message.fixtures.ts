@@ -24,7 +24,11 @@ export const EXAMPLE_IMAGE: MessageImage = {
   thumbhash: 'oBYOLYZ2iZiPd4eBeGeHeXaHcKgI',
 };
 
-type MessageEntry = [sender: Profile, body: string | null, overrides?: Partial<TimelineMessage>];
+export type MessageEntry = [
+  sender: Profile,
+  body: string | null,
+  overrides?: Partial<TimelineMessage>,
+];
 
 /** Returns consecutive messages, a minute apart, of which the last is one minute old. */
 export function createTimelineMessages(

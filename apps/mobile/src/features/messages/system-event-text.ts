@@ -1,9 +1,14 @@
-import type { Conversation, SystemEvent } from '@all-one/protocol';
+import type { AssistantFailureReason, Conversation, SystemEvent } from '@all-one/protocol';
 import { formatOutcome, getEventOutcome } from '../calls/call-outcome';
 import { getMemberName } from '../conversations/member-name';
 import { formatTtl } from './ttl-labels';
 
 const MAX_LISTED_NAMES = 3;
+const ASSISTANT_FAILURE_TEXTS: Record<AssistantFailureReason, string> = {
+  unavailable: 'Assistant unavailable, try again',
+  no_answer: 'Alexa had no spoken answer',
+  link_expired: "Not answered: Amazon's sign-in expired",
+};
 
 function joinNames(names: string[]): string {
   const shownCount = MAX_LISTED_NAMES - 1;
@@ -25,6 +30,8 @@ export function getSystemEventText(
     userId === currentUserId ? 'you' : getMemberName(conversation, userId, currentUserId);
 
   switch (event.type) {
+    case 'assistant_failed':
+      return ASSISTANT_FAILURE_TEXTS[event.reason];
     case 'group_created':
       return `${sender} created the group`;
     case 'title_changed':

@@ -8,7 +8,7 @@ import { VoiceContentView } from './VoiceContentView';
 
 export function VoiceContent(props: VoiceContentProps): ReactElement {
   const { message } = props;
-  const { attachmentId } = props.voice;
+  const { attachmentId, format } = props.voice;
   const { files, voicePlayer } = useSession();
   const { onAction } = useMessageContext();
   const showErrorToast = usePlaybackErrorToast();
@@ -16,8 +16,8 @@ export function VoiceContent(props: VoiceContentProps): ReactElement {
 
   // Downloading ahead makes Play instant, and possible offline. Play repeats a failed download.
   useEffect(() => {
-    if (attachmentId) files.getVoiceAttachmentUri(attachmentId).catch(logUnexpectedError);
-  }, [files, attachmentId]);
+    if (attachmentId) files.getVoiceAttachmentUri(attachmentId, format).catch(logUnexpectedError);
+  }, [files, attachmentId, format]);
 
   return (
     <VoiceContentView

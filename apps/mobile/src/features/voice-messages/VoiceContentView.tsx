@@ -26,8 +26,10 @@ export function VoiceContentView(props: VoiceContentViewProps): ReactElement {
   const styles = useStyles();
   const colors = getBubbleColors(message);
   const status = voice.isOnMediaServer ? 'loading' : (playback?.status ?? 'paused');
+  // A transcript follows the player, and shows the metadata.
+  const hasTranscript = message.body !== null;
   return (
-    <View style={styles.content}>
+    <View style={[styles.content, hasTranscript && styles.aboveTranscript]}>
       <PlayButton
         status={status}
         isOwn={message.isOwn}
@@ -51,7 +53,13 @@ export function VoiceContentView(props: VoiceContentViewProps): ReactElement {
           {playback && status !== 'failed' && (
             <RateButton rate={playback.rate} isOwn={message.isOwn} onPress={props.onCycleRate} />
           )}
-          <MessageMetadata message={message} color={colors.secondaryText} style={styles.metadata} />
+          {!hasTranscript && (
+            <MessageMetadata
+              message={message}
+              color={colors.secondaryText}
+              style={styles.metadata}
+            />
+          )}
         </View>
       </View>
     </View>
@@ -73,6 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 12,
     paddingVertical: 8,
   },
+  aboveTranscript: { marginBottom: -12 },
   column: { flex: 1, gap: 3 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 5 },
   unplayedMark: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.accent },

@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react';
 import { ListRow } from '../../../ui/ListRow';
 import { Sheet } from '../../../ui/Sheet';
+import { ClearHistoryDialog } from '../../assistant/thread/ClearHistoryDialog';
 import { getConversationTitle } from '../conversation-title';
 import { LeaveGroupDialog } from '../groups/LeaveGroupDialog';
 import { listConversationActions } from './conversation-actions';
 import { DeleteConversationDialog } from './DeleteConversationDialog';
 import type { RowActions } from './use-row-actions';
+
+const REMOVAL_DIALOGS = {
+  direct: DeleteConversationDialog,
+  group: LeaveGroupDialog,
+  assistant: ClearHistoryDialog,
+};
 
 export interface RowOverlaysProps extends Omit<RowActions, 'onOpenActions'> {
   currentUserId: string;
@@ -23,7 +30,7 @@ export function RowOverlays({
   if (!selectedSummary) return null;
   const { conversation } = selectedSummary;
   const title = getConversationTitle(conversation, currentUserId);
-  const RemovalDialog = conversation.type === 'group' ? LeaveGroupDialog : DeleteConversationDialog;
+  const RemovalDialog = REMOVAL_DIALOGS[conversation.type];
   return (
     <>
       <Sheet isOpen={isSheetOpen} title={title} onClose={onCloseSheet}>

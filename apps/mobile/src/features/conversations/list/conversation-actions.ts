@@ -8,6 +8,8 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
+const REMOVAL_LABELS = { direct: 'Delete chat', group: 'Leave group', assistant: 'Clear history' };
+
 export type ConversationActionName = 'togglePin' | 'toggleMute' | 'markRead' | 'remove';
 
 export interface ConversationAction {
@@ -22,17 +24,27 @@ export function listConversationActions({
   conversation: { type, isPinned, isMuted },
   unreadCount,
 }: ConversationSummary): ConversationAction[] {
-  const actions: ConversationAction[] = [
-    { name: 'togglePin', label: isPinned ? 'Unpin' : 'Pin', icon: isPinned ? PinOff : Pin },
-    { name: 'toggleMute', label: isMuted ? 'Unmute' : 'Mute', icon: isMuted ? Bell : BellOff },
-  ];
+  const actions: ConversationAction[] = [];
+  if (type !== 'assistant') {
+    actions.push({
+      name: 'togglePin',
+      label: isPinned ? 'Unpin' : 'Pin',
+      icon: isPinned ? PinOff : Pin,
+    });
+  }
+  actions.push({
+    name: 'toggleMute',
+    label: isMuted ? 'Unmute' : 'Mute',
+    icon: isMuted ? Bell : BellOff,
+  });
   if (unreadCount > 0) {
     actions.push({ name: 'markRead', label: 'Mark as read', icon: MessageCircleCheck });
   }
-  actions.push(
-    type === 'group'
-      ? { name: 'remove', label: 'Leave group', icon: LogOut, isDestructive: true }
-      : { name: 'remove', label: 'Delete chat', icon: Trash2, isDestructive: true },
-  );
+  actions.push({
+    name: 'remove',
+    label: REMOVAL_LABELS[type],
+    icon: type === 'group' ? LogOut : Trash2,
+    isDestructive: true,
+  });
   return actions;
 }

@@ -1,6 +1,7 @@
 import type { ConversationSummary, LocalMessage } from '@all-one/client';
-import type { Conversation, Profile } from '@all-one/protocol';
+import { ASSISTANT_PROFILE, type Conversation, type Profile } from '@all-one/protocol';
 import { ignoreEvent } from '../../../ui/story';
+import { ASSISTANT_CONVERSATION } from '../../assistant/assistant.fixtures';
 import { createVoice } from '../../voice-messages/voice.fixtures';
 import {
   ALEX,
@@ -51,12 +52,11 @@ function createRow(
 }
 
 const TYPICAL_SUMMARIES = [
-  createRow(
-    createDirectConversation(OMAR, { isPinned: true }),
-    OMAR,
-    "It's 14 degrees and sunny.",
-    { ageMinutes: 99 },
-  ),
+  createRow(ASSISTANT_CONVERSATION, ASSISTANT_PROFILE, "It's 14 degrees and sunny.", {
+    ageMinutes: 99,
+    kind: 'voice',
+    voice: createVoice(3),
+  }),
   createRow(TRAIL_CREW, OMAR, 'Parking is behind the hut', { ageMinutes: 0, unreadCount: 3 }),
   createRow(
     createDirectConversation(MAYA, { defaultTtlSeconds: 3600 }),

@@ -34,8 +34,8 @@ export function formatPreview({ prefix, text }: Preview): string {
   return prefix === undefined ? text : `${prefix}: ${text}`;
 }
 
-function getAttachmentIcon({ image, voice }: LocalMessage): LucideIcon | undefined {
-  if (voice) return Mic;
+function getAttachmentIcon({ body, image, voice }: LocalMessage): LucideIcon | undefined {
+  if (voice && body === null) return Mic;
   return image ? ImageIcon : undefined;
 }
 

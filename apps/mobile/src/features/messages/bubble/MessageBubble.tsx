@@ -57,7 +57,12 @@ function MessageContent(props: ContentProps & Pick<MessageItem, 'message'>): Rea
     case 'image':
       return <ImageContent {...props} />;
     case 'voice':
-      return voice && <VoiceContent {...props} voice={voice} isUnplayed={isUnplayed} />;
+      return (
+        <>
+          {voice && <VoiceContent {...props} voice={voice} isUnplayed={isUnplayed} />}
+          {props.message.body !== null && <TextContent {...props} />}
+        </>
+      );
     case 'system':
       return null;
   }

@@ -14,6 +14,7 @@ export const INPUT_BAR_HEIGHT = SIZES.touchTarget + 2 * BAR_PADDING;
 
 interface InputBarProps extends Pick<TextInputProps, 'ref' | 'value' | 'onChangeText'> {
   label: string;
+  maxTextLength?: number;
   leadingButton?: ReactNode;
   trailingButton: ReactNode;
 }
@@ -21,6 +22,7 @@ interface InputBarProps extends Pick<TextInputProps, 'ref' | 'value' | 'onChange
 /** The input of a message or caption, between its buttons. */
 export function InputBar({
   label,
+  maxTextLength,
   leadingButton,
   trailingButton,
   ...inputProps
@@ -28,7 +30,7 @@ export function InputBar({
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const maxHeight = MAX_LINE_COUNT * lineHeight * fontScale + 2 * VERTICAL_PADDING;
-  const lengthError = getLengthError(inputProps.value);
+  const lengthError = getLengthError(inputProps.value, maxTextLength);
   return (
     <View>
       {lengthError !== null && (

@@ -1,11 +1,10 @@
 import type { NewMessage } from '@all-one/client';
 import type { Conversation } from '@all-one/protocol';
 import { useEffect } from 'react';
-import { useErrorToast } from '../../../session/use-error-toast';
 import { useSession } from '../../../session/use-session';
 import type { ComposerTarget } from './composer-target';
 import type { ComposerInput } from './ComposerView';
-import { useDraft } from './use-draft';
+import { useDraftInput } from './use-draft-input';
 import { useLiveTarget } from './use-live-target';
 import { useMessageEditor } from './use-message-editor';
 
@@ -33,14 +32,12 @@ export function useComposer({
 }: ComposerProps): ComposerModel {
   const conversationId = conversation.id;
   const { messages, typing } = useSession();
-  const showErrorToast = useErrorToast();
-  const [draft, setDraft] = useDraft(conversationId);
   const target = useLiveTarget(conversationId, props.target);
   const editInput = useMessageEditor(
     target?.action === 'edit' ? target.message : null,
     onClearTarget,
   );
-  const text = draft ?? '';
+  const draftInput = useDraftInput(conversationId, sendMessage);
 
   useEffect(() => {
     if (props.target && !target) onClearTarget();
@@ -53,18 +50,9 @@ export function useComposer({
   }
 
   function changeDraft(newText: string): void {
-    setDraft(newText);
+    draftInput.onChangeText(newText);
     if (newText.trim() !== '') typing.reportTyping(conversationId);
   }
 
-  function sendDraft(ttlSeconds: number | null): void {
-    setDraft('');
-    sendMessage({ body: text, ttlSeconds }).catch((error: unknown) => {
-      setDraft((laterText) => text + (laterText ?? ''));
-      showErrorToast(error);
-    });
-  }
-
-  const draftInput = { text, onChangeText: changeDraft, onSubmit: sendDraft };
-  return { input: editInput ?? draftInput, target, sendMessage };
+  return { input: editInput ?? { ...draftInput, onChangeText: changeDraft }, target, sendMessage };
 }

@@ -44,6 +44,7 @@ export function useForwardMessage(
   return {
     conversations: summaries.data
       ?.map((summary) => summary.conversation)
+      .filter((conversation) => conversation.type !== 'assistant')
       .filter((conversation) => findSendRestriction(conversation, userId, blockedUsers) === null),
     currentUserId: userId,
     hasFailed: summaries.hasFailed,

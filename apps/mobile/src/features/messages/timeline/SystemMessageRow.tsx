@@ -1,5 +1,6 @@
 import type { SystemEvent } from '@all-one/protocol';
 import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Crown from 'lucide-react-native/icons/crown';
 import ImageIcon from 'lucide-react-native/icons/image';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -17,6 +18,7 @@ import { Text } from '../../../ui/Text';
 type EventType = Exclude<SystemEvent['type'], 'call_ended'>;
 
 const EVENT_ICONS: Record<EventType, LucideIcon> = {
+  assistant_failed: CircleAlert,
   group_created: Users,
   title_changed: Pencil,
   photo_changed: ImageIcon,

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { WaitingIndicator } from '../../assistant/thread/WaitingIndicator';
 import { CallMessageRow } from '../../calls/conversation/CallMessageRow';
 import { DateSeparator } from './DateSeparator';
 import { MessageRow } from './MessageRow';
@@ -23,6 +24,8 @@ export const TimelineRow = memo(function TimelineRow({
         return <CallMessageRow message={item.message} event={item.event} isGroup={item.isGroup} />;
       }
       return <SystemMessageRow eventType={item.event.type} text={item.text} />;
+    case 'waiting':
+      return <WaitingIndicator />;
     case 'date':
       return <DateSeparator text={item.text} />;
     case 'unread':

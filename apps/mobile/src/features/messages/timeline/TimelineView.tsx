@@ -7,12 +7,15 @@ import { TimelineSkeleton } from './TimelineSkeleton';
 
 export interface TimelineViewProps extends TimelineListProps, EmptyTimelineProps {
   isLoading: boolean;
+  /** Replaces the default content of a conversation without messages. */
+  emptyContent?: ReactElement;
 }
 
 export function TimelineView({
   conversation,
   currentUserId,
   isLoading,
+  emptyContent,
   ...listProps
 }: TimelineViewProps): ReactElement {
   if (listProps.items.length > 0 || listProps.hasOlder) {
@@ -27,7 +30,9 @@ export function TimelineView({
     );
   }
   if (isLoading) return <TimelineSkeleton />;
-  return <EmptyTimeline conversation={conversation} currentUserId={currentUserId} />;
+  return (
+    emptyContent ?? <EmptyTimeline conversation={conversation} currentUserId={currentUserId} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -38,6 +38,7 @@ export type TimelineItem =
       text: string;
       isGroup: boolean;
     }
+  | { type: 'waiting'; key: string }
   | { type: 'date'; key: string; text: string }
   | { type: 'unread'; key: string; messageCount: number };
 

@@ -1,0 +1,27 @@
+import useSWR from 'swr';
+import { useAppNavigation } from '../../../app/navigation/routes';
+import { getErrorMessage } from '../../../session/error-messages';
+import { useConfirmedAction } from '../../../session/use-confirmed-action';
+import { useSession } from '../../../session/use-session';
+import { useOpenConversation } from '../../conversations/use-open-conversation';
+import { useAmazonConnector } from '../sign-in/use-amazon-connector';
+import { useAssistantStatus } from '../use-assistant-status';
+import type { AssistantLinkViewProps } from './AssistantLinkView';
+
+export function useAssistantLink(): AssistantLinkViewProps {
+  const { assistant } = useSession();
+  const navigation = useAppNavigation();
+  const refresh = useSWR<void, unknown>('assistantStatus', () => assistant.refreshStatus());
+  const disconnection = useConfirmedAction(() => assistant.disconnectAccount());
+
+  return {
+    status: useAssistantStatus(),
+    error: refresh.error ? getErrorMessage(refresh.error) : undefined,
+    connector: useAmazonConnector(),
+    disconnectDialog: disconnection.dialog,
+    onOpenConversation: useOpenConversation(),
+    onDisconnect: disconnection.openDialog,
+    onRetry: () => void refresh.mutate(),
+    onBack: () => navigation.goBack(),
+  };
+}

@@ -1,0 +1,62 @@
+import type { AssistantAuthorization } from '@all-one/protocol';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useAppNavigation } from '../../../app/navigation/routes';
+import { useServices } from '../../../platform/services';
+import type { WebViewProps } from '../../../platform/web-view';
+import { logUnexpectedError } from '../../../session/log-unexpected-error';
+import { useSession } from '../../../session/use-session';
+import { useToast } from '../../../ui/use-toast';
+import type { AmazonSignInViewProps, PageState } from './AmazonSignInView';
+import { useAuthorizationOutcome } from './use-authorization-outcome';
+
+interface AmazonSignIn {
+  viewProps: Omit<AmazonSignInViewProps, 'webView'>;
+  webViewProps: WebViewProps;
+}
+
+/** The server reports the outcome, so the screen also closes after a sign-in in the browser. */
+export function useAmazonSignIn({ id, url, allowedOrigins }: AssistantAuthorization): AmazonSignIn {
+  const { assistant } = useSession();
+  const { links } = useServices();
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const showToast = useToast();
+  const outcome = useAuthorizationOutcome(id);
+  const [pageState, setPageState] = useState<PageState>('loading');
+
+  useEffect(() => {
+    if (outcome === 'pending') {
+      return navigation.addListener('beforeRemove', () => {
+        assistant.cancelAuthorization(id).catch(logUnexpectedError);
+      });
+    }
+    if (!isFocused) return;
+    if (outcome === 'linked') showToast('Alexa is connected');
+    navigation.goBack();
+  }, [assistant, id, isFocused, navigation, outcome, showToast]);
+
+  function openBrowser(): void {
+    links.openUrl(url).then(
+      () => setPageState('inBrowser'),
+      () => showToast('No browser can open this page.', 'error'),
+    );
+  }
+
+  return {
+    viewProps: {
+      pageState,
+      host: new URL(url).host,
+      onOpenBrowser: openBrowser,
+      onRetry: () => setPageState('loading'),
+      onCancel: () => navigation.goBack(),
+    },
+    webViewProps: {
+      url,
+      allowedOrigins,
+      onLoad: () => setPageState((state) => (state === 'loading' ? 'loaded' : state)),
+      onError: () => setPageState('failed'),
+      onNavigationBlocked: () => showToast("That page can't open here. Use your browser.", 'error'),
+    },
+  };
+}
