@@ -43,7 +43,7 @@ export class PushToTalkService {
 
   /** Starts talking. Resolves when the hold is over and its voice message, if any, is queued. */
   async startHold(
-    conversation: Pick<Conversation, 'id' | 'defaultTtlSeconds'>,
+    conversation: Pick<Conversation, 'id' | 'type' | 'defaultTtlSeconds'>,
   ): Promise<HoldOutcome> {
     const { context, liveAudio, voiceOutbox } = this;
     if (this.hasCall()) return 'audio_busy';
@@ -54,6 +54,7 @@ export class PushToTalkService {
       conversationId: conversation.id,
       messageId: context.platform.generateUuid(),
       ttlSeconds: conversation.defaultTtlSeconds,
+      isAssistantRequest: conversation.type === 'assistant',
     };
     const hold = new Hold({ context, liveAudio, voiceOutbox }, target);
     this.hold = hold;
@@ -77,7 +78,7 @@ export class PushToTalkService {
     this.voiceOutbox.stop();
   }
 
-  private hasCall(): boolean {
+  hasCall(): boolean {
     return this.calls.isInCall() || this.calls.getIncomingCall() !== null;
   }
 }

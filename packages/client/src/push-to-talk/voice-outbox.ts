@@ -56,14 +56,14 @@ export class VoiceOutbox {
   }
 
   private createEntry(
-    target: HoldTarget,
+    { conversationId, messageId, ttlSeconds }: HoldTarget,
     summary: VoiceSummary,
     isOnMediaServer: boolean,
   ): NewOutboxEntry {
     const voice = { ...summary, attachmentId: null, isOnMediaServer };
     return {
-      command: { type: 'message.send', kind: 'voice', ...target },
-      content: { body: null, image: null, voice, replyToId: null, ttlSeconds: target.ttlSeconds },
+      command: { type: 'message.send', kind: 'voice', conversationId, messageId, ttlSeconds },
+      content: { body: null, image: null, voice, replyToId: null, ttlSeconds },
       queuedAt: this.context.serverClock.getTimestamp(),
     };
   }

@@ -25,6 +25,7 @@ const MESSAGES = createTimelineMessages(TRAIL_CREW, [
 ]);
 const HOLD: HoldState = {
   conversationId: TRAIL_CREW.id,
+  isAssistantRequest: false,
   phase: 'live',
   durationMs: 3100,
   levels: createSpeechLevels(31, 1),

@@ -11,7 +11,7 @@ import type { Caller } from '../../infrastructure/caller';
 import { addMilliseconds } from '../../infrastructure/clock';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { runAsMember } from '../memberships/membership-access';
+import { assertNotAssistantConversation, runAsMember } from '../memberships/membership-access';
 import { listMemberIds } from '../memberships/membership-repository';
 import { createRoomAccess } from '../rooms/room-access';
 import { advanceCall } from './advance-call';
@@ -124,6 +124,7 @@ export async function startOrJoinCall(
   const { clock, database, rateLimiter } = context;
   await rateLimiter.consumeLimit('callInvitations', caller.userId);
   return runAsMember(database, conversationId, caller.userId, async (transaction, { type }) => {
+    assertNotAssistantConversation({ conversationId, type });
     const activeCall = await findActiveCall(transaction, conversationId);
     // A direct call that a block hides from the caller must not connect the two.
     if (activeCall && type === 'direct') await getCallForMember(transaction, caller, activeCall.id);

@@ -71,3 +71,12 @@ export function assertGroupOwner({ conversationId, role }: Membership): void {
   if (role === 'owner') return;
   throw new ApiError('forbidden', `The caller does not own conversationId=${conversationId}`);
 }
+
+/** For the actions that need another person, such as calls and reactions. */
+export function assertNotAssistantConversation({
+  conversationId,
+  type,
+}: Pick<Membership, 'conversationId' | 'type'>): void {
+  if (type !== 'assistant') return;
+  throw new ApiError('forbidden', `conversationId=${conversationId} has type=assistant`);
+}

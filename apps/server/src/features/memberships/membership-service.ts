@@ -3,7 +3,7 @@ import type { Database, Transaction } from '../../infrastructure/database/databa
 import { publishPresenceChange } from '../../infrastructure/events/publish-event';
 import { saveContact } from '../contacts/contact-repository';
 import { advanceReadSequence } from './member-activity';
-import { type Membership, runAsMember } from './membership-access';
+import { assertNotAssistantConversation, type Membership, runAsMember } from './membership-access';
 import { publishConversationChange, updateMembershipRow } from './membership-repository';
 
 /** Releases what a request withholds: the read position and the online state. */
@@ -29,6 +29,7 @@ export function updateMembership(
 ): Promise<void> {
   return runAsMember(database, conversationId, userId, async (transaction, membership) => {
     if (Object.keys(changes).length === 0) return;
+    if (changes.isPinned === false) assertNotAssistantConversation(membership);
     await updateMembershipRow(transaction, membership, changes);
     await publishConversationChange(transaction, conversationId, [userId]);
     if (changes.isAccepted && !membership.isAccepted) {

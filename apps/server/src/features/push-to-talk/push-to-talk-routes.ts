@@ -7,7 +7,7 @@ import {
 import { z } from 'zod';
 import type { App } from '../../infrastructure/http/create-app';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { getMembership } from '../memberships/membership-access';
+import { assertNotAssistantConversation, getMembership } from '../memberships/membership-access';
 import type { MessageWriter } from '../messages/message-writer';
 import { createRoomAccess } from '../rooms/room-access';
 import { listActiveSpeakers } from './active-speakers';
@@ -23,7 +23,7 @@ export function registerPushToTalkRoutes(app: App, context: ServerContext): void
     '/v1/conversations/:conversationId/room',
     { schema: { params: conversationParamsSchema, response: { 200: roomAccessSchema } } },
     async ({ caller, params: { conversationId } }) => {
-      await getMembership(database, conversationId, caller.userId);
+      assertNotAssistantConversation(await getMembership(database, conversationId, caller.userId));
       const room = { id: conversationId, mode: 'push-to-talk', conversationId } as const;
       return createRoomAccess(context, database, room, caller);
     },

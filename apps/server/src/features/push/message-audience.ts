@@ -1,3 +1,4 @@
+import { ASSISTANT_PROFILE } from '@all-one/protocol';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 /** Who is notified of a message, and the names that the notification shows. */
@@ -21,7 +22,10 @@ export function buildMessageAudience({
   viewerIds,
 }: MessageColumns): RawBuilder<MessageAudience> {
   return sql`json_build_object(
-    'senderName', (SELECT display_name FROM users WHERE users.id = ${senderId}),
+    'senderName', CASE ${senderId}
+      WHEN ${sql.lit(ASSISTANT_PROFILE.id)} THEN ${sql.lit(ASSISTANT_PROFILE.displayName)}
+      ELSE (SELECT display_name FROM users WHERE users.id = ${senderId})
+    END,
     'groupTitle', (SELECT title FROM conversations WHERE conversations.id = ${conversationId}),
     'recipients', ARRAY(
       SELECT json_build_object('userId', users.id, 'hasMessagePreviews', has_message_previews)

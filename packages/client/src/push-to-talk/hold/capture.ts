@@ -5,6 +5,8 @@ export interface HoldTarget {
   conversationId: string;
   messageId: string;
   ttlSeconds: number | null;
+  /** A request is never live, and has a shorter time limit. */
+  isAssistantRequest: boolean;
 }
 
 export type VoiceSummary = Pick<MessageVoice, 'durationMs' | 'waveform'>;

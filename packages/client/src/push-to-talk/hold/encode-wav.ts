@@ -1,9 +1,9 @@
-import { MAX_TRANSMISSION_DURATION_MS, SECOND_MS } from '@all-one/protocol';
+import { SECOND_MS } from '@all-one/protocol';
 import WavEncoder from 'wav-encoder';
 import type { AudioChunk } from '../../audio/audio-devices';
 
-/** Joins `chunks` into a 16-bit WAV file, cut off at the duration limit. */
-export function encodeWav(chunks: AudioChunk[]): Uint8Array<ArrayBuffer> {
+/** Joins `chunks` into a 16-bit WAV file, cut off at `maxDurationMs`. */
+export function encodeWav(chunks: AudioChunk[], maxDurationMs: number): Uint8Array<ArrayBuffer> {
   const sampleRate = chunks[0]?.sampleRateHz;
   if (!sampleRate) throw new Error('chunks is empty: the recorder delivered no audio');
 
@@ -13,7 +13,7 @@ export function encodeWav(chunks: AudioChunk[]): Uint8Array<ArrayBuffer> {
     samples.set(chunk.samples, offset);
     offset += chunk.samples.length;
   }
-  const maxSampleCount = (MAX_TRANSMISSION_DURATION_MS / SECOND_MS) * sampleRate;
+  const maxSampleCount = (maxDurationMs / SECOND_MS) * sampleRate;
   const channelData = [samples.subarray(0, maxSampleCount)];
   return new Uint8Array(WavEncoder.encode.sync({ sampleRate, channelData }));
 }

@@ -1,5 +1,11 @@
+import { MAX_ASSISTANT_SPEECH_DURATION_MS, MAX_TRANSMISSION_DURATION_MS } from '@all-one/protocol';
+
 /** A shorter hold is a tap. */
 export const MIN_HOLD_DURATION_MS = 500;
+
+export function getMaxHoldDurationMs(hold: { isAssistantRequest: boolean }): number {
+  return hold.isAssistantRequest ? MAX_ASSISTANT_SPEECH_DURATION_MS : MAX_TRANSMISSION_DURATION_MS;
+}
 
 /** `interrupted` is a cancelled touch, a call, or leaving the foreground. */
 export type HoldEndReason =

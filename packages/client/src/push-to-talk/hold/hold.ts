@@ -1,9 +1,10 @@
 import type { CancelTimer } from '@all-one/common';
-import { computeWaveform, MAX_TRANSMISSION_DURATION_MS } from '@all-one/protocol';
+import { computeWaveform } from '@all-one/protocol';
 import { runInBackground } from '../../session-context';
 import type { Capture, HoldTarget } from './capture';
 import {
   getHoldOutcome,
+  getMaxHoldDurationMs,
   type HoldEndReason,
   type HoldOutcome,
   isSavedOutcome,
@@ -16,6 +17,7 @@ export const RELEASE_DELAY_MS = 150;
 
 export interface HoldState {
   conversationId: string;
+  isAssistantRequest: boolean;
   /** The microphone is closed while the phase is `starting`. */
   phase: 'starting' | Capture['mode'];
   durationMs: number;
@@ -38,8 +40,15 @@ export class Hold {
     private readonly dependencies: CaptureDependencies,
     private readonly target: HoldTarget,
   ) {
-    const { conversationId } = target;
-    this.state = { conversationId, phase: 'starting', durationMs: 0, levels: [], listenerCount: 0 };
+    const { conversationId, isAssistantRequest } = target;
+    this.state = {
+      conversationId,
+      isAssistantRequest,
+      phase: 'starting',
+      durationMs: 0,
+      levels: [],
+      listenerCount: 0,
+    };
   }
 
   /** Null from the moment that the hold ends, although `run` may still be saving it. */
@@ -92,13 +101,13 @@ export class Hold {
 
   private getDurationMs(): number {
     const elapsedMs = this.dependencies.context.clock.getMonotonicTime() - this.startTimeMs;
-    return Math.min(Math.round(elapsedMs), MAX_TRANSMISSION_DURATION_MS);
+    return Math.min(Math.round(elapsedMs), getMaxHoldDurationMs(this.target));
   }
 
   private updateProgress(capture: Capture): void {
     const { context } = this.dependencies;
     const durationMs = this.getDurationMs();
-    if (durationMs === MAX_TRANSMISSION_DURATION_MS) return this.end('time_limit');
+    if (durationMs === getMaxHoldDurationMs(this.target)) return this.end('time_limit');
 
     this.cancelUpdate = context.clock.startTimer(LEVEL_INTERVAL_MS, () =>
       this.updateProgress(capture),

@@ -4,7 +4,7 @@ import type { SessionContext } from '../../session-context';
 import type { VoiceOutbox } from '../voice-outbox';
 import type { Capture, HoldTarget } from './capture';
 import { encodeWav } from './encode-wav';
-import type { HoldRefusal } from './hold-outcome';
+import { getMaxHoldDurationMs, type HoldRefusal } from './hold-outcome';
 
 /** Records on this device, for the outbox. */
 export async function startLocalCapture(
@@ -36,7 +36,8 @@ export async function startLocalCapture(
     countListeners: () => 0,
     save(summary) {
       closeMicrophone();
-      return voiceOutbox.enqueueRecording(target, summary, encodeWav(chunks));
+      const wavFile = encodeWav(chunks, getMaxHoldDurationMs(target));
+      return voiceOutbox.enqueueRecording(target, summary, wavFile);
     },
     discard: closeMicrophone,
   };

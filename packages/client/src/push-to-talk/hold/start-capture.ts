@@ -45,6 +45,7 @@ async function startLiveCapture(
 ): Promise<Capture | HoldRefusal | null> {
   const { target, hasHoldEnded, onEnd } = request;
   const { conversationId } = target;
+  if (target.isAssistantRequest) return null;
   await liveAudio.setHold({ conversationId, hasSpeakerLock: false });
   const room = liveAudio.rooms.findRoom(conversationId);
   const connection = room && (await waitForStep(context, request, room.link.waitForConnection()));

@@ -39,6 +39,10 @@ export class VoicePlayer {
     });
   }
 
+  getCurrentState(): PlaybackState | null {
+    return this.state;
+  }
+
   /** Null unless `messageId` is the current message. Changes with `playbackChanged`. */
   getState(messageId: string): PlaybackState | null {
     return this.state?.message.id === messageId ? this.state : null;

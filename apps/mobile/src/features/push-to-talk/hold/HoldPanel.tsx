@@ -29,7 +29,8 @@ export function HoldPanel({ hold, ...control }: HoldPanelProps): ReactElement {
   const { slideDistance } = control;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { accent, fill, tint } = hold.phase === 'local' ? LOCAL_COLORS : LIVE_COLORS;
+  const isLocal = hold.phase === 'local' || hold.isAssistantRequest;
+  const { accent, fill, tint } = isLocal ? LOCAL_COLORS : LIVE_COLORS;
   const level = hold.phase === 'starting' ? null : getMeterLevel(hold.levels.at(-1) ?? 0);
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: 1 - slideDistance.get() / DISCARD_DISTANCE,

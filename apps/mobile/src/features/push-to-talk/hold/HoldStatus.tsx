@@ -20,7 +20,9 @@ export function HoldStatus({ hold, color }: HoldStatusProps): ReactElement {
   const isNarrow = useIsNarrow();
   return (
     <View style={styles.line}>
-      <Icon icon={hold.phase === 'local' ? CloudOff : Radio} color={color} size={18} />
+      {!hold.isAssistantRequest && (
+        <Icon icon={hold.phase === 'local' ? CloudOff : Radio} color={color} size={18} />
+      )}
       <Text
         variant="headline"
         color={color}

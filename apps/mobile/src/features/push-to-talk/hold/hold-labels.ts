@@ -1,5 +1,6 @@
-import type { HoldOutcome, HoldState } from '@all-one/client';
+import { getMaxHoldDurationMs, type HoldOutcome, type HoldState } from '@all-one/client';
 import {
+  MAX_ASSISTANT_SPEECH_DURATION_MS,
   MAX_TRANSMISSION_DURATION_MS,
   SECOND_MS,
   TRANSMISSION_WARNING_DURATION_MS,
@@ -19,6 +20,14 @@ const OUTCOME_HINTS: Record<HoldOutcome, string | null> = {
   audio_busy: "You can't use the walkie-talkie during a call",
 };
 
+export const ASSISTANT_OUTCOME_HINTS = {
+  ...OUTCOME_HINTS,
+  time_limit: `Sent. Alexa listens for ${MAX_ASSISTANT_SPEECH_DURATION_MS / SECOND_MS} seconds at a time.`,
+  audio_busy: "You can't talk to Alexa during a call",
+};
+
+const ASSISTANT_WARNING_DURATION_MS = MAX_ASSISTANT_SPEECH_DURATION_MS - 2 * SECOND_MS;
+
 export function getOutcomeHint(outcome: HoldOutcome, speaker: Profile | null): string | null {
   return outcome === 'speaker_busy' && speaker
     ? `${getSpeakerLabel(speaker)}. Wait for your turn.`
@@ -28,6 +37,7 @@ export function getOutcomeHint(outcome: HoldOutcome, speaker: Profile | null): s
 /** The title is shorter near the time limit, because the countdown is wider than the timer. */
 export function getHoldTitle(hold: HoldState, isNarrow: boolean): string {
   const { phase, listenerCount } = hold;
+  if (hold.isAssistantRequest) return phase === 'starting' ? 'Starting…' : 'Listening…';
   if (phase === 'starting') return 'Connecting…';
   if (phase === 'local') {
     return isNarrow || isNearTimeLimit(hold) ? 'Not live' : 'Recording, not live';
@@ -36,11 +46,12 @@ export function getHoldTitle(hold: HoldState, isNarrow: boolean): string {
   return isNarrow ? `${listenerCount} listening` : `Live · ${listenerCount} listening`;
 }
 
-export function isNearTimeLimit({ durationMs }: HoldState): boolean {
+export function isNearTimeLimit({ durationMs, isAssistantRequest }: HoldState): boolean {
+  if (isAssistantRequest) return durationMs >= ASSISTANT_WARNING_DURATION_MS;
   return durationMs >= TRANSMISSION_WARNING_DURATION_MS;
 }
 
 export function getHoldTime(hold: HoldState): string {
-  if (!isNearTimeLimit(hold)) return formatElapsedTime(hold.durationMs);
-  return `${Math.ceil((MAX_TRANSMISSION_DURATION_MS - hold.durationMs) / SECOND_MS)} s left`;
+  if (!hold.isAssistantRequest && !isNearTimeLimit(hold)) return formatElapsedTime(hold.durationMs);
+  return `${Math.ceil((getMaxHoldDurationMs(hold) - hold.durationMs) / SECOND_MS)} s left`;
 }

@@ -10,7 +10,7 @@ import { useSession } from '../../../session/use-session';
 import { useSessionValue } from '../../../session/use-session-value';
 import { findSpeakerProfile } from '../speaker-label';
 import { useSpeaker } from '../use-speaker';
-import { getOutcomeHint } from './hold-labels';
+import { ASSISTANT_OUTCOME_HINTS, getOutcomeHint } from './hold-labels';
 import type { HoldMode, TalkControl } from './talk-control';
 
 const HINT_TIMEOUT_MS = 3000;
@@ -37,7 +37,8 @@ export function useTalkControl(conversation: Conversation, onSent: () => void): 
   function showOutcome(outcome: HoldOutcome): void {
     const speaker = findSpeakerProfile(conversation, pushToTalk.speakers.getSpeakers());
     haptics.playEffect(OUTCOME_EFFECTS[outcome] ?? 'error');
-    setHint(getOutcomeHint(outcome, speaker));
+    const isAssistant = conversation.type === 'assistant';
+    setHint(isAssistant ? ASSISTANT_OUTCOME_HINTS[outcome] : getOutcomeHint(outcome, speaker));
     hideHintLater();
     setIsPermissionDialogOpen(outcome === 'microphone_denied');
     if (isSavedOutcome(outcome)) onSent();
