@@ -16,6 +16,7 @@ import {
   getAnnouncedHost,
 } from './development-config';
 import { startExpoServer } from './expo-server';
+import { startFakeAmazon } from './fakes/amazon/fake-amazon';
 import { FakeApnsServer } from './fakes/fake-apns-server';
 import { FakeSmtpServer } from './fakes/fake-smtp-server';
 import { printAddresses } from './print-addresses';
@@ -37,9 +38,10 @@ async function main(): Promise<void> {
     console.log(`APNs push, not delivered: ${JSON.stringify(payload.aps)}`),
   );
   const config = createDevelopmentConfig(databaseUrl, await smtpServer.start());
+  const amazon = await startFakeAmazon(`http://${getAnnouncedHost(config.HOST)}:${config.PORT}`);
   const logger = createLogger('warn', createPrettyStream());
   const server = await startServer({
-    config,
+    config: { ...config, ...amazon.environment },
     apns: await apnsServer.start(),
     clock: systemClock,
     logger,
@@ -53,6 +55,7 @@ async function main(): Promise<void> {
     getTime: () => new Date(),
   });
   const controlServer = await startControlServer(
+    amazon,
     smtpServer,
     await getPort({ port: CONTROL_PORT, host: '127.0.0.1' }),
   );
@@ -90,7 +93,7 @@ async function main(): Promise<void> {
   await mediaServer.stop();
   stopWebRtcThreads();
   await Promise.all(
-    [metro, preview, controlServer, server, smtpServer, apnsServer].map((service) =>
+    [metro, preview, controlServer, server, smtpServer, apnsServer, amazon].map((service) =>
       service.stop(),
     ),
   );

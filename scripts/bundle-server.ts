@@ -41,6 +41,7 @@ export function bundleServer(outputDirectory = join(APPS_DIRECTORY, 'server/dist
       main: 'main.ts',
       moderate: 'moderate.ts',
       'voice-worker': 'features/attachments/voice/encode-voice.ts',
+      'speech-worker': 'features/assistant/speech/speech-tasks.ts',
     },
     outputDirectory,
   );

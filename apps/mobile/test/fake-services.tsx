@@ -49,6 +49,7 @@ export function createFakeServices() {
     },
     sharing: { shareText: createAsyncMock(), shareFile: createAsyncMock() },
     systemUi: { setAppearance: jest.fn(), hideSplashScreen: jest.fn() },
+    WebView: (props) => <View testID="web-view" {...props} />,
     defaultServerUrl: SERVER_URL,
   } satisfies Services;
 }

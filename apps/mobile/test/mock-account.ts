@@ -1,4 +1,5 @@
 import type {
+  AssistantStatus,
   Contact,
   Conversation,
   CurrentUser,
@@ -28,6 +29,7 @@ const TOKENS = { accessToken: 'access-token', refreshToken: 'refresh-token' };
 
 export interface AccountData {
   user?: Partial<CurrentUser>;
+  assistantStatus?: AssistantStatus;
   devices?: Device[];
   contacts?: Contact[];
   blockedUsers?: Profile[];
@@ -39,6 +41,7 @@ export interface AccountData {
 export function mockAccount({ user, ...lists }: AccountData = {}) {
   const account = {
     user: { ...TEST_USER, ...user },
+    assistantStatus: { isConfigured: true, link: null, authorization: null },
     devices: [],
     contacts: [],
     blockedUsers: [],
@@ -64,6 +67,7 @@ export function mockAccount({ user, ...lists }: AccountData = {}) {
     contacts: account.contacts,
     blockedUsers: account.blockedUsers,
   }));
+  mockRoute('GET /v1/assistant', () => account.assistantStatus);
   mockRoute('GET /v1/attachments/:id', () => new Response('image bytes'));
   mockRoute('GET /v1/conversations', () => ({
     syncEpoch: '1',

@@ -7,6 +7,7 @@ import {
   StartupError,
 } from '@all-one/node-service';
 import { z } from 'zod';
+import { alexaEnvironmentSchema } from './infrastructure/alexa-settings';
 import type { ApnsSettings } from './infrastructure/apns-provider';
 import type { MediaSettings } from './infrastructure/server-context';
 
@@ -32,6 +33,7 @@ export const environmentSchema = z.object({
   APNS_KEY_ID: z.string().optional(),
   APNS_TEAM_ID: z.string().optional(),
   APNS_BUNDLE_ID: z.string().optional(),
+  ...alexaEnvironmentSchema.shape,
 });
 
 export type Config = z.infer<typeof environmentSchema>;

@@ -15,6 +15,8 @@ async function handleEvent(
     case 'messagesChanged':
       if (event.deliveredByProcessId === context.processId) return;
       return deliverMessages(context, event);
+    case 'assistantLinkChanged':
+      return services.assistantRequests.scheduleLink(event.userId);
     case 'roomAccessChanged':
       return services.controlSockets.sendAccessChange({ userIds: event.userIds });
     case 'devicesRevoked':

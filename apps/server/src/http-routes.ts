@@ -1,4 +1,8 @@
 import { registerAccountDeletionRoutes } from './features/account-deletion/account-deletion-routes';
+import {
+  registerAssistantCallbackRoute,
+  registerAssistantRoutes,
+} from './features/assistant/assistant-routes';
 import { isUnusedUpload } from './features/attachments/attachment-references';
 import { registerAttachmentRoutes } from './features/attachments/attachment-routes';
 import { registerAuthRoutes } from './features/auth/auth-routes';
@@ -58,6 +62,7 @@ function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
   registerCallRoutes(app, context);
   registerPushToTalkRoutes(app, context);
   registerReportRoutes(app, context);
+  registerAssistantRoutes(app, context);
   registerAccountDeletionRoutes(app, context);
 }
 
@@ -81,6 +86,7 @@ export function registerHttpRoutes(
     return { status: 'ready' };
   });
   registerAuthRoutes(app, context);
+  registerAssistantCallbackRoute(app, context);
   app.register((internalScope, _options, done) => {
     // A control socket that opened while events are being lost would miss removals.
     internalScope.addHook('preHandler', (_request, _reply, next) => {

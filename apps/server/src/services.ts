@@ -1,3 +1,4 @@
+import { RequestDispatcher } from './features/assistant/request-dispatcher';
 import { MessageWriter } from './features/messages/message-writer';
 import { PresencePublisher } from './features/presence/presence-publisher';
 import { PresenceSubscriptions } from './features/presence/presence-subscriptions';
@@ -6,6 +7,7 @@ import type { ServerContext } from './infrastructure/server-context';
 
 /** The parts of features that keep state in this process. All other feature code is functions. */
 export interface Services {
+  assistantRequests: RequestDispatcher;
   messageWriter: MessageWriter;
   presencePublisher: PresencePublisher;
   presenceSubscriptions: PresenceSubscriptions;
@@ -14,6 +16,7 @@ export interface Services {
 
 export function createServices(context: ServerContext): Services {
   return {
+    assistantRequests: new RequestDispatcher(context),
     messageWriter: new MessageWriter(context),
     presencePublisher: new PresencePublisher(context),
     presenceSubscriptions: new PresenceSubscriptions(context.database),

@@ -1,4 +1,5 @@
 import type { Command, Message } from '@all-one/protocol';
+import { submitAssistantRequest } from './features/assistant/submit-request';
 import { assertDeviceExists } from './features/auth/device-service';
 import { verifyAccessToken } from './features/auth/tokens';
 import { markConversationRead, publishTyping } from './features/memberships/member-activity';
@@ -25,7 +26,13 @@ async function executeCommand(
   switch (command.type) {
     case 'message.send':
     case 'message.forward':
-      return executeSendCommand(context, services.messageWriter, connection, command);
+      return executeSendCommand(
+        context,
+        services.messageWriter,
+        connection,
+        command,
+        submitAssistantRequest,
+      );
     case 'message.delete':
       return executeDeleteCommand(context, connection, command);
     case 'message.edit':

@@ -4,6 +4,7 @@ import { startBackgroundWork } from './background-work';
 import { type Config, createMediaSettings, getMailSender } from './config';
 import { createEventHandlers } from './event-handlers';
 import { registerHttpRoutes } from './http-routes';
+import { createAlexaSettings } from './infrastructure/alexa-settings';
 import { type ApnsSettings, createApnsProvider } from './infrastructure/apns-provider';
 import type { Clock } from './infrastructure/clock';
 import { checkDatabaseConnection } from './infrastructure/database/connect-client';
@@ -52,6 +53,7 @@ function createContext({ config, apns, clock, logger }: ServerOptions): ServerCo
     storage: createDiskStorage(config.STORAGE_DIRECTORY),
     mailer: createSmtpMailer(config.SMTP_URL, getMailSender(config)),
     pushProvider: apns ? createApnsProvider(apns, logger) : null,
+    alexa: createAlexaSettings(config),
     rateLimiter: new RateLimiter(pool, keys.rateLimit, config.RATE_LIMIT_MULTIPLIER),
     connections: new ConnectionRegistry(),
   };
@@ -81,6 +83,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await listener.start();
   await services.presencePublisher.start();
   const stopBackgroundWork = await startBackgroundWork(context, config.DATABASE_URL);
+  services.assistantRequests.start();
 
   const app = createApp(logger, config.TRUSTED_PROXIES);
   options.extendApp?.(app);
@@ -93,6 +96,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     context,
     async stop() {
       await app.close();
+      await services.assistantRequests.stop();
       await stopBackgroundWork();
       await context.pushProvider?.close();
       await services.presencePublisher.stop();

@@ -12,7 +12,12 @@ export class SessionClosedError extends Error {
 
 /** The server's error codes, and the failures that only the device can detect. */
 export type FailureCode =
-  ErrorCode | 'network_error' | 'send_timeout' | 'microphone_denied' | 'unexpected_error';
+  | ErrorCode
+  | 'network_error'
+  | 'send_timeout'
+  | 'assistant_send_timeout'
+  | 'microphone_denied'
+  | 'unexpected_error';
 
 export function getFailureCode(error: unknown): FailureCode {
   if (error instanceof ApiError) return error.code;

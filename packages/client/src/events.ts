@@ -9,6 +9,8 @@ export type SessionEventMap = {
   contactsChanged: undefined;
   /** A conversation was added or removed, or its details, read state or messages changed. */
   conversationChanged: { conversationId: string };
+  /** The link to the user's Amazon account, or an attempt to make it, changed. */
+  assistantChanged: undefined;
   draftChanged: { conversationId: string };
   connectionChanged: undefined;
   uploadProgressChanged: undefined;

@@ -9,6 +9,7 @@ export {
   systemClock,
 } from '@all-one/common';
 export type { UserChanges } from './account/account-service';
+export { isAwaitingReply } from './assistant/awaiting-reply';
 export type * from './audio/audio-devices';
 export * from './audio/audio-session';
 export { AuthClient } from './auth/auth-client';
@@ -40,6 +41,7 @@ export type * from './platform';
 export type { UnreadConversation } from './push/notification-store';
 export type { HoldState } from './push-to-talk/hold/hold';
 export {
+  getMaxHoldDurationMs,
   type HoldEndReason,
   type HoldOutcome,
   isSavedOutcome,

@@ -3,6 +3,8 @@ import type { EventFrame } from '@all-one/protocol';
 import mitt from 'mitt';
 import { AccountService } from './account/account-service';
 import { ContactService } from './account/contact-service';
+import { AssistantService } from './assistant/assistant-service';
+import { ReplyPlayer } from './assistant/reply-player';
 import type { Credentials } from './auth/credentials';
 import { TokenManager } from './auth/token-manager';
 import type { Cache } from './cache/cache';
@@ -58,6 +60,8 @@ export class Session {
   readonly push: PushService;
   readonly pushToTalk: PushToTalkService;
   readonly voicePlayer: VoicePlayer;
+  readonly assistant: AssistantService;
+  readonly replyPlayer: ReplyPlayer;
   readonly readState: ReadStateSync;
   readonly typing: TypingTracker;
   readonly presence: PresenceTracker;
@@ -118,6 +122,8 @@ export class Session {
     const voiceOutbox = new VoiceOutbox(context, this.outbox, this.files);
     this.pushToTalk = new PushToTalkService(context, this.calls, voiceOutbox);
     this.voicePlayer = new VoicePlayer(context, this.files, this.pushToTalk);
+    this.assistant = new AssistantService(context);
+    this.replyPlayer = new ReplyPlayer(context, this.voicePlayer, this.pushToTalk);
     this.account = new AccountService(context, this.accountSync, this.files);
     this.contacts = new ContactService(context, this.accountSync);
     this.conversations = new ConversationService(context, this.conversationSync, this.files);
@@ -148,6 +154,7 @@ export class Session {
   async close(): Promise<void> {
     this.calls.stop();
     this.pushToTalk.stop();
+    this.replyPlayer.clearQueue();
     this.voicePlayer.stop();
     this.connection.stop();
     this.tokens.close();
@@ -185,6 +192,7 @@ export class Session {
       this.outbox.flushAll(),
       this.accountSync.refreshCurrentUser(),
       this.accountSync.refreshContacts(),
+      this.assistant.refreshStatus(),
       this.conversationSync.refreshAllConversations(),
       this.calls.sync.refreshAllCalls(),
       this.calls.history.markSeenOnNewDevice(),
@@ -206,6 +214,8 @@ export class Session {
         return this.events.emit('pushReceived', frame.payload);
       case 'me.changed':
         return this.accountSync.refreshCurrentUser();
+      case 'assistant.changed':
+        return this.assistant.refreshStatus();
       case 'contacts.changed':
         return this.accountSync.refreshContacts();
       case 'call.changed':

@@ -13,6 +13,7 @@ export const eventFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('push'), payload: pushPayloadSchema }),
   // These four name a resource to fetch again.
   z.object({ type: z.literal('me.changed') }),
+  z.object({ type: z.literal('assistant.changed') }),
   z.object({ type: z.literal('contacts.changed') }),
   z.object({ type: z.literal('call.changed'), callId: idSchema }),
   conversationParamsSchema.extend({ type: z.literal('conversation.changed') }),

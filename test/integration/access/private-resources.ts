@@ -25,6 +25,7 @@ export async function createPrivateResources(server: TestServer) {
     outsiderConversationId,
     conversationId,
     callId,
+    authorizationId: randomUUID(),
     userId: member.id,
     messageId: message.id,
     attachmentId: message.attachment.id,

@@ -12,6 +12,7 @@ export interface RouteEntry {
 export const PUBLIC_ROUTES = [
   'GET /health',
   'GET /v1/socket',
+  'GET /v1/assistant/callback',
   'POST /v1/auth/codes',
   'POST /v1/auth/sessions',
   'POST /v1/auth/tokens',
@@ -40,6 +41,12 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'GET /v1/users/:userId': { outsiderStatus: 200 },
   'GET /v1/devices': { outsiderStatus: 200 },
   'DELETE /v1/devices/:deviceId': { outsiderStatus: 404 },
+
+  'GET /v1/assistant': { outsiderStatus: 200 },
+  // The server of these tests has no Alexa credentials.
+  'POST /v1/assistant/authorizations': { outsiderStatus: 409 },
+  'DELETE /v1/assistant/authorizations/:authorizationId': { outsiderStatus: 204 },
+  'DELETE /v1/assistant/link': { outsiderStatus: 204 },
 
   'GET /v1/push/status': { outsiderStatus: 200 },
   'PUT /v1/push/token': {

@@ -1,5 +1,5 @@
 import type { ClientPlatform } from '@all-one/client';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type ComponentType } from 'react';
 import type { AudioRouting } from './audio-routing';
 import type { Clipboard } from './clipboard';
 import type { Haptics } from './haptics';
@@ -12,6 +12,7 @@ import type { QrScanner } from './qr-scanner';
 import type { Sharing } from './sharing';
 import type { Sounds } from './sounds';
 import type { SystemUi } from './system-ui';
+import type { WebViewProps } from './web-view';
 
 /** Every device capability that the app uses. The entry point passes them to `AppRuntime`. */
 export interface Services extends ClientPlatform {
@@ -27,6 +28,7 @@ export interface Services extends ClientPlatform {
   sharing: Sharing;
   sounds: Sounds;
   systemUi: SystemUi;
+  WebView: ComponentType<WebViewProps>;
   /** The server that Sign-in offers. If null, Sign-in asks for an address. */
   defaultServerUrl: string | null;
 }

@@ -14,6 +14,9 @@ const IMAGE_LIMITS = `${MAX_IMAGE_BYTES / 2 ** 20} MB and ${MAX_IMAGE_PIXELS / 1
 const FAILURE_MESSAGES: Record<FailureCode, string> = {
   account_suspended: 'This account is suspended. Contact the person who runs your server.',
   already_in_call: "You're already in a call.",
+  assistant_link_expired: 'Your Amazon sign-in has expired. Reconnect to go on.',
+  assistant_not_configured: "This server isn't set up for Alexa.",
+  assistant_send_timeout: "Couldn't send this within a minute.",
   attachment_not_found: 'This photo is no longer available.',
   call_ended: 'This call has ended.',
   call_full: `Call is full. A call can have up to ${MAX_CALL_PARTICIPANTS} people.`,

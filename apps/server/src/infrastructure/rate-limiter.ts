@@ -22,6 +22,7 @@ export const RATE_LIMITS = {
   callInvitations: { maxCount: 120, windowMs: HOUR_MS, store: 'database' },
   uploads: { maxCount: 600, windowMs: HOUR_MS, store: 'database' },
   messageCommands: { maxCount: 600, windowMs: MINUTE_MS, store: 'memory' },
+  assistantRequests: { maxCount: 30, windowMs: MINUTE_MS, store: 'memory' },
   statusCommands: { maxCount: 1200, windowMs: MINUTE_MS, store: 'memory' },
   writeRequests: { maxCount: 300, windowMs: MINUTE_MS, store: 'memory' },
 } satisfies Record<string, RateLimit>;

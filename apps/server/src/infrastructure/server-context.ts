@@ -1,5 +1,6 @@
 import type { Logger, MediaKeys } from '@all-one/node-service';
 import type pg from 'pg';
+import type { AlexaSettings } from './alexa-settings';
 import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { FileStorage } from './file-storage';
@@ -29,6 +30,8 @@ export interface ServerContext {
   mailer: Mailer;
   /** Null if the operator has supplied no APNs key. */
   pushProvider: PushProvider | null;
+  /** Null if the operator has supplied no Alexa credentials. */
+  alexa: AlexaSettings | null;
   rateLimiter: RateLimiter;
   connections: ConnectionRegistry;
 }

@@ -1,11 +1,16 @@
 import type { AudioRecorder } from '@all-one/client';
+import { getDeviceSetting } from '../device-settings';
+import { getSpokenPhrase } from '../spoken-phrase';
 import { getAudioContext } from './loudspeaker';
 import { openMicrophone } from './microphone';
+import { recordPhrase } from './record-phrase';
 
 const CHUNK_SAMPLE_COUNT = 4096;
 
 export const fakeAudioRecorder: AudioRecorder = {
   async startRecording(onChunk) {
+    const phrase = getSpokenPhrase();
+    if (phrase && getDeviceSetting('microphonePermission')) return recordPhrase(phrase, onChunk);
     const track = await openMicrophone();
     if (!track) return null;
 

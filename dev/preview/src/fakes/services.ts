@@ -5,6 +5,7 @@ import { parameters } from '../parameters';
 import { createFakeAudio } from './audio';
 import { fakeAudioPlayer } from './audio-player';
 import { fakeAudioRecorder } from './audio-recorder';
+import { FakeWebView } from './FakeWebView';
 import { createFakeFileStore } from './files';
 import { fakeImagePicker } from './image-picker';
 import { fakeLocation } from './location';
@@ -59,6 +60,7 @@ export function createFakeServices(): Services {
       },
       hideSplashScreen: () => void reportActivity('Launched the app'),
     },
+    WebView: FakeWebView,
     deviceName: `Preview device ${parameters.deviceId}`,
     defaultServerUrl: parameters.serverUrl,
     generateUuid: () => crypto.randomUUID(),

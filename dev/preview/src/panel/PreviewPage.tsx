@@ -2,6 +2,7 @@ import { useAppFonts } from '@all-one/mobile/src/ui/use-app-fonts';
 import { useState, type ReactElement } from 'react';
 import { buildPreviewUrl, parameters } from '../parameters';
 import { ActivityLog } from './ActivityLog';
+import { AlexaSection } from './AlexaSection';
 import { AudioSection } from './AudioSection';
 import { DeviceEventForm } from './DeviceEventForm';
 import { DeviceSettingSwitch } from './DeviceSettingSwitch';
@@ -38,6 +39,7 @@ export function PreviewPage(): ReactElement {
             <DeviceEventForm type="link" label="allone:// link" submitLabel="Open" />
           </div>
         </section>
+        {parameters.controlUrl !== null && <AlexaSection controlUrl={parameters.controlUrl} />}
         <ActivityLog />
         <StoryList />
       </aside>

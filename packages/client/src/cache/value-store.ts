@@ -1,9 +1,10 @@
-import type { Call, ContactList, CurrentUser } from '@all-one/protocol';
+import type { AssistantStatus, Call, ContactList, CurrentUser } from '@all-one/protocol';
 import type { Sql } from './cache';
 
 interface StoredValues {
   currentUser: CurrentUser;
   contactList: ContactList;
+  assistantStatus: AssistantStatus;
   /** Newest first. */
   endedCalls: Call[];
   callHistorySeenAt: string;

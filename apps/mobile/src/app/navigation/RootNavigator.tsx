@@ -1,6 +1,7 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
+import { ASSISTANT_SCREENS } from '../../features/assistant/screens';
 import { CodeEntryScreen } from '../../features/auth/CodeEntryScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
 import { CallLayout } from '../../features/calls/CallLayout';
@@ -43,6 +44,7 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
+            {ASSISTANT_SCREENS}
             {CALL_SCREENS}
             {CONTACT_SCREENS}
             {CONVERSATION_SCREENS}

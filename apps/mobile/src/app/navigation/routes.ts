@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { AssistantParamList } from '../../features/assistant/routes';
 import type { CallParamList } from '../../features/calls/routes';
 import type { ContactParamList } from '../../features/contacts/routes';
 import type { ConversationParamList } from '../../features/conversations/routes';
@@ -24,6 +25,7 @@ type ShellParamList = {
 };
 
 export type RootStackParamList = ShellParamList &
+  AssistantParamList &
   CallParamList &
   ContactParamList &
   ConversationParamList &

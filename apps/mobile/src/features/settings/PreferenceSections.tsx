@@ -10,6 +10,10 @@ import { OptionList } from '../../ui/OptionList';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import type { OptionSheet } from '../../ui/use-option-sheet';
+import {
+  AssistantSettingsRow,
+  type AssistantSettingsRowProps,
+} from '../assistant/AssistantSettingsRow';
 import { formatShortTtl } from '../messages/ttl-labels';
 import { TtlSheet } from '../messages/TtlSheet';
 
@@ -17,6 +21,7 @@ const APPEARANCE_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 const APPEARANCE_OPTIONS = APPEARANCES.map((value) => ({ value, label: APPEARANCE_LABELS[value] }));
 
 export interface PreferenceSectionsProps {
+  assistant: AssistantSettingsRowProps;
   defaultTtl: OptionSheet<number | null>;
   appearance: OptionSheet<Appearance>;
   hasNotifications: boolean;
@@ -28,6 +33,7 @@ export interface PreferenceSectionsProps {
 }
 
 export function PreferenceSections({
+  assistant,
   defaultTtl,
   appearance,
   hasNotifications,
@@ -74,6 +80,7 @@ export function PreferenceSections({
           hasChevron
           onPress={onOpenBlockedUsers}
         />
+        <AssistantSettingsRow {...assistant} />
         <ListRow
           title="Devices"
           value={deviceCount?.toString()}

@@ -13,6 +13,7 @@ function createSheet<Value>(value: Value, isOpen = false): OptionSheet<Value> {
 }
 
 const PREFERENCES: PreferenceSectionsProps = {
+  assistant: { linkState: 'linked', onPress: ignoreEvent },
   defaultTtl: createSheet<number | null>(null),
   appearance: createSheet<Appearance>('system'),
   hasNotifications: true,

@@ -5,6 +5,7 @@ import { useErrorToast } from '../../session/use-error-toast';
 import { useCurrentUser, useSession } from '../../session/use-session';
 import { useOptionSheet } from '../../ui/use-option-sheet';
 import { useAppearance } from '../appearance/use-appearance';
+import { useLinkState } from '../assistant/use-assistant-status';
 import { useContactList } from '../contacts/use-contact-list';
 import { useHasNotifications } from '../push/settings/use-has-notifications';
 import type { SettingsViewProps } from './SettingsView';
@@ -22,6 +23,7 @@ export function useSettings(): SettingsViewProps {
     user: useCurrentUser(),
     serverUrl: session.serverUrl,
     preferences: {
+      assistant: { linkState: useLinkState(), onPress: () => navigation.navigate('AssistantLink') },
       defaultTtl: useOptionSheet(...useDefaultTtl()),
       appearance: useOptionSheet(...useAppearance()),
       hasNotifications: useHasNotifications(),

@@ -6,6 +6,7 @@ import { AppRegistry, NativeModules } from 'react-native';
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications');
+jest.mock('react-native-webview', () => ({}));
 jest.mock('expo-splash-screen');
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async () => null,

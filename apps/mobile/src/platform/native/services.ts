@@ -17,6 +17,7 @@ import { nativeLinks } from './links';
 import { nativeLocation } from './location';
 import { createNativeMaps } from './maps/maps';
 import { NativeScannerView } from './NativeScannerView';
+import { NativeWebView } from './NativeWebView';
 import { createNativeNetwork } from './network';
 import { createNotifications } from './notifications/create-notifications';
 import { nativeSecureStorage } from './secure-storage';
@@ -53,6 +54,7 @@ export function createNativeServices(): Services {
     sharing: nativeSharing,
     sounds: nativeSounds,
     systemUi: createNativeSystemUi(),
+    WebView: NativeWebView,
     deviceName: modelName ?? 'Phone',
     defaultServerUrl: getDefaultServerUrl(),
     generateUuid: randomUUID,

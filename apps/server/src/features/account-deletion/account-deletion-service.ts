@@ -1,6 +1,7 @@
 import type { Database, Transaction } from '../../infrastructure/database/database';
 import { addJob } from '../../infrastructure/jobs';
 import type { ServerContext } from '../../infrastructure/server-context';
+import { deleteAssistantData } from '../assistant/link-service';
 import { releaseAttachments } from '../attachments/attachment-references';
 import { revokeAllDevices } from '../auth/device-service';
 import { eraseUserCalls } from '../calls/erase-user-calls';
@@ -50,6 +51,7 @@ export function deleteAccount(database: Database, userId: string): Promise<void>
       .execute();
     await transaction.deleteFrom('signInCodes').where('email', '=', email).execute();
     await revokeAllDevices(transaction, userId);
+    await deleteAssistantData(transaction, userId);
     await publishProfileChange(transaction, userId);
     await deleteRelationships(transaction, userId);
     await addJob(transaction, 'deleteAccountContent', { userId });

@@ -11,9 +11,10 @@ import type {
   SystemEvent,
 } from '@all-one/protocol';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+import type { AssistantTables } from './assistant-tables';
 
 /** The schema that `migrations/` creates. Kysely converts these names to snake case. */
-export interface Tables {
+export interface Tables extends AssistantTables {
   rateLimits: { key: string; points: number; expire: number | null };
   serverProcesses: { id: string; heartbeatAt: Generated<Date> };
   users: {
@@ -42,6 +43,7 @@ export interface Tables {
     thumbhash: string | null;
     durationMs: number | null;
     waveform: number[] | null;
+    format: 'mp3' | null;
   };
   signInCodes: { email: string; codeHash: string; attemptCount: number; expiresAt: Date };
   devices: {
@@ -78,6 +80,7 @@ export interface Tables {
     photoId: string | null;
     defaultTtlSeconds: number | null;
     revision: Generated<number>;
+    assistantReadSequence: number | null;
     createdAt: Date;
   };
   memberships: {

@@ -19,6 +19,8 @@ export type ServerEvent =
       /** This process delivers the messages to its own sockets without waiting for the event. */
       deliveredByProcessId?: string;
     }
+  // The user's link has a new request, or was deleted.
+  | { type: 'assistantLinkChanged'; userId: string }
   | { type: 'devicesRevoked'; userId: string; deviceId: string | null }
   | { type: 'roomAccessChanged'; userIds: string[] }
   | { type: 'presenceChanged'; userIds: string[] };
