@@ -24,6 +24,7 @@ NativeModules.NotifeeApiModule = {
   cancelAllNotificationsWithIds: jest.fn(),
   cancelDisplayedNotifications: jest.fn(),
 };
+NativeModules.RNMapsAirModule = {};
 NativeModules.WebRTCModule = EVENT_EMITTER_MODULE;
 
 function loadRootComponent() {

@@ -20,15 +20,16 @@ export function NativeMarker({ marker, zIndex }: NativeMarkerProps): ReactElemen
   const isMotionReduced = useReducedMotion();
   // A new `coordinate` moves the marker at once, so it changes when the animation has ended.
   const [settledCoordinates, setSettledCoordinates] = useState(marker.coordinates);
-  const isSettled = settledCoordinates.lat === lat && settledCoordinates.lng === lng;
+  const targetRef = useRef(marker.coordinates);
 
   useEffect(() => {
-    if (isSettled) return;
+    if (targetRef.current.lat === lat && targetRef.current.lng === lng) return;
+    targetRef.current = { lat, lng };
     const durationMs = isMotionReduced ? 0 : MARKER_MOVE_DURATION_MS;
     markerRef.current?.animateMarkerToCoordinate(convertToLatLng({ lat, lng }), durationMs);
     const timer = setTimeout(() => setSettledCoordinates({ lat, lng }), durationMs);
     return () => clearTimeout(timer);
-  }, [lat, lng, isSettled, isMotionReduced]);
+  }, [lat, lng, isMotionReduced]);
 
   return (
     <Marker

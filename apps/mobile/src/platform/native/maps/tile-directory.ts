@@ -1,3 +1,4 @@
+import { coalesceRuns } from '@all-one/common';
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { unzipSync } from 'fflate';
@@ -10,28 +11,29 @@ const FIRST_TILE_PATH = '0/0/0.png';
 const TILES_PER_BATCH = 25;
 
 export function getTileUrlTemplate(colorScheme: ColorScheme): string {
-  return `${getTileDirectory(colorScheme).uri}{z}/{x}/{y}.png`;
+  const directoryUri = getTileDirectory(colorScheme).uri.replace(/\/$/, '');
+  return `${directoryUri}/{z}/{x}/{y}.png`;
 }
 
 /** Extracts the bundled archive once, because the map reads tiles only from separate files. */
-export async function extractTiles(colorScheme: ColorScheme): Promise<void> {
+export const extractTiles = coalesceRuns(async (colorScheme: ColorScheme) => {
   const tileDirectory = getTileDirectory(colorScheme);
-  if (new File(tileDirectory, FIRST_TILE_PATH).exists) return;
+  const completionMarker = new File(tileDirectory, 'complete');
+  if (completionMarker.exists && new File(tileDirectory, FIRST_TILE_PATH).exists) return;
 
   // This also deletes an interrupted extraction, and the tiles of an earlier release.
   const { parentDirectory } = tileDirectory;
   if (parentDirectory.exists) parentDirectory.delete();
 
-  const partialDirectory = new Directory(parentDirectory, 'partial');
   const tiles = Object.entries(unzipSync(await readArchive(colorScheme)));
   for (const [index, [path, bytes]] of tiles.entries()) {
-    const file = new File(partialDirectory, path);
+    const file = new File(tileDirectory, path);
     file.create({ intermediates: true });
     file.write(bytes);
     if (index % TILES_PER_BATCH === 0) await new Promise((resolve) => setTimeout(resolve));
   }
-  await partialDirectory.move(tileDirectory);
-}
+  completionMarker.create();
+});
 
 function getTileDirectory(colorScheme: ColorScheme): Directory {
   const { hash } = Asset.fromModule(TILE_ARCHIVES[colorScheme]);
