@@ -1,0 +1,49 @@
+import type { Feature, Position } from 'geojson';
+import createTileIndex from 'geojson-vt';
+import { MAX_TILE_ZOOM } from '@all-one/mobile/src/platform/tile-format';
+import type { LabelStyleName } from './label-styles';
+import type { PaletteColor } from './palettes';
+
+/** The side of a tile in the coordinates of a layer's index. */
+export const TILE_EXTENT = 4096;
+
+/** The zoom level from which regions are drawn. Natural Earth's roads are too coarse there. */
+export const MIN_REGION_ZOOM = 11;
+
+interface LayerStyle {
+  color: PaletteColor;
+  minZoom?: number;
+  maxZoom?: number;
+  /** Returns a width in points. A layer without it is filled. */
+  getLineWidth?: (zoom: number) => number;
+}
+
+export interface Layer extends LayerStyle {
+  index: ReturnType<typeof createTileIndex>;
+}
+
+export interface Label {
+  text: string;
+  style: LabelStyleName;
+  minZoom: number;
+  maxZoom?: number;
+  position: Position;
+  /** The ends of a straight street. The text follows it, and is omitted if it is longer. */
+  baseline?: [Position, Position];
+}
+
+export interface MapSource {
+  /** In drawing order. */
+  layers: Layer[];
+  /** In order of importance. A label that would overlap an earlier one is omitted. */
+  labels: Label[];
+}
+
+export function createLayer(features: Feature[], style: LayerStyle): Layer {
+  const index = createTileIndex(
+    { type: 'FeatureCollection', features },
+    // The buffer is wider than any line, so that no line is cut at a tile's edge.
+    { maxZoom: MAX_TILE_ZOOM, extent: TILE_EXTENT, buffer: 256 },
+  );
+  return { ...style, index };
+}
