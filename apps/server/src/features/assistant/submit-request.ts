@@ -42,8 +42,9 @@ export async function submitAssistantRequest(
   const { clock, database, rateLimiter, storage } = context;
   const { id: messageId, conversationId, senderId: userId } = message;
   const link = await findLink(database, userId);
-  if (link?.conversationId !== conversationId)
+  if (link?.conversationId !== conversationId) {
     throw createConversationNotFoundError(conversationId);
+  }
   requireAlexaSettings(context);
   if (link.refreshTokenEncrypted === null) {
     throw new ApiError('assistant_link_expired', `The link of userId=${userId} has expired`);

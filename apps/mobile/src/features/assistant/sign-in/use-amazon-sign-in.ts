@@ -18,7 +18,7 @@ interface AmazonSignIn {
 /** The server reports the outcome, so the screen also closes after a sign-in in the browser. */
 export function useAmazonSignIn({ id, url, allowedOrigins }: AssistantAuthorization): AmazonSignIn {
   const { assistant } = useSession();
-  const { links } = useServices();
+  const { haptics, links } = useServices();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const showToast = useToast();
@@ -32,9 +32,9 @@ export function useAmazonSignIn({ id, url, allowedOrigins }: AssistantAuthorizat
       });
     }
     if (!isFocused) return;
-    if (outcome === 'linked') showToast('Alexa is connected');
+    if (outcome === 'linked') haptics.playEffect('success');
     navigation.goBack();
-  }, [assistant, id, isFocused, navigation, outcome, showToast]);
+  }, [assistant, haptics, id, isFocused, navigation, outcome]);
 
   function openBrowser(): void {
     links.openUrl(url).then(
