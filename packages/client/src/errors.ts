@@ -5,6 +5,18 @@ export class MicrophoneDeniedError extends Error {
   override readonly name = 'MicrophoneDeniedError';
 }
 
+/** SQLite cannot write or read the device's database file. */
+export class CacheError extends Error {
+  override readonly name = 'CacheError';
+
+  constructor(
+    readonly code: 'cache_full' | 'cache_unreadable',
+    cause: unknown,
+  ) {
+    super(`The cache failed with code=${code}: ${String(cause)}`, { cause });
+  }
+}
+
 /** The session was closed or signed out while the operation was pending. */
 export class SessionClosedError extends Error {
   override readonly name = 'SessionClosedError';
@@ -12,10 +24,15 @@ export class SessionClosedError extends Error {
 
 /** The server's error codes, and the failures that only the device can detect. */
 export type FailureCode =
-  ErrorCode | 'network_error' | 'send_timeout' | 'microphone_denied' | 'unexpected_error';
+  | ErrorCode
+  | CacheError['code']
+  | 'network_error'
+  | 'send_timeout'
+  | 'microphone_denied'
+  | 'unexpected_error';
 
 export function getFailureCode(error: unknown): FailureCode {
-  if (error instanceof ApiError) return error.code;
+  if (error instanceof ApiError || error instanceof CacheError) return error.code;
   if (error instanceof MicrophoneDeniedError) return 'microphone_denied';
   return error instanceof NetworkError ? 'network_error' : 'unexpected_error';
 }

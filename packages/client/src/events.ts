@@ -11,6 +11,7 @@ export type SessionEventMap = {
   conversationChanged: { conversationId: string };
   draftChanged: { conversationId: string };
   connectionChanged: undefined;
+  problemChanged: undefined;
   uploadProgressChanged: undefined;
   /** The active calls or the call history changed. */
   callsChanged: undefined;

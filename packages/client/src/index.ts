@@ -47,4 +47,5 @@ export {
 export type { PlaybackState } from './push-to-talk/playback/voice-player';
 export { reuseEqualItems } from './reuse-equal-items';
 export type { Session } from './session';
+export type { SessionProblem } from './session-health';
 export type { ConnectionState } from './transport/connection';

@@ -24,6 +24,7 @@ import { VoicePlayer } from './push-to-talk/playback/voice-player';
 import { PushToTalkService } from './push-to-talk/push-to-talk-service';
 import { VoiceOutbox } from './push-to-talk/voice-outbox';
 import { runInBackground, type SessionContext } from './session-context';
+import { SessionHealth } from './session-health';
 import { AccountSync } from './sync/account-sync';
 import { ConversationSync } from './sync/conversation-sync';
 import { MessageSync } from './sync/message-sync';
@@ -48,6 +49,7 @@ export class Session {
   readonly userId: string;
   readonly serverUrl: string;
   readonly events: SessionEvents = mitt();
+  readonly health = new SessionHealth(this.events);
   readonly serverClock: ServerClock;
   readonly connection: Connection;
   readonly account: AccountService;
@@ -77,6 +79,7 @@ export class Session {
     this.userId = credentials.userId;
     this.serverUrl = credentials.serverUrl;
     this.serverClock = new ServerClock(clock, options.serverTimeOffsetMs);
+    cache.onFileError = (error) => this.health.reportError(error);
     this.tokens = new TokenManager(credentials, {
       http,
       clock,
@@ -92,6 +95,7 @@ export class Session {
         onReady: (serverTime) => this.reportFailure(this.syncAfterConnect(serverTime)),
         onEvent: (frame) => this.reportFailure(this.handleEvent(frame)),
         onStateChange: () => this.handleConnectionChange(),
+        onAttemptError: (error) => this.health.reportError(error),
       },
     });
 
@@ -229,7 +233,8 @@ export class Session {
   }
 
   private handleConnectionChange(): void {
-    if (this.connection.getState() !== 'online') this.presence.resetPresence();
+    if (this.connection.getState() === 'online') this.health.clearProblem();
+    else this.presence.resetPresence();
     this.events.emit('connectionChanged');
   }
 

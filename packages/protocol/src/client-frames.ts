@@ -8,6 +8,7 @@ const MAX_REQUEST_ID_LENGTH = 100;
 export const authenticateFrameSchema = z.object({
   type: z.literal('authenticate'),
   accessToken: z.string(),
+  protocolVersion: z.int().optional(),
 });
 export type AuthenticateFrame = z.infer<typeof authenticateFrameSchema>;
 

@@ -10,6 +10,7 @@ export * from './limits';
 export * from './media-server-api';
 export * from './messages';
 export * from './primitives';
+export * from './protocol-version';
 export * from './push';
 export * from './push-text';
 export * from './push-to-talk';

@@ -7,6 +7,8 @@ import { pushPayloadSchema } from './push';
 
 /** The socket's access token was refused, or its device was revoked. */
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
+/** The socket's `protocolVersion` is older than the server's. */
+export const APP_OUTDATED_CLOSE_CODE = 4426;
 
 export const eventFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message.changed'), message: messageSchema }),

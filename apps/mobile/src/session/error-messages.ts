@@ -14,7 +14,10 @@ const IMAGE_LIMITS = `${MAX_IMAGE_BYTES / 2 ** 20} MB and ${MAX_IMAGE_PIXELS / 1
 const FAILURE_MESSAGES: Record<FailureCode, string> = {
   account_suspended: 'This account is suspended. Contact the person who runs your server.',
   already_in_call: "You're already in a call.",
+  app_outdated: 'This version of All One is too old for your server. Update the app.',
   attachment_not_found: 'This photo is no longer available.',
+  cache_full: "Your phone's storage is full. Free some space and try again.",
+  cache_unreadable: "The data on this phone couldn't be read.",
   call_ended: 'This call has ended.',
   call_full: `Call is full. A call can have up to ${MAX_CALL_PARTICIPANTS} people.`,
   code_expired: 'That code no longer works. Request a new one.',
@@ -39,6 +42,7 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   payload_too_large: 'This is too large to send.',
   rate_limited: 'Too many attempts. Try again later.',
   send_timeout: "Couldn't send this for 24 hours.",
+  storage_unavailable: "The server can't handle photos and voice messages right now.",
   unauthorized: "You've been signed out. Sign in again.",
   unexpected_error: 'Something went wrong. Try again.',
 };

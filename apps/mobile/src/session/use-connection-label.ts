@@ -1,4 +1,4 @@
-import type { ConnectionState } from '@all-one/client';
+import type { ConnectionState, SessionProblem } from '@all-one/client';
 import { useEffect, useState } from 'react';
 import { useSessionValue } from './use-session-value';
 
@@ -12,9 +12,16 @@ const CONNECTION_LABELS: Record<ConnectionState, string | null> = {
   online: null,
 };
 
+const PROBLEM_LABELS: Record<SessionProblem, string> = {
+  app_outdated: 'Update the app to connect',
+  cache_full: 'Phone storage is full',
+  cache_unreadable: "Can't read phone storage",
+};
+
 /** Returns the connection state in the users' words, or null if there is nothing to report. */
 export function useConnectionLabel(): string | null {
   const state = useSessionValue('connectionChanged', (session) => session.connection.getState());
+  const problem = useSessionValue('problemChanged', (session) => session.health.getProblem());
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   const isOnline = state === 'online';
 
@@ -27,5 +34,6 @@ export function useConnectionLabel(): string | null {
     };
   }, [isOnline]);
 
+  if (problem) return PROBLEM_LABELS[problem];
   return state === 'offline' || hasDelayElapsed ? CONNECTION_LABELS[state] : null;
 }

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { SessionClosedError } from '../errors';
+import { CacheError, SessionClosedError } from '../errors';
 import type { SqliteConnection, SqliteStore, SqlValue } from '../platform';
 import { MIGRATIONS } from './migrations';
 
@@ -9,8 +9,18 @@ export type Sql = <Row = never>(
   ...parameters: SqlValue[]
 ) => Promise<Row[]>;
 
+/** op-sqlite reports no result code, so these match the texts of `sqlite3_errstr`. */
+function convertToCacheError(error: unknown): CacheError | null {
+  const message = String(error);
+  if (message.includes('database or disk is full')) return new CacheError('cache_full', error);
+  const isUnreadable = /disk image is malformed|is not a database|disk I\/O error/.test(message);
+  return isUnreadable ? new CacheError('cache_unreadable', error) : null;
+}
+
 /** The device's SQLite database. Statements and transactions run one at a time, in call order. */
 export class Cache {
+  /** Called for every statement that fails because of the database file. */
+  onFileError?: (error: CacheError) => void;
   private readonly mutex = new Mutex();
   private isClosed = false;
 
@@ -64,7 +74,13 @@ export class Cache {
     parameters: SqlValue[] = [],
   ): Promise<Row[]> {
     if (this.isClosed) throw new SessionClosedError('The cache is closed');
-    return (await this.connection.execute(statement, parameters)) as Row[];
+    try {
+      return (await this.connection.execute(statement, parameters)) as Row[];
+    } catch (error) {
+      const cacheError = convertToCacheError(error);
+      if (cacheError) this.onFileError?.(cacheError);
+      throw cacheError ?? error;
+    }
   }
 
   private applyMigrations(): Promise<void> {

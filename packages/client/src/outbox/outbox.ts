@@ -12,6 +12,7 @@ import {
 } from '../cache/outbox-store';
 import { runInBackground, type SessionContext } from '../session-context';
 import type { OutboxDelivery } from './outbox-delivery';
+import { UploadRetries } from './upload-retries';
 
 /** An unsent message fails after this long. Edits, deletions and reactions keep trying. */
 export const SEND_TIMEOUT_MS = DAY_MS;
@@ -24,12 +25,15 @@ interface ScheduledRetry {
 /** The durable queue of message commands. Each conversation's entries are sent in order. */
 export class Outbox {
   private readonly retries = new Map<string, ScheduledRetry>();
+  private readonly uploadRetries: UploadRetries;
   private isStopped = false;
 
   constructor(
     private readonly context: SessionContext,
     private readonly delivery: OutboxDelivery,
-  ) {}
+  ) {
+    this.uploadRetries = new UploadRetries(context, (id) => this.handleChange(id));
+  }
 
   async enqueueCommand(
     command: OutboxCommand,
@@ -67,6 +71,7 @@ export class Outbox {
 
   stop(): void {
     this.isStopped = true;
+    this.uploadRetries.stop();
     for (const retry of this.retries.values()) retry.cancelTimer();
   }
 
@@ -90,6 +95,7 @@ export class Outbox {
         this.retries.delete(conversationId);
         entry = await findNextOutboxEntry(sql, conversationId);
       }
+      await this.uploadRetries.scheduleRetry();
     } catch (error) {
       this.scheduleRetry(
         conversationId,

@@ -12,6 +12,7 @@ export interface ConnectionHandlers {
   onReady(serverTime: number): Promise<void>;
   onEvent(frame: EventFrame): Promise<void>;
   onStateChange(): void;
+  onAttemptError(error: unknown): void;
 }
 
 export interface ConnectionOptions {
@@ -78,7 +79,10 @@ export class Connection {
     this.endAttempt();
     if (this.state === 'offline') return;
     const { attemptId } = this;
-    this.connectAndSync(attemptId).catch(() => this.handleFailure(attemptId));
+    this.connectAndSync(attemptId).catch((error: unknown) => {
+      this.options.handlers.onAttemptError(error);
+      this.handleFailure(attemptId);
+    });
   }
 
   private endAttempt(): void {

@@ -1,5 +1,11 @@
 import { type Clock, NetworkError, parseJson } from '@all-one/common';
-import { ApiError, errorBodySchema, SECOND_MS } from '@all-one/protocol';
+import {
+  ApiError,
+  errorBodySchema,
+  PROTOCOL_VERSION,
+  PROTOCOL_VERSION_HEADER,
+  SECOND_MS,
+} from '@all-one/protocol';
 import type { z } from 'zod';
 import type { HttpResponse, Network } from '../platform';
 
@@ -66,7 +72,11 @@ export class HttpClient {
     try {
       const response = await this.network.fetch(this.serverUrl + path, {
         method,
-        headers: body ? { ...headers, 'content-type': 'application/json' } : headers,
+        headers: {
+          ...headers,
+          ...(body && { 'content-type': 'application/json' }),
+          [PROTOCOL_VERSION_HEADER]: String(PROTOCOL_VERSION),
+        },
         body: body && JSON.stringify(body),
         signal: controller.signal,
       });

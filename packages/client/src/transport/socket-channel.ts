@@ -7,11 +7,13 @@ import {
 } from '@all-one/common';
 import {
   ApiError,
+  APP_OUTDATED_CLOSE_CODE,
   type AuthenticateFrame,
   type Command,
   type EventFrame,
   HEARTBEAT_INTERVAL_MS,
   type Message,
+  PROTOCOL_VERSION,
   type RequestId,
   SECOND_MS,
   serverFrameSchema,
@@ -35,6 +37,13 @@ export interface SocketChannelOptions {
   onDisconnect(): void;
 }
 
+function createCloseError(code: number): Error {
+  const message = `Socket closed with code=${code}`;
+  if (code === UNAUTHORIZED_CLOSE_CODE) return new ApiError('unauthorized', message);
+  if (code === APP_OUTDATED_CLOSE_CODE) return new ApiError('app_outdated', message);
+  return new NetworkError(message);
+}
+
 /** One authenticated socket, from opening to closing. Matches responses to commands. */
 export class SocketChannel {
   private socket: Socket | null = null;
@@ -47,16 +56,15 @@ export class SocketChannel {
 
   /** Resolves with the server's time once the server has accepted `accessToken`. */
   open(url: string, accessToken: string): Promise<number> {
-    const authenticateFrame: AuthenticateFrame = { type: 'authenticate', accessToken };
+    const authenticateFrame: AuthenticateFrame = {
+      type: 'authenticate',
+      accessToken,
+      protocolVersion: PROTOCOL_VERSION,
+    };
     this.socket = this.options.network.openSocket(url, {
       onOpen: () => this.socket?.send(JSON.stringify(authenticateFrame)),
       onFrame: (text) => this.handleFrame(text),
-      onClose: (code) =>
-        this.handleFailure(
-          code === UNAUTHORIZED_CLOSE_CODE
-            ? new ApiError('unauthorized', `Socket closed with code=${code}`)
-            : new NetworkError(`Socket closed with code=${code}`),
-        ),
+      onClose: (code) => this.handleFailure(createCloseError(code)),
     });
     return this.waitForResponse((pending) => (this.pendingReady = pending));
   }

@@ -15,6 +15,7 @@ import { SETTINGS_SCREENS } from '../../features/settings/screens';
 import { ProfileScreen } from '../../features/users/ProfileScreen';
 import { ProfileSetupScreen } from '../../features/users/ProfileSetupScreen';
 import { currentUserAtom } from '../../session/session-atoms';
+import { SessionProblemOverlay } from '../SessionProblemOverlay';
 import type { RootStackParamList } from './routes';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -53,6 +54,7 @@ export function RootNavigator(): ReactElement {
       </Stack.Navigator>
       {hasProfile && <AppSpeakerBanner />}
       {hasProfile && <PushOverlays navigation={navigationRef} />}
+      {hasProfile && <SessionProblemOverlay />}
     </NavigationContainer>
   );
 }
