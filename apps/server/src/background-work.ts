@@ -13,7 +13,7 @@ import {
   ORPHANED_SPEAKER_INTERVAL_MS,
 } from './features/push-to-talk/active-speakers';
 import { deleteTimedOutMediaServers } from './features/rooms/media-server-repository';
-import { startJobRunner } from './infrastructure/jobs';
+import { startJobRunner } from './infrastructure/job-runner';
 import type { ServerContext } from './infrastructure/server-context';
 
 /** Starts the job runner and the timers. Every server process runs all of them. */
@@ -22,7 +22,7 @@ export async function startBackgroundWork(
   databaseUrl: string,
 ): Promise<StopTask> {
   const { clock, connections, database, logger, storage } = context;
-  const jobRunner = await startJobRunner(databaseUrl, logger, {
+  const stopJobRunner = await startJobRunner(databaseUrl, logger, {
     deleteAttachmentFiles: ({ attachmentIds }) => deleteAttachmentFiles(storage, attachmentIds),
     deleteUnusedUpload: ({ attachmentId }) => deleteUnusedUpload(database, attachmentId),
     deleteAccountContent: ({ userId }) => deleteAccountContent(context, userId),
@@ -57,6 +57,6 @@ export async function startBackgroundWork(
     await stopExpiry();
     await stopCallDeadlines();
     await stopSpeakerCleanup();
-    await jobRunner.stop();
+    await stopJobRunner();
   };
 }

@@ -8,6 +8,7 @@ import {
 } from '@all-one/node-service';
 import { z } from 'zod';
 import type { ApnsSettings } from './infrastructure/apns-provider';
+import type { S3Settings } from './infrastructure/s3-storage';
 import type { MediaSettings } from './infrastructure/server-context';
 
 export const environmentSchema = z.object({
@@ -18,9 +19,18 @@ export const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   STORAGE_DIRECTORY: z.string().default('.data/attachments'),
+  S3_BUCKET_URL: z
+    .url({ protocol: /^https?$/ })
+    .overwrite((url) => url.replace(/\/+$/, ''))
+    .optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   TRUSTED_PROXIES: z.string().optional(),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
   LOG_LEVEL: logLevelSchema,
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   MEDIA_SECRET: secretSchema.optional(),
   TURN_URLS: z
     .string()
@@ -48,6 +58,21 @@ export function createMediaSettings({
   }
   const turn = TURN_URLS && TURN_SECRET ? { urls: TURN_URLS, secret: TURN_SECRET } : null;
   return MEDIA_SECRET ? { keys: deriveMediaKeys(MEDIA_SECRET), turn } : null;
+}
+
+export function createS3Settings({
+  S3_BUCKET_URL: bucketUrl,
+  S3_REGION: region,
+  S3_ACCESS_KEY_ID: accessKeyId,
+  S3_SECRET_ACCESS_KEY: secretAccessKey,
+}: Config): S3Settings | null {
+  if (bucketUrl && accessKeyId && secretAccessKey) {
+    return { bucketUrl, region, accessKeyId, secretAccessKey };
+  }
+  if (!bucketUrl && !accessKeyId && !secretAccessKey) return null;
+  throw new StartupError(
+    'Invalid configuration. Set all of S3_BUCKET_URL, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY, or none.',
+  );
 }
 
 export function createApnsSettings({

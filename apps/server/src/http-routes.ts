@@ -26,6 +26,7 @@ import {
 import { isAvatar } from './features/users/user-repository';
 import { registerUserRoutes } from './features/users/user-routes';
 import type { App } from './infrastructure/http/create-app';
+import { documentAccessToken } from './infrastructure/http/open-api';
 import type { ServerContext } from './infrastructure/server-context';
 import type { Services } from './services';
 
@@ -45,6 +46,7 @@ async function canReadAttachment(
 
 function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
   requireAccessToken(app, context);
+  documentAccessToken(app);
   registerAttachmentRoutes(app, context, (attachmentId, userId) =>
     canReadAttachment(context, attachmentId, userId),
   );

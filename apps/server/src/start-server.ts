@@ -1,19 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { type Logger, StartupError } from '@all-one/node-service';
 import { startBackgroundWork } from './background-work';
-import { type Config, createMediaSettings, getMailSender } from './config';
+import { type Config, createMediaSettings, createS3Settings, getMailSender } from './config';
 import { createEventHandlers } from './event-handlers';
+import { registerGauges } from './gauges';
 import { registerHttpRoutes } from './http-routes';
 import { type ApnsSettings, createApnsProvider } from './infrastructure/apns-provider';
 import type { Clock } from './infrastructure/clock';
 import { checkDatabaseConnection } from './infrastructure/database/connect-client';
 import { createDatabase, createPool } from './infrastructure/database/database';
 import { migrateDatabase } from './infrastructure/database/migrate-database';
+import { createDiskStorage } from './infrastructure/disk-storage';
 import { EventListener } from './infrastructure/events/event-listener';
-import { createDiskStorage } from './infrastructure/file-storage';
+import { convertStorageFailures } from './infrastructure/file-storage';
 import { type App, createApp } from './infrastructure/http/create-app';
+import { registerOpenApi } from './infrastructure/http/open-api';
 import { createSmtpMailer } from './infrastructure/mailer';
+import { Metrics } from './infrastructure/metrics';
 import { RateLimiter } from './infrastructure/rate-limiter';
+import { createS3Storage } from './infrastructure/s3-storage';
 import { deriveSecretKeys } from './infrastructure/secret-keys';
 import type { ServerContext } from './infrastructure/server-context';
 import { ConnectionRegistry } from './infrastructure/socket/connection-registry';
@@ -41,6 +46,10 @@ export interface RunningServer {
 function createContext({ config, apns, clock, logger }: ServerOptions): ServerContext {
   const pool = createPool(config.DATABASE_URL, logger);
   const keys = deriveSecretKeys(config.SECRET_KEY);
+  const s3Settings = createS3Settings(config);
+  const storage = s3Settings
+    ? createS3Storage(s3Settings)
+    : createDiskStorage(config.STORAGE_DIRECTORY);
   return {
     processId: randomUUID(),
     clock,
@@ -49,7 +58,8 @@ function createContext({ config, apns, clock, logger }: ServerOptions): ServerCo
     keys,
     database: createDatabase(pool),
     media: createMediaSettings(config),
-    storage: createDiskStorage(config.STORAGE_DIRECTORY),
+    metrics: new Metrics(),
+    storage: convertStorageFailures(storage, logger),
     mailer: createSmtpMailer(config.SMTP_URL, getMailSender(config)),
     pushProvider: apns ? createApnsProvider(apns, logger) : null,
     rateLimiter: new RateLimiter(pool, keys.rateLimit, config.RATE_LIMIT_MULTIPLIER),
@@ -64,12 +74,18 @@ function startListening(app: App, { HOST, PORT }: Config): Promise<string> {
   });
 }
 
+async function prepareDatabase(databaseUrl: string, logger: Logger): Promise<void> {
+  await checkDatabaseConnection(databaseUrl);
+  // A migration, or the wait for another server's, can take any length of time.
+  const database = createDatabase(createPool(databaseUrl, logger, { stallTimeoutMs: 0 }));
+  await migrateDatabase(database).finally(() => database.destroy());
+}
+
 /** Migrates the database and starts one server process. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { config, logger } = options;
-  await checkDatabaseConnection(config.DATABASE_URL);
+  await prepareDatabase(config.DATABASE_URL, logger);
   const context = createContext(options);
-  await migrateDatabase(context.database);
 
   const services = createServices(context);
   const listener = new EventListener(
@@ -84,15 +100,23 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const app = createApp(logger, config.TRUSTED_PROXIES);
   options.extendApp?.(app);
+  context.metrics.observeRequests(app);
   await registerSocketRoute(app, context, createSocketHandlers(context, services, assertReady));
+  await registerOpenApi(app);
   registerHttpRoutes(app, context, services, assertReady);
   const url = await startListening(app, config);
+
+  registerGauges(context);
+  const stopMetrics = config.METRICS_PORT
+    ? await context.metrics.startServing(config.METRICS_HOST, config.METRICS_PORT)
+    : null;
 
   return {
     url,
     context,
     async stop() {
       await app.close();
+      await stopMetrics?.();
       await stopBackgroundWork();
       await context.pushProvider?.close();
       await services.presencePublisher.stop();

@@ -11,6 +11,7 @@ export interface RouteEntry {
 /** The routes that take no access token. */
 export const PUBLIC_ROUTES = [
   'GET /health',
+  'GET /v1/openapi.json',
   'GET /v1/socket',
   'POST /v1/auth/codes',
   'POST /v1/auth/sessions',

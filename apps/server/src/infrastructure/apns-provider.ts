@@ -42,17 +42,30 @@ export function createApnsProvider(
   { token, bundleId, endpoint }: ApnsSettings,
   logger: Logger,
 ): PushProvider {
-  // Each client connects when it first sends.
-  const productionClient = new apn.Provider({ token, production: true, ...endpoint });
-  const sandboxClient = new apn.Provider({ token, production: false, ...endpoint });
+  const clientsByIsSandbox = new Map<boolean, apn.Provider>();
+
+  function getClient(isSandbox: boolean): apn.Provider {
+    const client =
+      clientsByIsSandbox.get(isSandbox) ??
+      new apn.Provider({ token, production: !isSandbox, ...endpoint });
+    clientsByIsSandbox.set(isSandbox, client);
+    return client;
+  }
+
+  /** node-apn keeps using a connection that has stalled, so every later push would time out too. */
+  function discardClient(isSandbox: boolean, client: apn.Provider): void {
+    if (clientsByIsSandbox.get(isSandbox) === client) clientsByIsSandbox.delete(isSandbox);
+    void client.shutdown();
+  }
 
   return {
     async sendPush({ pushToken, isSandbox }, push) {
       const fields = push.type === 'alert' ? getAlertFields(push) : BACKGROUND_FIELDS;
       const notification = new apn.Notification({ ...fields, topic: bundleId });
-      const client = isSandbox ? sandboxClient : productionClient;
+      const client = getClient(isSandbox);
       const [failure] = (await client.send(notification, pushToken)).failed;
       if (!failure) return 'sent';
+      if (!failure.response) discardClient(isSandbox, client);
 
       const reason = failure.response?.reason ?? failure.error?.message ?? '';
       if (INVALID_TOKEN_REASONS.includes(reason)) return 'invalid_token';
@@ -61,7 +74,7 @@ export function createApnsProvider(
       return 'refused';
     },
     async close() {
-      await Promise.all([productionClient.shutdown(), sandboxClient.shutdown()]);
+      await Promise.all([...clientsByIsSandbox.values()].map((client) => client.shutdown()));
     },
   };
 }

@@ -1,5 +1,9 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import type { Logger } from '@all-one/node-service';
+import { ApiError, SECOND_MS } from '@all-one/protocol';
+import runWithTimeout from 'p-timeout';
+
+/** Shorter than the app's own request timeout, so that the app learns the cause. */
+export const STORAGE_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Stores attachment files. The server generates every key. */
 export interface FileStorage {
@@ -10,20 +14,20 @@ export interface FileStorage {
   deleteFile(key: string): Promise<void>;
 }
 
-export function createDiskStorage(directory: string): FileStorage {
-  // Keys start with a UUID, so their first two characters spread files over 256 directories.
-  const getPath = (key: string): string => join(directory, key.slice(0, 2), key);
+/** Wraps `storage`, so that an operation that fails or stalls throws `storage_unavailable`. */
+export function convertStorageFailures(storage: FileStorage, logger: Logger): FileStorage {
+  async function awaitOperation<Result>(key: string, operation: Promise<Result>): Promise<Result> {
+    try {
+      return await runWithTimeout(operation, { milliseconds: STORAGE_TIMEOUT_MS });
+    } catch (error) {
+      logger.error({ err: error, key }, 'File storage failed');
+      throw new ApiError('storage_unavailable', `File storage failed for key=${key}`);
+    }
+  }
 
   return {
-    async writeFile(key, content) {
-      await mkdir(dirname(getPath(key)), { recursive: true, mode: 0o700 });
-      await writeFile(getPath(key), content, { flush: true });
-    },
-    readFile: (key) =>
-      readFile(getPath(key)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code === 'ENOENT') return null;
-        throw error;
-      }),
-    deleteFile: (key) => rm(getPath(key), { force: true }),
+    writeFile: (key, content) => awaitOperation(key, storage.writeFile(key, content)),
+    readFile: (key) => awaitOperation(key, storage.readFile(key)),
+    deleteFile: (key) => awaitOperation(key, storage.deleteFile(key)),
   };
 }

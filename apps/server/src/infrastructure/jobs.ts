@@ -1,5 +1,3 @@
-import type { Logger } from '@all-one/node-service';
-import { run, type Runner, Logger as WorkerLogger, type TaskList } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Database } from './database/database';
 
@@ -29,9 +27,7 @@ export type JobHandlers = {
   [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> | Promise<void>[];
 };
 
-const CRONTAB = '*/10 * * * * deleteExpiredSignInCodes';
-const JOB_CONCURRENCY = 2;
-const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
+export const CRONTAB = '*/10 * * * * deleteExpiredSignInCodes';
 
 /** Inside a transaction, the job exists only if the transaction commits. */
 export async function addJob<Name extends keyof JobPayloads>(
@@ -43,21 +39,4 @@ export async function addJob<Name extends keyof JobPayloads>(
   await sql`
     SELECT FROM graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, run_at := ${runAt})
   `.execute(database);
-}
-
-/** Also creates or migrates graphile-worker's own schema, which `addJob` needs. */
-export function startJobRunner(
-  databaseUrl: string,
-  logger: Logger,
-  handlers: JobHandlers,
-): Promise<Runner> {
-  return run({
-    connectionString: databaseUrl,
-    concurrency: JOB_CONCURRENCY,
-    maxPoolSize: JOB_CONCURRENCY + 1,
-    taskList: handlers as TaskList,
-    crontab: CRONTAB,
-    noHandleSignals: true,
-    logger: new WorkerLogger(() => (level, message) => logger[LOG_LEVELS[level]](message)),
-  });
 }

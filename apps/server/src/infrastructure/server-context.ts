@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { FileStorage } from './file-storage';
 import type { Mailer } from './mailer';
+import type { Metrics } from './metrics';
 import type { PushProvider } from './push-provider';
 import type { RateLimiter } from './rate-limiter';
 import type { SecretKeys } from './secret-keys';
@@ -19,6 +20,7 @@ export interface ServerContext {
   processId: string;
   clock: Clock;
   logger: Logger;
+  metrics: Metrics;
   database: Database;
   /** The pool behind `database`, for named prepared statements. */
   pool: pg.Pool;

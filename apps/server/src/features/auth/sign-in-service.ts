@@ -53,13 +53,18 @@ export async function sendSignInCode(
   await rateLimiter.consumeLimit('signInCodesPerEmail', email);
 
   const code = generateSignInCode();
-  await storeSignInCode(database, email, hashSignInCode(keys, email, code), clock.now());
-  await mailer.sendEmail(createSignInEmail(email, code)).catch((error: unknown) => {
+  try {
+    await mailer.sendEmail(createSignInEmail(email, code));
+  } catch (error) {
     // An SMTP server's refusal usually quotes the recipient.
     const reason = String(error).replaceAll(email, '[recipient]');
     logger.error({ reason }, 'Sending a sign-in code failed');
+    // An outage must not lock the user out. No code is stored, so this allows no further guesses.
+    await rateLimiter.refundLimit('signInCodesPerEmailAndIp', `${email} ${ipAddress}`);
+    await rateLimiter.refundLimit('signInCodesPerEmail', email);
     throw new ApiError('mail_unavailable', 'The SMTP server did not accept the email');
-  });
+  }
+  await storeSignInCode(database, email, hashSignInCode(keys, email, code), clock.now());
 }
 
 /** Creates the account on the first sign-in of an address. */

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import type { Logger } from '@all-one/node-service';
 import { SECOND_MS } from '@all-one/protocol';
 import {
@@ -12,15 +13,40 @@ import pg from 'pg';
 import type { Tables } from './tables';
 
 export const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
+/** Longer than any query, and than the ten seconds after which the pool closes an idle connection. */
+const STALL_TIMEOUT_MS = 20 * SECOND_MS;
 
 /** A connection pool or an open transaction. */
 export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+interface PoolOptions {
+  maxSize?: number;
+  /** Both ends close a connection that is in use and silent for this long. Zero disables that. */
+  stallTimeoutMs?: number;
+}
+
+/** node-postgres's `query_timeout` would return the connection to the pool in mid-transaction. */
+function createSocket(stallTimeoutMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(stallTimeoutMs, () =>
+    socket.destroy(new Error(`PostgreSQL sent nothing for stallTimeoutMs=${stallTimeoutMs}`)),
+  );
+}
+
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  { maxSize = 10, stallTimeoutMs = STALL_TIMEOUT_MS }: PoolOptions = {},
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    max: maxSize,
+    stream: () => createSocket(stallTimeoutMs),
+    // Releases the row locks of a transaction whose server has been cut off.
+    onConnect: (client) =>
+      client.query(`SET idle_in_transaction_session_timeout = ${stallTimeoutMs}`),
   });
   // Without these listeners, a lost connection would end the process. The pool replaces it.
   pool.on('error', () => undefined);

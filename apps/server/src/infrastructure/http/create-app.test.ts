@@ -58,3 +58,12 @@ it('forbids HTTP caches to store a response', async () => {
 
   expect(response.headers.get('cache-control')).toBe('no-store');
 });
+
+it('refuses an app of an earlier protocol version', async () => {
+  const response = await sendRequest(server.url, 'POST', '/v1/auth/codes', {
+    body: { email: 'alex@example.com' },
+    headers: { 'x-protocol-version': '0' },
+  });
+
+  expect(response).toMatchObject({ status: 426, body: { code: 'app_outdated' } });
+});

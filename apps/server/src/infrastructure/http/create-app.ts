@@ -1,9 +1,11 @@
 import { convertToApiError } from '@all-one/node-service';
 import {
   ApiError,
+  assertProtocolVersion,
   HTTP_STATUS_BY_ERROR_CODE,
   MAX_JSON_BYTES,
   MINUTE_MS,
+  PROTOCOL_VERSION_HEADER,
   SECOND_MS,
 } from '@all-one/protocol';
 import {
@@ -76,6 +78,14 @@ function closeConnectionsOnShutdown(app: App): void {
   });
 }
 
+function refuseOutdatedApps(app: App): void {
+  app.addHook('preParsing', (request, _reply, _payload, done) => {
+    const header = request.headers[PROTOCOL_VERSION_HEADER];
+    assertProtocolVersion(header === undefined ? undefined : Number(header));
+    done();
+  });
+}
+
 /** Creates an app without routes, which answers every failure with `{ code, message }`. */
 export function createApp(logger: FastifyBaseLogger, trustedProxies: string | undefined): App {
   const app = fastify({
@@ -94,6 +104,7 @@ export function createApp(logger: FastifyBaseLogger, trustedProxies: string | un
   });
   app.decorateRequest('caller');
   closeConnectionsOnShutdown(app);
+  refuseOutdatedApps(app);
   // Keeps messages and images out of the phone's HTTP cache, where expiry could not reach them.
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');

@@ -2,10 +2,13 @@ import type { Socket } from 'node:net';
 import { convertToApiError } from '@all-one/node-service';
 import {
   ApiError,
+  APP_OUTDATED_CLOSE_CODE,
+  assertProtocolVersion,
   authenticateFrameSchema,
   type Command,
   commandEnvelopeSchema,
   commandSchema,
+  type ErrorCode,
   type Message,
   parseRequest,
   type RequestId,
@@ -21,6 +24,11 @@ import { SocketConnection } from './socket-connection';
 const AUTHENTICATION_TIMEOUT_MS = 10 * SECOND_MS;
 /** The server stops reading from a socket that has this many unprocessed frames. */
 const MAX_QUEUED_FRAMES = 32;
+
+const CLOSE_CODE_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
+  app_outdated: APP_OUTDATED_CLOSE_CODE,
+  internal_error: RETRY_CLOSE_CODE,
+};
 
 export interface SocketHandlers {
   verifyAccessToken(accessToken: string): Promise<Caller>;
@@ -75,8 +83,9 @@ export class SocketSession {
   private async authenticate(text: string): Promise<void> {
     const { clock, connections, logger } = this.context;
     try {
-      const { accessToken } = parseRequest(authenticateFrameSchema, parseFrame(text));
-      const caller = await this.handlers.verifyAccessToken(accessToken);
+      const frame = parseRequest(authenticateFrameSchema, parseFrame(text));
+      assertProtocolVersion(frame.protocolVersion);
+      const caller = await this.handlers.verifyAccessToken(frame.accessToken);
       if (!this.isOpen()) return;
 
       // Registered before the device is checked, so that a concurrent revocation finds the socket.
@@ -88,22 +97,27 @@ export class SocketSession {
       this.connection.sendReady(clock.now());
       this.handlers.onOpen(this.connection);
     } catch (error) {
-      const isServerFault = convertToApiError(error, logger).code === 'internal_error';
-      this.webSocket.close(isServerFault ? RETRY_CLOSE_CODE : UNAUTHORIZED_CLOSE_CODE);
+      const { code } = convertToApiError(error, logger);
+      this.webSocket.close(CLOSE_CODE_BY_ERROR_CODE[code] ?? UNAUTHORIZED_CLOSE_CODE);
     }
   }
 
   private async executeCommand(connection: SocketConnection, text: string): Promise<void> {
+    const stopTimer = this.context.metrics.commandDurations.startTimer();
     let requestId: RequestId | undefined;
+    let type = 'unknown';
     try {
       const frame = parseFrame(text);
       requestId = parseRequest(commandEnvelopeSchema, frame).requestId;
       const command = parseRequest(commandSchema, frame);
+      type = command.type;
       const message = (await this.handlers.executeCommand(connection, command)) ?? undefined;
       if (requestId !== undefined) connection.sendFrame({ type: 'ack', requestId, message });
+      stopTimer({ type, result: 'ok' });
     } catch (error) {
       const body = convertToApiError(error, this.context.logger).toBody();
       connection.sendFrame({ type: 'error', requestId, ...body });
+      stopTimer({ type, result: body.code });
     }
   }
 
