@@ -1,0 +1,62 @@
+import { createLogger } from '@all-one/node-service';
+import type { Config } from '@all-one/server/config';
+import { systemClock } from '@all-one/server/infrastructure/clock';
+import { createDatabase, createPool } from '@all-one/server/infrastructure/database/database';
+import { deriveSecretKeys } from '@all-one/server/infrastructure/secret-keys';
+import { TestServer } from '@all-one/test-support/test-server';
+import getPort from 'get-port';
+import pg from 'pg';
+import { onTestFinished } from 'vitest';
+import { AppProcess } from './app-process';
+import { TcpProxy } from './tcp-proxy';
+
+/** The server's production build, with a proxy in each of its network paths. */
+export class ProductionServer extends TestServer {
+  app: AppProcess;
+  clientProxy: TcpProxy;
+  databaseProxy: TcpProxy;
+  smtpProxy: TcpProxy;
+  private metricsPort: number;
+
+  override async startProcess() {
+    const { DATABASE_URL, SMTP_URL, SECRET_KEY } = this.config;
+    const port = await getPort({ host: '127.0.0.1' });
+    const url = `http://127.0.0.1:${port}`;
+    const databaseAddress = new pg.Client(DATABASE_URL);
+    this.metricsPort = await getPort({ host: '127.0.0.1' });
+    this.clientProxy = await TcpProxy.start(url);
+    this.databaseProxy = await TcpProxy.start(
+      `tcp://${databaseAddress.host}:${databaseAddress.port}`,
+    );
+    this.smtpProxy = await TcpProxy.start(SMTP_URL);
+
+    const settings = {
+      ...this.config,
+      PORT: port,
+      METRICS_PORT: this.metricsPort,
+      DATABASE_URL: this.databaseProxy.redirectUrl(DATABASE_URL),
+      SMTP_URL: this.smtpProxy.redirectUrl(SMTP_URL),
+    };
+    this.app = new AppProcess('server', settings, this.logLines);
+    await this.app.start();
+
+    // The test's own connections bypass the proxy.
+    const pool = createPool(DATABASE_URL, createLogger('silent'));
+    const context = { pool, database: createDatabase(pool), keys: deriveSecretKeys(SECRET_KEY) };
+    const stop = () => Promise.all([this.app.stop('SIGKILL'), pool.end()]);
+    return { url: this.clientProxy.redirectUrl(url), context, stop };
+  }
+
+  async readMetric(name: string) {
+    const response = await fetch(`http://127.0.0.1:${this.metricsPort}/metrics`);
+    return Number(new RegExp(`^${name} (.+)$`, 'm').exec(await response.text())[1]);
+  }
+}
+
+/** The server stops when the test ends. */
+export async function startProductionServer(config: Partial<Config> = {}) {
+  const server = new ProductionServer({ config, clock: systemClock });
+  await server.start();
+  onTestFinished(() => server.stop());
+  return server;
+}
