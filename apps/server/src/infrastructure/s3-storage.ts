@@ -13,7 +13,11 @@ export function createS3Storage({ bucketUrl, ...credentials }: S3Settings): File
   const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
 
   /** Returns the response's body, or null if there is no such object. */
-  async function sendRequest(method: string, key: string, body?: Buffer): Promise<Buffer | null> {
+  async function sendRequest(
+    method: string,
+    key: string,
+    body?: Uint8Array<ArrayBuffer>,
+  ): Promise<Buffer | null> {
     const signal = AbortSignal.timeout(STORAGE_TIMEOUT_MS);
     const response = await client.fetch(`${bucketUrl}/${key}`, { method, body, signal });
     const content = Buffer.from(await response.arrayBuffer());
@@ -26,7 +30,8 @@ export function createS3Storage({ bucketUrl, ...credentials }: S3Settings): File
   }
 
   return {
-    writeFile: async (key, content) => void (await sendRequest('PUT', key, content)),
+    writeFile: async (key, content) =>
+      void (await sendRequest('PUT', key, new Uint8Array(content))),
     readFile: (key) => sendRequest('GET', key),
     deleteFile: async (key) => void (await sendRequest('DELETE', key)),
   };
