@@ -10,7 +10,7 @@ async function renderWithCacheFailure(message: string) {
   const { services } = await renderSignedInApp();
   const queryRows = services.sqlite.queryRows.bind(services.sqlite);
   const failure = jest.spyOn(services.sqlite, 'queryRows').mockImplementation((sql, parameters) => {
-    if (sql.includes('INSERT')) throw new Error(message);
+    if (sql.includes(' INTO ')) throw new Error(message);
     return queryRows(sql, parameters);
   });
   await act(async () => services.network.setOnline(true));
