@@ -5,6 +5,7 @@ import {
   MIN_DISPLAY_NAME_LENGTH,
   PHONE_NUMBER_LENGTH,
 } from './limits';
+import { nearbyRadiusKmSchema } from './nearby';
 import { idSchema, ttlSecondsSchema } from './primitives';
 import { notificationSettingsSchema } from './push';
 import { createDigitsSchema, createSingleLineSchema } from './text';
@@ -31,6 +32,7 @@ export const currentUserSchema = profileSchema.extend({
   email: z.string(),
   phoneNumber: z.string(),
   discoverable: z.boolean(),
+  nearbyRadiusKm: nearbyRadiusKmSchema,
   defaultTtlSeconds: ttlSecondsSchema,
   ...notificationSettingsSchema.shape,
 });
@@ -42,6 +44,7 @@ export const updateUserRequestSchema = z
     bio: bioSchema,
     avatarId: idSchema.nullable(),
     discoverable: z.boolean(),
+    nearbyRadiusKm: nearbyRadiusKmSchema,
     defaultTtlSeconds: ttlSecondsSchema,
     ...notificationSettingsSchema.shape,
   })

@@ -56,7 +56,8 @@ export async function findOrCreateUser(
 export function getCurrentUser(database: Database, userId: string): Promise<CurrentUser> {
   return database
     .selectFrom('users')
-    .select([...PROFILE_COLUMNS, 'email', 'phoneNumber', 'discoverable', 'defaultTtlSeconds'])
+    .select([...PROFILE_COLUMNS, 'email', 'phoneNumber', 'defaultTtlSeconds'])
+    .select(['discoverable', 'nearbyRadiusKm'])
     .select(notificationSettingsSchema.keyof().options)
     .where('id', '=', userId)
     .where('isDeleted', '=', false)
