@@ -7,6 +7,7 @@ import { deleteUnusedUpload } from './features/attachments/attachment-service';
 import { deleteExpiredSignInCodes } from './features/auth/sign-in-code-repository';
 import { CALL_DEADLINE_INTERVAL_MS, enforceCallDeadlines } from './features/calls/call-deadlines';
 import { deleteExpiredMessages, EXPIRY_INTERVAL_MS } from './features/messages/message-expiry';
+import { deleteStaleNearbyPings, NEARBY_PURGE_INTERVAL_MS } from './features/nearby/nearby-pings';
 import { sendDevicePushes } from './features/push/send-device-pushes';
 import {
   deleteOrphanedSpeakers,
@@ -48,6 +49,12 @@ export async function startBackgroundWork(
     ORPHANED_SPEAKER_INTERVAL_MS,
     () => deleteOrphanedSpeakers(database),
   );
+  const stopNearbyPurge = startPeriodicTask(
+    logger,
+    'deleteStaleNearbyPings',
+    NEARBY_PURGE_INTERVAL_MS,
+    () => deleteStaleNearbyPings(database, clock.now()),
+  );
   const heartbeatTimer = setInterval(() => {
     for (const connection of connections.listConnections()) connection.sendHeartbeat();
   }, HEARTBEAT_INTERVAL_MS);
@@ -57,6 +64,7 @@ export async function startBackgroundWork(
     await stopExpiry();
     await stopCallDeadlines();
     await stopSpeakerCleanup();
+    await stopNearbyPurge();
     await jobRunner.stop();
   };
 }

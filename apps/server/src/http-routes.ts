@@ -12,6 +12,7 @@ import { registerConversationRoutes } from './features/conversations/conversatio
 import { registerMembershipRoutes } from './features/memberships/membership-routes';
 import { isInVisibleMessage } from './features/messages/message-access';
 import { registerMessageRoutes } from './features/messages/message-routes';
+import { registerNearbyRoutes } from './features/nearby/nearby-routes';
 import { registerPushRoutes } from './features/push/push-routes';
 import { handlePushToTalkRoomReport } from './features/push-to-talk/active-speakers';
 import {
@@ -57,6 +58,7 @@ function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
   registerConversationRoutes(app, context);
   registerCallRoutes(app, context);
   registerPushToTalkRoutes(app, context);
+  registerNearbyRoutes(app, context);
   registerReportRoutes(app, context);
   registerAccountDeletionRoutes(app, context);
 }

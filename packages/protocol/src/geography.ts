@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 /** The mean radius of the WGS 84 ellipsoid. */
 export const EARTH_RADIUS_METERS = 6_371_008.8;
+export const METERS_PER_KM = 1000;
 
 /** WGS 84 degrees. */
 export const coordinatesSchema = z.object({

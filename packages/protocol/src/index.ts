@@ -9,6 +9,7 @@ export * from './geography';
 export * from './limits';
 export * from './media-server-api';
 export * from './messages';
+export * from './nearby';
 export * from './primitives';
 export * from './push';
 export * from './push-text';

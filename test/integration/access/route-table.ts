@@ -61,6 +61,11 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
     createBody: ({ userId }) => ({ userId, reason: 'spam' }),
   },
 
+  'POST /v1/nearby/searches': {
+    outsiderStatus: 403,
+    createBody: () => ({ lat: 60, lng: 25, radiusKm: 25 }),
+  },
+
   'GET /v1/conversations': { outsiderStatus: 200 },
   'POST /v1/conversations': {
     outsiderStatus: 404,

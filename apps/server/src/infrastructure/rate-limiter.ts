@@ -20,6 +20,8 @@ export const RATE_LIMITS = {
   conversationRequests: { maxCount: 30, windowMs: DAY_MS, store: 'database' },
   reports: { maxCount: 30, windowMs: DAY_MS, store: 'database' },
   callInvitations: { maxCount: 120, windowMs: HOUR_MS, store: 'database' },
+  nearbySearches: { maxCount: 60, windowMs: MINUTE_MS, store: 'database' },
+  nearbyCells: { maxCount: 60, windowMs: HOUR_MS, store: 'database' },
   uploads: { maxCount: 600, windowMs: HOUR_MS, store: 'database' },
   messageCommands: { maxCount: 600, windowMs: MINUTE_MS, store: 'memory' },
   statusCommands: { maxCount: 1200, windowMs: MINUTE_MS, store: 'memory' },
@@ -59,6 +61,13 @@ export class RateLimiter {
     const valueKey = this.getStoredKey(name, `${key} ${value}`);
     const { consumedPoints } = await this.getCounter(name).penalty(valueKey);
     if (consumedPoints > 1) await this.refundLimit(name, key);
+  }
+
+  /** Counts `value` once per window. A value that was counted is allowed even past the limit. */
+  async consumeDistinctValue(name: RateLimitName, key: string, value: string): Promise<void> {
+    if (await this.getCounter(name).get(this.getStoredKey(name, `${key} ${value}`))) return;
+    await this.consumeLimit(name, key);
+    await this.refundRepeatedValue(name, key, value);
   }
 
   /** Keys contain email and IP addresses, so the database stores only their hashes. */

@@ -24,6 +24,7 @@ export interface Tables {
     bio: Generated<string>;
     avatarId: string | null;
     discoverable: Generated<boolean>;
+    nearbyRadiusKm: Generated<number>;
     defaultTtlSeconds: number | null;
     hasMessageNotifications: Generated<boolean>;
     hasMessagePreviews: Generated<boolean>;
@@ -69,6 +70,8 @@ export interface Tables {
     details: string;
     createdAt: Date;
   };
+  nearbyCells: { lat: number; lng: number; unitVector: string; lastPingAt: Date };
+  nearbyPings: { userId: string; lat: number; lng: number; recordedAt: Date };
   presences: { userId: string; processId: string };
   conversations: {
     id: Generated<string>;
