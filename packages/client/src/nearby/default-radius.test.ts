@@ -1,0 +1,36 @@
+import { createFakePlatform } from '@all-one/test-support/fake-platform';
+import { FakeNetwork } from '@all-one/test-support/fake-network';
+import { createTestDevice } from '@all-one/test-support/test-device';
+import { startTestServer } from '@all-one/test-support/test-server';
+import { afterAll, expect, it } from 'vitest';
+import { Cache } from '../cache/cache';
+import { MIGRATIONS } from '../cache/migrations';
+import { getCurrentUser } from '../cache/value-store';
+
+const VERSION_WITHOUT_RADIUS = 2;
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+it("shares the default radius with the user's other devices", async () => {
+  const device = await createTestDevice(server);
+  const otherDevice = await createTestDevice(server, device.email);
+
+  await device.session.account.updateCurrentUser({ nearbyRadiusKm: 50 });
+
+  await expect
+    .poll(() => otherDevice.session.account.getCurrentUser())
+    .toMatchObject({ nearbyRadiusKm: 50 });
+});
+
+it('adds the default radius to a user who was cached without one', async () => {
+  const { sqlite } = createFakePlatform(new FakeNetwork());
+  await sqlite.openDatabase();
+  sqlite.queryRows(MIGRATIONS.slice(0, VERSION_WITHOUT_RADIUS).flat().join(';'));
+  sqlite.queryRows(`PRAGMA user_version = ${VERSION_WITHOUT_RADIUS}`);
+  sqlite.queryRows(`INSERT INTO key_values VALUES ('currentUser', '{"displayName":"Alex"}')`);
+
+  const cache = await Cache.open(sqlite);
+
+  expect(await getCurrentUser(cache.sql)).toEqual({ displayName: 'Alex', nearbyRadiusKm: 25 });
+});
