@@ -15,6 +15,7 @@ import type { SessionEventMap, SessionEvents } from './events';
 import { FileCache } from './files/file-cache';
 import { MessageExpiry } from './messages/message-expiry';
 import { MessageService } from './messages/message-service';
+import { NearbyService } from './nearby/nearby-service';
 import { AttachmentUploads } from './outbox/attachment-uploads';
 import { Outbox } from './outbox/outbox';
 import { OutboxDelivery } from './outbox/outbox-delivery';
@@ -55,6 +56,7 @@ export class Session {
   readonly conversations: ConversationService;
   readonly messages: MessageService;
   readonly calls: CallService;
+  readonly nearby: NearbyService;
   readonly push: PushService;
   readonly pushToTalk: PushToTalkService;
   readonly voicePlayer: VoicePlayer;
@@ -120,6 +122,7 @@ export class Session {
     this.voicePlayer = new VoicePlayer(context, this.files, this.pushToTalk);
     this.account = new AccountService(context, this.accountSync, this.files);
     this.contacts = new ContactService(context, this.accountSync);
+    this.nearby = new NearbyService(context);
     this.conversations = new ConversationService(context, this.conversationSync, this.files);
     this.messages = new MessageService(context, this.outbox, messageSync, this.files, this.uploads);
   }

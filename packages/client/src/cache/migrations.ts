@@ -77,4 +77,8 @@ export const MIGRATIONS: string[][] = [
   ],
   // Messages up to this sequence raise no notification, even while they are unread.
   [`ALTER TABLE conversations ADD dismissed_sequence INTEGER NOT NULL DEFAULT 0`],
+  // A cached user needs this field before the first sync after the upgrade.
+  [
+    `UPDATE key_values SET json = json_insert(json, '$.nearbyRadiusKm', 25) WHERE key = 'currentUser'`,
+  ],
 ];
