@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZES, useTheme } from './theme';
 
@@ -13,6 +13,7 @@ interface SliderProps {
   maxValue: number;
   step: number;
   onChange: (value: number) => void;
+  /** Also follows each adjustment by a screen reader, which has no gesture to end. */
   onRelease?: (value: number) => void;
 }
 
@@ -27,6 +28,18 @@ export function Slider({
   onRelease,
 }: SliderProps): ReactElement {
   const { colors } = useTheme();
+  const isSlidingRef = useRef(false);
+
+  function handleChange(changedValue: number): void {
+    onChange(changedValue);
+    if (!isSlidingRef.current) onRelease?.(changedValue);
+  }
+
+  function handleRelease(releasedValue: number): void {
+    isSlidingRef.current = false;
+    onRelease?.(releasedValue);
+  }
+
   return (
     <NativeSlider
       accessibilityLabel={label}
@@ -40,8 +53,9 @@ export function Slider({
       thumbTintColor={colors.accentFill}
       minimumTrackTintColor={colors.accentFill}
       maximumTrackTintColor={colors.sliderTrack}
-      onValueChange={onChange}
-      onSlidingComplete={onRelease}
+      onSlidingStart={() => (isSlidingRef.current = true)}
+      onValueChange={handleChange}
+      onSlidingComplete={handleRelease}
       style={styles.slider}
     />
   );
