@@ -7,6 +7,11 @@ import { getPermissionStatus } from './expo-permission';
 export const POSITION_TIMEOUT_MS = 20 * SECOND_MS;
 /** Stands for an accuracy that the device does not report, so that the position counts as coarse. */
 const UNKNOWN_ACCURACY_METERS = 5000;
+const POSITION_OPTIONS = {
+  accuracy: ExpoLocation.Accuracy.Balanced,
+  // Android's dialog pauses the app, so a screen that locates on resume would ask without end.
+  mayShowUserSettingsDialog: false,
+};
 
 export const nativeLocation: Location = {
   async getPermission() {
@@ -26,7 +31,7 @@ export const nativeLocation: Location = {
   findPosition() {
     return new Promise((resolve) => {
       const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-      void ExpoLocation.getCurrentPositionAsync({ accuracy: ExpoLocation.Accuracy.Balanced })
+      void ExpoLocation.getCurrentPositionAsync(POSITION_OPTIONS)
         .then(convertToPosition, () => null)
         .then(resolve)
         .finally(() => clearTimeout(timer));
