@@ -13,9 +13,14 @@ const AVATAR_SIZE = 96;
 interface ProfileHeadingProps {
   profile: Profile;
   isBlocked?: boolean;
+  distanceKm?: number;
 }
 
-export function ProfileHeading({ profile, isBlocked = false }: ProfileHeadingProps): ReactElement {
+export function ProfileHeading({
+  profile,
+  isBlocked = false,
+  distanceKm,
+}: ProfileHeadingProps): ReactElement {
   const name = getDisplayName(profile);
   const description = profile.isDeleted
     ? "This person deleted their account, so you can't message them."
@@ -34,6 +39,9 @@ export function ProfileHeading({ profile, isBlocked = false }: ProfileHeadingPro
         )}
       </View>
       {isBlocked && <Badge text="Blocked" tone="danger" />}
+      {!isBlocked && distanceKm !== undefined && (
+        <Badge text={`${distanceKm} km away`} tone="accent" />
+      )}
     </View>
   );
 }

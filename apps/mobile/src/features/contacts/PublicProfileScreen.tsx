@@ -22,6 +22,7 @@ export function PublicProfileScreen({
       <PublicProfileView
         state={state}
         actions={actions}
+        distanceKm={route.params.distanceKm}
         conversationSettings={
           conversation && <DirectConversationSettings conversation={conversation} />
         }

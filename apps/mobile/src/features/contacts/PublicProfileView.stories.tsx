@@ -37,6 +37,7 @@ function createState(profile: Profile, overrides?: Partial<Relationship>): Publi
 
 function Example(props: {
   state: PublicProfileState;
+  distanceKm?: number;
   conversationSettings?: ReactNode;
 }): ReactElement {
   return <PublicProfileView {...props} actions={ACTIONS} onBack={ignoreEvent} />;
@@ -57,6 +58,8 @@ export const Contact: Story = () => (
 );
 
 export const NonContact: Story = () => <Example state={createState(OMAR)} />;
+
+export const FromNearby: Story = () => <Example state={createState(OMAR)} distanceKm={4} />;
 
 export const Blocked: Story = () => <Example state={createState(SAM, { isBlocked: true })} />;
 

@@ -13,6 +13,8 @@ import type { PublicProfileState } from './use-public-profile';
 interface ProfileContentProps {
   state: PublicProfileState;
   actions: ProfileActions;
+  /** Set when the profile opens from Nearby, which shows a distance and never a number. */
+  distanceKm?: number;
   /** The settings of the direct conversation, if one exists. */
   conversationSettings?: ReactNode;
 }
@@ -32,6 +34,7 @@ export function PublicProfileView({
 function ProfileContent({
   state,
   actions,
+  distanceKm,
   conversationSettings,
 }: ProfileContentProps): ReactElement {
   switch (state.status) {
@@ -54,12 +57,17 @@ function ProfileContent({
     case 'loaded':
       return (
         <FormScrollView>
-          <ProfileHeading profile={state.profile} isBlocked={state.relationship.isBlocked} />
+          <ProfileHeading
+            profile={state.profile}
+            isBlocked={state.relationship.isBlocked}
+            distanceKm={distanceKm}
+          />
           {!state.profile.isDeleted && (
             <RelationshipSections
               profile={state.profile}
               relationship={state.relationship}
               actions={actions}
+              isNumberHidden={distanceKm !== undefined}
               conversationSettings={conversationSettings}
             />
           )}

@@ -16,6 +16,7 @@ interface RelationshipSectionsProps {
   profile: Profile;
   relationship: Relationship;
   actions: ProfileActions;
+  isNumberHidden: boolean;
   conversationSettings: ReactNode;
 }
 
@@ -23,10 +24,11 @@ export function RelationshipSections({
   profile,
   relationship,
   actions,
+  isNumberHidden,
   conversationSettings,
 }: RelationshipSectionsProps): ReactElement {
   const { contact, isBlocked } = relationship;
-  const phoneNumber = contact?.phoneNumber ?? null;
+  const phoneNumber = isNumberHidden ? null : (contact?.phoneNumber ?? null);
   return (
     <>
       <ProfileButtons profile={profile} relationship={relationship} actions={actions} />

@@ -7,7 +7,8 @@ export interface AddContactParams {
 }
 
 export type ContactParamList = {
-  PublicProfile: { userId: string };
+  /** `distanceKm` is set when the profile opens from Nearby. */
+  PublicProfile: { userId: string; distanceKm?: number };
   AddContact: AddContactParams | undefined;
   ContactCode: undefined;
   ScanContactCode: undefined;

@@ -4,12 +4,14 @@ import {
   MIN_DISPLAY_NAME_LENGTH,
 } from '@all-one/protocol';
 import type { ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { EditableAvatar } from '../../ui/EditableAvatar';
 import { FormTextField } from '../../ui/FormTextField';
 import { InlineError } from '../../ui/InlineError';
+import { SwitchRow } from '../../ui/SwitchRow';
 import { SIZES } from '../../ui/theme';
 import type { ProfileValues } from './use-profile-form';
 
@@ -34,6 +36,7 @@ export function ProfileForm({
   saveLabel,
 }: ProfileFormProps & { saveLabel: string }): ReactElement {
   const displayName = useWatch({ control, name: 'displayName' });
+  const { field: discoverable } = useController({ control, name: 'discoverable' });
   return (
     <View style={styles.form}>
       <EditableAvatar
@@ -67,6 +70,14 @@ export function ProfileForm({
         characterLimit={MAX_BIO_LENGTH}
         invalidMessage={`Use up to ${MAX_BIO_LENGTH} characters`}
       />
+      <Card>
+        <SwitchRow
+          title="Discoverable"
+          subtitle="People in Nearby can see your profile and a rounded distance."
+          isOn={discoverable.value}
+          onChange={discoverable.onChange}
+        />
+      </Card>
       <Button label={saveLabel} isLoading={isSaving} onPress={onSave} style={styles.button} />
       {error !== undefined && (
         <View style={styles.error}>

@@ -103,3 +103,13 @@ it("copies the user's number", async () => {
 
   expect(services.clipboard.copyText).toHaveBeenCalledWith('4821 0937');
 });
+
+it("keeps another device's opt-out when the switch is untouched", async () => {
+  const { account } = await openProfile({ discoverable: true });
+  account.user = { ...account.user, discoverable: false };
+
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved');
+  expect(account.user.discoverable).toBe(false);
+});

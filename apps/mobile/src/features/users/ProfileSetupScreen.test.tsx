@@ -25,6 +25,16 @@ it('saves the name without its extra spaces', async () => {
   expect(account.user.displayName).toBe('Alex Novak');
 });
 
+it('makes the user discoverable only if they turn on the switch', async () => {
+  const { account } = await renderSignedInApp(NEW_ACCOUNT);
+
+  await userEvent.press(screen.getByRole('switch', { name: /Discoverable/, checked: false }));
+  await submitName('Alex Novak');
+
+  await screen.findByText('Profile saved');
+  expect(account.user.discoverable).toBe(true);
+});
+
 it.each(['', ' A ', 'a'.repeat(41)])('refuses the name %j and keeps it', async (name) => {
   await renderSignedInApp(NEW_ACCOUNT);
 

@@ -24,9 +24,10 @@ export const EXAMPLE_PHOTO_URI = `data:image/svg+xml,${encodeURIComponent(
 export function useExampleForm({
   displayName = '',
   bio = '',
+  discoverable = false,
   ...formProps
 }: ExampleFormOptions): ProfileFormProps {
-  const { control, trigger } = useProfileForm({ displayName, bio });
+  const { control, trigger } = useProfileForm({ displayName, bio, discoverable });
   useEffect(() => {
     if (displayName) void trigger();
   }, [displayName, trigger]);

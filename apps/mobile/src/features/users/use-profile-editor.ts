@@ -6,7 +6,7 @@ import { useToast } from '../../ui/use-toast';
 import type { ImagePickerSheetProps } from '../attachments/ImagePickerSheet';
 import { usePhotoField } from '../attachments/use-photo-field';
 import type { ProfileFormProps } from './ProfileForm';
-import { useProfileForm } from './use-profile-form';
+import { useProfileForm, type ProfileValues } from './use-profile-form';
 
 interface ProfileEditor {
   form: ProfileFormProps;
@@ -34,6 +34,12 @@ export function useProfileEditor(): ProfileEditor {
     onChange: update.clearError,
   });
 
+  function saveProfile({ discoverable, ...values }: ProfileValues): void {
+    // An untouched switch must not undo an opt-out that another device made in the meantime.
+    const isToggled = discoverable !== formState.defaultValues?.discoverable;
+    update.runAction({ ...values, ...(isToggled && { discoverable }), avatar: avatar.image });
+  }
+
   return {
     form: {
       control,
@@ -42,8 +48,7 @@ export function useProfileEditor(): ProfileEditor {
       isSaving: update.isPending,
       error: update.errorMessage,
       onEditPhoto: avatar.openSheet,
-      onSave: () =>
-        void handleSubmit((values) => update.runAction({ ...values, avatar: avatar.image }))(),
+      onSave: () => void handleSubmit(saveProfile)(),
     },
     photoSheet: avatar.sheet,
     isSaved,

@@ -1,0 +1,9 @@
+import Radar from 'lucide-react-native/icons/radar';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ComponentProps, ReactElement } from 'react';
+import { EmptyState } from '../../ui/EmptyState';
+
+export function NearbyEmptyState(props: ComponentProps<typeof EmptyState>): ReactElement {
+  return <EmptyState satelliteIcons={[UsersRound, Radar, ShieldCheck]} {...props} />;
+}

@@ -1,0 +1,67 @@
+import type { NearbyResult } from '@all-one/client';
+import type { NearbyUser } from '@all-one/protocol';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZES } from '../../../ui/theme';
+import { PrivacyNote } from '../PrivacyNote';
+import { RadiusCard, type RadiusCardProps } from '../radius/RadiusCard';
+import { DistanceMap } from './DistanceMap';
+import type { UserGroup } from './group-users';
+import { GroupSheet } from './GroupSheet';
+
+interface NearbyMapProps extends RadiusCardProps {
+  result: NearbyResult;
+  onOpenUser: (user: NearbyUser) => void;
+}
+
+/** Fills the screen, beneath its header. */
+export function NearbyMap(props: NearbyMapProps): ReactElement {
+  const { result, onOpenUser } = props;
+  const insets = useSafeAreaInsets();
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  const [cardHeight, setCardHeight] = useState(0);
+  const [sheet, setSheet] = useState<{ group: UserGroup; isOpen: boolean }>();
+
+  function openGroup(group: UserGroup): void {
+    if (group.users.length === 1) onOpenUser(group.users[0]);
+    else setSheet({ group, isOpen: true });
+  }
+
+  return (
+    <View
+      testID="nearby-map"
+      style={styles.container}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+    >
+      {layout && layout.width > 0 && (
+        <DistanceMap
+          result={result}
+          width={layout.width}
+          height={layout.height}
+          topInset={insets.top + SIZES.header}
+          bottomInset={cardHeight}
+          onPressGroup={openGroup}
+        />
+      )}
+      <View onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}>
+        <RadiusCard
+          {...props}
+          variant="floating"
+          footer={<PrivacyNote text="Rings show distance only, not direction." />}
+        />
+      </View>
+      {sheet && (
+        <GroupSheet
+          {...sheet}
+          onOpenUser={onOpenUser}
+          onClose={() => setSheet({ ...sheet, isOpen: false })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end' },
+});

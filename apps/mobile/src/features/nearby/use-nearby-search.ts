@@ -1,0 +1,70 @@
+import type { NearbyResult } from '@all-one/client';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useAppNavigation } from '../../app/navigation/routes';
+import { useServices } from '../../platform/services';
+import { useIsAppActive } from '../../platform/use-is-app-active';
+import { logUnexpectedError } from '../../session/log-unexpected-error';
+import { useErrorToast } from '../../session/use-error-toast';
+import { useCurrentUser, useSession } from '../../session/use-session';
+import { useContactList } from '../contacts/use-contact-list';
+import { useMapStatus } from '../maps/use-map-status';
+import type { NearbyMode } from './ModeSwitch';
+import type { NearbyViewProps } from './NearbyView';
+
+/** Searches while the screen is visible. Requires discovery and the location permission. */
+export function useNearbySearch(): Omit<NearbyViewProps, 'onDisableDiscovery'> {
+  const navigation = useAppNavigation();
+  const { nearby } = useSession();
+  const { location } = useServices();
+  const showErrorToast = useErrorToast();
+  const [poller] = useState(() => nearby.createPoller(location));
+  const { result, failure, isSearching } = useSyncExternalStore(poller.subscribe, poller.getState);
+  const [radiusKm, setRadiusKm] = useState(useCurrentUser().nearbyRadiusKm);
+  const [mode, setMode] = useState<NearbyMode>('list');
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isFocused = useIsFocused();
+  const isVisible = useIsAppActive() && isFocused;
+
+  useEffect(() => {
+    if (!isVisible) return;
+    void poller.start(radiusKm);
+    return () => poller.stop();
+  }, [poller, isVisible, radiusKm]);
+
+  useEffect(() => {
+    if (failure?.type === 'error') logUnexpectedError(failure.error);
+  }, [failure]);
+
+  function refreshResults(): void {
+    setIsRefreshing(true);
+    void poller.start(radiusKm).then(() => setIsRefreshing(false));
+  }
+
+  return {
+    result: useUnblockedResult(result),
+    failure,
+    radiusKm,
+    mode,
+    isSearching,
+    isRefreshing,
+    isMapAvailable: useMapStatus() !== 'unavailable',
+    onChangeRadius: setRadiusKm,
+    onChangeMode: setMode,
+    onRefresh: refreshResults,
+    onRetry: () => void poller.start(radiusKm),
+    onOpenServicesSettings: () => void location.openServicesSettings().catch(showErrorToast),
+    onOpenUser: ({ userId, distanceKm }) =>
+      navigation.navigate('PublicProfile', { userId, distanceKm }),
+  };
+}
+
+/** Hides a user as soon as they are blocked, before the next search omits them. */
+function useUnblockedResult(result: NearbyResult | null): NearbyResult | null {
+  const blockedUsers = useContactList().data?.blockedUsers;
+  return useMemo(() => {
+    if (!result) return null;
+    const blockedIds = new Set(blockedUsers?.map((user) => user.id));
+    return { ...result, users: result.users.filter((user) => !blockedIds.has(user.userId)) };
+  }, [result, blockedUsers]);
+}
