@@ -20,6 +20,7 @@ import { FakeApnsServer } from './fakes/fake-apns-server';
 import { FakeSmtpServer } from './fakes/fake-smtp-server';
 import { printAddresses } from './print-addresses';
 import { loadSampleDataOnce } from './sample-data/load-sample-data';
+import { startSampleNeighbors } from './sample-data/sample-nearby';
 
 const MEDIA_PORT = 3001;
 const METRO_PORT = 8081;
@@ -46,6 +47,7 @@ async function main(): Promise<void> {
     extendApp: allowPreviewOrigins,
   });
   await loadSampleDataOnce(server.context);
+  const stopSampleNeighbors = await startSampleNeighbors(server.context);
   const mediaPort = await getPort({ port: MEDIA_PORT, host: config.HOST });
   const mediaServer = await startMediaServer({
     config: createDevelopmentMediaConfig(config, server.url, mediaPort),
@@ -87,6 +89,7 @@ async function main(): Promise<void> {
   });
 
   await waitForShutdownSignal();
+  await stopSampleNeighbors();
   await mediaServer.stop();
   stopWebRtcThreads();
   await Promise.all(

@@ -18,6 +18,7 @@ export const TEST_USER: CurrentUser = {
   email: 'alex@example.org',
   phoneNumber: '48210937',
   discoverable: false,
+  nearbyRadiusKm: 25,
   defaultTtlSeconds: null,
   ...DEFAULT_NOTIFICATION_SETTINGS,
 };

@@ -3,7 +3,7 @@ import { ignoreEvent } from '../../ui/story';
 import type { TabParamList } from './routes';
 import { TabBarView } from './TabBarView';
 
-const TAB_NAMES: (keyof TabParamList)[] = ['ConversationList', 'CallHistory', 'Settings'];
+const TAB_NAMES: (keyof TabParamList)[] = ['ConversationList', 'CallHistory', 'Nearby', 'Settings'];
 
 interface ExampleTabsProps {
   selectedTab: keyof TabParamList;

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
+import Radar from 'lucide-react-native/icons/radar';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,6 +15,7 @@ import type { TabParamList } from './routes';
 const TABS: Record<keyof TabParamList, { label: string; icon: LucideIcon; badgeLabel?: string }> = {
   ConversationList: { label: 'Chats', icon: MessageCircle },
   CallHistory: { label: 'Calls', icon: Phone, badgeLabel: 'missed' },
+  Nearby: { label: 'Nearby', icon: Radar },
   Settings: { label: 'Settings', icon: Settings },
 };
 

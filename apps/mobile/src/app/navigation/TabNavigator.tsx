@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { CallHistoryScreen } from '../../features/calls/history/CallHistoryScreen';
 import { useMissedCallBadge } from '../../features/calls/history/use-call-history-entries';
 import { ConversationListScreen } from '../../features/conversations/list/ConversationListScreen';
+import { NearbyScreen } from '../../features/nearby/NearbyScreen';
 import { SettingsScreen } from '../../features/settings/SettingsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactElement {
         component={CallHistoryScreen}
         options={{ tabBarBadge: missedCallBadge }}
       />
+      <Tab.Screen name="Nearby" component={NearbyScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -12,6 +12,7 @@ import type { SettingsParamList } from '../../features/settings/routes';
 export type TabParamList = {
   ConversationList: undefined;
   CallHistory: undefined;
+  Nearby: undefined;
   Settings: undefined;
 };
 

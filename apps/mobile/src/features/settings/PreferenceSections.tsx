@@ -12,12 +12,14 @@ import { Sheet } from '../../ui/Sheet';
 import type { OptionSheet } from '../../ui/use-option-sheet';
 import { formatShortTtl } from '../messages/ttl-labels';
 import { TtlSheet } from '../messages/TtlSheet';
+import { DefaultRadiusRow } from '../nearby/radius/DefaultRadiusRow';
 
 const APPEARANCE_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 const APPEARANCE_OPTIONS = APPEARANCES.map((value) => ({ value, label: APPEARANCE_LABELS[value] }));
 
 export interface PreferenceSectionsProps {
   defaultTtl: OptionSheet<number | null>;
+  nearbyRadius: OptionSheet<number>;
   appearance: OptionSheet<Appearance>;
   hasNotifications: boolean;
   blockedUserCount?: number;
@@ -29,6 +31,7 @@ export interface PreferenceSectionsProps {
 
 export function PreferenceSections({
   defaultTtl,
+  nearbyRadius,
   appearance,
   hasNotifications,
   blockedUserCount,
@@ -56,6 +59,7 @@ export function PreferenceSections({
           hasChevron
           onPress={onOpenNotifications}
         />
+        <DefaultRadiusRow {...nearbyRadius} />
         <ListRow
           title="Appearance"
           value={APPEARANCE_LABELS[appearance.value]}

@@ -14,6 +14,7 @@ function createSheet<Value>(value: Value, isOpen = false): OptionSheet<Value> {
 
 const PREFERENCES: PreferenceSectionsProps = {
   defaultTtl: createSheet<number | null>(null),
+  nearbyRadius: createSheet<number>(25),
   appearance: createSheet<Appearance>('system'),
   hasNotifications: true,
   blockedUserCount: 2,
@@ -47,6 +48,10 @@ export const LongName: Story = () => <Example user={{ ...CURRENT_USER, ...LONG_N
 
 export const ChoosingTtl: Story = () => (
   <Example preferences={{ ...PREFERENCES, defaultTtl: createSheet<number | null>(3600, true) }} />
+);
+
+export const ChoosingNearbyRadius: Story = () => (
+  <Example preferences={{ ...PREFERENCES, nearbyRadius: createSheet<number>(25, true) }} />
 );
 
 export const ChoosingAppearance: Story = () => (

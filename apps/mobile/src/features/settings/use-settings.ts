@@ -8,7 +8,7 @@ import { useAppearance } from '../appearance/use-appearance';
 import { useContactList } from '../contacts/use-contact-list';
 import { useHasNotifications } from '../push/settings/use-has-notifications';
 import type { SettingsViewProps } from './SettingsView';
-import { useDefaultTtl } from './use-default-ttl';
+import { useAccountSetting } from './use-account-setting';
 import { useDeviceList } from './use-device-list';
 
 export function useSettings(): SettingsViewProps {
@@ -22,7 +22,8 @@ export function useSettings(): SettingsViewProps {
     user: useCurrentUser(),
     serverUrl: session.serverUrl,
     preferences: {
-      defaultTtl: useOptionSheet(...useDefaultTtl()),
+      defaultTtl: useOptionSheet(...useAccountSetting('defaultTtlSeconds')),
+      nearbyRadius: useOptionSheet(...useAccountSetting('nearbyRadiusKm')),
       appearance: useOptionSheet(...useAppearance()),
       hasNotifications: useHasNotifications(),
       blockedUserCount: useContactList().data?.blockedUsers.length,
