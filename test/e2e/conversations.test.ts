@@ -9,7 +9,7 @@ test('acceptance 1: a fresh account sees the empty state and its buttons', async
 
   await expect(phone.screen.getByRole('heading', { name: 'No chats yet' })).toBeVisible();
   await expect(phone.screen.getByText('New chat')).toBeVisible();
-  await expect(phone.getButton('Share my number')).toBeVisible();
+  await expect(phone.getButton('Nearby')).toBeVisible();
 });
 
 test("acceptance 1: the empty state's button opens New chat", async ({ openSignedInPhone }) => {

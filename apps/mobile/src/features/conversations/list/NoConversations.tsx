@@ -1,7 +1,7 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
-import QrCode from 'lucide-react-native/icons/qr-code';
+import Radar from 'lucide-react-native/icons/radar';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
@@ -15,13 +15,13 @@ const NO_BREAK_SPACE = '\u00a0';
 export interface NoConversationsProps {
   phoneNumber: string;
   onNewConversation: () => void;
-  onShareNumber: () => void;
+  onOpenNearby: () => void;
 }
 
 export function NoConversations({
   phoneNumber,
   onNewConversation,
-  onShareNumber,
+  onOpenNearby,
 }: NoConversationsProps): ReactElement {
   return (
     <EmptyState
@@ -30,7 +30,7 @@ export function NoConversations({
       title="No chats yet"
       description={
         <>
-          Message a friend by their number, or let them find you. Your number is{' '}
+          Message a friend by their number, or meet someone close by. Your number is{' '}
           <Text variant="subhead" weight="semibold">
             {formatPhoneNumber(phoneNumber).replace(' ', NO_BREAK_SPACE)}
           </Text>
@@ -39,7 +39,7 @@ export function NoConversations({
       }
     >
       <Button label="New chat" icon={SquarePen} onPress={onNewConversation} />
-      <Button label="Share my number" variant="tinted" icon={QrCode} onPress={onShareNumber} />
+      <Button label="Nearby" variant="tinted" icon={Radar} onPress={onOpenNearby} />
     </EmptyState>
   );
 }

@@ -142,6 +142,6 @@ export const LIST_VIEW_PROPS: ConversationListViewProps = {
     onAction: ignoreEvent,
   },
   onNewConversation: ignoreEvent,
-  onShareNumber: ignoreEvent,
+  onOpenNearby: ignoreEvent,
   onRetry: ignoreEvent,
 };

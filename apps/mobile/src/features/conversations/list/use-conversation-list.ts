@@ -47,7 +47,7 @@ export function useConversationList({
     phoneNumber: useCurrentUser().phoneNumber,
     search: useSearch(summaries),
     onNewConversation: () => navigation.navigate('NewConversation'),
-    onShareNumber: () => navigation.navigate('ContactCode'),
+    onOpenNearby: () => navigation.navigate('Tabs', { screen: 'Nearby' }),
     onRetry: retryQuery,
   };
 }
