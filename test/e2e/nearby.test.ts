@@ -2,6 +2,8 @@ import { createNearbyUser, deleteAllPings, HELSINKI, searchNearby } from '../sup
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 
+const SLIDER_THUMB_WIDTH = 20;
+
 test.beforeEach(({ server }) => deleteAllPings(server));
 
 function openTab(phone: Phone, name: string) {
@@ -18,7 +20,8 @@ async function startSearching(phone: Phone) {
 async function setRadius(phone: Phone, radiusKm: number) {
   const slider = phone.screen.getByRole('slider');
   const { width, height } = await slider.boundingBox();
-  await slider.click({ position: { x: (width * (radiusKm - 1)) / 99, y: height / 2 } });
+  const x = SLIDER_THUMB_WIDTH / 2 + ((width - SLIDER_THUMB_WIDTH) * (radiusKm - 1)) / 99;
+  await slider.click({ position: { x, y: height / 2 } });
   await expect(phone.screen.getByText(`Within ${radiusKm} km`, { exact: true })).toBeVisible();
 }
 
