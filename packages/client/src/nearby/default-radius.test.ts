@@ -1,5 +1,5 @@
-import { createFakePlatform } from '@all-one/test-support/fake-platform';
 import { FakeNetwork } from '@all-one/test-support/fake-network';
+import { createFakePlatform } from '@all-one/test-support/fake-platform';
 import { createTestDevice } from '@all-one/test-support/test-device';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { afterAll, expect, it } from 'vitest';

@@ -95,6 +95,16 @@ it('reports disabled location services without asking for a position', async () 
   expect(locator.findPosition).not.toHaveBeenCalled();
 });
 
+it('stops reusing the origin when location services are turned off', async () => {
+  const { device, locator, poller } = await createPoller();
+  await poller.start(25);
+  locator.areServicesEnabled.mockResolvedValue(false);
+
+  device.clock.advanceTime(INTERVAL_MS);
+
+  await expect.poll(() => poller.getState().failure).toEqual({ type: 'servicesDisabled' });
+});
+
 it('locates again after 20 s if it found no position', async () => {
   const { device, locator, poller } = await createPoller();
   locator.findPosition.mockResolvedValueOnce(null);

@@ -80,7 +80,7 @@ export class NearbyPoller {
     let { result } = this.state;
     let failure: NearbyFailure | null = null;
     try {
-      const originOrFailure = this.origin ?? (await this.findOrigin());
+      const originOrFailure = await this.findOrigin();
       // Locating can take seconds, and the app may have left the foreground since.
       if (generation !== this.generation) return;
       if ('type' in originOrFailure) {
@@ -98,7 +98,9 @@ export class NearbyPoller {
   }
 
   private async findOrigin(): Promise<Coordinates | NearbyFailure> {
+    // Checked first, so that turning location off also ends the reuse of the last origin.
     if (!(await this.locator.areServicesEnabled())) return { type: 'servicesDisabled' };
+    if (this.origin) return this.origin;
     const position = await this.locator.findPosition();
     return position ? { lat: position.lat, lng: position.lng } : { type: 'positionNotFound' };
   }

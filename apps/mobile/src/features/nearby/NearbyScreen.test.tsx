@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { mockRoute } from '../../../test/fake-api';
 import { createFakeServices, DEVICE_POSITION } from '../../../test/fake-services';
@@ -63,6 +63,23 @@ it('searches on return from turning on location services', async () => {
 
   expect(services.location.openServicesSettings).toHaveBeenCalled();
   expect(await screen.findByRole('button', { name: NOOR_ROW })).toBeOnTheScreen();
+});
+
+it('does not send a position that arrives in the background', async () => {
+  const services = createFakeServices();
+  let resolvePosition;
+  services.location.findPosition.mockReturnValueOnce(
+    new Promise((resolve) => (resolvePosition = resolve)),
+  );
+  const { searches } = await renderNearby({}, services);
+  await waitFor(() => expect(services.location.findPosition).toHaveBeenCalled());
+
+  setAppState('background');
+  await act(async () => resolvePosition({ lat: 0, lng: 0 }));
+  setAppState('active');
+
+  await screen.findByRole('button', { name: NOOR_ROW });
+  expect(searches).toMatchObject([{ lat: DEVICE_POSITION.lat }]);
 });
 
 it('does not search while another tab is open', async () => {

@@ -1,7 +1,7 @@
 import { getFailureCode, type NearbyFailure } from '@all-one/client';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';

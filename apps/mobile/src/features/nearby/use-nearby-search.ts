@@ -1,9 +1,9 @@
-import type { NearbyResult } from '@all-one/client';
+import type { NearbyPoller, NearbyResult } from '@all-one/client';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useAppNavigation } from '../../app/navigation/routes';
+import { isForeground, subscribeToForeground } from '../../platform/foreground';
 import { useServices } from '../../platform/services';
-import { useIsAppActive } from '../../platform/use-is-app-active';
 import { logUnexpectedError } from '../../session/log-unexpected-error';
 import { useErrorToast } from '../../session/use-error-toast';
 import { useCurrentUser, useSession } from '../../session/use-session';
@@ -23,14 +23,7 @@ export function useNearbySearch(): Omit<NearbyViewProps, 'onDisableDiscovery'> {
   const [radiusKm, setRadiusKm] = useState(useCurrentUser().nearbyRadiusKm);
   const [mode, setMode] = useState<NearbyMode>('list');
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const isFocused = useIsFocused();
-  const isVisible = useIsAppActive() && isFocused;
-
-  useEffect(() => {
-    if (!isVisible) return;
-    void poller.start(radiusKm);
-    return () => poller.stop();
-  }, [poller, isVisible, radiusKm]);
+  usePollingWhileVisible(poller, radiusKm);
 
   useEffect(() => {
     if (failure?.type === 'error') logUnexpectedError(failure.error);
@@ -57,6 +50,23 @@ export function useNearbySearch(): Omit<NearbyViewProps, 'onDisableDiscovery'> {
     onOpenUser: ({ userId, distanceKm }) =>
       navigation.navigate('PublicProfile', { userId, distanceKm }),
   };
+}
+
+function usePollingWhileVisible(poller: NearbyPoller, radiusKm: number): void {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    function setPolling(isPolling: boolean): void {
+      if (isPolling) void poller.start(radiusKm);
+      else poller.stop();
+    }
+    setPolling(isForeground());
+    const unsubscribe = subscribeToForeground(setPolling);
+    return () => {
+      unsubscribe();
+      poller.stop();
+    };
+  }, [poller, isFocused, radiusKm]);
 }
 
 /** Hides a user as soon as they are blocked, before the next search omits them. */

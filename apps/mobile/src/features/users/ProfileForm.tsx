@@ -70,7 +70,7 @@ export function ProfileForm({
         characterLimit={MAX_BIO_LENGTH}
         invalidMessage={`Use up to ${MAX_BIO_LENGTH} characters`}
       />
-      <Card>
+      <Card style={styles.discoverable}>
         <SwitchRow
           title="Discoverable"
           subtitle="People in Nearby can see your profile and a rounded distance."
@@ -90,6 +90,7 @@ export function ProfileForm({
 
 const styles = StyleSheet.create({
   form: { gap: 8, paddingTop: 8 },
+  discoverable: { marginVertical: 6 },
   button: { marginTop: 8 },
   error: { paddingTop: 2, paddingHorizontal: SIZES.screenMargin },
 });

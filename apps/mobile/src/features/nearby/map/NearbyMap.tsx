@@ -9,6 +9,7 @@ import { RadiusCard, type RadiusCardProps } from '../radius/RadiusCard';
 import { DistanceMap } from './DistanceMap';
 import type { UserGroup } from './group-users';
 import { GroupSheet } from './GroupSheet';
+import { HeaderFade } from './HeaderFade';
 
 interface NearbyMapProps extends RadiusCardProps {
   result: NearbyResult;
@@ -18,7 +19,7 @@ interface NearbyMapProps extends RadiusCardProps {
 /** Fills the screen, beneath its header. */
 export function NearbyMap(props: NearbyMapProps): ReactElement {
   const { result, onOpenUser } = props;
-  const insets = useSafeAreaInsets();
+  const headerBottom = useSafeAreaInsets().top + SIZES.header;
   const [layout, setLayout] = useState<LayoutRectangle>();
   const [cardHeight, setCardHeight] = useState(0);
   const [sheet, setSheet] = useState<{ group: UserGroup; isOpen: boolean }>();
@@ -39,11 +40,12 @@ export function NearbyMap(props: NearbyMapProps): ReactElement {
           result={result}
           width={layout.width}
           height={layout.height}
-          topInset={insets.top + SIZES.header}
+          topInset={headerBottom}
           bottomInset={cardHeight}
           onPressGroup={openGroup}
         />
       )}
+      <HeaderFade headerBottom={headerBottom} />
       <View onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}>
         <RadiusCard
           {...props}

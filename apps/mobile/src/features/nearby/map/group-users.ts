@@ -8,14 +8,14 @@ export interface UserGroup {
 
 /** Merges the two adjacent groups that together span the fewest kilometres. */
 function mergeClosestGroups(groups: UserGroup[]): UserGroup[] {
-  let closest: { index: number; group: UserGroup } | undefined;
+  let closest: { index: number; spanKm: number; group: UserGroup } | undefined;
   for (const [index, nearer] of groups.entries()) {
     const farther = groups[index + 1];
     if (!farther) break;
-    if (closest && farther.maxKm - nearer.minKm > closest.group.maxKm - closest.group.minKm)
-      continue;
+    const spanKm = farther.maxKm - nearer.minKm;
+    if (closest && spanKm > closest.spanKm) continue;
     const users: UserGroup['users'] = [...nearer.users, ...farther.users];
-    closest = { index, group: { users, minKm: nearer.minKm, maxKm: farther.maxKm } };
+    closest = { index, spanKm, group: { users, minKm: nearer.minKm, maxKm: farther.maxKm } };
   }
   if (!closest) return groups;
   return [...groups.slice(0, closest.index), closest.group, ...groups.slice(closest.index + 2)];
