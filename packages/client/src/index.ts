@@ -36,7 +36,12 @@ export type { MessageReference, NewMessage } from './messages/message-service';
 export type { TimelineMessage } from './messages/read-timeline';
 export type { MessageSearchResult } from './messages/search-messages';
 export type { Timeline, TimelineState } from './messages/timeline';
-export type { NearbyFailure, NearbyResult, NearbyState } from './nearby/nearby-poller';
+export type {
+  NearbyFailure,
+  NearbyPoller,
+  NearbyResult,
+  NearbyState,
+} from './nearby/nearby-poller';
 export type * from './platform';
 export type { UnreadConversation } from './push/notification-store';
 export type { HoldState } from './push-to-talk/hold/hold';
