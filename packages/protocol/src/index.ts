@@ -16,6 +16,7 @@ export * from './push-to-talk';
 export * from './reports';
 export * from './rooms';
 export * from './server-frames';
+export * from './sip-gateway-api';
 export * from './text';
 export * from './users';
 export * from './waveform';
