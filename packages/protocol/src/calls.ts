@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './primitives';
 import { roomAccessSchema } from './rooms';
+import { profileSchema } from './users';
 
 export const callEndReasonSchema = z.enum([
   'completed',
@@ -30,10 +31,23 @@ export const ownParticipationSchema = callParticipantSchema.pick({ state: true }
   deadlineAt: timestampSchema.nullable(),
 });
 
-/** A call as one member of its conversation sees it. */
+/** Only `owner` is verified: the owner chooses the label, and the phone chooses the caller name. */
+export const sipCallerSchema = z.object({
+  endpointLabel: z.string(),
+  callerName: z.string().nullable(),
+  owner: profileSchema,
+});
+export type SipCaller = z.infer<typeof sipCallerSchema>;
+
+/** A call as one user sees it. The defaults complete the calls that older versions cached. */
 export const callSchema = z.object({
   id: idSchema,
-  conversationId: idSchema,
+  source: z.enum(['app', 'sip']).default('app'),
+  /** Null for a SIP call. */
+  conversationId: idSchema.nullable(),
+  /** Null for an app call. */
+  sipCaller: sipCallerSchema.nullable().default(null),
+  /** For a SIP call, the endpoint's owner, who is not in `participants` as its caller. */
   initiatorId: idSchema,
   state: z.enum(['ringing', 'live', 'ended']),
   endReason: callEndReasonSchema.nullable(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SECOND_MS } from './limits';
 import { idSchema, ttlSecondsSchema } from './primitives';
-import { roomModeSchema } from './rooms';
+import { audioSourceSchema, roomModeSchema } from './rooms';
 
 // The API under /internal, through which media servers talk to the server.
 
@@ -22,12 +22,13 @@ export type MediaServerRegistration = z.infer<typeof mediaServerRegistrationSche
 export const roomDescriptorSchema = z.object({
   id: idSchema,
   mode: roomModeSchema,
-  conversationId: idSchema,
+  /** Null for a SIP call. */
+  conversationId: idSchema.nullable(),
 });
 export type RoomDescriptor = z.infer<typeof roomDescriptorSchema>;
 
-/** `participantId` is the id of the user's device. A second join with it replaces the first. */
-export const participantIdentitySchema = z.object({ participantId: idSchema, userId: idSchema });
+/** `participantId` is the id of a device or SIP session. A second join with it replaces the first. */
+export const participantIdentitySchema = audioSourceSchema.extend({ participantId: idSchema });
 export type ParticipantIdentity = z.infer<typeof participantIdentitySchema>;
 
 export interface RoomTokenClaims extends ParticipantIdentity {
@@ -39,8 +40,8 @@ export const roomReportSchema = z.object({
   room: roomDescriptorSchema,
   /** Includes those who are waiting to be admitted. */
   participants: z.array(participantIdentitySchema),
-  /** The user who holds the speaker lock. */
-  activeSpeakerId: idSchema.nullable(),
+  /** The holder of the speaker lock. */
+  activeSpeaker: audioSourceSchema.nullable(),
 });
 export type RoomReport = z.infer<typeof roomReportSchema>;
 
@@ -67,6 +68,7 @@ export type AccessChange = z.infer<typeof accessChangeSchema>;
 export const recordingHeaderSchema = z.object({
   conversationId: idSchema,
   senderId: idSchema,
+  sipEndpointLabel: z.string().optional(),
   messageId: idSchema,
   ttlSeconds: ttlSecondsSchema,
 });

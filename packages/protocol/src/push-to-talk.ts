@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { conversationParamsSchema, idSchema } from './primitives';
+import { conversationParamsSchema } from './primitives';
+import { audioSourceSchema } from './rooms';
 
-/** Another member who holds a conversation's speaker lock. */
-export const activeSpeakerSchema = conversationParamsSchema.extend({ userId: idSchema });
+/** Another member, or any member's SIP endpoint, that holds a conversation's speaker lock. */
+export const activeSpeakerSchema = conversationParamsSchema.extend(audioSourceSchema.shape);
 export type ActiveSpeaker = z.infer<typeof activeSpeakerSchema>;
 
 export const activeSpeakerListSchema = z.object({ speakers: z.array(activeSpeakerSchema) });

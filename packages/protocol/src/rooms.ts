@@ -52,8 +52,14 @@ export const roomCommandSchema = z.discriminatedUnion('type', [
 ]);
 export type RoomCommand = z.infer<typeof roomCommandSchema>;
 
-export const roomParticipantSchema = z.object({
+/** A user's app, or one of the user's SIP endpoints. */
+export const audioSourceSchema = z.object({
   userId: idSchema,
+  sipEndpointLabel: z.string().optional(),
+});
+export type AudioSource = z.infer<typeof audioSourceSchema>;
+
+export const roomParticipantSchema = audioSourceSchema.extend({
   isMuted: z.boolean(),
   /** In a call, whether the audio is loud. In push-to-talk, whether it holds the speaker lock. */
   isSpeaking: z.boolean(),

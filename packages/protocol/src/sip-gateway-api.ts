@@ -56,10 +56,17 @@ const sipInviteSchema = z.object({
   /** The user part of the Request-URI, percent-decoded. The server normalizes it. */
   dialledNumber: z.string(),
 });
+export type SipInvite = z.infer<typeof sipInviteSchema>;
+
+export const sipRejectionReasonSchema = z.enum([
+  'no_common_codec',
+  'unsupported_encryption',
+  'gateway_full',
+]);
 
 /** The body of `POST /internal/sip/rejections`: an INVITE that the gateway refused itself. */
 export const sipRejectionReportSchema = sipInviteSchema.extend({
-  reason: z.enum(['no_common_codec', 'unsupported_encryption', 'gateway_full']),
+  reason: sipRejectionReasonSchema,
 });
 export type SipRejectionReport = z.infer<typeof sipRejectionReportSchema>;
 
@@ -100,9 +107,11 @@ export const sipSessionStatusSchema = z.object({
 });
 export type SipSessionStatus = z.infer<typeof sipSessionStatusSchema>;
 
+export const sipSessionFailureSchema = z.enum(['no_audio', 'no_ack', 'media_unavailable']);
+
 /** The body of `POST /internal/sip/sessions/:sessionId/end`. */
 export const endSipSessionRequestSchema = z.object({
   /** Null for an ordinary BYE or CANCEL. */
-  failure: z.enum(['no_audio', 'no_ack', 'media_unavailable']).nullable(),
+  failure: sipSessionFailureSchema.nullable(),
 });
 export type SipSessionFailure = z.infer<typeof endSipSessionRequestSchema>['failure'];

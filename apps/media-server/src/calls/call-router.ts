@@ -4,7 +4,7 @@ import {
   TRACK_COUNT_BY_ROOM_MODE,
 } from '@all-one/protocol';
 import type { AudioRouter } from '../rooms/audio-router';
-import type { Participant } from '../rooms/participant';
+import { getAudioSource, type Participant } from '../rooms/participant';
 import type { AudioPacket } from '../webrtc/audio-packet';
 import { CallSource } from './call-source';
 
@@ -65,10 +65,10 @@ export class CallRouter implements AudioRouter {
 
   describeParticipant(participant: Participant): RoomParticipant {
     const { isMuted, isSpeaking, isInterrupted } = this.getSource(participant);
-    return { userId: participant.userId, isMuted, isSpeaking, isInterrupted };
+    return { ...getAudioSource(participant), isMuted, isSpeaking, isInterrupted };
   }
 
-  getActiveSpeakerId(): null {
+  getActiveSpeaker(): null {
     return null;
   }
 

@@ -1,6 +1,6 @@
 import type { RoomCommand, RoomParticipant } from '@all-one/protocol';
 import type { AudioRouter } from '../rooms/audio-router';
-import type { Participant } from '../rooms/participant';
+import { getAudioSource, type Participant } from '../rooms/participant';
 import type { AudioPacket } from '../webrtc/audio-packet';
 import { ListenerStream } from './listener-stream';
 import type { RecordingSpool } from './recording-spool';
@@ -48,11 +48,11 @@ export class PushToTalkRouter implements AudioRouter {
 
   describeParticipant(participant: Participant): RoomParticipant {
     const isSpeaking = this.transmission?.speaker === participant;
-    return { userId: participant.userId, isSpeaking, isMuted: false, isInterrupted: false };
+    return { ...getAudioSource(participant), isSpeaking, isMuted: false, isInterrupted: false };
   }
 
-  getActiveSpeakerId(): string | null {
-    return this.transmission?.speaker.userId ?? null;
+  getActiveSpeaker(): Participant | null {
+    return this.transmission?.speaker ?? null;
   }
 
   private setListening(participant: Participant, isListening: boolean): void {
@@ -80,6 +80,7 @@ export class PushToTalkRouter implements AudioRouter {
     const recording = this.spool.startRecording({
       conversationId,
       senderId: speaker.userId,
+      sipEndpointLabel: speaker.sipEndpointLabel,
       messageId,
       ttlSeconds,
     });

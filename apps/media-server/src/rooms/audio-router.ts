@@ -10,5 +10,5 @@ export interface AudioRouter {
   /** Ignores the commands of the other room mode. */
   handleCommand(source: Participant, command: RoomCommand): void;
   describeParticipant(participant: Participant): RoomParticipant;
-  getActiveSpeakerId(): string | null;
+  getActiveSpeaker(): Participant | null;
 }

@@ -1,5 +1,6 @@
 import type {
   ApiError,
+  AudioSource,
   ParticipantIdentity,
   RoomGrant,
   RoomParticipant,
@@ -13,10 +14,15 @@ export function sendFrame(socket: WebSocket, frame: RoomServerFrame): void {
   socket.send(JSON.stringify(frame));
 }
 
+export function getAudioSource({ userId, sipEndpointLabel }: Participant): AudioSource {
+  return { userId, sipEndpointLabel };
+}
+
 /** One client in a room. */
 export class Participant implements ParticipantIdentity {
   readonly participantId: string;
   readonly userId: string;
+  readonly sipEndpointLabel?: string;
   /** Null until the server has admitted the participant. */
   grant: RoomGrant | null = null;
   isConnected = false;
@@ -31,6 +37,7 @@ export class Participant implements ParticipantIdentity {
   ) {
     this.participantId = identity.participantId;
     this.userId = identity.userId;
+    this.sipEndpointLabel = identity.sipEndpointLabel;
   }
 
   /** Whether this participant may hear and see `source`. */

@@ -6,7 +6,7 @@ import { PushToTalkRouter } from '../push-to-talk/push-to-talk-router';
 import type { RecordingSpool } from '../push-to-talk/recording-spool';
 import type { ServerApi } from '../server-link/server-api';
 import type { AudioRouter } from './audio-router';
-import type { Participant } from './participant';
+import { getAudioSource, type Participant } from './participant';
 
 /** Joins and leaves are announced in batches: a transmission can bring 49 listeners at once. */
 const BROADCAST_DELAY_MS = 100;
@@ -34,7 +34,7 @@ export class Room {
     this.router =
       descriptor.mode === 'call'
         ? new CallRouter(() => this.broadcastParticipants())
-        : new PushToTalkRouter(descriptor.conversationId, dependencies.spool, () =>
+        : new PushToTalkRouter(descriptor.id, dependencies.spool, () =>
             this.publishSpeakerChange(),
           );
   }
@@ -85,12 +85,13 @@ export class Room {
   /** While the server is unreachable, admitted participants keep their grants and their audio. */
   private readonly reportState = coalesceRuns(async () => {
     const { participants } = this;
+    const speaker = this.router.getActiveSpeaker();
     this.hasFailedReport = false;
     const grants = await this.dependencies.serverApi
       .reportRoom({
         room: this.descriptor,
         participants: participants.map(({ participantId, userId }) => ({ participantId, userId })),
-        activeSpeakerId: this.router.getActiveSpeakerId(),
+        activeSpeaker: speaker && getAudioSource(speaker),
       })
       .catch((error: unknown) => {
         this.hasFailedReport = true;
@@ -131,11 +132,11 @@ export class Room {
   }
 
   private sendParticipants(receiver: Participant): void {
-    const speakerId = this.router.getActiveSpeakerId();
+    const speaker = this.router.getActiveSpeaker();
     const isVisible = (participant: Participant): boolean =>
       participant === receiver ||
       (receiver.canReceiveFrom(participant) &&
-        (participant.userId === speakerId || !participant.grant?.isHidden));
+        (participant === speaker || !participant.grant?.isHidden));
 
     receiver.sendParticipantsIfChanged(
       this.participants

@@ -1,4 +1,4 @@
-import { type CallEndReason, SECOND_MS } from '@all-one/protocol';
+import { type CallEndReason, type CallParticipant, SECOND_MS } from '@all-one/protocol';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishEvents, publishFrame } from '../../infrastructure/events/publish-event';
 import { listMemberIds } from '../memberships/membership-repository';
@@ -32,13 +32,30 @@ export async function endParticipation(
   }
 }
 
-async function endCall(
+async function publishCallChange(
+  transaction: Transaction,
+  { id: callId, conversationId, source }: CallRow,
+  participants: ParticipantRow[],
+): Promise<void> {
+  const hiddenIds = participants.filter(({ isHidden }) => isHidden).map(({ userId }) => userId);
+  const memberIds = conversationId ? await listMemberIds(transaction, conversationId) : [];
+  // Tells also those whose membership has ended during the call, so that their phones stop ringing.
+  const userIds = new Set([...memberIds, ...participants.map(({ userId }) => userId)]);
+  const recipientIds = [...userIds].filter((userId) => !hiddenIds.includes(userId));
+  await publishFrame(transaction, recipientIds, { type: 'call.changed', callId });
+  if (source === 'sip') {
+    await publishEvents(transaction, [{ type: 'sipSessionChanged', sessionId: callId }]);
+  }
+}
+
+/** Ends the call for everyone, and tells them. Requires the call's lock. */
+export async function endCall(
   transaction: Transaction,
   call: CallRow,
-  participants: ParticipantRow[],
   endReason: CallEndReason,
   now: Date,
 ): Promise<void> {
+  const participants = await listParticipants(transaction, call.id);
   for (const participant of participants.filter(isActiveParticipant)) {
     await endParticipation(transaction, participant);
   }
@@ -49,20 +66,19 @@ async function endCall(
     .execute();
   await transaction.deleteFrom('rooms').where('id', '=', call.id).execute();
 
-  const durationSeconds =
-    call.answeredAt && Math.round((now.getTime() - call.answeredAt.getTime()) / SECOND_MS);
-  const initiator = { conversationId: call.conversationId, userId: call.initiatorId };
-  await addSystemMessage(
-    transaction,
-    initiator,
-    { type: 'call_ended', endReason, durationSeconds },
-    now,
-  );
+  if (call.conversationId) {
+    const durationSeconds =
+      call.answeredAt && Math.round((now.getTime() - call.answeredAt.getTime()) / SECOND_MS);
+    const initiator = { conversationId: call.conversationId, userId: call.initiatorId };
+    const event = { type: 'call_ended', endReason, durationSeconds } as const;
+    await addSystemMessage(transaction, initiator, event, now);
+  }
+  await publishCallChange(transaction, call, participants);
 }
 
 /**
  * Applies the state machine after a change to the participants, and tells the members. Requires
- * the conversation's lock. `hasFailed` makes `failed` the reason if the call ends now.
+ * the call's lock. `hasFailed` makes `failed` the reason if the call ends now.
  */
 export async function advanceCall(
   transaction: Transaction,
@@ -71,7 +87,13 @@ export async function advanceCall(
   hasFailed = false,
 ): Promise<void> {
   const participants = await listParticipants(transaction, call.id);
-  const transition = getCallTransition(call.state, participants);
+  // A SIP endpoint has no participant row, and stays joined for as long as its call lasts.
+  const sipCallers: CallParticipant[] =
+    call.source === 'sip' ? [{ userId: call.initiatorId, state: 'joined' }] : [];
+  const transition = getCallTransition(call.state, [...sipCallers, ...participants]);
+  if (transition?.state === 'ended') {
+    return endCall(transaction, call, hasFailed ? 'failed' : transition.endReason, now);
+  }
   if (transition?.state === 'live') {
     await transaction
       .updateTable('calls')
@@ -79,20 +101,5 @@ export async function advanceCall(
       .where('id', '=', call.id)
       .execute();
   }
-  if (transition?.state === 'ended') {
-    await endCall(
-      transaction,
-      call,
-      participants,
-      hasFailed ? 'failed' : transition.endReason,
-      now,
-    );
-  }
-
-  const hiddenIds = participants.filter(({ isHidden }) => isHidden).map(({ userId }) => userId);
-  const memberIds = await listMemberIds(transaction, call.conversationId);
-  // Tells also those whose membership has ended during the call, so that their phones stop ringing.
-  const userIds = new Set([...memberIds, ...participants.map(({ userId }) => userId)]);
-  const recipientIds = [...userIds].filter((userId) => !hiddenIds.includes(userId));
-  await publishFrame(transaction, recipientIds, { type: 'call.changed', callId: call.id });
+  await publishCallChange(transaction, call, participants);
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Caller } from '../../infrastructure/caller';
 import { type Database, matchAnyId } from '../../infrastructure/database/database';
+import { SIP_CALLER_JSON } from './sip-caller';
 
 /** Returns those of `callIds` that `viewer` may see, newest first. */
 async function listVisibleCalls(
@@ -12,8 +13,9 @@ async function listVisibleCalls(
 ): Promise<Call[]> {
   const rows = await database
     .selectFrom('calls')
-    .innerJoin('memberships', 'memberships.conversationId', 'calls.conversationId')
+    .leftJoin('memberships', 'memberships.conversationId', 'calls.conversationId')
     .selectAll('calls')
+    .select(SIP_CALLER_JSON)
     .select((builder) =>
       jsonArrayFrom(
         builder
@@ -24,13 +26,13 @@ async function listVisibleCalls(
       ).as('participants'),
     )
     .where('calls.id', '=', matchAnyId(callIds))
-    .where('memberships.userId', '=', viewer.userId)
+    .where((builder) => builder.or({ 'memberships.userId': viewer.userId, source: 'sip' }))
     .orderBy('createdAt', 'desc')
     .execute();
 
   return rows.flatMap((row) => {
     const own = row.participants.find(({ userId }) => userId === viewer.userId);
-    const isVisible = own ? !own.isHidden : row.state !== 'ended';
+    const isVisible = own ? !own.isHidden : row.source === 'app' && row.state !== 'ended';
     if (!isVisible) return [];
     return {
       ...row,

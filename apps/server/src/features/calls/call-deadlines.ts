@@ -4,14 +4,18 @@ import { addMilliseconds } from '../../infrastructure/clock';
 import type { Database, Transaction } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { buildBlockCondition } from '../contacts/block-service';
-import { lockConversation } from '../memberships/membership-access';
 import { advanceCall, endParticipation } from './advance-call';
-import { findActiveCall, type ParticipantRow, updateParticipant } from './call-repository';
+import {
+  type CallRow,
+  lockActiveCall,
+  type ParticipantRow,
+  updateParticipant,
+} from './call-repository';
 
 export const CALL_DEADLINE_INTERVAL_MS = 500;
 
 interface StaleParticipant extends ParticipantRow {
-  conversationId: string;
+  conversationId: string | null;
   /** Past the deadline, signed out, removed or newly blocked. Otherwise only without a room. */
   mustLeave: boolean;
 }
@@ -25,17 +29,17 @@ async function listStaleParticipants(
   const { rows } = await sql<StaleParticipant>`
     SELECT participant.*, conversation_id, must_leave
     FROM calls
-    JOIN conversations ON conversations.id = conversation_id
+    LEFT JOIN conversations ON conversations.id = conversation_id
     JOIN call_participants AS participant ON call_id = calls.id
     CROSS JOIN LATERAL (
       SELECT (deadline_at <= ${now}) IS TRUE
         OR (participant.state = 'joined' AND device_id IS NULL)
-        OR NOT EXISTS (
+        OR (source = 'app' AND NOT EXISTS (
           SELECT FROM memberships
           WHERE conversation_id = calls.conversation_id AND user_id = participant.user_id
-        )
+        ))
         OR (
-          NOT is_hidden AND (type = 'direct' OR participant.state = 'ringing')
+          NOT is_hidden AND (type = 'direct' OR source = 'sip' OR participant.state = 'ringing')
           AND ${buildBlockCondition(sql`user_id`, sql`inviter_id`)}
         ) AS must_leave
     ) AS checks
@@ -46,15 +50,14 @@ async function listStaleParticipants(
   return rows;
 }
 
-async function enforceDeadlinesInConversation(
+async function enforceDeadlinesInCall(
   transaction: Transaction,
-  conversationId: string,
+  callKey: Pick<CallRow, 'id' | 'conversationId'>,
   now: Date,
 ): Promise<void> {
-  await lockConversation(transaction, conversationId);
-  // Read again under the lock, because a participant may have answered or reconnected meanwhile.
-  const call = await findActiveCall(transaction, conversationId);
+  const call = await lockActiveCall(transaction, callKey);
   if (!call) return;
+  // Read again under the lock, because a participant may have answered or reconnected meanwhile.
   const participants = await listStaleParticipants(transaction, now, call.id);
 
   // A media server that has stopped reports no leaves, so its participants get their deadline here.
@@ -72,11 +75,12 @@ async function enforceDeadlinesInConversation(
 /** Deadlines are rows, not timers, so they survive a restart and any server process enforces them. */
 export async function enforceCallDeadlines({ clock, database }: ServerContext): Promise<void> {
   const participants = await listStaleParticipants(database, clock.now());
-  for (const conversationId of new Set(participants.map((row) => row.conversationId))) {
+  const conversationIds = new Map(participants.map((row) => [row.callId, row.conversationId]));
+  for (const [id, conversationId] of conversationIds) {
     await database
       .transaction()
       .execute((transaction) =>
-        enforceDeadlinesInConversation(transaction, conversationId, clock.now()),
+        enforceDeadlinesInCall(transaction, { id, conversationId }, clock.now()),
       );
   }
 }

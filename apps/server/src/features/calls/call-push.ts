@@ -1,4 +1,8 @@
-import type { CallParticipant, PushPayload } from '@all-one/protocol';
+import {
+  type CallParticipant,
+  formatSipCallNotification,
+  type PushPayload,
+} from '@all-one/protocol';
 import {
   type Database,
   matchAnyId,
@@ -11,6 +15,7 @@ import type { ServerContext } from '../../infrastructure/server-context';
 import { formatTitleAndBody } from '../push/push-payloads';
 import { queueDevicePushes } from '../push/push-queue';
 import type { ParticipantRow } from './call-repository';
+import { SIP_CALLER_JSON } from './sip-caller';
 
 const STATE_TEXTS: Record<CallParticipant['state'], string> = {
   ringing: 'Incoming call',
@@ -30,21 +35,23 @@ async function listRings(database: Database, callId: string, userIds: string[]):
   const rows = await database
     .selectFrom('callParticipants')
     .innerJoin('calls', 'calls.id', 'callId')
-    .innerJoin('conversations', 'conversations.id', 'conversationId')
+    .leftJoin('conversations', 'conversations.id', 'conversationId')
     .innerJoin('users', 'users.id', 'inviterId')
     .select(['userId', 'conversationId', 'callParticipants.state', 'deadlineAt'])
-    .select(['displayName as senderName', 'title as groupTitle'])
+    .select(['displayName as senderName', 'title as groupTitle', SIP_CALLER_JSON])
     .where('callId', '=', callId)
     .where('userId', '=', matchAnyId(userIds))
     .where('isSilenced', '=', false)
     .where('isHidden', '=', false)
     .execute();
-  return rows.map(({ userId, conversationId, state, deadlineAt, ...names }) => ({
+  return rows.map(({ userId, conversationId, state, deadlineAt, sipCaller, ...names }) => ({
     state,
     deadlineAt,
     payload: {
       to: userId,
-      ...formatTitleAndBody(names, STATE_TEXTS[state]),
+      ...(sipCaller
+        ? formatSipCallNotification(sipCaller, STATE_TEXTS[state])
+        : formatTitleAndBody(names, STATE_TEXTS[state])),
       data: { type: 'call', id: callId, conversationId },
     },
   }));

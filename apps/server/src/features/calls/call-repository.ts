@@ -1,6 +1,7 @@
 import type { Selectable, Updateable } from 'kysely';
-import type { Database } from '../../infrastructure/database/database';
+import type { Database, Transaction } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
+import { lockConversation } from '../memberships/membership-access';
 
 export type CallRow = Selectable<Tables['calls']>;
 export type ParticipantRow = Tables['callParticipants'];
@@ -31,6 +32,24 @@ export async function updateParticipant(
     .where('callId', '=', callId)
     .where('userId', '=', userId)
     .execute();
+}
+
+/**
+ * Takes the lock that serializes changes to a call: its conversation's, or its own row's for a SIP
+ * call. Returns the call unless it has ended.
+ */
+export async function lockActiveCall(
+  transaction: Transaction,
+  { id, conversationId }: Pick<CallRow, 'id' | 'conversationId'>,
+): Promise<CallRow | undefined> {
+  if (conversationId) await lockConversation(transaction, conversationId);
+  return transaction
+    .selectFrom('calls')
+    .selectAll()
+    .where('id', '=', id)
+    .where('endedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
 }
 
 export function findActiveCall(

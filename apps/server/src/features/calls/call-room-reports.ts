@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { addMilliseconds } from '../../infrastructure/clock';
 import { matchAnyId } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { lockConversation } from '../memberships/membership-access';
+import { lockActiveCall } from './call-repository';
 
 /** Admits the devices that have joined the call. Those not in the room get a deadline to return. */
 export function handleCallRoomReport(
@@ -16,7 +16,7 @@ export function handleCallRoomReport(
   const deadlineAt = addMilliseconds(clock.now(), CALL_RECONNECT_TIMEOUT_MS);
 
   return database.transaction().execute(async (transaction) => {
-    await lockConversation(transaction, room.conversationId);
+    const call = await lockActiveCall(transaction, room);
     const joinedRows = await transaction
       .updateTable('callParticipants')
       .set({
@@ -28,9 +28,7 @@ export function handleCallRoomReport(
       .returning('deviceId')
       .execute();
     // The call has ended, and this report has restored its room's assignment.
-    if (joinedRows.length === 0) {
-      await transaction.deleteFrom('rooms').where('id', '=', room.id).execute();
-    }
+    if (!call) await transaction.deleteFrom('rooms').where('id', '=', room.id).execute();
     return memberGrants.filter((grant) =>
       joinedRows.some((row) => row.deviceId === grant.participantId),
     );

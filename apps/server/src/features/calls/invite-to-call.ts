@@ -17,6 +17,7 @@ export async function inviteToCall(
   const { clock, database, rateLimiter } = context;
   await rateLimiter.consumeLimit('callInvitations', caller.userId);
   await runInActiveCall(database, caller, callId, async (transaction, call) => {
+    if (call.source === 'sip') throw new ApiError('forbidden', `callId=${callId} has source=sip`);
     const participants = await listParticipants(transaction, callId);
     if (!participants.some(({ deviceId }) => deviceId === caller.deviceId)) {
       throw new ApiError('forbidden', `The caller has not joined callId=${callId}`);

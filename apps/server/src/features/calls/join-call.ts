@@ -13,7 +13,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { runAsMember } from '../memberships/membership-access';
 import { listMemberIds } from '../memberships/membership-repository';
-import { createRoomAccess } from '../rooms/room-access';
+import { createRoomAccess, getDeviceIdentity } from '../rooms/room-access';
 import { advanceCall } from './advance-call';
 import { getCallForMember } from './call-access';
 import { pushRingEnd } from './call-push';
@@ -92,7 +92,7 @@ async function completeJoin(
     context,
     transaction,
     { id, conversationId, mode: 'call' },
-    caller,
+    getDeviceIdentity(caller),
   );
   await advanceCall(transaction, call, context.clock.now());
   return { callId: id, room };

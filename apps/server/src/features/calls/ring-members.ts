@@ -9,18 +9,21 @@ import { type CallRow, saveParticipant } from './call-repository';
 // A silenced or hidden call does not occupy its invitee.
 const IS_BUSY = sql<boolean>`EXISTS (
   SELECT FROM call_participants
-  WHERE call_participants.user_id = memberships.user_id
+  WHERE call_participants.user_id = users.id
     AND (state = 'joined' OR (state = 'ringing' AND NOT is_silenced AND NOT is_hidden))
 )`;
 
 function buildSilenceCondition(inviterId: string): RawBuilder<boolean> {
-  return sql`is_muted OR NOT has_call_notifications OR (
-    is_silencing_unknown_callers
+  return sql`is_muted IS TRUE OR NOT has_call_notifications OR (
+    is_silencing_unknown_callers AND users.id <> ${inviterId}
     AND NOT EXISTS (SELECT FROM contacts WHERE owner_id = users.id AND contact_id = ${inviterId})
   )`;
 }
 
-/** Rings those of `userIds` who are members. A member who is in another call becomes `busy`. */
+/**
+ * Rings those of `userIds` who are members, or all of them if the call has no conversation. A user
+ * who is in another call becomes `busy`.
+ */
 export async function ringMembers(
   transaction: Transaction,
   call: CallRow,
@@ -29,16 +32,18 @@ export async function ringMembers(
   now: Date,
 ): Promise<void> {
   const members = await transaction
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
+    .selectFrom('users')
+    .leftJoin('memberships', (join) =>
+      join.onRef('userId', '=', 'users.id').on('conversationId', '=', call.conversationId),
+    )
     .select([
-      'userId',
+      'users.id as userId',
       buildSilenceCondition(inviterId).as('isSilenced'),
       IS_BUSY.as('isBusy'),
-      buildBlockCondition(inviterId, sql.ref('memberships.userId')).as('isBlocked'),
+      buildBlockCondition(inviterId, sql.ref('users.id')).as('isBlocked'),
     ])
-    .where('conversationId', '=', call.conversationId)
-    .where('userId', '=', matchAnyId(userIds))
+    .where('users.id', '=', matchAnyId(userIds))
+    .where('conversationId', 'is not distinct from', call.conversationId)
     .execute();
 
   for (const { userId, isSilenced, isBusy, isBlocked } of members) {

@@ -1,11 +1,11 @@
 import { ApiError } from '@all-one/protocol';
 import type { Caller } from '../../infrastructure/caller';
 import type { Database, Transaction } from '../../infrastructure/database/database';
-import { runAsMember } from '../memberships/membership-access';
+import { getMembership } from '../memberships/membership-access';
 import { getCallForMember } from './call-access';
-import { type CallRow, findActiveCall } from './call-repository';
+import { type CallRow, lockActiveCall } from './call-repository';
 
-/** Runs `callback` under the lock of the call's conversation, which serializes changes to a call. */
+/** Runs `callback` under the call's lock. */
 export async function runInActiveCall<Result>(
   database: Database,
   caller: Caller,
@@ -13,9 +13,10 @@ export async function runInActiveCall<Result>(
   callback: (transaction: Transaction, call: CallRow) => Promise<Result>,
 ): Promise<Result> {
   const { conversationId } = await getCallForMember(database, caller, callId);
-  return runAsMember(database, conversationId, caller.userId, async (transaction) => {
-    const call = await findActiveCall(transaction, conversationId);
-    if (call?.id !== callId) throw new ApiError('call_ended', `callId=${callId} has ended`);
+  return database.transaction().execute(async (transaction) => {
+    const call = await lockActiveCall(transaction, { id: callId, conversationId });
+    if (conversationId) await getMembership(transaction, conversationId, caller.userId);
+    if (!call) throw new ApiError('call_ended', `callId=${callId} has ended`);
     return callback(transaction, call);
   });
 }

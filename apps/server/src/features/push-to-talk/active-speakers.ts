@@ -1,4 +1,10 @@
-import { type ActiveSpeaker, type RoomGrant, type RoomReport, SECOND_MS } from '@all-one/protocol';
+import {
+  type ActiveSpeaker,
+  type AudioSource,
+  type RoomGrant,
+  type RoomReport,
+  SECOND_MS,
+} from '@all-one/protocol';
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../infrastructure/database/database';
 import { publishFrame } from '../../infrastructure/events/publish-event';
@@ -8,54 +14,67 @@ import { listUnblockedPeerIds } from '../memberships/membership-repository';
 
 export const ORPHANED_SPEAKER_INTERVAL_MS = SECOND_MS;
 
+async function listObserverIds(
+  database: Database,
+  conversationId: string,
+  { userId, sipEndpointLabel }: AudioSource,
+): Promise<string[]> {
+  const peerIds = await listUnblockedPeerIds(database, { conversationId, userId });
+  // Anyone can be at a user's SIP endpoint, so its owner hears it too.
+  return sipEndpointLabel ? [...peerIds, userId] : peerIds;
+}
+
 /** Stores the speaker, and tells each member for whom the speaker has changed. */
 async function replaceActiveSpeaker(
   transaction: Transaction,
-  { room: { id: roomId, conversationId }, activeSpeakerId: userId }: RoomReport,
+  conversationId: string,
+  speaker: AudioSource | null,
 ): Promise<void> {
   const previous = await transaction
     .deleteFrom('activeSpeakers')
     .where('conversationId', '=', conversationId)
-    .returning(['userId', 'observerIds'])
+    .returning(['userId', 'sipEndpointLabel', 'observerIds'])
     .executeTakeFirst();
-  const observerIds = userId
-    ? await listUnblockedPeerIds(transaction, { conversationId, userId })
-    : [];
-  if (userId) {
-    const values = { conversationId, userId, observerIds, roomId };
+  const observerIds = speaker ? await listObserverIds(transaction, conversationId, speaker) : [];
+  if (speaker) {
+    const values = { ...speaker, conversationId, observerIds, roomId: conversationId };
     await transaction.insertInto('activeSpeakers').values(values).execute();
   }
 
-  const informedIds = previous?.userId === userId ? previous.observerIds : [];
+  const isSameSpeaker =
+    previous?.userId === speaker?.userId &&
+    previous?.sipEndpointLabel === (speaker?.sipEndpointLabel ?? null);
+  const informedIds = isSameSpeaker ? previous.observerIds : [];
   const addedIds = observerIds.filter((id) => !informedIds.includes(id));
   const removedIds = previous?.observerIds.filter((id) => !observerIds.includes(id)) ?? [];
-  const frame = { type: 'speaker.changed', conversationId } as const;
-  await publishFrame(transaction, addedIds, { ...frame, userId });
-  await publishFrame(transaction, removedIds, { ...frame, userId: null });
+  const frame = { type: 'speaker.changed', conversationId, userId: null } as const;
+  await publishFrame(transaction, addedIds, { ...frame, ...speaker });
+  await publishFrame(transaction, removedIds, frame);
 }
 
 /** Admits every member, and records who holds the speaker lock. */
 export async function handlePushToTalkRoomReport(
   { database }: ServerContext,
-  report: RoomReport,
+  { room: { id: conversationId }, activeSpeaker }: RoomReport,
   memberGrants: RoomGrant[],
 ): Promise<RoomGrant[]> {
   await database.transaction().execute(async (transaction) => {
-    await lockConversation(transaction, report.room.conversationId);
-    await replaceActiveSpeaker(transaction, report);
+    await lockConversation(transaction, conversationId);
+    await replaceActiveSpeaker(transaction, conversationId, activeSpeaker);
   });
   return memberGrants;
 }
 
-export function listActiveSpeakers(
+export async function listActiveSpeakers(
   database: Database,
   observerId: string,
 ): Promise<ActiveSpeaker[]> {
-  return database
+  const rows = await database
     .selectFrom('activeSpeakers')
-    .select(['conversationId', 'userId'])
+    .select(['conversationId', 'userId', 'sipEndpointLabel'])
     .where(sql<boolean>`${observerId} = ANY (observer_ids)`)
     .execute();
+  return rows.map((row) => ({ ...row, sipEndpointLabel: row.sipEndpointLabel ?? undefined }));
 }
 
 /** Deletes the speakers whose media server has stopped, and tells their observers. */

@@ -9,7 +9,7 @@ import type { App } from '../../infrastructure/http/create-app';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { getMembership } from '../memberships/membership-access';
 import type { MessageWriter } from '../messages/message-writer';
-import { createRoomAccess } from '../rooms/room-access';
+import { createRoomAccess, getDeviceIdentity } from '../rooms/room-access';
 import { listActiveSpeakers } from './active-speakers';
 import { storeRecording } from './store-recording';
 
@@ -25,7 +25,7 @@ export function registerPushToTalkRoutes(app: App, context: ServerContext): void
     async ({ caller, params: { conversationId } }) => {
       await getMembership(database, conversationId, caller.userId);
       const room = { id: conversationId, mode: 'push-to-talk', conversationId } as const;
-      return createRoomAccess(context, database, room, caller);
+      return createRoomAccess(context, database, room, getDeviceIdentity(caller));
     },
   );
 

@@ -17,9 +17,12 @@ export async function storeRecording(
   // A media server that crashed leaves a truncated last line.
   const packets = packetLines.flatMap((line) => parseJson(recordedPacketSchema, line) ?? []);
 
-  const { messageId, conversationId, senderId, ttlSeconds } = header;
+  const { messageId, conversationId, senderId, sipEndpointLabel } = header;
+  // A SIP endpoint cannot choose a TTL, so the conversation's default applies.
+  const ttlSeconds = sipEndpointLabel ? undefined : header.ttlSeconds;
   await context.rateLimiter.consumeLimit('uploads', senderId);
-  const attachment = await createVoiceAttachment(context, senderId, { format: 'opus', packets });
+  const source = { format: 'opus', packets } as const;
+  const attachment = await createVoiceAttachment(context, senderId, source, sipEndpointLabel);
   try {
     await sendMessage(context, messageWriter, {
       id: messageId,

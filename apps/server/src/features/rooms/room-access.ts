@@ -5,6 +5,7 @@ import {
   DAY_MS,
   type IceServer,
   MINUTE_MS,
+  type ParticipantIdentity,
   type RoomAccess,
   type RoomDescriptor,
   type RoomTokenClaims,
@@ -57,20 +58,24 @@ async function assignMediaServer(database: Database, room: RoomDescriptor): Prom
   return url;
 }
 
+export function getDeviceIdentity({ userId, deviceId }: Caller): ParticipantIdentity {
+  return { userId, participantId: deviceId };
+}
+
 /** The caller checks access first. `database` can be its transaction, which a failure rolls back. */
 export async function createRoomAccess(
   context: ServerContext,
   database: Database,
   room: RoomDescriptor,
-  { userId, deviceId }: Caller,
+  identity: ParticipantIdentity,
 ): Promise<RoomAccess> {
   const media = getMediaSettings(context);
   const now = context.clock.now();
-  const claims: RoomTokenClaims = { room, userId, participantId: deviceId };
+  const claims: RoomTokenClaims = { room, ...identity };
   return {
     mode: room.mode,
     url: (await findMediaServerUrl(database, room.id)) ?? (await assignMediaServer(database, room)),
     token: await signToken(claims, media.keys.roomToken, addMilliseconds(now, ROOM_TOKEN_TTL_MS)),
-    iceServers: createIceServers(media, userId, now),
+    iceServers: createIceServers(media, identity.userId, now),
   };
 }

@@ -5,13 +5,14 @@ import {
   type RoomMode,
   type RoomReport,
 } from '@all-one/protocol';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { type Database, matchAnyId } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 /**
  * Records a report for the feature that owns the room's mode, and returns the final grants.
  * `memberGrants` covers the reported devices that are signed in as members of the conversation.
+ * For a room without a conversation, it covers every reported device that is signed in.
  */
 export type RoomReportHandler = (
   context: ServerContext,
@@ -45,33 +46,42 @@ async function restoreAssignment(
     );
   await sql`
     INSERT INTO rooms (id, conversation_id, media_server_id)
-    SELECT ${id}, id, ${mediaServerId} FROM conversations WHERE id = ${conversationId}
+    SELECT ${id}, ${conversationId}, ${mediaServerId}
+    WHERE ${conversationId === null} OR EXISTS (SELECT FROM conversations WHERE id = ${conversationId})
     ON CONFLICT DO NOTHING
   `.execute(database);
   return findOwnerId(database, id);
+}
+
+/** The `blockedUserIds` of a grant, for the user whose id is in `userIdColumn`. */
+export function buildBlockedUserIds(userIdColumn: string): RawBuilder<string[]> {
+  return sql`ARRAY(
+    SELECT blocked_id FROM blocks WHERE blocker_id = ${sql.ref(userIdColumn)}
+    UNION SELECT blocker_id FROM blocks WHERE blocked_id = ${sql.ref(userIdColumn)}
+  )`;
 }
 
 function listMemberGrants(
   database: Database,
   { room, participants }: RoomReport,
 ): Promise<RoomGrant[]> {
-  const blockedUserIds = sql<string[]>`ARRAY(
-    SELECT blocked_id FROM blocks WHERE blocker_id = devices.user_id
-    UNION SELECT blocker_id FROM blocks WHERE blocked_id = devices.user_id
-  )`;
   // Listening to a request must not reveal that its recipient is online.
   const isHidden = sql<boolean>`${room.mode === 'push-to-talk'} AND NOT is_accepted`;
 
   return database
     .selectFrom('devices')
-    .innerJoin('memberships', 'memberships.userId', 'devices.userId')
+    .leftJoin('memberships', (join) =>
+      join
+        .onRef('memberships.userId', '=', 'devices.userId')
+        .on('conversationId', '=', room.conversationId),
+    )
     .select([
       'devices.id as participantId',
-      blockedUserIds.as('blockedUserIds'),
+      buildBlockedUserIds('devices.userId').as('blockedUserIds'),
       isHidden.as('isHidden'),
     ])
     .where('devices.id', '=', matchAnyId(participants.map(({ participantId }) => participantId)))
-    .where('conversationId', '=', room.conversationId)
+    .where('conversationId', 'is not distinct from', room.conversationId)
     .execute();
 }
 
