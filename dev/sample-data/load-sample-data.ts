@@ -21,7 +21,8 @@ import {
   type SampleMessage,
 } from './sample-conversations';
 import { drawScene } from './sample-images';
-import { MUTUAL_CONTACTS, SAMPLE_USERS, type SampleUser } from './sample-users';
+import { loadSampleSipEndpoint } from './sample-sip-endpoint';
+import { ALEX, MUTUAL_CONTACTS, SAMPLE_USERS, type SampleUser } from './sample-users';
 
 function createPastContext(context: ServerContext, minutesAgo: number): ServerContext {
   return { ...context, clock: { now: () => new Date(Date.now() - minutesAgo * MINUTE_MS) } };
@@ -136,4 +137,5 @@ export async function loadSampleDataOnce(context: ServerContext): Promise<void> 
   for (const user of SAMPLE_USERS) await loadUser(context, user);
   await loadContacts(context);
   for (const conversation of SAMPLE_CONVERSATIONS) await loadConversation(context, conversation);
+  await loadSampleSipEndpoint(context, await getUserId(context, ALEX));
 }

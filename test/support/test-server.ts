@@ -46,6 +46,8 @@ export class TestServer {
       SMTP_URL: await this.smtp.start(),
       SECRET_KEY: randomBytes(32).toString('hex'),
       MEDIA_SECRET: randomBytes(32).toString('hex'),
+      SIP_SECRET: randomBytes(32).toString('hex'),
+      SIP_DOMAIN: 'sip.example.org',
       PORT: 0,
       STORAGE_DIRECTORY: await mkdtemp(join(tmpdir(), 'all-one-storage-')),
       RATE_LIMIT_MULTIPLIER: 1000,

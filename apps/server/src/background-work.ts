@@ -13,6 +13,8 @@ import {
   ORPHANED_SPEAKER_INTERVAL_MS,
 } from './features/push-to-talk/active-speakers';
 import { deleteTimedOutMediaServers } from './features/rooms/media-server-repository';
+import { deleteExpiredSipAttempts } from './features/sip-endpoints/attempt-repository';
+import { enforceSipSessionDeadlines } from './features/sip-endpoints/sessions/session-deadlines';
 import { startJobRunner } from './infrastructure/jobs';
 import type { ServerContext } from './infrastructure/server-context';
 
@@ -27,6 +29,7 @@ export async function startBackgroundWork(
     deleteUnusedUpload: ({ attachmentId }) => deleteUnusedUpload(database, attachmentId),
     deleteAccountContent: ({ userId }) => deleteAccountContent(context, userId),
     deleteExpiredSignInCodes: () => deleteExpiredSignInCodes(database, clock.now()),
+    deleteExpiredSipAttempts: () => deleteExpiredSipAttempts(database, clock.now()),
     sendDevicePushes: (queuedPushes) => sendDevicePushes(context, queuedPushes, buildDevicePush),
   });
   // A timer, not a job: the job runner's schedule has a resolution of one minute.
@@ -40,6 +43,7 @@ export async function startBackgroundWork(
     async () => {
       await deleteTimedOutMediaServers(database);
       await enforceCallDeadlines(context);
+      await enforceSipSessionDeadlines(context);
     },
   );
   const stopSpeakerCleanup = startPeriodicTask(

@@ -7,6 +7,7 @@ import {
   StartupError,
 } from '@all-one/node-service';
 import { z } from 'zod';
+import { sipEnvironmentSchema } from './features/sip-endpoints/sip-settings';
 import type { ApnsSettings } from './infrastructure/apns-provider';
 import type { MediaSettings } from './infrastructure/server-context';
 
@@ -28,6 +29,7 @@ export const environmentSchema = z.object({
     .pipe(z.array(z.string().regex(/^turns?:/, 'expected turn: or turns: URLs')))
     .optional(),
   TURN_SECRET: z.string().optional(),
+  ...sipEnvironmentSchema.shape,
   APNS_KEY_FILE: z.string().refine(existsSync, 'expected the path of a .p8 file').optional(),
   APNS_KEY_ID: z.string().optional(),
   APNS_TEAM_ID: z.string().optional(),

@@ -17,6 +17,8 @@ async function handleEvent(
       return deliverMessages(context, event);
     case 'roomAccessChanged':
       return services.controlSockets.sendAccessChange({ userIds: event.userIds });
+    case 'sipSessionChanged':
+      return services.sipStatusPolls.answerPolls(event.sessionId);
     case 'devicesRevoked':
       services.controlSockets.sendAccessChange({ userIds: [event.userId] });
       return context.connections.closeRevokedConnections(event.userId, event.deviceId);

@@ -23,6 +23,10 @@ import {
   registerMediaServerRoutes,
   requireMediaServerToken,
 } from './features/rooms/media-server-routes';
+import { registerSipEndpointRoutes } from './features/sip-endpoints/endpoint-routes';
+import { registerSipGatewayRoutes } from './features/sip-endpoints/gateway-routes';
+import { registerGroupSipRoutes } from './features/sip-endpoints/groups/group-sip-routes';
+import { admitSipSessions } from './features/sip-endpoints/sessions/session-room-reports';
 import { isAvatar } from './features/users/user-repository';
 import { registerUserRoutes } from './features/users/user-routes';
 import type { App } from './infrastructure/http/create-app';
@@ -57,6 +61,8 @@ function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
   registerConversationRoutes(app, context);
   registerCallRoutes(app, context);
   registerPushToTalkRoutes(app, context);
+  registerSipEndpointRoutes(app, context);
+  registerGroupSipRoutes(app, context);
   registerReportRoutes(app, context);
   registerAccountDeletionRoutes(app, context);
 }
@@ -64,8 +70,8 @@ function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
 function registerInternalRoutes(app: App, context: ServerContext, services: Services): void {
   requireMediaServerToken(app, context);
   registerMediaServerRoutes(app, context, services.controlSockets, {
-    call: handleCallRoomReport,
-    'push-to-talk': handlePushToTalkRoomReport,
+    call: admitSipSessions(handleCallRoomReport),
+    'push-to-talk': admitSipSessions(handlePushToTalkRoomReport),
   });
   registerRecordingRoute(app, context, services.messageWriter);
 }
@@ -88,6 +94,10 @@ export function registerHttpRoutes(
       next();
     });
     registerInternalRoutes(internalScope, context, services);
+    done();
+  });
+  app.register((sipGatewayScope, _options, done) => {
+    registerSipGatewayRoutes(sipGatewayScope, context, services.sipStatusPolls);
     done();
   });
   app.register((authenticatedScope, _options, done) => {

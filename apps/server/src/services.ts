@@ -2,6 +2,7 @@ import { MessageWriter } from './features/messages/message-writer';
 import { PresencePublisher } from './features/presence/presence-publisher';
 import { PresenceSubscriptions } from './features/presence/presence-subscriptions';
 import { ControlSockets } from './features/rooms/control-sockets';
+import { SipStatusPolls } from './features/sip-endpoints/sessions/status-polls';
 import type { ServerContext } from './infrastructure/server-context';
 
 /** The parts of features that keep state in this process. All other feature code is functions. */
@@ -10,6 +11,7 @@ export interface Services {
   presencePublisher: PresencePublisher;
   presenceSubscriptions: PresenceSubscriptions;
   controlSockets: ControlSockets;
+  sipStatusPolls: SipStatusPolls;
 }
 
 export function createServices(context: ServerContext): Services {
@@ -18,5 +20,6 @@ export function createServices(context: ServerContext): Services {
     presencePublisher: new PresencePublisher(context),
     presenceSubscriptions: new PresenceSubscriptions(context.database),
     controlSockets: new ControlSockets(),
+    sipStatusPolls: new SipStatusPolls(context.database),
   };
 }

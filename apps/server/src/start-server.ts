@@ -3,6 +3,7 @@ import { type Logger, StartupError } from '@all-one/node-service';
 import { startBackgroundWork } from './background-work';
 import { type Config, createMediaSettings, getMailSender } from './config';
 import { createEventHandlers } from './event-handlers';
+import { createSipSettings } from './features/sip-endpoints/sip-settings';
 import { registerHttpRoutes } from './http-routes';
 import { type ApnsSettings, createApnsProvider } from './infrastructure/apns-provider';
 import type { Clock } from './infrastructure/clock';
@@ -49,6 +50,7 @@ function createContext({ config, apns, clock, logger }: ServerOptions): ServerCo
     keys,
     database: createDatabase(pool),
     media: createMediaSettings(config),
+    sip: createSipSettings(config),
     storage: createDiskStorage(config.STORAGE_DIRECTORY),
     mailer: createSmtpMailer(config.SMTP_URL, getMailSender(config)),
     pushProvider: apns ? createApnsProvider(apns, logger) : null,

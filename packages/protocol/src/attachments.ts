@@ -15,6 +15,8 @@ const voiceAttachmentSchema = z.object({
   durationMs: z.int(),
   /** The result of `computeWaveform`. */
   waveform: z.array(z.int()),
+  /** Set if the audio came from one of the uploader's SIP endpoints. */
+  sipEndpointLabel: z.string().optional(),
 });
 export type VoiceAttachment = z.infer<typeof voiceAttachmentSchema>;
 

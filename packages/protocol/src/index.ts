@@ -1,3 +1,4 @@
+export * from './allowed-ips';
 export * from './attachments';
 export * from './auth';
 export * from './calls';
@@ -16,6 +17,8 @@ export * from './push-to-talk';
 export * from './reports';
 export * from './rooms';
 export * from './server-frames';
+export * from './sip-call-text';
+export * from './sip-endpoints';
 export * from './sip-gateway-api';
 export * from './text';
 export * from './users';

@@ -22,7 +22,8 @@ const callPushDataSchema = z.object({
   type: z.literal('call'),
   /** The call's id. */
   id: idSchema,
-  conversationId: idSchema,
+  /** Null for a SIP call. */
+  conversationId: idSchema.nullable(),
 });
 export type CallPushData = z.infer<typeof callPushDataSchema>;
 

@@ -29,6 +29,7 @@ export const eventFrameSchema = z.discriminatedUnion('type', [
   conversationParamsSchema.extend({
     type: z.literal('speaker.changed'),
     userId: idSchema.nullable(),
+    sipEndpointLabel: z.string().optional(),
   }),
 ]);
 export type EventFrame = z.infer<typeof eventFrameSchema>;

@@ -3,6 +3,7 @@ import { recordMediaServerHeartbeat } from '@all-one/server/features/rooms/media
 import { createDirectConversation, createGroup } from '@all-one/test-support/test-conversations';
 import { sendImage } from '@all-one/test-support/test-images';
 import type { TestServer } from '@all-one/test-support/test-server';
+import { createSipEndpoint } from '@all-one/test-support/test-sip';
 
 export type PrivateResources = Awaited<ReturnType<typeof createPrivateResources>>;
 
@@ -25,6 +26,7 @@ export async function createPrivateResources(server: TestServer) {
     outsiderConversationId,
     conversationId,
     callId,
+    endpointId: (await createSipEndpoint(owner)).id,
     userId: member.id,
     messageId: message.id,
     attachmentId: message.attachment.id,

@@ -18,13 +18,19 @@ export const PUBLIC_ROUTES = [
   'POST /v1/auth/revocations',
 ];
 
-/** The routes that take a media server's token. */
+/** The routes that take a media server's or a SIP gateway's token. */
 export const INTERNAL_ROUTES = [
   'PUT /internal/media-server',
   'DELETE /internal/media-server',
   'GET /internal/control-socket',
   'POST /internal/room-reports',
   'POST /internal/recordings',
+  'POST /internal/sip/authentications',
+  'POST /internal/sip/rejections',
+  'POST /internal/sip/sessions',
+  'GET /internal/sip/sessions/:sessionId',
+  'POST /internal/sip/sessions/:sessionId/room',
+  'POST /internal/sip/sessions/:sessionId/end',
 ];
 
 export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
@@ -98,6 +104,24 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
     outsiderStatus: 404,
     createBody: ({ outsider }) => ({ userId: outsider.id }),
   },
+
+  'GET /v1/sip-endpoints': { outsiderStatus: 200 },
+  'POST /v1/sip-endpoints': {
+    outsiderStatus: 200,
+    createBody: () => ({ label: 'Front desk', allowedIps: [] }),
+  },
+  'GET /v1/sip-endpoints/:endpointId': { outsiderStatus: 404 },
+  'PATCH /v1/sip-endpoints/:endpointId': {
+    outsiderStatus: 404,
+    createBody: () => ({ isDisabled: true }),
+  },
+  'POST /v1/sip-endpoints/:endpointId/password': { outsiderStatus: 404 },
+  'DELETE /v1/sip-endpoints/:endpointId': { outsiderStatus: 404 },
+  'GET /v1/conversations/:conversationId/sip': { outsiderStatus: 404 },
+  'PUT /v1/conversations/:conversationId/sip/number': { outsiderStatus: 404 },
+  'DELETE /v1/conversations/:conversationId/sip/number': { outsiderStatus: 404 },
+  'PUT /v1/conversations/:conversationId/sip/endpoints/:endpointId': { outsiderStatus: 404 },
+  'DELETE /v1/conversations/:conversationId/sip/endpoints/:endpointId': { outsiderStatus: 404 },
 
   'POST /v1/conversations/:conversationId/room': { outsiderStatus: 404 },
   'GET /v1/speakers': { outsiderStatus: 200 },

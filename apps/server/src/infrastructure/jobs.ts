@@ -18,6 +18,7 @@ interface JobPayloads {
   deleteUnusedUpload: { attachmentId: string };
   deleteAccountContent: { userId: string };
   deleteExpiredSignInCodes: object;
+  deleteExpiredSipAttempts: object;
   sendDevicePushes: QueuedPush[];
 }
 
@@ -29,7 +30,10 @@ export type JobHandlers = {
   [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> | Promise<void>[];
 };
 
-const CRONTAB = '*/10 * * * * deleteExpiredSignInCodes';
+const CRONTAB = `
+*/10 * * * * deleteExpiredSignInCodes
+0 * * * * deleteExpiredSipAttempts
+`;
 const JOB_CONCURRENCY = 2;
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 

@@ -1,3 +1,4 @@
+import type { KeyObject } from 'node:crypto';
 import type { Logger, MediaKeys } from '@all-one/node-service';
 import type pg from 'pg';
 import type { Clock } from './clock';
@@ -14,6 +15,11 @@ export interface MediaSettings {
   turn: { urls: string[]; secret: string } | null;
 }
 
+export interface SipSettings {
+  domain: string;
+  gatewayTokenKey: KeyObject;
+}
+
 /** The dependencies that every feature shares. `startServer` builds them once per process. */
 export interface ServerContext {
   processId: string;
@@ -25,6 +31,8 @@ export interface ServerContext {
   keys: SecretKeys;
   /** Null if the operator runs no media server. */
   media: MediaSettings | null;
+  /** Null if the operator runs no SIP gateway. */
+  sip: SipSettings | null;
   storage: FileStorage;
   mailer: Mailer;
   /** Null if the operator has supplied no APNs key. */

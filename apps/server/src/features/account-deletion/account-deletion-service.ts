@@ -8,6 +8,7 @@ import { leaveConversation } from '../conversations/remove-member';
 import { findMembership, lockConversation } from '../memberships/membership-access';
 import { publishConversationChange } from '../memberships/membership-repository';
 import { eraseUserMessages } from '../messages/erase-user-messages';
+import { eraseUserSipData } from '../sip-endpoints/erase-user-sip-data';
 import {
   listPastAndPresentConversationIds,
   publishProfileChange,
@@ -61,6 +62,7 @@ export async function deleteAccountContent(
   { clock, database }: ServerContext,
   userId: string,
 ): Promise<void> {
+  await eraseUserSipData(database, userId, clock.now());
   for (const conversationId of await listPastAndPresentConversationIds(database, userId)) {
     await database.transaction().execute(async (transaction) => {
       await lockConversation(transaction, conversationId);

@@ -22,7 +22,7 @@ export const UNUSED_UPLOAD_TTL_MS = HOUR_MS;
 /** A row of `attachments` in its wire format: without the columns of the other kind. */
 export const ATTACHMENT_JSON = sql<Attachment>`json_strip_nulls(json_build_object(
   'id', attachments.id, 'width', width, 'height', height, 'thumbhash', thumbhash,
-  'durationMs', duration_ms, 'waveform', waveform
+  'durationMs', duration_ms, 'waveform', waveform, 'sipEndpointLabel', sip_endpoint_label
 ))`.as('attachment');
 
 async function storeAttachment(
@@ -59,10 +59,15 @@ export async function createVoiceAttachment(
   context: ServerContext,
   ownerId: string,
   source: VoiceSource,
+  sipEndpointLabel?: string,
 ): Promise<Attachment> {
   const { content, ...properties } = await processVoice(source);
   const files = { full: Buffer.from(content) };
-  return storeAttachment(context, { ...properties, kind: 'voice', ownerId }, files);
+  return storeAttachment(
+    context,
+    { ...properties, kind: 'voice', ownerId, sipEndpointLabel },
+    files,
+  );
 }
 
 /** The access check for using an attachment: only its uploader may attach it to something. */

@@ -7,21 +7,22 @@ import { findProfileByPhoneNumber, lockExistingUsers } from '../users/user-repos
 import { getContactList, saveContact } from './contact-repository';
 
 /**
- * Counts each distinct unknown number against the user's limit. The use is counted before the
- * lookup and refunded after it, so that a refusal reveals nothing about the number.
+ * Counts each distinct unknown number against the limit of a user or SIP endpoint. The use is
+ * counted before the lookup and refunded after it, so that a refusal reveals nothing about the
+ * number.
  */
-async function lookUpPhoneNumber(
+export async function lookUpPhoneNumber(
   { database, rateLimiter }: ServerContext,
-  userId: string,
+  requesterId: string,
   phoneNumber: string,
 ): Promise<Profile> {
-  await rateLimiter.consumeLimit('unknownNumbers', userId);
+  await rateLimiter.consumeLimit('unknownNumbers', requesterId);
   const profile = await findProfileByPhoneNumber(database, phoneNumber);
   if (!profile) {
-    await rateLimiter.refundRepeatedValue('unknownNumbers', userId, phoneNumber);
+    await rateLimiter.refundRepeatedValue('unknownNumbers', requesterId, phoneNumber);
     throw new ApiError('not_found', `phoneNumber=${phoneNumber} was not found`);
   }
-  await rateLimiter.refundLimit('unknownNumbers', userId);
+  await rateLimiter.refundLimit('unknownNumbers', requesterId);
   return profile;
 }
 

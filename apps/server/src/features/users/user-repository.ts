@@ -1,9 +1,7 @@
-import { randomInt } from 'node:crypto';
 import {
   ApiError,
   type CurrentUser,
   notificationSettingsSchema,
-  PHONE_NUMBER_LENGTH,
   type Profile,
 } from '@all-one/protocol';
 import type { NotNull } from 'kysely';
@@ -12,6 +10,7 @@ import {
   matchAnyId,
   type Transaction,
 } from '../../infrastructure/database/database';
+import { reservePhoneNumber } from './reserve-phone-number';
 
 export const PROFILE_COLUMNS = [
   'users.id',
@@ -23,11 +22,6 @@ export const PROFILE_COLUMNS = [
 
 function createNotFoundError(userId: string): ApiError {
   return new ApiError('not_found', `userId=${userId} was not found`);
-}
-
-/** The first digit is never 0, which a PBX would read as a trunk prefix. */
-function generatePhoneNumber(): string {
-  return String(randomInt(10 ** (PHONE_NUMBER_LENGTH - 1), 10 ** PHONE_NUMBER_LENGTH));
 }
 
 export async function findOrCreateUser(
@@ -44,10 +38,10 @@ export async function findOrCreateUser(
     .executeTakeFirst();
   if (user) return user;
 
-  // If the number is taken, nothing is inserted and the next call tries another.
+  // If a concurrent sign-in has created the user, nothing is inserted.
   await transaction
     .insertInto('users')
-    .values({ email, phoneNumber: generatePhoneNumber(), createdAt: now })
+    .values({ email, phoneNumber: await reservePhoneNumber(transaction), createdAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return findOrCreateUser(transaction, email, now);

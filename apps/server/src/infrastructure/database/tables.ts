@@ -11,9 +11,10 @@ import type {
   SystemEvent,
 } from '@all-one/protocol';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+import type { SipTables } from './sip-tables';
 
 /** The schema that `migrations/` creates. Kysely converts these names to snake case. */
-export interface Tables {
+export interface Tables extends SipTables {
   rateLimits: { key: string; points: number; expire: number | null };
   serverProcesses: { id: string; heartbeatAt: Generated<Date> };
   users: {
@@ -42,6 +43,7 @@ export interface Tables {
     thumbhash: string | null;
     durationMs: number | null;
     waveform: number[] | null;
+    sipEndpointLabel: string | null;
   };
   signInCodes: { email: string; codeHash: string; attemptCount: number; expiresAt: Date };
   devices: {
@@ -122,17 +124,22 @@ export interface Tables {
     registrationId: Generated<string>;
     heartbeatAt: Generated<Date>;
   };
-  rooms: { id: string; conversationId: string; mediaServerId: string };
+  rooms: { id: string; conversationId: string | null; mediaServerId: string };
   activeSpeakers: {
     conversationId: string;
     userId: string;
+    sipEndpointLabel: string | null;
     observerIds: string[];
     roomId: string | null;
   };
   calls: {
     id: Generated<string>;
-    conversationId: string;
+    source: Generated<Call['source']>;
+    conversationId: string | null;
     initiatorId: string;
+    sipEndpointId: string | null;
+    sipEndpointLabel: string | null;
+    sipCallerName: string | null;
     state: Call['state'];
     endReason: CallEndReason | null;
     createdAt: Date;

@@ -21,6 +21,7 @@ export type ServerEvent =
     }
   | { type: 'devicesRevoked'; userId: string; deviceId: string | null }
   | { type: 'roomAccessChanged'; userIds: string[] }
+  | { type: 'sipSessionChanged'; sessionId: string }
   | { type: 'presenceChanged'; userIds: string[] };
 
 export function splitIdsIntoChunks(ids: string[]): string[][] {
