@@ -35,11 +35,11 @@ const allowedIpSchema = z.string().transform((entry, context) => {
   const allowedIp = normalizeAllowedIp(entry);
   if (allowedIp) return allowedIp;
   const message = `${JSON.stringify(entry)} is not an IP address or CIDR range`;
-  context.addIssue({ code: 'custom', message, params: { entry } });
+  context.addIssue({ code: 'custom', message });
   return z.NEVER;
 });
 
-/** Normalizes the entries and drops repeats. The issue of a bad entry has it in `params.entry`. */
+/** Normalizes the entries and drops repeats. */
 export const allowedIpsSchema = z
   .array(allowedIpSchema)
   .overwrite((allowedIps) => [...new Set(allowedIps)])

@@ -2,17 +2,19 @@ import type { Call, Conversation } from '@all-one/protocol';
 import { listConversations } from '../cache/conversation-store';
 import { findValue, saveValue } from '../cache/value-store';
 import type { SessionContext } from '../session-context';
+import { listEndedCalls } from './ended-call-store';
 
 export interface CallHistoryEntry {
   call: Call;
-  conversation: Conversation;
+  /** Null for a SIP call. */
+  conversation: Conversation | null;
   direction: 'outgoing' | 'incoming' | 'missed';
   /** A missed call that ended after the user last opened the history on this device. */
   isUnseen: boolean;
 }
 
 function getDirection(call: Call, userId: string): CallHistoryEntry['direction'] {
-  if (call.initiatorId === userId) return 'outgoing';
+  if (call.source === 'app' && call.initiatorId === userId) return 'outgoing';
   const state = call.ownParticipation?.state;
   return state === 'missed' || state === 'busy' ? 'missed' : 'incoming';
 }
@@ -24,15 +26,15 @@ export class CallHistory {
   /** Returns the newest call first. */
   async listEntries(): Promise<CallHistoryEntry[]> {
     const { cache, userId } = this.context;
-    const calls = (await findValue(cache.sql, 'endedCalls')) ?? [];
+    const calls = await listEndedCalls(cache.sql);
     const conversations = new Map(
       (await listConversations(cache.sql)).map((item) => [item.id, item]),
     );
     const seenAt = await findValue(cache.sql, 'callHistorySeenAt');
 
     return calls.flatMap((call) => {
-      const conversation = conversations.get(call.conversationId);
-      if (!conversation) return [];
+      const conversation = call.conversationId ? conversations.get(call.conversationId) : null;
+      if (conversation === undefined) return [];
       const direction = getDirection(call, userId);
       const isUnseen = direction === 'missed' && seenAt !== null && (call.endedAt ?? '') > seenAt;
       return { call, conversation, direction, isUnseen };

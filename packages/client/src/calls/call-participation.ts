@@ -21,7 +21,8 @@ export type LocalCallEndReason = CallEndReason | 'hung_up' | 'connection_lost' |
 
 /** The call that this device is in, or has just left. */
 export interface CurrentCall {
-  conversationId: string;
+  /** Null for a SIP call. */
+  conversationId: string | null;
   /** Null until the server has answered. While its `state` is `ringing`, nobody else has joined. */
   call: Call | null;
   phase: 'connecting' | 'connected' | 'reconnecting' | 'ended';

@@ -3,7 +3,8 @@ import { ignoreNotFound } from '../errors';
 import type { ApiClient } from '../transport/api-client';
 
 export interface CallTarget {
-  conversationId: string;
+  /** Null for a SIP call. */
+  conversationId: string | null;
   /** Null starts a call, or joins the one that the conversation has. */
   callId: string | null;
 }

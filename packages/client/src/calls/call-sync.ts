@@ -1,7 +1,8 @@
 import { type Call, callListSchema, callSchema } from '@all-one/protocol';
 import { Mutex } from 'async-mutex';
-import { findValue, saveValue } from '../cache/value-store';
+import { saveValue } from '../cache/value-store';
 import type { SessionContext } from '../session-context';
+import { listEndedCalls } from './ended-call-store';
 
 /**
  * Keeps the user's calls equal to the server's. Ended calls are cached. Active calls stay in
@@ -22,8 +23,8 @@ export class CallSync {
     return this.activeCalls;
   }
 
-  async listEndedCalls(): Promise<Call[]> {
-    return (await findValue(this.context.cache.sql, 'endedCalls')) ?? [];
+  listEndedCalls(): Promise<Call[]> {
+    return listEndedCalls(this.context.cache.sql);
   }
 
   refreshAllCalls(): Promise<void> {

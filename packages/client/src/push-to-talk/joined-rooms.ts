@@ -61,8 +61,8 @@ export class JoinedRooms {
   private async setRoom(conversationId: string, direction: AudioDirection): Promise<void> {
     const joinedRoom = this.rooms.get(conversationId);
     if (joinedRoom) return joinedRoom.setDirection(direction);
-    const reportSpeakers = (): void => this.reportSpeakers();
-    const room = new PushToTalkRoom(this.context, conversationId, direction, reportSpeakers);
+    const publishParticipants = (): void => this.publishParticipants();
+    const room = new PushToTalkRoom(this.context, conversationId, direction, publishParticipants);
     this.rooms.set(conversationId, room);
     room.link.start();
   }
@@ -73,12 +73,13 @@ export class JoinedRooms {
       room.link.stop();
       this.rooms.delete(conversationId);
     }
-    this.reportSpeakers();
+    this.publishParticipants();
   }
 
-  private reportSpeakers(): void {
+  private publishParticipants(): void {
     const entries = [...this.rooms].filter(([, room]) => room.link.findOpenConnection());
-    this.speakers.setRoomSpeakers(new Map(entries.map(([id, room]) => [id, room.findSpeakerId()])));
+    this.speakers.setRoomSpeakers(new Map(entries.map(([id, room]) => [id, room.findSpeaker()])));
+    this.context.events.emit('roomParticipantsChanged');
   }
 
   /** Resolves with false if the session is taken, or the system refuses it during a cellular call. */

@@ -33,12 +33,18 @@ export class PushToTalkRoom {
     });
   }
 
-  findSpeakerId(): string | null {
-    return this.otherParticipants.find(({ isSpeaking }) => isSpeaking)?.userId ?? null;
+  findSpeaker(): RoomParticipant | null {
+    return this.otherParticipants.find(({ isSpeaking }) => isSpeaking) ?? null;
   }
 
+  listSipEndpointLabels(): string[] {
+    return this.otherParticipants.flatMap(({ sipEndpointLabel }) => sipEndpointLabel ?? []);
+  }
+
+  /** A user's devices count as one listener, and each SIP endpoint as another. */
   countListeners(): number {
-    return new Set(this.otherParticipants.map(({ userId }) => userId)).size;
+    const devices = this.otherParticipants.filter(({ sipEndpointLabel }) => !sipEndpointLabel);
+    return new Set(devices.map(({ userId }) => userId)).size + this.listSipEndpointLabels().length;
   }
 
   setDirection(direction: AudioDirection): Promise<void> {
@@ -59,7 +65,9 @@ export class PushToTalkRoom {
   private handleEvent(event: RoomEvent): void {
     if (event.type !== 'participants') return this.onTransmissionEvent?.(event);
     const { userId } = this.context;
-    this.otherParticipants = event.participants.filter((item) => item.userId !== userId);
+    this.otherParticipants = event.participants.filter(
+      (item) => item.userId !== userId || item.sipEndpointLabel !== undefined,
+    );
     this.onParticipantsChange();
   }
 

@@ -1,15 +1,21 @@
-import { type ActiveSpeaker, activeSpeakerListSchema } from '@all-one/protocol';
+import {
+  type ActiveSpeaker,
+  activeSpeakerListSchema,
+  type AudioSource,
+  type EventFrame,
+} from '@all-one/protocol';
 import { dequal } from 'dequal';
 import type { SessionContext } from '../session-context';
 
-/** The speaker's user id by conversation id. Null means that nobody is talking. */
-type SpeakerIds = Map<string, string | null>;
+/** The speaker by conversation id. Null means that nobody is talking. */
+type SpeakerMap = Map<string, AudioSource | null>;
+type SpeakerFrame = Extract<EventFrame, { type: 'speaker.changed' }>;
 
-/** Tracks the other users who are talking. */
+/** Tracks the other users and the SIP endpoints that are talking. */
 export class SpeakerTracker {
   private speakers: ActiveSpeaker[] = [];
-  private serverSpeakerIds: SpeakerIds = new Map();
-  private roomSpeakerIds: SpeakerIds = new Map();
+  private serverSpeakers: SpeakerMap = new Map();
+  private roomSpeakers: SpeakerMap = new Map();
 
   constructor(private readonly context: SessionContext) {}
 
@@ -24,37 +30,39 @@ export class SpeakerTracker {
   }
 
   async refreshSpeakers(): Promise<void> {
-    const { serverSpeakerIds } = this;
+    const { serverSpeakers } = this;
     const list = await this.context.api.getResource(activeSpeakerListSchema, '/v1/speakers');
-    for (const { conversationId, userId } of list.speakers) {
+    for (const { conversationId, ...speaker } of list.speakers) {
       // A frame that arrived during the request is at least as new as the response.
-      if (!serverSpeakerIds.has(conversationId)) serverSpeakerIds.set(conversationId, userId);
+      if (!serverSpeakers.has(conversationId)) serverSpeakers.set(conversationId, speaker);
     }
     this.publishSpeakers();
   }
 
-  receiveSpeaker(conversationId: string, userId: string | null): void {
-    this.serverSpeakerIds.delete(conversationId);
-    this.serverSpeakerIds.set(conversationId, userId);
+  receiveSpeaker({ conversationId, userId, sipEndpointLabel }: SpeakerFrame): void {
+    this.serverSpeakers.delete(conversationId);
+    this.serverSpeakers.set(conversationId, userId ? { userId, sipEndpointLabel } : null);
     this.publishSpeakers();
   }
 
   /** Call when the socket is lost, because the frames that end transmissions are lost with it. */
   clearServerSpeakers(): void {
-    this.serverSpeakerIds = new Map();
+    this.serverSpeakers = new Map();
     this.publishSpeakers();
   }
 
   /** A joined room overrides the server: it learns of changes first, and during a server restart. */
-  setRoomSpeakers(roomSpeakerIds: SpeakerIds): void {
-    this.roomSpeakerIds = roomSpeakerIds;
+  setRoomSpeakers(roomSpeakers: SpeakerMap): void {
+    this.roomSpeakers = roomSpeakers;
     this.publishSpeakers();
   }
 
   private publishSpeakers(): void {
-    const speakerIds = new Map([...this.serverSpeakerIds, ...this.roomSpeakerIds]);
-    const speakers = [...speakerIds].flatMap(([conversationId, userId]) =>
-      userId === null ? [] : [{ conversationId, userId }],
+    const speakerMap = new Map([...this.serverSpeakers, ...this.roomSpeakers]);
+    const speakers = [...speakerMap].flatMap(([conversationId, speaker]) =>
+      speaker
+        ? [{ conversationId, userId: speaker.userId, sipEndpointLabel: speaker.sipEndpointLabel }]
+        : [],
     );
     if (dequal(speakers, this.speakers)) return;
     this.speakers = speakers;

@@ -6,7 +6,7 @@ import { DialogsHiddenContext } from '../../ui/ConfirmationDialog';
 import { CallBar } from './bar/CallBar';
 import { CallBarInset } from './bar/CallBarInset';
 import { MicrophonePrompt } from './MicrophonePrompt';
-import { useCallConversationId, useIncomingCall } from './use-device-call';
+import { useHasDeviceCall, useIncomingCall } from './use-device-call';
 import { useEndedCallDismissal } from './use-ended-call-dismissal';
 
 interface CallLayoutProps {
@@ -17,11 +17,11 @@ interface CallLayoutProps {
 
 /** Surrounds the root stack. It opens the Call screen, and shows the call bar over all others. */
 export function CallLayout({ state, navigation, children }: CallLayoutProps): ReactElement {
-  const conversationId = useCallConversationId();
+  const hasCall = useHasDeviceCall();
   const incomingCallId = useIncomingCall()?.id;
   const isInCall = useSessionValue('currentCallChanged', ({ calls }) => calls.isInCall());
   const isCallScreenOpen = state.routes[state.index]?.name === 'Call';
-  const isMinimized = conversationId !== null && !isCallScreenOpen;
+  const isMinimized = hasCall && !isCallScreenOpen;
 
   const openCallScreen = (): void => navigation.navigate('Call');
   const handleCallStart = useEffectEvent(openCallScreen);
@@ -36,7 +36,7 @@ export function CallLayout({ state, navigation, children }: CallLayoutProps): Re
         {/* The call's own dialog renders in a portal, outside this context. */}
         <DialogsHiddenContext value={isCallScreenOpen}>{children}</DialogsHiddenContext>
       </CallBarInset>
-      {isMinimized && <CallBar conversationId={conversationId} onPress={openCallScreen} />}
+      {isMinimized && <CallBar onPress={openCallScreen} />}
       {!isCallScreenOpen && <MicrophonePrompt />}
     </>
   );

@@ -45,3 +45,11 @@ const ENDINGS: Partial<Record<LocalCallEndReason, CallEnding>> = {
 export function getCallEnding(endReason: LocalCallEndReason): CallEnding {
   return ENDINGS[endReason] ?? FAILED_ENDING;
 }
+
+/** The app cannot call a SIP endpoint, so no ending offers to. */
+export function getSipCallEnding(endReason: LocalCallEndReason): CallEnding {
+  const ending = getCallEnding(endReason);
+  if (ending.kind !== 'retryable') return ending;
+  const description = "A desk phone can't be called back, so wait for it to call again.";
+  return { kind: 'final', title: ending.title, description };
+}

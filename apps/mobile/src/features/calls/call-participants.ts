@@ -1,5 +1,5 @@
 import type { CurrentCall } from '@all-one/client';
-import type { CallParticipant } from '@all-one/protocol';
+import type { CallParticipant, RoomParticipant } from '@all-one/protocol';
 
 export type ParticipantStatus =
   'ringing' | 'connecting' | 'reconnecting' | 'muted' | 'speaking' | 'silent';
@@ -24,16 +24,35 @@ export function listParticipants(currentCall: CurrentCall, currentUserId: string
   ];
 }
 
+/** Lists the statuses of everyone except this device. */
+export function listPeerStatuses(
+  currentCall: CurrentCall,
+  currentUserId: string,
+): ParticipantStatus[] {
+  if (currentCall.call?.source === 'sip') {
+    // The endpoint is in the room from the first ring, and can belong to the current user.
+    const endpoint = currentCall.roomParticipants.find(({ sipEndpointLabel }) => sipEndpointLabel);
+    return [endpoint ? getRoomStatus(endpoint) : 'reconnecting'];
+  }
+  return listParticipants(currentCall, currentUserId)
+    .filter(({ userId }) => userId !== currentUserId)
+    .map(({ status }) => status);
+}
+
+function getRoomStatus({ isInterrupted, isMuted, isSpeaking }: RoomParticipant): ParticipantStatus {
+  if (isInterrupted) return 'reconnecting';
+  if (isMuted) return 'muted';
+  return isSpeaking ? 'speaking' : 'silent';
+}
+
 function getOtherStatus(
   { roomParticipants, enteredUserIds }: CurrentCall,
   { userId, state }: CallParticipant,
 ): ParticipantStatus {
   if (state === 'ringing') return 'ringing';
   const roomParticipant = roomParticipants.find((participant) => participant.userId === userId);
-  if (!roomParticipant) return enteredUserIds.includes(userId) ? 'reconnecting' : 'connecting';
-  if (roomParticipant.isInterrupted) return 'reconnecting';
-  if (roomParticipant.isMuted) return 'muted';
-  return roomParticipant.isSpeaking ? 'speaking' : 'silent';
+  if (roomParticipant) return getRoomStatus(roomParticipant);
+  return enteredUserIds.includes(userId) ? 'reconnecting' : 'connecting';
 }
 
 function getOwnStatus(

@@ -1,5 +1,5 @@
 import type { CurrentCall } from '@all-one/client';
-import { listParticipants, type ParticipantStatus } from './call-participants';
+import { listPeerStatuses, type ParticipantStatus } from './call-participants';
 
 export type CallStatus =
   'incoming' | 'calling' | 'ringing' | 'connecting' | 'live' | 'reconnecting' | 'ended';
@@ -12,9 +12,7 @@ export function getCallStatus(currentCall: CurrentCall, currentUserId: string): 
   if (phase === 'ended' || phase === 'reconnecting') return phase;
   if (!call) return 'calling';
 
-  const otherStatuses = listParticipants(currentCall, currentUserId)
-    .filter(({ userId }) => userId !== currentUserId)
-    .map(({ status }) => status);
+  const otherStatuses = listPeerStatuses(currentCall, currentUserId);
   if (otherStatuses.every((status) => status === 'ringing')) {
     return phase === 'connecting' ? 'calling' : 'ringing';
   }

@@ -42,7 +42,9 @@ export function createOwnParticipation(
 export function createCall(overrides: Partial<Call> = {}): Call {
   return {
     id: 'ca110000-0000-4000-8000-000000000001',
+    source: 'app',
     conversationId: DIRECT_CONVERSATION.id,
+    sipCaller: null,
     initiatorId: MAYA.id,
     state: 'live',
     endReason: null,

@@ -1,25 +1,33 @@
 import type { CurrentCall } from '@all-one/client';
-import type { Call, Conversation } from '@all-one/protocol';
+import type { Call, Conversation, SipCaller } from '@all-one/protocol';
 import { formatDuration } from '../../ui/duration-format';
 import { getConversationTitle } from '../conversations/conversation-title';
 import { getMemberName } from '../conversations/member-name';
-import { getCallEnding, type CallEnding } from './call-ending';
-import { listParticipants, type Participant } from './call-participants';
+import { getCallEnding, getSipCallEnding, type CallEnding } from './call-ending';
+import {
+  listParticipants,
+  listPeerStatuses,
+  type Participant,
+  type ParticipantStatus,
+} from './call-participants';
 import type { CallStatus } from './call-status';
 
 export interface CallContext {
-  /** Null until a new conversation is synced, and after the user is removed from a group. */
+  /** Null for a SIP call, until a new conversation is synced, and after removal from a group. */
   conversation: Conversation | null;
   currentUserId: string;
 }
 
 /** The device's incoming or current call, as the Call screen and the call bar show it. */
 export interface DisplayedCall extends CallContext {
+  sipCaller: SipCaller | null;
   status: CallStatus;
   statusText: string;
   ending: CallEnding | null;
   isMuted: boolean;
   participants: Participant[];
+  /** The status of the other side, in a call between two. */
+  peerStatus?: ParticipantStatus;
 }
 
 export const PROGRESS_TEXTS: Partial<Record<CallStatus | Participant['status'], string>> = {
@@ -29,7 +37,8 @@ export const PROGRESS_TEXTS: Partial<Record<CallStatus | Participant['status'], 
   reconnecting: 'Reconnecting…',
 };
 
-export function getCallTitle({ conversation, currentUserId }: CallContext): string {
+export function getCallTitle({ conversation, currentUserId, sipCaller }: DisplayedCall): string {
+  if (sipCaller) return sipCaller.endpointLabel;
   return conversation ? getConversationTitle(conversation, currentUserId) : 'All One';
 }
 
@@ -42,6 +51,7 @@ export function describeIncomingCall(call: Call, context: CallContext): Displaye
       : 'Incoming call';
   return {
     ...context,
+    sipCaller: call.sipCaller,
     status: 'incoming',
     statusText,
     ending: null,
@@ -57,13 +67,16 @@ export function describeCurrentCall(
   durationSeconds: number,
 ): DisplayedCall {
   const { endReason, isMuted } = currentCall;
-  const ending = endReason && getCallEnding(endReason);
+  const sipCaller = currentCall.call?.sipCaller ?? null;
+  const ending = endReason && (sipCaller ? getSipCallEnding(endReason) : getCallEnding(endReason));
   return {
     ...context,
+    sipCaller,
     status,
     statusText: ending?.title ?? PROGRESS_TEXTS[status] ?? formatDuration(durationSeconds),
     ending,
     isMuted,
     participants: listParticipants(currentCall, context.currentUserId),
+    peerStatus: listPeerStatuses(currentCall, context.currentUserId)[0],
   };
 }

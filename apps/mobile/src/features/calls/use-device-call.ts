@@ -10,7 +10,14 @@ export function useCurrentCall(): CurrentCall | null {
   return useSessionValue('currentCallChanged', ({ calls }) => calls.getCurrentCall());
 }
 
-/** The conversation of the incoming call, or else of the current one. */
+export function useHasDeviceCall(): boolean {
+  return useSessionValue(
+    'currentCallChanged',
+    ({ calls }) => (calls.getIncomingCall() ?? calls.getCurrentCall()) !== null,
+  );
+}
+
+/** The conversation of the incoming call, or else of the current one. A SIP call has none. */
 export function useCallConversationId(): string | null {
   return useSessionValue(
     'currentCallChanged',

@@ -6,20 +6,20 @@ import { useSession } from '../../session/use-session';
 import { useConversation } from '../conversations/use-conversation';
 import { getCallStatus, type CallStatus } from './call-status';
 import { describeCurrentCall, describeIncomingCall, type DisplayedCall } from './displayed-call';
-import { useCurrentCall, useIncomingCall } from './use-device-call';
+import { useCallConversationId, useCurrentCall, useIncomingCall } from './use-device-call';
 
 const RECONNECTING_DELAY_MS = 500;
 /** Shorter than a second, so that a late timer never skips one. */
 const CLOCK_INTERVAL_MS = 250;
 
 /** Returns null while the call's conversation is being read. */
-export function useDisplayedCall(conversationId: string): DisplayedCall | null {
+export function useDisplayedCall(): DisplayedCall | null {
   const { userId: currentUserId } = useSession();
   const incomingCall = useIncomingCall();
   const currentCall = useCurrentCall();
   const status = useCallStatus(currentCall);
   const durationSeconds = useElapsedSeconds(currentCall?.call?.answeredAt);
-  const { data: conversation = null, isLoading } = useConversation(conversationId);
+  const { data: conversation = null, isLoading } = useConversation(useCallConversationId());
 
   if (isLoading) return null;
   const context = { conversation, currentUserId };

@@ -14,6 +14,7 @@ import { ExampleConversation } from '../messages/ExampleConversation.fixtures';
 import { createTimelineMessages } from '../messages/message.fixtures';
 import { createSpeechLevels, createVoice } from '../voice-messages/voice.fixtures';
 import { getOutcomeHint } from './hold/hold-labels';
+import { ConnectedPhonesView } from './listening/ConnectedPhonesView';
 import { SpeakerBannerView } from './listening/SpeakerBannerView';
 
 const MESSAGES = createTimelineMessages(TRAIL_CREW, [
@@ -72,6 +73,19 @@ export const Listening: Story = () => (
   <TrailCrew
     talk={{ isOtherUserTalking: true }}
     speakerBanner={<SpeakerBannerView {...BANNER_PROPS} />}
+  />
+);
+
+export const DeskPhoneConnected: Story = () => (
+  <TrailCrew speakerBanner={<ConnectedPhonesView label="Front desk is listening" />} />
+);
+
+export const DeskPhoneTalking: Story = () => (
+  <TrailCrew
+    talk={{ isOtherUserTalking: true }}
+    speakerBanner={
+      <SpeakerBannerView {...BANNER_PROPS} speaker={{ ...OMAR, sipEndpointLabel: 'Front desk' }} />
+    }
   />
 );
 

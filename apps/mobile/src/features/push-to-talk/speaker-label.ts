@@ -2,15 +2,23 @@ import { findConversationProfile } from '@all-one/client';
 import type { ActiveSpeaker, Conversation, Profile } from '@all-one/protocol';
 import { getFirstName } from '../users/first-name';
 
+/** For a SIP endpoint, the profile is its owner's. */
+export interface SpeakerProfile extends Profile {
+  sipEndpointLabel?: string;
+}
+
 /** `speakers` may include other conversations'. */
 export function findSpeakerProfile(
   conversation: Conversation,
   speakers: ActiveSpeaker[],
-): Profile | null {
+): SpeakerProfile | null {
   const speaker = speakers.find(({ conversationId }) => conversationId === conversation.id);
-  return speaker ? findConversationProfile(conversation, speaker.userId) : null;
+  if (!speaker) return null;
+  const { userId, sipEndpointLabel } = speaker;
+  const profile = findConversationProfile(conversation, userId);
+  return profile && { ...profile, sipEndpointLabel };
 }
 
-export function getSpeakerLabel(speaker: Profile): string {
-  return `${getFirstName(speaker)} is talking`;
+export function getSpeakerLabel(speaker: SpeakerProfile): string {
+  return `${speaker.sipEndpointLabel ?? getFirstName(speaker)} is talking`;
 }

@@ -1,10 +1,11 @@
-import type { Conversation, Profile } from '@all-one/protocol';
+import type { Conversation } from '@all-one/protocol';
 import { useSessionValue } from '../../session/use-session-value';
-import { findSpeakerProfile } from './speaker-label';
+import { findSpeakerProfile, type SpeakerProfile } from './speaker-label';
 
-/** Returns the other member who is talking in `conversation`. */
-export function useSpeaker(conversation: Conversation): Profile | null {
-  return useSessionValue('speakersChanged', ({ pushToTalk }) =>
-    findSpeakerProfile(conversation, pushToTalk.speakers.getSpeakers()),
+/** Returns the other member or the SIP endpoint that is talking in `conversation`. */
+export function useSpeaker(conversation: Conversation): SpeakerProfile | null {
+  const speaker = useSessionValue('speakersChanged', ({ pushToTalk }) =>
+    pushToTalk.speakers.getSpeakers().find((item) => item.conversationId === conversation.id),
   );
+  return speaker ? findSpeakerProfile(conversation, [speaker]) : null;
 }

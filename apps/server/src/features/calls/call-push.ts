@@ -52,7 +52,7 @@ async function listRings(database: Database, callId: string, userIds: string[]):
       ...(sipCaller
         ? formatSipCallNotification(sipCaller, STATE_TEXTS[state])
         : formatTitleAndBody(names, STATE_TEXTS[state])),
-      data: { type: 'call', id: callId, conversationId },
+      data: { type: 'call', id: callId, conversationId: conversationId ?? undefined },
     },
   }));
 }

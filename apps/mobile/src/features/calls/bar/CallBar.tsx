@@ -2,12 +2,7 @@ import type { ReactElement } from 'react';
 import { useDisplayedCall } from '../use-displayed-call';
 import { CallBarView } from './CallBarView';
 
-interface CallBarProps {
-  conversationId: string;
-  onPress: () => void;
-}
-
-export function CallBar({ conversationId, onPress }: CallBarProps): ReactElement | null {
-  const call = useDisplayedCall(conversationId);
+export function CallBar({ onPress }: { onPress: () => void }): ReactElement | null {
+  const call = useDisplayedCall();
   return call && <CallBarView call={call} onPress={onPress} />;
 }

@@ -10,8 +10,9 @@ import { formatActivityTime } from '../../../ui/time-format';
 import { ActivityRow } from '../../conversations/ActivityRow';
 import { getConversationTitle } from '../../conversations/conversation-title';
 import { findSendRestriction } from '../../conversations/use-send-restriction';
-import { appendDetail, formatOutcome, getEntryOutcome } from '../call-outcome';
+import { appendDetail, formatOutcome, getEntryOutcome, type CallOutcome } from '../call-outcome';
 import { OutcomeIcon } from '../OutcomeIcon';
+import { SipCallRow } from './SipCallRow';
 
 const BUTTON_MARGIN = SIZES.screenMargin - 2;
 
@@ -21,6 +22,7 @@ export interface CallHistoryRowProps {
   startOfTodayMs: number;
   blockedUsers: Profile[];
   onOpenConversation: (conversationId: string) => void;
+  onOpenOwner: (ownerId: string) => void;
   onCall: (conversationId: string) => void;
 }
 
@@ -28,36 +30,50 @@ export function CallHistoryRow({
   entry,
   currentUserId,
   ...props
-}: CallHistoryRowProps): ReactElement {
+}: CallHistoryRowProps): ReactElement | null {
   const { call, conversation } = entry;
-  const title = getConversationTitle(conversation, currentUserId);
   const outcome = getEntryOutcome(entry);
+  const rowProps = {
+    titleColor: outcome.direction === 'missed' ? 'danger' : 'text',
+    time: formatActivityTime(call.createdAt, props.startOfTodayMs),
+    description: formatOutcome(outcome),
+    style: styles.row,
+    children: <OutcomeLine outcome={outcome} />,
+    currentUserId,
+  } as const;
+
+  if (call.sipCaller) {
+    return <SipCallRow {...rowProps} sipCaller={call.sipCaller} onOpenOwner={props.onOpenOwner} />;
+  }
+  if (!conversation) return null;
   return (
     <View style={styles.container}>
       <ActivityRow
+        {...rowProps}
         conversation={conversation}
-        currentUserId={currentUserId}
-        titleColor={outcome.direction === 'missed' ? 'danger' : 'text'}
-        time={formatActivityTime(call.createdAt, props.startOfTodayMs)}
-        description={formatOutcome(outcome)}
         onPress={() => props.onOpenConversation(conversation.id)}
-        style={styles.row}
-      >
-        <OutcomeIcon outcome={outcome} size={14} />
-        <Text variant="subhead" color="secondaryText" numberOfLines={1} style={styles.outcome}>
-          {appendDetail(outcome.label, outcome)}
-        </Text>
-      </ActivityRow>
+      />
       {!findSendRestriction(conversation, currentUserId, props.blockedUsers) && (
         <IconButton
           icon={Phone}
-          label={`Call ${title}`}
+          label={`Call ${getConversationTitle(conversation, currentUserId)}`}
           color="accent"
           onPress={() => props.onCall(conversation.id)}
           style={styles.button}
         />
       )}
     </View>
+  );
+}
+
+function OutcomeLine({ outcome }: { outcome: CallOutcome }): ReactElement {
+  return (
+    <>
+      <OutcomeIcon outcome={outcome} size={14} />
+      <Text variant="subhead" color="secondaryText" numberOfLines={1} style={styles.outcome}>
+        {appendDetail(outcome.label, outcome)}
+      </Text>
+    </>
   );
 }
 

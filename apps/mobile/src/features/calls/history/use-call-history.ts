@@ -13,18 +13,25 @@ import { countUnseenEntries, useCallHistoryEntries } from './use-call-history-en
 
 export function useCallHistory(): CallHistoryViewProps {
   const navigation = useAppNavigation();
+  const { userId: currentUserId } = useSession();
   const { data: entries, hasFailed, retryQuery } = useCallHistoryEntries();
   useSeenMarker(countUnseenEntries(entries ?? []));
+
+  function openOwner(userId: string): void {
+    if (userId === currentUserId) navigation.navigate('SipEndpointList');
+    else navigation.navigate('PublicProfile', { userId });
+  }
 
   return {
     entries,
     hasFailed,
-    currentUserId: useSession().userId,
+    currentUserId,
     startOfTodayMs: useStartOfToday(),
     blockedUsers: useContactList().data?.blockedUsers ?? [],
     connectionLabel: useConnectionLabel(),
     onCall: useCallConversation(),
     onOpenConversation: (conversationId) => navigation.navigate('Conversation', { conversationId }),
+    onOpenOwner: openOwner,
     onNewCall: () => navigation.navigate('NewCall'),
     onRetry: retryQuery,
   };

@@ -3,18 +3,19 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../ui/Avatar';
 import { Text } from '../../../ui/Text';
 import { ConversationAvatar } from '../../conversations/ConversationAvatar';
+import { SipEndpointAvatar } from '../../sip-endpoints/SipEndpointAvatar';
 import type { CallStatus } from '../call-status';
 import { getCallTitle, type DisplayedCall } from '../displayed-call';
 import { AvatarRings } from './AvatarRings';
+import { SipCallerDetails } from './SipCallerDetails';
 
 const AVATAR_SIZE = 128;
 const PULSING_STATUSES: CallStatus[] = ['incoming', 'calling', 'ringing'];
 
 /** Who the call is with, and its status. */
 export function CallSummary({ call }: { call: DisplayedCall }): ReactElement {
-  const { conversation, currentUserId, status, statusText, ending } = call;
+  const { currentUserId, sipCaller, status, statusText, peerStatus, ending } = call;
   const title = getCallTitle(call);
-  const peerStatus = call.participants.find(({ userId }) => userId !== currentUserId)?.status;
   const isLive = status === 'live';
   const note = isLive && peerStatus === 'muted' ? 'Their microphone is off' : ending?.description;
   return (
@@ -24,15 +25,7 @@ export function CallSummary({ call }: { call: DisplayedCall }): ReactElement {
         avatarSize={AVATAR_SIZE}
         isVisible={PULSING_STATUSES.includes(status) || (isLive && peerStatus === 'speaking')}
       >
-        {conversation ? (
-          <ConversationAvatar
-            conversation={conversation}
-            currentUserId={currentUserId}
-            size={AVATAR_SIZE}
-          />
-        ) : (
-          <Avatar name="" colorSeed={currentUserId} size={AVATAR_SIZE} />
-        )}
+        <CallAvatar call={call} />
       </AvatarRings>
       <View style={styles.text}>
         <Text
@@ -44,13 +37,18 @@ export function CallSummary({ call }: { call: DisplayedCall }): ReactElement {
         >
           {title}
         </Text>
-        <Text
-          color={status === 'reconnecting' ? 'warning' : 'secondaryOnFill'}
-          align="center"
-          isTabular
-        >
-          {statusText}
-        </Text>
+        {!(sipCaller && status === 'incoming') && (
+          <Text
+            color={status === 'reconnecting' ? 'warning' : 'secondaryOnFill'}
+            align="center"
+            isTabular
+          >
+            {statusText}
+          </Text>
+        )}
+        {sipCaller && !ending && (
+          <SipCallerDetails sipCaller={sipCaller} currentUserId={currentUserId} />
+        )}
         {note !== undefined && (
           <Text variant="subhead" color="secondaryText" align="center">
             {note}
@@ -59,6 +57,19 @@ export function CallSummary({ call }: { call: DisplayedCall }): ReactElement {
       </View>
       <View style={styles.bottomSpace} />
     </ScrollView>
+  );
+}
+
+function CallAvatar({ call }: { call: DisplayedCall }): ReactElement {
+  const { conversation, currentUserId, sipCaller } = call;
+  if (sipCaller) return <SipEndpointAvatar size={AVATAR_SIZE} />;
+  if (!conversation) return <Avatar name="" colorSeed={currentUserId} size={AVATAR_SIZE} />;
+  return (
+    <ConversationAvatar
+      conversation={conversation}
+      currentUserId={currentUserId}
+      size={AVATAR_SIZE}
+    />
   );
 }
 

@@ -7,7 +7,7 @@ import { useCallError } from '../use-call-error';
 import { useCallConversation } from '../use-start-call';
 import type { CallViewProps } from './CallView';
 
-export function useCallControls(conversationId: string): Omit<CallViewProps, 'call'> {
+export function useCallControls(): Omit<CallViewProps, 'call'> {
   const { calls } = useSession();
   const { audioRouting, haptics } = useServices();
   const navigation = useAppNavigation();
@@ -29,6 +29,11 @@ export function useCallControls(conversationId: string): Omit<CallViewProps, 'ca
     if (call) calls.inviteMember(call.id, userId).catch(showCallError);
   }
 
+  function callAgain(): void {
+    const conversationId = calls.getCurrentCall()?.conversationId;
+    if (conversationId) callConversation(conversationId);
+  }
+
   function setMuted(isMuted: boolean): void {
     haptics.playEffect('selection');
     calls.setMuted(isMuted);
@@ -48,7 +53,7 @@ export function useCallControls(conversationId: string): Omit<CallViewProps, 'ca
     onInvite: inviteMember,
     onChangeMuted: setMuted,
     onHangUp: () => calls.hangUp(),
-    onCallAgain: () => callConversation(conversationId),
+    onCallAgain: callAgain,
     onClose: closeScreen,
   };
 }

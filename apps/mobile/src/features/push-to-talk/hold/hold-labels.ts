@@ -3,10 +3,9 @@ import {
   MAX_TRANSMISSION_DURATION_MS,
   SECOND_MS,
   TRANSMISSION_WARNING_DURATION_MS,
-  type Profile,
 } from '@all-one/protocol';
 import { formatElapsedTime } from '../../voice-messages/voice-labels';
-import { getSpeakerLabel } from '../speaker-label';
+import { getSpeakerLabel, type SpeakerProfile } from '../speaker-label';
 
 const OUTCOME_HINTS: Record<HoldOutcome, string | null> = {
   sent: null,
@@ -19,7 +18,10 @@ const OUTCOME_HINTS: Record<HoldOutcome, string | null> = {
   audio_busy: "You can't use the walkie-talkie during a call",
 };
 
-export function getOutcomeHint(outcome: HoldOutcome, speaker: Profile | null): string | null {
+export function getOutcomeHint(
+  outcome: HoldOutcome,
+  speaker: SpeakerProfile | null,
+): string | null {
   return outcome === 'speaker_busy' && speaker
     ? `${getSpeakerLabel(speaker)}. Wait for your turn.`
     : OUTCOME_HINTS[outcome];

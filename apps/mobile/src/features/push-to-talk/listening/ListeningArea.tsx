@@ -3,6 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../../session/use-session';
+import { ConnectedPhones } from './ConnectedPhones';
 import { SpeakerBanner } from './SpeakerBanner';
 
 interface ListeningAreaProps {
@@ -30,6 +31,7 @@ export function ListeningArea({ conversation, children }: ListeningAreaProps): R
   return (
     <View style={styles.area}>
       {children}
+      <ConnectedPhones conversationId={conversationId} />
       <SpeakerBanner conversation={conversation} />
     </View>
   );

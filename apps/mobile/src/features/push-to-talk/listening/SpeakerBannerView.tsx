@@ -1,4 +1,3 @@
-import type { Profile } from '@all-one/protocol';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
@@ -14,16 +13,18 @@ import {
   MAX_BAR_FONT_SCALE,
   RADII,
 } from '../../../ui/theme';
+import { SipEndpointAvatar } from '../../sip-endpoints/SipEndpointAvatar';
 import { UserAvatar } from '../../users/UserAvatar';
-import { getSpeakerLabel } from '../speaker-label';
+import { getSpeakerLabel, type SpeakerProfile } from '../speaker-label';
 import { SpeakingBars } from './SpeakingBars';
 
+const AVATAR_SIZE = 36;
 const ENTERING_ANIMATION = FadeInUp.duration(DURATIONS_MS.fast);
 const EXITING_ANIMATION = FadeOut.duration(DURATIONS_MS.fast);
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 export interface SpeakerBannerViewProps {
-  speaker: Profile;
+  speaker: SpeakerProfile;
   isSilenced: boolean;
   onChangeSilenced: (isSilenced: boolean) => void;
   /** Given while the speaker's conversation is not on screen. */
@@ -38,7 +39,11 @@ export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
   const summary = (
     <>
       <View style={styles.ring}>
-        <UserAvatar profile={speaker} size={36} />
+        {speaker.sipEndpointLabel ? (
+          <SipEndpointAvatar size={AVATAR_SIZE} />
+        ) : (
+          <UserAvatar profile={speaker} size={AVATAR_SIZE} />
+        )}
       </View>
       <View style={styles.lines}>
         <Text {...LINE_PROPS} variant="headline" color="pushToTalkAccent" ellipsizeMode="middle">

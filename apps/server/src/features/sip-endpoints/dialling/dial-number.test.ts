@@ -64,7 +64,7 @@ it("pushes the call to the user's other devices too", async () => {
       to: callee.id,
       title: 'Front desk',
       body: 'Incoming call · Desk phone added by Sam Weber · Room 12',
-      data: { type: 'call', id: sessionId, conversationId: null },
+      data: { type: 'call', id: sessionId },
     },
   ]);
 });

@@ -38,6 +38,8 @@ function Example(props: Partial<GroupInfoViewProps>): ReactElement {
       onlineUserIds={[MAYA.id, OMAR.id]}
       pendingUserId={null}
       backgroundListening={{ isOn: true, onChange: ignoreEvent }}
+      sipSummary="7305 4418"
+      onOpenSipSettings={ignoreEvent}
       onChangeTtl={ignoreEvent}
       onChangeMembership={ignoreEvent}
       onAddMembers={ignoreEvent}

@@ -1,3 +1,4 @@
+import Building2 from 'lucide-react-native/icons/building-2';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
@@ -20,6 +21,8 @@ import { formatMemberCount } from '../member-count';
 import { MemberSection, type MemberSectionProps } from './MemberSection';
 
 export interface GroupInfoViewProps extends ConversationSettingsSectionProps, MemberSectionProps {
+  sipSummary?: string;
+  onOpenSipSettings: () => void;
   onEdit: () => void;
   onLeave: () => void;
   onBack: () => void;
@@ -55,6 +58,16 @@ export function GroupInfoView(props: GroupInfoViewProps): ReactElement {
           </Text>
         </View>
         <ConversationSettingsSection {...props} />
+        <Section>
+          <ListRow
+            title="Desk phones"
+            value={props.sipSummary}
+            icon={Building2}
+            iconGradient="blue"
+            hasChevron
+            onPress={props.onOpenSipSettings}
+          />
+        </Section>
         <MemberSection {...props} />
         <Section>
           <ListRow title="Leave group" icon={LogOut} tone="destructive" onPress={onLeave} />

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useAppNavigation } from '../../../../app/navigation/routes';
 import { useSession } from '../../../../session/use-session';
 import { useSessionValue } from '../../../../session/use-session-value';
+import { useGroupSipSummary } from '../../../sip-endpoints/group/use-group-sip-settings';
 import { useConversationSettings } from '../../settings/use-conversation-settings';
 import type { GroupInfoViewProps } from './GroupInfoView';
 
@@ -20,6 +21,8 @@ export function useGroupInfo(conversation: Conversation): GroupInfoState {
     onlineUserIds: useSessionValue('presenceChanged', () =>
       presence.getOnlineUserIds(conversationId),
     ),
+    sipSummary: useGroupSipSummary(conversationId),
+    onOpenSipSettings: () => navigation.navigate('GroupSipSettings', { conversationId }),
     onAddMembers: () => navigation.navigate('AddGroupMembers', { conversationId }),
     onEdit: () => navigation.navigate('EditGroup', { conversationId }),
     onBack: () => navigation.goBack(),

@@ -1,0 +1,42 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../platform/services';
+import { useErrorToast } from '../../session/use-error-toast';
+import { Icon } from '../../ui/Icon';
+import { RowContainer } from '../../ui/RowContainer';
+import { Text } from '../../ui/Text';
+import { useToast } from '../../ui/use-toast';
+
+/** A value to enter in a phone's settings. Pressing the row copies it. */
+export function CopyRow({ label, value }: { label: string; value: string }): ReactElement {
+  const { clipboard } = useServices();
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+
+  function copyValue(): void {
+    clipboard.copyText(value).then(() => showToast(`${label} copied`), showErrorToast);
+  }
+
+  return (
+    <RowContainer
+      aria-label={`Copy ${label.toLowerCase()}, ${value}`}
+      onPress={copyValue}
+      style={styles.row}
+    >
+      <View style={styles.text}>
+        <Text variant="footnote" color="secondaryText">
+          {label}
+        </Text>
+        <Text style={styles.value}>{value}</Text>
+      </View>
+      <Icon icon={Copy} color="accent" />
+    </RowContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 8 },
+  text: { flex: 1 },
+  value: { letterSpacing: 0.3 },
+});

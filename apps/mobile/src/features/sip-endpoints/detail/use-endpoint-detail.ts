@@ -1,0 +1,75 @@
+import { MAX_ALLOWED_IPS } from '@all-one/protocol';
+import { useState } from 'react';
+import type { ScreenProps } from '../../../app/navigation/routes';
+import { useAsyncAction } from '../../../session/use-async-action';
+import { useConfirmedAction } from '../../../session/use-confirmed-action';
+import { useErrorToast } from '../../../session/use-error-toast';
+import { useSession } from '../../../session/use-session';
+import { useStartOfToday } from '../../../session/use-start-of-today';
+import { useToast } from '../../../ui/use-toast';
+import type { EndpointFormParams } from '../routes';
+import { ADDRESS_LIMIT_MESSAGE } from './AddressSection';
+import type { EndpointDetailViewProps } from './EndpointDetailView';
+import { useEndpoint } from './use-endpoint';
+
+export function useEndpointDetail({
+  navigation,
+  route,
+}: ScreenProps<'SipEndpointDetail'>): EndpointDetailViewProps {
+  const { endpointId, password } = route.params;
+  const { sipEndpoints } = useSession();
+  const showToast = useToast();
+  const { data: endpoint, error, mutate, updateEndpoint } = useEndpoint(endpointId);
+  const allowedIps = endpoint?.allowedIps ?? [];
+  const [selectedAddress, setSelectedAddress] = useState('');
+
+  const update = useAsyncAction(updateEndpoint, useErrorToast());
+  const disabling = useConfirmedAction(() => updateEndpoint({ isDisabled: true }));
+  const addressRemoval = useConfirmedAction(() =>
+    updateEndpoint({ allowedIps: allowedIps.filter((address) => address !== selectedAddress) }),
+  );
+  const passwordReset = useConfirmedAction(async () => {
+    const credentials = await sipEndpoints.resetPassword(endpointId);
+    navigation.setParams({ password: credentials.password });
+    await mutate();
+  });
+  const deletion = useConfirmedAction(async () => {
+    await sipEndpoints.deleteEndpoint(endpointId);
+    showToast('Endpoint deleted');
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  function allowAddress(address: string): void {
+    if (allowedIps.length >= MAX_ALLOWED_IPS) showToast(ADDRESS_LIMIT_MESSAGE, 'error');
+    else update.runAction({ allowedIps: [...allowedIps, address] });
+  }
+
+  function openForm(focusedField: EndpointFormParams['focusedField']): void {
+    if (endpoint) navigation.navigate('SipEndpointForm', { endpoint, focusedField });
+  }
+
+  return {
+    endpoint,
+    password,
+    error,
+    selectedAddress,
+    startOfTodayMs: useStartOfToday(),
+    removeAddressDialog: addressRemoval.dialog,
+    resetPasswordDialog: passwordReset.dialog,
+    disableDialog: disabling.dialog,
+    deleteDialog: deletion.dialog,
+    onEdit: () => openForm('label'),
+    onAddAddress: () => openForm('allowedIps'),
+    onAllowAddress: allowAddress,
+    onRemoveAddress: (address) => {
+      setSelectedAddress(address);
+      addressRemoval.openDialog();
+    },
+    onResetPassword: passwordReset.openDialog,
+    onDisable: disabling.openDialog,
+    onEnable: () => update.runAction({ isDisabled: false }),
+    onDelete: deletion.openDialog,
+    onRetry: () => void mutate(),
+    onBack: () => navigation.goBack(),
+  };
+}

@@ -1,0 +1,32 @@
+import {
+  allowedIpsSchema,
+  createSipEndpointRequestSchema,
+  MAX_ALLOWED_IPS,
+  normalizeAllowedIp,
+  splitAllowedIps,
+  type CreateSipEndpointRequest,
+} from '@all-one/protocol';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+const MAX_QUOTED_ENTRY_LENGTH = 45;
+
+const endpointFormSchema = createSipEndpointRequestSchema.extend({
+  allowedIps: z.string().transform(splitAllowedIps).pipe(allowedIpsSchema),
+});
+
+export type EndpointFormValues = z.input<typeof endpointFormSchema>;
+export type EndpointForm = UseFormReturn<EndpointFormValues, unknown, CreateSipEndpointRequest>;
+
+export function useEndpointForm(defaultValues: EndpointFormValues): EndpointForm {
+  return useForm({ resolver: zodResolver(endpointFormSchema), defaultValues });
+}
+
+/** Says why the schema has refused `text`. */
+export function getAllowedIpsMessage(text: string): string {
+  const badEntry = splitAllowedIps(text).find((entry) => normalizeAllowedIp(entry) === null);
+  if (badEntry === undefined) return `Use up to ${MAX_ALLOWED_IPS} addresses or ranges`;
+  const quotedEntry = Array.from(badEntry).slice(0, MAX_QUOTED_ENTRY_LENGTH).join('');
+  return `"${quotedEntry}" isn't an IP address or range. Use a form like 203.0.113.7 or 203.0.113.0/28.`;
+}
