@@ -57,6 +57,12 @@ export function mockAccount({ user, ...lists }: AccountData = {}) {
   mockRoute('GET /v1/me', () => account.user);
   mockRoute('PATCH /v1/me', ({ body }) => Object.assign(account.user, body));
   mockRoute('GET /v1/calls', () => ({ calls: [] }));
+  mockRoute('GET /v1/sip-endpoints', () => ({ sipDomain: null, endpoints: [] }));
+  mockRoute('GET /v1/conversations/:id/sip', () => ({
+    sipDomain: null,
+    phoneNumber: null,
+    endpoints: [],
+  }));
   mockRoute('GET /v1/speakers', () => ({ speakers: [] }));
   mockRoute('POST /v1/conversations/:id/room', () => createErrorResponse('media_not_configured'));
   mockRoute('GET /v1/devices', () => ({ devices: account.devices }));

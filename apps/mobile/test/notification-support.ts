@@ -30,7 +30,12 @@ export function receiveMessage({ account, services }, changes = {}) {
 }
 
 /** Reports a call from MAYA in which the signed-in user has `ownState`. */
-export function receiveCall(services: FakeServices, ownState: string, isSilenced = false) {
+export function receiveCall(
+  services: FakeServices,
+  ownState: string,
+  isSilenced = false,
+  baseCall = createCall(),
+) {
   const deadlineAt = new Date(Date.now() + CALL_RING_TIMEOUT_MS).toISOString();
   const fieldsByState = {
     ringing: { state: 'ringing' },
@@ -42,7 +47,7 @@ export function receiveCall(services: FakeServices, ownState: string, isSilenced
     isOnThisDevice: false,
     deadlineAt,
   });
-  const call = createCall({ ownParticipation, ...fieldsByState[ownState] });
+  const call = { ...baseCall, ownParticipation, ...fieldsByState[ownState] };
   mockRoute('GET /v1/calls', () => ({ calls: [call] }));
   mockRoute('GET /v1/calls/:id', () => call);
   return receiveFrame(services, { type: 'call.changed', callId: call.id });

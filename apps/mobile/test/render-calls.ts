@@ -43,9 +43,10 @@ export async function renderCalls(accountData: AccountData = {}) {
     ),
     leaveRoute: mockRoute('POST /v1/calls/:callId/leave'),
     updateCall,
-    async ringDevice() {
+    async ringDevice(changes: Partial<Call> = {}) {
       const deadlineAt = new Date(Date.now() + CALL_RING_TIMEOUT_MS).toISOString();
       updateCall({
+        ...changes,
         state: 'ringing',
         ownParticipation: createOwnParticipation('ringing', { deadlineAt }),
       });

@@ -19,6 +19,8 @@ export type SessionEventMap = {
   /** The cache may not yet hold the message or call. */
   pushReceived: PushPayload;
   speakersChanged: undefined;
+  /** The participants of a joined push-to-talk room changed. */
+  roomParticipantsChanged: undefined;
   /** The conversation that plays live changed, or the user silenced it. */
   liveAudioChanged: undefined;
   holdChanged: undefined;

@@ -24,6 +24,7 @@ import { VoicePlayer } from './push-to-talk/playback/voice-player';
 import { PushToTalkService } from './push-to-talk/push-to-talk-service';
 import { VoiceOutbox } from './push-to-talk/voice-outbox';
 import { runInBackground, type SessionContext } from './session-context';
+import { SipEndpointService } from './sip-endpoints/sip-endpoint-service';
 import { AccountSync } from './sync/account-sync';
 import { ConversationSync } from './sync/conversation-sync';
 import { MessageSync } from './sync/message-sync';
@@ -55,6 +56,7 @@ export class Session {
   readonly conversations: ConversationService;
   readonly messages: MessageService;
   readonly calls: CallService;
+  readonly sipEndpoints: SipEndpointService;
   readonly push: PushService;
   readonly pushToTalk: PushToTalkService;
   readonly voicePlayer: VoicePlayer;
@@ -114,6 +116,7 @@ export class Session {
     this.outbox = new Outbox(context, delivery);
 
     this.calls = new CallService(context);
+    this.sipEndpoints = new SipEndpointService(api);
     this.push = new PushService(context, this.calls.history);
     const voiceOutbox = new VoiceOutbox(context, this.outbox, this.files);
     this.pushToTalk = new PushToTalkService(context, this.calls, voiceOutbox);
@@ -222,7 +225,7 @@ export class Session {
       case 'conversation.typing':
         return this.typing.addTypist(frame.conversationId, frame.userId);
       case 'speaker.changed':
-        return this.pushToTalk.speakers.receiveSpeaker(frame.conversationId, frame.userId);
+        return this.pushToTalk.speakers.receiveSpeaker(frame);
       case 'presence.changed':
         return this.presence.receivePresence(frame.conversationId, frame.onlineUserIds);
     }

@@ -22,8 +22,8 @@ const callPushDataSchema = z.object({
   type: z.literal('call'),
   /** The call's id. */
   id: idSchema,
-  /** Null for a SIP call. */
-  conversationId: idSchema.nullable(),
+  /** Absent for a SIP call. An Android notification's data cannot hold null. */
+  conversationId: idSchema.optional(),
 });
 export type CallPushData = z.infer<typeof callPushDataSchema>;
 

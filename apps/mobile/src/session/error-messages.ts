@@ -6,6 +6,7 @@ import {
   MAX_GROUP_MEMBERS,
   MAX_IMAGE_BYTES,
   MAX_IMAGE_PIXELS,
+  MAX_SIP_ENDPOINTS,
   MINUTE_MS,
 } from '@all-one/protocol';
 
@@ -39,6 +40,8 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   payload_too_large: 'This is too large to send.',
   rate_limited: 'Too many attempts. Try again later.',
   send_timeout: "Couldn't send this for 24 hours.",
+  sip_endpoint_limit: `You can have up to ${MAX_SIP_ENDPOINTS} endpoints. Delete one to add another.`,
+  sip_not_configured: "This server isn't set up for SIP.",
   unauthorized: "You've been signed out. Sign in again.",
   unexpected_error: 'Something went wrong. Try again.',
 };

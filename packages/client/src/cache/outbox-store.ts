@@ -24,6 +24,7 @@ export interface MessageVoice {
   attachmentId: string | null;
   durationMs: number;
   waveform: number[];
+  sipEndpointLabel?: string;
   /** True for a transmission that the media server has yet to upload. This device has no copy. */
   isOnMediaServer: boolean;
 }

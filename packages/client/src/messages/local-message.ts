@@ -46,8 +46,9 @@ function convertAttachment(attachment: Attachment | null): Pick<LocalMessage, 'i
   if (!attachment) return { image: null, voice: null };
   const attachmentId = attachment.id;
   if (isVoiceAttachment(attachment)) {
-    const { durationMs, waveform } = attachment;
-    return { image: null, voice: { attachmentId, durationMs, waveform, isOnMediaServer: false } };
+    const { durationMs, waveform, sipEndpointLabel } = attachment;
+    const voice = { attachmentId, durationMs, waveform, sipEndpointLabel, isOnMediaServer: false };
+    return { image: null, voice };
   }
   const { width, height, thumbhash } = attachment;
   return { image: { attachmentId, width, height, thumbhash }, voice: null };

@@ -12,6 +12,7 @@ import { MESSAGE_SCREENS } from '../../features/messages/screens';
 import { PushOverlays } from '../../features/push/PushOverlays';
 import { AppSpeakerBanner } from '../../features/push-to-talk/listening/AppSpeakerBanner';
 import { SETTINGS_SCREENS } from '../../features/settings/screens';
+import { SIP_SCREENS } from '../../features/sip-endpoints/screens';
 import { ProfileScreen } from '../../features/users/ProfileScreen';
 import { ProfileSetupScreen } from '../../features/users/ProfileSetupScreen';
 import { currentUserAtom } from '../../session/session-atoms';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
             {CONVERSATION_SCREENS}
             {MESSAGE_SCREENS}
             {SETTINGS_SCREENS}
+            {SIP_SCREENS}
           </>
         )}
       </Stack.Navigator>

@@ -8,6 +8,7 @@ import type { ContactParamList } from '../../features/contacts/routes';
 import type { ConversationParamList } from '../../features/conversations/routes';
 import type { MessageParamList } from '../../features/messages/routes';
 import type { SettingsParamList } from '../../features/settings/routes';
+import type { SipParamList } from '../../features/sip-endpoints/routes';
 
 export type TabParamList = {
   ConversationList: undefined;
@@ -28,7 +29,8 @@ export type RootStackParamList = ShellParamList &
   ContactParamList &
   ConversationParamList &
   MessageParamList &
-  SettingsParamList;
+  SettingsParamList &
+  SipParamList;
 
 export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -6,11 +6,14 @@ import {
   type CacheQueryResult,
 } from '../../session/use-cache-query';
 
-/** `data` is null if the user is not, or is no longer, a member. */
-export function useConversation(conversationId: string): CacheQueryResult<Conversation | null> {
+/** `data` is null without an id, and if the user is not, or is no longer, a member. */
+export function useConversation(
+  conversationId: string | null,
+): CacheQueryResult<Conversation | null> {
   const query = useMemo(
     (): CacheQuery<Conversation | null> => ({
-      readData: (session) => session.conversations.findConversation(conversationId),
+      readData: async (session) =>
+        conversationId === null ? null : session.conversations.findConversation(conversationId),
       eventTypes: ['conversationChanged'],
     }),
     [conversationId],

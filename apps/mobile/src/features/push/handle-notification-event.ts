@@ -9,8 +9,9 @@ function isRinging(session: Session, data: PushData): boolean {
   return session.calls.getIncomingCall()?.id === data.id;
 }
 
-function getConversationId(data: PushData): string {
-  return data.type === 'message' ? data.id : data.conversationId;
+function getTarget(data: PushData): NotificationTarget {
+  const conversationId = data.type === 'message' ? data.id : data.conversationId;
+  return conversationId ? { screen: 'Conversation', conversationId } : { screen: 'CallHistory' };
 }
 
 /** Runs with or without a mounted app. */
@@ -22,7 +23,7 @@ export async function handleNotificationEvent(
   switch (event.type) {
     case 'open':
       if (isRinging(session, event.data)) return openTarget({ screen: 'Call' });
-      openTarget({ screen: 'Conversation', conversationId: getConversationId(event.data) });
+      openTarget(getTarget(event.data));
       return session.push.dismissNotification(event.data);
     case 'dismiss':
       // A dismissed ring still leaves a missed call.

@@ -1,4 +1,4 @@
-import { type NavigationContainerRef } from '@react-navigation/native';
+import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useAtom } from 'jotai';
 import { useEffect } from 'react';
 import type { RootStackParamList } from '../../app/navigation/routes';
@@ -33,6 +33,8 @@ export function useNotificationNavigation(navigation: RootNavigation): void {
     if (target.screen === 'Conversation') {
       const { conversationId } = target;
       if (!isConversationOpen(navigation, conversationId)) openConversation(conversationId);
+    } else if (target.screen === 'CallHistory') {
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'CallHistory' }));
     } else if (incomingCall && incomingCall.id === target.acceptedCallId) {
       calls.joinCall(incomingCall).catch(showCallError);
     }

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Timer from 'lucide-react-native/icons/timer';
@@ -21,9 +22,11 @@ export interface PreferenceSectionsProps {
   appearance: OptionSheet<Appearance>;
   hasNotifications: boolean;
   blockedUserCount?: number;
+  sipEndpointSummary?: string;
   deviceCount?: number;
   onOpenNotifications: () => void;
   onOpenBlockedUsers: () => void;
+  onOpenSipEndpoints: () => void;
   onOpenDevices: () => void;
 }
 
@@ -32,9 +35,11 @@ export function PreferenceSections({
   appearance,
   hasNotifications,
   blockedUserCount,
+  sipEndpointSummary,
   deviceCount,
   onOpenNotifications,
   onOpenBlockedUsers,
+  onOpenSipEndpoints,
   onOpenDevices,
 }: PreferenceSectionsProps): ReactElement {
   return (
@@ -73,6 +78,14 @@ export function PreferenceSections({
           iconGradient="pink"
           hasChevron
           onPress={onOpenBlockedUsers}
+        />
+        <ListRow
+          title="SIP endpoints"
+          value={sipEndpointSummary}
+          icon={Server}
+          iconGradient="teal"
+          hasChevron
+          onPress={onOpenSipEndpoints}
         />
         <ListRow
           title="Devices"

@@ -17,9 +17,11 @@ const PREFERENCES: PreferenceSectionsProps = {
   appearance: createSheet<Appearance>('system'),
   hasNotifications: true,
   blockedUserCount: 2,
+  sipEndpointSummary: '1 active',
   deviceCount: 2,
   onOpenNotifications: ignoreEvent,
   onOpenBlockedUsers: ignoreEvent,
+  onOpenSipEndpoints: ignoreEvent,
   onOpenDevices: ignoreEvent,
 };
 

@@ -7,6 +7,7 @@ import { useOptionSheet } from '../../ui/use-option-sheet';
 import { useAppearance } from '../appearance/use-appearance';
 import { useContactList } from '../contacts/use-contact-list';
 import { useHasNotifications } from '../push/settings/use-has-notifications';
+import { useSipEndpointSummary } from '../sip-endpoints/list/use-endpoint-list';
 import type { SettingsViewProps } from './SettingsView';
 import { useDefaultTtl } from './use-default-ttl';
 import { useDeviceList } from './use-device-list';
@@ -26,9 +27,11 @@ export function useSettings(): SettingsViewProps {
       appearance: useOptionSheet(...useAppearance()),
       hasNotifications: useHasNotifications(),
       blockedUserCount: useContactList().data?.blockedUsers.length,
+      sipEndpointSummary: useSipEndpointSummary(),
       deviceCount: useDeviceList().data?.length,
       onOpenNotifications: () => navigation.navigate('NotificationSettings'),
       onOpenBlockedUsers: () => navigation.navigate('BlockedUsers'),
+      onOpenSipEndpoints: () => navigation.navigate('SipEndpointList'),
       onOpenDevices: () => navigation.navigate('Devices'),
     },
     signOutDialog: {

@@ -1,6 +1,6 @@
 import type { TimelineMessage } from '@all-one/client';
 import type { Story } from '../../ui/story';
-import { ALEX, getPastTimestamp, MAYA } from '../conversations/conversation.fixtures';
+import { ALEX, getPastTimestamp, MAYA, TRAIL_CREW } from '../conversations/conversation.fixtures';
 import { ExampleConversation } from '../messages/ExampleConversation.fixtures';
 import { createTimelineMessages, MAYA_CONVERSATION } from '../messages/message.fixtures';
 import { createVoice } from './voice.fixtures';
@@ -35,6 +35,16 @@ const ALL_STATUSES = createTimelineMessages(MAYA_CONVERSATION, [
 ]);
 
 export const Statuses: Story = () => <ExampleConversation messages={ALL_STATUSES} />;
+
+export const FromDeskPhones: Story = () => (
+  <ExampleConversation
+    conversation={TRAIL_CREW}
+    messages={createTimelineMessages(TRAIL_CREW, [
+      [MAYA, null, createFields(6, { voice: createVoice(6, { sipEndpointLabel: 'Cabin' }) })],
+      [ALEX, null, createFields(4, { voice: createVoice(4, { sipEndpointLabel: 'Front desk' }) })],
+    ])}
+  />
+);
 
 export const Loading: Story = () => (
   <ExampleConversation

@@ -6,6 +6,7 @@ import { createThemedStyles } from '../../ui/theme';
 import { getBubbleColors } from '../messages/bubble/bubble-style';
 import { MessageMetadata } from '../messages/bubble/MessageMetadata';
 import type { VoiceContentProps } from '../messages/message-context';
+import { SipSourceLine } from '../sip-endpoints/SipSourceLine';
 import { PlayButton } from './PlayButton';
 import { RateButton } from './RateButton';
 import { SeekBar } from './SeekBar';
@@ -36,6 +37,9 @@ export function VoiceContentView(props: VoiceContentViewProps): ReactElement {
         onLongPress={props.onLongPress}
       />
       <View style={styles.column}>
+        {voice.sipEndpointLabel !== undefined && (
+          <SipSourceLine label={voice.sipEndpointLabel} color={colors.secondaryText} />
+        )}
         <SeekBar
           waveform={voice.waveform}
           playedFraction={playback && playback.positionMs / voice.durationMs}

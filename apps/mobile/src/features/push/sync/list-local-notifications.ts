@@ -1,11 +1,7 @@
-import {
-  findConversationProfile,
-  type CallHistoryEntry,
-  type Session,
-  type UnreadConversation,
-} from '@all-one/client';
+import { findConversationProfile, type Session, type UnreadConversation } from '@all-one/client';
 import { getNotificationText, type CurrentUser } from '@all-one/protocol';
 import type { LocalNotification } from '../../../platform/notifications';
+import { describeIncomingCall, describeMissedCall } from '../../calls/call-notifications';
 import { getConversationTitle } from '../../conversations/conversation-title';
 import { getDisplayName } from '../../users/display-name';
 
@@ -32,33 +28,6 @@ function describeMessages(
   };
 }
 
-function describeMissedCall(
-  { call, conversation }: CallHistoryEntry,
-  userId: string,
-): LocalNotification {
-  return {
-    kind: 'missedCall',
-    id: `missedCall:${call.id}`,
-    title: getConversationTitle(conversation, userId),
-    body: 'Missed call',
-    data: { type: 'call', id: call.id, conversationId: conversation.id },
-    timeMs: Date.parse(call.createdAt),
-  };
-}
-
-async function describeIncomingCall(session: Session): Promise<LocalNotification | null> {
-  const call = session.calls.getIncomingCall();
-  const conversation = call && (await session.conversations.findConversation(call.conversationId));
-  if (!conversation) return null;
-  return {
-    kind: 'incomingCall',
-    id: `incomingCall:${call.id}`,
-    title: getConversationTitle(conversation, session.userId),
-    body: 'Incoming call',
-    data: { type: 'call', id: call.id, conversationId: conversation.id },
-  };
-}
-
 /** Lists everything in the session's current state that the user may be notified of. */
 export async function listLocalNotifications(session: Session): Promise<LocalNotification[]> {
   const user = await session.account.getCurrentUser();
@@ -67,7 +36,7 @@ export async function listLocalNotifications(session: Session): Promise<LocalNot
   const incomingCall = await describeIncomingCall(session);
   return [
     ...unreadConversations.map((unread) => describeMessages(unread, user)),
-    ...missedCalls.map((entry) => describeMissedCall(entry, user.id)),
+    ...missedCalls.flatMap((entry) => describeMissedCall(entry, user.id) ?? []),
     ...(incomingCall ? [incomingCall] : []),
   ];
 }
