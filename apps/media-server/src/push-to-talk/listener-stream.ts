@@ -6,6 +6,12 @@ import type { ReceivedPacket, Transmission } from './transmission';
 /** A listener who connects later than this after the first word hears the rest live instead. */
 export const MAX_REPLAY_DELAY_MS = 5 * SECOND_MS;
 
+/** A user's devices are usually beside each other, but anyone can be at the user's SIP endpoint. */
+function wouldCauseFeedback(listener: Participant, speaker: Participant): boolean {
+  if (listener.sipEndpointLabel || speaker.sipEndpointLabel) return listener === speaker;
+  return listener.userId === speaker.userId;
+}
+
 /**
  * Sends transmissions to one listener. A listener who had to join the room first hears the whole
  * transmission at its original pace, delayed by the time that joining took.
@@ -34,8 +40,7 @@ export class ListenerStream {
   schedulePacket(transmission: Transmission, { packet, receivedTimeMs }: ReceivedPacket): void {
     const { listener } = this;
     const { speaker } = transmission;
-    // The speaker's other devices stay silent: beside the speaker they would cause feedback.
-    if (listener.userId === speaker.userId) return;
+    if (wouldCauseFeedback(listener, speaker)) return;
     const sendPacket = (): void => {
       if (this.isStopped || transmission.isDiscarded || !listener.canReceiveFrom(speaker)) return;
       listener.sendPacket(0, transmission.sourceKey, packet);

@@ -70,7 +70,7 @@ it('lists a call that was cached before calls had a source', async () => {
     `REPLACE INTO key_values VALUES ('endedCalls', '${JSON.stringify([cachedCall])}')`,
   );
 
-  expect(await device.calls.history.listEntries()).toMatchObject([
+  expect(await device.session.calls.history.listEntries()).toMatchObject([
     { direction: 'outgoing', call: { ...cachedCall, source: 'app', sipCaller: null } },
   ]);
 });

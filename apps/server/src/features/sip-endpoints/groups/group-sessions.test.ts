@@ -27,12 +27,22 @@ async function startTalking(user, conversationId: string) {
   await client.requestSpeakerLock();
 }
 
-it('lets the phone hear a member', async () => {
-  const { owner, conversationId, gatewayClient } = await createGroupSession();
+it('lets the phone hear a member, even its own owner', async () => {
+  const { member, conversationId, gatewayClient } = await createGroupSession();
 
-  await startTalking(owner, conversationId);
+  await startTalking(member, conversationId);
 
-  expect(await gatewayClient.audio.listUserIdsHeardWith(owner.id)).toEqual([owner.id]);
+  expect(await gatewayClient.audio.listUserIdsHeardWith(member.id)).toEqual([member.id]);
+});
+
+it("plays the phone to the endpoint's other sessions, and not to itself", async () => {
+  const { endpoint, phoneNumber, gatewayClient } = await createGroupSession();
+  const otherClient = await connectToRoom(endpoint, (await endpoint.dial(phoneNumber)).room);
+
+  await gatewayClient.requestSpeakerLock();
+  await otherClient.audio.waitForAudioFrom(endpoint.id);
+
+  expect(gatewayClient.audio.listHeardUserIds()).toEqual([]);
 });
 
 it("denies the phone the speaker lock while its owner's app holds it", async () => {
