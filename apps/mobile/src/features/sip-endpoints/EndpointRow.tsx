@@ -7,6 +7,8 @@ import { Text } from '../../ui/Text';
 import { formatEndpointStatus } from './endpoint-labels';
 import { SipEndpointAvatar } from './SipEndpointAvatar';
 
+export const ENDPOINT_ROW_HEIGHT = 72;
+
 const STATE_BADGES: Record<SipEndpointState, ComponentProps<typeof Badge>> = {
   pending: { text: 'Pending', tone: 'warning' },
   active: { text: 'Active', tone: 'success' },
@@ -23,7 +25,7 @@ interface EndpointRowProps {
 export function EndpointRow({ endpoint, startOfTodayMs, onPress }: EndpointRowProps): ReactElement {
   return (
     <RowContainer onPress={onPress} style={styles.row}>
-      <SipEndpointAvatar size={44} />
+      <SipEndpointAvatar />
       <View style={styles.text}>
         <Text variant="headline" align="left" numberOfLines={2} directionFrom={endpoint.label}>
           {endpoint.label}
@@ -38,6 +40,6 @@ export function EndpointRow({ endpoint, startOfTodayMs, onPress }: EndpointRowPr
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 14 },
+  row: { minHeight: ENDPOINT_ROW_HEIGHT },
   text: { flex: 1 },
 });

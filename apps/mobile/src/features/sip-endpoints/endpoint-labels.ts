@@ -1,11 +1,11 @@
 import type { SipEndpoint, SipEndpointList, SipEndpointState } from '@all-one/protocol';
-import { formatActivityTime } from '../../ui/time-format';
+import { formatDayAndTime } from '../../ui/time-format';
 
 /** The state that most needs the owner's attention comes first. */
 const SUMMARY_STATES: SipEndpointState[] = ['failing', 'active', 'pending', 'disabled'];
 
 export function formatEndpointStatus({ state, lastSeenAt }: SipEndpoint, nowMs: number): string {
-  if (lastSeenAt) return `Last seen ${formatActivityTime(lastSeenAt, nowMs)}`;
+  if (lastSeenAt) return `Last seen: ${formatDayAndTime(lastSeenAt, nowMs)}`;
   return state === 'pending' ? 'Waiting for its first connection' : 'Never connected';
 }
 

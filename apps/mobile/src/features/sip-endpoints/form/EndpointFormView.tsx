@@ -52,7 +52,7 @@ export function EndpointFormView(props: EndpointFormViewProps): ReactElement {
           name="allowedIps"
           label="Allowed addresses"
           variant="card"
-          placeholder={'203.0.113.7\n198.51.100.0/24'}
+          placeholder="203.0.113.7, 198.51.100.0/24…"
           hint="The IP addresses or CIDR ranges that it connects from. Not sure? Leave this empty, and allow its address after its first attempt."
           autoFocus={focusedField === 'allowedIps'}
           multiline

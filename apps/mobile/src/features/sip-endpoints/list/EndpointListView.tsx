@@ -15,7 +15,7 @@ import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { StackHeader } from '../../../ui/StackHeader';
-import { EndpointRow } from '../EndpointRow';
+import { ENDPOINT_ROW_HEIGHT, EndpointRow } from '../EndpointRow';
 import { NotConfiguredNotice, NotConfiguredState } from '../NotConfigured';
 import { StaleDataNotice } from '../StaleDataNotice';
 
@@ -53,7 +53,7 @@ function Content({ list, error, ...props }: EndpointListViewProps): ReactElement
     return (
       <FormScrollView>
         <Card>
-          <PersonListSkeleton rowCount={2} avatarSize={44} rowHeight={72} />
+          <PersonListSkeleton rowCount={2} rowHeight={ENDPOINT_ROW_HEIGHT} />
         </Card>
       </FormScrollView>
     );

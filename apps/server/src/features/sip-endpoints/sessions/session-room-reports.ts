@@ -1,6 +1,4 @@
 import type { RoomGrant, RoomReport } from '@all-one/protocol';
-import { sql } from 'kysely';
-import { matchAnyId } from '../../../infrastructure/database/database';
 import type { ServerContext } from '../../../infrastructure/server-context';
 import { buildBlockedUserIds, type RoomReportHandler } from '../../rooms/room-reports';
 import { getSessionDeadline, IS_SESSION_ALLOWED, selectSessions } from './session-repository';
@@ -10,22 +8,22 @@ async function handleSessionReport(
   { clock, database }: ServerContext,
   { room, participants }: RoomReport,
 ): Promise<RoomGrant[]> {
-  const presentIds = participants.map(({ participantId }) => participantId);
-  const { numUpdatedRows } = await database
-    .updateTable('sipSessions')
-    .set({
-      deadlineAt: sql`CASE WHEN id = ${matchAnyId(presentIds)} THEN NULL
-        ELSE coalesce(deadline_at, ${getSessionDeadline(clock.now())}) END`,
-    })
-    .where('roomId', '=', room.id)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) return [];
-
   const sessions = await selectSessions(database)
     .select(buildBlockedUserIds('ownerId').as('blockedUserIds'))
     .where('roomId', '=', room.id)
     .where(IS_SESSION_ALLOWED)
     .execute();
+
+  for (const { id, deadlineAt } of sessions) {
+    const isPresent = participants.some(({ participantId }) => participantId === id);
+    const wasPresent = deadlineAt === null;
+    if (isPresent === wasPresent) continue;
+    await database
+      .updateTable('sipSessions')
+      .set({ deadlineAt: isPresent ? null : getSessionDeadline(clock.now()) })
+      .where('id', '=', id)
+      .execute();
+  }
   return sessions.map(({ id, blockedUserIds }) => ({
     participantId: id,
     blockedUserIds,
