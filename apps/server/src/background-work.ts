@@ -14,6 +14,8 @@ import {
   ORPHANED_SPEAKER_INTERVAL_MS,
 } from './features/push-to-talk/active-speakers';
 import { deleteTimedOutMediaServers } from './features/rooms/media-server-repository';
+import { deleteExpiredSipAttempts } from './features/sip-endpoints/attempt-repository';
+import { enforceSipSessionDeadlines } from './features/sip-endpoints/sessions/session-deadlines';
 import { startJobRunner } from './infrastructure/job-runner';
 import type { ServerContext } from './infrastructure/server-context';
 
@@ -28,6 +30,7 @@ export async function startBackgroundWork(
     deleteUnusedUpload: ({ attachmentId }) => deleteUnusedUpload(database, attachmentId),
     deleteAccountContent: ({ userId }) => deleteAccountContent(context, userId),
     deleteExpiredSignInCodes: () => deleteExpiredSignInCodes(database, clock.now()),
+    deleteExpiredSipAttempts: () => deleteExpiredSipAttempts(database, clock.now()),
     sendDevicePushes: (queuedPushes) => sendDevicePushes(context, queuedPushes, buildDevicePush),
   });
   // A timer, not a job: the job runner's schedule has a resolution of one minute.
@@ -41,6 +44,7 @@ export async function startBackgroundWork(
     async () => {
       await deleteTimedOutMediaServers(database);
       await enforceCallDeadlines(context);
+      await enforceSipSessionDeadlines(context);
     },
   );
   const stopSpeakerCleanup = startPeriodicTask(

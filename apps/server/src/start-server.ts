@@ -3,6 +3,7 @@ import { type Logger, StartupError } from '@all-one/node-service';
 import { startBackgroundWork } from './background-work';
 import { type Config, createMediaSettings, createS3Settings, getMailSender } from './config';
 import { createEventHandlers } from './event-handlers';
+import { createSipSettings } from './features/sip-endpoints/sip-settings';
 import { registerGauges } from './gauges';
 import { registerHttpRoutes } from './http-routes';
 import { type ApnsSettings, createApnsProvider } from './infrastructure/apns-provider';
@@ -60,6 +61,7 @@ function createContext({ config, apns, clock, logger }: ServerOptions): ServerCo
     media: createMediaSettings(config),
     metrics: new Metrics(),
     storage: convertStorageFailures(storage, logger),
+    sip: createSipSettings(config),
     mailer: createSmtpMailer(config.SMTP_URL, getMailSender(config)),
     pushProvider: apns ? createApnsProvider(apns, logger) : null,
     rateLimiter: new RateLimiter(pool, keys.rateLimit, config.RATE_LIMIT_MULTIPLIER),

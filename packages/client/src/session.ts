@@ -26,6 +26,7 @@ import { PushToTalkService } from './push-to-talk/push-to-talk-service';
 import { VoiceOutbox } from './push-to-talk/voice-outbox';
 import { runInBackground, type SessionContext } from './session-context';
 import { SessionHealth } from './session-health';
+import { SipEndpointService } from './sip-endpoints/sip-endpoint-service';
 import { AccountSync } from './sync/account-sync';
 import { ConversationSync } from './sync/conversation-sync';
 import { MessageSync } from './sync/message-sync';
@@ -59,6 +60,7 @@ export class Session {
   readonly messages: MessageService;
   readonly calls: CallService;
   readonly nearby: NearbyService;
+  readonly sipEndpoints: SipEndpointService;
   readonly push: PushService;
   readonly pushToTalk: PushToTalkService;
   readonly voicePlayer: VoicePlayer;
@@ -120,6 +122,7 @@ export class Session {
     this.outbox = new Outbox(context, delivery);
 
     this.calls = new CallService(context);
+    this.sipEndpoints = new SipEndpointService(api);
     this.push = new PushService(context, this.calls.history);
     const voiceOutbox = new VoiceOutbox(context, this.outbox, this.files);
     this.pushToTalk = new PushToTalkService(context, this.calls, voiceOutbox);
@@ -229,7 +232,7 @@ export class Session {
       case 'conversation.typing':
         return this.typing.addTypist(frame.conversationId, frame.userId);
       case 'speaker.changed':
-        return this.pushToTalk.speakers.receiveSpeaker(frame.conversationId, frame.userId);
+        return this.pushToTalk.speakers.receiveSpeaker(frame);
       case 'presence.changed':
         return this.presence.receivePresence(frame.conversationId, frame.onlineUserIds);
     }

@@ -16,6 +16,7 @@ interface JobPayloads {
   deleteUnusedUpload: { attachmentId: string };
   deleteAccountContent: { userId: string };
   deleteExpiredSignInCodes: object;
+  deleteExpiredSipAttempts: object;
   sendDevicePushes: QueuedPush[];
 }
 
@@ -27,7 +28,10 @@ export type JobHandlers = {
   [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> | Promise<void>[];
 };
 
-export const CRONTAB = '*/10 * * * * deleteExpiredSignInCodes';
+export const CRONTAB = `
+*/10 * * * * deleteExpiredSignInCodes
+0 * * * * deleteExpiredSipAttempts
+`;
 
 /** Inside a transaction, the job exists only if the transaction commits. */
 export async function addJob<Name extends keyof JobPayloads>(
