@@ -8,6 +8,7 @@ import {
 } from '@all-one/node-service';
 import { z } from 'zod';
 import { sipEnvironmentSchema } from './features/sip-endpoints/sip-settings';
+import { alexaEnvironmentSchema } from './infrastructure/alexa-settings';
 import type { ApnsSettings } from './infrastructure/apns-provider';
 import type { S3Settings } from './infrastructure/s3-storage';
 import type { MediaSettings } from './infrastructure/server-context';
@@ -44,6 +45,7 @@ export const environmentSchema = z.object({
   APNS_KEY_ID: z.string().optional(),
   APNS_TEAM_ID: z.string().optional(),
   APNS_BUNDLE_ID: z.string().optional(),
+  ...alexaEnvironmentSchema.shape,
 });
 
 export type Config = z.infer<typeof environmentSchema>;

@@ -6,6 +6,7 @@ import { createEventHandlers } from './event-handlers';
 import { createSipSettings } from './features/sip-endpoints/sip-settings';
 import { registerGauges } from './gauges';
 import { registerHttpRoutes } from './http-routes';
+import { createAlexaSettings } from './infrastructure/alexa-settings';
 import { type ApnsSettings, createApnsProvider } from './infrastructure/apns-provider';
 import type { Clock } from './infrastructure/clock';
 import { checkDatabaseConnection } from './infrastructure/database/connect-client';
@@ -64,6 +65,7 @@ function createContext({ config, apns, clock, logger }: ServerOptions): ServerCo
     sip: createSipSettings(config),
     mailer: createSmtpMailer(config.SMTP_URL, getMailSender(config)),
     pushProvider: apns ? createApnsProvider(apns, logger) : null,
+    alexa: createAlexaSettings(config),
     rateLimiter: new RateLimiter(pool, keys.rateLimit, config.RATE_LIMIT_MULTIPLIER),
     connections: new ConnectionRegistry(),
   };
@@ -99,6 +101,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await listener.start();
   await services.presencePublisher.start();
   const stopBackgroundWork = await startBackgroundWork(context, config.DATABASE_URL);
+  services.assistantRequests.start();
 
   const app = createApp(logger, config.TRUSTED_PROXIES);
   options.extendApp?.(app);
@@ -119,6 +122,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     async stop() {
       await app.close();
       await stopMetrics?.();
+      await services.assistantRequests.stop();
       await stopBackgroundWork();
       await context.pushProvider?.close();
       await services.presencePublisher.stop();

@@ -28,6 +28,7 @@ export type FailureCode =
   | CacheError['code']
   | 'network_error'
   | 'send_timeout'
+  | 'assistant_send_timeout'
   | 'microphone_denied'
   | 'unexpected_error';
 

@@ -1,4 +1,5 @@
 export * from './allowed-ips';
+export * from './assistant';
 export * from './attachments';
 export * from './auth';
 export * from './calls';

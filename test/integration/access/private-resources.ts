@@ -27,6 +27,7 @@ export async function createPrivateResources(server: TestServer) {
     conversationId,
     callId,
     endpointId: (await createSipEndpoint(owner)).id,
+    authorizationId: randomUUID(),
     userId: member.id,
     messageId: message.id,
     attachmentId: message.attachment.id,

@@ -46,8 +46,15 @@ function convertAttachment(attachment: Attachment | null): Pick<LocalMessage, 'i
   if (!attachment) return { image: null, voice: null };
   const attachmentId = attachment.id;
   if (isVoiceAttachment(attachment)) {
-    const { durationMs, waveform, sipEndpointLabel } = attachment;
-    const voice = { attachmentId, durationMs, waveform, sipEndpointLabel, isOnMediaServer: false };
+    const { durationMs, waveform, format, sipEndpointLabel } = attachment;
+    const voice = {
+      attachmentId,
+      durationMs,
+      waveform,
+      format,
+      sipEndpointLabel,
+      isOnMediaServer: false,
+    };
     return { image: null, voice };
   }
   const { width, height, thumbhash } = attachment;

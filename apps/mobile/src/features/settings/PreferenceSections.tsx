@@ -11,6 +11,10 @@ import { OptionList } from '../../ui/OptionList';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import type { OptionSheet } from '../../ui/use-option-sheet';
+import {
+  AssistantSettingsRow,
+  type AssistantSettingsRowProps,
+} from '../assistant/AssistantSettingsRow';
 import { formatShortTtl } from '../messages/ttl-labels';
 import { TtlSheet } from '../messages/TtlSheet';
 import { DefaultRadiusRow } from '../nearby/radius/DefaultRadiusRow';
@@ -19,6 +23,7 @@ const APPEARANCE_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 const APPEARANCE_OPTIONS = APPEARANCES.map((value) => ({ value, label: APPEARANCE_LABELS[value] }));
 
 export interface PreferenceSectionsProps {
+  assistant: AssistantSettingsRowProps;
   defaultTtl: OptionSheet<number | null>;
   nearbyRadius: OptionSheet<number>;
   appearance: OptionSheet<Appearance>;
@@ -33,6 +38,7 @@ export interface PreferenceSectionsProps {
 }
 
 export function PreferenceSections({
+  assistant,
   defaultTtl,
   nearbyRadius,
   appearance,
@@ -83,6 +89,7 @@ export function PreferenceSections({
           hasChevron
           onPress={onOpenBlockedUsers}
         />
+        <AssistantSettingsRow {...assistant} />
         <ListRow
           title="SIP endpoints"
           value={sipEndpointSummary}

@@ -13,6 +13,7 @@ function createSheet<Value>(value: Value, isOpen = false): OptionSheet<Value> {
 }
 
 const PREFERENCES: PreferenceSectionsProps = {
+  assistant: { linkState: 'linked', onPress: ignoreEvent },
   defaultTtl: createSheet<number | null>(null),
   nearbyRadius: createSheet<number>(25),
   appearance: createSheet<Appearance>('system'),

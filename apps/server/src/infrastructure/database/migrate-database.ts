@@ -8,6 +8,7 @@ import { PUSH_MIGRATION } from './migrations/0005-push';
 import { PUSH_TO_TALK_MIGRATION } from './migrations/0006-push-to-talk';
 import { NEARBY_MIGRATION } from './migrations/0007-nearby';
 import { SIP_ENDPOINTS_MIGRATION } from './migrations/0009-sip-endpoints';
+import { ASSISTANT_MIGRATION } from './migrations/0010-assistant';
 
 function createMigration(statements: string): Migration {
   return { up: async (database) => void (await sql.raw(statements).execute(database)) };
@@ -23,6 +24,7 @@ const MIGRATIONS = {
   '0006-push-to-talk': createMigration(PUSH_TO_TALK_MIGRATION),
   '0007-nearby': createMigration(NEARBY_MIGRATION),
   '0009-sip-endpoints': createMigration(SIP_ENDPOINTS_MIGRATION),
+  '0010-assistant': createMigration(ASSISTANT_MIGRATION),
 };
 
 /** Applies pending migrations in one transaction, under a lock that other servers wait for. */

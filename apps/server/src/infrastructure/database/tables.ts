@@ -11,10 +11,11 @@ import type {
   SystemEvent,
 } from '@all-one/protocol';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+import type { AssistantTables } from './assistant-tables';
 import type { SipTables } from './sip-tables';
 
 /** The schema that `migrations/` creates. Kysely converts these names to snake case. */
-export interface Tables extends SipTables {
+export interface Tables extends AssistantTables, SipTables {
   rateLimits: { key: string; points: number; expire: number | null };
   serverProcesses: { id: string; heartbeatAt: Generated<Date> };
   users: {
@@ -45,6 +46,7 @@ export interface Tables extends SipTables {
     durationMs: number | null;
     waveform: number[] | null;
     sipEndpointLabel: string | null;
+    format: 'mp3' | null;
   };
   signInCodes: { email: string; codeHash: string; attemptCount: number; expiresAt: Date };
   devices: {
@@ -83,6 +85,7 @@ export interface Tables extends SipTables {
     photoId: string | null;
     defaultTtlSeconds: number | null;
     revision: Generated<number>;
+    assistantReadSequence: number | null;
     createdAt: Date;
   };
   memberships: {
