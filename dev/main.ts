@@ -21,6 +21,7 @@ import { FakeApnsServer } from './fakes/fake-apns-server';
 import { FakeSmtpServer } from './fakes/fake-smtp-server';
 import { printAddresses } from './print-addresses';
 import { loadSampleDataOnce } from './sample-data/load-sample-data';
+import { startSampleNeighbors } from './sample-data/sample-nearby';
 
 const MEDIA_PORT = 3001;
 const METRO_PORT = 8081;
@@ -48,6 +49,7 @@ async function main(): Promise<void> {
     extendApp: allowPreviewOrigins,
   });
   await loadSampleDataOnce(server.context);
+  const stopSampleNeighbors = await startSampleNeighbors(server.context);
   const mediaPort = await getPort({ port: MEDIA_PORT, host: config.HOST });
   const mediaServer = await startMediaServer({
     config: createDevelopmentMediaConfig(config, server.url, mediaPort),
@@ -90,6 +92,7 @@ async function main(): Promise<void> {
   });
 
   await waitForShutdownSignal();
+  await stopSampleNeighbors();
   await mediaServer.stop();
   stopWebRtcThreads();
   await Promise.all(

@@ -7,13 +7,16 @@ import { deleteUnusedUpload } from './features/attachments/attachment-service';
 import { deleteExpiredSignInCodes } from './features/auth/sign-in-code-repository';
 import { CALL_DEADLINE_INTERVAL_MS, enforceCallDeadlines } from './features/calls/call-deadlines';
 import { deleteExpiredMessages, EXPIRY_INTERVAL_MS } from './features/messages/message-expiry';
+import { deleteStaleNearbyPings, NEARBY_PURGE_INTERVAL_MS } from './features/nearby/nearby-pings';
 import { sendDevicePushes } from './features/push/send-device-pushes';
 import {
   deleteOrphanedSpeakers,
   ORPHANED_SPEAKER_INTERVAL_MS,
 } from './features/push-to-talk/active-speakers';
 import { deleteTimedOutMediaServers } from './features/rooms/media-server-repository';
-import { startJobRunner } from './infrastructure/jobs';
+import { deleteExpiredSipAttempts } from './features/sip-endpoints/attempt-repository';
+import { enforceSipSessionDeadlines } from './features/sip-endpoints/sessions/session-deadlines';
+import { startJobRunner } from './infrastructure/job-runner';
 import type { ServerContext } from './infrastructure/server-context';
 
 /** Starts the job runner and the timers. Every server process runs all of them. */
@@ -22,11 +25,12 @@ export async function startBackgroundWork(
   databaseUrl: string,
 ): Promise<StopTask> {
   const { clock, connections, database, logger, storage } = context;
-  const jobRunner = await startJobRunner(databaseUrl, logger, {
+  const stopJobRunner = await startJobRunner(databaseUrl, logger, {
     deleteAttachmentFiles: ({ attachmentIds }) => deleteAttachmentFiles(storage, attachmentIds),
     deleteUnusedUpload: ({ attachmentId }) => deleteUnusedUpload(database, attachmentId),
     deleteAccountContent: ({ userId }) => deleteAccountContent(context, userId),
     deleteExpiredSignInCodes: () => deleteExpiredSignInCodes(database, clock.now()),
+    deleteExpiredSipAttempts: () => deleteExpiredSipAttempts(database, clock.now()),
     sendDevicePushes: (queuedPushes) => sendDevicePushes(context, queuedPushes, buildDevicePush),
   });
   // A timer, not a job: the job runner's schedule has a resolution of one minute.
@@ -40,6 +44,7 @@ export async function startBackgroundWork(
     async () => {
       await deleteTimedOutMediaServers(database);
       await enforceCallDeadlines(context);
+      await enforceSipSessionDeadlines(context);
     },
   );
   const stopSpeakerCleanup = startPeriodicTask(
@@ -47,6 +52,12 @@ export async function startBackgroundWork(
     'deleteOrphanedSpeakers',
     ORPHANED_SPEAKER_INTERVAL_MS,
     () => deleteOrphanedSpeakers(database),
+  );
+  const stopNearbyPurge = startPeriodicTask(
+    logger,
+    'deleteStaleNearbyPings',
+    NEARBY_PURGE_INTERVAL_MS,
+    () => deleteStaleNearbyPings(database, clock.now()),
   );
   const heartbeatTimer = setInterval(() => {
     for (const connection of connections.listConnections()) connection.sendHeartbeat();
@@ -57,6 +68,7 @@ export async function startBackgroundWork(
     await stopExpiry();
     await stopCallDeadlines();
     await stopSpeakerCleanup();
-    await jobRunner.stop();
+    await stopNearbyPurge();
+    await stopJobRunner();
   };
 }

@@ -19,6 +19,8 @@ async function handleEvent(
       return services.assistantRequests.scheduleLink(event.userId);
     case 'roomAccessChanged':
       return services.controlSockets.sendAccessChange({ userIds: event.userIds });
+    case 'sipSessionChanged':
+      return services.sipStatusPolls.answerPolls(event.sessionId);
     case 'devicesRevoked':
       services.controlSockets.sendAccessChange({ userIds: [event.userId] });
       return context.connections.closeRevokedConnections(event.userId, event.deviceId);

@@ -16,6 +16,7 @@ import { registerConversationRoutes } from './features/conversations/conversatio
 import { registerMembershipRoutes } from './features/memberships/membership-routes';
 import { isInVisibleMessage } from './features/messages/message-access';
 import { registerMessageRoutes } from './features/messages/message-routes';
+import { registerNearbyRoutes } from './features/nearby/nearby-routes';
 import { registerPushRoutes } from './features/push/push-routes';
 import { handlePushToTalkRoomReport } from './features/push-to-talk/active-speakers';
 import {
@@ -27,9 +28,14 @@ import {
   registerMediaServerRoutes,
   requireMediaServerToken,
 } from './features/rooms/media-server-routes';
+import { registerSipEndpointRoutes } from './features/sip-endpoints/endpoint-routes';
+import { registerSipGatewayRoutes } from './features/sip-endpoints/gateway-routes';
+import { registerGroupSipRoutes } from './features/sip-endpoints/groups/group-sip-routes';
+import { admitSipSessions } from './features/sip-endpoints/sessions/session-room-reports';
 import { isAvatar } from './features/users/user-repository';
 import { registerUserRoutes } from './features/users/user-routes';
 import type { App } from './infrastructure/http/create-app';
+import { documentAccessToken } from './infrastructure/http/open-api';
 import type { ServerContext } from './infrastructure/server-context';
 import type { Services } from './services';
 
@@ -49,6 +55,7 @@ async function canReadAttachment(
 
 function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
   requireAccessToken(app, context);
+  documentAccessToken(app);
   registerAttachmentRoutes(app, context, (attachmentId, userId) =>
     canReadAttachment(context, attachmentId, userId),
   );
@@ -61,6 +68,9 @@ function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
   registerConversationRoutes(app, context);
   registerCallRoutes(app, context);
   registerPushToTalkRoutes(app, context);
+  registerNearbyRoutes(app, context);
+  registerSipEndpointRoutes(app, context);
+  registerGroupSipRoutes(app, context);
   registerReportRoutes(app, context);
   registerAssistantRoutes(app, context);
   registerAccountDeletionRoutes(app, context);
@@ -69,8 +79,8 @@ function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
 function registerInternalRoutes(app: App, context: ServerContext, services: Services): void {
   requireMediaServerToken(app, context);
   registerMediaServerRoutes(app, context, services.controlSockets, {
-    call: handleCallRoomReport,
-    'push-to-talk': handlePushToTalkRoomReport,
+    call: admitSipSessions(handleCallRoomReport),
+    'push-to-talk': admitSipSessions(handlePushToTalkRoomReport),
   });
   registerRecordingRoute(app, context, services.messageWriter);
 }
@@ -94,6 +104,10 @@ export function registerHttpRoutes(
       next();
     });
     registerInternalRoutes(internalScope, context, services);
+    done();
+  });
+  app.register((sipGatewayScope, _options, done) => {
+    registerSipGatewayRoutes(sipGatewayScope, context, services.sipStatusPolls);
     done();
   });
   app.register((authenticatedScope, _options, done) => {

@@ -13,6 +13,7 @@ export type SessionEventMap = {
   assistantChanged: undefined;
   draftChanged: { conversationId: string };
   connectionChanged: undefined;
+  problemChanged: undefined;
   uploadProgressChanged: undefined;
   /** The active calls or the call history changed. */
   callsChanged: undefined;
@@ -21,6 +22,8 @@ export type SessionEventMap = {
   /** The cache may not yet hold the message or call. */
   pushReceived: PushPayload;
   speakersChanged: undefined;
+  /** The participants of a joined push-to-talk room changed. */
+  roomParticipantsChanged: undefined;
   /** The conversation that plays live changed, or the user silenced it. */
   liveAudioChanged: undefined;
   holdChanged: undefined;

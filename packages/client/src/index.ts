@@ -37,6 +37,12 @@ export type { MessageReference, NewMessage } from './messages/message-service';
 export type { TimelineMessage } from './messages/read-timeline';
 export type { MessageSearchResult } from './messages/search-messages';
 export type { Timeline, TimelineState } from './messages/timeline';
+export type {
+  NearbyFailure,
+  NearbyPoller,
+  NearbyResult,
+  NearbyState,
+} from './nearby/nearby-poller';
 export type * from './platform';
 export type { UnreadConversation } from './push/notification-store';
 export type { HoldState } from './push-to-talk/hold/hold';
@@ -49,4 +55,5 @@ export {
 export type { PlaybackState } from './push-to-talk/playback/voice-player';
 export { reuseEqualItems } from './reuse-equal-items';
 export type { Session } from './session';
+export type { SessionProblem } from './session-health';
 export type { ConnectionState } from './transport/connection';

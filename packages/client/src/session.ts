@@ -17,6 +17,7 @@ import type { SessionEventMap, SessionEvents } from './events';
 import { FileCache } from './files/file-cache';
 import { MessageExpiry } from './messages/message-expiry';
 import { MessageService } from './messages/message-service';
+import { NearbyService } from './nearby/nearby-service';
 import { AttachmentUploads } from './outbox/attachment-uploads';
 import { Outbox } from './outbox/outbox';
 import { OutboxDelivery } from './outbox/outbox-delivery';
@@ -26,6 +27,8 @@ import { VoicePlayer } from './push-to-talk/playback/voice-player';
 import { PushToTalkService } from './push-to-talk/push-to-talk-service';
 import { VoiceOutbox } from './push-to-talk/voice-outbox';
 import { runInBackground, type SessionContext } from './session-context';
+import { SessionHealth } from './session-health';
+import { SipEndpointService } from './sip-endpoints/sip-endpoint-service';
 import { AccountSync } from './sync/account-sync';
 import { ConversationSync } from './sync/conversation-sync';
 import { MessageSync } from './sync/message-sync';
@@ -50,6 +53,7 @@ export class Session {
   readonly userId: string;
   readonly serverUrl: string;
   readonly events: SessionEvents = mitt();
+  readonly health = new SessionHealth(this.events);
   readonly serverClock: ServerClock;
   readonly connection: Connection;
   readonly account: AccountService;
@@ -57,6 +61,8 @@ export class Session {
   readonly conversations: ConversationService;
   readonly messages: MessageService;
   readonly calls: CallService;
+  readonly nearby: NearbyService;
+  readonly sipEndpoints: SipEndpointService;
   readonly push: PushService;
   readonly pushToTalk: PushToTalkService;
   readonly voicePlayer: VoicePlayer;
@@ -81,6 +87,7 @@ export class Session {
     this.userId = credentials.userId;
     this.serverUrl = credentials.serverUrl;
     this.serverClock = new ServerClock(clock, options.serverTimeOffsetMs);
+    cache.onFileError = (error) => this.health.reportError(error);
     this.tokens = new TokenManager(credentials, {
       http,
       clock,
@@ -96,6 +103,7 @@ export class Session {
         onReady: (serverTime) => this.reportFailure(this.syncAfterConnect(serverTime)),
         onEvent: (frame) => this.reportFailure(this.handleEvent(frame)),
         onStateChange: () => this.handleConnectionChange(),
+        onAttemptError: (error) => this.health.reportError(error),
       },
     });
 
@@ -118,6 +126,7 @@ export class Session {
     this.outbox = new Outbox(context, delivery);
 
     this.calls = new CallService(context);
+    this.sipEndpoints = new SipEndpointService(api);
     this.push = new PushService(context, this.calls.history);
     const voiceOutbox = new VoiceOutbox(context, this.outbox, this.files);
     this.pushToTalk = new PushToTalkService(context, this.calls, voiceOutbox);
@@ -126,6 +135,7 @@ export class Session {
     this.replyPlayer = new ReplyPlayer(context, this.voicePlayer, this.pushToTalk);
     this.account = new AccountService(context, this.accountSync, this.files);
     this.contacts = new ContactService(context, this.accountSync);
+    this.nearby = new NearbyService(context);
     this.conversations = new ConversationService(context, this.conversationSync, this.files);
     this.messages = new MessageService(context, this.outbox, messageSync, this.files, this.uploads);
   }
@@ -232,14 +242,15 @@ export class Session {
       case 'conversation.typing':
         return this.typing.addTypist(frame.conversationId, frame.userId);
       case 'speaker.changed':
-        return this.pushToTalk.speakers.receiveSpeaker(frame.conversationId, frame.userId);
+        return this.pushToTalk.speakers.receiveSpeaker(frame);
       case 'presence.changed':
         return this.presence.receivePresence(frame.conversationId, frame.onlineUserIds);
     }
   }
 
   private handleConnectionChange(): void {
-    if (this.connection.getState() !== 'online') this.presence.resetPresence();
+    if (this.connection.getState() === 'online') this.health.clearProblem();
+    else this.presence.resetPresence();
     this.events.emit('connectionChanged');
   }
 

@@ -15,6 +15,8 @@ const voiceAttachmentSchema = z.object({
   durationMs: z.int(),
   /** The result of `computeWaveform`. */
   waveform: z.array(z.int()),
+  /** Set if the audio came from one of the uploader's SIP endpoints. */
+  sipEndpointLabel: z.string().optional(),
   /** Absent for AAC in M4A. The assistant's replies stay in the format in which they arrive. */
   format: z.literal('mp3').optional(),
 });

@@ -25,6 +25,7 @@ export interface MessageVoice {
   attachmentId: string | null;
   durationMs: number;
   waveform: number[];
+  sipEndpointLabel?: string;
   format?: VoiceAttachment['format'];
   /** True for a transmission that the media server has yet to upload. This device has no copy. */
   isOnMediaServer: boolean;

@@ -13,9 +13,11 @@ import { MESSAGE_SCREENS } from '../../features/messages/screens';
 import { PushOverlays } from '../../features/push/PushOverlays';
 import { AppSpeakerBanner } from '../../features/push-to-talk/listening/AppSpeakerBanner';
 import { SETTINGS_SCREENS } from '../../features/settings/screens';
+import { SIP_SCREENS } from '../../features/sip-endpoints/screens';
 import { ProfileScreen } from '../../features/users/ProfileScreen';
 import { ProfileSetupScreen } from '../../features/users/ProfileSetupScreen';
 import { currentUserAtom } from '../../session/session-atoms';
+import { SessionProblemOverlay } from '../SessionProblemOverlay';
 import type { RootStackParamList } from './routes';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -50,11 +52,13 @@ export function RootNavigator(): ReactElement {
             {CONVERSATION_SCREENS}
             {MESSAGE_SCREENS}
             {SETTINGS_SCREENS}
+            {SIP_SCREENS}
           </>
         )}
       </Stack.Navigator>
       {hasProfile && <AppSpeakerBanner />}
       {hasProfile && <PushOverlays navigation={navigationRef} />}
+      {hasProfile && <SessionProblemOverlay />}
     </NavigationContainer>
   );
 }

@@ -9,10 +9,12 @@ import type { ContactParamList } from '../../features/contacts/routes';
 import type { ConversationParamList } from '../../features/conversations/routes';
 import type { MessageParamList } from '../../features/messages/routes';
 import type { SettingsParamList } from '../../features/settings/routes';
+import type { SipParamList } from '../../features/sip-endpoints/routes';
 
 export type TabParamList = {
   ConversationList: undefined;
   CallHistory: undefined;
+  Nearby: undefined;
   Settings: undefined;
 };
 
@@ -30,7 +32,8 @@ export type RootStackParamList = ShellParamList &
   ContactParamList &
   ConversationParamList &
   MessageParamList &
-  SettingsParamList;
+  SettingsParamList &
+  SipParamList;
 
 export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -8,8 +8,9 @@ import { useAppearance } from '../appearance/use-appearance';
 import { useLinkState } from '../assistant/use-assistant-status';
 import { useContactList } from '../contacts/use-contact-list';
 import { useHasNotifications } from '../push/settings/use-has-notifications';
+import { useSipEndpointSummary } from '../sip-endpoints/list/use-endpoint-list';
 import type { SettingsViewProps } from './SettingsView';
-import { useDefaultTtl } from './use-default-ttl';
+import { useAccountSetting } from './use-account-setting';
 import { useDeviceList } from './use-device-list';
 
 export function useSettings(): SettingsViewProps {
@@ -24,13 +25,16 @@ export function useSettings(): SettingsViewProps {
     serverUrl: session.serverUrl,
     preferences: {
       assistant: { linkState: useLinkState(), onPress: () => navigation.navigate('AssistantLink') },
-      defaultTtl: useOptionSheet(...useDefaultTtl()),
+      defaultTtl: useOptionSheet(...useAccountSetting('defaultTtlSeconds')),
+      nearbyRadius: useOptionSheet(...useAccountSetting('nearbyRadiusKm')),
       appearance: useOptionSheet(...useAppearance()),
       hasNotifications: useHasNotifications(),
       blockedUserCount: useContactList().data?.blockedUsers.length,
+      sipEndpointSummary: useSipEndpointSummary(),
       deviceCount: useDeviceList().data?.length,
       onOpenNotifications: () => navigation.navigate('NotificationSettings'),
       onOpenBlockedUsers: () => navigation.navigate('BlockedUsers'),
+      onOpenSipEndpoints: () => navigation.navigate('SipEndpointList'),
       onOpenDevices: () => navigation.navigate('Devices'),
     },
     signOutDialog: {

@@ -25,7 +25,8 @@ const CONTENT_TYPES = { image: 'image/jpeg', voice: 'audio/mp4', mp3: 'audio/mpe
 /** A row of `attachments` in its wire format: without the columns of the other kind. */
 export const ATTACHMENT_JSON = sql<Attachment>`json_strip_nulls(json_build_object(
   'id', attachments.id, 'width', width, 'height', height, 'thumbhash', thumbhash,
-  'durationMs', duration_ms, 'waveform', waveform, 'format', format
+  'durationMs', duration_ms, 'waveform', waveform, 'format', format,
+  'sipEndpointLabel', sip_endpoint_label
 ))`.as('attachment');
 
 async function storeAttachment(
@@ -62,10 +63,15 @@ export async function createVoiceAttachment(
   context: ServerContext,
   ownerId: string,
   source: VoiceSource,
+  sipEndpointLabel?: string,
 ): Promise<Attachment> {
   const { content, speech, ...properties } = await processVoice(source);
   const files = { full: Buffer.from(content), speech: speech && Buffer.from(speech) };
-  return storeAttachment(context, { ...properties, kind: 'voice', ownerId }, files);
+  return storeAttachment(
+    context,
+    { ...properties, kind: 'voice', ownerId, sipEndpointLabel },
+    files,
+  );
 }
 
 /** Stores audio from a trusted source unchanged: phones play MP3, and encoding takes time. */

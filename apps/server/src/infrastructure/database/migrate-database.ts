@@ -6,6 +6,8 @@ import { CONVERSATIONS_MIGRATION } from './migrations/0003-conversations';
 import { CALLS_MIGRATION } from './migrations/0004-calls';
 import { PUSH_MIGRATION } from './migrations/0005-push';
 import { PUSH_TO_TALK_MIGRATION } from './migrations/0006-push-to-talk';
+import { NEARBY_MIGRATION } from './migrations/0007-nearby';
+import { SIP_ENDPOINTS_MIGRATION } from './migrations/0009-sip-endpoints';
 import { ASSISTANT_MIGRATION } from './migrations/0010-assistant';
 
 function createMigration(statements: string): Migration {
@@ -20,6 +22,8 @@ const MIGRATIONS = {
   '0004-calls': createMigration(CALLS_MIGRATION),
   '0005-push': createMigration(PUSH_MIGRATION),
   '0006-push-to-talk': createMigration(PUSH_TO_TALK_MIGRATION),
+  '0007-nearby': createMigration(NEARBY_MIGRATION),
+  '0009-sip-endpoints': createMigration(SIP_ENDPOINTS_MIGRATION),
   '0010-assistant': createMigration(ASSISTANT_MIGRATION),
 };
 
