@@ -47,8 +47,10 @@ export async function startSeaweedFs() {
     return response?.ok;
   }
   await waitUntil(() => tryPut(bucketUrl), START_TIMEOUT_MS);
-  // It accepts objects only some seconds after it accepts buckets.
-  await waitUntil(() => tryPut(`${bucketUrl}/probe`, 'x'.repeat(4096)), START_TIMEOUT_MS);
+  // One of a new cluster's first writes blocks for longer than the server's storage timeout.
+  for (const key of ['first', 'second', 'third']) {
+    await waitUntil(() => tryPut(`${bucketUrl}/${key}`, key), START_TIMEOUT_MS);
+  }
 
   return {
     config: {
