@@ -10,27 +10,36 @@ import {
 import { startTestServer, type TestServer } from '@all-one/test-support/test-server';
 import { createTestUser } from '@all-one/test-support/test-user';
 import getPort from 'get-port';
-import { expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { createBundleDirectory } from '../../benchmarks/support/production-server';
 import { startProcess } from '../../benchmarks/support/start-process';
 import { startFakeAmazon } from '../../dev/fakes/amazon/fake-amazon';
 import { bundleServer } from '../../scripts/bundle-server';
 
+const bundleDirectory = await createBundleDirectory(afterAll);
+await bundleServer(bundleDirectory);
+
+let server: TestServer;
+let bundledProcess: Awaited<ReturnType<typeof startBundledProcess>>;
+beforeEach(async () => {
+  server = await startTestServer({ clock: systemClock });
+  onTestFinished(() => server.stop());
+  bundledProcess = await startBundledProcess();
+});
+
 /** Runs the production bundle on the database of `server`, as the only process with credentials. */
-async function startBundledProcess(server: TestServer) {
+async function startBundledProcess() {
   const port = await getPort({ host: '127.0.0.1' });
   const url = `http://127.0.0.1:${port}`;
   const amazon = await startFakeAmazon(url);
   onTestFinished(() => amazon.stop());
-  const directory = await createBundleDirectory(onTestFinished);
-  await bundleServer(directory);
 
   const { DATABASE_URL, SMTP_URL, SECRET_KEY } = server.config;
   const pid = await startProcess(onTestFinished, {
     command: process.execPath,
     commandArguments: ['main.js'],
     readyText: 'Server listening',
-    cwd: directory,
+    cwd: bundleDirectory,
     env: {
       ...amazon.environment,
       DATABASE_URL,
@@ -44,21 +53,14 @@ async function startBundledProcess(server: TestServer) {
   return { amazon, pid, thread: await createTestThread({ url, issueSignInCode }, amazon) };
 }
 
-async function startServer() {
-  const server = await startTestServer({ clock: systemClock });
-  onTestFinished(() => server.stop());
-  return server;
-}
-
 it('answers a typed request in the production bundle', async () => {
-  const { thread } = await startBundledProcess(await startServer());
+  const { thread } = bundledProcess;
 
   expect((await thread.askQuestion()).body).toMatch(TIME_ANSWER_PATTERN);
 });
 
 it('fails the request of a killed process without repeating it, and executes the next', async () => {
-  const server = await startServer();
-  const { amazon, pid, thread } = await startBundledProcess(server);
+  const { amazon, pid, thread } = bundledProcess;
   const interruptedRequest = await thread.sendStalledRequest();
   await thread.sendText('flip a coin');
 
