@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { circleEventTypeSchema } from './circle-events';
 import { counterSchema, idSchema } from './primitives';
 
 /** Settings of the account, so they apply to all its devices. */
@@ -26,10 +27,22 @@ const callPushDataSchema = z.object({
 });
 export type CallPushData = z.infer<typeof callPushDataSchema>;
 
+const circlePushDataSchema = z.object({
+  type: z.literal('circle'),
+  /** The circle's id. */
+  id: idSchema,
+  eventId: idSchema,
+  eventType: circleEventTypeSchema,
+  /** The member whom the event is about. */
+  userId: idSchema,
+});
+export type CirclePushData = z.infer<typeof circlePushDataSchema>;
+
 /** What a notification is about. */
 export const pushDataSchema = z.discriminatedUnion('type', [
   messagePushDataSchema,
   callPushDataSchema,
+  circlePushDataSchema,
 ]);
 export type PushData = z.infer<typeof pushDataSchema>;
 

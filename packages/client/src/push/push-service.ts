@@ -12,6 +12,12 @@ import { findValue, getCurrentUser, saveValue } from '../cache/value-store';
 import type { CallHistory, CallHistoryEntry } from '../calls/call-history';
 import type { SessionContext } from '../session-context';
 import {
+  type CircleAlert,
+  dismissCircleAlert,
+  isCircleAlertObsolete,
+  listCircleAlerts,
+} from './circle-alerts';
+import {
   advanceDismissedSequence,
   hasMessageContent,
   listUnreadConversations,
@@ -50,10 +56,15 @@ export class PushService {
     );
   }
 
-  /** Stops notifying of a missed call, or of a message and earlier ones. They stay unread. */
+  listCircleAlerts(): Promise<CircleAlert[]> {
+    return listCircleAlerts(this.context.cache.sql, this.context.userId);
+  }
+
+  /** Stops notifying of a call or circle event, or of a message and earlier ones, which stay unread. */
   dismissNotification(data: PushData): Promise<void> {
     return this.context.cache.runTransaction(async (sql) => {
       if (data.type === 'message') return advanceDismissedSequence(sql, data.id, data.sequence);
+      if (data.type === 'circle') return dismissCircleAlert(sql, data);
       const dismissedIds = (await findValue(sql, 'dismissedCallIds')) ?? [];
       await saveValue(
         sql,
@@ -65,6 +76,8 @@ export class PushService {
 
   /** Whether the cache shows that a push needs no more attention. A push can be ahead of it. */
   isPushObsolete(data: PushData): Promise<boolean> {
+    const { cache, userId } = this.context;
+    if (data.type === 'circle') return isCircleAlertObsolete(cache.sql, userId, data);
     return data.type === 'message' ? this.isMessageObsolete(data) : this.isCallObsolete(data);
   }
 

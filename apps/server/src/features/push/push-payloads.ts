@@ -4,6 +4,8 @@ import {
   type PreviewedMessage,
   type PushPayload,
 } from '@all-one/protocol';
+import type { Database } from '../../infrastructure/database/database';
+import { publishEvents } from '../../infrastructure/events/publish-event';
 import type { ConnectionRegistry } from '../../infrastructure/socket/connection-registry';
 import type { MessageAudience } from './message-audience';
 
@@ -42,4 +44,16 @@ export function sendMessagePushFrames(
   for (const payload of createMessagePayloads(message, audience)) {
     connections.sendFrame([payload.to], { type: 'push', payload });
   }
+}
+
+/** Sends each payload to its recipient's sockets, on every server process. */
+export function publishPushFrames(database: Database, payloads: PushPayload[]): Promise<void> {
+  return publishEvents(
+    database,
+    payloads.map((payload) => ({
+      type: 'frame',
+      userIds: [payload.to],
+      frame: { type: 'push', payload },
+    })),
+  );
 }

@@ -12,8 +12,8 @@ export function buildQueueStatement(
   targets: RawBuilder<unknown>,
   excludedDeviceId: string | null = null,
 ): RawBuilder<unknown> {
-  // A lower number runs first: a backlog of pushes delays neither a ring nor other jobs, at 0.
-  const priority = reason === 'callRinging' ? -1 : 1;
+  // A lower number runs first: a backlog of pushes delays no ring, SOS or other job, at 0.
+  const priority = reason === 'callRinging' || reason === 'sosStarted' ? -1 : 1;
   return sql`
     SELECT graphile_worker.add_job('sendDevicePushes', json_agg(json_build_object(
       'reason', ${reason}::text, 'subjectId', subject_id, 'deviceId', device_id

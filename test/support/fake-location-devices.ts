@@ -1,0 +1,41 @@
+import type { BackgroundLocation, Battery, LocationAccess, LocationFix } from '@all-one/client';
+
+export class FakeBackgroundLocation implements BackgroundLocation {
+  access: LocationAccess = 'always';
+  /** Null stands for a phone that gets no signal. */
+  fix: LocationFix | null = null;
+  isUpdating = false;
+  handleFix: (fix: LocationFix) => Promise<void>;
+
+  async getAccess() {
+    return this.access;
+  }
+
+  async requestAlwaysAccess() {
+    this.access = 'always';
+  }
+
+  async startUpdates() {
+    this.isUpdating = true;
+  }
+
+  async stopUpdates() {
+    this.isUpdating = false;
+  }
+
+  async findCurrentFix() {
+    return this.fix;
+  }
+
+  setFixHandler(handleFix: (fix: LocationFix) => Promise<void>) {
+    this.handleFix = handleFix;
+  }
+}
+
+export class FakeBattery implements Battery {
+  percent: number | null = 80;
+
+  async getPercent() {
+    return this.percent;
+  }
+}
