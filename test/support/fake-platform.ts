@@ -8,6 +8,7 @@ import {
 } from '@all-one/client';
 import { FakeAudioPlayer, FakeAudioRecorder } from './fake-audio-devices';
 import { FakeFileStore } from './fake-file-store';
+import { FakeBackgroundLocation, FakeBattery } from './fake-location-devices';
 
 // Node's own loader, because Jest cannot compile this ES module.
 const requireWithNode = process.getBuiltinModule('node:module').createRequire(`${process.cwd()}/`);
@@ -76,6 +77,8 @@ export function createFakePlatform<DeviceNetwork extends Network>(network: Devic
     }),
     audioRecorder: new FakeAudioRecorder(),
     audioPlayer: new FakeAudioPlayer(),
+    backgroundLocation: new FakeBackgroundLocation(),
+    battery: new FakeBattery(),
     deviceName: 'Test phone',
     generateUuid: randomUUID,
   } satisfies ClientPlatform;

@@ -6,6 +6,10 @@ import { deleteAttachmentFiles } from './features/attachments/attachment-files';
 import { deleteUnusedUpload } from './features/attachments/attachment-service';
 import { deleteExpiredSignInCodes } from './features/auth/sign-in-code-repository';
 import { CALL_DEADLINE_INTERVAL_MS, enforceCallDeadlines } from './features/calls/call-deadlines';
+import {
+  deleteExpiredLocations,
+  LOCATION_EXPIRY_INTERVAL_MS,
+} from './features/circles/delete-locations';
 import { deleteExpiredMessages, EXPIRY_INTERVAL_MS } from './features/messages/message-expiry';
 import { sendDevicePushes } from './features/push/send-device-pushes';
 import {
@@ -42,6 +46,12 @@ export async function startBackgroundWork(
       await enforceCallDeadlines(context);
     },
   );
+  const stopLocationExpiry = startPeriodicTask(
+    logger,
+    'deleteExpiredLocations',
+    LOCATION_EXPIRY_INTERVAL_MS,
+    () => deleteExpiredLocations(context),
+  );
   const stopSpeakerCleanup = startPeriodicTask(
     logger,
     'deleteOrphanedSpeakers',
@@ -56,6 +66,7 @@ export async function startBackgroundWork(
     clearInterval(heartbeatTimer);
     await stopExpiry();
     await stopCallDeadlines();
+    await stopLocationExpiry();
     await stopSpeakerCleanup();
     await jobRunner.stop();
   };

@@ -1,4 +1,5 @@
 import { buildCallPush } from './features/calls/call-push';
+import { buildCirclePush } from './features/circles/circle-push';
 import { buildMessagePush } from './features/messages/message-push';
 import type { QueuedPush } from './infrastructure/jobs';
 import type { DevicePush } from './infrastructure/push-provider';
@@ -16,6 +17,9 @@ export async function buildDevicePush(
     case 'callRinging':
     case 'callRingEnded':
       return buildCallPush(context, queuedPush, userId);
+    case 'circleEvent':
+    case 'sosStarted':
+      return buildCirclePush(context, queuedPush, userId);
     case 'conversationRead':
       return { type: 'background' };
   }

@@ -6,6 +6,7 @@ import { registerDeviceRoutes } from './features/auth/device-routes';
 import { requireAccessToken } from './features/auth/require-access-token';
 import { handleCallRoomReport } from './features/calls/call-room-reports';
 import { registerCallRoutes } from './features/calls/call-routes';
+import { registerCircleRoutes } from './features/circles/circle-routes';
 import { registerContactRoutes } from './features/contacts/contact-routes';
 import { isGroupPhotoOfMember } from './features/conversations/conversation-repository';
 import { registerConversationRoutes } from './features/conversations/conversation-routes';
@@ -57,6 +58,7 @@ function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
   registerConversationRoutes(app, context);
   registerCallRoutes(app, context);
   registerPushToTalkRoutes(app, context);
+  registerCircleRoutes(app, context);
   registerReportRoutes(app, context);
   registerAccountDeletionRoutes(app, context);
 }

@@ -16,6 +16,10 @@ export type SessionEventMap = {
   callsChanged: undefined;
   /** This device's incoming or current call changed. */
   currentCallChanged: undefined;
+  circlesChanged: undefined;
+  /** A member's position changed on the server. Positions are not cached. */
+  circleLocationsChanged: { circleId: string };
+  locationSharingChanged: undefined;
   /** The cache may not yet hold the message or call. */
   pushReceived: PushPayload;
   speakersChanged: undefined;

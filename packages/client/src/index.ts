@@ -18,6 +18,8 @@ export { matchesSearchQuery, normalizeSearchText, splitSearchTerms } from './cac
 export type { UnreadRange } from './cache/unread-store';
 export type { CallHistoryEntry } from './calls/call-history';
 export type { CurrentCall, LocalCallEndReason } from './calls/call-participation';
+export type * from './circles/location-devices';
+export type { SharingState } from './circles/location-sharing';
 export { findConversationProfile, findPeerProfile } from './conversations/conversation-profiles';
 export type { GroupChanges, NewGroup } from './conversations/conversation-service';
 export type { ConversationSummary } from './conversations/conversation-summaries';
@@ -37,6 +39,7 @@ export type { TimelineMessage } from './messages/read-timeline';
 export type { MessageSearchResult } from './messages/search-messages';
 export type { Timeline, TimelineState } from './messages/timeline';
 export type * from './platform';
+export type { CircleAlert } from './push/circle-alerts';
 export type { UnreadConversation } from './push/notification-store';
 export type { HoldState } from './push-to-talk/hold/hold';
 export {

@@ -2,6 +2,7 @@ import type { Socket, SocketListeners } from '@all-one/common';
 import type { WebRtc } from '@all-one/room-client';
 import type { AudioPlayer, AudioRecorder } from './audio/audio-devices';
 import type { AudioSession } from './audio/audio-session';
+import type { BackgroundLocation, Battery } from './circles/location-devices';
 
 /** The device capabilities that the client needs. The app's entry point supplies them. */
 export interface ClientPlatform {
@@ -13,6 +14,8 @@ export interface ClientPlatform {
   audioSession: AudioSession;
   audioRecorder: AudioRecorder;
   audioPlayer: AudioPlayer;
+  backgroundLocation: BackgroundLocation;
+  battery: Battery;
   /** The name that Settings shows for this device, such as "Pixel 9". */
   deviceName: string;
   /** Returns a version 4 UUID from a cryptographically secure generator. */

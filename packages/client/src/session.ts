@@ -8,6 +8,7 @@ import { TokenManager } from './auth/token-manager';
 import type { Cache } from './cache/cache';
 import { saveValue } from './cache/value-store';
 import { CallService } from './calls/call-service';
+import { CircleService } from './circles/circle-service';
 import { ConversationService } from './conversations/conversation-service';
 import { PresenceTracker } from './conversations/presence-tracker';
 import { TypingTracker } from './conversations/typing-tracker';
@@ -55,6 +56,7 @@ export class Session {
   readonly conversations: ConversationService;
   readonly messages: MessageService;
   readonly calls: CallService;
+  readonly circles: CircleService;
   readonly push: PushService;
   readonly pushToTalk: PushToTalkService;
   readonly voicePlayer: VoicePlayer;
@@ -114,6 +116,7 @@ export class Session {
     this.outbox = new Outbox(context, delivery);
 
     this.calls = new CallService(context);
+    this.circles = new CircleService(context);
     this.push = new PushService(context, this.calls.history);
     const voiceOutbox = new VoiceOutbox(context, this.outbox, this.files);
     this.pushToTalk = new PushToTalkService(context, this.calls, voiceOutbox);
@@ -128,6 +131,7 @@ export class Session {
     this.expiry.expireMessages();
     this.files.scheduleCleanup();
     runInBackground(this.context, this.outbox.flushAll());
+    this.circles.sharing.checkSharing();
     this.connection.start();
   }
 
@@ -139,6 +143,7 @@ export class Session {
     // The device clock may have been corrected since connecting, and the next start may be offline.
     runInBackground(this.context, this.saveServerTimeOffset());
     if (!isForeground) return;
+    this.circles.sharing.checkSharing();
     this.expiry.expireMessages();
     // The operating system can end a suspended app's socket without a close event.
     this.connection.reconnect();
@@ -147,6 +152,7 @@ export class Session {
   /** Stops all activity. The stored session remains for `AuthClient.restoreSession`. */
   async close(): Promise<void> {
     this.calls.stop();
+    this.circles.sharing.stop();
     this.pushToTalk.stop();
     this.voicePlayer.stop();
     this.connection.stop();
@@ -188,6 +194,7 @@ export class Session {
       this.conversationSync.refreshAllConversations(),
       this.calls.sync.refreshAllCalls(),
       this.calls.history.markSeenOnNewDevice(),
+      this.circles.sync.refreshCircles(),
       this.pushToTalk.speakers.refreshSpeakers(),
     ]);
     await this.readState.reportPendingPositions();
@@ -207,7 +214,13 @@ export class Session {
       case 'me.changed':
         return this.accountSync.refreshCurrentUser();
       case 'contacts.changed':
-        return this.accountSync.refreshContacts();
+        await this.accountSync.refreshContacts();
+        // A block hides that member's events.
+        return this.circles.sync.refreshCircles();
+      case 'circles.changed':
+        return this.circles.sync.refreshCircles();
+      case 'locations.changed':
+        return this.events.emit('circleLocationsChanged', { circleId: frame.circleId });
       case 'call.changed':
         return this.calls.sync.refreshCall(frame.callId);
       case 'conversation.changed':

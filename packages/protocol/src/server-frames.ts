@@ -11,9 +11,11 @@ export const UNAUTHORIZED_CLOSE_CODE = 4401;
 export const eventFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message.changed'), message: messageSchema }),
   z.object({ type: z.literal('push'), payload: pushPayloadSchema }),
-  // These four name a resource to fetch again.
+  // These six name a resource to fetch again.
   z.object({ type: z.literal('me.changed') }),
   z.object({ type: z.literal('contacts.changed') }),
+  z.object({ type: z.literal('circles.changed') }),
+  z.object({ type: z.literal('locations.changed'), circleId: idSchema }),
   z.object({ type: z.literal('call.changed'), callId: idSchema }),
   conversationParamsSchema.extend({ type: z.literal('conversation.changed') }),
   conversationParamsSchema.extend({

@@ -17,6 +17,7 @@ export async function createPrivateResources(server: TestServer) {
   const mediaServer = { mediaServerId: randomUUID(), url: 'ws://127.0.0.1' };
   await recordMediaServerHeartbeat(server.context.database, mediaServer);
   const { callId } = await owner.callApi('POST', `/v1/conversations/${conversationId}/calls`);
+  const { circleId } = await owner.callApi('POST', '/v1/circles', { name: 'Family' });
   const { sender: outsider, conversationId: outsiderConversationId } =
     await createDirectConversation(server);
   return {
@@ -25,6 +26,8 @@ export async function createPrivateResources(server: TestServer) {
     outsiderConversationId,
     conversationId,
     callId,
+    circleId,
+    geofenceId: randomUUID(),
     userId: member.id,
     messageId: message.id,
     attachmentId: message.attachment.id,

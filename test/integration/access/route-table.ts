@@ -99,6 +99,44 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
     createBody: ({ outsider }) => ({ userId: outsider.id }),
   },
 
+  'GET /v1/circles': { outsiderStatus: 200 },
+  'POST /v1/circles': { outsiderStatus: 200, createBody: () => ({ name: 'Family' }) },
+  'PATCH /v1/circles/:circleId': { outsiderStatus: 404, createBody: () => ({ name: 'Family' }) },
+  'DELETE /v1/circles/:circleId': { outsiderStatus: 404 },
+  'POST /v1/circles/:circleId/invitations': {
+    outsiderStatus: 404,
+    createBody: ({ outsider }) => ({ userId: outsider.id }),
+  },
+  'POST /v1/circles/:circleId/invite-code': { outsiderStatus: 404 },
+  'POST /v1/circles/:circleId/join': { outsiderStatus: 404 },
+  'DELETE /v1/circles/:circleId/members/:userId': { outsiderStatus: 404 },
+  'PUT /v1/circles/:circleId/mute': { outsiderStatus: 404, createBody: () => ({ isMuted: true }) },
+  'PUT /v1/circles/:circleId/pause': {
+    outsiderStatus: 404,
+    createBody: () => ({ isPaused: false }),
+  },
+  'GET /v1/circles/:circleId/locations': { outsiderStatus: 404 },
+  'PUT /v1/circles/:circleId/sos': { outsiderStatus: 404 },
+  'DELETE /v1/circles/:circleId/sos': { outsiderStatus: 404 },
+  'PUT /v1/circles/:circleId/geofences/:geofenceId': {
+    outsiderStatus: 404,
+    createBody: () => ({ name: 'Home', lat: 60, lng: 25, radiusMeters: 100 }),
+  },
+  'DELETE /v1/circles/:circleId/geofences/:geofenceId': { outsiderStatus: 404 },
+  'POST /v1/invite-codes/preview': {
+    outsiderStatus: 404,
+    createBody: () => ({ inviteCode: '00000000' }),
+  },
+  'POST /v1/invite-codes/join': {
+    outsiderStatus: 404,
+    createBody: () => ({ inviteCode: '00000000' }),
+  },
+  'POST /v1/location/reports': {
+    outsiderStatus: 204,
+    createBody: () => ({ isLocationOff: false, pings: [] }),
+  },
+  'PUT /v1/location/reporter': { outsiderStatus: 204 },
+
   'POST /v1/conversations/:conversationId/room': { outsiderStatus: 404 },
   'GET /v1/speakers': { outsiderStatus: 200 },
 };

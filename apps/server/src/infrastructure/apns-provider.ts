@@ -18,7 +18,8 @@ const BACKGROUND_FIELDS = { pushType: 'background', priority: 5, contentAvailabl
 function getAlertFields(push: AlertPush): object {
   const { title, body, data } = push.payload;
   const expiryMs = push.expiresAt?.getTime() ?? Date.now() + DEFAULT_STORAGE_MS;
-  const activeLevel = data.type === 'call' ? 'time-sensitive' : 'active';
+  const isSos = data.type === 'circle' && data.eventType === 'sosStarted';
+  const activeLevel = data.type === 'call' || isSos ? 'time-sensitive' : 'active';
   return {
     pushType: 'alert',
     alert: { title, body },

@@ -6,8 +6,14 @@ import type { Database } from './database/database';
 /** A push that is due for one device. Its content is read when the job runs. */
 export interface QueuedPush {
   reason:
-    'messageCreated' | 'messageChanged' | 'callRinging' | 'callRingEnded' | 'conversationRead';
-  /** The id of the message, call or conversation. */
+    | 'messageCreated'
+    | 'messageChanged'
+    | 'callRinging'
+    | 'callRingEnded'
+    | 'conversationRead'
+    | 'circleEvent'
+    | 'sosStarted';
+  /** The id of the message, call, conversation or circle event. */
   subjectId: string;
   deviceId: string;
 }

@@ -77,4 +77,12 @@ export const MIGRATIONS: string[][] = [
   ],
   // Messages up to this sequence raise no notification, even while they are unread.
   [`ALTER TABLE conversations ADD dismissed_sequence INTEGER NOT NULL DEFAULT 0`],
+  [
+    `CREATE TABLE buffered_pings (id INTEGER PRIMARY KEY AUTOINCREMENT, json TEXT NOT NULL)`,
+    `CREATE TABLE pending_circle_statuses (
+      id INTEGER PRIMARY KEY AUTOINCREMENT,
+      circle_id TEXT NOT NULL UNIQUE,
+      status TEXT NOT NULL
+    )`,
+  ],
 ];

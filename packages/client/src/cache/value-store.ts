@@ -1,4 +1,4 @@
-import type { Call, ContactList, CurrentUser } from '@all-one/protocol';
+import type { Call, CircleList, CirclePing, ContactList, CurrentUser } from '@all-one/protocol';
 import type { Sql } from './cache';
 
 interface StoredValues {
@@ -9,6 +9,11 @@ interface StoredValues {
   callHistorySeenAt: string;
   /** Missed calls whose notification the user has dismissed. Newest first. */
   dismissedCallIds: string[];
+  circleList: CircleList;
+  /** Newest first. */
+  dismissedCircleEventIds: string[];
+  /** The newest ping that this device recorded, whether or not it has been uploaded. */
+  lastPing: CirclePing | null;
   isPermissionPromptDismissed: boolean;
   syncEpoch: string;
   serverTimeOffsetMs: number;

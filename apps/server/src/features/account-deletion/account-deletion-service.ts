@@ -4,6 +4,8 @@ import type { ServerContext } from '../../infrastructure/server-context';
 import { releaseAttachments } from '../attachments/attachment-references';
 import { revokeAllDevices } from '../auth/device-service';
 import { eraseUserCalls } from '../calls/erase-user-calls';
+import { deleteUserLocations } from '../circles/delete-locations';
+import { leaveAllCircles } from '../circles/leave-circle';
 import { leaveConversation } from '../conversations/remove-member';
 import { findMembership, lockConversation } from '../memberships/membership-access';
 import { publishConversationChange } from '../memberships/membership-repository';
@@ -52,6 +54,7 @@ export function deleteAccount(database: Database, userId: string): Promise<void>
     await revokeAllDevices(transaction, userId);
     await publishProfileChange(transaction, userId);
     await deleteRelationships(transaction, userId);
+    await deleteUserLocations(transaction, userId);
     await addJob(transaction, 'deleteAccountContent', { userId });
   });
 }
@@ -61,6 +64,7 @@ export async function deleteAccountContent(
   { clock, database }: ServerContext,
   userId: string,
 ): Promise<void> {
+  await leaveAllCircles(database, userId);
   for (const conversationId of await listPastAndPresentConversationIds(database, userId)) {
     await database.transaction().execute(async (transaction) => {
       await lockConversation(transaction, conversationId);

@@ -4,11 +4,10 @@ import {
   matchAnyId,
   type Transaction,
 } from '../../infrastructure/database/database';
-import { publishEvents } from '../../infrastructure/events/publish-event';
 import type { QueuedPush } from '../../infrastructure/jobs';
 import type { AlertPush } from '../../infrastructure/push-provider';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { formatTitleAndBody } from '../push/push-payloads';
+import { formatTitleAndBody, publishPushFrames } from '../push/push-payloads';
 import { queueDevicePushes } from '../push/push-queue';
 import type { ParticipantRow } from './call-repository';
 
@@ -58,14 +57,7 @@ export async function pushRingStart(
 ): Promise<void> {
   const rings = await listRings(transaction, callId, userIds);
   const payloads = rings.filter(({ state }) => state === 'ringing').map(({ payload }) => payload);
-  await publishEvents(
-    transaction,
-    payloads.map((payload) => ({
-      type: 'frame',
-      userIds: [payload.to],
-      frame: { type: 'push', payload },
-    })),
-  );
+  await publishPushFrames(transaction, payloads);
   const recipientIds = payloads.map((payload) => payload.to);
   await queueDevicePushes(transaction, { reason: 'callRinging', subjectId: callId }, recipientIds);
 }

@@ -6,6 +6,7 @@ import { CONVERSATIONS_MIGRATION } from './migrations/0003-conversations';
 import { CALLS_MIGRATION } from './migrations/0004-calls';
 import { PUSH_MIGRATION } from './migrations/0005-push';
 import { PUSH_TO_TALK_MIGRATION } from './migrations/0006-push-to-talk';
+import { CIRCLES_MIGRATION } from './migrations/0008-circles';
 
 function createMigration(statements: string): Migration {
   return { up: async (database) => void (await sql.raw(statements).execute(database)) };
@@ -19,6 +20,7 @@ const MIGRATIONS = {
   '0004-calls': createMigration(CALLS_MIGRATION),
   '0005-push': createMigration(PUSH_MIGRATION),
   '0006-push-to-talk': createMigration(PUSH_TO_TALK_MIGRATION),
+  '0008-circles': createMigration(CIRCLES_MIGRATION),
 };
 
 /** Applies pending migrations in one transaction, under a lock that other servers wait for. */
