@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'org.allone.messenger';
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'All One',
@@ -13,7 +14,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    // Lets an incoming call through a Focus.
+    // Lets an incoming call or an SOS through a Focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       NSPhotoLibraryUsageDescription: 'Choose photos to send in chats or use as a profile picture.',
@@ -50,6 +51,8 @@ const config: ExpoConfig = {
       'android.permission.SCHEDULE_EXACT_ALARM',
     ],
   },
+  // react-native-maps crashes on Android without a key, so such a build shows lists instead.
+  extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
   plugins: [
     '@config-plugins/react-native-webrtc',
     // The default adds a second Android foreground service, for lock-screen media controls.
@@ -62,7 +65,24 @@ const config: ExpoConfig = {
         cameraPermission: "Take photos to send, and scan a friend's QR code.",
       },
     ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Find people nearby, and share your location with the circles that you join.',
+        locationAlwaysAndWhenInUsePermission:
+          'Keep sharing your location with your circles while the app is closed.',
+        // Only iOS 10 and earlier read this text.
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/notification-icon.png',
+      },
+    ],
     ['expo-notifications', { enableBackgroundRemoteNotifications: true }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
     [
       'react-native-notify-kit',
       {

@@ -6,11 +6,15 @@ import { MOBILE_DIRECTORY, runExpo } from '../run-expo';
 const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets'];
 const STATUS_BAR_ICON_PATH = 'android/app/src/main/res/drawable-xxhdpi/status_bar_icon.png';
 const EXPECTED_ANDROID_PERMISSIONS = [
+  'ACCESS_BACKGROUND_LOCATION',
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
   'ACCESS_NETWORK_STATE',
   'BLUETOOTH',
   'BLUETOOTH_CONNECT',
   'CAMERA',
   'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_LOCATION',
   'FOREGROUND_SERVICE_MICROPHONE',
   'FOREGROUND_SERVICE_SPECIAL_USE',
   'INTERNET',
@@ -23,9 +27,16 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'VIBRATE',
   'WAKE_LOCK',
 ];
-const EXPECTED_IOS_USAGE_DESCRIPTIONS = ['Camera', 'LocalNetwork', 'Microphone', 'PhotoLibrary'];
+const EXPECTED_IOS_USAGE_DESCRIPTIONS = [
+  'Camera',
+  'LocalNetwork',
+  'LocationAlwaysAndWhenInUse',
+  'LocationWhenInUse',
+  'Microphone',
+  'PhotoLibrary',
+];
 // expo-task-manager's plugin always adds `fetch`.
-const EXPECTED_IOS_BACKGROUND_MODES = ['audio', 'fetch', 'remote-notification'];
+const EXPECTED_IOS_BACKGROUND_MODES = ['audio', 'fetch', 'location', 'remote-notification'];
 
 /** Generates both native projects from a copy of the configuration, and checks what they declare. */
 export async function checkPrebuild(projectDirectory: string): Promise<void> {
@@ -61,6 +72,8 @@ function checkAndroidManifest(manifest: string): void {
 function checkInfoPlist(plist: string): void {
   const usageDescriptions = listCaptures(plist, /<key>NS(\w+)UsageDescription<\/key>/g);
   assert.deepEqual(usageDescriptions, EXPECTED_IOS_USAGE_DESCRIPTIONS);
+  // A plugin's default text starts with these words, and gives no reason.
+  assert.doesNotMatch(plist, /Allow \$\(PRODUCT_NAME\)/);
   assert.deepEqual(readPlistArray(plist, 'UIBackgroundModes'), EXPECTED_IOS_BACKGROUND_MODES);
   assert.match(plist, /<key>UIApplicationSceneManifest<\/key>/);
   assert(

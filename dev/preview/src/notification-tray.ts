@@ -8,9 +8,10 @@ export interface Tray {
   /** Newest first. */
   notifications: LocalNotification[];
   serviceMode: ServiceMode | null;
+  isSharingLocation: boolean;
 }
 
-export const EMPTY_TRAY: Tray = { notifications: [], serviceMode: null };
+export const EMPTY_TRAY: Tray = { notifications: [], serviceMode: null, isSharingLocation: false };
 
 export function loadTray(): Tray {
   const json = localStorage.getItem(STORAGE_KEY);

@@ -15,9 +15,13 @@ export function formatInviteCode(code: string): string {
   return `${code.slice(0, GROUP_LENGTH)}-${code.slice(GROUP_LENGTH)}`;
 }
 
+export function findFormattedInviteCode(text: string): string | undefined {
+  return text.match(FORMATTED_CODE_PATTERN)?.at(-1);
+}
+
 /** Accepts any letter case and separators, and a whole message that contains a formatted code. */
-export function normalizeInviteCode(text: string): string {
-  const code = text.match(FORMATTED_CODE_PATTERN)?.at(-1) ?? text;
+function normalizeInviteCode(text: string): string {
+  const code = findFormattedInviteCode(text) ?? text;
   return normalizeDigits(code.normalize('NFKC')).toUpperCase();
 }
 

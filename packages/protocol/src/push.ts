@@ -46,6 +46,10 @@ export const pushDataSchema = z.discriminatedUnion('type', [
 ]);
 export type PushData = z.infer<typeof pushDataSchema>;
 
+export function isSosPush(data: PushData): boolean {
+  return data.type === 'circle' && data.eventType === 'sosStarted';
+}
+
 export const pushPayloadSchema = z.object({
   /** The recipient's user id. */
   to: idSchema,

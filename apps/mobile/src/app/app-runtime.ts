@@ -1,11 +1,11 @@
-import { AuthClient, type Session, type Unsubscribe } from '@all-one/client';
+import { AuthClient, type LocationFix, type Session, type Unsubscribe } from '@all-one/client';
 import { createStore } from 'jotai';
 import { startCallAudio } from '../features/calls/call-audio';
 import { handleNotificationEvent } from '../features/push/handle-notification-event';
 import { notificationTargetAtom } from '../features/push/notification-target';
 import {
-  startNotificationSync,
   type NotificationSync,
+  startNotificationSync,
 } from '../features/push/sync/notification-sync';
 import { isForeground, subscribeToForeground } from '../platform/foreground';
 import type { NotificationEvent } from '../platform/notifications';
@@ -29,6 +29,9 @@ export class AppRuntime {
     this.store.sub(sessionAtom, () => this.attachSession(this.store.get(sessionAtom)));
     services.notifications.setEventHandler((event) =>
       this.receiveNotificationEvent(event).catch(logUnexpectedError),
+    );
+    services.backgroundLocation.setFixHandler((fix) =>
+      this.receiveLocationFix(fix).catch(logUnexpectedError),
     );
   }
 
@@ -57,7 +60,13 @@ export class AppRuntime {
   private async openStoredSession(): Promise<void> {
     const session = await this.authClient.restoreSession();
     if (session) await this.store.set(activateSessionAtom, session);
-    else this.services.notifications.stopDelivery().catch(logUnexpectedError);
+    else this.stopBackgroundWork().catch(logUnexpectedError);
+  }
+
+  /** Ends what an earlier process started for a user who is no longer signed in. */
+  private async stopBackgroundWork(): Promise<void> {
+    const { backgroundLocation, notifications } = this.services;
+    await Promise.all([backgroundLocation.stopUpdates(), notifications.stopDelivery()]);
   }
 
   private attachSession(session: Session | null): void {
@@ -74,10 +83,16 @@ export class AppRuntime {
     this.notificationSync = startNotificationSync(session, this.services.notifications);
   }
 
+  private async receiveLocationFix(fix: LocationFix): Promise<void> {
+    await this.restoreSession();
+    const session = this.store.get(sessionAtom);
+    await (session ? session.circles.sharing.receiveFix(fix) : this.stopBackgroundWork());
+  }
+
   private async receiveNotificationEvent(event: NotificationEvent): Promise<void> {
     await this.restoreSession();
     const session = this.store.get(sessionAtom);
-    if (!session) return this.services.notifications.stopDelivery();
+    if (!session) return this.stopBackgroundWork();
 
     await handleNotificationEvent(session, event, (target) =>
       this.store.set(notificationTargetAtom, target),

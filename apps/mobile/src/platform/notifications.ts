@@ -1,4 +1,10 @@
-import type { CallPushData, DeviceToken, MessagePushData, PushData } from '@all-one/protocol';
+import type {
+  CallPushData,
+  CirclePushData,
+  DeviceToken,
+  MessagePushData,
+  PushData,
+} from '@all-one/protocol';
 import type { PermissionSource } from './permission';
 
 export interface DisplayedNotification {
@@ -16,6 +22,7 @@ export type LocalNotification = { id: string; title: string; body: string } & (
   | { kind: 'messages'; data: MessagePushData; isGroup: boolean; lines: NotificationLine[] }
   | { kind: 'incomingCall'; data: CallPushData }
   | { kind: 'missedCall'; data: CallPushData; timeMs: number }
+  | { kind: 'circleEvent' | 'sos'; data: CirclePushData; timeMs: number }
 );
 
 export type NotificationEvent =

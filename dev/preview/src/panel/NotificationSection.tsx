@@ -12,7 +12,7 @@ const LAUNCHING_EVENT_TYPES = ['open', 'accept', 'openCurrentCall'];
 
 export function NotificationSection(): ReactElement {
   const [isInBackground, setIsInBackground] = useDeviceSetting('appInBackground');
-  const [{ notifications, serviceMode }, setTray] = useState(loadTray);
+  const [{ notifications, serviceMode, isSharingLocation }, setTray] = useState(loadTray);
   useEffect(() => subscribeToTray(setTray), []);
 
   function sendEvent(event: NotificationEvent): void {
@@ -37,6 +37,13 @@ export function NotificationSection(): ReactElement {
               <div>
                 <button onClick={() => sendEvent({ type: 'hangUp' })}>Hang up</button>
               </div>
+            </li>
+          )}
+          {isSharingLocation && (
+            <li className="tray-entry">
+              <button className="tray-content" onClick={() => setIsInBackground(false)}>
+                <strong>Sharing your location</strong>
+              </button>
             </li>
           )}
           {notifications.map((notification) => (

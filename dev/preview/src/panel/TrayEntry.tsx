@@ -44,12 +44,13 @@ export function TrayEntry({ notification, onEvent }: TrayEntryProps): ReactEleme
         {kind === 'messages' && (
           <button onClick={() => onEvent({ type: 'markRead', data })}>Mark as read</button>
         )}
-        {kind === 'incomingCall' ? (
+        {kind === 'incomingCall' && (
           <>
             <button onClick={() => onEvent({ type: 'decline', data })}>Decline</button>
             <button onClick={() => onEvent({ type: 'accept', data })}>Accept</button>
           </>
-        ) : (
+        )}
+        {kind !== 'incomingCall' && kind !== 'sos' && (
           <button onClick={() => onEvent({ type: 'dismiss', data })}>Dismiss</button>
         )}
       </div>

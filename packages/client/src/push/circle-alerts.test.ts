@@ -1,4 +1,3 @@
-import { getCircleEventText } from '@all-one/protocol';
 import {
   createSharingDevice,
   reportPosition,
@@ -15,7 +14,7 @@ afterAll(() => server.stop());
 
 async function listAlertTexts({ session }: TestDevice) {
   await session.circles.sync.refreshCircles();
-  return (await session.push.listCircleAlerts()).map(({ event }) => getCircleEventText(event));
+  return (await session.push.listCircleAlerts()).map(({ body }) => body);
 }
 
 async function createArrivalAlert() {

@@ -1,17 +1,18 @@
 import {
   type Circle,
   CIRCLE_EVENT_HISTORY_LENGTH,
-  type CircleEvent,
+  type CircleNotification,
   type CirclePushData,
+  createCircleNotification,
   getCircleEventCollapseKey,
+  isSosPush,
 } from '@all-one/protocol';
 import type { Sql } from '../cache/cache';
 import { findValue, saveValue } from '../cache/value-store';
 import { getCircleList } from '../circles/circle-store';
 
-export interface CircleAlert {
-  circle: Circle;
-  event: CircleEvent;
+export interface CircleAlert extends CircleNotification {
+  timeMs: number;
 }
 
 function listNewestAlerts(circle: Circle): CircleAlert[] {
@@ -21,7 +22,10 @@ function listNewestAlerts(circle: Circle): CircleAlert[] {
       (event, index) => collapseKeys.indexOf(getCircleEventCollapseKey(circle.id, event)) === index,
     )
     .filter((event) => event.isNotified)
-    .map((event) => ({ circle, event }));
+    .map((event) => ({
+      ...createCircleNotification(circle, event),
+      timeMs: Date.parse(event.createdAt),
+    }));
 }
 
 /** Omits events that a later one replaced, and dismissed ones. An SOS cannot be dismissed. */
@@ -30,7 +34,7 @@ export async function listCircleAlerts(sql: Sql, userId: string): Promise<Circle
   const dismissedIds = (await findValue(sql, 'dismissedCircleEventIds')) ?? [];
   return circles
     .flatMap(listNewestAlerts)
-    .filter(({ event }) => event.type === 'sosStarted' || !dismissedIds.includes(event.id));
+    .filter(({ data }) => isSosPush(data) || !dismissedIds.includes(data.eventId));
 }
 
 /** An event that the cache lacks is not obsolete, because a push can be ahead of the cache. */
@@ -43,7 +47,7 @@ export async function isCircleAlertObsolete(
   if (!circle) return false;
   if (eventType === 'invited') return circle.ownStatus !== 'invited';
   const isCached = circle.events.some((event) => event.id === eventId);
-  return isCached && !listNewestAlerts(circle).some(({ event }) => event.id === eventId);
+  return isCached && !listNewestAlerts(circle).some(({ data }) => data.eventId === eventId);
 }
 
 export async function dismissCircleAlert(sql: Sql, { eventId }: CirclePushData): Promise<void> {

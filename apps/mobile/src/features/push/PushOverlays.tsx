@@ -1,18 +1,22 @@
 import type { ReactElement } from 'react';
+import { CircleBanner } from './banner/CircleBanner';
 import { MessageBanner } from './banner/MessageBanner';
+import { useCircleBanner } from './banner/use-circle-banner';
 import { useMessageBanner } from './banner/use-message-banner';
 import { PermissionSheet } from './permissions/PermissionSheet';
 import { usePermissionPrompt } from './permissions/use-permission-prompt';
-import { useNotificationNavigation, type RootNavigation } from './use-notification-navigation';
+import { type RootNavigation, useNotificationNavigation } from './use-notification-navigation';
 
 /** The parts of notifications that belong to no one screen. Mount it after the navigator. */
 export function PushOverlays({ navigation }: { navigation: RootNavigation }): ReactElement {
   useNotificationNavigation(navigation);
   const banner = useMessageBanner(navigation);
+  const circleBanner = useCircleBanner();
   return (
     <>
       <PermissionSheet {...usePermissionPrompt()} />
-      {banner && <MessageBanner {...banner} />}
+      {banner && !circleBanner && <MessageBanner {...banner} />}
+      {circleBanner && <CircleBanner {...circleBanner} />}
     </>
   );
 }

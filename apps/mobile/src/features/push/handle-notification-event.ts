@@ -9,8 +9,15 @@ function isRinging(session: Session, data: PushData): boolean {
   return session.calls.getIncomingCall()?.id === data.id;
 }
 
-function getConversationId(data: PushData): string {
-  return data.type === 'message' ? data.id : data.conversationId;
+function getTarget(data: PushData): NotificationTarget {
+  switch (data.type) {
+    case 'message':
+      return { screen: 'Conversation', conversationId: data.id };
+    case 'call':
+      return { screen: 'Conversation', conversationId: data.conversationId };
+    case 'circle':
+      return { screen: 'Circle', circleId: data.id, userId: data.userId };
+  }
 }
 
 /** Runs with or without a mounted app. */
@@ -22,7 +29,7 @@ export async function handleNotificationEvent(
   switch (event.type) {
     case 'open':
       if (isRinging(session, event.data)) return openTarget({ screen: 'Call' });
-      openTarget({ screen: 'Conversation', conversationId: getConversationId(event.data) });
+      openTarget(getTarget(event.data));
       return session.push.dismissNotification(event.data);
     case 'dismiss':
       // A dismissed ring still leaves a missed call.

@@ -1,9 +1,10 @@
-import { type NavigationContainerRef } from '@react-navigation/native';
+import type { NavigationContainerRef } from '@react-navigation/native';
 import { useAtom } from 'jotai';
 import { useEffect } from 'react';
 import type { RootStackParamList } from '../../app/navigation/routes';
 import { useSession } from '../../session/use-session';
 import { useCallError } from '../calls/use-call-error';
+import { useOpenCircle } from '../circles/use-open-circle';
 import { useOpenConversation } from '../conversations/use-open-conversation';
 import { notificationTargetAtom } from './notification-target';
 
@@ -22,6 +23,7 @@ export function isConversationOpen(navigation: RootNavigation, conversationId: s
 export function useNotificationNavigation(navigation: RootNavigation): void {
   const { calls } = useSession();
   const openConversation = useOpenConversation();
+  const openCircle = useOpenCircle();
   const showCallError = useCallError();
   const [target, setTarget] = useAtom(notificationTargetAtom);
 
@@ -33,11 +35,13 @@ export function useNotificationNavigation(navigation: RootNavigation): void {
     if (target.screen === 'Conversation') {
       const { conversationId } = target;
       if (!isConversationOpen(navigation, conversationId)) openConversation(conversationId);
+    } else if (target.screen === 'Circle') {
+      openCircle({ circleId: target.circleId, userId: target.userId });
     } else if (incomingCall && incomingCall.id === target.acceptedCallId) {
       calls.joinCall(incomingCall).catch(showCallError);
     }
 
     // A ringing call stays on top of a conversation.
     if (incomingCall || (target.screen === 'Call' && calls.isInCall())) navigation.navigate('Call');
-  }, [target, setTarget, navigation, calls, openConversation, showCallError]);
+  }, [target, setTarget, navigation, calls, openConversation, openCircle, showCallError]);
 }

@@ -1,8 +1,8 @@
 import {
   CIRCLE_PING_STALE_AGE_MS,
   type CircleEventType,
+  createCircleNotification,
   getCircleEventCollapseKey,
-  getCircleEventText,
   type PushPayload,
 } from '@all-one/protocol';
 import { addMilliseconds } from '../../infrastructure/clock';
@@ -23,15 +23,8 @@ interface NewEvent extends MemberKey {
   inviteeId?: string;
 }
 
-/** A payload holds no coordinates: the app fetches them when the notification is opened. */
 function createPayload({ viewerId, circleId, circleName, event }: VisibleEvent): PushPayload {
-  const { id: eventId, type: eventType, userId } = event;
-  return {
-    to: viewerId,
-    title: circleName,
-    body: getCircleEventText(event),
-    data: { type: 'circle', id: circleId, eventId, eventType, userId },
-  };
+  return { to: viewerId, ...createCircleNotification({ id: circleId, name: circleName }, event) };
 }
 
 /** Lists who is notified, provided that they may see the event. */

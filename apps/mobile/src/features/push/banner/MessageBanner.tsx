@@ -1,92 +1,28 @@
 import type { Conversation } from '@all-one/protocol';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../../ui/IconButton';
-import { Pressable } from '../../../ui/Pressable';
-import { Text } from '../../../ui/Text';
-import { createThemedStyles, DURATIONS_MS, FLOATING_SHADOW } from '../../../ui/theme';
-import { useAnnouncement } from '../../../ui/use-announcement';
 import { ConversationAvatar } from '../../conversations/ConversationAvatar';
+import {
+  BANNER_AVATAR_SIZE,
+  NotificationBanner,
+  type NotificationBannerProps,
+} from './NotificationBanner';
 
-const ENTERING_ANIMATION = FadeInUp.duration(DURATIONS_MS.normal);
-const EXITING_ANIMATION = FadeOutUp.duration(DURATIONS_MS.fast);
-
-export interface MessageBannerProps {
+export interface MessageBannerProps extends Omit<NotificationBannerProps, 'avatar'> {
   conversation: Conversation;
   currentUserId: string;
-  title: string;
-  body: string;
-  onPress: () => void;
-  onDismiss: () => void;
 }
 
 export function MessageBanner({
-  title,
-  body,
-  onPress,
-  onDismiss,
-  ...avatarProps
+  conversation,
+  currentUserId,
+  ...bannerProps
 }: MessageBannerProps): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const swipeUp = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onDismiss);
-  const label = `Notification from ${title}: ${body}`;
-  useAnnouncement(label);
-
-  return (
-    <GestureDetector gesture={swipeUp}>
-      <Animated.View
-        entering={ENTERING_ANIMATION}
-        exiting={EXITING_ANIMATION}
-        style={[styles.banner, { top: insets.top + 2 }]}
-      >
-        <Pressable aria-label={label} onPress={onPress} style={styles.content}>
-          <ConversationAvatar {...avatarProps} size={42} />
-          <View style={styles.text}>
-            <Text variant="subhead" weight="semibold" numberOfLines={1} directionFrom={title}>
-              {title}
-            </Text>
-            <Text variant="subhead" color="secondaryText" numberOfLines={2} directionFrom={body}>
-              {body}
-            </Text>
-          </View>
-        </Pressable>
-        <IconButton
-          icon={X}
-          label="Dismiss notification"
-          color="secondaryText"
-          onPress={onDismiss}
-        />
-      </Animated.View>
-    </GestureDetector>
+  const avatar = (
+    <ConversationAvatar
+      conversation={conversation}
+      currentUserId={currentUserId}
+      size={BANNER_AVATAR_SIZE}
+    />
   );
+  return <NotificationBanner {...bannerProps} avatar={avatar} />;
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  banner: {
-    position: 'absolute',
-    left: 8,
-    right: 8,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingEnd: 4,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.separator,
-    borderRadius: 22,
-    backgroundColor: colors.cardBackground,
-    boxShadow: FLOATING_SHADOW,
-  },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingStart: 12,
-    paddingVertical: 12,
-  },
-  text: { flex: 1 },
-}));

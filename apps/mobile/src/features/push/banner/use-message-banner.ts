@@ -1,14 +1,11 @@
 import type { PushPayload } from '@all-one/protocol';
 import { useSetAtom } from 'jotai';
-import { useEffect, useMemo, useState } from 'react';
-import { isForeground } from '../../../platform/foreground';
-import { useCacheQuery, type CacheQuery } from '../../../session/use-cache-query';
-import { useSession } from '../../../session/use-session';
+import { useMemo } from 'react';
+import { type CacheQuery, useCacheQuery } from '../../../session/use-cache-query';
 import { notificationTargetAtom } from '../notification-target';
 import { isConversationOpen, type RootNavigation } from '../use-notification-navigation';
 import type { MessageBannerProps } from './MessageBanner';
-
-const BANNER_TIMEOUT_MS = 5000;
+import { useBannerPayload } from './use-banner-payload';
 
 type BannerContent = Omit<MessageBannerProps, 'onPress' | 'onDismiss'>;
 
@@ -27,34 +24,21 @@ function createContentQuery(payload: PushPayload | null): CacheQuery<BannerConte
 
 /** Follows the newest message push that the current screen does not show by itself. */
 export function useMessageBanner(navigation: RootNavigation): MessageBannerProps | null {
-  const { events } = useSession();
   const setTarget = useSetAtom(notificationTargetAtom);
-  const [payload, setPayload] = useState<PushPayload | null>(null);
+  const { payload, clearPayload } = useBannerPayload(({ type, id }) => {
+    const isOnScreen =
+      navigation.getCurrentRoute()?.name === 'ConversationList' ||
+      isConversationOpen(navigation, id);
+    return type === 'message' && !isOnScreen;
+  });
   const { data: content } = useCacheQuery(useMemo(() => createContentQuery(payload), [payload]));
-
-  useEffect(() => {
-    function receivePush(push: PushPayload): void {
-      const isOnScreen =
-        navigation.getCurrentRoute()?.name === 'ConversationList' ||
-        isConversationOpen(navigation, push.data.id);
-      if (push.data.type === 'message' && isForeground() && !isOnScreen) setPayload(push);
-    }
-    events.on('pushReceived', receivePush);
-    return () => events.off('pushReceived', receivePush);
-  }, [events, navigation]);
-
-  useEffect(() => {
-    if (!payload) return;
-    const timer = setTimeout(() => setPayload(null), BANNER_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [payload]);
 
   if (!payload || !content) return null;
   return {
     ...content,
-    onDismiss: () => setPayload(null),
+    onDismiss: clearPayload,
     onPress: () => {
-      setPayload(null);
+      clearPayload();
       setTarget({ screen: 'Conversation', conversationId: content.conversation.id });
     },
   };

@@ -1,10 +1,11 @@
 import {
-  findConversationProfile,
   type CallHistoryEntry,
+  type CircleAlert,
+  findConversationProfile,
   type Session,
   type UnreadConversation,
 } from '@all-one/client';
-import { getNotificationText, type CurrentUser } from '@all-one/protocol';
+import { type CurrentUser, getNotificationText, isSosPush } from '@all-one/protocol';
 import type { LocalNotification } from '../../../platform/notifications';
 import { getConversationTitle } from '../../conversations/conversation-title';
 import { getDisplayName } from '../../users/display-name';
@@ -46,6 +47,11 @@ function describeMissedCall(
   };
 }
 
+function describeCircleAlert(alert: CircleAlert): LocalNotification {
+  const kind = isSosPush(alert.data) ? 'sos' : 'circleEvent';
+  return { ...alert, kind, id: `${kind}:${alert.data.eventId}` };
+}
+
 async function describeIncomingCall(session: Session): Promise<LocalNotification | null> {
   const call = session.calls.getIncomingCall();
   const conversation = call && (await session.conversations.findConversation(call.conversationId));
@@ -64,10 +70,12 @@ export async function listLocalNotifications(session: Session): Promise<LocalNot
   const user = await session.account.getCurrentUser();
   const unreadConversations = await session.push.listUnreadConversations();
   const missedCalls = await session.push.listMissedCalls();
+  const circleAlerts = await session.push.listCircleAlerts();
   const incomingCall = await describeIncomingCall(session);
   return [
     ...unreadConversations.map((unread) => describeMessages(unread, user)),
     ...missedCalls.map((entry) => describeMissedCall(entry, user.id)),
+    ...circleAlerts.map(describeCircleAlert),
     ...(incomingCall ? [incomingCall] : []),
   ];
 }

@@ -37,13 +37,13 @@ export class LocalNotificationSync {
     await this.syncServiceMode();
   }
 
-  /** In the foreground, the app itself rings and shows new messages, which dismisses them. */
+  /** In the foreground, the app itself rings and shows messages and events, which dismisses them. */
   private async selectDueNotifications(): Promise<LocalNotification[]> {
     const candidates = await listLocalNotifications(this.session);
     if (!isForeground()) return candidates;
 
     const seenInApp = candidates.filter(
-      ({ id, kind }) => kind === 'messages' && !this.findDisplayed(id),
+      ({ id, kind }) => (kind === 'messages' || kind === 'circleEvent') && !this.findDisplayed(id),
     );
     for (const { data } of seenInApp) await this.session.push.dismissNotification(data);
     return candidates.filter((item) => item.kind !== 'incomingCall' && !seenInApp.includes(item));
@@ -53,7 +53,8 @@ export class LocalNotificationSync {
     const previous = this.findDisplayed(notification.id);
     if (JSON.stringify(previous) === JSON.stringify(notification)) return;
     const isNew = !previous || getSequence(notification) > getSequence(previous);
-    await this.notifications.showNotification(notification, isNew && !isForeground());
+    const hasSound = isNew && (!isForeground() || notification.kind === 'sos');
+    await this.notifications.showNotification(notification, hasSound);
   }
 
   private async syncServiceMode(): Promise<void> {

@@ -8,6 +8,7 @@ import { RemoteNotificationSync } from './remote-notification-sync';
 
 const EVENT_TYPES = [
   'callsChanged',
+  'circlesChanged',
   'connectionChanged',
   'contactsChanged',
   'conversationChanged',

@@ -16,6 +16,15 @@ const CHANNELS = {
     vibrationPattern: [1000, 1000],
   },
   missedCall: { name: 'Missed calls', importance: AndroidImportance.DEFAULT },
+  circleEvent: { name: 'Circles and places', importance: AndroidImportance.HIGH, sound: 'default' },
+  sos: {
+    name: 'SOS alerts',
+    importance: AndroidImportance.HIGH,
+    // Settings.System.DEFAULT_ALARM_ALERT_URI
+    sound: 'content://settings/system/alarm_alert',
+    vibrationPattern: [300, 600, 300, 600, 300, 600],
+  },
+  locationSharing: { name: 'Location sharing', importance: AndroidImportance.LOW, badge: false },
   service: { name: 'Background connection', importance: AndroidImportance.LOW, badge: false },
 } satisfies Record<string, Omit<AndroidChannel, 'id'>>;
 

@@ -50,7 +50,19 @@ export function getAndroidContent(notification: LocalNotification): Notification
           { title: 'Accept', pressAction: { id: 'accept', launchActivity: 'default' } },
         ],
       };
+    case 'sos':
+      return {
+        // Do Not Disturb lets alarms through by default.
+        category: AndroidCategory.ALARM,
+        visibility: AndroidVisibility.PUBLIC,
+        ongoing: true,
+        autoCancel: false,
+        lightUpScreen: true,
+        showTimestamp: true,
+        timestamp: notification.timeMs,
+      };
     case 'missedCall':
+    case 'circleEvent':
       return { showTimestamp: true, timestamp: notification.timeMs };
   }
 }

@@ -12,6 +12,7 @@ export function convertAndroidEvent({ type, detail }: Event): NotificationEvent 
   if (type === EventType.PRESS) return { type: 'open', data };
   if (type === EventType.DISMISSED) return { type: 'dismiss', data };
 
+  if (data.type === 'circle') return null;
   if (data.type === 'call') {
     return actionId === 'accept' || actionId === 'decline' ? { type: actionId, data } : null;
   }

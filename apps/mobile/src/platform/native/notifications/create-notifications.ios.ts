@@ -1,4 +1,4 @@
-import { pushDataSchema } from '@all-one/protocol';
+import { isSosPush, pushDataSchema } from '@all-one/protocol';
 import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
@@ -7,7 +7,20 @@ import { getPermissionStatus } from '../expo-permission';
 
 const BACKGROUND_TASK_NAME = 'background-push';
 
-/** Sets no notification handler, so iOS shows nothing while the app is in the foreground. */
+/** In the foreground the app shows its own banners. Only an SOS also sounds and stays listed. */
+function getForegroundBehavior({
+  request,
+}: Notifications.Notification): Promise<Notifications.NotificationBehavior> {
+  const { data } = pushDataSchema.safeParse(request.content.data);
+  const isSos = data !== undefined && isSosPush(data);
+  return Promise.resolve({
+    shouldShowBanner: false,
+    shouldShowList: isSos,
+    shouldPlaySound: isSos,
+    shouldSetBadge: false,
+  });
+}
+
 function setEventHandler(handleEvent: NotificationEventHandler): void {
   function receiveResponse(response: Notifications.NotificationResponse | null): void {
     const { data } = pushDataSchema.safeParse(response?.notification.request.content.data);
@@ -16,6 +29,7 @@ function setEventHandler(handleEvent: NotificationEventHandler): void {
     void handleEvent({ type: 'open', data });
   }
 
+  Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
   receiveResponse(Notifications.getLastNotificationResponse());
   Notifications.addNotificationResponseReceivedListener(receiveResponse);
   defineTask(BACKGROUND_TASK_NAME, async () => {

@@ -1,0 +1,78 @@
+import {
+  type Circle,
+  type Geofence,
+  geofenceRequestSchema,
+  getDistanceMeters,
+} from '@all-one/protocol';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useAppNavigation } from '../../../app/navigation/routes';
+import { useServices } from '../../../platform/services';
+import { useAsyncAction } from '../../../session/use-async-action';
+import { useConfirmedAction } from '../../../session/use-confirmed-action';
+import { useSession } from '../../../session/use-session';
+import { useDiscardConfirmation } from '../../../ui/use-discard-confirmation';
+import type { AreaPickerProps } from './AreaPicker';
+import type { GeofenceEditorViewProps } from './GeofenceEditorView';
+import { useAreaPicker } from './use-area-picker';
+
+/** A map reports its centre rounded to a pixel, which is not a change by the user. */
+const CENTER_TOLERANCE_METERS = 15;
+
+function hasAreaChanged(geofence: Geofence, { center, radiusMeters }: AreaPickerProps): boolean {
+  const hasMoved = getDistanceMeters(geofence, center ?? geofence) > CENTER_TOLERANCE_METERS;
+  return hasMoved || radiusMeters !== geofence.radiusMeters;
+}
+
+export function useGeofenceEditor(
+  circle: Circle,
+  geofence: Geofence | undefined,
+): GeofenceEditorViewProps {
+  const navigation = useAppNavigation();
+  const services = useServices();
+  const { circles } = useSession();
+  const [id] = useState(() => geofence?.id ?? services.generateUuid());
+  const areaPicker = useAreaPicker(circle, geofence);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(geofenceRequestSchema.pick({ name: true })),
+    defaultValues: { name: geofence?.name ?? '' },
+  });
+
+  function closeEditor(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const saving = useAsyncAction(async (name: string) => {
+    const { center, radiusMeters } = areaPicker;
+    if (!center) return;
+    await circles.saveGeofence(circle.id, {
+      id,
+      name,
+      radiusMeters,
+      lat: center.lat,
+      lng: center.lng,
+    });
+    closeEditor();
+  });
+  const deletion = useConfirmedAction(() =>
+    circles.deleteGeofence(circle.id, id).then(closeEditor),
+  );
+  const hasChanges =
+    formState.isDirty || (geofence !== undefined && hasAreaChanged(geofence, areaPicker));
+
+  return {
+    isNew: !geofence,
+    control,
+    areaPicker,
+    isSaving: saving.isPending,
+    error: saving.errorMessage,
+    deleteDialog: deletion.dialog,
+    discardDialog: useDiscardConfirmation(
+      hasChanges && !saving.isPending && !deletion.dialog.isConfirming,
+    ),
+    onSave: () => void handleSubmit(({ name }) => saving.runAction(name))(),
+    onDelete: deletion.openDialog,
+    onBack: closeEditor,
+  };
+}

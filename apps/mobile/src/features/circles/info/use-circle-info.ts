@@ -1,0 +1,51 @@
+import type { Circle, CircleMember } from '@all-one/protocol';
+import { useState } from 'react';
+import { useAppNavigation } from '../../../app/navigation/routes';
+import { useAsyncAction } from '../../../session/use-async-action';
+import { useConfirmedAction } from '../../../session/use-confirmed-action';
+import { useErrorToast } from '../../../session/use-error-toast';
+import { useSession } from '../../../session/use-session';
+import { useOpenCircleList } from '../use-open-circle';
+import { useServerTime } from '../use-server-time';
+import type { CircleInfoViewProps } from './CircleInfoView';
+
+export function useCircleInfo(circle: Circle): CircleInfoViewProps {
+  const { id: circleId, name } = circle;
+  const navigation = useAppNavigation();
+  const { circles, userId: currentUserId } = useSession();
+  const openCircleList = useOpenCircleList();
+  const [memberToRemove, setMemberToRemove] = useState<CircleMember | null>(null);
+  const [requestedIsMuted, setRequestedIsMuted] = useState(false);
+
+  const muting = useAsyncAction((isMuted: boolean) => {
+    setRequestedIsMuted(isMuted);
+    return circles.setMuted(circleId, isMuted);
+  }, useErrorToast());
+  const leaving = useConfirmedAction(() => circles.leaveCircle(circleId).then(openCircleList));
+  const deletion = useConfirmedAction(() => circles.deleteCircle(circleId).then(openCircleList));
+  const removal = useConfirmedAction(async () => {
+    if (memberToRemove) await circles.removeMember(circleId, memberToRemove.id);
+  });
+
+  return {
+    circle,
+    currentUserId,
+    isMuted: muting.isPending ? requestedIsMuted : circle.isMuted,
+    nowMs: useServerTime(),
+    memberToRemove,
+    leaveDialog: leaving.dialog,
+    deleteDialog: deletion.dialog,
+    removeDialog: removal.dialog,
+    onRename: () => navigation.navigate('RenameCircle', { circleId, name }),
+    onOpenGeofences: () => navigation.navigate('GeofenceList', { circleId }),
+    onChangeMuted: muting.runAction,
+    onInvite: () => navigation.navigate('CircleInvite', { circleId }),
+    onRemoveMember: (member) => {
+      setMemberToRemove(member);
+      removal.openDialog();
+    },
+    onLeave: leaving.openDialog,
+    onDelete: deletion.openDialog,
+    onBack: () => navigation.goBack(),
+  };
+}

@@ -1,0 +1,33 @@
+import { type Circle, formatInviteCode } from '@all-one/protocol';
+import { useServices } from '../../../platform/services';
+import { formatServerAddress } from '../../../session/server-address';
+import { useAsyncAction } from '../../../session/use-async-action';
+import { useErrorToast } from '../../../session/use-error-toast';
+import { useSession } from '../../../session/use-session';
+import { useToast } from '../../../ui/use-toast';
+import { useServerTime } from '../use-server-time';
+import type { InviteCodeCardProps } from './InviteCodeCard';
+
+export function useInviteCode({ id, name, invite }: Circle): InviteCodeCardProps {
+  const { clipboard, sharing } = useServices();
+  const { circles, serverUrl } = useSession();
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+  const nowMs = useServerTime();
+  const renewal = useAsyncAction(() => circles.renewInviteCode(id), showErrorToast);
+
+  const code = formatInviteCode(invite?.code ?? '');
+  const message =
+    `Join my circle "${name}" on All One (server ${formatServerAddress(serverUrl)}). ` +
+    `Open Circles, choose "Join with a code" and enter ${code}`;
+
+  return {
+    code,
+    remainingMs: invite ? Date.parse(invite.expiresAt) - nowMs : 0,
+    isRenewing: renewal.isPending,
+    onShare: () => void sharing.shareText(message).catch(showErrorToast),
+    onCopy: () =>
+      void clipboard.copyText(code).then(() => showToast('Code copied'), showErrorToast),
+    onRenew: renewal.runAction,
+  };
+}

@@ -1,0 +1,96 @@
+import type { Circle } from '@all-one/protocol';
+import House from 'lucide-react-native/icons/house';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Plus from 'lucide-react-native/icons/plus';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Ticket from 'lucide-react-native/icons/ticket';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../ui/Button';
+import { CacheErrorState } from '../../../ui/CacheErrorState';
+import { ConnectionStatus } from '../../../ui/ConnectionStatus';
+import { EmptyState } from '../../../ui/EmptyState';
+import { FormScrollView } from '../../../ui/FormScrollView';
+import { IconButton } from '../../../ui/IconButton';
+import { LargeTitleHeader } from '../../../ui/LargeTitleHeader';
+import { ListRow } from '../../../ui/ListRow';
+import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
+import { SharingIssueRow, type SharingIssueRowProps } from '../sharing/SharingIssueRow';
+import { CircleCard, type CircleCardProps, CircleCardSkeleton } from './CircleCard';
+
+export interface CircleListViewProps extends Omit<CircleCardProps, 'circle'> {
+  /** Undefined while loading. */
+  circles: Circle[] | undefined;
+  hasFailed: boolean;
+  sharingIssue: SharingIssueRowProps | null;
+  connectionLabel: string | null;
+  onCreate: () => void;
+  onJoin: () => void;
+  onRetry: () => void;
+}
+
+export function CircleListView(props: CircleListViewProps): ReactElement {
+  const { circles, connectionLabel, onCreate } = props;
+  const actions = (
+    <>
+      {connectionLabel !== null && <ConnectionStatus label={connectionLabel} />}
+      <IconButton icon={Plus} label="New circle" variant="filled" onPress={onCreate} />
+    </>
+  );
+  return (
+    <Screen variant={circles?.length === 0 ? 'plain' : 'grouped'}>
+      <LargeTitleHeader title="Circles" actions={actions} />
+      <Content {...props} />
+    </Screen>
+  );
+}
+
+function Content(props: CircleListViewProps): ReactElement {
+  const { circles, hasFailed, sharingIssue, onCreate, onJoin, onRetry } = props;
+  if (hasFailed) return <CacheErrorState title="Couldn't load your circles" onRetry={onRetry} />;
+  if (circles?.length === 0) {
+    return (
+      <EmptyState
+        icon={MapPinned}
+        satelliteIcons={[UsersRound, House, ShieldCheck]}
+        title="No circles yet"
+        description="See family and close friends on a private map. Create a circle and invite them, or join one with its code."
+      >
+        <Button label="Create circle" icon={Plus} onPress={onCreate} />
+        <Button label="Join with a code" icon={Ticket} variant="tinted" onPress={onJoin} />
+      </EmptyState>
+    );
+  }
+
+  const invitations = circles?.filter((circle) => circle.ownStatus === 'invited') ?? [];
+  const joinedCircles = circles?.filter((circle) => circle.ownStatus !== 'invited') ?? [];
+  return (
+    <FormScrollView contentStyle={styles.content}>
+      {sharingIssue && <SharingIssueRow {...sharingIssue} />}
+      {!circles && <CircleCardSkeleton />}
+      {[...invitations, ...joinedCircles].map((circle) => (
+        <CircleCard key={circle.id} {...props} circle={circle} />
+      ))}
+      <Section>
+        <ListRow
+          title="Create circle"
+          icon={Plus}
+          iconGradient="brand"
+          hasChevron
+          onPress={onCreate}
+        />
+        <ListRow
+          title="Join with a code"
+          icon={Ticket}
+          iconGradient="teal"
+          hasChevron
+          onPress={onJoin}
+        />
+      </Section>
+    </FormScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 12 } });

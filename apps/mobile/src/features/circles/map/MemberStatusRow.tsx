@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../ui/Badge';
+import { PERSON_ROW_AVATAR_SIZE } from '../../../ui/PersonRow';
+import { RowContainer } from '../../../ui/RowContainer';
+import { Text } from '../../../ui/Text';
+import { hasSos } from '../circle-members';
+import { BatteryLevel } from './BatteryLevel';
+import type { MemberSummary } from './member-summaries';
+import { MemberAvatar } from './MemberAvatar';
+
+interface MemberStatusRowProps {
+  summary: MemberSummary;
+  /** Replaces the battery level. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+/** Unlike `PersonRow`, it wraps its second line, so that a long place name never hides the age. */
+export function MemberStatusRow({
+  summary,
+  trailing,
+  onPress,
+}: MemberStatusRowProps): ReactElement {
+  const { member, name, location, isStale, statusText } = summary;
+  const batteryPercent = location?.batteryPercent ?? null;
+  return (
+    <RowContainer onPress={onPress}>
+      <MemberAvatar summary={summary} size={PERSON_ROW_AVATAR_SIZE} />
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <Text variant="headline" numberOfLines={1} directionFrom={name} style={styles.name}>
+            {name}
+          </Text>
+          {hasSos(member) && <Badge text="SOS" tone="danger" />}
+        </View>
+        <Text variant="subhead" color={isStale ? 'warning' : 'secondaryText'}>
+          {statusText}
+        </Text>
+      </View>
+      {trailing ?? (batteryPercent !== null && <BatteryLevel percent={batteryPercent} />)}
+    </RowContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+});

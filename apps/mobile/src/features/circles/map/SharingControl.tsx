@@ -1,0 +1,53 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Siren from 'lucide-react-native/icons/siren';
+import type { ReactElement } from 'react';
+import { Card } from '../../../ui/Card';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { createThemedStyles } from '../../../ui/theme';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { StatusCard } from '../StatusCard';
+
+export interface SharingControlProps {
+  isPaused: boolean;
+  isLocationOff: boolean;
+  isSosActive: boolean;
+  isEndingSos: boolean;
+  onChangePaused: (isPaused: boolean) => void;
+  onEndSos: () => void;
+}
+
+/** The pause switch. An SOS replaces it, because pausing would end the SOS. */
+export function SharingControl(props: SharingControlProps): ReactElement {
+  const { isPaused, isLocationOff } = props;
+  const styles = useStyles();
+  if (props.isSosActive) {
+    return (
+      <StatusCard
+        tone="danger"
+        icon={Siren}
+        title="Your SOS is on"
+        description="Your circle has been alerted."
+        actionLabel="End SOS"
+        isLoading={props.isEndingSos}
+        onAction={props.onEndSos}
+      />
+    );
+  }
+  const activeTitle = isLocationOff ? 'Share when location is on' : 'Sharing your location';
+  return (
+    <Card style={styles.card}>
+      <SwitchRow
+        icon={isPaused ? MapPinOff : MapPin}
+        iconGradient={isPaused || isLocationOff ? undefined : 'green'}
+        title={isPaused ? 'Sharing paused' : activeTitle}
+        subtitle={isPaused ? 'Switch on to see and be seen' : 'Switch off to pause'}
+        isOn={!isPaused}
+        onChange={(isOn) => props.onChangePaused(!isOn)}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { backgroundColor: colors.inputBackground },
+}));

@@ -1,0 +1,60 @@
+import type { LocationAccess } from '@all-one/client';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { StatusCard, type StatusCardProps } from '../StatusCard';
+
+export type SharingIssue = Exclude<LocationAccess, 'always'> | 'otherDevice';
+
+const CONTENT_BY_ISSUE: Record<SharingIssue, Omit<StatusCardProps, 'onAction'>> = {
+  undetermined: {
+    tone: 'warning',
+    icon: MapPinOff,
+    title: 'Location is off',
+    description: 'Allow it so your circles can see you, even when the app is closed.',
+    actionLabel: 'Allow',
+  },
+  denied: {
+    tone: 'warning',
+    icon: MapPinOff,
+    title: 'Location is off',
+    description: "Your circles can't see you until you allow location for All One.",
+    actionLabel: 'Settings',
+  },
+  servicesOff: {
+    tone: 'warning',
+    icon: MapPinOff,
+    title: 'Location services are off',
+    description: "Your circles can't see you until you turn them on.",
+    actionLabel: 'Settings',
+  },
+  whileInUse: {
+    tone: 'accent',
+    icon: RefreshCw,
+    title: 'Allow location all the time',
+    description: 'This lets your phone restart sharing while the app is closed.',
+    actionLabel: 'Allow',
+  },
+  otherDevice: {
+    tone: 'accent',
+    icon: Smartphone,
+    title: 'Sharing from another device',
+    description: 'Your circles see where that device is.',
+    actionLabel: 'Use this one',
+  },
+};
+
+export interface SharingIssueRowProps {
+  issue: SharingIssue;
+  isResolving: boolean;
+  onResolve: () => void;
+}
+
+export function SharingIssueRow({
+  issue,
+  isResolving,
+  onResolve,
+}: SharingIssueRowProps): ReactElement {
+  return <StatusCard {...CONTENT_BY_ISSUE[issue]} isLoading={isResolving} onAction={onResolve} />;
+}

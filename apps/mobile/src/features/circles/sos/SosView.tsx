@@ -1,0 +1,141 @@
+import { SOS_COUNTDOWN_SECONDS } from '@all-one/protocol';
+import { StatusBar } from 'expo-status-bar';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../../ui/Button';
+import { FormScrollView } from '../../../ui/FormScrollView';
+import { Icon } from '../../../ui/Icon';
+import { Screen } from '../../../ui/Screen';
+import { Spinner } from '../../../ui/Spinner';
+import { Text } from '../../../ui/Text';
+import { createThemedStyles } from '../../../ui/theme';
+import { useAnnouncement } from '../../../ui/use-announcement';
+import { ProgressRing } from '../../messages/ProgressRing';
+
+const RING_SIZE = 184;
+
+export interface SosViewProps {
+  circleName: string;
+  remainingSeconds: number;
+  isSending: boolean;
+  /** Why the SOS could not be sent. */
+  error?: string;
+  onSend: () => void;
+  onClose: () => void;
+}
+
+export function SosView(props: SosViewProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (props.error !== undefined) return <Failure {...props} />;
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <StatusBar style="light" />
+      <Countdown {...props} />
+    </View>
+  );
+}
+
+function Countdown({
+  circleName,
+  remainingSeconds,
+  isSending,
+  onSend,
+  onClose,
+}: SosViewProps): ReactElement {
+  const styles = useStyles();
+  useAnnouncement(isSending ? 'Sending SOS' : `SOS in ${remainingSeconds}`);
+  return (
+    <FormScrollView>
+      <View style={styles.message}>
+        <View style={styles.disc}>
+          <View style={StyleSheet.absoluteFill}>
+            <ProgressRing
+              fraction={isSending ? 0 : remainingSeconds / SOS_COUNTDOWN_SECONDS}
+              size={RING_SIZE}
+              strokeWidth={8}
+              color="onFill"
+            />
+          </View>
+          {isSending ? (
+            <Spinner color="onFill" />
+          ) : (
+            <Text color="onFill" weight="bold" allowFontScaling={false} style={styles.seconds}>
+              {remainingSeconds}
+            </Text>
+          )}
+        </View>
+        <Text role="heading" variant="largeTitle" color="onFill" align="center">
+          {isSending ? 'Sending SOS…' : 'About to send an SOS'}
+        </Text>
+        <Text color="onFill" align="center">
+          Everyone in {circleName} will be alerted, and your location is shared even if you had
+          paused it. This does not call emergency services.
+        </Text>
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          label="Send now"
+          variant="destructive"
+          isDisabled={isSending}
+          onPress={onSend}
+          style={styles.outlinedButton}
+        />
+        <Button
+          label="Cancel"
+          variant="destructiveTinted"
+          isDisabled={isSending}
+          onPress={onClose}
+        />
+      </View>
+    </FormScrollView>
+  );
+}
+
+/** Drops the red ground, so that it cannot be mistaken for an SOS that is under way. */
+function Failure({ error, onSend, onClose }: SosViewProps): ReactElement {
+  const styles = useStyles();
+  useAnnouncement('SOS not sent');
+  return (
+    <Screen>
+      <FormScrollView>
+        <View style={styles.message}>
+          <View style={[styles.disc, styles.failureDisc]}>
+            <Icon icon={TriangleAlert} color="danger" size={76} strokeWidth={1.6} />
+          </View>
+          <Text role="heading" variant="largeTitle" color="danger" align="center">
+            SOS not sent
+          </Text>
+          <Text weight="semibold" align="center">
+            {"If you're in danger, call your local emergency number."}
+          </Text>
+          <Text color="secondaryText" align="center">
+            {error}
+          </Text>
+        </View>
+        <View style={styles.buttons}>
+          <Button label="Try again" variant="destructive" onPress={onSend} />
+          <Button label="Close" variant="plain" onPress={onClose} />
+        </View>
+      </FormScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.dangerFill },
+  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10, padding: 12 },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: RING_SIZE,
+    height: RING_SIZE,
+    marginBottom: 20,
+  },
+  failureDisc: { borderRadius: RING_SIZE / 2, backgroundColor: colors.dangerTint },
+  seconds: { fontSize: 88, lineHeight: 104 },
+  buttons: { gap: 10 },
+  outlinedButton: { borderWidth: 1.5, borderColor: colors.onFill },
+}));
