@@ -20,6 +20,7 @@ import { FakeApnsServer } from './fakes/fake-apns-server';
 import { FakeSmtpServer } from './fakes/fake-smtp-server';
 import { printAddresses } from './print-addresses';
 import { loadSampleDataOnce } from './sample-data/load-sample-data';
+import { startSampleCirclePings } from './sample-data/sample-circle-pings';
 
 const MEDIA_PORT = 3001;
 const METRO_PORT = 8081;
@@ -52,6 +53,7 @@ async function main(): Promise<void> {
     logger,
     getTime: () => new Date(),
   });
+  const stopSampleCirclePings = await startSampleCirclePings(server.context);
   const controlServer = await startControlServer(
     smtpServer,
     await getPort({ port: CONTROL_PORT, host: '127.0.0.1' }),
@@ -89,6 +91,7 @@ async function main(): Promise<void> {
   await waitForShutdownSignal();
   await mediaServer.stop();
   stopWebRtcThreads();
+  await stopSampleCirclePings();
   await Promise.all(
     [metro, preview, controlServer, server, smtpServer, apnsServer].map((service) =>
       service.stop(),

@@ -15,6 +15,7 @@ import { updateUser } from '@all-one/server/features/users/user-service';
 import type { ServerContext } from '@all-one/server/infrastructure/server-context';
 import { loadSampleCall } from './load-sample-call';
 import { synthesizeWhistle } from './sample-audio';
+import { loadSampleCircles } from './sample-circles';
 import {
   SAMPLE_CONVERSATIONS,
   type SampleConversation,
@@ -135,5 +136,6 @@ export async function loadSampleDataOnce(context: ServerContext): Promise<void> 
   if (await context.database.selectFrom('users').select('id').limit(1).executeTakeFirst()) return;
   for (const user of SAMPLE_USERS) await loadUser(context, user);
   await loadContacts(context);
+  await loadSampleCircles(createPastContext(context, 180));
   for (const conversation of SAMPLE_CONVERSATIONS) await loadConversation(context, conversation);
 }

@@ -1,4 +1,5 @@
 import type {
+  Circle,
   Contact,
   Conversation,
   CurrentUser,
@@ -31,6 +32,7 @@ export interface AccountData {
   devices?: Device[];
   contacts?: Contact[];
   blockedUsers?: Profile[];
+  circles?: Circle[];
   conversations?: Conversation[];
   messages?: Message[];
 }
@@ -42,6 +44,7 @@ export function mockAccount({ user, ...lists }: AccountData = {}) {
     devices: [],
     contacts: [],
     blockedUsers: [],
+    circles: [],
     conversations: [],
     messages: [],
     ...lists,
@@ -57,6 +60,7 @@ export function mockAccount({ user, ...lists }: AccountData = {}) {
   mockRoute('GET /v1/me', () => account.user);
   mockRoute('PATCH /v1/me', ({ body }) => Object.assign(account.user, body));
   mockRoute('GET /v1/calls', () => ({ calls: [] }));
+  mockRoute('GET /v1/circles', () => ({ circles: account.circles, isOtherDeviceReporting: false }));
   mockRoute('GET /v1/speakers', () => ({ speakers: [] }));
   mockRoute('POST /v1/conversations/:id/room', () => createErrorResponse('media_not_configured'));
   mockRoute('GET /v1/devices', () => ({ devices: account.devices }));

@@ -4,11 +4,13 @@ import { subscribeToStorageKey } from './subscribe-to-storage-key';
 /** The switches of the panel. They are kept in localStorage, so they survive a reload. */
 export type DeviceSetting =
   | 'airplaneMode'
+  | 'alwaysLocation'
   | 'appInBackground'
   | 'batteryExemption'
   | 'bluetoothHeadset'
   | 'cameraPermission'
   | 'fullScreenIntent'
+  | 'lowBattery'
   | 'mapSupport'
   | 'microphonePermission'
   | 'notificationPermission'
@@ -16,11 +18,13 @@ export type DeviceSetting =
 
 const DEFAULT_VALUES: Record<DeviceSetting, boolean> = {
   airplaneMode: false,
+  alwaysLocation: true,
   appInBackground: false,
   batteryExemption: true,
   bluetoothHeadset: false,
   cameraPermission: true,
   fullScreenIntent: true,
+  lowBattery: false,
   mapSupport: true,
   microphonePermission: true,
   notificationPermission: true,

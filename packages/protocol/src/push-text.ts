@@ -1,4 +1,6 @@
+import { type CircleEvent, getCircleEventText } from './circle-events';
 import type { Message } from './messages';
+import type { CirclePushData } from './push';
 
 /** In UTF-16 code units. Keeps a payload below the 4,096 bytes that APNs accepts. */
 const MAX_PREVIEW_LENGTH = 300;
@@ -17,4 +19,23 @@ export function getNotificationText(
   if (body === null) return kind === 'image' ? 'Photo' : 'Voice message';
   if (body.length <= MAX_PREVIEW_LENGTH) return body;
   return `${body.slice(0, MAX_PREVIEW_LENGTH).replace(TRAILING_HIGH_SURROGATE_PATTERN, '')}…`;
+}
+
+export interface CircleNotification {
+  title: string;
+  body: string;
+  data: CirclePushData;
+}
+
+/** It holds no coordinates: the app fetches them when the notification is opened. */
+export function createCircleNotification(
+  circle: { id: string; name: string },
+  event: CircleEvent,
+): CircleNotification {
+  const { id: eventId, type: eventType, userId } = event;
+  return {
+    title: circle.name,
+    body: getCircleEventText(event),
+    data: { type: 'circle', id: circle.id, eventId, eventType, userId },
+  };
 }

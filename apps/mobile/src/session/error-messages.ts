@@ -1,8 +1,10 @@
-import { getFailureCode, type FailureCode } from '@all-one/client';
+import { type FailureCode, getFailureCode } from '@all-one/client';
 import {
   ApiError,
   HOUR_MS,
   MAX_CALL_PARTICIPANTS,
+  MAX_CIRCLE_MEMBERS,
+  MAX_GEOFENCES_PER_CIRCLE,
   MAX_GROUP_MEMBERS,
   MAX_IMAGE_BYTES,
   MAX_IMAGE_PIXELS,
@@ -17,6 +19,7 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   attachment_not_found: 'This photo is no longer available.',
   call_ended: 'This call has ended.',
   call_full: `Call is full. A call can have up to ${MAX_CALL_PARTICIPANTS} people.`,
+  circle_full: `This circle is full. A circle can have up to ${MAX_CIRCLE_MEMBERS} members.`,
   code_expired: 'That code no longer works. Request a new one.',
   forbidden: "You don't have permission to do that.",
   group_full: `A group can have up to ${MAX_GROUP_MEMBERS} members.`,
@@ -39,6 +42,7 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   payload_too_large: 'This is too large to send.',
   rate_limited: 'Too many attempts. Try again later.',
   send_timeout: "Couldn't send this for 24 hours.",
+  too_many_geofences: `A circle can have up to ${MAX_GEOFENCES_PER_CIRCLE} places.`,
   unauthorized: "You've been signed out. Sign in again.",
   unexpected_error: 'Something went wrong. Try again.',
 };

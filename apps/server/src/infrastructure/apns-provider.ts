@@ -1,5 +1,5 @@
 import type { Logger } from '@all-one/node-service';
-import { DAY_MS, SECOND_MS } from '@all-one/protocol';
+import { DAY_MS, isSosPush, SECOND_MS } from '@all-one/protocol';
 import apn from '@parse/node-apn';
 import type { AlertPush, PushProvider } from './push-provider';
 
@@ -18,8 +18,7 @@ const BACKGROUND_FIELDS = { pushType: 'background', priority: 5, contentAvailabl
 function getAlertFields(push: AlertPush): object {
   const { title, body, data } = push.payload;
   const expiryMs = push.expiresAt?.getTime() ?? Date.now() + DEFAULT_STORAGE_MS;
-  const isSos = data.type === 'circle' && data.eventType === 'sosStarted';
-  const activeLevel = data.type === 'call' || isSos ? 'time-sensitive' : 'active';
+  const activeLevel = data.type === 'call' || isSosPush(data) ? 'time-sensitive' : 'active';
   return {
     pushType: 'alert',
     alert: { title, body },

@@ -5,6 +5,7 @@ import { parameters } from '../parameters';
 import { createFakeAudio } from './audio';
 import { fakeAudioPlayer } from './audio-player';
 import { fakeAudioRecorder } from './audio-recorder';
+import { fakeBackgroundLocation, fakeBattery } from './background-location';
 import { createFakeFileStore } from './files';
 import { fakeImagePicker } from './image-picker';
 import { fakeLocation } from './location';
@@ -27,6 +28,8 @@ export function createFakeServices(): Services {
     ...createFakeAudio(),
     audioPlayer: fakeAudioPlayer,
     audioRecorder: fakeAudioRecorder,
+    backgroundLocation: fakeBackgroundLocation,
+    battery: fakeBattery,
     imagePicker: fakeImagePicker,
     location: fakeLocation,
     maps: {

@@ -53,6 +53,8 @@ export function LocationSection(): ReactElement {
           isOn={location.hasSignal}
           onChange={(hasSignal) => changeLocation({ hasSignal })}
         />
+        <DeviceSettingSwitch label="Allowed all the time" setting="alwaysLocation" />
+        <DeviceSettingSwitch label="Low battery" setting="lowBattery" />
         <DeviceSettingSwitch label="Map support (after a reload)" setting="mapSupport" />
         <PositionForm
           key={JSON.stringify(location.position)}

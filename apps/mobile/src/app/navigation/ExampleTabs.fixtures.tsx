@@ -3,7 +3,12 @@ import { ignoreEvent } from '../../ui/story';
 import type { TabParamList } from './routes';
 import { TabBarView } from './TabBarView';
 
-const TAB_NAMES: (keyof TabParamList)[] = ['ConversationList', 'CallHistory', 'Settings'];
+const TAB_NAMES: (keyof TabParamList)[] = [
+  'ConversationList',
+  'CallHistory',
+  'CircleList',
+  'Settings',
+];
 
 interface ExampleTabsProps {
   selectedTab: keyof TabParamList;

@@ -5,6 +5,7 @@ import { CodeEntryScreen } from '../../features/auth/CodeEntryScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
 import { CallLayout } from '../../features/calls/CallLayout';
 import { CALL_SCREENS } from '../../features/calls/screens';
+import { CIRCLE_SCREENS } from '../../features/circles/screens';
 import { useContactLinkNavigation } from '../../features/contacts/incoming-contact-link';
 import { CONTACT_SCREENS } from '../../features/contacts/screens';
 import { CONVERSATION_SCREENS } from '../../features/conversations/screens';
@@ -44,6 +45,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
             {CALL_SCREENS}
+            {CIRCLE_SCREENS}
             {CONTACT_SCREENS}
             {CONVERSATION_SCREENS}
             {MESSAGE_SCREENS}

@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { SharingDot } from '../../features/circles/sharing/SharingDot';
 import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
 import { Pressable } from '../../ui/Pressable';
@@ -14,6 +16,7 @@ import type { TabParamList } from './routes';
 const TABS: Record<keyof TabParamList, { label: string; icon: LucideIcon; badgeLabel?: string }> = {
   ConversationList: { label: 'Chats', icon: MessageCircle },
   CallHistory: { label: 'Calls', icon: Phone, badgeLabel: 'missed' },
+  CircleList: { label: 'Circles', icon: MapPinned, badgeLabel: 'new' },
   Settings: { label: 'Settings', icon: Settings },
 };
 
@@ -21,11 +24,18 @@ export interface TabButtonProps {
   name: keyof TabParamList;
   /** The number of unread items. */
   badge?: string;
+  isSharingLocation?: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function TabButton({ name, badge, isSelected, onPress }: TabButtonProps): ReactElement {
+export function TabButton({
+  name,
+  badge,
+  isSharingLocation,
+  isSelected,
+  onPress,
+}: TabButtonProps): ReactElement {
   const styles = useStyles();
   const { label, icon, badgeLabel = 'unread' } = TABS[name];
   const color = isSelected ? 'accent' : 'secondaryText';
@@ -33,12 +43,14 @@ export function TabButton({ name, badge, isSelected, onPress }: TabButtonProps):
     <Pressable
       role="tab"
       aria-label={badge ? `${label}, ${badge} ${badgeLabel}` : label}
+      aria-valuetext={isSharingLocation ? 'Sharing your location' : undefined}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
     >
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon icon={icon} color={color} />
+        {isSharingLocation && <SharingDot />}
         {badge !== undefined && (
           <View style={styles.badge}>
             <Badge text={badge} />

@@ -1,9 +1,10 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { CallParamList } from '../../features/calls/routes';
+import type { CircleParamList } from '../../features/circles/routes';
 import type { ContactParamList } from '../../features/contacts/routes';
 import type { ConversationParamList } from '../../features/conversations/routes';
 import type { MessageParamList } from '../../features/messages/routes';
@@ -12,6 +13,7 @@ import type { SettingsParamList } from '../../features/settings/routes';
 export type TabParamList = {
   ConversationList: undefined;
   CallHistory: undefined;
+  CircleList: undefined;
   Settings: undefined;
 };
 
@@ -25,6 +27,7 @@ type ShellParamList = {
 
 export type RootStackParamList = ShellParamList &
   CallParamList &
+  CircleParamList &
   ContactParamList &
   ConversationParamList &
   MessageParamList &

@@ -7,6 +7,8 @@ import { createNativeAudioDriver } from './audio-driver';
 import { nativeAudioPlayer } from './audio-player';
 import { nativeAudioRecorder } from './audio-recorder';
 import { createNativeAudioRouting } from './audio-routing';
+import { createNativeBackgroundLocation } from './background-location/background-location';
+import { nativeBattery } from './battery';
 import { getCameraPermission, requestCameraPermission } from './camera-permission';
 import { nativeClipboard } from './clipboard';
 import { getDefaultServerUrl } from './default-server-url';
@@ -38,6 +40,8 @@ export function createNativeServices(): Services {
     audioRecorder: nativeAudioRecorder,
     audioRouting: createNativeAudioRouting(routeStore),
     audioSession: new AudioSession(createNativeAudioDriver(routeStore)),
+    backgroundLocation: createNativeBackgroundLocation(),
+    battery: nativeBattery,
     clipboard: nativeClipboard,
     haptics: nativeHaptics,
     imagePicker: nativeImagePicker,

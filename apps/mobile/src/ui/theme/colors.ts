@@ -27,6 +27,7 @@ export const LIGHT_COLORS = {
   /** The Call screen's gradient, which is dark in both themes. */
   callGlow: '#333D94',
   callBackground: '#0E1015',
+  geofenceFill: 'rgba(15, 122, 59, 0.12)',
   inactiveFill: '#8D93A5',
   toastFill: '#232732',
   sliderTrack: '#D5D8E2',
@@ -74,6 +75,7 @@ export const DARK_COLORS: Colors = {
   pushToTalkTint: '#33200F',
   callGlow: '#333D94',
   callBackground: '#0E1015',
+  geofenceFill: 'rgba(85, 209, 135, 0.12)',
   inactiveFill: '#666C80',
   toastFill: '#343949',
   sliderTrack: '#3A3F4F',
