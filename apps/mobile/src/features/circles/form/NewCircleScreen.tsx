@@ -8,10 +8,13 @@ import { useCircleForm } from './use-circle-form';
 export function NewCircleScreen({ navigation }: ScreenProps<'NewCircle'>): ReactElement {
   const { circles } = useSession();
   const requestPermissions = useSharingPermissions();
-  const form = useCircleForm('', async (name) => {
-    await requestPermissions();
-    const circleId = await circles.createCircle(name);
-    if (navigation.isFocused()) navigation.replace('Circle', { circleId });
-  });
+  const form = useCircleForm(
+    '',
+    async (name) => {
+      await requestPermissions();
+      return circles.createCircle(name);
+    },
+    (circleId) => navigation.replace('Circle', { circleId }),
+  );
   return <CircleFormView {...form} isNew />;
 }

@@ -9,9 +9,13 @@ export function RenameCircleScreen({
   route,
 }: ScreenProps<'RenameCircle'>): ReactElement {
   const { circles } = useSession();
-  const form = useCircleForm(route.params.name, async (name) => {
-    await circles.renameCircle(route.params.circleId, name);
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const form = useCircleForm(
+    route.params.name,
+    async (name) => {
+      await circles.renameCircle(route.params.circleId, name);
+      return route.params.circleId;
+    },
+    () => navigation.goBack(),
+  );
   return <CircleFormView {...form} isNew={false} />;
 }

@@ -3,24 +3,30 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useAppNavigation } from '../../../app/navigation/routes';
 import { useAsyncAction } from '../../../session/use-async-action';
-import { useDiscardConfirmation } from '../../../ui/use-discard-confirmation';
+import { useFormExit } from '../use-form-exit';
 import type { CircleFormViewProps } from './CircleFormView';
 
+/** `saveName` returns the circle's id. */
 export function useCircleForm(
   initialName: string,
-  submitName: (name: string) => Promise<void>,
+  saveName: (name: string) => Promise<string>,
+  onSaved: (circleId: string) => void,
 ): Omit<CircleFormViewProps, 'isNew'> {
   const navigation = useAppNavigation();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(circleRequestSchema),
     defaultValues: { name: initialName },
   });
-  const { runAction, isPending, errorMessage } = useAsyncAction(submitName);
+  const { discardDialog, exitSavedForm } = useFormExit(formState.isDirty);
+  const { runAction, isPending, errorMessage } = useAsyncAction(async (name: string) => {
+    const circleId = await saveName(name);
+    exitSavedForm(() => onSaved(circleId));
+  });
   return {
     control,
     isSubmitting: isPending,
     error: errorMessage,
-    discardDialog: useDiscardConfirmation(formState.isDirty && !isPending),
+    discardDialog,
     onSubmit: () => void handleSubmit(({ name }) => runAction(name))(),
     onBack: () => navigation.goBack(),
   };

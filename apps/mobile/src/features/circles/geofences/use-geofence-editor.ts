@@ -12,7 +12,7 @@ import { useServices } from '../../../platform/services';
 import { useAsyncAction } from '../../../session/use-async-action';
 import { useConfirmedAction } from '../../../session/use-confirmed-action';
 import { useSession } from '../../../session/use-session';
-import { useDiscardConfirmation } from '../../../ui/use-discard-confirmation';
+import { useFormExit } from '../use-form-exit';
 import type { AreaPickerProps } from './AreaPicker';
 import type { GeofenceEditorViewProps } from './GeofenceEditorView';
 import { useAreaPicker } from './use-area-picker';
@@ -39,27 +39,21 @@ export function useGeofenceEditor(
     defaultValues: { name: geofence?.name ?? '' },
   });
 
-  function closeEditor(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const { discardDialog, exitSavedForm } = useFormExit(
+    formState.isDirty || (geofence !== undefined && hasAreaChanged(geofence, areaPicker)),
+  );
+  const goBack = (): void => navigation.goBack();
 
   const saving = useAsyncAction(async (name: string) => {
     const { center, radiusMeters } = areaPicker;
     if (!center) return;
-    await circles.saveGeofence(circle.id, {
-      id,
-      name,
-      radiusMeters,
-      lat: center.lat,
-      lng: center.lng,
-    });
-    closeEditor();
+    await circles.saveGeofence(circle.id, { ...center, id, name, radiusMeters });
+    exitSavedForm(goBack);
   });
-  const deletion = useConfirmedAction(() =>
-    circles.deleteGeofence(circle.id, id).then(closeEditor),
-  );
-  const hasChanges =
-    formState.isDirty || (geofence !== undefined && hasAreaChanged(geofence, areaPicker));
+  const deletion = useConfirmedAction(async () => {
+    await circles.deleteGeofence(circle.id, id);
+    exitSavedForm(goBack);
+  });
 
   return {
     isNew: !geofence,
@@ -68,11 +62,9 @@ export function useGeofenceEditor(
     isSaving: saving.isPending,
     error: saving.errorMessage,
     deleteDialog: deletion.dialog,
-    discardDialog: useDiscardConfirmation(
-      hasChanges && !saving.isPending && !deletion.dialog.isConfirming,
-    ),
+    discardDialog,
     onSave: () => void handleSubmit(({ name }) => saving.runAction(name))(),
     onDelete: deletion.openDialog,
-    onBack: closeEditor,
+    onBack: goBack,
   };
 }

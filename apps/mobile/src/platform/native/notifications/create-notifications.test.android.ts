@@ -166,3 +166,14 @@ describe('the foreground service', () => {
     expect(nativeModule.stopForegroundService).not.toHaveBeenCalled();
   });
 });
+
+it('shows an SOS as an ongoing alarm, on a channel of its own', async () => {
+  const data = { type: 'circle', id: ID, eventId: ID, eventType: 'sosStarted', userId: ID };
+
+  await createNotifications().showNotification(
+    { kind: 'sos', id: 'sos', title: 'Family', body: 'Maya sent an SOS', data, timeMs: 1 },
+    true,
+  );
+
+  expect(getLastContent()).toMatchObject({ channelId: 'sos', category: 'alarm', ongoing: true });
+});

@@ -65,3 +65,16 @@ it('unregisters from APNs at sign-out', async () => {
 
   expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalled();
 });
+
+it.each([
+  ['sosStarted', true],
+  ['arrived', false],
+])('gives a %s push in the foreground shouldPlaySound=%s', async (eventType, shouldPlaySound) => {
+  setEventHandler();
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  const data = { type: 'circle', id: DATA.id, eventId: DATA.id, eventType, userId: DATA.id };
+
+  const behavior = await handleNotification({ request: { content: { data } } });
+
+  expect(behavior).toMatchObject({ shouldPlaySound, shouldShowBanner: false });
+});

@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+import { useAppNavigation } from '../../app/navigation/routes';
+import type { DiscardChangesDialogProps } from '../../ui/DiscardChangesDialog';
+import { useDiscardConfirmation } from '../../ui/use-discard-confirmation';
+
+interface FormExit {
+  discardDialog: DiscardChangesDialogProps;
+  /** Runs `navigate` without asking, unless the user has already left the screen. */
+  exitSavedForm: (navigate: () => void) => void;
+}
+
+export function useFormExit(hasChanges: boolean): FormExit {
+  const navigation = useAppNavigation();
+  const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
+  const discardDialog = useDiscardConfirmation(hasChanges && !exit);
+
+  // Leaving waits for the render that turns the discard confirmation off.
+  useEffect(() => {
+    if (navigation.isFocused()) exit?.navigate();
+  }, [exit, navigation]);
+
+  return { discardDialog, exitSavedForm: (navigate) => setExit({ navigate }) };
+}
