@@ -19,7 +19,7 @@ export function AvatarStack({ profiles, size, maxCount }: AvatarStackProps): Rea
   const styles = useStyles();
   const visibleProfiles = profiles.length > maxCount ? profiles.slice(0, maxCount - 1) : profiles;
   const omittedCount = profiles.length - visibleProfiles.length;
-  const overlap = { marginStart: -size / 4 };
+  const overlap = { marginStart: -size / 5 };
   return (
     <View aria-hidden style={styles.stack}>
       {visibleProfiles.map((profile, index) => (

@@ -5,7 +5,7 @@ import type { MapCircle, MapMarker, MarkerFrame } from '../../../platform/maps';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, type Theme } from '../../../ui/theme';
 
-const LABEL_FRAME: MarkerFrame = { width: 120, height: 20, anchorY: 10 };
+const LABEL_FRAME: MarkerFrame = { width: 120, height: 20, anchorY: 20 };
 
 export function createGeofenceCircle(
   { id, lat, lng, radiusMeters }: Omit<Geofence, 'name'>,
@@ -32,25 +32,28 @@ export function createGeofenceMarker(geofence: Geofence): MapMarker {
 }
 
 function GeofenceLabel({ name }: { name: string }): ReactElement {
+  const styles = useStyles();
   return (
-    <View style={useStyles().label}>
-      <Text
-        variant="metadata"
-        weight="semibold"
-        color="onFill"
-        numberOfLines={1}
-        allowFontScaling={false}
-        directionFrom={name}
-      >
-        {name}
-      </Text>
+    <View style={styles.frame}>
+      <View style={styles.label}>
+        <Text
+          variant="metadata"
+          weight="semibold"
+          color="onFill"
+          numberOfLines={1}
+          allowFontScaling={false}
+          directionFrom={name}
+        >
+          {name}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  frame: { alignItems: 'center' },
   label: {
-    alignSelf: 'center',
     maxWidth: '100%',
     paddingHorizontal: 8,
     paddingVertical: 3,

@@ -21,7 +21,7 @@ function describeValidity(remainingMs: number): string {
   if (remainingMs <= 0) return 'This code has expired.';
   const hourCount = Math.round(remainingMs / HOUR_MS);
   const expiry = hourCount > 1 ? `in ${hourCount} hours` : 'soon';
-  return `Anyone with this code can join. It expires ${expiry}.`;
+  return `Anyone with this code can join.\nIt expires ${expiry}.`;
 }
 
 export function InviteCodeCard(props: InviteCodeCardProps): ReactElement {

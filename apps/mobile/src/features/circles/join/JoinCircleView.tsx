@@ -26,7 +26,7 @@ export function JoinCircleView(props: JoinCircleViewProps): ReactElement {
           icon={Ticket}
           variant="card"
           placeholder={`${INVITE_CODE_LENGTH} letters and digits`}
-          hint="You'll see who is in the circle before you share anything."
+          hint="You'll see who is in it before you join."
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

@@ -1,8 +1,8 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
 import Siren from 'lucide-react-native/icons/siren';
-import { type ReactElement, useRef } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
@@ -12,7 +12,7 @@ import { CircleMapHeader, type CircleMapHeaderProps } from './CircleMapHeader';
 import { CirclePanel, type CirclePanelProps } from './CirclePanel';
 import { MemberMap, type MemberMapProps } from './MemberMap';
 
-/** Shows the switch and three members, and a part of the fourth as a sign that there are more. */
+/** Fits the switch and three members. */
 const PANEL_CONTENT_HEIGHT = 292;
 const MAX_PANEL_FRACTION = 0.45;
 
@@ -21,13 +21,22 @@ export interface CircleMapViewProps extends CircleMapHeaderProps, MemberMapProps
 }
 
 export function CircleMapView(props: CircleMapViewProps): ReactElement {
-  return props.hasMap ? <MapLayout {...props} /> : <ListLayout {...props} />;
+  const [height, setHeight] = useState(useWindowDimensions().height);
+  if (!props.hasMap) return <ListLayout {...props} />;
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      {/* A covered screen can have no height, from which neither map nor sheet recovers. */}
+      {height > 0 && <MapLayout {...props} height={height} />}
+    </View>
+  );
 }
 
-function MapLayout(props: CircleMapViewProps): ReactElement {
+function MapLayout({ height, ...props }: CircleMapViewProps & { height: number }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const panelHeight = Math.min(PANEL_CONTENT_HEIGHT + insets.bottom, height * MAX_PANEL_FRACTION);
 

@@ -1,7 +1,6 @@
 import type { Circle } from '@all-one/protocol';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
-import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -69,7 +68,6 @@ export function MemberMap(props: MemberMapProps & { panelHeight: number }): Reac
           <Button
             label="SOS"
             aria-label="Send an SOS"
-            icon={Siren}
             variant="destructive"
             isCompact
             onPress={onStartSos}
@@ -105,6 +103,12 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
-  sosButton: { borderRadius: SIZES.touchTarget / 2, boxShadow: MAP_SHADOW },
+  sosButton: {
+    minWidth: SIZES.control,
+    minHeight: SIZES.control,
+    paddingHorizontal: 8,
+    borderRadius: SIZES.control / 2,
+    boxShadow: MAP_SHADOW,
+  },
   mapButtons: { gap: 6, marginStart: 'auto' },
 });

@@ -7,7 +7,7 @@ import type { MemberSummary } from './member-summaries';
 import { MemberAvatar } from './MemberAvatar';
 import { groupPins } from './pin-groups';
 
-const GROUP_AVATAR_SIZE = 32;
+const GROUP_AVATAR_SIZE = 30;
 
 function MemberPin({
   summary,

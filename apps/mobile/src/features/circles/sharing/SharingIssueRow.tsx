@@ -39,7 +39,7 @@ const CONTENT_BY_ISSUE: Record<SharingIssue, Omit<StatusCardProps, 'onAction'>> 
   otherDevice: {
     tone: 'accent',
     icon: Smartphone,
-    title: 'Sharing from another device',
+    title: 'Another device is sharing',
     description: 'Your circles see where that device is.',
     actionLabel: 'Use this one',
   },
