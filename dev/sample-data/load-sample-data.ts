@@ -22,7 +22,8 @@ import {
   type SampleMessage,
 } from './sample-conversations';
 import { drawScene } from './sample-images';
-import { MUTUAL_CONTACTS, SAMPLE_USERS, type SampleUser } from './sample-users';
+import { loadSampleSipEndpoint } from './sample-sip-endpoint';
+import { ALEX, MUTUAL_CONTACTS, SAMPLE_USERS, type SampleUser } from './sample-users';
 
 function createPastContext(context: ServerContext, minutesAgo: number): ServerContext {
   return { ...context, clock: { now: () => new Date(Date.now() - minutesAgo * MINUTE_MS) } };
@@ -138,4 +139,5 @@ export async function loadSampleDataOnce(context: ServerContext): Promise<void> 
   await loadContacts(context);
   await loadSampleCircles(createPastContext(context, 180));
   for (const conversation of SAMPLE_CONVERSATIONS) await loadConversation(context, conversation);
+  await loadSampleSipEndpoint(context, await getUserId(context, ALEX));
 }

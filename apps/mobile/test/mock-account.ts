@@ -1,4 +1,5 @@
 import type {
+  AssistantStatus,
   Circle,
   Contact,
   Conversation,
@@ -19,6 +20,7 @@ export const TEST_USER: CurrentUser = {
   email: 'alex@example.org',
   phoneNumber: '48210937',
   discoverable: false,
+  nearbyRadiusKm: 25,
   defaultTtlSeconds: null,
   ...DEFAULT_NOTIFICATION_SETTINGS,
 };
@@ -29,6 +31,7 @@ const TOKENS = { accessToken: 'access-token', refreshToken: 'refresh-token' };
 
 export interface AccountData {
   user?: Partial<CurrentUser>;
+  assistantStatus?: AssistantStatus;
   devices?: Device[];
   contacts?: Contact[];
   blockedUsers?: Profile[];
@@ -41,6 +44,7 @@ export interface AccountData {
 export function mockAccount({ user, ...lists }: AccountData = {}) {
   const account = {
     user: { ...TEST_USER, ...user },
+    assistantStatus: { isConfigured: true, link: null, authorization: null },
     devices: [],
     contacts: [],
     blockedUsers: [],
@@ -60,6 +64,12 @@ export function mockAccount({ user, ...lists }: AccountData = {}) {
   mockRoute('GET /v1/me', () => account.user);
   mockRoute('PATCH /v1/me', ({ body }) => Object.assign(account.user, body));
   mockRoute('GET /v1/calls', () => ({ calls: [] }));
+  mockRoute('GET /v1/sip-endpoints', () => ({ sipDomain: null, endpoints: [] }));
+  mockRoute('GET /v1/conversations/:id/sip', () => ({
+    sipDomain: null,
+    phoneNumber: null,
+    endpoints: [],
+  }));
   mockRoute('GET /v1/circles', () => ({ circles: account.circles, isOtherDeviceReporting: false }));
   mockRoute('GET /v1/speakers', () => ({ speakers: [] }));
   mockRoute('POST /v1/conversations/:id/room', () => createErrorResponse('media_not_configured'));
@@ -68,6 +78,7 @@ export function mockAccount({ user, ...lists }: AccountData = {}) {
     contacts: account.contacts,
     blockedUsers: account.blockedUsers,
   }));
+  mockRoute('GET /v1/assistant', () => account.assistantStatus);
   mockRoute('GET /v1/attachments/:id', () => new Response('image bytes'));
   mockRoute('GET /v1/conversations', () => ({
     syncEpoch: '1',

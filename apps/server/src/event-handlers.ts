@@ -15,8 +15,12 @@ async function handleEvent(
     case 'messagesChanged':
       if (event.deliveredByProcessId === context.processId) return;
       return deliverMessages(context, event);
+    case 'assistantLinkChanged':
+      return services.assistantRequests.scheduleLink(event.userId);
     case 'roomAccessChanged':
       return services.controlSockets.sendAccessChange({ userIds: event.userIds });
+    case 'sipSessionChanged':
+      return services.sipStatusPolls.answerPolls(event.sessionId);
     case 'devicesRevoked':
       services.controlSockets.sendAccessChange({ userIds: [event.userId] });
       return context.connections.closeRevokedConnections(event.userId, event.deviceId);

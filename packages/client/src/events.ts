@@ -9,8 +9,11 @@ export type SessionEventMap = {
   contactsChanged: undefined;
   /** A conversation was added or removed, or its details, read state or messages changed. */
   conversationChanged: { conversationId: string };
+  /** The link to the user's Amazon account, or an attempt to make it, changed. */
+  assistantChanged: undefined;
   draftChanged: { conversationId: string };
   connectionChanged: undefined;
+  problemChanged: undefined;
   uploadProgressChanged: undefined;
   /** The active calls or the call history changed. */
   callsChanged: undefined;
@@ -23,6 +26,8 @@ export type SessionEventMap = {
   /** The cache may not yet hold the message or call. */
   pushReceived: PushPayload;
   speakersChanged: undefined;
+  /** The participants of a joined push-to-talk room changed. */
+  roomParticipantsChanged: undefined;
   /** The conversation that plays live changed, or the user silenced it. */
   liveAudioChanged: undefined;
   holdChanged: undefined;

@@ -3,6 +3,8 @@ import type { EventFrame } from '@all-one/protocol';
 import mitt from 'mitt';
 import { AccountService } from './account/account-service';
 import { ContactService } from './account/contact-service';
+import { AssistantService } from './assistant/assistant-service';
+import { ReplyPlayer } from './assistant/reply-player';
 import type { Credentials } from './auth/credentials';
 import { TokenManager } from './auth/token-manager';
 import type { Cache } from './cache/cache';
@@ -16,6 +18,7 @@ import type { SessionEventMap, SessionEvents } from './events';
 import { FileCache } from './files/file-cache';
 import { MessageExpiry } from './messages/message-expiry';
 import { MessageService } from './messages/message-service';
+import { NearbyService } from './nearby/nearby-service';
 import { AttachmentUploads } from './outbox/attachment-uploads';
 import { Outbox } from './outbox/outbox';
 import { OutboxDelivery } from './outbox/outbox-delivery';
@@ -25,6 +28,8 @@ import { VoicePlayer } from './push-to-talk/playback/voice-player';
 import { PushToTalkService } from './push-to-talk/push-to-talk-service';
 import { VoiceOutbox } from './push-to-talk/voice-outbox';
 import { runInBackground, type SessionContext } from './session-context';
+import { SessionHealth } from './session-health';
+import { SipEndpointService } from './sip-endpoints/sip-endpoint-service';
 import { AccountSync } from './sync/account-sync';
 import { ConversationSync } from './sync/conversation-sync';
 import { MessageSync } from './sync/message-sync';
@@ -49,6 +54,7 @@ export class Session {
   readonly userId: string;
   readonly serverUrl: string;
   readonly events: SessionEvents = mitt();
+  readonly health = new SessionHealth(this.events);
   readonly serverClock: ServerClock;
   readonly connection: Connection;
   readonly account: AccountService;
@@ -56,10 +62,14 @@ export class Session {
   readonly conversations: ConversationService;
   readonly messages: MessageService;
   readonly calls: CallService;
+  readonly nearby: NearbyService;
+  readonly sipEndpoints: SipEndpointService;
   readonly circles: CircleService;
   readonly push: PushService;
   readonly pushToTalk: PushToTalkService;
   readonly voicePlayer: VoicePlayer;
+  readonly assistant: AssistantService;
+  readonly replyPlayer: ReplyPlayer;
   readonly readState: ReadStateSync;
   readonly typing: TypingTracker;
   readonly presence: PresenceTracker;
@@ -79,6 +89,7 @@ export class Session {
     this.userId = credentials.userId;
     this.serverUrl = credentials.serverUrl;
     this.serverClock = new ServerClock(clock, options.serverTimeOffsetMs);
+    cache.onFileError = (error) => this.health.reportError(error);
     this.tokens = new TokenManager(credentials, {
       http,
       clock,
@@ -94,6 +105,7 @@ export class Session {
         onReady: (serverTime) => this.reportFailure(this.syncAfterConnect(serverTime)),
         onEvent: (frame) => this.reportFailure(this.handleEvent(frame)),
         onStateChange: () => this.handleConnectionChange(),
+        onAttemptError: (error) => this.health.reportError(error),
       },
     });
 
@@ -116,13 +128,17 @@ export class Session {
     this.outbox = new Outbox(context, delivery);
 
     this.calls = new CallService(context);
+    this.sipEndpoints = new SipEndpointService(api);
     this.circles = new CircleService(context);
     this.push = new PushService(context, this.calls.history);
     const voiceOutbox = new VoiceOutbox(context, this.outbox, this.files);
     this.pushToTalk = new PushToTalkService(context, this.calls, voiceOutbox);
     this.voicePlayer = new VoicePlayer(context, this.files, this.pushToTalk);
+    this.assistant = new AssistantService(context);
+    this.replyPlayer = new ReplyPlayer(context, this.voicePlayer, this.pushToTalk);
     this.account = new AccountService(context, this.accountSync, this.files);
     this.contacts = new ContactService(context, this.accountSync);
+    this.nearby = new NearbyService(context);
     this.conversations = new ConversationService(context, this.conversationSync, this.files);
     this.messages = new MessageService(context, this.outbox, messageSync, this.files, this.uploads);
   }
@@ -154,6 +170,7 @@ export class Session {
     this.calls.stop();
     this.circles.sharing.stop();
     this.pushToTalk.stop();
+    this.replyPlayer.clearQueue();
     this.voicePlayer.stop();
     this.connection.stop();
     this.tokens.close();
@@ -191,6 +208,7 @@ export class Session {
       this.outbox.flushAll(),
       this.accountSync.refreshCurrentUser(),
       this.accountSync.refreshContacts(),
+      this.assistant.refreshStatus(),
       this.conversationSync.refreshAllConversations(),
       this.calls.sync.refreshAllCalls(),
       this.calls.history.markSeenOnNewDevice(),
@@ -213,6 +231,8 @@ export class Session {
         return this.events.emit('pushReceived', frame.payload);
       case 'me.changed':
         return this.accountSync.refreshCurrentUser();
+      case 'assistant.changed':
+        return this.assistant.refreshStatus();
       case 'contacts.changed':
         await this.accountSync.refreshContacts();
         // A block hides that member's events.
@@ -235,14 +255,15 @@ export class Session {
       case 'conversation.typing':
         return this.typing.addTypist(frame.conversationId, frame.userId);
       case 'speaker.changed':
-        return this.pushToTalk.speakers.receiveSpeaker(frame.conversationId, frame.userId);
+        return this.pushToTalk.speakers.receiveSpeaker(frame);
       case 'presence.changed':
         return this.presence.receivePresence(frame.conversationId, frame.onlineUserIds);
     }
   }
 
   private handleConnectionChange(): void {
-    if (this.connection.getState() !== 'online') this.presence.resetPresence();
+    if (this.connection.getState() === 'online') this.health.clearProblem();
+    else this.presence.resetPresence();
     this.events.emit('connectionChanged');
   }
 

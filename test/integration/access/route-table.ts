@@ -11,20 +11,28 @@ export interface RouteEntry {
 /** The routes that take no access token. */
 export const PUBLIC_ROUTES = [
   'GET /health',
+  'GET /v1/openapi.json',
   'GET /v1/socket',
+  'GET /v1/assistant/callback',
   'POST /v1/auth/codes',
   'POST /v1/auth/sessions',
   'POST /v1/auth/tokens',
   'POST /v1/auth/revocations',
 ];
 
-/** The routes that take a media server's token. */
+/** The routes that take a media server's or a SIP gateway's token. */
 export const INTERNAL_ROUTES = [
   'PUT /internal/media-server',
   'DELETE /internal/media-server',
   'GET /internal/control-socket',
   'POST /internal/room-reports',
   'POST /internal/recordings',
+  'POST /internal/sip/authentications',
+  'POST /internal/sip/rejections',
+  'POST /internal/sip/sessions',
+  'GET /internal/sip/sessions/:sessionId',
+  'POST /internal/sip/sessions/:sessionId/room',
+  'POST /internal/sip/sessions/:sessionId/end',
 ];
 
 export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
@@ -40,6 +48,12 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'GET /v1/users/:userId': { outsiderStatus: 200 },
   'GET /v1/devices': { outsiderStatus: 200 },
   'DELETE /v1/devices/:deviceId': { outsiderStatus: 404 },
+
+  'GET /v1/assistant': { outsiderStatus: 200 },
+  // The server of these tests has no Alexa credentials.
+  'POST /v1/assistant/authorizations': { outsiderStatus: 409 },
+  'DELETE /v1/assistant/authorizations/:authorizationId': { outsiderStatus: 204 },
+  'DELETE /v1/assistant/link': { outsiderStatus: 204 },
 
   'GET /v1/push/status': { outsiderStatus: 200 },
   'PUT /v1/push/token': {
@@ -59,6 +73,11 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'POST /v1/reports': {
     outsiderStatus: 204,
     createBody: ({ userId }) => ({ userId, reason: 'spam' }),
+  },
+
+  'POST /v1/nearby/searches': {
+    outsiderStatus: 403,
+    createBody: () => ({ lat: 60, lng: 25, radiusKm: 25 }),
   },
 
   'GET /v1/conversations': { outsiderStatus: 200 },
@@ -98,6 +117,24 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
     outsiderStatus: 404,
     createBody: ({ outsider }) => ({ userId: outsider.id }),
   },
+
+  'GET /v1/sip-endpoints': { outsiderStatus: 200 },
+  'POST /v1/sip-endpoints': {
+    outsiderStatus: 200,
+    createBody: () => ({ label: 'Front desk', allowedIps: [] }),
+  },
+  'GET /v1/sip-endpoints/:endpointId': { outsiderStatus: 404 },
+  'PATCH /v1/sip-endpoints/:endpointId': {
+    outsiderStatus: 404,
+    createBody: () => ({ isDisabled: true }),
+  },
+  'POST /v1/sip-endpoints/:endpointId/password': { outsiderStatus: 404 },
+  'DELETE /v1/sip-endpoints/:endpointId': { outsiderStatus: 404 },
+  'GET /v1/conversations/:conversationId/sip': { outsiderStatus: 404 },
+  'PUT /v1/conversations/:conversationId/sip/number': { outsiderStatus: 404 },
+  'DELETE /v1/conversations/:conversationId/sip/number': { outsiderStatus: 404 },
+  'PUT /v1/conversations/:conversationId/sip/endpoints/:endpointId': { outsiderStatus: 404 },
+  'DELETE /v1/conversations/:conversationId/sip/endpoints/:endpointId': { outsiderStatus: 404 },
 
   'GET /v1/circles': { outsiderStatus: 200 },
   'POST /v1/circles': { outsiderStatus: 200, createBody: () => ({ name: 'Family' }) },

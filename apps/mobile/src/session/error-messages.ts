@@ -8,6 +8,7 @@ import {
   MAX_GROUP_MEMBERS,
   MAX_IMAGE_BYTES,
   MAX_IMAGE_PIXELS,
+  MAX_SIP_ENDPOINTS,
   MINUTE_MS,
 } from '@all-one/protocol';
 
@@ -16,7 +17,13 @@ const IMAGE_LIMITS = `${MAX_IMAGE_BYTES / 2 ** 20} MB and ${MAX_IMAGE_PIXELS / 1
 const FAILURE_MESSAGES: Record<FailureCode, string> = {
   account_suspended: 'This account is suspended. Contact the person who runs your server.',
   already_in_call: "You're already in a call.",
+  app_outdated: 'This version of All One is too old for your server. Update the app.',
+  assistant_link_expired: 'Your Amazon sign-in has expired. Reconnect to go on.',
+  assistant_not_configured: "This server isn't set up for Alexa.",
+  assistant_send_timeout: "Couldn't send this within a minute.",
   attachment_not_found: 'This photo is no longer available.',
+  cache_full: "Your phone's storage is full. Free some space and try again.",
+  cache_unreadable: "The data on this phone couldn't be read.",
   call_ended: 'This call has ended.',
   call_full: `Call is full. A call can have up to ${MAX_CALL_PARTICIPANTS} people.`,
   circle_full: `This circle is full. A circle can have up to ${MAX_CIRCLE_MEMBERS} members.`,
@@ -42,6 +49,9 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   payload_too_large: 'This is too large to send.',
   rate_limited: 'Too many attempts. Try again later.',
   send_timeout: "Couldn't send this for 24 hours.",
+  storage_unavailable: "The server can't handle photos and voice messages right now.",
+  sip_endpoint_limit: `You can have up to ${MAX_SIP_ENDPOINTS} endpoints. Delete one to add another.`,
+  sip_not_configured: "This server isn't set up for SIP.",
   too_many_geofences: `A circle can have up to ${MAX_GEOFENCES_PER_CIRCLE} places.`,
   unauthorized: "You've been signed out. Sign in again.",
   unexpected_error: 'Something went wrong. Try again.',

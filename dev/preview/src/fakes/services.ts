@@ -6,6 +6,7 @@ import { createFakeAudio } from './audio';
 import { fakeAudioPlayer } from './audio-player';
 import { fakeAudioRecorder } from './audio-recorder';
 import { fakeBackgroundLocation, fakeBattery } from './background-location';
+import { FakeWebView } from './FakeWebView';
 import { createFakeFileStore } from './files';
 import { fakeImagePicker } from './image-picker';
 import { fakeLocation } from './location';
@@ -62,6 +63,7 @@ export function createFakeServices(): Services {
       },
       hideSplashScreen: () => void reportActivity('Launched the app'),
     },
+    WebView: FakeWebView,
     deviceName: `Preview device ${parameters.deviceId}`,
     defaultServerUrl: parameters.serverUrl,
     generateUuid: () => crypto.randomUUID(),

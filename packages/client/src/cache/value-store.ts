@@ -1,9 +1,17 @@
-import type { Call, CircleList, CirclePing, ContactList, CurrentUser } from '@all-one/protocol';
+import type {
+  AssistantStatus,
+  Call,
+  CircleList,
+  CirclePing,
+  ContactList,
+  CurrentUser,
+} from '@all-one/protocol';
 import type { Sql } from './cache';
 
 interface StoredValues {
   currentUser: CurrentUser;
   contactList: ContactList;
+  assistantStatus: AssistantStatus;
   /** Newest first. */
   endedCalls: Call[];
   callHistorySeenAt: string;

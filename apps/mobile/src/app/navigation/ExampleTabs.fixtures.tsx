@@ -6,6 +6,7 @@ import { TabBarView } from './TabBarView';
 const TAB_NAMES: (keyof TabParamList)[] = [
   'ConversationList',
   'CallHistory',
+  'Nearby',
   'CircleList',
   'Settings',
 ];

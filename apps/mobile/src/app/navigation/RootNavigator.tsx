@@ -1,6 +1,7 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
+import { ASSISTANT_SCREENS } from '../../features/assistant/screens';
 import { CodeEntryScreen } from '../../features/auth/CodeEntryScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
 import { CallLayout } from '../../features/calls/CallLayout';
@@ -13,9 +14,11 @@ import { MESSAGE_SCREENS } from '../../features/messages/screens';
 import { PushOverlays } from '../../features/push/PushOverlays';
 import { AppSpeakerBanner } from '../../features/push-to-talk/listening/AppSpeakerBanner';
 import { SETTINGS_SCREENS } from '../../features/settings/screens';
+import { SIP_SCREENS } from '../../features/sip-endpoints/screens';
 import { ProfileScreen } from '../../features/users/ProfileScreen';
 import { ProfileSetupScreen } from '../../features/users/ProfileSetupScreen';
 import { currentUserAtom } from '../../session/session-atoms';
+import { SessionProblemOverlay } from '../SessionProblemOverlay';
 import type { RootStackParamList } from './routes';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -44,17 +47,20 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
+            {ASSISTANT_SCREENS}
             {CALL_SCREENS}
             {CIRCLE_SCREENS}
             {CONTACT_SCREENS}
             {CONVERSATION_SCREENS}
             {MESSAGE_SCREENS}
             {SETTINGS_SCREENS}
+            {SIP_SCREENS}
           </>
         )}
       </Stack.Navigator>
       {hasProfile && <AppSpeakerBanner />}
       {hasProfile && <PushOverlays navigation={navigationRef} />}
+      {hasProfile && <SessionProblemOverlay />}
     </NavigationContainer>
   );
 }

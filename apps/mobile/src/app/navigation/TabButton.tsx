@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
+import Radar from 'lucide-react-native/icons/radar';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -16,6 +17,7 @@ import type { TabParamList } from './routes';
 const TABS: Record<keyof TabParamList, { label: string; icon: LucideIcon; badgeLabel?: string }> = {
   ConversationList: { label: 'Chats', icon: MessageCircle },
   CallHistory: { label: 'Calls', icon: Phone, badgeLabel: 'missed' },
+  Nearby: { label: 'Nearby', icon: Radar },
   CircleList: { label: 'Circles', icon: MapPinned, badgeLabel: 'new' },
   Settings: { label: 'Settings', icon: Settings },
 };

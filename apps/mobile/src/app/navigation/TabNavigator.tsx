@@ -5,6 +5,7 @@ import { useMissedCallBadge } from '../../features/calls/history/use-call-histor
 import { CircleListScreen } from '../../features/circles/list/CircleListScreen';
 import { useCircleBadge } from '../../features/circles/list/use-circle-badge';
 import { ConversationListScreen } from '../../features/conversations/list/ConversationListScreen';
+import { NearbyScreen } from '../../features/nearby/NearbyScreen';
 import { SettingsScreen } from '../../features/settings/SettingsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactElement {
         component={CallHistoryScreen}
         options={{ tabBarBadge: missedCallBadge }}
       />
+      <Tab.Screen name="Nearby" component={NearbyScreen} />
       <Tab.Screen
         name="CircleList"
         component={CircleListScreen}

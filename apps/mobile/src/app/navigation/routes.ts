@@ -3,16 +3,19 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { AssistantParamList } from '../../features/assistant/routes';
 import type { CallParamList } from '../../features/calls/routes';
 import type { CircleParamList } from '../../features/circles/routes';
 import type { ContactParamList } from '../../features/contacts/routes';
 import type { ConversationParamList } from '../../features/conversations/routes';
 import type { MessageParamList } from '../../features/messages/routes';
 import type { SettingsParamList } from '../../features/settings/routes';
+import type { SipParamList } from '../../features/sip-endpoints/routes';
 
 export type TabParamList = {
   ConversationList: undefined;
   CallHistory: undefined;
+  Nearby: undefined;
   CircleList: undefined;
   Settings: undefined;
 };
@@ -26,12 +29,14 @@ type ShellParamList = {
 };
 
 export type RootStackParamList = ShellParamList &
+  AssistantParamList &
   CallParamList &
   CircleParamList &
   ContactParamList &
   ConversationParamList &
   MessageParamList &
-  SettingsParamList;
+  SettingsParamList &
+  SipParamList;
 
 export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -10,14 +10,9 @@ function isRinging(session: Session, data: PushData): boolean {
 }
 
 function getTarget(data: PushData): NotificationTarget {
-  switch (data.type) {
-    case 'message':
-      return { screen: 'Conversation', conversationId: data.id };
-    case 'call':
-      return { screen: 'Conversation', conversationId: data.conversationId };
-    case 'circle':
-      return { screen: 'Circle', circleId: data.id, userId: data.userId };
-  }
+  if (data.type === 'circle') return { screen: 'Circle', circleId: data.id, userId: data.userId };
+  const conversationId = data.type === 'message' ? data.id : data.conversationId;
+  return conversationId ? { screen: 'Conversation', conversationId } : { screen: 'CallHistory' };
 }
 
 /** Runs with or without a mounted app. */

@@ -2,6 +2,7 @@ import { atom } from 'jotai';
 
 export type NotificationTarget =
   | { screen: 'Conversation'; conversationId: string }
+  | { screen: 'CallHistory' }
   | { screen: 'Call'; acceptedCallId?: string }
   | { screen: 'Circle'; circleId: string; userId: string };
 

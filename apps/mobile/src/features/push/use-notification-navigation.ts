@@ -1,4 +1,4 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useAtom } from 'jotai';
 import { useEffect } from 'react';
 import type { RootStackParamList } from '../../app/navigation/routes';
@@ -35,6 +35,8 @@ export function useNotificationNavigation(navigation: RootNavigation): void {
     if (target.screen === 'Conversation') {
       const { conversationId } = target;
       if (!isConversationOpen(navigation, conversationId)) openConversation(conversationId);
+    } else if (target.screen === 'CallHistory') {
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'CallHistory' }));
     } else if (target.screen === 'Circle') {
       openCircle({ circleId: target.circleId, userId: target.userId });
     } else if (incomingCall && incomingCall.id === target.acceptedCallId) {

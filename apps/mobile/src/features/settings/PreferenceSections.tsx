@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Timer from 'lucide-react-native/icons/timer';
@@ -10,31 +11,44 @@ import { OptionList } from '../../ui/OptionList';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import type { OptionSheet } from '../../ui/use-option-sheet';
+import {
+  AssistantSettingsRow,
+  type AssistantSettingsRowProps,
+} from '../assistant/AssistantSettingsRow';
 import { formatShortTtl } from '../messages/ttl-labels';
 import { TtlSheet } from '../messages/TtlSheet';
+import { DefaultRadiusRow } from '../nearby/radius/DefaultRadiusRow';
 
 const APPEARANCE_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 const APPEARANCE_OPTIONS = APPEARANCES.map((value) => ({ value, label: APPEARANCE_LABELS[value] }));
 
 export interface PreferenceSectionsProps {
+  assistant: AssistantSettingsRowProps;
   defaultTtl: OptionSheet<number | null>;
+  nearbyRadius: OptionSheet<number>;
   appearance: OptionSheet<Appearance>;
   hasNotifications: boolean;
   blockedUserCount?: number;
+  sipEndpointSummary?: string;
   deviceCount?: number;
   onOpenNotifications: () => void;
   onOpenBlockedUsers: () => void;
+  onOpenSipEndpoints: () => void;
   onOpenDevices: () => void;
 }
 
 export function PreferenceSections({
+  assistant,
   defaultTtl,
+  nearbyRadius,
   appearance,
   hasNotifications,
   blockedUserCount,
+  sipEndpointSummary,
   deviceCount,
   onOpenNotifications,
   onOpenBlockedUsers,
+  onOpenSipEndpoints,
   onOpenDevices,
 }: PreferenceSectionsProps): ReactElement {
   return (
@@ -56,6 +70,7 @@ export function PreferenceSections({
           hasChevron
           onPress={onOpenNotifications}
         />
+        <DefaultRadiusRow {...nearbyRadius} />
         <ListRow
           title="Appearance"
           value={APPEARANCE_LABELS[appearance.value]}
@@ -73,6 +88,15 @@ export function PreferenceSections({
           iconGradient="pink"
           hasChevron
           onPress={onOpenBlockedUsers}
+        />
+        <AssistantSettingsRow {...assistant} />
+        <ListRow
+          title="SIP endpoints"
+          value={sipEndpointSummary}
+          icon={Server}
+          iconGradient="teal"
+          hasChevron
+          onPress={onOpenSipEndpoints}
         />
         <ListRow
           title="Devices"

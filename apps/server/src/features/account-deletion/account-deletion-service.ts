@@ -1,6 +1,7 @@
 import type { Database, Transaction } from '../../infrastructure/database/database';
 import { addJob } from '../../infrastructure/jobs';
 import type { ServerContext } from '../../infrastructure/server-context';
+import { deleteAssistantData } from '../assistant/link-service';
 import { releaseAttachments } from '../attachments/attachment-references';
 import { revokeAllDevices } from '../auth/device-service';
 import { eraseUserCalls } from '../calls/erase-user-calls';
@@ -10,6 +11,7 @@ import { leaveConversation } from '../conversations/remove-member';
 import { findMembership, lockConversation } from '../memberships/membership-access';
 import { publishConversationChange } from '../memberships/membership-repository';
 import { eraseUserMessages } from '../messages/erase-user-messages';
+import { eraseUserSipData } from '../sip-endpoints/erase-user-sip-data';
 import {
   listPastAndPresentConversationIds,
   publishProfileChange,
@@ -52,6 +54,7 @@ export function deleteAccount(database: Database, userId: string): Promise<void>
       .execute();
     await transaction.deleteFrom('signInCodes').where('email', '=', email).execute();
     await revokeAllDevices(transaction, userId);
+    await deleteAssistantData(transaction, userId);
     await publishProfileChange(transaction, userId);
     await deleteRelationships(transaction, userId);
     await deleteUserLocations(transaction, userId);
@@ -64,6 +67,7 @@ export async function deleteAccountContent(
   { clock, database }: ServerContext,
   userId: string,
 ): Promise<void> {
+  await eraseUserSipData(database, userId, clock.now());
   await leaveAllCircles(database, userId);
   for (const conversationId of await listPastAndPresentConversationIds(database, userId)) {
     await database.transaction().execute(async (transaction) => {

@@ -11,9 +11,9 @@ import type { Caller } from '../../infrastructure/caller';
 import { addMilliseconds } from '../../infrastructure/clock';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { runAsMember } from '../memberships/membership-access';
+import { assertNotAssistantConversation, runAsMember } from '../memberships/membership-access';
 import { listMemberIds } from '../memberships/membership-repository';
-import { createRoomAccess } from '../rooms/room-access';
+import { createRoomAccess, getDeviceIdentity } from '../rooms/room-access';
 import { advanceCall } from './advance-call';
 import { getCallForMember } from './call-access';
 import { pushRingEnd } from './call-push';
@@ -92,7 +92,7 @@ async function completeJoin(
     context,
     transaction,
     { id, conversationId, mode: 'call' },
-    caller,
+    getDeviceIdentity(caller),
   );
   await advanceCall(transaction, call, context.clock.now());
   return { callId: id, room };
@@ -124,6 +124,7 @@ export async function startOrJoinCall(
   const { clock, database, rateLimiter } = context;
   await rateLimiter.consumeLimit('callInvitations', caller.userId);
   return runAsMember(database, conversationId, caller.userId, async (transaction, { type }) => {
+    assertNotAssistantConversation({ conversationId, type });
     const activeCall = await findActiveCall(transaction, conversationId);
     // A direct call that a block hides from the caller must not connect the two.
     if (activeCall && type === 'direct') await getCallForMember(transaction, caller, activeCall.id);

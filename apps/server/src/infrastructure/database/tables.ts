@@ -11,10 +11,12 @@ import type {
   SystemEvent,
 } from '@all-one/protocol';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+import type { AssistantTables } from './assistant-tables';
 import type { CircleTables } from './circle-tables';
+import type { SipTables } from './sip-tables';
 
 /** The schema that `migrations/` creates. Kysely converts these names to snake case. */
-export interface Tables extends CircleTables {
+export interface Tables extends AssistantTables, CircleTables, SipTables {
   rateLimits: { key: string; points: number; expire: number | null };
   serverProcesses: { id: string; heartbeatAt: Generated<Date> };
   users: {
@@ -25,6 +27,7 @@ export interface Tables extends CircleTables {
     bio: Generated<string>;
     avatarId: string | null;
     discoverable: Generated<boolean>;
+    nearbyRadiusKm: Generated<number>;
     defaultTtlSeconds: number | null;
     hasMessageNotifications: Generated<boolean>;
     hasMessagePreviews: Generated<boolean>;
@@ -43,6 +46,8 @@ export interface Tables extends CircleTables {
     thumbhash: string | null;
     durationMs: number | null;
     waveform: number[] | null;
+    sipEndpointLabel: string | null;
+    format: 'mp3' | null;
   };
   signInCodes: { email: string; codeHash: string; attemptCount: number; expiresAt: Date };
   devices: {
@@ -70,6 +75,8 @@ export interface Tables extends CircleTables {
     details: string;
     createdAt: Date;
   };
+  nearbyCells: { lat: number; lng: number; unitVector: string; lastPingAt: Date };
+  nearbyPings: { userId: string; lat: number; lng: number; recordedAt: Date };
   presences: { userId: string; processId: string };
   conversations: {
     id: Generated<string>;
@@ -79,6 +86,7 @@ export interface Tables extends CircleTables {
     photoId: string | null;
     defaultTtlSeconds: number | null;
     revision: Generated<number>;
+    assistantReadSequence: number | null;
     createdAt: Date;
   };
   memberships: {
@@ -123,17 +131,22 @@ export interface Tables extends CircleTables {
     registrationId: Generated<string>;
     heartbeatAt: Generated<Date>;
   };
-  rooms: { id: string; conversationId: string; mediaServerId: string };
+  rooms: { id: string; conversationId: string | null; mediaServerId: string };
   activeSpeakers: {
     conversationId: string;
     userId: string;
+    sipEndpointLabel: string | null;
     observerIds: string[];
     roomId: string | null;
   };
   calls: {
     id: Generated<string>;
-    conversationId: string;
+    source: Generated<Call['source']>;
+    conversationId: string | null;
     initiatorId: string;
+    sipEndpointId: string | null;
+    sipEndpointLabel: string | null;
+    sipCallerName: string | null;
     state: Call['state'];
     endReason: CallEndReason | null;
     createdAt: Date;

@@ -1,12 +1,12 @@
 import {
-  type CallHistoryEntry,
   type CircleAlert,
   findConversationProfile,
   type Session,
   type UnreadConversation,
 } from '@all-one/client';
-import { type CurrentUser, getNotificationText, isSosPush } from '@all-one/protocol';
+import { getNotificationText, isSosPush, type CurrentUser } from '@all-one/protocol';
 import type { LocalNotification } from '../../../platform/notifications';
+import { describeIncomingCall, describeMissedCall } from '../../calls/call-notifications';
 import { getConversationTitle } from '../../conversations/conversation-title';
 import { getDisplayName } from '../../users/display-name';
 
@@ -33,36 +33,9 @@ function describeMessages(
   };
 }
 
-function describeMissedCall(
-  { call, conversation }: CallHistoryEntry,
-  userId: string,
-): LocalNotification {
-  return {
-    kind: 'missedCall',
-    id: `missedCall:${call.id}`,
-    title: getConversationTitle(conversation, userId),
-    body: 'Missed call',
-    data: { type: 'call', id: call.id, conversationId: conversation.id },
-    timeMs: Date.parse(call.createdAt),
-  };
-}
-
 function describeCircleAlert(alert: CircleAlert): LocalNotification {
   const kind = isSosPush(alert.data) ? 'sos' : 'circleEvent';
   return { ...alert, kind, id: `${kind}:${alert.data.eventId}` };
-}
-
-async function describeIncomingCall(session: Session): Promise<LocalNotification | null> {
-  const call = session.calls.getIncomingCall();
-  const conversation = call && (await session.conversations.findConversation(call.conversationId));
-  if (!conversation) return null;
-  return {
-    kind: 'incomingCall',
-    id: `incomingCall:${call.id}`,
-    title: getConversationTitle(conversation, session.userId),
-    body: 'Incoming call',
-    data: { type: 'call', id: call.id, conversationId: conversation.id },
-  };
 }
 
 /** Lists everything in the session's current state that the user may be notified of. */
@@ -74,7 +47,7 @@ export async function listLocalNotifications(session: Session): Promise<LocalNot
   const incomingCall = await describeIncomingCall(session);
   return [
     ...unreadConversations.map((unread) => describeMessages(unread, user)),
-    ...missedCalls.map((entry) => describeMissedCall(entry, user.id)),
+    ...missedCalls.flatMap((entry) => describeMissedCall(entry, user.id) ?? []),
     ...circleAlerts.map(describeCircleAlert),
     ...(incomingCall ? [incomingCall] : []),
   ];
