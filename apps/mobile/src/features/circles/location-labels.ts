@@ -1,6 +1,5 @@
-import { HOUR_MS, MINUTE_MS } from '@all-one/protocol';
+import { HOUR_MS, METERS_PER_KM, MINUTE_MS } from '@all-one/protocol';
 
-const METERS_PER_KM = 1000;
 const KM_FORMAT = new Intl.NumberFormat(undefined, { maximumSignificantDigits: 2 });
 
 export function formatAge(ageMs: number): string {

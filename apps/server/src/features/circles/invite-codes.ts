@@ -74,12 +74,12 @@ export async function lookUpInviteCode(
   userId: string,
   inviteCode: string,
 ): Promise<NamedCircle> {
-  await rateLimiter.consumeLimit('unknownInviteCodes', userId);
-  const circle = await findCircleByInviteCode(database, userId, inviteCode, clock.now());
-  if (!circle) {
-    await rateLimiter.refundRepeatedValue('unknownInviteCodes', userId, inviteCode);
-    throw createUnknownCodeError();
-  }
-  await rateLimiter.refundLimit('unknownInviteCodes', userId);
+  const circle = await rateLimiter.limitFailedLookups(
+    'unknownInviteCodes',
+    userId,
+    inviteCode,
+    () => findCircleByInviteCode(database, userId, inviteCode, clock.now()),
+  );
+  if (!circle) throw createUnknownCodeError();
   return circle;
 }
