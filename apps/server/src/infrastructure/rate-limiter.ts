@@ -77,6 +77,22 @@ export class RateLimiter {
     await this.refundRepeatedValue(name, key, value);
   }
 
+  /**
+   * Counts each distinct `value` for which `findResult` finds nothing. The use is counted before
+   * the lookup and refunded after it, so that a refusal reveals nothing about the value.
+   */
+  async limitFailedLookups<Result>(
+    name: RateLimitName,
+    key: string,
+    value: string,
+    findResult: () => Promise<Result | undefined>,
+  ): Promise<Result | undefined> {
+    await this.consumeLimit(name, key);
+    const result = await findResult();
+    await (result ? this.refundLimit(name, key) : this.refundRepeatedValue(name, key, value));
+    return result;
+  }
+
   /** Keys contain email and IP addresses, so the database stores only their hashes. */
   private getStoredKey(name: RateLimitName, key: string): string {
     return RATE_LIMITS[name].store === 'database' ? computeHmac(this.hashKey, key) : key;

@@ -6,23 +6,19 @@ import type { ServerContext } from '../../infrastructure/server-context';
 import { findProfileByPhoneNumber, lockExistingUsers } from '../users/user-repository';
 import { getContactList, saveContact } from './contact-repository';
 
-/**
- * Counts each distinct unknown number against the limit of a user or SIP endpoint. The use is
- * counted before the lookup and refunded after it, so that a refusal reveals nothing about the
- * number.
- */
+/** Counts each distinct unknown number against the limit of a user or SIP endpoint. */
 export async function lookUpPhoneNumber(
   { database, rateLimiter }: ServerContext,
   requesterId: string,
   phoneNumber: string,
 ): Promise<Profile> {
-  await rateLimiter.consumeLimit('unknownNumbers', requesterId);
-  const profile = await findProfileByPhoneNumber(database, phoneNumber);
-  if (!profile) {
-    await rateLimiter.refundRepeatedValue('unknownNumbers', requesterId, phoneNumber);
-    throw new ApiError('not_found', `phoneNumber=${phoneNumber} was not found`);
-  }
-  await rateLimiter.refundLimit('unknownNumbers', requesterId);
+  const profile = await rateLimiter.limitFailedLookups(
+    'unknownNumbers',
+    requesterId,
+    phoneNumber,
+    () => findProfileByPhoneNumber(database, phoneNumber),
+  );
+  if (!profile) throw new ApiError('not_found', `phoneNumber=${phoneNumber} was not found`);
   return profile;
 }
 
