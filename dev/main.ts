@@ -21,6 +21,7 @@ import { FakeApnsServer } from './fakes/fake-apns-server';
 import { FakeSmtpServer } from './fakes/fake-smtp-server';
 import { printAddresses } from './print-addresses';
 import { loadSampleDataOnce } from './sample-data/load-sample-data';
+import { startSampleCirclePings } from './sample-data/sample-circle-pings';
 import { startSampleNeighbors } from './sample-data/sample-nearby';
 
 const MEDIA_PORT = 3001;
@@ -56,6 +57,7 @@ async function main(): Promise<void> {
     logger,
     getTime: () => new Date(),
   });
+  const stopSampleCirclePings = await startSampleCirclePings(server.context);
   const controlServer = await startControlServer(
     amazon,
     smtpServer,
@@ -95,6 +97,7 @@ async function main(): Promise<void> {
   await stopSampleNeighbors();
   await mediaServer.stop();
   stopWebRtcThreads();
+  await stopSampleCirclePings();
   await Promise.all(
     [metro, preview, controlServer, server, smtpServer, apnsServer, amazon].map((service) =>
       service.stop(),

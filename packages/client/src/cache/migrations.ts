@@ -81,4 +81,12 @@ export const MIGRATIONS: string[][] = [
   [
     `UPDATE key_values SET json = json_insert(json, '$.nearbyRadiusKm', 25) WHERE key = 'currentUser'`,
   ],
+  [
+    `CREATE TABLE buffered_pings (id INTEGER PRIMARY KEY AUTOINCREMENT, json TEXT NOT NULL)`,
+    `CREATE TABLE pending_circle_statuses (
+      id INTEGER PRIMARY KEY AUTOINCREMENT,
+      circle_id TEXT NOT NULL UNIQUE,
+      status TEXT NOT NULL
+    )`,
+  ],
 ];

@@ -3,7 +3,13 @@ import { ignoreEvent } from '../../ui/story';
 import type { TabParamList } from './routes';
 import { TabBarView } from './TabBarView';
 
-const TAB_NAMES: (keyof TabParamList)[] = ['ConversationList', 'CallHistory', 'Nearby', 'Settings'];
+const TAB_NAMES: (keyof TabParamList)[] = [
+  'ConversationList',
+  'CallHistory',
+  'Nearby',
+  'CircleList',
+  'Settings',
+];
 
 interface ExampleTabsProps {
   selectedTab: keyof TabParamList;

@@ -6,6 +6,7 @@ import { CodeEntryScreen } from '../../features/auth/CodeEntryScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
 import { CallLayout } from '../../features/calls/CallLayout';
 import { CALL_SCREENS } from '../../features/calls/screens';
+import { CIRCLE_SCREENS } from '../../features/circles/screens';
 import { useContactLinkNavigation } from '../../features/contacts/incoming-contact-link';
 import { CONTACT_SCREENS } from '../../features/contacts/screens';
 import { CONVERSATION_SCREENS } from '../../features/conversations/screens';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Profile" component={ProfileScreen} />
             {ASSISTANT_SCREENS}
             {CALL_SCREENS}
+            {CIRCLE_SCREENS}
             {CONTACT_SCREENS}
             {CONVERSATION_SCREENS}
             {MESSAGE_SCREENS}

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { CallHistoryScreen } from '../../features/calls/history/CallHistoryScreen';
 import { useMissedCallBadge } from '../../features/calls/history/use-call-history-entries';
+import { CircleListScreen } from '../../features/circles/list/CircleListScreen';
+import { useCircleBadge } from '../../features/circles/list/use-circle-badge';
 import { ConversationListScreen } from '../../features/conversations/list/ConversationListScreen';
 import { NearbyScreen } from '../../features/nearby/NearbyScreen';
 import { SettingsScreen } from '../../features/settings/SettingsScreen';
@@ -12,6 +14,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const missedCallBadge = useMissedCallBadge();
+  const circleBadge = useCircleBadge();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="ConversationList" component={ConversationListScreen} />
@@ -21,6 +24,11 @@ export function TabNavigator(): ReactElement {
         options={{ tabBarBadge: missedCallBadge }}
       />
       <Tab.Screen name="Nearby" component={NearbyScreen} />
+      <Tab.Screen
+        name="CircleList"
+        component={CircleListScreen}
+        options={{ tabBarBadge: circleBadge }}
+      />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
