@@ -18,6 +18,7 @@ export async function createPrivateResources(server: TestServer) {
   const mediaServer = { mediaServerId: randomUUID(), url: 'ws://127.0.0.1' };
   await recordMediaServerHeartbeat(server.context.database, mediaServer);
   const { callId } = await owner.callApi('POST', `/v1/conversations/${conversationId}/calls`);
+  const { circleId } = await owner.callApi('POST', '/v1/circles', { name: 'Family' });
   const { sender: outsider, conversationId: outsiderConversationId } =
     await createDirectConversation(server);
   return {
@@ -28,6 +29,8 @@ export async function createPrivateResources(server: TestServer) {
     callId,
     endpointId: (await createSipEndpoint(owner)).id,
     authorizationId: randomUUID(),
+    circleId,
+    geofenceId: randomUUID(),
     userId: member.id,
     messageId: message.id,
     attachmentId: message.attachment.id,

@@ -12,10 +12,11 @@ import type {
 } from '@all-one/protocol';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 import type { AssistantTables } from './assistant-tables';
+import type { CircleTables } from './circle-tables';
 import type { SipTables } from './sip-tables';
 
 /** The schema that `migrations/` creates. Kysely converts these names to snake case. */
-export interface Tables extends AssistantTables, SipTables {
+export interface Tables extends AssistantTables, CircleTables, SipTables {
   rateLimits: { key: string; points: number; expire: number | null };
   serverProcesses: { id: string; heartbeatAt: Generated<Date> };
   users: {
