@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: [
-      '{apps/media-server,apps/server,packages/*}/src/**/*.test.ts',
+      '{apps/media-server,apps/server,apps/sip-gateway,packages/*}/src/**/*.test.ts',
       'test/integration/**/*.test.ts',
     ],
     globalSetup: 'test/support/check-prerequisites.ts',
