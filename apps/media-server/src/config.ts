@@ -1,4 +1,4 @@
-import { logLevelSchema, portSchema, secretSchema } from '@all-one/node-service';
+import { logLevelSchema, portSchema, secretSchema, serverUrlSchema } from '@all-one/node-service';
 import { z } from 'zod';
 
 const ipAddressSchema = z.union([z.ipv4(), z.ipv6()], 'expected an IP address');
@@ -6,10 +6,7 @@ const ipAddressSchema = z.union([z.ipv4(), z.ipv6()], 'expected an IP address');
 export const environmentSchema = z.object({
   MEDIA_SECRET: secretSchema,
   MEDIA_PUBLIC_URL: z.url({ protocol: /^wss?$/, error: 'expected the wss:// URL that phones use' }),
-  SERVER_URL: z
-    .url({ protocol: /^https?$/ })
-    .overwrite((url) => url.replace(/\/+$/, ''))
-    .default('http://127.0.0.1:3000'),
+  SERVER_URL: serverUrlSchema,
   HOST: z.string().default('127.0.0.1'),
   MEDIA_PORT: portSchema.default(3001),
   /** Unset, audio is accepted on every interface. */

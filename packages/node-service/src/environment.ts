@@ -8,6 +8,11 @@ export const secretSchema = z
   .string(`expected ${MIN_SECRET_LENGTH} or more random characters`)
   .min(MIN_SECRET_LENGTH);
 export const portSchema = z.coerce.number().int().min(0).max(65_535);
+/** The address at which a media server or SIP gateway reaches the server. */
+export const serverUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .overwrite((url) => url.replace(/\/+$/, ''))
+  .default('http://127.0.0.1:3000');
 export const logLevelSchema = z
   .string()
   .toLowerCase()

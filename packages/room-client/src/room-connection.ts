@@ -17,15 +17,15 @@ import {
   roomServerFrameSchema,
   TRACK_COUNT_BY_ROOM_MODE,
 } from '@all-one/protocol';
-import type { AudioPeer, WebRtc } from './web-rtc';
+import type { AudioPeer, AudioPeerOptions, RoomPeer } from './web-rtc';
 
 export const ROOM_IDLE_TIMEOUT_MS = 2.5 * ROOM_HEARTBEAT_INTERVAL_MS;
 
-export interface RoomConnectionOptions {
+export interface RoomConnectionOptions<Peer> {
   access: RoomAccess;
   clock: Clock;
   network: { openSocket(url: string, listeners: SocketListeners): Socket };
-  webRtc: Pick<WebRtc, 'createPeer'>;
+  webRtc: { createPeer(options: AudioPeerOptions): Peer };
   onEvent(event: RoomEvent): void;
   /** Called if the connection is lost after `open` resolved, but not after `close`. */
   onDisconnect(error: Error): void;
@@ -35,14 +35,14 @@ export interface RoomConnectionOptions {
  * One visit to a room: a signalling socket and a peer connection, which end together. The media
  * server has no ICE restart, so recovering from a network change takes a new `RoomConnection`.
  */
-export class RoomConnection {
-  readonly peer: AudioPeer;
+export class RoomConnection<Peer extends RoomPeer = AudioPeer> {
+  readonly peer: Peer;
   private socket: Socket | null = null;
   private pendingOpen: { resolve(): void; reject(error: Error): void } | null = null;
   private cancelTimeout?: CancelTimer;
   private isClosed = false;
 
-  constructor(private readonly options: RoomConnectionOptions) {
+  constructor(private readonly options: RoomConnectionOptions<Peer>) {
     this.peer = options.webRtc.createPeer({
       iceServers: options.access.iceServers,
       trackCount: TRACK_COUNT_BY_ROOM_MODE[options.access.mode],

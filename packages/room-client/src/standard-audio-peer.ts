@@ -1,6 +1,7 @@
 import type { AudioDirection, AudioPeer, AudioPeerOptions, MicrophoneTrack } from './web-rtc';
 
-const OPPOSITE_DIRECTIONS: Record<AudioDirection, AudioDirection> = {
+/** The direction of an answer, by that of its offer. */
+export const OPPOSITE_DIRECTIONS: Record<AudioDirection, AudioDirection> = {
   sendrecv: 'sendrecv',
   sendonly: 'recvonly',
   recvonly: 'sendonly',

@@ -18,10 +18,15 @@ export interface AudioPeerOptions {
 
 export type AudioDirection = 'sendrecv' | 'sendonly' | 'recvonly' | 'inactive';
 
-/** An audio-only peer connection. It plays all audio that it receives. */
-export interface AudioPeer {
+/** The part of a peer connection that signalling needs. */
+export interface RoomPeer {
   createOffer(): Promise<string>;
   acceptAnswer(answerSdp: string): Promise<void>;
+  close(): void;
+}
+
+/** An audio-only peer connection. It plays all audio that it receives. */
+export interface AudioPeer extends RoomPeer {
   /** Starts or stops sending, without renegotiation. */
   setMicrophone(track: MicrophoneTrack | null): Promise<void>;
   /**
@@ -32,7 +37,6 @@ export interface AudioPeer {
   setDirection(direction: AudioDirection): Promise<void>;
   /** Returns the recent peak amplitude of the microphone, from 0 to 1. */
   getMicrophoneLevel(): Promise<number>;
-  close(): void;
 }
 
 export interface WebRtc {

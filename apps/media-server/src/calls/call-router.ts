@@ -1,3 +1,4 @@
+import type { AudioPacket } from '@all-one/node-media';
 import {
   type RoomCommand,
   type RoomParticipant,
@@ -5,7 +6,6 @@ import {
 } from '@all-one/protocol';
 import type { AudioRouter } from '../rooms/audio-router';
 import type { Participant } from '../rooms/participant';
-import type { AudioPacket } from '../webrtc/audio-packet';
 import { CallSource } from './call-source';
 
 interface CallMember {

@@ -1,4 +1,4 @@
-import type { AudioPacket } from '../webrtc/audio-packet';
+import type { AudioPacket } from '@all-one/node-media';
 
 const SPEECH_THRESHOLD_DECIBELS = -45;
 /** Bridges the pauses between words, so that the speaking indicator does not flicker. */

@@ -1,6 +1,6 @@
+import { FRAME_DURATION_MS } from '@all-one/node-media';
 import { SECOND_MS } from '@all-one/protocol';
 import type { Participant } from '../rooms/participant';
-import { FRAME_DURATION_MS } from '../webrtc/packet-rewriter';
 import type { ReceivedPacket, Transmission } from './transmission';
 
 /** A listener who connects later than this after the first word hears the rest live instead. */

@@ -1,6 +1,6 @@
+import { FRAME_DURATION_MS } from '@all-one/node-media';
 import { MAX_TRANSMISSION_DURATION_MS } from '@all-one/protocol';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { FRAME_DURATION_MS } from '../webrtc/packet-rewriter';
 import { MAX_REPLAY_DELAY_MS } from './listener-stream';
 import { PushToTalkRouter } from './push-to-talk-router';
 import { RELEASE_TAIL_MS } from './transmission';

@@ -1,7 +1,7 @@
+import type { AudioPacket } from '@all-one/node-media';
 import type { RoomCommand, RoomParticipant } from '@all-one/protocol';
 import type { AudioRouter } from '../rooms/audio-router';
 import type { Participant } from '../rooms/participant';
-import type { AudioPacket } from '../webrtc/audio-packet';
 import { ListenerStream } from './listener-stream';
 import type { RecordingSpool } from './recording-spool';
 import { Transmission } from './transmission';

@@ -1,7 +1,7 @@
 import { createWriteStream, type WriteStream } from 'node:fs';
 import { finished } from 'node:stream/promises';
+import type { AudioPacket } from '@all-one/node-media';
 import type { RecordedPacket, RecordingHeader } from '@all-one/protocol';
-import type { AudioPacket } from '../webrtc/audio-packet';
 
 /** The file of one transmission, which is written as the packets arrive. */
 export class Recording {

@@ -1,6 +1,6 @@
+import type { AudioPacket } from '@all-one/node-media';
 import { MAX_TRANSMISSION_DURATION_MS, type TransmissionEndReason } from '@all-one/protocol';
 import type { Participant } from '../rooms/participant';
-import type { AudioPacket } from '../webrtc/audio-packet';
 import type { Recording } from './recording';
 
 /** The speaker lock is freed after this long without a packet. ICE would take 30 s to notice. */

@@ -1,5 +1,5 @@
+import type { AudioPacket } from '@all-one/node-media';
 import type { RoomCommand, RoomParticipant } from '@all-one/protocol';
-import type { AudioPacket } from '../webrtc/audio-packet';
 import type { Participant } from './participant';
 
 /** Decides who hears whom in one room. It sees only admitted and connected participants. */

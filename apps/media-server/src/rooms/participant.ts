@@ -1,3 +1,4 @@
+import type { AudioPacket } from '@all-one/node-media';
 import type {
   ApiError,
   ParticipantIdentity,
@@ -6,7 +7,6 @@ import type {
   RoomServerFrame,
 } from '@all-one/protocol';
 import type { WebSocket } from 'ws';
-import type { AudioPacket } from '../webrtc/audio-packet';
 import type { PeerTransport } from '../webrtc/peer-transport';
 
 export function sendFrame(socket: WebSocket, frame: RoomServerFrame): void {

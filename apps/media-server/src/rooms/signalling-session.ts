@@ -1,4 +1,5 @@
 import { parseJson } from '@all-one/common';
+import type { AudioPacket } from '@all-one/node-media';
 import { convertToApiError, type Logger } from '@all-one/node-service';
 import {
   ApiError,
@@ -12,7 +13,6 @@ import {
 import type { WebSocket } from 'ws';
 import type { Config } from '../config';
 import type { OverloadDetector } from '../overload-detector';
-import type { AudioPacket } from '../webrtc/audio-packet';
 import { parseOffer } from '../webrtc/offer';
 import { PeerTransport } from '../webrtc/peer-transport';
 import { Participant, sendFrame } from './participant';

@@ -1,4 +1,11 @@
 import {
+  type AudioPacket,
+  createPacketSerializer,
+  PacketRewriter,
+  parseAudioPacket,
+  type SerializePacket,
+} from '@all-one/node-media';
+import {
   Audio,
   type PeerConnection,
   RtcpReceivingSession,
@@ -7,14 +14,7 @@ import {
   type Track,
 } from 'node-datachannel';
 import { RTP_EXTENSION_URI } from 'werift-rtp';
-import {
-  type AudioPacket,
-  createPacketSerializer,
-  parseAudioPacket,
-  type SerializePacket,
-} from './audio-packet';
 import { type Offer, OPUS_CLOCK_RATE_HZ } from './offer';
-import { PacketRewriter } from './packet-rewriter';
 
 const OPUS_FORMAT_PARAMETERS = 'minptime=10;useinbandfec=1';
 

@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
+import type { AudioPacket } from '@all-one/node-media';
 import { PeerConnection } from 'node-datachannel';
 import type { Config } from '../config';
 import type { OverloadDetector } from '../overload-detector';
 import { announceAddress } from './announce-address';
-import type { AudioPacket } from './audio-packet';
 import { AudioTrack } from './audio-track';
 import { type Offer, serializeOffer } from './offer';
 

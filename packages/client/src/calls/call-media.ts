@@ -1,6 +1,6 @@
 import { type RoomParticipant, SECOND_MS } from '@all-one/protocol';
-import type { MicrophoneTrack } from '@all-one/room-client';
-import { RoomLink, type RoomLinkOptions } from '../rooms/room-link';
+import type { MicrophoneTrack, RoomLink, RoomLinkOptions } from '@all-one/room-client';
+import { createRoomLink } from '../rooms/create-room-link';
 import type { SessionContext } from '../session-context';
 
 /** Constant, because a call that does not reconnect soon ends anyway. */
@@ -22,7 +22,7 @@ export class CallMedia {
     private readonly microphone: MicrophoneTrack,
     handlers: CallMediaHandlers,
   ) {
-    this.link = new RoomLink(context, {
+    this.link = createRoomLink(context, {
       ...handlers,
       preparePeer: (peer) => peer.setMicrophone(microphone),
       getRetryDelayMs: () => RETRY_DELAY_MS,

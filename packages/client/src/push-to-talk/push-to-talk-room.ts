@@ -1,7 +1,7 @@
 import { coalesceRuns, getBackoffDelayMs } from '@all-one/common';
 import { roomAccessSchema, type RoomEvent, type RoomParticipant } from '@all-one/protocol';
-import type { AudioDirection } from '@all-one/room-client';
-import { RoomLink } from '../rooms/room-link';
+import type { AudioDirection, RoomLink } from '@all-one/room-client';
+import { createRoomLink } from '../rooms/create-room-link';
 import { runInBackground, type SessionContext } from '../session-context';
 
 export type TransmissionEvent =
@@ -22,7 +22,7 @@ export class PushToTalkRoom {
     private readonly onParticipantsChange: () => void,
   ) {
     const path = `/v1/conversations/${conversationId}/room`;
-    this.link = new RoomLink(context, {
+    this.link = createRoomLink(context, {
       fetchRoomAccess: () => context.api.fetchJson(roomAccessSchema, { method: 'POST', path }),
       preparePeer: (peer) => peer.setDirection(this.direction),
       getRetryDelayMs: getBackoffDelayMs,

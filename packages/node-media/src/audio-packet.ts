@@ -1,7 +1,7 @@
 import { deserializeAudioLevelIndication, RtpHeader, RtpPacket } from 'werift-rtp';
-import type { Offer } from './offer';
+import { hasValidRtpHeaderSize } from './rtp-header';
 
-/** One Opus packet, with the RTP header fields that forwarding needs. */
+/** One audio packet, with the RTP header fields that forwarding needs. */
 export interface AudioPacket {
   sequenceNumber: number;
   timestamp: number;
@@ -11,14 +11,17 @@ export interface AudioPacket {
   levelDecibels?: number;
 }
 
+interface OpusFormat {
+  opusPayloadType: number;
+  audioLevelExtensionId?: number;
+}
+
 /** Returns null for RTCP, other codecs, padding and malformed packets. */
 export function parseAudioPacket(
   buffer: Buffer,
-  {
-    opusPayloadType,
-    audioLevelExtensionId,
-  }: Pick<Offer, 'opusPayloadType' | 'audioLevelExtensionId'>,
+  { opusPayloadType, audioLevelExtensionId }: OpusFormat,
 ): AudioPacket | null {
+  if (!hasValidRtpHeaderSize(buffer)) return null;
   try {
     const { header, payload } = RtpPacket.deSerialize(buffer);
     if (header.payloadType !== opusPayloadType || payload.length === 0) return null;

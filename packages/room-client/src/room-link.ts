@@ -1,9 +1,7 @@
 import { type CancelTimer, NetworkError } from '@all-one/common';
 import { ApiError, type ErrorCode, type RoomAccess, type RoomEvent } from '@all-one/protocol';
-import { type AudioPeer, RoomConnection } from '@all-one/room-client';
-import { SessionClosedError } from '../errors';
-import type { Unsubscribe } from '../platform';
-import type { SessionContext } from '../session-context';
+import { RoomConnection, type RoomConnectionOptions } from './room-connection';
+import type { AudioPeer, RoomPeer } from './web-rtc';
 
 const TRANSIENT_ERROR_CODES: ErrorCode[] = [
   'internal_error',
@@ -12,10 +10,19 @@ const TRANSIENT_ERROR_CODES: ErrorCode[] = [
   'unauthorized',
 ];
 
-export interface RoomLinkOptions {
+export interface RoomLinkDependencies<Peer> extends Pick<
+  RoomConnectionOptions<Peer>,
+  'clock' | 'network' | 'webRtc'
+> {
+  /** Returns a function that unsubscribes. Omitted where the network never changes. */
+  subscribeToNetworkChanges?(listener: () => void): () => void;
+  onUnexpectedError(error: unknown): void;
+}
+
+export interface RoomLinkOptions<Peer = AudioPeer> {
   fetchRoomAccess(): Promise<RoomAccess>;
   /** Configures each new peer before its offer is created. */
-  preparePeer(peer: AudioPeer): Promise<void>;
+  preparePeer?(peer: Peer): Promise<void>;
   getRetryDelayMs(failureCount: number): number;
   onEvent(event: RoomEvent): void;
   onConnect(): void;
@@ -25,22 +32,22 @@ export interface RoomLinkOptions {
 }
 
 /** Stays connected to a room, and reconnects until it is stopped or refused. */
-export class RoomLink {
-  private connection: RoomConnection | null = null;
+export class RoomLink<Peer extends RoomPeer = AudioPeer> {
+  private connection: RoomConnection<Peer> | null = null;
   /** Identifies the current attempt, so that a late result of an earlier one is ignored. */
   private attemptId = 0;
   private attempt = Promise.resolve();
   private failureCount = 0;
   private cancelRetry?: CancelTimer;
-  private unsubscribeFromNetwork?: Unsubscribe;
+  private unsubscribeFromNetwork?: () => void;
 
   constructor(
-    private readonly context: SessionContext,
-    private readonly options: RoomLinkOptions,
+    private readonly dependencies: RoomLinkDependencies<Peer>,
+    private readonly options: RoomLinkOptions<Peer>,
   ) {}
 
   start(): void {
-    this.unsubscribeFromNetwork = this.context.platform.network.subscribe(() => {
+    this.unsubscribeFromNetwork = this.dependencies.subscribeToNetworkChanges?.(() => {
       this.startAttempt();
       this.options.onDisconnect();
     });
@@ -52,12 +59,12 @@ export class RoomLink {
     this.endAttempt();
   }
 
-  findOpenConnection(): RoomConnection | null {
+  findOpenConnection(): RoomConnection<Peer> | null {
     return this.connection?.isOpen() ? this.connection : null;
   }
 
   /** Waits for an attempt in progress, but not for a retry. */
-  async waitForConnection(): Promise<RoomConnection | null> {
+  async waitForConnection(): Promise<RoomConnection<Peer> | null> {
     await this.attempt;
     return this.findOpenConnection();
   }
@@ -78,20 +85,20 @@ export class RoomLink {
   }
 
   private async connectToRoom(attemptId: number): Promise<void> {
-    const { clock, platform } = this.context;
+    const { clock, network, webRtc } = this.dependencies;
     const access = await this.options.fetchRoomAccess();
     if (attemptId !== this.attemptId) return;
 
     const connection = new RoomConnection({
       access,
       clock,
-      network: platform.network,
-      webRtc: platform.webRtc,
+      network,
+      webRtc,
       onEvent: (event) => this.options.onEvent(event),
       onDisconnect: (error) => this.handleFailure(attemptId, error),
     });
     this.connection = connection;
-    await this.options.preparePeer(connection.peer);
+    await this.options.preparePeer?.(connection.peer);
     if (attemptId !== this.attemptId) return;
     await connection.open();
     if (attemptId !== this.attemptId) return;
@@ -105,12 +112,10 @@ export class RoomLink {
     if (error instanceof ApiError && !TRANSIENT_ERROR_CODES.includes(error.code)) {
       return this.options.onRefusal(error);
     }
-    const isExpected = [ApiError, NetworkError, SessionClosedError].some(
-      (errorClass) => error instanceof errorClass,
-    );
-    if (!isExpected) this.context.events.emit('backgroundError', error);
+    const isExpected = error instanceof ApiError || error instanceof NetworkError;
+    if (!isExpected) this.dependencies.onUnexpectedError(error);
     const delayMs = this.options.getRetryDelayMs(this.failureCount++);
-    this.cancelRetry = this.context.clock.startTimer(delayMs, () => this.startAttempt());
+    this.cancelRetry = this.dependencies.clock.startTimer(delayMs, () => this.startAttempt());
     this.options.onDisconnect();
   }
 }
