@@ -1,4 +1,5 @@
-import { bundleMediaServer, bundleServer } from './bundle-server';
+import { bundleMediaServer, bundleServer, bundleSipGateway } from './bundle-server';
 
 await bundleServer();
 await bundleMediaServer();
+await bundleSipGateway();

@@ -51,3 +51,9 @@ export function bundleMediaServer(
 ): Promise<void> {
   return bundleApp('media-server', { main: 'main.ts' }, outputDirectory);
 }
+
+export function bundleSipGateway(
+  outputDirectory = join(APPS_DIRECTORY, 'sip-gateway/dist'),
+): Promise<void> {
+  return bundleApp('sip-gateway', { main: 'main.ts' }, outputDirectory);
+}

@@ -10,13 +10,12 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import type { ApnsSettings } from '@all-one/server/infrastructure/apns-provider';
 import { jwtVerify } from 'jose';
-import { generate as generateCertificate } from 'selfsigned';
+import { generateLoopbackCertificate } from '../loopback-certificate';
 import { type ApnsRequest, FAKE_BUNDLE_ID, findRequestError } from './apns-request-rules';
 
 const HOST = '127.0.0.1';
 const KEY_ID = 'FAKEKEYID1';
 const TEAM_ID = 'FAKETEAMID';
-const IP_ADDRESS_NAME_TYPE = 7;
 /** Every other reason has status 400. */
 const STATUS_BY_REASON: Record<string, number> = {
   InvalidProviderToken: 403,
@@ -45,13 +44,7 @@ export class FakeApnsServer {
 
   /** Returns the settings with which a server reaches this fake. */
   async start(): Promise<ApnsSettings> {
-    const { private: key, cert } = await generateCertificate(undefined, {
-      keyType: 'ec',
-      algorithm: 'sha256',
-      extensions: [
-        { name: 'subjectAltName', altNames: [{ type: IP_ADDRESS_NAME_TYPE, ip: HOST }] },
-      ],
-    });
+    const { key, cert } = await generateLoopbackCertificate();
     this.server.setSecureContext({ key, cert });
     await once(this.server.listen(0, HOST), 'listening');
 

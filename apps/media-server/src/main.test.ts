@@ -1,6 +1,7 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { CALL_RECONNECT_TIMEOUT_MS } from '@all-one/protocol';
+import { spawnBundle, startBundle } from '@all-one/test-support/test-bundle';
 import {
   advanceCallTime,
   connectToCall,
@@ -10,7 +11,6 @@ import {
 import { createTestMediaConfig } from '@all-one/test-support/test-media-server';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { waitUntil } from '@all-one/test-support/wait-until';
-import { execa } from 'execa';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { createBundleDirectory } from '../../../benchmarks/support/production-server';
 import { bundleMediaServer } from '../../../scripts/bundle-server';
@@ -21,33 +21,8 @@ const bundleDirectory = await createBundleDirectory(afterAll);
 await bundleMediaServer(bundleDirectory);
 const config = await createTestMediaConfig(server);
 
-function spawnBundle() {
-  const child = execa(process.execPath, ['main.js'], {
-    cwd: bundleDirectory,
-    env: config,
-    reject: false,
-  });
-  onTestFinished(async () => {
-    child.kill();
-    await child;
-  });
-  return child;
-}
-
-/** Returns a function that sends a signal to the process and waits for its exit. */
-async function startBundle() {
-  const child = spawnBundle();
-  let output = '';
-  child.stdout.on('data', (chunk) => (output += chunk));
-  await waitUntil(() => output.includes('Media server listening'), 20_000);
-  return (signal: NodeJS.Signals) => {
-    child.kill(signal);
-    return child;
-  };
-}
-
 it('unregisters and exits with status 0 on SIGTERM during a call', async () => {
-  const stopProcess = await startBundle();
+  const stopProcess = await startBundle(bundleDirectory, config);
   await createConnectedCall(server);
 
   const result = await stopProcess('SIGTERM');
@@ -61,18 +36,18 @@ it('exits with one line if its UDP port is in use', async () => {
   onTestFinished(() => void socket.close());
   await once(socket, 'listening');
 
-  const { exitCode, stderr } = await spawnBundle();
+  const { exitCode, stderr } = await spawnBundle(bundleDirectory, config);
 
   expect(exitCode).toBe(1);
   expect(stderr).toMatch(/^Cannot listen on UDP port \d+ .* set MEDIA_UDP_PORT.*$/);
 });
 
 it('resumes a call when it is killed and started again', { timeout: 60_000 }, async () => {
-  const stopProcess = await startBundle();
+  const stopProcess = await startBundle(bundleDirectory, config);
   const { caller, callee, callId } = await createConnectedCall(server);
   await stopProcess('SIGKILL');
 
-  await startBundle();
+  await startBundle(bundleDirectory, config);
   await connectToCall(caller, callId);
   const calleeClient = await connectToCall(callee, callId);
   await advanceCallTime(server, CALL_RECONNECT_TIMEOUT_MS);
@@ -82,7 +57,7 @@ it('resumes a call when it is killed and started again', { timeout: 60_000 }, as
 });
 
 it('leaves nobody busy when it is killed and not replaced', async () => {
-  const stopProcess = await startBundle();
+  const stopProcess = await startBundle(bundleDirectory, config);
   const { caller, callId } = await createConnectedCall(server);
 
   await stopProcess('SIGKILL');

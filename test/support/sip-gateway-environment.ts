@@ -1,0 +1,14 @@
+import { findFreeSipPort } from '../../dev/find-free-sip-port';
+
+/** Returns the settings of a gateway on loopback that can run beside others. */
+export async function createGatewayEnvironment(serverUrl: string, sipSecret: string) {
+  return {
+    SERVER_URL: serverUrl,
+    SIP_SECRET: sipSecret,
+    SIP_HOST: '127.0.0.1',
+    SIP_PORT: String(await findFreeSipPort()),
+    // Wide, so that gateways rarely meet in it, and below the ports that the system assigns.
+    SIP_RTP_MIN_PORT: '12000',
+    SIP_RTP_MAX_PORT: '29999',
+  };
+}

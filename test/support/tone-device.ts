@@ -1,0 +1,33 @@
+import { createCodec } from '@all-one/sip-gateway/audio/codecs';
+import { generateTone } from '@all-one/sip-gateway/audio/tones';
+import { FakeWebRtc } from '../../dev/fakes/fake-web-rtc';
+import { ToneDetector } from '../../dev/fakes/sip-phone/tone-detector';
+import { PushToTalkDevice } from './push-to-talk-device';
+import type { TestUser } from './test-user';
+
+export const APP_TONE_HZ = 700;
+
+/** The app's client, with a microphone that sends a tone and a speaker that recognizes tones. */
+export class ToneDevice extends PushToTalkDevice {
+  readonly toneDetector = new ToneDetector();
+
+  constructor(user: TestUser) {
+    super(user.server, user.email);
+    const codec = createCodec('OPUS');
+    const frame = generateTone(APP_TONE_HZ, 20);
+    this.platform.webRtc = new FakeWebRtc({
+      readFrame: () => codec.encodeFrame(frame),
+      playPacket: ({ payload }) => this.toneDetector.addSamples(codec.decodePayload(payload)),
+    });
+  }
+
+  async acceptIncomingCall() {
+    await this.calls.joinCall(await this.waitForIncomingCall());
+  }
+}
+
+export async function createToneDevice(user: TestUser) {
+  const device = new ToneDevice(user);
+  await device.signIn();
+  return device;
+}
