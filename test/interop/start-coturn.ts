@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { waitUntil } from '@all-one/test-support/wait-until';
 import { execa } from 'execa';
 import getPort from 'get-port';
-import which from 'which';
+import { findProgram } from './find-program';
 
 function isListening(port: number) {
   return new Promise((resolve) => {
@@ -17,9 +17,7 @@ function isListening(port: number) {
 
 /** Starts coturn on loopback, in the mode that docs/calls.md describes. */
 export async function startCoturn() {
-  const executablePath = which.sync('turnserver', { nothrow: true });
-  if (!executablePath) throw new Error('turnserver was not found on PATH. Install coturn.');
-
+  const executablePath = findProgram('turnserver', 'coturn');
   const directory = await mkdtemp(join(tmpdir(), 'all-one-coturn-'));
   const port = await getPort({ host: '127.0.0.1' });
   const secret = randomBytes(32).toString('hex');

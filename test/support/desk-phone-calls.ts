@@ -2,7 +2,7 @@ import { bindUdpSocket } from '@all-one/sip-gateway/transport/udp-socket';
 import { expect, onTestFinished } from 'vitest';
 import { DESK_PHONE_TONE_HZ } from '../../dev/fakes/sip-phone/fake-phone-audio';
 import type { FakeCallState, FakeSipCall } from '../../dev/fakes/sip-phone/fake-sip-call';
-import type { DialOptions, FakeSipPhoneOptions } from '../../dev/fakes/sip-phone/fake-sip-phone';
+import type { DialOptions, FakeSipPhone, FakeSipPhoneOptions } from '../../dev/fakes/sip-phone/fake-sip-phone';
 import type { ToneDetector } from '../../dev/fakes/sip-phone/tone-detector';
 import { createGroupWithSipEndpoint, createUserWithSipEndpoint } from './test-sip';
 import type { TestSipGateway } from './test-sip-gateway';
@@ -20,6 +20,11 @@ export function waitForCallState(call: FakeSipCall, state: FakeCallState) {
 
 export async function waitForFinalStatus(call: FakeSipCall) {
   return (await waitUntil(() => call.response)).status;
+}
+
+/** Waits until the gateway has received every SIP message that `phone` has sent, such as an ACK. */
+export async function waitForDelivery(phone: FakeSipPhone) {
+  expect(await phone.sendRequest('OPTIONS')).toMatchObject({ status: 200 });
 }
 
 /** Waits until `toneHz` is heard from now on. */
@@ -62,8 +67,7 @@ export async function createConnectedDeskCall(gateway: TestSipGateway, options: 
   const deskCall = await createRingingDeskCall(gateway, options);
   await deskCall.device.acceptIncomingCall();
   await waitForCallState(deskCall.call, 'connected');
-  // The response follows the ACK, so the gateway has received that too.
-  await deskCall.phone.sendRequest('OPTIONS');
+  await waitForDelivery(deskCall.phone);
   return deskCall;
 }
 

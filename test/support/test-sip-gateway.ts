@@ -1,5 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Clock } from '@all-one/client';
 import { createLogger } from '@all-one/node-service';
@@ -15,6 +14,7 @@ import { findFreeSipPort } from '../../dev/find-free-sip-port';
 import { generateLoopbackCertificate } from '../../dev/loopback-certificate';
 import { FakeClock } from './fake-clock';
 import { createGatewayEnvironment } from './sip-gateway-environment';
+import { createTestDirectory } from './test-directory';
 import { startTestMediaServer } from './test-media-server';
 import { startTestServer, type TestServer } from './test-server';
 
@@ -33,9 +33,7 @@ export async function startServersForFile() {
 }
 
 async function createTlsEnvironment() {
-  const directory = await mkdtemp(join(tmpdir(), 'all-one-certificate-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const path = join(directory, 'gateway.pem');
+  const path = join(await createTestDirectory(), 'gateway.pem');
   await writeFile(path, `${certificate.cert}\n${certificate.key}`);
   return {
     SIP_TLS_PORT: await findFreeSipPort(),

@@ -11,7 +11,7 @@ const SIGNATURE_LENGTH = 32;
 interface Generation {
   key: Buffer;
   startTimeMs: number;
-  uses: Set<bigint>;
+  uses: Set<string>;
 }
 
 function buildNonce({ key }: Generation, salt: string, sourceAddress: string): string {
@@ -47,8 +47,8 @@ export class NonceStore {
   consumeNonce(nonce: string, nonceCount: string, sourceAddress: string): boolean {
     const generation = this.generations.find((item) => hasIssuedNonce(item, nonce, sourceAddress));
     if (!generation || this.getAgeMs(generation) >= 2 * NONCE_GENERATION_MS) return false;
-    // A number, because a substring would keep the text of its whole message in memory.
-    const use = BigInt(`0x${nonceCount}${nonce.slice(0, SALT_LENGTH)}`);
+    // Converted, because a substring would keep the text of its whole message in memory.
+    const use = BigInt(`0x${nonceCount}${nonce.slice(0, SALT_LENGTH)}`).toString();
     if (generation.uses.has(use)) return false;
 
     generation.uses.add(use);
@@ -64,7 +64,7 @@ export class NonceStore {
 
   private startGeneration(): Generation {
     const startTimeMs = this.clock.getMonotonicTime();
-    const generation = { key: randomBytes(32), startTimeMs, uses: new Set<bigint>() };
+    const generation = { key: randomBytes(32), startTimeMs, uses: new Set<string>() };
     this.generations = [generation, ...this.generations.slice(0, 1)];
     return generation;
   }

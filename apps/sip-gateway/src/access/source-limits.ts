@@ -1,7 +1,6 @@
 import type { Socket } from 'node:net';
 import type { Clock } from '@all-one/common';
 import { SECOND_MS } from '@all-one/protocol';
-import { LRUCache } from 'lru-cache';
 import type { AddressList } from './address-list';
 import { ConcurrencyLimit } from './concurrency-limit';
 import { RateCounter } from './rate-counter';
@@ -20,9 +19,8 @@ export const ANONYMOUS_CONNECTION_TIMEOUT_MS = 30 * SECOND_MS;
  * from many of them does not affect the others.
  */
 export class SourceLimits {
-  private readonly authenticatedAddresses = new LRUCache<string, true>({
-    max: MAX_AUTHENTICATED_ADDRESSES,
-  });
+  /** The most recently authenticated is last. */
+  private readonly authenticatedAddresses = new Set<string>();
   private readonly authenticatedConnections = new ConcurrencyLimit(
     MAX_AUTHENTICATED_CONNECTIONS,
     MAX_CONNECTIONS_PER_ADDRESS,
@@ -45,7 +43,11 @@ export class SourceLimits {
   }
 
   markAuthenticated(address: string): void {
-    this.authenticatedAddresses.set(address, true);
+    const addresses = this.authenticatedAddresses;
+    addresses.delete(address);
+    addresses.add(address);
+    const [oldestAddress = address] = addresses;
+    if (addresses.size > MAX_AUTHENTICATED_ADDRESSES) addresses.delete(oldestAddress);
   }
 
   admitMessage(address: string): boolean {

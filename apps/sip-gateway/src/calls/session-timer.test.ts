@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@all-one/protocol';
-import { createConnectedDeskCall, createDeskPhone } from '@all-one/test-support/desk-phone-calls';
+import { createConnectedDeskCall, createDeskPhone, waitForDelivery } from '@all-one/test-support/desk-phone-calls';
 import { startServersForFile, startTestSipGateway } from '@all-one/test-support/test-sip-gateway';
 import { expect, it } from 'vitest';
 import { TRANSACTION_TIMEOUT_MS } from '../sip/retransmission';
@@ -62,12 +62,12 @@ it('refreshes with UPDATE if the phone allows it', async () => {
 
 it('otherwise refreshes with its unchanged SDP, at every interval', async () => {
   const gateway = await startTestSipGateway(server);
-  const { call } = await createConnectedDeskCall(gateway);
+  const { phone, call } = await createConnectedDeskCall(gateway);
   const expected = { method: 'INVITE', body: call.response.body };
 
   gateway.clock.advanceTime(REFRESH_INTERVAL_MS);
   await expect.poll(() => call.receivedRequests).toMatchObject([expected]);
-  await call.sendRequest('OPTIONS');
+  await waitForDelivery(phone);
   gateway.clock.advanceTime(REFRESH_INTERVAL_MS);
 
   await expect.poll(() => call.receivedRequests).toMatchObject([expected, expected]);

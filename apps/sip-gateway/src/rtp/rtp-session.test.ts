@@ -4,6 +4,7 @@ import {
   expectTwoWayAudio,
   openUdpSocket,
   waitForCallState,
+  waitForDelivery,
 } from '@all-one/test-support/desk-phone-calls';
 import { listCalls } from '@all-one/test-support/test-calls';
 import { startServersForFile, startTestSipGateway } from '@all-one/test-support/test-sip-gateway';
@@ -106,8 +107,9 @@ it('restarts the inactivity timeout at each packet', async () => {
 
 it('resumes the same call after two minutes on hold', async () => {
   const gateway = await startTestSipGateway(server);
-  const { call, device, callee } = await createConnectedDeskCall(gateway, { isEncrypted: true });
+  const { phone, call, device, callee } = await createConnectedDeskCall(gateway, { isEncrypted: true });
   await call.setDirection('sendonly');
+  await waitForDelivery(phone);
 
   advanceReportIntervals(gateway, 2 * MINUTE_MS);
   await call.setDirection('sendrecv');
