@@ -2,7 +2,14 @@ import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 import { createRequest } from '@all-one/sip-gateway/sip/dialog';
 import { serializeMessage } from '@all-one/sip-gateway/sip/message';
-import { createConnectedDeskCall, createDeskPhone, expectTwoWayAudio, UNKNOWN_NUMBER, waitForDelivery, waitForFinalStatus } from '@all-one/test-support/desk-phone-calls';
+import {
+  createConnectedDeskCall,
+  createDeskPhone,
+  expectTwoWayAudio,
+  UNKNOWN_NUMBER,
+  waitForDelivery,
+  waitForFinalStatus,
+} from '@all-one/test-support/desk-phone-calls';
 import { generateMutations } from '@all-one/test-support/mutate-data';
 import { startServersForFile, startTestSipGateway } from '@all-one/test-support/test-sip-gateway';
 import { expect, it } from 'vitest';
@@ -74,7 +81,6 @@ it('keeps no memory for mutated messages, and keeps the audio of a call', async 
   await sendMutations(phone, 2, MESSAGE_COUNT, sendMutation);
 
   const growthBytes = measureMemoryBytes() - initialBytes;
-console.log('GROWTH', growthBytes);
   expect(growthBytes).toBeLessThan(MESSAGE_COUNT * MAX_GROWTH_BYTES_PER_MESSAGE);
   await expectLiveAudio();
 });
@@ -82,10 +88,15 @@ console.log('GROWTH', growthBytes);
 it('keeps the audio of a call during mutated requests within another', async () => {
   const { gateway, expectLiveAudio } = await startGatewayWithLiveCall();
   const { phone, call } = await createConnectedDeskCall(gateway);
-  const content = createSdpContent(createOffer(call), { supported: 'timer', 'session-expires': '600;refresher=uas' });
+  const content = createSdpContent(createOffer(call), {
+    supported: 'timer',
+    'session-expires': '600;refresher=uas',
+  });
 
   await sendMutations(phone, 3, 500, (mutateData) =>
-    call.dialog.flow.sendData(mutateData(serializeMessage(createRequest(call.dialog, 'UPDATE', content)))),
+    call.dialog.flow.sendData(
+      mutateData(serializeMessage(createRequest(call.dialog, 'UPDATE', content))),
+    ),
   );
 
   await expectLiveAudio();
@@ -93,7 +104,10 @@ it('keeps the audio of a call during mutated requests within another', async () 
 
 it('accepts or refuses each mutated offer', async () => {
   const { gateway, expectLiveAudio } = await startGatewayWithLiveCall();
-  const { phone, call } = await createConnectedDeskCall(gateway, { transport: 'TCP', isEncrypted: true });
+  const { phone, call } = await createConnectedDeskCall(gateway, {
+    transport: 'TCP',
+    isEncrypted: true,
+  });
   const offer = Buffer.from(`${createOffer(call)}m=video 0 RTP/AVP 96\r\n`);
   const statuses = new Set();
 
@@ -128,7 +142,9 @@ it('does not stall on an RTP header that claims the largest extension', async ()
 
 it('does not answer a datagram with a 60 kB header, and answers the next', async () => {
   const { phone } = await createDeskPhone(await startTestSipGateway(server));
-  const oversizedRequest = phone.sendRequest('OPTIONS', { headers: { accept: 'a'.repeat(60_000) } });
+  const oversizedRequest = phone.sendRequest('OPTIONS', {
+    headers: { accept: 'a'.repeat(60_000) },
+  });
 
   const response = await Promise.race([oversizedRequest, phone.sendRequest('SUBSCRIBE')]);
 

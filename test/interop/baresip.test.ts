@@ -1,7 +1,11 @@
 import { systemClock } from '@all-one/common';
 import { READY_TONE_HZ } from '@all-one/sip-gateway/audio/tones';
 import { waitForTone } from '@all-one/test-support/desk-phone-calls';
-import { createGroupWithSipEndpoint, createUserWithSipEndpoint, type TestSipEndpoint } from '@all-one/test-support/test-sip';
+import {
+  createGroupWithSipEndpoint,
+  createUserWithSipEndpoint,
+  type TestSipEndpoint,
+} from '@all-one/test-support/test-sip';
 import { startServersForFile, startTestSipGateway } from '@all-one/test-support/test-sip-gateway';
 import { createTestUser } from '@all-one/test-support/test-user';
 import { APP_TONE_HZ, createToneDevice } from '@all-one/test-support/tone-device';
@@ -13,7 +17,11 @@ const { server } = await startServersForFile();
 async function startGatewayWithBaresip(endpoint: TestSipEndpoint, options) {
   const { config } = await startTestSipGateway(server, {}, systemClock);
   const port = options.transport === 'tls' ? config.SIP_TLS_PORT : config.SIP_PORT;
-  return startBaresip(endpoint, { ...options, port, certificatePath: config.SIP_TLS_CERTIFICATE_PATH });
+  return startBaresip(endpoint, {
+    ...options,
+    port,
+    certificatePath: config.SIP_TLS_CERTIFICATE_PATH,
+  });
 }
 
 async function connectCall(options) {
@@ -31,12 +39,15 @@ it.each([
   { transport: 'tcp', codec: 'opus/48000/2', isEncrypted: false },
   { transport: 'tls', codec: 'PCMA', isEncrypted: true },
   { transport: 'tls', codec: 'opus/48000/2', isEncrypted: true },
-])('carries a tone both ways in $codec over $transport with isEncrypted=$isEncrypted', async (options) => {
-  const { baresip, device } = await connectCall(options);
+])(
+  'carries a tone both ways in $codec over $transport with isEncrypted=$isEncrypted',
+  async (options) => {
+    const { baresip, device } = await connectCall(options);
 
-  await waitForTone(device, BARESIP_TONE_HZ);
-  await expect.poll(baresip.listHeardTones).toContain(APP_TONE_HZ);
-});
+    await waitForTone(device, BARESIP_TONE_HZ);
+    await expect.poll(baresip.listHeardTones).toContain(APP_TONE_HZ);
+  },
+);
 
 it('ends the call in the app when baresip hangs up', async () => {
   const { baresip, device } = await connectCall({ transport: 'tls', codec: 'PCMU' });

@@ -21,11 +21,21 @@ interface SippOptions {
 }
 
 /** Runs SIPp against a loopback port. Returns its count of successful calls, or throws if any fails. */
-export async function runSipp({ port, endpoint, scenario, numbers, callCount = 1, transport }: SippOptions) {
+export async function runSipp({
+  port,
+  endpoint,
+  scenario,
+  numbers,
+  callCount = 1,
+  transport,
+}: SippOptions) {
   const directory = await createTestDirectory();
   const { socket: audioSink } = await openUdpSocket();
   const steps = scenario.join('\n').replaceAll('[media_port]', `${audioSink.address().port}`);
-  await writeFile(join(directory, 'scenario.xml'), `<?xml version="1.0"?>\n<scenario name="test">\n${steps}\n</scenario>\n`);
+  await writeFile(
+    join(directory, 'scenario.xml'),
+    `<?xml version="1.0"?>\n<scenario name="test">\n${steps}\n</scenario>\n`,
+  );
   await writeFile(join(directory, 'numbers.csv'), `SEQUENTIAL\n${numbers.join('\n')}\n`);
 
   const options = {
@@ -42,7 +52,10 @@ export async function runSipp({ port, endpoint, scenario, numbers, callCount = 1
     l: MAX_CONCURRENT_CALLS,
     r: MAX_CONCURRENT_CALLS,
   };
-  const optionArguments = Object.entries(options).flatMap(([name, value]) => [`-${name}`, `${value}`]);
+  const optionArguments = Object.entries(options).flatMap(([name, value]) => [
+    `-${name}`,
+    `${value}`,
+  ]);
   const child = execa(
     findProgram('sipp', 'sip-tester'),
     [`127.0.0.1:${port}`, '-nostdin', '-bind_local', ...optionArguments],

@@ -13,7 +13,11 @@ export function createSdp(payloadType = 0, direction = 'sendrecv') {
   ].join('\n');
 }
 
-function formatRequest(method: string, cseq: number, { branch = `${cseq}`, toTag = '', header = '', sdp = '' }) {
+function formatRequest(
+  method: string,
+  cseq: number,
+  { branch = `${cseq}`, toTag = '', header = '', sdp = '' },
+) {
   const headers = [
     `Via: SIP/2.0/[transport] [local_ip]:[local_port];branch=z9hG4bK-[call_number]-${branch};rport`,
     'From: SIPp <sip:sipp@[local_ip]>;tag=[call_number]',
@@ -71,7 +75,12 @@ function hangUp(cseq: number) {
 }
 
 export function createRefusalScenario(status: number, sdp = createSdp()) {
-  return [...sendAuthenticatedInvite(sdp), receiveResponse(180, 2, true), receiveResponse(status, 2), sendAck(2)];
+  return [
+    ...sendAuthenticatedInvite(sdp),
+    receiveResponse(180, 2, true),
+    receiveResponse(status, 2),
+    sendAck(2),
+  ];
 }
 
 export const REGISTRATION_SCENARIO = [

@@ -9,7 +9,14 @@ import { createToneDevice } from '@all-one/test-support/tone-device';
 import { expect, it } from 'vitest';
 import { startLossyRelay } from './lossy-relay';
 import { runSipp } from './run-sipp';
-import { CALL_SCENARIO, CANCEL_SCENARIO, createRefusalScenario, createSdp, LATE_OFFER_AND_HOLD_SCENARIO, REGISTRATION_SCENARIO } from './sipp-scenarios';
+import {
+  CALL_SCENARIO,
+  CANCEL_SCENARIO,
+  createRefusalScenario,
+  createSdp,
+  LATE_OFFER_AND_HOLD_SCENARIO,
+  REGISTRATION_SCENARIO,
+} from './sipp-scenarios';
 
 const { server } = await startServersForFile();
 const G722_PAYLOAD_TYPE = 9;
@@ -42,7 +49,13 @@ it('gets 486 from a user who is in a call', async () => {
   const target = await startGatewayWithEndpoint();
   const { callee } = await createConnectedCall(server);
 
-  expect(await runSipp({ ...target, scenario: createRefusalScenario(486), numbers: [callee.phoneNumber] })).toBe(1);
+  expect(
+    await runSipp({
+      ...target,
+      scenario: createRefusalScenario(486),
+      numbers: [callee.phoneNumber],
+    }),
+  ).toBe(1);
 });
 
 it('gets 487 after CANCEL', async () => {
@@ -53,9 +66,21 @@ it('gets 487 after CANCEL', async () => {
 });
 
 it.each([
-  ['gets 603 when the user declines', createRefusalScenario(603), (device, { id }) => device.calls.declineCall(id)],
-  ['gets 480 when nobody answers', createRefusalScenario(480), () => advanceCallTime(server, CALL_RING_TIMEOUT_MS)],
-  ['completes a late offer, a hold and an UPDATE', LATE_OFFER_AND_HOLD_SCENARIO, (device) => device.acceptIncomingCall()],
+  [
+    'gets 603 when the user declines',
+    createRefusalScenario(603),
+    (device, { id }) => device.calls.declineCall(id),
+  ],
+  [
+    'gets 480 when nobody answers',
+    createRefusalScenario(480),
+    () => advanceCallTime(server, CALL_RING_TIMEOUT_MS),
+  ],
+  [
+    'completes a late offer, a hold and an UPDATE',
+    LATE_OFFER_AND_HOLD_SCENARIO,
+    (device) => device.acceptIncomingCall(),
+  ],
 ])('%s', async (_description, scenario, respondInApp) => {
   const target = await startGatewayWithEndpoint();
   const callee = await createTestUser(server);
@@ -72,7 +97,11 @@ it('gets 503 while the server is stopped', async () => {
   let callCount;
 
   await server.restart(async () => {
-    callCount = await runSipp({ ...target, scenario: createRefusalScenario(503), numbers: [UNKNOWN_NUMBER] });
+    callCount = await runSipp({
+      ...target,
+      scenario: createRefusalScenario(503),
+      numbers: [UNKNOWN_NUMBER],
+    });
   });
 
   expect(callCount).toBe(1);
@@ -83,10 +112,18 @@ it('completes 200 calls while a tenth of the signalling is lost', async () => {
   const relay = await startLossyRelay(port, 10);
   const member = await createTestUser(server);
   const numbers = await Promise.all(
-    Array.from({ length: 200 / MAX_SIP_SESSIONS_PER_GROUP }, () => createGroupNumber(endpoint, member)),
+    Array.from({ length: 200 / MAX_SIP_SESSIONS_PER_GROUP }, () =>
+      createGroupNumber(endpoint, member),
+    ),
   );
 
-  const callCount = await runSipp({ port: relay.port, endpoint, scenario: CALL_SCENARIO, numbers, callCount: 200 });
+  const callCount = await runSipp({
+    port: relay.port,
+    endpoint,
+    scenario: CALL_SCENARIO,
+    numbers,
+    callCount: 200,
+  });
 
   expect(callCount).toBe(200);
   expect(relay.getLossPercent()).toBeGreaterThan(9);

@@ -2,9 +2,13 @@ import { bindUdpSocket } from '@all-one/sip-gateway/transport/udp-socket';
 import { expect, onTestFinished } from 'vitest';
 import { DESK_PHONE_TONE_HZ } from '../../dev/fakes/sip-phone/fake-phone-audio';
 import type { FakeCallState, FakeSipCall } from '../../dev/fakes/sip-phone/fake-sip-call';
-import type { DialOptions, FakeSipPhone, FakeSipPhoneOptions } from '../../dev/fakes/sip-phone/fake-sip-phone';
+import type {
+  DialOptions,
+  FakeSipPhone,
+  FakeSipPhoneOptions,
+} from '../../dev/fakes/sip-phone/fake-sip-phone';
 import type { ToneDetector } from '../../dev/fakes/sip-phone/tone-detector';
-import { createGroupWithSipEndpoint, createUserWithSipEndpoint } from './test-sip';
+import { ALLOWED_ADDRESS, createGroupWithSipEndpoint, createUserWithSipEndpoint } from './test-sip';
 import type { TestSipGateway } from './test-sip-gateway';
 import { createTestUser } from './test-user';
 import { APP_TONE_HZ, createToneDevice, type ToneDevice } from './tone-device';
@@ -12,7 +16,7 @@ import { waitUntil } from './wait-until';
 
 export const UNKNOWN_NUMBER = '00000000';
 
-type CallOptions = DialOptions & Partial<FakeSipPhoneOptions>;
+type CallOptions = DialOptions & Partial<FakeSipPhoneOptions> & { allowedIps?: string[] };
 
 export function waitForCallState(call: FakeSipCall, state: FakeCallState) {
   return expect.poll(() => call.state).toBe(state);
@@ -49,7 +53,8 @@ export async function openUdpSocket(address = '127.0.0.1') {
 
 /** Starts a phone with the credentials of a new user's endpoint. */
 export async function createDeskPhone(gateway: TestSipGateway, options: CallOptions = {}) {
-  const endpoint = await createUserWithSipEndpoint(gateway.server);
+  const { allowedIps = [ALLOWED_ADDRESS] } = options;
+  const endpoint = await createUserWithSipEndpoint(gateway.server, { allowedIps });
   return { endpoint, phone: await gateway.startPhone(endpoint, options) };
 }
 

@@ -1,7 +1,17 @@
 import { array, constantFrom, nat, oneof, record, sample, uint8Array } from 'fast-check';
 
 /** What parsers of text protocols give a meaning, or backtrack on. */
-const FRAGMENTS = [...' \t\0"\\<>;,=:@%/-[a19é', '\r\n', '\r\n ', '\n', 'a ', 'a,', ';a', '4294967296', ''];
+const FRAGMENTS = [
+  ...' \t\0"\\<>;,=:@%/-[a19é',
+  '\r\n',
+  '\r\n ',
+  '\n',
+  'a ',
+  'a,',
+  ';a',
+  '4294967296',
+  '',
+];
 const REPEAT_COUNTS = [1, 1, 1, 1, 2, 20, 400, 3000];
 
 const editArbitrary = record({
@@ -14,7 +24,11 @@ const editArbitrary = record({
 function applyEdit(data: Buffer, { offset, deletedCount, fragment, repeatCount }) {
   const index = offset % (data.length + 1);
   const insertions = Array(repeatCount).fill(Buffer.from(fragment));
-  return Buffer.concat([data.subarray(0, index), ...insertions, data.subarray(index + deletedCount)]);
+  return Buffer.concat([
+    data.subarray(0, index),
+    ...insertions,
+    data.subarray(index + deletedCount),
+  ]);
 }
 
 /** Returns functions that each make one to three edits. The same `seed` gives the same edits. */

@@ -1,7 +1,7 @@
 import { createCodec } from '@all-one/sip-gateway/audio/codecs';
-import { generateTone } from '@all-one/sip-gateway/audio/tones';
 import { FakeWebRtc } from '../../dev/fakes/fake-web-rtc';
 import { ToneDetector } from '../../dev/fakes/sip-phone/tone-detector';
+import { createToneSource } from '../../dev/fakes/sip-phone/tone-source';
 import { PushToTalkDevice } from './push-to-talk-device';
 import type { TestUser } from './test-user';
 
@@ -14,9 +14,8 @@ export class ToneDevice extends PushToTalkDevice {
   constructor(user: TestUser) {
     super(user.server, user.email);
     const codec = createCodec('OPUS');
-    const frame = generateTone(APP_TONE_HZ, 20);
     this.platform.webRtc = new FakeWebRtc({
-      readFrame: () => codec.encodeFrame(frame),
+      readFrame: createToneSource('OPUS', APP_TONE_HZ),
       playPacket: ({ payload }) => this.toneDetector.addSamples(codec.decodePayload(payload)),
     });
   }

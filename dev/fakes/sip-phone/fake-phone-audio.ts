@@ -5,7 +5,6 @@ import { FRAME_DURATION_MS } from '@all-one/node-media';
 import { SECOND_MS } from '@all-one/protocol';
 import { type Codec, type CodecName, createCodec } from '@all-one/sip-gateway/audio/codecs';
 import { FrameGenerator } from '@all-one/sip-gateway/audio/frame-generator';
-import { generateTone } from '@all-one/sip-gateway/audio/tones';
 import { DTMF_KEYS } from '@all-one/sip-gateway/rtp/dtmf';
 import { KEYING_MATERIAL_BYTES, SrtpReceiver, SrtpSender } from '@all-one/sip-gateway/rtp/srtp';
 import { EVENT_FORMAT_NAME, type Format } from '@all-one/sip-gateway/sdp/formats';
@@ -18,8 +17,9 @@ import {
 import { sendDatagram, type SocketAddress } from '@all-one/sip-gateway/transport/udp-socket';
 import { isRtcp, RtpHeader, RtpPacket } from 'werift-rtp';
 import { ToneDetector } from './tone-detector';
+import { createToneSource } from './tone-source';
 
-/** One of the preview's test tones. A frame holds a whole number of its periods. */
+/** One of the preview's test tones. */
 export const DESK_PHONE_TONE_HZ = 1300;
 
 /** The dynamic payload types differ from the gateway's own, as a real phone's do. */
@@ -32,7 +32,6 @@ const EVENT_FORMAT: Format = { name: EVENT_FORMAT_NAME, payloadType: 97, clockRa
 /** A press is a start packet and three copies of its end packet (RFC 4733 section 2.5.1.4). */
 const EVENT_END_FLAGS = [0, 0x80, 0x80, 0x80];
 const EVENT_DURATION_TICKS = 160;
-const TONE_FRAME = generateTone(DESK_PHONE_TONE_HZ, FRAME_DURATION_MS);
 
 export interface AudioOptions {
   codecName: CodecName;
@@ -47,6 +46,7 @@ export class FakePhoneAudio {
   /** False sends no packets at all. */
   isSending = true;
   private readonly codec: Codec;
+  private readonly readFrame: () => Buffer;
   private readonly description: LocalDescription;
   private readonly keyingMaterial = randomBytes(KEYING_MATERIAL_BYTES);
   private readonly generator = new FrameGenerator(systemClock, () => this.sendFrame());
@@ -59,9 +59,11 @@ export class FakePhoneAudio {
 
   constructor(
     readonly socket: Socket,
+    private readonly gatewayAddress: string,
     private readonly options: AudioOptions,
   ) {
     this.codec = createCodec(options.codecName);
+    this.readFrame = createToneSource(options.codecName, DESK_PHONE_TONE_HZ);
     this.description = new LocalDescription(options.advertisedAddress ?? socket.address());
     socket.on('message', (data, source) => this.receiveData(data, source));
     socket.on('close', () => this.generator.stop());
@@ -91,27 +93,24 @@ export class FakePhoneAudio {
   }
 
   pressKey(key: string): void {
-    for (const data of this.createKeyPackets(key)) this.sendData(data);
-  }
-
-  createKeyPackets(key: string): Buffer[] {
     this.timestamp += EVENT_DURATION_TICKS;
-    return EVENT_END_FLAGS.map((endFlag) => {
+    for (const endFlag of EVENT_END_FLAGS) {
       const payload = Buffer.from([DTMF_KEYS.indexOf(key), endFlag, 0, EVENT_DURATION_TICKS]);
-      return this.createPacket(this.remote?.eventFormat ?? EVENT_FORMAT, payload);
-    });
+      this.sendData(this.createPacket(this.remote?.eventFormat ?? EVENT_FORMAT, payload));
+    }
   }
 
-  /** Sends to the gateway's RTP port. */
-  sendData(data: Buffer, socket = this.socket): void {
-    if (this.remote) sendDatagram(socket, data, this.remote.rtpAddress);
+  /** Ignores the address that the gateway announces, which a loopback socket may not reach. */
+  sendData(data: Buffer): void {
+    if (!this.remote) return;
+    sendDatagram(this.socket, data, { ...this.remote.rtpAddress, address: this.gatewayAddress });
   }
 
   private sendFrame(): void {
     const format = AUDIO_FORMATS[this.options.codecName];
     this.timestamp += (format.clockRateHz * FRAME_DURATION_MS) / SECOND_MS;
     if (!this.isSending || !this.remote?.direction.includes('recv')) return;
-    this.sendData(this.createPacket(format, this.codec.encodeFrame(TONE_FRAME)));
+    this.sendData(this.createPacket(format, this.readFrame()));
   }
 
   private createPacket({ payloadType }: Format, payload: Buffer): Buffer {

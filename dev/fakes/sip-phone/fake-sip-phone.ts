@@ -36,7 +36,10 @@ export class FakeSipPhone {
   /** Resolves once the INVITE has been sent. */
   async dialNumber(dialledNumber: string, options: DialOptions = {}): Promise<FakeSipCall> {
     const socket = await bindUdpSocket({ address: this.options.localAddress, port: 0 });
-    const audio = new FakePhoneAudio(socket, { codecName: 'PCMU', ...options });
+    const audio = new FakePhoneAudio(socket, this.options.gateway.address, {
+      codecName: 'PCMU',
+      ...options,
+    });
     const call = new FakeSipCall(this.userAgent, this.userAgent.createDialog(dialledNumber), audio);
     this.calls = [...this.calls.filter((item) => item.isActive()), call];
     const offerSdp = audio.createSdp();

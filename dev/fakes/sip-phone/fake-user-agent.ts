@@ -38,8 +38,9 @@ export class FakeUserAgent {
 
   async start(): Promise<void> {
     this.connection = await connectToGateway(this.options, (data) => {
-      if (this.filterMessage(data.toString()))
+      if (this.filterMessage(data.toString())) {
         this.transactions.receiveMessage(data, this.getFlow());
+      }
     });
   }
 

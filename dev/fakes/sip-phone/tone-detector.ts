@@ -1,8 +1,8 @@
 import { PCM_SAMPLE_RATE_HZ } from '@all-one/sip-gateway/audio/codecs';
 
 const RESOLUTION_HZ = 25;
-const MIN_FREQUENCY_HZ = 300;
-const MAX_FREQUENCY_HZ = 1500;
+/** From 300 Hz to 1500 Hz. */
+const FREQUENCIES_HZ = Array.from({ length: 49 }, (_, index) => 300 + index * RESOLUTION_HZ);
 const WINDOW_SAMPLE_COUNT = PCM_SAMPLE_RATE_HZ / RESOLUTION_HZ;
 const MIN_RMS_AMPLITUDE = 100;
 const MIN_ENERGY_FRACTION = 0.7;
@@ -20,13 +20,12 @@ function getEnergyAtFrequency(samples: number[], frequencyHz: number): number {
   return (2 * (current ** 2 + previous ** 2 - coefficient * current * previous)) / samples.length;
 }
 
-function findToneHz(samples: number[]): number | null {
+function findToneHz(samples: number[], candidatesHz: number[]): number | undefined {
   const energy = samples.reduce((sum, sample) => sum + sample ** 2, 0);
-  if (energy < samples.length * MIN_RMS_AMPLITUDE ** 2) return null;
-  for (let toneHz = MIN_FREQUENCY_HZ; toneHz <= MAX_FREQUENCY_HZ; toneHz += RESOLUTION_HZ) {
-    if (getEnergyAtFrequency(samples, toneHz) > MIN_ENERGY_FRACTION * energy) return toneHz;
-  }
-  return null;
+  if (energy < samples.length * MIN_RMS_AMPLITUDE ** 2) return undefined;
+  return candidatesHz.find(
+    (toneHz) => getEnergyAtFrequency(samples, toneHz) > MIN_ENERGY_FRACTION * energy,
+  );
 }
 
 /** Recognizes pure tones in 8 kHz audio. Noise and distorted audio count as no tone. */
@@ -40,7 +39,9 @@ export class ToneDetector {
   addSamples(samples: Int16Array): void {
     for (const sample of samples) {
       if (this.samples.push(sample) < WINDOW_SAMPLE_COUNT) continue;
-      const toneHz = findToneHz(this.samples);
+      // Trying the latest tone first usually saves the search.
+      const candidatesHz = [...this.detectedTonesHz.slice(-1), ...FREQUENCIES_HZ];
+      const toneHz = findToneHz(this.samples, candidatesHz) ?? null;
       this.samples = [];
       this.currentToneHz = toneHz;
       if (toneHz === null) continue;

@@ -13,8 +13,9 @@ function createLimits(clock = new FakeClock(0)) {
 }
 
 function exhaustAnonymousRate(limits: SourceLimits) {
-  for (let index = 0; index < ANONYMOUS_RATE_FACTOR; index++)
+  for (let index = 0; index < ANONYMOUS_RATE_FACTOR; index++) {
     limits.admitMessage(`203.0.113.${index}`);
+  }
 }
 
 it('refuses the messages past the rate of one address, and no others', () => {

@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import type { SipSessionFailure } from '@all-one/protocol';
-import type { AddressList } from '../access/address-list';
+import type { CallAddresses } from '../access/call-addresses';
 import { AudioRelay, type InputPacket } from '../audio/audio-relay';
 import type { GatewayContext } from '../gateway-context';
 import type { MediaSockets } from '../rtp/port-pool';
 import { RtpSession } from '../rtp/rtp-session';
 import { KEYING_MATERIAL_BYTES } from '../rtp/srtp';
+import { isOnHold } from '../sdp/remote-description';
 import type { NegotiatedAudio } from '../sdp/sdp-negotiator';
 import { CallRoom } from './call-room';
 import { TalkKey } from './talk-key';
@@ -15,7 +16,7 @@ export interface CallMediaOptions {
   session: SipSession;
   /** Closed by `stop`. */
   sockets: MediaSockets;
-  allowedAddresses: AddressList;
+  addresses: CallAddresses;
 }
 
 export interface MediaListeners {
@@ -39,7 +40,7 @@ export class CallMedia {
     private readonly options: CallMediaOptions,
     listeners: MediaListeners,
   ) {
-    const { session, sockets, allowedAddresses } = options;
+    const { session, sockets, addresses } = options;
     this.room = new CallRoom(context, session, {
       onAudio: (packet) => this.relayToPhone.relayPacket(packet),
       onEvent: (event) => this.talkKey?.handleRoomEvent(event),
@@ -49,7 +50,7 @@ export class CallMedia {
     });
     this.phone = new RtpSession(context.clocks, {
       sockets,
-      allowedAddresses,
+      addresses,
       localKeyingMaterial: this.localKeyingMaterial,
       onAudio: (packet) => this.handlePhoneAudio(packet),
       onKey: (key) => this.talkKey?.handleKey(key, 'rtp'),
@@ -68,7 +69,7 @@ export class CallMedia {
   applyNegotiation(audio: NegotiatedAudio): void {
     this.phone.applyNegotiation(audio);
     // The group must not hear the PBX's music on hold.
-    if (audio.remote.direction !== 'sendrecv') this.talkKey?.releaseSpeakerLock();
+    if (isOnHold(audio.remote)) this.talkKey?.releaseSpeakerLock();
     if (this.hasStarted) return;
 
     // A PBX and the app both take a pause in the packets for a lost connection. In a push-to-talk

@@ -1,13 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@all-one/protocol';
-import type { AddressList } from '../access/address-list';
+import type { CallAddresses } from '../access/call-addresses';
 import type { ServerTransaction } from '../sip/server-transaction';
 
 /** How long a gateway that is stopping waits for phones and the server to confirm. */
 const SHUTDOWN_TIMEOUT_MS = 4 * SECOND_MS;
 
 export interface RegisteredCall {
-  readonly allowedAddresses: AddressList;
+  readonly addresses: CallAddresses;
   /** Resolves when the phone and the server both know that the call has ended. */
   readonly completion: Promise<unknown>;
   handleRequest(transaction: ServerTransaction): void;
@@ -26,7 +26,7 @@ export class CallRegistry {
 
   findCall(dialogKey: string, sourceAddress: string): RegisteredCall | null {
     const call = this.calls.get(dialogKey);
-    return call?.allowedAddresses.hasAddress(sourceAddress) ? call : null;
+    return call?.addresses.allowed.hasAddress(sourceAddress) ? call : null;
   }
 
   async close(): Promise<void> {

@@ -77,8 +77,9 @@ export class CallSignalling {
     const { request, flow } = transaction;
     if (this.state === 'terminated') return transaction.sendResponse(481);
     if (request.headers.cseq.seq <= this.remoteSequenceNumber) return transaction.sendResponse(500);
-    if (!transaction.retainState() && request.method !== 'BYE')
+    if (!transaction.retainState() && request.method !== 'BYE') {
       return transaction.sendResponse(503);
+    }
     this.remoteSequenceNumber = request.headers.cseq.seq;
     // The phone may have opened a new connection, or its NAT a new port.
     this.dialog.flow = flow;
@@ -142,7 +143,12 @@ export class CallSignalling {
       ? await this.sendRequest('UPDATE', { headers })
       : await this.sendUnchangedOffer(headers);
     if (this.state === 'terminated') return;
-    if (!response || LOST_DIALOG_STATUSES.includes(response.status)) this.listeners.onEnd('no_ack');
+    // No response may only mean that an idle connection or NAT mapping has closed. Except on hold,
+    // the audio shows whether the phone is still there.
+    const isLost = response
+      ? LOST_DIALOG_STATUSES.includes(response.status)
+      : this.negotiator.isOnHold();
+    if (isLost) this.listeners.onEnd('no_ack');
     else this.sessionTimer.scheduleRefresh();
   }
 

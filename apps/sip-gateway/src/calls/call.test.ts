@@ -12,6 +12,7 @@ import { startServersForFile, startTestSipGateway } from '@all-one/test-support/
 import { createTestUser } from '@all-one/test-support/test-user';
 import { waitUntil } from '@all-one/test-support/wait-until';
 import { expect, it } from 'vitest';
+import { MAX_RINGING_MS } from './call';
 
 const { server, mediaServer } = await startServersForFile();
 
@@ -29,6 +30,15 @@ it('responds 480 when nobody answers', async () => {
   await advanceCallTime(server, CALL_RING_TIMEOUT_MS);
 
   expect(await waitForFinalStatus(call)).toBe(480);
+});
+
+it('responds 503 if the server never ends the ringing', async () => {
+  const gateway = await startTestSipGateway(server);
+  const { call } = await createRingingDeskCall(gateway);
+
+  gateway.clock.advanceTime(MAX_RINGING_MS);
+
+  expect(await waitForFinalStatus(call)).toBe(503);
 });
 
 it("rings out with 480 if the user has blocked the endpoint's owner", async () => {
@@ -53,6 +63,17 @@ it('answers CANCEL with 200 and its INVITE with 487, and leaves one missed call'
   await expect
     .poll(() => listCalls(callee))
     .toMatchObject([{ ownParticipation: { state: 'missed' } }]);
+});
+
+it('leaves nobody ringing if the phone hangs up as soon as it has dialled', async () => {
+  const { phone } = await createDeskPhone(await startTestSipGateway(server));
+  const callee = await createTestUser(server);
+  const call = await phone.dialNumber(callee.phoneNumber);
+
+  await call.hangUp();
+
+  expect(call.response).toMatchObject({ status: 487 });
+  await expect.poll(() => listCalls(callee)).not.toMatchObject([{ state: 'ringing' }]);
 });
 
 it('ignores a CANCEL that arrives after the answer', async () => {

@@ -1,5 +1,11 @@
-import type { SipSessionFailure, SipSessionStatus } from '@all-one/protocol';
-import type { AddressList } from '../access/address-list';
+import type { CancelTimer } from '@all-one/common';
+import {
+  CALL_RING_TIMEOUT_MS,
+  SECOND_MS,
+  type SipSessionFailure,
+  type SipSessionStatus,
+} from '@all-one/protocol';
+import type { CallAddresses } from '../access/call-addresses';
 import { getAnnouncedIp } from '../config';
 import type { GatewayContext } from '../gateway-context';
 import { SdpNegotiator } from '../sdp/sdp-negotiator';
@@ -10,26 +16,30 @@ import type { RegisteredCall } from './call-registry';
 import { CallSignalling } from './call-signalling';
 import { watchSession } from './watch-session';
 
+/** The server ends an unanswered call earlier than this, unless it has become unreachable. */
+export const MAX_RINGING_MS = CALL_RING_TIMEOUT_MS + 15 * SECOND_MS;
+
 export interface CallOptions extends CallMediaOptions {
   invite: ServerTransaction;
 }
 
 /** One call. It keeps the phone, the room and the server's session in the same state. */
 export class Call implements RegisteredCall {
-  readonly allowedAddresses: AddressList;
+  readonly addresses: CallAddresses;
   readonly completion: Promise<unknown>;
   private readonly media: CallMedia;
   private readonly signalling: CallSignalling;
   private readonly endController = new AbortController();
   private resolveCompletion?: (notifications: Promise<unknown>) => void;
   private isAccepted: boolean;
+  private cancelRingTimeout?: CancelTimer;
 
   constructor(
     private readonly context: GatewayContext,
     private readonly options: CallOptions,
   ) {
     const { invite, session, sockets } = options;
-    this.allowedAddresses = options.allowedAddresses;
+    this.addresses = options.addresses;
     this.completion = new Promise((resolve) => (this.resolveCompletion = resolve));
     this.isAccepted = session.state === 'live';
     this.media = new CallMedia(context, options, {
@@ -53,7 +63,7 @@ export class Call implements RegisteredCall {
 
   /** Joins the room at once: the server ends a session that stays outside it. */
   start(): void {
-    if (!this.isAccepted) this.signalling.sendRinging();
+    if (!this.isAccepted) this.startRinging();
     this.media.room.start();
     void watchSession(this.context, this.options.session, this.endController.signal, (status) =>
       this.handleStatus(status),
@@ -68,9 +78,17 @@ export class Call implements RegisteredCall {
     this.signalling.handleRequest(transaction);
   }
 
+  private startRinging(): void {
+    const clock = this.context.clocks.signalling;
+    this.cancelRingTimeout = clock.startTimer(MAX_RINGING_MS, () => this.endCall(503, null));
+    this.signalling.sendRinging();
+  }
+
   private handleStatus({ state, endReason }: SipSessionStatus): void {
     if (state === 'ended') return this.endCall(endReason === 'declined' ? 603 : 480, null);
-    this.isAccepted = state === 'live';
+    if (state !== 'live') return;
+    this.isAccepted = true;
+    this.cancelRingTimeout?.();
     this.answerIfReady();
   }
 
@@ -82,6 +100,7 @@ export class Call implements RegisteredCall {
   private endCall(status: SipStatus, failure: SipSessionFailure): void {
     if (this.endController.signal.aborted) return;
     this.endController.abort();
+    this.cancelRingTimeout?.();
     this.media.stop();
     this.resolveCompletion?.(
       Promise.all([this.signalling.endCall(status), this.endSession(failure)]),

@@ -4,7 +4,7 @@ import type {
   SipDialRequest,
   SipRejectionReport,
 } from '@all-one/protocol';
-import { AddressList } from '../access/address-list';
+import { createCallAddresses } from '../access/call-addresses';
 import type { GatewayContext } from '../gateway-context';
 import type { MediaSockets } from '../rtp/port-pool';
 import { parseRemoteDescription } from '../sdp/remote-description';
@@ -59,7 +59,7 @@ function refuseInvite(
   return serverApi.reportRejection({ ...createDialRequest(invite), reason });
 }
 
-/** The call counts toward the limits until its sockets close. Returns null if there is no room. */
+/** The call counts toward the limits until its sockets close. Returns null at a limit. */
 async function openCallSockets(
   { calls, callLimit, ports }: GatewayContext,
   endpointId: string,
@@ -78,7 +78,7 @@ export async function handleInvite(
   invite: AuthenticatedInvite,
 ): Promise<void> {
   const { config, serverApi, calls } = context;
-  const { transaction, endpoint } = invite;
+  const { transaction, endpoint, sourceAddress } = invite;
   // A CANCEL has arrived during authentication.
   if (transaction.hasFinalResponse) return;
   const offerSdp = findSdp(transaction.request);
@@ -96,9 +96,12 @@ export async function handleInvite(
     return transaction.sendResponse(STATUS_BY_REFUSAL[session.reason]);
   }
 
-  // A trusted proxy may also relay the audio.
-  const allowedAddresses = new AddressList([...endpoint.allowedIps, ...config.SIP_TRUSTED_PROXIES]);
-  const call = new Call(context, { invite: transaction, session, sockets, allowedAddresses });
+  const addresses = createCallAddresses(
+    endpoint.allowedIps,
+    sourceAddress,
+    config.SIP_TRUSTED_PROXIES,
+  );
+  const call = new Call(context, { invite: transaction, session, sockets, addresses });
   calls.addCall(getDialogKey(transaction), call);
   if (transaction.hasFinalResponse || calls.isClosed) call.stop();
   else call.start();

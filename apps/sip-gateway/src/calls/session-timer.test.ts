@@ -1,5 +1,9 @@
 import { SECOND_MS } from '@all-one/protocol';
-import { createConnectedDeskCall, createDeskPhone, waitForDelivery } from '@all-one/test-support/desk-phone-calls';
+import {
+  createConnectedDeskCall,
+  createDeskPhone,
+  waitForDelivery,
+} from '@all-one/test-support/desk-phone-calls';
 import { startServersForFile, startTestSipGateway } from '@all-one/test-support/test-sip-gateway';
 import { expect, it } from 'vitest';
 import { TRANSACTION_TIMEOUT_MS } from '../sip/retransmission';
@@ -83,13 +87,18 @@ it('ends the call in the app if the phone no longer knows it', async () => {
   await expect.poll(() => endpoint.listOutcomes()).toEqual(['no_ack']);
 });
 
-it('ends the call in the app if a refresh gets no response', async () => {
+it.each([
+  ['ends a call on hold', 'sendonly', 481],
+  ['keeps a call with audio', 'sendrecv', 200],
+])('%s if a refresh gets no response', async (_description, direction, status) => {
   const gateway = await startTestSipGateway(server);
-  const { endpoint, phone } = await createConnectedDeskCall(gateway);
+  const { phone, call } = await createConnectedDeskCall(gateway);
+  await call.setDirection(direction);
+  await waitForDelivery(phone);
   phone.userAgent.filterMessage = (text) => !text.startsWith('INVITE');
 
   gateway.clock.advanceTime(REFRESH_INTERVAL_MS);
   gateway.clock.advanceTime(TRANSACTION_TIMEOUT_MS);
 
-  await expect.poll(() => endpoint.listOutcomes()).toEqual(['no_ack']);
+  expect(await call.sendRequest('OPTIONS')).toMatchObject({ status });
 });

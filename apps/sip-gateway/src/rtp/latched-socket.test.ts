@@ -1,13 +1,14 @@
 import { FakeClock } from '@all-one/test-support/fake-clock';
 import { expect, it } from 'vitest';
-import { AddressList } from '../access/address-list';
+import { createCallAddresses } from '../access/call-addresses';
 import { LatchedSocket, RELATCH_DELAY_MS } from './latched-socket';
 
 const SIGNALLED = { address: '192.0.2.1', port: 4000 };
 const LATCHED = { address: '192.0.2.2', port: 5000 };
 
 function createSocket(clock = new FakeClock(0)) {
-  const socket = new LatchedSocket(null, new AddressList(['192.0.2.0/24']), clock);
+  const addresses = createCallAddresses(['192.0.2.0/24'], SIGNALLED.address, []);
+  const socket = new LatchedSocket(null, addresses, clock);
   socket.resetAddress(SIGNALLED);
   return socket;
 }

@@ -1,7 +1,7 @@
 import type { Socket } from 'node:dgram';
 import type { Clock } from '@all-one/common';
 import { SECOND_MS } from '@all-one/protocol';
-import type { AddressList } from '../access/address-list';
+import type { CallAddresses } from '../access/call-addresses';
 import { sendDatagram, type SocketAddress } from '../transport/udp-socket';
 
 /** A NAT may give the phone another port, which is accepted once the old one has been idle. */
@@ -17,19 +17,23 @@ function isSameAddress(first: SocketAddress, second: SocketAddress | null): bool
  */
 export class LatchedSocket {
   private signalledAddress: SocketAddress | null = null;
+  private initialDestination: SocketAddress | null = null;
   private latchedAddress: SocketAddress | null = null;
   private latestPacketTimeMs = 0;
 
   constructor(
     private readonly socket: Socket,
-    private readonly allowedAddresses: AddressList,
+    private readonly addresses: CallAddresses,
     private readonly clock: Clock,
   ) {}
 
   /** Sets the address from a new SDP, and releases the latch. */
   resetAddress(signalledAddress: SocketAddress): void {
-    const isAllowed = this.allowedAddresses.hasAddress(signalledAddress.address);
-    this.signalledAddress = isAllowed ? signalledAddress : null;
+    const { allowed, verified } = this.addresses;
+    this.signalledAddress = allowed.hasAddress(signalledAddress.address) ? signalledAddress : null;
+    this.initialDestination = verified.hasAddress(signalledAddress.address)
+      ? signalledAddress
+      : null;
     this.latchedAddress = null;
   }
 
@@ -38,7 +42,7 @@ export class LatchedSocket {
     if (isSameAddress(source, latchedAddress) || isSameAddress(source, signalledAddress)) {
       return true;
     }
-    if (!latchedAddress) return this.allowedAddresses.hasAddress(source.address);
+    if (!latchedAddress) return this.addresses.allowed.hasAddress(source.address);
     const idleMs = this.clock.getMonotonicTime() - this.latestPacketTimeMs;
     return source.address === latchedAddress.address && idleMs >= RELATCH_DELAY_MS;
   }
@@ -50,7 +54,7 @@ export class LatchedSocket {
   }
 
   sendData(data: Buffer): void {
-    const destination = this.latchedAddress ?? this.signalledAddress;
+    const destination = this.latchedAddress ?? this.initialDestination;
     if (destination) sendDatagram(this.socket, data, destination);
   }
 }

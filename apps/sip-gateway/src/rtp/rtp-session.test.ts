@@ -5,12 +5,14 @@ import {
   openUdpSocket,
   waitForCallState,
   waitForDelivery,
+  waitForTone,
 } from '@all-one/test-support/desk-phone-calls';
 import { listCalls } from '@all-one/test-support/test-calls';
 import { startServersForFile, startTestSipGateway } from '@all-one/test-support/test-sip-gateway';
 import { waitUntil } from '@all-one/test-support/wait-until';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { RtcpPacketConverter } from 'werift-rtp';
+import { DESK_PHONE_TONE_HZ } from '../../../../dev/fakes/sip-phone/fake-phone-audio';
 import { INACTIVITY_TIMEOUT_MS, REPORT_INTERVAL_MS } from './rtp-session';
 
 const { server } = await startServersForFile();
@@ -46,15 +48,41 @@ it('sends audio to the port that the phone sends from, not the one that it adver
   await expectTwoWayAudio(call, device);
 });
 
-it('sends nothing to an advertised address that the endpoint does not list', async () => {
+it.each([
+  ['is not listed', ['127.0.0.1']],
+  ['is listed, but has sent nothing', ['127.0.0.0/24']],
+])('sends nothing to an advertised address that %s', async (_description, allowedIps) => {
   const { socket, datagrams } = await openUdpSocket('127.0.0.2');
 
   const { call, device } = await createConnectedDeskCall(await startTestSipGateway(server), {
+    allowedIps,
     advertisedAddress: socket.address(),
   });
 
   await expectTwoWayAudio(call, device);
   expect(datagrams).toEqual([]);
+});
+
+it('sends the first packet to a phone that advertises its own address', async () => {
+  const { socket, datagrams } = await openUdpSocket();
+
+  await createConnectedDeskCall(await startTestSipGateway(server), {
+    advertisedAddress: socket.address(),
+  });
+
+  await expect.poll(() => datagrams).not.toEqual([]);
+});
+
+it('sends no audio to a phone on hold', async () => {
+  const { call, device } = await createConnectedDeskCall(await startTestSipGateway(server));
+  await call.setDirection('sendonly');
+  await waitForTone(device, DESK_PHONE_TONE_HZ);
+  const onPacket = vi.fn();
+
+  call.audio.socket.on('message', onPacket);
+  await waitForTone(device, DESK_PHONE_TONE_HZ);
+
+  expect(onPacket).not.toHaveBeenCalled();
 });
 
 it('sends silence while the user is muted', async () => {
@@ -107,7 +135,9 @@ it('restarts the inactivity timeout at each packet', async () => {
 
 it('resumes the same call after two minutes on hold', async () => {
   const gateway = await startTestSipGateway(server);
-  const { phone, call, device, callee } = await createConnectedDeskCall(gateway, { isEncrypted: true });
+  const { phone, call, device, callee } = await createConnectedDeskCall(gateway, {
+    isEncrypted: true,
+  });
   await call.setDirection('sendonly');
   await waitForDelivery(phone);
 

@@ -1,10 +1,11 @@
 import type { CancelTimer } from '@all-one/common';
 import type { AudioPacket } from '@all-one/node-media';
 import { MINUTE_MS, SECOND_MS } from '@all-one/protocol';
-import type { AddressList } from '../access/address-list';
+import type { CallAddresses } from '../access/call-addresses';
 import type { AudioOutput } from '../audio/audio-relay';
 import type { CodecName } from '../audio/codecs';
 import type { GatewayClocks } from '../gateway-clocks';
+import { isOnHold } from '../sdp/remote-description';
 import type { NegotiatedAudio } from '../sdp/sdp-negotiator';
 import type { MediaSockets } from './port-pool';
 import { type ReceiverListeners, RtpReceiver } from './rtp-receiver';
@@ -16,7 +17,7 @@ export const INACTIVITY_TIMEOUT_MS = MINUTE_MS;
 
 export interface RtpSessionOptions extends ReceiverListeners {
   sockets: MediaSockets;
-  allowedAddresses: AddressList;
+  addresses: CallAddresses;
   localKeyingMaterial: Buffer;
   /** Called when a phone that is not on hold has sent neither RTP nor RTCP for the timeout. */
   onInactivity(): void;
@@ -83,8 +84,8 @@ export class RtpSession implements AudioOutput {
   }
 
   private checkActivity(): void {
-    const isOnHold = this.audio?.remote.direction !== 'sendrecv';
-    this.inactiveDurationMs = isOnHold ? 0 : this.inactiveDurationMs + REPORT_INTERVAL_MS;
+    if (!this.audio || isOnHold(this.audio.remote)) return;
+    this.inactiveDurationMs += REPORT_INTERVAL_MS;
     if (this.inactiveDurationMs > INACTIVITY_TIMEOUT_MS) this.options.onInactivity();
   }
 }

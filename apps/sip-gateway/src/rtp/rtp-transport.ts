@@ -3,7 +3,7 @@ import type { Clock } from '@all-one/common';
 import { hasValidRtpHeaderSize } from '@all-one/node-media';
 import { SECOND_MS } from '@all-one/protocol';
 import { isRtcp, type RtcpPacket, RtcpPacketConverter, RtpPacket } from 'werift-rtp';
-import type { AddressList } from '../access/address-list';
+import type { CallAddresses } from '../access/call-addresses';
 import { RateCounter } from '../access/rate-counter';
 import type { RemoteAudio } from '../sdp/remote-description';
 import type { SocketAddress } from '../transport/udp-socket';
@@ -19,7 +19,7 @@ const MAX_PACKETS_PER_SECOND = 300;
 export interface RtpTransportOptions {
   clock: Clock;
   sockets: MediaSockets;
-  allowedAddresses: AddressList;
+  addresses: CallAddresses;
   localKeyingMaterial: Buffer;
   onRtp(packet: RtpPacket): void;
   onRtcp(packets: RtcpPacket[]): void;
@@ -35,10 +35,10 @@ export class RtpTransport {
   private srtpReceiver?: SrtpReceiver;
 
   constructor(private readonly options: RtpTransportOptions) {
-    const { clock, sockets, allowedAddresses } = options;
+    const { clock, sockets, addresses } = options;
     this.packetRate = new RateCounter(clock, MAX_PACKETS_PER_SECOND, SECOND_MS);
-    this.rtpSocket = new LatchedSocket(sockets.rtpSocket, allowedAddresses, clock);
-    this.rtcpSocket = new LatchedSocket(sockets.rtcpSocket, allowedAddresses, clock);
+    this.rtpSocket = new LatchedSocket(sockets.rtpSocket, addresses, clock);
+    this.rtcpSocket = new LatchedSocket(sockets.rtcpSocket, addresses, clock);
     sockets.rtpSocket.on('message', (data, source) =>
       this.receiveData(this.rtpSocket, data, source),
     );

@@ -34,6 +34,10 @@ export interface RemoteDescription {
   audio: RemoteAudio;
 }
 
+export function isOnHold({ direction }: RemoteAudio): boolean {
+  return direction !== 'sendrecv';
+}
+
 function findFormat(section: MediaSection, payloadType: number): Format | undefined {
   const mapping = section.rtp.find(({ payload }) => payload === payloadType);
   if (!mapping) return STATIC_FORMATS.find((format) => format.payloadType === payloadType);

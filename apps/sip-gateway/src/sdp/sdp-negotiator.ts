@@ -4,6 +4,7 @@ import { type Format, SUPPORTED_FORMATS } from './formats';
 import { createDeclinedSection, LocalDescription } from './local-description';
 import {
   type Direction,
+  isOnHold,
   parseRemoteDescription,
   type RemoteAudio,
   type RemoteDescription,
@@ -67,6 +68,10 @@ export class SdpNegotiator {
     const remote = answerSdp === null ? null : this.parseSdp(answerSdp);
     if (remote) this.completeNegotiation(remote);
     return remote !== null;
+  }
+
+  isOnHold(): boolean {
+    return this.remote !== null && isOnHold(this.remote.audio);
   }
 
   private parseSdp(sdp: string): RemoteDescription | null {
