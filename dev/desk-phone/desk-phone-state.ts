@@ -6,10 +6,16 @@ export interface DeskPhoneFields {
   dialledNumber: string;
 }
 
+export interface SpeedDial {
+  name: string | null;
+  phoneNumber: string;
+}
+
 export type DeskPhoneAction = 'register' | 'dial' | 'press-star' | 'hang-up';
 
 export interface DeskPhoneState {
   initialFields: DeskPhoneFields;
+  speedDials: SpeedDial[];
   /** The text on the phone's display. */
   statusText: string;
   isInCall: boolean;

@@ -1,10 +1,11 @@
 import { BUSY_TONE_HZ, READY_TONE_HZ, RELEASE_TONE_HZ } from '@all-one/sip-gateway/audio/tones';
 import type { SipResponse } from '@all-one/sip-gateway/sip/message';
 import type { SocketAddress } from '@all-one/sip-gateway/transport/udp-socket';
+import type { SipCredentials } from '../fakes/sip-phone/answer-challenge';
 import { DESK_PHONE_TONE_HZ } from '../fakes/sip-phone/fake-phone-audio';
 import type { FakeSipCall } from '../fakes/sip-phone/fake-sip-call';
 import { type FakeSipPhone, startFakeSipPhone } from '../fakes/sip-phone/fake-sip-phone';
-import type { DeskPhoneFields, DeskPhoneState } from './desk-phone-state';
+import type { DeskPhoneFields, DeskPhoneState, SpeedDial } from './desk-phone-state';
 
 const TEXT_BY_CALL_STATE = {
   dialling: 'Dialling…',
@@ -30,7 +31,8 @@ export class DeskPhone {
 
   constructor(
     private readonly gateway: SocketAddress,
-    private readonly initialFields: DeskPhoneFields,
+    private readonly initialCredentials: SipCredentials,
+    private readonly speedDials: SpeedDial[],
   ) {}
 
   getState(): DeskPhoneState {
@@ -40,7 +42,11 @@ export class DeskPhone {
       (toneHz) => TEXT_BY_TONE_HZ.get(toneHz) ?? [],
     );
     return {
-      initialFields: this.initialFields,
+      initialFields: {
+        ...this.initialCredentials,
+        dialledNumber: this.speedDials[0]?.phoneNumber ?? '',
+      },
+      speedDials: this.speedDials,
       statusText: this.getStatusText(),
       isInCall: this.call?.isActive() ?? false,
       isConnected,

@@ -40,6 +40,20 @@ export function DeskPhoneForm({ state, onAction }: DeskPhoneFormProps): ReactEle
           />
         </label>
       ))}
+      <label className="row">
+        <span className="field-label">Speed dial</span>
+        <select
+          value={fields.dialledNumber}
+          onChange={(event) => setFields({ ...fields, dialledNumber: event.target.value })}
+        >
+          <option value="">Other</option>
+          {state.speedDials.map(({ name, phoneNumber }) => (
+            <option key={phoneNumber} value={phoneNumber}>
+              {name}
+            </option>
+          ))}
+        </select>
+      </label>
       <div className="row">
         <button
           type="button"

@@ -1,8 +1,14 @@
+.desk-phone {
+  min-width: 0;
+}
+
 .desk-phone .field-label {
+  flex: none;
   width: 76px;
 }
 
-.panel .desk-phone button {
+.panel .desk-phone button,
+.panel .desk-phone select {
   flex: auto;
 }
 
