@@ -1,5 +1,7 @@
 import { fastify } from 'fastify';
 import { allowPreviewOrigins } from './allow-preview-origins';
+import type { DeskPhone } from './desk-phone/desk-phone';
+import { addDeskPhoneRoutes } from './desk-phone/desk-phone-routes';
 import type { FakeSmtpServer } from './fakes/fake-smtp-server';
 
 const MAX_CODE_COUNT = 20;
@@ -12,10 +14,12 @@ export interface ControlServer {
 /** Gives the preview's panel access to the fakes. Listens on loopback only. */
 export async function startControlServer(
   smtpServer: FakeSmtpServer,
+  deskPhone: DeskPhone,
   port: number,
 ): Promise<ControlServer> {
   const app = fastify({ forceCloseConnections: true });
   allowPreviewOrigins(app);
   app.get('/sign-in-codes', () => smtpServer.codes.slice(-MAX_CODE_COUNT).reverse());
+  addDeskPhoneRoutes(app, deskPhone);
   return { url: await app.listen({ host: '127.0.0.1', port }), stop: () => app.close() };
 }

@@ -1,7 +1,9 @@
+import { systemClock as systemTimerClock } from '@all-one/common';
 import { startMediaServer } from '@all-one/media-server/start-media-server';
 import { createLogger, exitWithError, waitForShutdownSignal } from '@all-one/node-service';
 import { systemClock } from '@all-one/server/infrastructure/clock';
 import { startServer } from '@all-one/server/start-server';
+import { startSipGateway } from '@all-one/sip-gateway/start-sip-gateway';
 import getPort from 'get-port';
 import { cleanup as stopWebRtcThreads } from 'node-datachannel';
 import createPrettyStream from 'pino-pretty';
@@ -10,11 +12,13 @@ import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY } from '../scripts/run-expo';
 import { allowPreviewOrigins } from './allow-preview-origins';
 import { startControlServer } from './control-server';
 import { createDatabaseIfMissing, getDevelopmentDatabaseUrl } from './database';
+import { createSampleDeskPhone } from './desk-phone/sample-desk-phone';
 import {
   createDevelopmentConfig,
   createDevelopmentMediaConfig,
   getAnnouncedHost,
 } from './development-config';
+import { createDevelopmentSipConfig } from './development-sip-config';
 import { startExpoServer } from './expo-server';
 import { FakeApnsServer } from './fakes/fake-apns-server';
 import { FakeSmtpServer } from './fakes/fake-smtp-server';
@@ -37,9 +41,10 @@ async function main(): Promise<void> {
     console.log(`APNs push, not delivered: ${JSON.stringify(payload.aps)}`),
   );
   const config = createDevelopmentConfig(databaseUrl, await smtpServer.start());
+  const sipConfig = await createDevelopmentSipConfig(config);
   const logger = createLogger('warn', createPrettyStream());
   const server = await startServer({
-    config,
+    config: { ...config, SIP_SECRET: sipConfig.SIP_SECRET, SIP_DOMAIN: sipConfig.SIP_DOMAIN },
     apns: await apnsServer.start(),
     clock: systemClock,
     logger,
@@ -52,8 +57,14 @@ async function main(): Promise<void> {
     logger,
     getTime: () => new Date(),
   });
+  const sipGateway = await startSipGateway({
+    config: { ...sipConfig, SERVER_URL: server.url },
+    logger,
+    clock: systemTimerClock,
+  });
   const controlServer = await startControlServer(
     smtpServer,
+    await createSampleDeskPhone(server.context, sipConfig),
     await getPort({ port: CONTROL_PORT, host: '127.0.0.1' }),
   );
 
@@ -82,11 +93,13 @@ async function main(): Promise<void> {
   ]);
   printAddresses({
     serverUrl,
+    sipAddress: `${sipConfig.SIP_ANNOUNCED_IP}:${sipConfig.SIP_PORT}`,
     metroUrl: `http://${announcedHost}:${metro.port}`,
     previewUrl: `http://localhost:${preview.port}`,
   });
 
   await waitForShutdownSignal();
+  await sipGateway.stop();
   await mediaServer.stop();
   stopWebRtcThreads();
   await Promise.all(

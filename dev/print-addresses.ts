@@ -2,11 +2,17 @@ import { PREVIEW_USERS } from './sample-data/sample-users';
 
 export interface DevelopmentAddresses {
   serverUrl: string;
+  sipAddress: string;
   metroUrl: string;
   previewUrl: string;
 }
 
-export function printAddresses({ serverUrl, metroUrl, previewUrl }: DevelopmentAddresses): void {
+export function printAddresses({
+  serverUrl,
+  sipAddress,
+  metroUrl,
+  previewUrl,
+}: DevelopmentAddresses): void {
   const deviceLines = PREVIEW_USERS.map(
     (user, index) => `    ${previewUrl}/?deviceId=${index + 1}   try ${user.email}`,
   );
@@ -19,6 +25,7 @@ export function printAddresses({ serverUrl, metroUrl, previewUrl }: DevelopmentA
     '  Any other email address gets an empty account. Sign-in codes appear here.',
     '',
     `  Server:            ${serverUrl}`,
+    `  SIP gateway:       ${sipAddress}`,
     `  Metro for a phone: ${metroUrl}`,
     '',
   ];

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { buildPreviewUrl, parameters } from '../parameters';
 import { ActivityLog } from './ActivityLog';
 import { AudioSection } from './AudioSection';
+import { DeskPhoneSection } from './DeskPhoneSection';
 import { DeviceEventForm } from './DeviceEventForm';
 import { DeviceSettingSwitch } from './DeviceSettingSwitch';
 import { LocationSection } from './LocationSection';
@@ -30,6 +31,7 @@ export function PreviewPage(): ReactElement {
         {parameters.controlUrl !== null && <SignInCodeList controlUrl={parameters.controlUrl} />}
         <NotificationSection />
         <AudioSection />
+        {parameters.controlUrl !== null && <DeskPhoneSection controlUrl={parameters.controlUrl} />}
         <LocationSection />
         <section>
           <h2>Send to the phone</h2>
