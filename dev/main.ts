@@ -20,10 +20,12 @@ import {
 } from './development-config';
 import { createDevelopmentSipConfig } from './development-sip-config';
 import { startExpoServer } from './expo-server';
+import { startFakeAmazon } from './fakes/amazon/fake-amazon';
 import { FakeApnsServer } from './fakes/fake-apns-server';
 import { FakeSmtpServer } from './fakes/fake-smtp-server';
 import { printAddresses } from './print-addresses';
 import { loadSampleDataOnce } from './sample-data/load-sample-data';
+import { startSampleNeighbors } from './sample-data/sample-nearby';
 
 const MEDIA_PORT = 3001;
 const METRO_PORT = 8081;
@@ -42,15 +44,22 @@ async function main(): Promise<void> {
   );
   const config = createDevelopmentConfig(databaseUrl, await smtpServer.start());
   const sipConfig = await createDevelopmentSipConfig(config);
+  const amazon = await startFakeAmazon(`http://${getAnnouncedHost(config.HOST)}:${config.PORT}`);
   const logger = createLogger('warn', createPrettyStream());
   const server = await startServer({
-    config: { ...config, SIP_SECRET: sipConfig.SIP_SECRET, SIP_DOMAIN: sipConfig.SIP_DOMAIN },
+    config: {
+      ...config,
+      ...amazon.environment,
+      SIP_SECRET: sipConfig.SIP_SECRET,
+      SIP_DOMAIN: sipConfig.SIP_DOMAIN,
+    },
     apns: await apnsServer.start(),
     clock: systemClock,
     logger,
     extendApp: allowPreviewOrigins,
   });
   await loadSampleDataOnce(server.context);
+  const stopSampleNeighbors = await startSampleNeighbors(server.context);
   const mediaPort = await getPort({ port: MEDIA_PORT, host: config.HOST });
   const mediaServer = await startMediaServer({
     config: createDevelopmentMediaConfig(config, server.url, mediaPort),
@@ -63,6 +72,7 @@ async function main(): Promise<void> {
     clock: systemTimerClock,
   });
   const controlServer = await startControlServer(
+    amazon,
     smtpServer,
     await createSampleDeskPhone(server.context, sipConfig),
     await getPort({ port: CONTROL_PORT, host: '127.0.0.1' }),
@@ -100,10 +110,11 @@ async function main(): Promise<void> {
 
   await waitForShutdownSignal();
   await sipGateway.stop();
+  await stopSampleNeighbors();
   await mediaServer.stop();
   stopWebRtcThreads();
   await Promise.all(
-    [metro, preview, controlServer, server, smtpServer, apnsServer].map((service) =>
+    [metro, preview, controlServer, server, smtpServer, apnsServer, amazon].map((service) =>
       service.stop(),
     ),
   );

@@ -7,6 +7,7 @@ import { deleteUnusedUpload } from './features/attachments/attachment-service';
 import { deleteExpiredSignInCodes } from './features/auth/sign-in-code-repository';
 import { CALL_DEADLINE_INTERVAL_MS, enforceCallDeadlines } from './features/calls/call-deadlines';
 import { deleteExpiredMessages, EXPIRY_INTERVAL_MS } from './features/messages/message-expiry';
+import { deleteStaleNearbyPings, NEARBY_PURGE_INTERVAL_MS } from './features/nearby/nearby-pings';
 import { sendDevicePushes } from './features/push/send-device-pushes';
 import {
   deleteOrphanedSpeakers,
@@ -15,7 +16,7 @@ import {
 import { deleteTimedOutMediaServers } from './features/rooms/media-server-repository';
 import { deleteExpiredSipAttempts } from './features/sip-endpoints/attempt-repository';
 import { enforceSipSessionDeadlines } from './features/sip-endpoints/sessions/session-deadlines';
-import { startJobRunner } from './infrastructure/jobs';
+import { startJobRunner } from './infrastructure/job-runner';
 import type { ServerContext } from './infrastructure/server-context';
 
 /** Starts the job runner and the timers. Every server process runs all of them. */
@@ -24,7 +25,7 @@ export async function startBackgroundWork(
   databaseUrl: string,
 ): Promise<StopTask> {
   const { clock, connections, database, logger, storage } = context;
-  const jobRunner = await startJobRunner(databaseUrl, logger, {
+  const stopJobRunner = await startJobRunner(databaseUrl, logger, {
     deleteAttachmentFiles: ({ attachmentIds }) => deleteAttachmentFiles(storage, attachmentIds),
     deleteUnusedUpload: ({ attachmentId }) => deleteUnusedUpload(database, attachmentId),
     deleteAccountContent: ({ userId }) => deleteAccountContent(context, userId),
@@ -52,6 +53,12 @@ export async function startBackgroundWork(
     ORPHANED_SPEAKER_INTERVAL_MS,
     () => deleteOrphanedSpeakers(database),
   );
+  const stopNearbyPurge = startPeriodicTask(
+    logger,
+    'deleteStaleNearbyPings',
+    NEARBY_PURGE_INTERVAL_MS,
+    () => deleteStaleNearbyPings(database, clock.now()),
+  );
   const heartbeatTimer = setInterval(() => {
     for (const connection of connections.listConnections()) connection.sendHeartbeat();
   }, HEARTBEAT_INTERVAL_MS);
@@ -61,6 +68,7 @@ export async function startBackgroundWork(
     await stopExpiry();
     await stopCallDeadlines();
     await stopSpeakerCleanup();
-    await jobRunner.stop();
+    await stopNearbyPurge();
+    await stopJobRunner();
   };
 }

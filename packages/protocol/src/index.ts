@@ -1,4 +1,5 @@
 export * from './allowed-ips';
+export * from './assistant';
 export * from './attachments';
 export * from './auth';
 export * from './calls';
@@ -10,7 +11,9 @@ export * from './geography';
 export * from './limits';
 export * from './media-server-api';
 export * from './messages';
+export * from './nearby';
 export * from './primitives';
+export * from './protocol-version';
 export * from './push';
 export * from './push-text';
 export * from './push-to-talk';

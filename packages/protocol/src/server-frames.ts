@@ -7,12 +7,15 @@ import { pushPayloadSchema } from './push';
 
 /** The socket's access token was refused, or its device was revoked. */
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
+/** The socket's `protocolVersion` is older than the server's. */
+export const APP_OUTDATED_CLOSE_CODE = 4426;
 
 export const eventFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message.changed'), message: messageSchema }),
   z.object({ type: z.literal('push'), payload: pushPayloadSchema }),
   // These four name a resource to fetch again.
   z.object({ type: z.literal('me.changed') }),
+  z.object({ type: z.literal('assistant.changed') }),
   z.object({ type: z.literal('contacts.changed') }),
   z.object({ type: z.literal('call.changed'), callId: idSchema }),
   conversationParamsSchema.extend({ type: z.literal('conversation.changed') }),

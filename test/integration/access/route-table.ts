@@ -11,7 +11,9 @@ export interface RouteEntry {
 /** The routes that take no access token. */
 export const PUBLIC_ROUTES = [
   'GET /health',
+  'GET /v1/openapi.json',
   'GET /v1/socket',
+  'GET /v1/assistant/callback',
   'POST /v1/auth/codes',
   'POST /v1/auth/sessions',
   'POST /v1/auth/tokens',
@@ -47,6 +49,12 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'GET /v1/devices': { outsiderStatus: 200 },
   'DELETE /v1/devices/:deviceId': { outsiderStatus: 404 },
 
+  'GET /v1/assistant': { outsiderStatus: 200 },
+  // The server of these tests has no Alexa credentials.
+  'POST /v1/assistant/authorizations': { outsiderStatus: 409 },
+  'DELETE /v1/assistant/authorizations/:authorizationId': { outsiderStatus: 204 },
+  'DELETE /v1/assistant/link': { outsiderStatus: 204 },
+
   'GET /v1/push/status': { outsiderStatus: 200 },
   'PUT /v1/push/token': {
     outsiderStatus: 204,
@@ -65,6 +73,11 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'POST /v1/reports': {
     outsiderStatus: 204,
     createBody: ({ userId }) => ({ userId, reason: 'spam' }),
+  },
+
+  'POST /v1/nearby/searches': {
+    outsiderStatus: 403,
+    createBody: () => ({ lat: 60, lng: 25, radiusKm: 25 }),
   },
 
   'GET /v1/conversations': { outsiderStatus: 200 },

@@ -1,10 +1,12 @@
 import type { KeyObject } from 'node:crypto';
 import type { Logger, MediaKeys } from '@all-one/node-service';
 import type pg from 'pg';
+import type { AlexaSettings } from './alexa-settings';
 import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { FileStorage } from './file-storage';
 import type { Mailer } from './mailer';
+import type { Metrics } from './metrics';
 import type { PushProvider } from './push-provider';
 import type { RateLimiter } from './rate-limiter';
 import type { SecretKeys } from './secret-keys';
@@ -25,6 +27,7 @@ export interface ServerContext {
   processId: string;
   clock: Clock;
   logger: Logger;
+  metrics: Metrics;
   database: Database;
   /** The pool behind `database`, for named prepared statements. */
   pool: pg.Pool;
@@ -37,6 +40,8 @@ export interface ServerContext {
   mailer: Mailer;
   /** Null if the operator has supplied no APNs key. */
   pushProvider: PushProvider | null;
+  /** Null if the operator has supplied no Alexa credentials. */
+  alexa: AlexaSettings | null;
   rateLimiter: RateLimiter;
   connections: ConnectionRegistry;
 }

@@ -4,6 +4,7 @@ import type {
   ForwardCommand,
   ReactCommand,
   SendCommand,
+  VoiceAttachment,
 } from '@all-one/protocol';
 import type { FailureCode } from '../errors';
 import type { Sql } from './cache';
@@ -25,6 +26,7 @@ export interface MessageVoice {
   durationMs: number;
   waveform: number[];
   sipEndpointLabel?: string;
+  format?: VoiceAttachment['format'];
   /** True for a transmission that the media server has yet to upload. This device has no copy. */
   isOnMediaServer: boolean;
 }
@@ -123,8 +125,8 @@ export async function failOverdueMessages(
   sql: Sql,
   conversationId: string,
   cutoff: string,
+  code: FailureCode,
 ): Promise<boolean> {
-  const code: FailureCode = 'send_timeout';
   const rows = await sql<{ id: number }>`
     UPDATE outbox SET failure_code = ${code}
     WHERE conversation_id = ${conversationId} AND queued_at <= ${cutoff}

@@ -11,14 +11,21 @@ import { OptionList } from '../../ui/OptionList';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import type { OptionSheet } from '../../ui/use-option-sheet';
+import {
+  AssistantSettingsRow,
+  type AssistantSettingsRowProps,
+} from '../assistant/AssistantSettingsRow';
 import { formatShortTtl } from '../messages/ttl-labels';
 import { TtlSheet } from '../messages/TtlSheet';
+import { DefaultRadiusRow } from '../nearby/radius/DefaultRadiusRow';
 
 const APPEARANCE_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 const APPEARANCE_OPTIONS = APPEARANCES.map((value) => ({ value, label: APPEARANCE_LABELS[value] }));
 
 export interface PreferenceSectionsProps {
+  assistant: AssistantSettingsRowProps;
   defaultTtl: OptionSheet<number | null>;
+  nearbyRadius: OptionSheet<number>;
   appearance: OptionSheet<Appearance>;
   hasNotifications: boolean;
   blockedUserCount?: number;
@@ -31,7 +38,9 @@ export interface PreferenceSectionsProps {
 }
 
 export function PreferenceSections({
+  assistant,
   defaultTtl,
+  nearbyRadius,
   appearance,
   hasNotifications,
   blockedUserCount,
@@ -61,6 +70,7 @@ export function PreferenceSections({
           hasChevron
           onPress={onOpenNotifications}
         />
+        <DefaultRadiusRow {...nearbyRadius} />
         <ListRow
           title="Appearance"
           value={APPEARANCE_LABELS[appearance.value]}
@@ -79,6 +89,7 @@ export function PreferenceSections({
           hasChevron
           onPress={onOpenBlockedUsers}
         />
+        <AssistantSettingsRow {...assistant} />
         <ListRow
           title="SIP endpoints"
           value={sipEndpointSummary}

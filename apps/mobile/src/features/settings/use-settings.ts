@@ -5,11 +5,12 @@ import { useErrorToast } from '../../session/use-error-toast';
 import { useCurrentUser, useSession } from '../../session/use-session';
 import { useOptionSheet } from '../../ui/use-option-sheet';
 import { useAppearance } from '../appearance/use-appearance';
+import { useLinkState } from '../assistant/use-assistant-status';
 import { useContactList } from '../contacts/use-contact-list';
 import { useHasNotifications } from '../push/settings/use-has-notifications';
 import { useSipEndpointSummary } from '../sip-endpoints/list/use-endpoint-list';
 import type { SettingsViewProps } from './SettingsView';
-import { useDefaultTtl } from './use-default-ttl';
+import { useAccountSetting } from './use-account-setting';
 import { useDeviceList } from './use-device-list';
 
 export function useSettings(): SettingsViewProps {
@@ -23,7 +24,9 @@ export function useSettings(): SettingsViewProps {
     user: useCurrentUser(),
     serverUrl: session.serverUrl,
     preferences: {
-      defaultTtl: useOptionSheet(...useDefaultTtl()),
+      assistant: { linkState: useLinkState(), onPress: () => navigation.navigate('AssistantLink') },
+      defaultTtl: useOptionSheet(...useAccountSetting('defaultTtlSeconds')),
+      nearbyRadius: useOptionSheet(...useAccountSetting('nearbyRadiusKm')),
       appearance: useOptionSheet(...useAppearance()),
       hasNotifications: useHasNotifications(),
       blockedUserCount: useContactList().data?.blockedUsers.length,

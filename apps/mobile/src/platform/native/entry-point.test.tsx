@@ -6,6 +6,7 @@ import { AppRegistry, NativeModules } from 'react-native';
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications');
+jest.mock('react-native-webview', () => ({}));
 jest.mock('expo-splash-screen');
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async () => null,
@@ -24,6 +25,7 @@ NativeModules.NotifeeApiModule = {
   cancelAllNotificationsWithIds: jest.fn(),
   cancelDisplayedNotifications: jest.fn(),
 };
+NativeModules.RNMapsAirModule = {};
 NativeModules.WebRTCModule = EVENT_EMITTER_MODULE;
 
 function loadRootComponent() {

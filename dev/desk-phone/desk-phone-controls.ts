@@ -11,7 +11,7 @@ const fieldsSchema = z.object({
 });
 
 /** Each route responds with the phone's state. */
-export function addDeskPhoneRoutes(app: FastifyInstance, deskPhone: DeskPhone): void {
+export function registerDeskPhoneControls(app: FastifyInstance, deskPhone: DeskPhone): void {
   const actions: Record<DeskPhoneAction, (fields: DeskPhoneFields) => Promise<void> | void> = {
     register: (fields) => deskPhone.registerAccount(fields),
     dial: (fields) => deskPhone.dialNumber(fields),
