@@ -1,26 +1,18 @@
 import type { ReactElement } from 'react';
-import useSWR from 'swr';
 import type {
   DeskPhoneAction,
   DeskPhoneFields,
   DeskPhoneState,
 } from '../../../desk-phone/desk-phone-state';
 import { DeskPhoneForm } from './DeskPhoneForm';
+import { usePolledJson } from './use-polled-json';
 import './desk-phone.css';
 
 const POLL_INTERVAL_MS = 300;
 
 export function DeskPhoneSection({ controlUrl }: { controlUrl: string }): ReactElement {
   const url = `${controlUrl}/desk-phone`;
-  const {
-    data: state,
-    error,
-    mutate,
-  } = useSWR<DeskPhoneState, Error>(url, fetchState, {
-    refreshInterval: POLL_INTERVAL_MS,
-    refreshWhenOffline: true,
-    dedupingInterval: 0,
-  });
+  const { data: state, error, mutate } = usePolledJson<DeskPhoneState>(url, POLL_INTERVAL_MS);
 
   function runAction(action: DeskPhoneAction, fields: DeskPhoneFields): void {
     const body = new Blob([JSON.stringify(fields)], { type: 'application/json' });
@@ -35,10 +27,4 @@ export function DeskPhoneSection({ controlUrl }: { controlUrl: string }): ReactE
       {state && !error && <DeskPhoneForm state={state} onAction={runAction} />}
     </section>
   );
-}
-
-async function fetchState(url: string): Promise<DeskPhoneState> {
-  const response = await fetch(url);
-  if (!response.ok) throw new Error(`GET ${url} returned status=${response.status}`);
-  return (await response.json()) as DeskPhoneState;
 }

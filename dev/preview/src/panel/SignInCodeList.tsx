@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import useSWR from 'swr';
+import { usePolledJson } from './use-polled-json';
 
 const POLL_INTERVAL_MS = 1000;
 const MAX_CODE_COUNT = 3;
@@ -11,14 +11,9 @@ interface SignInCode {
 }
 
 export function SignInCodeList({ controlUrl }: { controlUrl: string }): ReactElement {
-  const { data: codes = [], error } = useSWR<SignInCode[], Error>(
+  const { data: codes = [], error } = usePolledJson<SignInCode[]>(
     `${controlUrl}/sign-in-codes`,
-    fetchCodes,
-    {
-      refreshInterval: POLL_INTERVAL_MS,
-      refreshWhenOffline: true,
-      dedupingInterval: 0,
-    },
+    POLL_INTERVAL_MS,
   );
   return (
     <section>
@@ -40,10 +35,4 @@ export function SignInCodeList({ controlUrl }: { controlUrl: string }): ReactEle
       </ul>
     </section>
   );
-}
-
-async function fetchCodes(url: string): Promise<SignInCode[]> {
-  const response = await fetch(url);
-  if (!response.ok) throw new Error(`GET ${url} returned status=${response.status}`);
-  return (await response.json()) as SignInCode[];
 }
