@@ -42,8 +42,6 @@ export function registerAssistantCallbackRoute(app: App, context: ServerContext)
   app.get(
     ALEXA_CALLBACK_PATH,
     {
-      // The request log would hold the URL, with its code and state.
-      logLevel: 'warn',
       // A HEAD request would use up the state.
       exposeHeadRoute: false,
       schema: { querystring: callbackQuerySchema },

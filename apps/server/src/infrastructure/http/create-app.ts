@@ -86,10 +86,16 @@ function refuseOutdatedApps(app: App): void {
   });
 }
 
+/** A query can hold a secret, such as the code in Amazon's callback, even if no route matches. */
+function omitQueryStrings(logger: FastifyBaseLogger): FastifyBaseLogger {
+  const removeQuery = (url: unknown): string => String(url).replace(/\?.*/, '');
+  return logger.child({}, { redact: { paths: ['req.url'], censor: removeQuery } });
+}
+
 /** Creates an app without routes, which answers every failure with `{ code, message }`. */
 export function createApp(logger: FastifyBaseLogger, trustedProxies: string | undefined): App {
   const app = fastify({
-    loggerInstance: logger,
+    loggerInstance: omitQueryStrings(logger),
     trustProxy: trustedProxies,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
