@@ -56,8 +56,8 @@ export async function sendSignInCode(
   try {
     await mailer.sendEmail(createSignInEmail(email, code));
   } catch (error) {
-    // An SMTP server's refusal usually quotes the recipient.
-    const reason = String(error).replaceAll(email, '[recipient]');
+    // An SMTP server's refusal usually quotes the recipient, and can quote the subject.
+    const reason = String(error).replaceAll(email, '[recipient]').replaceAll(code, '[code]');
     logger.error({ reason }, 'Sending a sign-in code failed');
     // An outage must not lock the user out. No code is stored, so this allows no further guesses.
     await rateLimiter.refundLimit('signInCodesPerEmailAndIp', `${email} ${ipAddress}`);
