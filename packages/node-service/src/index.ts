@@ -1,6 +1,7 @@
 export * from './convert-to-api-error';
 export * from './derive-key';
 export * from './environment';
+export * from './frame-size-limit';
 export * from './logger';
 export * from './media-keys';
 export * from './periodic-task';

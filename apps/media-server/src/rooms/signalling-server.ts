@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { StartupError } from '@all-one/node-service';
-import { MAX_JSON_BYTES } from '@all-one/protocol';
+import { FRAME_SIZE_LIMIT_OPTIONS, StartupError } from '@all-one/node-service';
 import { type WebSocket, WebSocketServer } from 'ws';
 import { type SignallingDependencies, SignallingSession } from './signalling-session';
 
@@ -22,7 +21,7 @@ export async function startSignallingServer(
       `Cannot listen on ${HOST}:${MEDIA_PORT} (${error.message}). Set HOST or MEDIA_PORT.`,
     );
   });
-  const socketServer = new WebSocketServer({ server: httpServer, maxPayload: MAX_JSON_BYTES });
+  const socketServer = new WebSocketServer({ server: httpServer, ...FRAME_SIZE_LIMIT_OPTIONS });
   socketServer.on('connection', (socket) => new SignallingSession(socket, dependencies).start());
 
   return async () => {

@@ -1,4 +1,5 @@
-import { MAX_JSON_BYTES, SECOND_MS } from '@all-one/protocol';
+import { FRAME_SIZE_LIMIT_OPTIONS } from '@all-one/node-service';
+import { SECOND_MS } from '@all-one/protocol';
 import websocket from '@fastify/websocket';
 import type { App } from '../http/create-app';
 import type { ServerContext } from '../server-context';
@@ -12,7 +13,7 @@ export async function registerSocketRoute(
   context: ServerContext,
   handlers: SocketHandlers,
 ): Promise<void> {
-  const options = { maxPayload: MAX_JSON_BYTES, closeTimeout: CLOSE_TIMEOUT_MS };
+  const options = { ...FRAME_SIZE_LIMIT_OPTIONS, closeTimeout: CLOSE_TIMEOUT_MS };
   await app.register(websocket, {
     options,
     // ws is already closing the socket with the matching code, such as 1009 for a large frame.
