@@ -16,7 +16,7 @@ function createMigration(statements: string): Migration {
 }
 
 /** Append to this list; never edit a released migration. */
-const MIGRATIONS = {
+export const MIGRATIONS = {
   '0001-infrastructure': createMigration(INFRASTRUCTURE_MIGRATION),
   '0002-accounts': createMigration(ACCOUNTS_MIGRATION),
   '0003-conversations': createMigration(CONVERSATIONS_MIGRATION),
@@ -29,9 +29,13 @@ const MIGRATIONS = {
   '0010-assistant': createMigration(ASSISTANT_MIGRATION),
 };
 
+export function createMigrator(database: Database): Migrator {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  return new Migrator({ db: database, provider });
+}
+
 /** Applies pending migrations in one transaction, under a lock that other servers wait for. */
 export async function migrateDatabase(database: Database): Promise<void> {
-  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  const { error } = await createMigrator(database).migrateToLatest();
   if (error) throw new Error('Database migration failed', { cause: error });
 }

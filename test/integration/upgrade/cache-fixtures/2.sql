@@ -1,0 +1,1 @@
+UPDATE conversations SET dismissed_sequence = 2;
