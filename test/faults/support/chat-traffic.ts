@@ -4,6 +4,7 @@ import { createTestDevice, type TestDevice } from '@all-one/test-support/test-de
 import type { TestServer } from '@all-one/test-support/test-server';
 import { waitUntil } from '@all-one/test-support/wait-until';
 import { onTestFinished } from 'vitest';
+import { runClocks } from './run-clocks';
 
 const SEND_INTERVAL_MS = 20;
 const MAX_QUEUED_MESSAGES = 3;
@@ -25,12 +26,9 @@ export class ChatTraffic {
   ) {
     this.sentBodies = devices.map(() => []);
     this.sendLoops = devices.map((device, index) => this.runSendLoop(device, index));
-    const clockTimer = setInterval(() => {
-      for (const { clock } of devices) clock.advanceTime(SEND_INTERVAL_MS * CLOCK_SPEED);
-    }, SEND_INTERVAL_MS);
+    runClocks(devices, CLOCK_SPEED);
     onTestFinished(() => {
       this.isSending = false;
-      clearInterval(clockTimer);
       for (const device of devices) discardServerErrors(device);
     });
   }

@@ -6,7 +6,7 @@ import { deriveSecretKeys } from '@all-one/server/infrastructure/secret-keys';
 import { TestServer } from '@all-one/test-support/test-server';
 import getPort from 'get-port';
 import pg from 'pg';
-import { onTestFinished } from 'vitest';
+import { afterAll, onTestFinished } from 'vitest';
 import { AppProcess } from './app-process';
 import { TcpProxy } from './tcp-proxy';
 
@@ -18,17 +18,31 @@ export class ProductionServer extends TestServer {
   smtpProxy: TcpProxy;
   private metricsPort: number;
 
+  constructor(
+    config: Partial<Config>,
+    /** The hook in which the server, and what was started for it, stops. */
+    readonly registerCleanup: typeof onTestFinished | typeof afterAll,
+  ) {
+    super({ config, clock: systemClock });
+  }
+
+  override async start() {
+    await super.start();
+    this.registerCleanup(() => this.stop());
+    return this;
+  }
+
   override async startProcess() {
     const { DATABASE_URL, SMTP_URL, SECRET_KEY } = this.config;
-    const port = await getPort({ host: '127.0.0.1' });
+    const port = this.config.PORT || (await getPort({ host: '127.0.0.1' }));
     const url = `http://127.0.0.1:${port}`;
     const databaseAddress = new pg.Client(DATABASE_URL);
     this.metricsPort = await getPort({ host: '127.0.0.1' });
-    this.clientProxy = await TcpProxy.start(url);
-    this.databaseProxy = await TcpProxy.start(
+    this.clientProxy = await this.startProxy(url);
+    this.databaseProxy = await this.startProxy(
       `tcp://${databaseAddress.host}:${databaseAddress.port}`,
     );
-    this.smtpProxy = await TcpProxy.start(SMTP_URL);
+    this.smtpProxy = await this.startProxy(SMTP_URL);
 
     const settings = {
       ...this.config,
@@ -47,6 +61,10 @@ export class ProductionServer extends TestServer {
     return { url: this.clientProxy.redirectUrl(url), context, stop };
   }
 
+  startProxy(targetUrl: string) {
+    return TcpProxy.start(targetUrl, this.registerCleanup);
+  }
+
   async readMetric(name: string) {
     const response = await fetch(`http://127.0.0.1:${this.metricsPort}/metrics`);
     return Number(new RegExp(`^${name} (.+)$`, 'm').exec(await response.text())[1]);
@@ -54,9 +72,11 @@ export class ProductionServer extends TestServer {
 }
 
 /** The server stops when the test ends. */
-export async function startProductionServer(config: Partial<Config> = {}) {
-  const server = new ProductionServer({ config, clock: systemClock });
-  await server.start();
-  onTestFinished(() => server.stop());
-  return server;
+export function startProductionServer(config: Partial<Config> = {}) {
+  return new ProductionServer(config, onTestFinished).start();
+}
+
+/** The server stops after the file's tests. */
+export function startProductionServerForFile(config: Partial<Config> = {}) {
+  return new ProductionServer(config, afterAll).start();
 }

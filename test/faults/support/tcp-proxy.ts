@@ -11,11 +11,11 @@ export class TcpProxy {
 
   private constructor(private readonly targetUrl: URL) {}
 
-  /** The proxy stops when the test ends. */
-  static async start(targetUrl: string) {
+  /** The proxy stops when the test ends, or with `afterAll` when the file's tests end. */
+  static async start(targetUrl: string, registerCleanup = onTestFinished) {
     const proxy = new TcpProxy(new URL(targetUrl));
     await once(proxy.server.listen(0, '127.0.0.1'), 'listening');
-    onTestFinished(() => {
+    registerCleanup(() => {
       proxy.cutConnections();
       proxy.server.close();
     });

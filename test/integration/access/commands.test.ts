@@ -1,33 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { commandSchema, UNAUTHORIZED_CLOSE_CODE } from '@all-one/protocol';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { TestSocket } from '@all-one/test-support/test-socket';
 import { createSendCommand } from '@all-one/test-support/test-user';
 import { afterAll, expect, it } from 'vitest';
+import { createCommands } from './command-table';
 import { createPrivateResources } from './private-resources';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-const { outsider, outsiderConversationId, conversationId, messageId, attachmentId } =
-  await createPrivateResources(server);
+const resources = await createPrivateResources(server);
+const { outsider, outsiderConversationId, messageId, attachmentId } = resources;
 
-/** One valid command of each type. Each names a resource that the outsider has no access to. */
-const COMMANDS = [
-  createSendCommand(conversationId),
-  {
-    type: 'message.forward',
-    conversationId: outsiderConversationId,
-    messageId: randomUUID(),
-    source: { conversationId, messageId },
-  },
-  { type: 'message.edit', conversationId, messageId, body: 'Edited' },
-  { type: 'message.delete', conversationId, messageId },
-  { type: 'message.react', conversationId, messageId, emoji: '👍' },
-  { type: 'conversation.read', conversationId, sequence: 1 },
-  { type: 'conversation.typing', conversationId },
-  { type: 'presence.update', conversationId, isActive: true },
-];
+const COMMANDS = createCommands(resources, outsiderConversationId);
 
 it('has a table entry for every command type', () => {
   const actual = commandSchema.options.map((option) => option.shape.type.value);

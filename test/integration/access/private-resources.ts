@@ -32,6 +32,7 @@ export async function createPrivateResources(server: TestServer) {
     circleId,
     geofenceId: randomUUID(),
     userId: member.id,
+    phoneNumber: member.phoneNumber,
     messageId: message.id,
     attachmentId: message.attachment.id,
     deviceId: devices[0].id,

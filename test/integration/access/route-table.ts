@@ -1,24 +1,43 @@
+import { createPing } from '@all-one/test-support/test-circles';
 import { drawImage } from '@all-one/test-support/test-images';
 import type { PrivateResources } from './private-resources';
 
 export interface RouteEntry {
   /** The status for a signed-in user who has no access to the resources that the request names. */
   outsiderStatus: number;
-  /** Returns a valid body. It names a private resource wherever the route accepts one. */
+  /**
+   * Returns a valid body, with the optional fields too: the invalid-input tests replace each field.
+   * It names a private resource wherever the route accepts one.
+   */
   createBody?(resources: PrivateResources): unknown;
+  queryParameterNames?: string[];
+}
+
+/** Returns the method of `route`, and its path with the value of each parameter. */
+export function resolveRoute(route: string, parameters: object) {
+  const [method, pattern] = route.split(' ');
+  return { method, path: pattern.replace(/:(\w+)/g, (_match, name) => parameters[name]) };
 }
 
 /** The routes that take no access token. */
-export const PUBLIC_ROUTES = [
-  'GET /health',
-  'GET /v1/openapi.json',
-  'GET /v1/socket',
-  'GET /v1/assistant/callback',
-  'POST /v1/auth/codes',
-  'POST /v1/auth/sessions',
-  'POST /v1/auth/tokens',
-  'POST /v1/auth/revocations',
-];
+export const PUBLIC_ROUTES: Record<string, Omit<RouteEntry, 'outsiderStatus'>> = {
+  'GET /health': {},
+  'GET /v1/openapi.json': {},
+  'GET /v1/socket': {},
+  'GET /v1/assistant/callback': { queryParameterNames: ['state', 'code', 'error'] },
+  'POST /v1/auth/codes': { createBody: ({ owner }) => ({ email: owner.email }) },
+  'POST /v1/auth/sessions': {
+    createBody: async ({ owner: { server, email } }) => ({
+      email,
+      code: await server.issueSignInCode(email),
+      deviceName: 'Phone',
+    }),
+  },
+  'POST /v1/auth/tokens': { createBody: ({ owner }) => ({ refreshToken: owner.refreshToken }) },
+  'POST /v1/auth/revocations': {
+    createBody: ({ owner }) => ({ refreshToken: owner.refreshToken }),
+  },
+};
 
 /** The routes that take a media server's or a SIP gateway's token. */
 export const INTERNAL_ROUTES = [
@@ -36,13 +55,28 @@ export const INTERNAL_ROUTES = [
 ];
 
 export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
-  'POST /v1/attachments': { outsiderStatus: 200, createBody: () => drawImage().toBuffer() },
-  'GET /v1/attachments/:attachmentId': { outsiderStatus: 404 },
+  'POST /v1/attachments': {
+    outsiderStatus: 200,
+    createBody: () => drawImage().toBuffer(),
+    queryParameterNames: ['purpose'],
+  },
+  'GET /v1/attachments/:attachmentId': { outsiderStatus: 404, queryParameterNames: ['variant'] },
 
   'GET /v1/me': { outsiderStatus: 200 },
   'PATCH /v1/me': {
     outsiderStatus: 404,
-    createBody: ({ attachmentId }) => ({ avatarId: attachmentId }),
+    createBody: ({ attachmentId }) => ({
+      displayName: 'Alex',
+      bio: 'Keeps bees',
+      avatarId: attachmentId,
+      discoverable: true,
+      nearbyRadiusKm: 25,
+      defaultTtlSeconds: 30,
+      hasMessageNotifications: true,
+      hasMessagePreviews: true,
+      hasCallNotifications: true,
+      isSilencingUnknownCallers: false,
+    }),
   },
   'DELETE /v1/me': { outsiderStatus: 204 },
   'GET /v1/users/:userId': { outsiderStatus: 200 },
@@ -64,7 +98,7 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'GET /v1/contacts': { outsiderStatus: 200 },
   'POST /v1/contacts': {
     outsiderStatus: 200,
-    createBody: ({ owner }) => ({ phoneNumber: owner.phoneNumber }),
+    createBody: ({ phoneNumber }) => ({ phoneNumber }),
   },
   'PUT /v1/contacts/:userId': { outsiderStatus: 204 },
   'DELETE /v1/contacts/:userId': { outsiderStatus: 204 },
@@ -72,7 +106,7 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'DELETE /v1/blocks/:userId': { outsiderStatus: 204 },
   'POST /v1/reports': {
     outsiderStatus: 204,
-    createBody: ({ userId }) => ({ userId, reason: 'spam' }),
+    createBody: ({ userId }) => ({ userId, reason: 'spam', details: 'Sends adverts' }),
   },
 
   'POST /v1/nearby/searches': {
@@ -93,18 +127,21 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'GET /v1/conversations/:conversationId': { outsiderStatus: 404 },
   'PATCH /v1/conversations/:conversationId': {
     outsiderStatus: 404,
-    createBody: () => ({ defaultTtlSeconds: 30 }),
+    createBody: () => ({ title: 'Group', photoId: null, defaultTtlSeconds: 30 }),
   },
   'PATCH /v1/conversations/:conversationId/membership': {
     outsiderStatus: 404,
-    createBody: () => ({ isAccepted: true }),
+    createBody: () => ({ isAccepted: true, isMuted: true, isPinned: true }),
   },
   'POST /v1/conversations/:conversationId/members': {
     outsiderStatus: 404,
     createBody: ({ outsider }) => ({ memberIds: [outsider.id] }),
   },
   'DELETE /v1/conversations/:conversationId/members/:userId': { outsiderStatus: 404 },
-  'GET /v1/conversations/:conversationId/messages': { outsiderStatus: 404 },
+  'GET /v1/conversations/:conversationId/messages': {
+    outsiderStatus: 404,
+    queryParameterNames: ['afterRevision', 'beforeSequence'],
+  },
   'DELETE /v1/conversations/:conversationId/messages': { outsiderStatus: 404 },
   'GET /v1/conversations/:conversationId/messages/:messageId': { outsiderStatus: 404 },
 
@@ -112,7 +149,7 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'GET /v1/calls': { outsiderStatus: 200 },
   'GET /v1/calls/:callId': { outsiderStatus: 404 },
   'POST /v1/calls/:callId/join': { outsiderStatus: 404 },
-  'POST /v1/calls/:callId/leave': { outsiderStatus: 404, createBody: () => ({}) },
+  'POST /v1/calls/:callId/leave': { outsiderStatus: 404, createBody: () => ({ hasFailed: false }) },
   'POST /v1/calls/:callId/invitations': {
     outsiderStatus: 404,
     createBody: ({ outsider }) => ({ userId: outsider.id }),
@@ -121,12 +158,12 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'GET /v1/sip-endpoints': { outsiderStatus: 200 },
   'POST /v1/sip-endpoints': {
     outsiderStatus: 200,
-    createBody: () => ({ label: 'Front desk', allowedIps: [] }),
+    createBody: () => ({ label: 'Front desk', allowedIps: ['127.0.0.1'] }),
   },
   'GET /v1/sip-endpoints/:endpointId': { outsiderStatus: 404 },
   'PATCH /v1/sip-endpoints/:endpointId': {
     outsiderStatus: 404,
-    createBody: () => ({ isDisabled: true }),
+    createBody: () => ({ label: 'Kitchen', allowedIps: ['127.0.0.1'], isDisabled: true }),
   },
   'POST /v1/sip-endpoints/:endpointId/password': { outsiderStatus: 404 },
   'DELETE /v1/sip-endpoints/:endpointId': { outsiderStatus: 404 },
@@ -162,15 +199,15 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'DELETE /v1/circles/:circleId/geofences/:geofenceId': { outsiderStatus: 404 },
   'POST /v1/invite-codes/preview': {
     outsiderStatus: 404,
-    createBody: () => ({ inviteCode: '00000000' }),
+    createBody: ({ inviteCode = '00000000' }) => ({ inviteCode }),
   },
   'POST /v1/invite-codes/join': {
     outsiderStatus: 404,
-    createBody: () => ({ inviteCode: '00000000' }),
+    createBody: ({ inviteCode = '00000000' }) => ({ inviteCode }),
   },
   'POST /v1/location/reports': {
     outsiderStatus: 204,
-    createBody: () => ({ isLocationOff: false, pings: [] }),
+    createBody: ({ owner }) => ({ isLocationOff: false, pings: [createPing(owner.server)] }),
   },
   'PUT /v1/location/reporter': { outsiderStatus: 204 },
 

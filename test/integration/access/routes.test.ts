@@ -3,7 +3,7 @@ import { startTestServer } from '@all-one/test-support/test-server';
 import { createTestUser } from '@all-one/test-support/test-user';
 import { afterAll, expect, it } from 'vitest';
 import { createPrivateResources, type PrivateResources } from './private-resources';
-import { AUTHENTICATED_ROUTES, INTERNAL_ROUTES, PUBLIC_ROUTES } from './route-table';
+import { AUTHENTICATED_ROUTES, INTERNAL_ROUTES, PUBLIC_ROUTES, resolveRoute } from './route-table';
 
 const ROUTES = Object.keys(AUTHENTICATED_ROUTES);
 
@@ -17,8 +17,7 @@ afterAll(() => server.stop());
 const sharedResources = await createPrivateResources(server);
 
 async function requestRoute(route: string, resources: PrivateResources, accessToken?: string) {
-  const [method, pattern] = route.split(' ');
-  const path = pattern.replace(/:(\w+)/g, (_match, name) => resources[name]);
+  const { method, path } = resolveRoute(route, resources);
   const body = await AUTHENTICATED_ROUTES[route].createBody?.(resources);
   return sendRequest(server.url, method, path, { body, accessToken });
 }
@@ -27,7 +26,9 @@ it('has a table entry for every route', () => {
   // Fastify adds a HEAD route, with the same hooks and handler, for each GET route.
   const actual = registeredRoutes.filter((route) => !route.startsWith('HEAD '));
 
-  expect(actual.sort()).toEqual([...PUBLIC_ROUTES, ...INTERNAL_ROUTES, ...ROUTES].sort());
+  expect(actual.sort()).toEqual(
+    [...Object.keys(PUBLIC_ROUTES), ...INTERNAL_ROUTES, ...ROUTES].sort(),
+  );
 });
 
 it.each(ROUTES)('refuses %s to a signed-out caller', async (route) => {
