@@ -64,7 +64,7 @@ export function findCircleByInviteCode(
     .select(['id', 'name'])
     .where('inviteCode', '=', inviteCode)
     .where('inviteCodeExpiresAt', '>', now)
-    .where(({ not }) => not(buildBlockCondition(userId, sql.ref('ownerId'))))
+    .where((builder) => builder.not(buildBlockCondition(userId, sql.ref('ownerId'))))
     .executeTakeFirst();
 }
 

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -17,7 +18,6 @@ import { PERSON_ROW_AVATAR_SIZE, PersonRow } from '../../../ui/PersonRow';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { StackHeader } from '../../../ui/StackHeader';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { formatMeters } from '../location-labels';
 
 export interface GeofenceListViewProps {

@@ -1,10 +1,10 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { Card } from '../../../ui/Card';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { createThemedStyles } from '../../../ui/theme';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { StatusCard } from '../StatusCard';
 
 export interface SharingControlProps {

@@ -6,10 +6,14 @@ import type { MemberSummary } from './member-summaries';
 
 export const WORLD_AREA: MapArea = { center: { lat: 35, lng: 10 }, radiusMeters: 4_000_000 };
 
+/** Keeps the lowest pin's caption above the map's attribution. */
+const CAPTION_MARGIN_FACTOR = 1.2;
+
 function getArea(locations: MemberLocation[], geofences: Geofence[]): MapArea {
   const area = getEnclosingArea(locations) ?? getEnclosingArea(geofences) ?? WORLD_AREA;
   const accuraciesMeters = locations.map((location) => location.accuracyMeters);
-  return { ...area, radiusMeters: Math.max(area.radiusMeters, ...accuraciesMeters) };
+  const radiusMeters = Math.max(area.radiusMeters, ...accuraciesMeters);
+  return { ...area, radiusMeters: radiusMeters * CAPTION_MARGIN_FACTOR };
 }
 
 /**

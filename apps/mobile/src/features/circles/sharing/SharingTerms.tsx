@@ -1,10 +1,10 @@
 import { CIRCLE_PING_TTL_MS, HOUR_MS } from '@all-one/protocol';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Pause from 'lucide-react-native/icons/pause';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
-import MapPin from 'lucide-react-native/icons/map-pin';
 
 /** What the user agrees to by creating or joining a circle. It precedes the system's prompts. */
 export function SharingTerms(): ReactElement {

@@ -42,8 +42,7 @@ export const CIRCLES_MIGRATION = `
     battery_percent smallint,
     PRIMARY KEY (user_id, recorded_at)
   );
-  -- For the purge. With a B-tree, the planner could scan all users' pings for one user's newest.
-  CREATE INDEX ON circle_pings USING brin (recorded_at) WITH (autosummarize = on);
+  CREATE INDEX ON circle_pings (recorded_at);
 
   CREATE TABLE geofences (
     id uuid PRIMARY KEY,
