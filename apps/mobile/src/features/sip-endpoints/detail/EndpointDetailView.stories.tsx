@@ -26,7 +26,7 @@ function Example(props: Partial<EndpointDetailViewProps>): ReactElement {
       resetPasswordDialog={CLOSED_DIALOG}
       disableDialog={CLOSED_DIALOG}
       deleteDialog={CLOSED_DIALOG}
-      onEdit={ignoreEvent}
+      onRename={ignoreEvent}
       onAddAddress={ignoreEvent}
       onAllowAddress={ignoreEvent}
       onRemoveAddress={ignoreEvent}

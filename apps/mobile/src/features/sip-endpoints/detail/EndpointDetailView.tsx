@@ -23,19 +23,23 @@ export interface EndpointDetailViewProps
   extends Omit<EndpointSectionsProps, 'endpoint'>, EndpointDialogsProps {
   /** Undefined while loading, and null if the endpoint has been deleted. */
   endpoint: SipEndpointDetail | null | undefined;
-  onEdit: () => void;
+  onRename: () => void;
   onRetry: () => void;
   onBack: () => void;
 }
 
 export function EndpointDetailView(props: EndpointDetailViewProps): ReactElement {
-  const { endpoint, onEdit, onBack } = props;
-  const editButton = endpoint && (
-    <IconButton icon={Pencil} label="Edit endpoint" color="accent" onPress={onEdit} />
+  const { endpoint, onRename, onBack } = props;
+  const renameButton = endpoint && (
+    <IconButton icon={Pencil} label="Rename endpoint" color="accent" onPress={onRename} />
   );
   return (
     <Screen variant="grouped">
-      <StackHeader title={endpoint?.label ?? 'SIP endpoint'} actions={editButton} onBack={onBack} />
+      <StackHeader
+        title={endpoint?.label ?? 'SIP endpoint'}
+        actions={renameButton}
+        onBack={onBack}
+      />
       <Content {...props} />
       <EndpointDialogs {...props} />
     </Screen>

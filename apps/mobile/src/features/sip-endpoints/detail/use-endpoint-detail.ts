@@ -7,7 +7,7 @@ import { useErrorToast } from '../../../session/use-error-toast';
 import { useSession } from '../../../session/use-session';
 import { useStartOfToday } from '../../../session/use-start-of-today';
 import { useToast } from '../../../ui/use-toast';
-import type { EndpointFormParams } from '../routes';
+import type { EndpointEdit } from '../routes';
 import { ADDRESS_LIMIT_MESSAGE } from './AddressSection';
 import type { EndpointDetailViewProps } from './EndpointDetailView';
 import { useEndpoint } from './use-endpoint';
@@ -44,8 +44,8 @@ export function useEndpointDetail({
     else update.runAction({ allowedIps: [...allowedIps, address] });
   }
 
-  function openForm(focusedField: EndpointFormParams['focusedField']): void {
-    if (endpoint) navigation.navigate('SipEndpointForm', { endpoint, focusedField });
+  function openForm(mode: EndpointEdit['mode']): void {
+    if (endpoint) navigation.navigate('SipEndpointForm', { endpoint, mode });
   }
 
   return {
@@ -58,8 +58,8 @@ export function useEndpointDetail({
     resetPasswordDialog: passwordReset.dialog,
     disableDialog: disabling.dialog,
     deleteDialog: deletion.dialog,
-    onEdit: () => openForm('label'),
-    onAddAddress: () => openForm('allowedIps'),
+    onRename: () => openForm('rename'),
+    onAddAddress: () => openForm('addAddresses'),
     onAllowAddress: allowAddress,
     onRemoveAddress: (address) => {
       setSelectedAddress(address);

@@ -51,10 +51,22 @@ it('keeps the input when the server refuses it', async () => {
 it('shows the new label after a rename', async () => {
   await renderSipEndpoints();
   await pressButton(/^Front desk/);
-  await pressButton('Edit endpoint');
+  await pressButton('Rename endpoint');
 
   fireEvent.changeText(await screen.findByLabelText('Label'), 'Lobby');
   await pressButton('Save');
 
   expect(await screen.findByRole('heading', { name: 'Lobby' })).toBeOnTheScreen();
+});
+
+it('adds pasted addresses to the saved ones, without repeats', async () => {
+  const { endpoint } = await renderSipEndpoints({ allowedIps: ['10.0.0.1'] });
+  await pressButton(/^Front desk/);
+  await pressButton('Add address');
+
+  fireEvent.changeText(await screen.findByLabelText('Address or range'), '10.0.0.2 10.0.0.1/32');
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Remove 10.0.0.2' });
+  expect(endpoint.allowedIps).toEqual(['10.0.0.1', '10.0.0.2']);
 });

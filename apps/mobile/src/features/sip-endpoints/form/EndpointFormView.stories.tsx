@@ -21,7 +21,7 @@ function Example({
   return (
     <EndpointFormView
       control={control}
-      isNew
+      mode="create"
       isSaving={false}
       discardDialog={{ isOpen: false, onDiscard: ignoreEvent, onCancel: ignoreEvent }}
       onSave={ignoreEvent}
@@ -32,7 +32,8 @@ function Example({
 }
 
 export const New: Story = () => <Example values={{ label: '', allowedIps: '' }} />;
-export const Editing: Story = () => <Example isNew={false} />;
+export const Renaming: Story = () => <Example mode="rename" />;
+export const AddingAddresses: Story = () => <Example mode="addAddresses" />;
 export const Invalid: Story = () => (
   <Example values={{ label: '', allowedIps: '203.0.113.7, 203.0.113.300' }} isValidated />
 );

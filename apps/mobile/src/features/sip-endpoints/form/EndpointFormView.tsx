@@ -1,22 +1,18 @@
-import { MAX_TITLE_LENGTH } from '@all-one/protocol';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { Button } from '../../../ui/Button';
 import {
   DiscardChangesDialog,
   type DiscardChangesDialogProps,
 } from '../../../ui/DiscardChangesDialog';
 import { FormScrollView } from '../../../ui/FormScrollView';
-import { FormTextField } from '../../../ui/FormTextField';
 import { InlineError } from '../../../ui/InlineError';
 import { Screen } from '../../../ui/Screen';
 import { StackHeader } from '../../../ui/StackHeader';
-import { getAllowedIpsMessage, type EndpointForm, type EndpointFormValues } from './endpoint-form';
+import { EndpointFields, type EndpointFieldsProps } from './EndpointFields';
 
-export interface EndpointFormViewProps {
-  control: EndpointForm['control'];
-  focusedField?: keyof EndpointFormValues;
-  isNew: boolean;
+const TITLES = { create: 'New endpoint', rename: 'Rename endpoint', addAddresses: 'Add address' };
+
+export interface EndpointFormViewProps extends EndpointFieldsProps {
   isSaving: boolean;
   error?: string;
   discardDialog: DiscardChangesDialogProps;
@@ -25,44 +21,14 @@ export interface EndpointFormViewProps {
 }
 
 export function EndpointFormView(props: EndpointFormViewProps): ReactElement {
-  const { control, focusedField, isNew, error } = props;
-  const [label, allowedIps] = useWatch({ control, name: ['label', 'allowedIps'] });
+  const { control, mode, error } = props;
   return (
     <Screen variant="grouped">
-      <StackHeader title={isNew ? 'New endpoint' : 'Edit endpoint'} onBack={props.onBack} />
+      <StackHeader title={TITLES[mode]} onBack={props.onBack} />
       <FormScrollView>
-        <FormTextField
-          control={control}
-          name="label"
-          label="Label"
-          variant="card"
-          placeholder="Front desk, Office PBX…"
-          hint="People see this when it calls them."
-          autoFocus={focusedField === 'label'}
-          enterKeyHint="done"
-          characterLimit={MAX_TITLE_LENGTH}
-          invalidMessage={
-            label.trim() === ''
-              ? 'Give the endpoint a label'
-              : `Use up to ${MAX_TITLE_LENGTH} characters`
-          }
-        />
-        <FormTextField
-          control={control}
-          name="allowedIps"
-          label="Allowed addresses"
-          variant="card"
-          placeholder="203.0.113.7, 198.51.100.0/24…"
-          hint="The IP addresses or CIDR ranges that it connects from. Not sure? Leave this empty, and allow its address after its first attempt."
-          autoFocus={focusedField === 'allowedIps'}
-          multiline
-          autoCapitalize="none"
-          autoCorrect={false}
-          keyboardType="numbers-and-punctuation"
-          invalidMessage={getAllowedIpsMessage(allowedIps)}
-        />
+        <EndpointFields control={control} mode={mode} />
         <Button
-          label={isNew ? 'Create endpoint' : 'Save'}
+          label={mode === 'create' ? 'Create endpoint' : 'Save'}
           isLoading={props.isSaving}
           onPress={props.onSave}
         />

@@ -12,15 +12,21 @@ import { z } from 'zod';
 
 const MAX_QUOTED_ENTRY_LENGTH = 45;
 
-const endpointFormSchema = createSipEndpointRequestSchema.extend({
-  allowedIps: z.string().transform(splitAllowedIps).pipe(allowedIpsSchema),
-});
-
-export type EndpointFormValues = z.input<typeof endpointFormSchema>;
+export type EndpointFormValues = Record<keyof CreateSipEndpointRequest, string>;
 export type EndpointForm = UseFormReturn<EndpointFormValues, unknown, CreateSipEndpointRequest>;
 
-export function useEndpointForm(defaultValues: EndpointFormValues): EndpointForm {
-  return useForm({ resolver: zodResolver(endpointFormSchema), defaultValues });
+/** The submitted `allowedIps` are `savedIps`, followed by the typed ones. */
+export function useEndpointForm(
+  defaultValues: EndpointFormValues,
+  savedIps: string[] = [],
+): EndpointForm {
+  const schema = createSipEndpointRequestSchema.extend({
+    allowedIps: z
+      .string()
+      .transform((text) => [...savedIps, ...splitAllowedIps(text)])
+      .pipe(allowedIpsSchema),
+  });
+  return useForm({ resolver: zodResolver(schema), defaultValues });
 }
 
 /** Says why the schema has refused `text`. */

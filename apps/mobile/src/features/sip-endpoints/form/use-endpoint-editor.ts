@@ -5,29 +5,26 @@ import { useAppNavigation } from '../../../app/navigation/routes';
 import { useAsyncAction } from '../../../session/use-async-action';
 import { useSession } from '../../../session/use-session';
 import { useDiscardConfirmation } from '../../../ui/use-discard-confirmation';
-import type { EndpointFormParams } from '../routes';
+import type { EndpointEdit } from '../routes';
 import { useEndpointForm } from './endpoint-form';
 import type { EndpointFormViewProps } from './EndpointFormView';
 
-export function useEndpointEditor({
-  endpoint,
-  focusedField,
-}: EndpointFormParams): EndpointFormViewProps {
+export function useEndpointEditor(edit: EndpointEdit | undefined): EndpointFormViewProps {
   const navigation = useAppNavigation();
   const { sipEndpoints } = useSession();
-  const { control, handleSubmit, formState } = useEndpointForm({
-    label: endpoint?.label ?? '',
-    // Each entry ends its line, so that the caret starts on an empty one.
-    allowedIps: endpoint?.allowedIps.map((allowedIp) => `${allowedIp}\n`).join('') ?? '',
-  });
+  const { control, handleSubmit, formState } = useEndpointForm(
+    { label: edit?.endpoint.label ?? '', allowedIps: '' },
+    edit?.endpoint.allowedIps,
+  );
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
 
-  const save = useAsyncAction(async (request: CreateSipEndpointRequest) => {
-    if (endpoint) {
-      await sipEndpoints.updateEndpoint(endpoint.id, request);
+  const save = useAsyncAction(async ({ label, allowedIps }: CreateSipEndpointRequest) => {
+    if (edit) {
+      const changes = edit.mode === 'rename' ? { label } : { allowedIps };
+      await sipEndpoints.updateEndpoint(edit.endpoint.id, changes);
       return setExitAction(StackActions.pop());
     }
-    const { id: endpointId, password } = await sipEndpoints.createEndpoint(request);
+    const { id: endpointId, password } = await sipEndpoints.createEndpoint({ label, allowedIps });
     setExitAction(StackActions.replace('SipEndpointDetail', { endpointId, password }));
   });
   const discardDialog = useDiscardConfirmation(formState.isDirty && exitAction === null);
@@ -39,9 +36,8 @@ export function useEndpointEditor({
 
   return {
     control,
-    focusedField,
     discardDialog,
-    isNew: endpoint === undefined,
+    mode: edit?.mode ?? 'create',
     isSaving: save.isPending,
     error: save.errorMessage,
     onSave: () => void handleSubmit((request) => save.runAction(request))(),

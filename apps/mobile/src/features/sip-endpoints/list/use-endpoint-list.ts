@@ -24,7 +24,7 @@ export function useEndpointList(): EndpointListViewProps {
     list,
     error,
     startOfTodayMs: useStartOfToday(),
-    onAdd: () => navigation.navigate('SipEndpointForm', { focusedField: 'label' }),
+    onAdd: () => navigation.navigate('SipEndpointForm'),
     onOpen: (endpointId) => navigation.navigate('SipEndpointDetail', { endpointId }),
     onRetry: () => void mutate(),
     onBack: () => navigation.goBack(),
