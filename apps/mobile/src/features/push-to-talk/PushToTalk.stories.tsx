@@ -32,6 +32,7 @@ const HOLD: HoldState = {
   listenerCount: 3,
 };
 const BANNER_PROPS = { speaker: OMAR, isSilenced: false, onChangeSilenced: ignoreEvent };
+const CONNECTED_PHONES = <ConnectedPhonesView label="Front desk is listening" />;
 const LONG_FIRST_NAME_PROFILE = createProfile(72, 'Maximiliana-Featherstonehaugh Montgomery');
 
 function TrailCrew(props: ComponentProps<typeof ExampleConversation>): ReactElement {
@@ -76,12 +77,11 @@ export const Listening: Story = () => (
   />
 );
 
-export const DeskPhoneConnected: Story = () => (
-  <TrailCrew speakerBanner={<ConnectedPhonesView label="Front desk is listening" />} />
-);
+export const DeskPhoneConnected: Story = () => <TrailCrew banner={CONNECTED_PHONES} />;
 
 export const DeskPhoneTalking: Story = () => (
   <TrailCrew
+    banner={CONNECTED_PHONES}
     talk={{ isOtherUserTalking: true }}
     speakerBanner={
       <SpeakerBannerView {...BANNER_PROPS} speaker={{ ...OMAR, sipEndpointLabel: 'Front desk' }} />

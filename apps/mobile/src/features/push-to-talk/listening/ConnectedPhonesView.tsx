@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, DURATIONS_MS, MAX_BAR_FONT_SCALE, RADII } from '../../../ui/theme';
+import { createThemedStyles, DURATIONS_MS, MAX_BAR_FONT_SCALE, SIZES } from '../../../ui/theme';
 
 const ENTERING_ANIMATION = FadeIn.duration(DURATIONS_MS.fast);
 const EXITING_ANIMATION = FadeOut.duration(DURATIONS_MS.fast);
 
-/** Floats at the top of its parent, so that nothing moves when a phone connects. */
+/** A phone can stay connected for hours, so this bar does not float over the messages. */
 export function ConnectedPhonesView({ label }: { label: string }): ReactElement {
   const styles = useStyles();
   return (
@@ -16,7 +16,7 @@ export function ConnectedPhonesView({ label }: { label: string }): ReactElement 
       role="status"
       entering={ENTERING_ANIMATION}
       exiting={EXITING_ANIMATION}
-      style={styles.pill}
+      style={styles.bar}
     >
       <Icon icon={Building2} color="pushToTalkAccent" size={15} />
       <Text
@@ -35,19 +35,14 @@ export function ConnectedPhonesView({ label }: { label: string }): ReactElement 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pill: {
-    position: 'absolute',
-    top: 8,
-    alignSelf: 'center',
+  bar: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
-    maxWidth: '80%',
-    paddingHorizontal: 12,
+    paddingHorizontal: SIZES.screenMargin,
     paddingVertical: 6,
-    borderRadius: RADII.card,
     backgroundColor: colors.pushToTalkTint,
-    pointerEvents: 'none',
   },
   label: { flexShrink: 1 },
 }));

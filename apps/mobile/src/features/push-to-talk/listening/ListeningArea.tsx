@@ -29,11 +29,13 @@ export function ListeningArea({ conversation, children }: ListeningAreaProps): R
   );
 
   return (
-    <View style={styles.area}>
-      {children}
+    <>
       <ConnectedPhones conversationId={conversationId} />
-      <SpeakerBanner conversation={conversation} />
-    </View>
+      <View style={styles.area}>
+        {children}
+        <SpeakerBanner conversation={conversation} />
+      </View>
+    </>
   );
 }
 

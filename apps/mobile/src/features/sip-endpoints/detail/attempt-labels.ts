@@ -60,8 +60,8 @@ const DESCRIPTIONS: Record<SipAttemptOutcome, AttemptDescription> = {
     'Check that no firewall blocks RTP, and that it comes from an allowed address.',
   ),
   no_ack: describeProblem(
-    "The phone didn't confirm the call",
-    "Its ACK never arrived. Check its NAT settings, and turn off the router's SIP ALG.",
+    'The phone stopped responding',
+    "Check its network and NAT settings, and turn off the router's SIP ALG.",
   ),
   callee_connection_failed: describeProblem(
     "Their app couldn't connect",
@@ -73,7 +73,7 @@ const DESCRIPTIONS: Record<SipAttemptOutcome, AttemptDescription> = {
   ),
   gateway_full: describeProblem(
     'The gateway was full',
-    'It had no room for another call. Tell the person who runs your server.',
+    'It had no room for another call. If this keeps happening, tell the person who runs your server.',
   ),
 };
 

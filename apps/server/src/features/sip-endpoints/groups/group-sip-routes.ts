@@ -8,6 +8,10 @@ import type { ServerContext } from '../../../infrastructure/server-context';
 import { assignGroupNumber, getGroupSipSettings, removeGroupNumber } from './group-numbers';
 import { grantPermission, revokePermission } from './group-permissions';
 
+const SETTINGS_PATH = '/v1/conversations/:conversationId/sip';
+const NUMBER_PATH = `${SETTINGS_PATH}/number`;
+const PERMISSION_PATH = `${SETTINGS_PATH}/endpoints/:endpointId`;
+
 const GROUP_OPTIONS = {
   schema: { params: conversationParamsSchema, response: { 200: groupSipSettingsSchema } },
 };
@@ -18,43 +22,27 @@ const PERMISSION_OPTIONS = {
 export function registerGroupSipRoutes(app: App, context: ServerContext): void {
   const { database } = context;
 
-  app.get('/v1/conversations/:conversationId/sip', GROUP_OPTIONS, ({ caller, params }) =>
+  app.get(SETTINGS_PATH, GROUP_OPTIONS, ({ caller, params }) =>
     getGroupSipSettings(context, params.conversationId, caller.userId),
   );
 
-  app.put(
-    '/v1/conversations/:conversationId/sip/number',
-    GROUP_OPTIONS,
-    async ({ caller, params }) => {
-      await assignGroupNumber(context, params.conversationId, caller.userId);
-      return getGroupSipSettings(context, params.conversationId, caller.userId);
-    },
-  );
+  app.put(NUMBER_PATH, GROUP_OPTIONS, async ({ caller, params }) => {
+    await assignGroupNumber(context, params.conversationId, caller.userId);
+    return getGroupSipSettings(context, params.conversationId, caller.userId);
+  });
 
-  app.delete(
-    '/v1/conversations/:conversationId/sip/number',
-    GROUP_OPTIONS,
-    async ({ caller, params }) => {
-      await removeGroupNumber(database, params.conversationId, caller.userId);
-      return getGroupSipSettings(context, params.conversationId, caller.userId);
-    },
-  );
+  app.delete(NUMBER_PATH, GROUP_OPTIONS, async ({ caller, params }) => {
+    await removeGroupNumber(database, params.conversationId, caller.userId);
+    return getGroupSipSettings(context, params.conversationId, caller.userId);
+  });
 
-  app.put(
-    '/v1/conversations/:conversationId/sip/endpoints/:endpointId',
-    PERMISSION_OPTIONS,
-    async ({ caller, params }) => {
-      await grantPermission(database, caller.userId, params);
-      return getGroupSipSettings(context, params.conversationId, caller.userId);
-    },
-  );
+  app.put(PERMISSION_PATH, PERMISSION_OPTIONS, async ({ caller, params }) => {
+    await grantPermission(database, caller.userId, params);
+    return getGroupSipSettings(context, params.conversationId, caller.userId);
+  });
 
-  app.delete(
-    '/v1/conversations/:conversationId/sip/endpoints/:endpointId',
-    PERMISSION_OPTIONS,
-    async ({ caller, params }) => {
-      await revokePermission(database, caller.userId, params);
-      return getGroupSipSettings(context, params.conversationId, caller.userId);
-    },
-  );
+  app.delete(PERMISSION_PATH, PERMISSION_OPTIONS, async ({ caller, params }) => {
+    await revokePermission(database, caller.userId, params);
+    return getGroupSipSettings(context, params.conversationId, caller.userId);
+  });
 }
