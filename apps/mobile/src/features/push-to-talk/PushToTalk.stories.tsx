@@ -32,7 +32,6 @@ const HOLD: HoldState = {
   listenerCount: 3,
 };
 const BANNER_PROPS = { speaker: OMAR, isSilenced: false, onChangeSilenced: ignoreEvent };
-const CONNECTED_PHONES = <ConnectedPhonesView label="Front desk is listening" />;
 const LONG_FIRST_NAME_PROFILE = createProfile(72, 'Maximiliana-Featherstonehaugh Montgomery');
 
 function TrailCrew(props: ComponentProps<typeof ExampleConversation>): ReactElement {
@@ -77,11 +76,13 @@ export const Listening: Story = () => (
   />
 );
 
-export const DeskPhoneConnected: Story = () => <TrailCrew banner={CONNECTED_PHONES} />;
+export const DeskPhoneConnected: Story = () => (
+  <TrailCrew banner={<ConnectedPhonesView label="Front desk is listening" />} />
+);
 
 export const DeskPhoneTalking: Story = () => (
   <TrailCrew
-    banner={CONNECTED_PHONES}
+    banner={<ConnectedPhonesView label="Front desk is connected" />}
     talk={{ isOtherUserTalking: true }}
     speakerBanner={
       <SpeakerBannerView {...BANNER_PROPS} speaker={{ ...OMAR, sipEndpointLabel: 'Front desk' }} />
