@@ -16,10 +16,13 @@ import {
   getAnnouncedHost,
 } from './development-config';
 import { startExpoServer } from './expo-server';
+import { startFakeAmazon } from './fakes/amazon/fake-amazon';
 import { FakeApnsServer } from './fakes/fake-apns-server';
 import { FakeSmtpServer } from './fakes/fake-smtp-server';
 import { printAddresses } from './print-addresses';
 import { loadSampleDataOnce } from './sample-data/load-sample-data';
+import { startSampleCirclePings } from './sample-data/sample-circle-pings';
+import { startSampleNeighbors } from './sample-data/sample-nearby';
 
 const MEDIA_PORT = 3001;
 const METRO_PORT = 8081;
@@ -37,22 +40,26 @@ async function main(): Promise<void> {
     console.log(`APNs push, not delivered: ${JSON.stringify(payload.aps)}`),
   );
   const config = createDevelopmentConfig(databaseUrl, await smtpServer.start());
+  const amazon = await startFakeAmazon(`http://${getAnnouncedHost(config.HOST)}:${config.PORT}`);
   const logger = createLogger('warn', createPrettyStream());
   const server = await startServer({
-    config,
+    config: { ...config, ...amazon.environment },
     apns: await apnsServer.start(),
     clock: systemClock,
     logger,
     extendApp: allowPreviewOrigins,
   });
   await loadSampleDataOnce(server.context);
+  const stopSampleNeighbors = await startSampleNeighbors(server.context);
   const mediaPort = await getPort({ port: MEDIA_PORT, host: config.HOST });
   const mediaServer = await startMediaServer({
     config: createDevelopmentMediaConfig(config, server.url, mediaPort),
     logger,
     getTime: () => new Date(),
   });
+  const stopSampleCirclePings = await startSampleCirclePings(server.context);
   const controlServer = await startControlServer(
+    amazon,
     smtpServer,
     await getPort({ port: CONTROL_PORT, host: '127.0.0.1' }),
   );
@@ -87,10 +94,12 @@ async function main(): Promise<void> {
   });
 
   await waitForShutdownSignal();
+  await stopSampleNeighbors();
   await mediaServer.stop();
   stopWebRtcThreads();
+  await stopSampleCirclePings();
   await Promise.all(
-    [metro, preview, controlServer, server, smtpServer, apnsServer].map((service) =>
+    [metro, preview, controlServer, server, smtpServer, apnsServer, amazon].map((service) =>
       service.stop(),
     ),
   );

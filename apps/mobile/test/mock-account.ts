@@ -1,4 +1,6 @@
 import type {
+  AssistantStatus,
+  Circle,
   Contact,
   Conversation,
   CurrentUser,
@@ -18,6 +20,7 @@ export const TEST_USER: CurrentUser = {
   email: 'alex@example.org',
   phoneNumber: '48210937',
   discoverable: false,
+  nearbyRadiusKm: 25,
   defaultTtlSeconds: null,
   ...DEFAULT_NOTIFICATION_SETTINGS,
 };
@@ -28,9 +31,11 @@ const TOKENS = { accessToken: 'access-token', refreshToken: 'refresh-token' };
 
 export interface AccountData {
   user?: Partial<CurrentUser>;
+  assistantStatus?: AssistantStatus;
   devices?: Device[];
   contacts?: Contact[];
   blockedUsers?: Profile[];
+  circles?: Circle[];
   conversations?: Conversation[];
   messages?: Message[];
 }
@@ -39,9 +44,11 @@ export interface AccountData {
 export function mockAccount({ user, ...lists }: AccountData = {}) {
   const account = {
     user: { ...TEST_USER, ...user },
+    assistantStatus: { isConfigured: true, link: null, authorization: null },
     devices: [],
     contacts: [],
     blockedUsers: [],
+    circles: [],
     conversations: [],
     messages: [],
     ...lists,
@@ -63,6 +70,7 @@ export function mockAccount({ user, ...lists }: AccountData = {}) {
     phoneNumber: null,
     endpoints: [],
   }));
+  mockRoute('GET /v1/circles', () => ({ circles: account.circles, isOtherDeviceReporting: false }));
   mockRoute('GET /v1/speakers', () => ({ speakers: [] }));
   mockRoute('POST /v1/conversations/:id/room', () => createErrorResponse('media_not_configured'));
   mockRoute('GET /v1/devices', () => ({ devices: account.devices }));
@@ -70,6 +78,7 @@ export function mockAccount({ user, ...lists }: AccountData = {}) {
     contacts: account.contacts,
     blockedUsers: account.blockedUsers,
   }));
+  mockRoute('GET /v1/assistant', () => account.assistantStatus);
   mockRoute('GET /v1/attachments/:id', () => new Response('image bytes'));
   mockRoute('GET /v1/conversations', () => ({
     syncEpoch: '1',

@@ -1,4 +1,8 @@
 import { registerAccountDeletionRoutes } from './features/account-deletion/account-deletion-routes';
+import {
+  registerAssistantCallbackRoute,
+  registerAssistantRoutes,
+} from './features/assistant/assistant-routes';
 import { isUnusedUpload } from './features/attachments/attachment-references';
 import { registerAttachmentRoutes } from './features/attachments/attachment-routes';
 import { registerAuthRoutes } from './features/auth/auth-routes';
@@ -6,12 +10,14 @@ import { registerDeviceRoutes } from './features/auth/device-routes';
 import { requireAccessToken } from './features/auth/require-access-token';
 import { handleCallRoomReport } from './features/calls/call-room-reports';
 import { registerCallRoutes } from './features/calls/call-routes';
+import { registerCircleRoutes } from './features/circles/circle-routes';
 import { registerContactRoutes } from './features/contacts/contact-routes';
 import { isGroupPhotoOfMember } from './features/conversations/conversation-repository';
 import { registerConversationRoutes } from './features/conversations/conversation-routes';
 import { registerMembershipRoutes } from './features/memberships/membership-routes';
 import { isInVisibleMessage } from './features/messages/message-access';
 import { registerMessageRoutes } from './features/messages/message-routes';
+import { registerNearbyRoutes } from './features/nearby/nearby-routes';
 import { registerPushRoutes } from './features/push/push-routes';
 import { handlePushToTalkRoomReport } from './features/push-to-talk/active-speakers';
 import {
@@ -30,6 +36,7 @@ import { admitSipSessions } from './features/sip-endpoints/sessions/session-room
 import { isAvatar } from './features/users/user-repository';
 import { registerUserRoutes } from './features/users/user-routes';
 import type { App } from './infrastructure/http/create-app';
+import { documentAccessToken } from './infrastructure/http/open-api';
 import type { ServerContext } from './infrastructure/server-context';
 import type { Services } from './services';
 
@@ -49,6 +56,7 @@ async function canReadAttachment(
 
 function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
   requireAccessToken(app, context);
+  documentAccessToken(app);
   registerAttachmentRoutes(app, context, (attachmentId, userId) =>
     canReadAttachment(context, attachmentId, userId),
   );
@@ -61,9 +69,12 @@ function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
   registerConversationRoutes(app, context);
   registerCallRoutes(app, context);
   registerPushToTalkRoutes(app, context);
+  registerNearbyRoutes(app, context);
   registerSipEndpointRoutes(app, context);
   registerGroupSipRoutes(app, context);
+  registerCircleRoutes(app, context);
   registerReportRoutes(app, context);
+  registerAssistantRoutes(app, context);
   registerAccountDeletionRoutes(app, context);
 }
 
@@ -87,6 +98,7 @@ export function registerHttpRoutes(
     return { status: 'ready' };
   });
   registerAuthRoutes(app, context);
+  registerAssistantCallbackRoute(app, context);
   app.register((internalScope, _options, done) => {
     // A control socket that opened while events are being lost would miss removals.
     internalScope.addHook('preHandler', (_request, _reply, next) => {

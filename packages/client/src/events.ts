@@ -9,13 +9,20 @@ export type SessionEventMap = {
   contactsChanged: undefined;
   /** A conversation was added or removed, or its details, read state or messages changed. */
   conversationChanged: { conversationId: string };
+  /** The link to the user's Amazon account, or an attempt to make it, changed. */
+  assistantChanged: undefined;
   draftChanged: { conversationId: string };
   connectionChanged: undefined;
+  problemChanged: undefined;
   uploadProgressChanged: undefined;
   /** The active calls or the call history changed. */
   callsChanged: undefined;
   /** This device's incoming or current call changed. */
   currentCallChanged: undefined;
+  circlesChanged: undefined;
+  /** A member's position changed on the server. Positions are not cached. */
+  circleLocationsChanged: { circleId: string };
+  locationSharingChanged: undefined;
   /** The cache may not yet hold the message or call. */
   pushReceived: PushPayload;
   speakersChanged: undefined;

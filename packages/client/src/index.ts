@@ -9,6 +9,7 @@ export {
   systemClock,
 } from '@all-one/common';
 export type { UserChanges } from './account/account-service';
+export { isAwaitingReply } from './assistant/awaiting-reply';
 export type * from './audio/audio-devices';
 export * from './audio/audio-session';
 export { AuthClient } from './auth/auth-client';
@@ -18,6 +19,8 @@ export { matchesSearchQuery, normalizeSearchText, splitSearchTerms } from './cac
 export type { UnreadRange } from './cache/unread-store';
 export type { CallHistoryEntry } from './calls/call-history';
 export type { CurrentCall, LocalCallEndReason } from './calls/call-participation';
+export type * from './circles/location-devices';
+export type { SharingState } from './circles/location-sharing';
 export { findConversationProfile, findPeerProfile } from './conversations/conversation-profiles';
 export type { GroupChanges, NewGroup } from './conversations/conversation-service';
 export type { ConversationSummary } from './conversations/conversation-summaries';
@@ -36,10 +39,18 @@ export type { MessageReference, NewMessage } from './messages/message-service';
 export type { TimelineMessage } from './messages/read-timeline';
 export type { MessageSearchResult } from './messages/search-messages';
 export type { Timeline, TimelineState } from './messages/timeline';
+export type {
+  NearbyFailure,
+  NearbyPoller,
+  NearbyResult,
+  NearbyState,
+} from './nearby/nearby-poller';
 export type * from './platform';
+export type { CircleAlert } from './push/circle-alerts';
 export type { UnreadConversation } from './push/notification-store';
 export type { HoldState } from './push-to-talk/hold/hold';
 export {
+  getMaxHoldDurationMs,
   type HoldEndReason,
   type HoldOutcome,
   isSavedOutcome,
@@ -47,4 +58,5 @@ export {
 export type { PlaybackState } from './push-to-talk/playback/voice-player';
 export { reuseEqualItems } from './reuse-equal-items';
 export type { Session } from './session';
+export type { SessionProblem } from './session-health';
 export type { ConnectionState } from './transport/connection';

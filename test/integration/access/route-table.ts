@@ -11,7 +11,9 @@ export interface RouteEntry {
 /** The routes that take no access token. */
 export const PUBLIC_ROUTES = [
   'GET /health',
+  'GET /v1/openapi.json',
   'GET /v1/socket',
+  'GET /v1/assistant/callback',
   'POST /v1/auth/codes',
   'POST /v1/auth/sessions',
   'POST /v1/auth/tokens',
@@ -47,6 +49,12 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'GET /v1/devices': { outsiderStatus: 200 },
   'DELETE /v1/devices/:deviceId': { outsiderStatus: 404 },
 
+  'GET /v1/assistant': { outsiderStatus: 200 },
+  // The server of these tests has no Alexa credentials.
+  'POST /v1/assistant/authorizations': { outsiderStatus: 409 },
+  'DELETE /v1/assistant/authorizations/:authorizationId': { outsiderStatus: 204 },
+  'DELETE /v1/assistant/link': { outsiderStatus: 204 },
+
   'GET /v1/push/status': { outsiderStatus: 200 },
   'PUT /v1/push/token': {
     outsiderStatus: 204,
@@ -65,6 +73,11 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'POST /v1/reports': {
     outsiderStatus: 204,
     createBody: ({ userId }) => ({ userId, reason: 'spam' }),
+  },
+
+  'POST /v1/nearby/searches': {
+    outsiderStatus: 403,
+    createBody: () => ({ lat: 60, lng: 25, radiusKm: 25 }),
   },
 
   'GET /v1/conversations': { outsiderStatus: 200 },
@@ -122,6 +135,44 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'DELETE /v1/conversations/:conversationId/sip/number': { outsiderStatus: 404 },
   'PUT /v1/conversations/:conversationId/sip/endpoints/:endpointId': { outsiderStatus: 404 },
   'DELETE /v1/conversations/:conversationId/sip/endpoints/:endpointId': { outsiderStatus: 404 },
+
+  'GET /v1/circles': { outsiderStatus: 200 },
+  'POST /v1/circles': { outsiderStatus: 200, createBody: () => ({ name: 'Family' }) },
+  'PATCH /v1/circles/:circleId': { outsiderStatus: 404, createBody: () => ({ name: 'Family' }) },
+  'DELETE /v1/circles/:circleId': { outsiderStatus: 404 },
+  'POST /v1/circles/:circleId/invitations': {
+    outsiderStatus: 404,
+    createBody: ({ outsider }) => ({ userId: outsider.id }),
+  },
+  'POST /v1/circles/:circleId/invite-code': { outsiderStatus: 404 },
+  'POST /v1/circles/:circleId/join': { outsiderStatus: 404 },
+  'DELETE /v1/circles/:circleId/members/:userId': { outsiderStatus: 404 },
+  'PUT /v1/circles/:circleId/mute': { outsiderStatus: 404, createBody: () => ({ isMuted: true }) },
+  'PUT /v1/circles/:circleId/pause': {
+    outsiderStatus: 404,
+    createBody: () => ({ isPaused: false }),
+  },
+  'GET /v1/circles/:circleId/locations': { outsiderStatus: 404 },
+  'PUT /v1/circles/:circleId/sos': { outsiderStatus: 404 },
+  'DELETE /v1/circles/:circleId/sos': { outsiderStatus: 404 },
+  'PUT /v1/circles/:circleId/geofences/:geofenceId': {
+    outsiderStatus: 404,
+    createBody: () => ({ name: 'Home', lat: 60, lng: 25, radiusMeters: 100 }),
+  },
+  'DELETE /v1/circles/:circleId/geofences/:geofenceId': { outsiderStatus: 404 },
+  'POST /v1/invite-codes/preview': {
+    outsiderStatus: 404,
+    createBody: () => ({ inviteCode: '00000000' }),
+  },
+  'POST /v1/invite-codes/join': {
+    outsiderStatus: 404,
+    createBody: () => ({ inviteCode: '00000000' }),
+  },
+  'POST /v1/location/reports': {
+    outsiderStatus: 204,
+    createBody: () => ({ isLocationOff: false, pings: [] }),
+  },
+  'PUT /v1/location/reporter': { outsiderStatus: 204 },
 
   'POST /v1/conversations/:conversationId/room': { outsiderStatus: 404 },
   'GET /v1/speakers': { outsiderStatus: 200 },

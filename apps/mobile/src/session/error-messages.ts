@@ -1,8 +1,10 @@
-import { getFailureCode, type FailureCode } from '@all-one/client';
+import { type FailureCode, getFailureCode } from '@all-one/client';
 import {
   ApiError,
   HOUR_MS,
   MAX_CALL_PARTICIPANTS,
+  MAX_CIRCLE_MEMBERS,
+  MAX_GEOFENCES_PER_CIRCLE,
   MAX_GROUP_MEMBERS,
   MAX_IMAGE_BYTES,
   MAX_IMAGE_PIXELS,
@@ -15,9 +17,16 @@ const IMAGE_LIMITS = `${MAX_IMAGE_BYTES / 2 ** 20} MB and ${MAX_IMAGE_PIXELS / 1
 const FAILURE_MESSAGES: Record<FailureCode, string> = {
   account_suspended: 'This account is suspended. Contact the person who runs your server.',
   already_in_call: "You're already in a call.",
+  app_outdated: 'This version of All One is too old for your server. Update the app.',
+  assistant_link_expired: 'Your Amazon sign-in has expired. Reconnect to go on.',
+  assistant_not_configured: "This server isn't set up for Alexa.",
+  assistant_send_timeout: "Couldn't send this within a minute.",
   attachment_not_found: 'This photo is no longer available.',
+  cache_full: "Your phone's storage is full. Free some space and try again.",
+  cache_unreadable: "The data on this phone couldn't be read.",
   call_ended: 'This call has ended.',
   call_full: `Call is full. A call can have up to ${MAX_CALL_PARTICIPANTS} people.`,
+  circle_full: `This circle is full. A circle can have up to ${MAX_CIRCLE_MEMBERS} members.`,
   code_expired: 'That code no longer works. Request a new one.',
   forbidden: "You don't have permission to do that.",
   group_full: `A group can have up to ${MAX_GROUP_MEMBERS} members.`,
@@ -40,8 +49,10 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   payload_too_large: 'This is too large to send.',
   rate_limited: 'Too many attempts. Try again later.',
   send_timeout: "Couldn't send this for 24 hours.",
+  storage_unavailable: "The server can't handle photos and voice messages right now.",
   sip_endpoint_limit: `You can have up to ${MAX_SIP_ENDPOINTS} endpoints. Delete one to add another.`,
   sip_not_configured: "This server isn't set up for SIP.",
+  too_many_geofences: `A circle can have up to ${MAX_GEOFENCES_PER_CIRCLE} places.`,
   unauthorized: "You've been signed out. Sign in again.",
   unexpected_error: 'Something went wrong. Try again.',
 };

@@ -5,6 +5,8 @@ import { parameters } from '../parameters';
 import { createFakeAudio } from './audio';
 import { fakeAudioPlayer } from './audio-player';
 import { fakeAudioRecorder } from './audio-recorder';
+import { fakeBackgroundLocation, fakeBattery } from './background-location';
+import { FakeWebView } from './FakeWebView';
 import { createFakeFileStore } from './files';
 import { fakeImagePicker } from './image-picker';
 import { fakeLocation } from './location';
@@ -27,6 +29,8 @@ export function createFakeServices(): Services {
     ...createFakeAudio(),
     audioPlayer: fakeAudioPlayer,
     audioRecorder: fakeAudioRecorder,
+    backgroundLocation: fakeBackgroundLocation,
+    battery: fakeBattery,
     imagePicker: fakeImagePicker,
     location: fakeLocation,
     maps: {
@@ -59,6 +63,7 @@ export function createFakeServices(): Services {
       },
       hideSplashScreen: () => void reportActivity('Launched the app'),
     },
+    WebView: FakeWebView,
     deviceName: `Preview device ${parameters.deviceId}`,
     defaultServerUrl: parameters.serverUrl,
     generateUuid: () => crypto.randomUUID(),

@@ -1,14 +1,27 @@
-import type { Call, ContactList, CurrentUser } from '@all-one/protocol';
+import type {
+  AssistantStatus,
+  Call,
+  CircleList,
+  CirclePing,
+  ContactList,
+  CurrentUser,
+} from '@all-one/protocol';
 import type { Sql } from './cache';
 
 interface StoredValues {
   currentUser: CurrentUser;
   contactList: ContactList;
+  assistantStatus: AssistantStatus;
   /** Newest first. */
   endedCalls: Call[];
   callHistorySeenAt: string;
   /** Missed calls whose notification the user has dismissed. Newest first. */
   dismissedCallIds: string[];
+  circleList: CircleList;
+  /** Newest first. */
+  dismissedCircleEventIds: string[];
+  /** The newest ping that this device recorded, whether or not it has been uploaded. */
+  lastPing: CirclePing | null;
   isPermissionPromptDismissed: boolean;
   syncEpoch: string;
   serverTimeOffsetMs: number;

@@ -1,10 +1,12 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
+import { ASSISTANT_SCREENS } from '../../features/assistant/screens';
 import { CodeEntryScreen } from '../../features/auth/CodeEntryScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
 import { CallLayout } from '../../features/calls/CallLayout';
 import { CALL_SCREENS } from '../../features/calls/screens';
+import { CIRCLE_SCREENS } from '../../features/circles/screens';
 import { useContactLinkNavigation } from '../../features/contacts/incoming-contact-link';
 import { CONTACT_SCREENS } from '../../features/contacts/screens';
 import { CONVERSATION_SCREENS } from '../../features/conversations/screens';
@@ -16,6 +18,7 @@ import { SIP_SCREENS } from '../../features/sip-endpoints/screens';
 import { ProfileScreen } from '../../features/users/ProfileScreen';
 import { ProfileSetupScreen } from '../../features/users/ProfileSetupScreen';
 import { currentUserAtom } from '../../session/session-atoms';
+import { SessionProblemOverlay } from '../SessionProblemOverlay';
 import type { RootStackParamList } from './routes';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -44,7 +47,9 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
+            {ASSISTANT_SCREENS}
             {CALL_SCREENS}
+            {CIRCLE_SCREENS}
             {CONTACT_SCREENS}
             {CONVERSATION_SCREENS}
             {MESSAGE_SCREENS}
@@ -55,6 +60,7 @@ export function RootNavigator(): ReactElement {
       </Stack.Navigator>
       {hasProfile && <AppSpeakerBanner />}
       {hasProfile && <PushOverlays navigation={navigationRef} />}
+      {hasProfile && <SessionProblemOverlay />}
     </NavigationContainer>
   );
 }

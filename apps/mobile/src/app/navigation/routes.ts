@@ -1,9 +1,11 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { AssistantParamList } from '../../features/assistant/routes';
 import type { CallParamList } from '../../features/calls/routes';
+import type { CircleParamList } from '../../features/circles/routes';
 import type { ContactParamList } from '../../features/contacts/routes';
 import type { ConversationParamList } from '../../features/conversations/routes';
 import type { MessageParamList } from '../../features/messages/routes';
@@ -13,6 +15,8 @@ import type { SipParamList } from '../../features/sip-endpoints/routes';
 export type TabParamList = {
   ConversationList: undefined;
   CallHistory: undefined;
+  Nearby: undefined;
+  CircleList: undefined;
   Settings: undefined;
 };
 
@@ -25,7 +29,9 @@ type ShellParamList = {
 };
 
 export type RootStackParamList = ShellParamList &
+  AssistantParamList &
   CallParamList &
+  CircleParamList &
   ContactParamList &
   ConversationParamList &
   MessageParamList &

@@ -7,6 +7,8 @@ import { createNativeAudioDriver } from './audio-driver';
 import { nativeAudioPlayer } from './audio-player';
 import { nativeAudioRecorder } from './audio-recorder';
 import { createNativeAudioRouting } from './audio-routing';
+import { createNativeBackgroundLocation } from './background-location/background-location';
+import { nativeBattery } from './battery';
 import { getCameraPermission, requestCameraPermission } from './camera-permission';
 import { nativeClipboard } from './clipboard';
 import { getDefaultServerUrl } from './default-server-url';
@@ -17,6 +19,7 @@ import { nativeLinks } from './links';
 import { nativeLocation } from './location';
 import { createNativeMaps } from './maps/maps';
 import { NativeScannerView } from './NativeScannerView';
+import { NativeWebView } from './NativeWebView';
 import { createNativeNetwork } from './network';
 import { createNotifications } from './notifications/create-notifications';
 import { nativeSecureStorage } from './secure-storage';
@@ -38,6 +41,8 @@ export function createNativeServices(): Services {
     audioRecorder: nativeAudioRecorder,
     audioRouting: createNativeAudioRouting(routeStore),
     audioSession: new AudioSession(createNativeAudioDriver(routeStore)),
+    backgroundLocation: createNativeBackgroundLocation(),
+    battery: nativeBattery,
     clipboard: nativeClipboard,
     haptics: nativeHaptics,
     imagePicker: nativeImagePicker,
@@ -53,6 +58,7 @@ export function createNativeServices(): Services {
     sharing: nativeSharing,
     sounds: nativeSounds,
     systemUi: createNativeSystemUi(),
+    WebView: NativeWebView,
     deviceName: modelName ?? 'Phone',
     defaultServerUrl: getDefaultServerUrl(),
     generateUuid: randomUUID,

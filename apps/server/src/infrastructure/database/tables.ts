@@ -11,10 +11,12 @@ import type {
   SystemEvent,
 } from '@all-one/protocol';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+import type { AssistantTables } from './assistant-tables';
+import type { CircleTables } from './circle-tables';
 import type { SipTables } from './sip-tables';
 
 /** The schema that `migrations/` creates. Kysely converts these names to snake case. */
-export interface Tables extends SipTables {
+export interface Tables extends AssistantTables, CircleTables, SipTables {
   rateLimits: { key: string; points: number; expire: number | null };
   serverProcesses: { id: string; heartbeatAt: Generated<Date> };
   users: {
@@ -25,6 +27,7 @@ export interface Tables extends SipTables {
     bio: Generated<string>;
     avatarId: string | null;
     discoverable: Generated<boolean>;
+    nearbyRadiusKm: Generated<number>;
     defaultTtlSeconds: number | null;
     hasMessageNotifications: Generated<boolean>;
     hasMessagePreviews: Generated<boolean>;
@@ -44,6 +47,7 @@ export interface Tables extends SipTables {
     durationMs: number | null;
     waveform: number[] | null;
     sipEndpointLabel: string | null;
+    format: 'mp3' | null;
   };
   signInCodes: { email: string; codeHash: string; attemptCount: number; expiresAt: Date };
   devices: {
@@ -71,6 +75,8 @@ export interface Tables extends SipTables {
     details: string;
     createdAt: Date;
   };
+  nearbyCells: { lat: number; lng: number; unitVector: string; lastPingAt: Date };
+  nearbyPings: { userId: string; lat: number; lng: number; recordedAt: Date };
   presences: { userId: string; processId: string };
   conversations: {
     id: Generated<string>;
@@ -80,6 +86,7 @@ export interface Tables extends SipTables {
     photoId: string | null;
     defaultTtlSeconds: number | null;
     revision: Generated<number>;
+    assistantReadSequence: number | null;
     createdAt: Date;
   };
   memberships: {

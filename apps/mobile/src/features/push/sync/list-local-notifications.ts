@@ -1,5 +1,10 @@
-import { findConversationProfile, type Session, type UnreadConversation } from '@all-one/client';
-import { getNotificationText, type CurrentUser } from '@all-one/protocol';
+import {
+  type CircleAlert,
+  findConversationProfile,
+  type Session,
+  type UnreadConversation,
+} from '@all-one/client';
+import { getNotificationText, isSosPush, type CurrentUser } from '@all-one/protocol';
 import type { LocalNotification } from '../../../platform/notifications';
 import { describeIncomingCall, describeMissedCall } from '../../calls/call-notifications';
 import { getConversationTitle } from '../../conversations/conversation-title';
@@ -28,15 +33,22 @@ function describeMessages(
   };
 }
 
+function describeCircleAlert(alert: CircleAlert): LocalNotification {
+  const kind = isSosPush(alert.data) ? 'sos' : 'circleEvent';
+  return { ...alert, kind, id: `${kind}:${alert.data.eventId}` };
+}
+
 /** Lists everything in the session's current state that the user may be notified of. */
 export async function listLocalNotifications(session: Session): Promise<LocalNotification[]> {
   const user = await session.account.getCurrentUser();
   const unreadConversations = await session.push.listUnreadConversations();
   const missedCalls = await session.push.listMissedCalls();
+  const circleAlerts = await session.push.listCircleAlerts();
   const incomingCall = await describeIncomingCall(session);
   return [
     ...unreadConversations.map((unread) => describeMessages(unread, user)),
     ...missedCalls.flatMap((entry) => describeMissedCall(entry, user.id) ?? []),
+    ...circleAlerts.map(describeCircleAlert),
     ...(incomingCall ? [incomingCall] : []),
   ];
 }
