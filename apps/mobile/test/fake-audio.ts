@@ -30,6 +30,7 @@ export function createFakeAudio() {
         createOffer: jest.fn().mockResolvedValue('offer'),
         acceptAnswer: jest.fn().mockResolvedValue(undefined),
         setMicrophone: jest.fn().mockResolvedValue(undefined),
+        setDirection: jest.fn().mockResolvedValue(undefined),
         close: jest.fn(),
       })),
     },
