@@ -45,6 +45,19 @@ it.each([
   expect(await waitForFinalStatus(call)).toBe(403);
 });
 
+it('gives each copy of a request the same challenge, and another request a new one', async () => {
+  const { userAgent } = (await createDeskPhone(await startTestSipGateway(server))).phone;
+  const dialog = userAgent.createDialog();
+  const request = createRequest(dialog, 'REGISTER');
+
+  const first = await userAgent.sendRequest(request);
+  const repeated = await userAgent.sendRequest(request);
+  const next = await userAgent.sendRequest(createRequest(dialog, 'REGISTER'));
+
+  expect(repeated).toEqual(first);
+  expect(next.headers['www-authenticate']).not.toBe(first.headers['www-authenticate']);
+});
+
 it('challenges a replayed digest again', async () => {
   const sendRegister = await captureAuthorization(await startTestSipGateway(server));
 

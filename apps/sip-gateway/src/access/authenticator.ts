@@ -1,7 +1,7 @@
 import type { Clock } from '@all-one/common';
 import { type AuthenticatedSipEndpoint, MINUTE_MS } from '@all-one/protocol';
 import type { ServerApi } from '../server-api';
-import type { ServerTransaction } from '../sip/server-transaction';
+import { getRequestId, type ServerTransaction } from '../sip/server-transaction';
 import { findDigest, formatChallenge } from './digest';
 import { NonceStore } from './nonce-store';
 import { RateCounter } from './rate-counter';
@@ -30,7 +30,8 @@ export class Authenticator {
     const digest = findDigest(transaction.request);
     const nonceCount = digest?.qop?.nonceCount ?? '0';
     if (!digest || !this.nonces.consumeNonce(digest.nonce, nonceCount, sourceAddress)) {
-      const challenge = formatChallenge(this.nonces.issueNonce(sourceAddress), digest !== null);
+      const nonce = this.nonces.issueNonce(sourceAddress, getRequestId(transaction.request));
+      const challenge = formatChallenge(nonce, digest !== null);
       transaction.sendResponse(401, { headers: { 'www-authenticate': challenge } });
       return null;
     }

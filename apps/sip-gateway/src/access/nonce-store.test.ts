@@ -3,11 +3,12 @@ import { expect, it } from 'vitest';
 import { MAX_USES_PER_GENERATION, NONCE_GENERATION_MS, NonceStore } from './nonce-store';
 
 const ADDRESS = '192.0.2.1';
+const REQUEST_ID = 'request-1';
 
 function createStoreWithNonce() {
   const clock = new FakeClock(0);
   const store = new NonceStore(clock);
-  return { clock, store, nonce: store.issueNonce(ADDRESS) };
+  return { clock, store, nonce: store.issueNonce(ADDRESS, REQUEST_ID) };
 }
 
 it('accepts each nonce count once, in any order', () => {
@@ -33,7 +34,7 @@ it('refuses the nonce of another store', () => {
 it('accepts a nonce of the previous generation', () => {
   const { clock, store, nonce } = createStoreWithNonce();
   clock.advanceTime(NONCE_GENERATION_MS);
-  store.issueNonce(ADDRESS);
+  store.issueNonce(ADDRESS, REQUEST_ID);
 
   expect(store.consumeNonce(nonce, '1', ADDRESS)).toBe(true);
 });
@@ -54,5 +55,5 @@ it('replaces a full generation, instead of growing or allowing a replay', () => 
   );
 
   expect(store.consumeNonce(nonce, 'ffffff', ADDRESS)).toBe(false);
-  expect(store.consumeNonce(store.issueNonce(ADDRESS), '1', ADDRESS)).toBe(true);
+  expect(store.consumeNonce(store.issueNonce(ADDRESS, REQUEST_ID), '1', ADDRESS)).toBe(true);
 });

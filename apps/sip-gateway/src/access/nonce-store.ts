@@ -1,4 +1,4 @@
-import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 import type { Clock } from '@all-one/common';
 import { MINUTE_MS } from '@all-one/protocol';
 
@@ -36,10 +36,11 @@ export class NonceStore {
 
   constructor(private readonly clock: Clock) {}
 
-  issueNonce(sourceAddress: string): string {
+  /** Each copy of a request gets the same nonce, because a phone may receive every response. */
+  issueNonce(sourceAddress: string, requestId: string): string {
     const [current] = this.generations;
     const isUsable = current && this.getAgeMs(current) < NONCE_GENERATION_MS;
-    const salt = randomBytes(SALT_LENGTH / 2).toString('hex');
+    const salt = createHash('sha256').update(requestId).digest('hex').slice(0, SALT_LENGTH);
     return buildNonce(isUsable ? current : this.startGeneration(), salt, sourceAddress);
   }
 

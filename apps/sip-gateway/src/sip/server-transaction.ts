@@ -20,12 +20,17 @@ export function getTransactionKey({ headers }: SipRequest, method: string): stri
   return [method, headers.cseq.seq, headers.from.params.tag, headers['call-id']].join(' ');
 }
 
+/** Is the same for each copy of a request, and for its CANCEL. */
+export function getRequestId(request: SipRequest): string {
+  return getTransactionKey(request, '') + getBranch(request);
+}
+
 /** The tag cannot be guessed, and is the same for each copy of a request (RFC 3261 section 8.2.7). */
 function addLocalTag(request: SipRequest): NameAddress {
   const { to } = request.headers;
   if (to.params.tag) return to;
   const tag = createHmac('sha256', TAG_KEY)
-    .update(getTransactionKey(request, 'INVITE') + getBranch(request))
+    .update(getRequestId(request))
     .digest('hex')
     .slice(0, TAG_LENGTH);
   return { ...to, params: { ...to.params, tag } };
