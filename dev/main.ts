@@ -25,6 +25,7 @@ import { FakeApnsServer } from './fakes/fake-apns-server';
 import { FakeSmtpServer } from './fakes/fake-smtp-server';
 import { printAddresses } from './print-addresses';
 import { loadSampleDataOnce } from './sample-data/load-sample-data';
+import { startSampleCirclePings } from './sample-data/sample-circle-pings';
 import { startSampleNeighbors } from './sample-data/sample-nearby';
 
 const MEDIA_PORT = 3001;
@@ -66,6 +67,7 @@ async function main(): Promise<void> {
     logger,
     getTime: () => new Date(),
   });
+  const stopSampleCirclePings = await startSampleCirclePings(server.context);
   const sipGateway = await startSipGateway({
     config: { ...sipConfig, SERVER_URL: server.url },
     logger,
@@ -113,6 +115,7 @@ async function main(): Promise<void> {
   await stopSampleNeighbors();
   await mediaServer.stop();
   stopWebRtcThreads();
+  await stopSampleCirclePings();
   await Promise.all(
     [metro, preview, controlServer, server, smtpServer, apnsServer, amazon].map((service) =>
       service.stop(),

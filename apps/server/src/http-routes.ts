@@ -10,6 +10,7 @@ import { registerDeviceRoutes } from './features/auth/device-routes';
 import { requireAccessToken } from './features/auth/require-access-token';
 import { handleCallRoomReport } from './features/calls/call-room-reports';
 import { registerCallRoutes } from './features/calls/call-routes';
+import { registerCircleRoutes } from './features/circles/circle-routes';
 import { registerContactRoutes } from './features/contacts/contact-routes';
 import { isGroupPhotoOfMember } from './features/conversations/conversation-repository';
 import { registerConversationRoutes } from './features/conversations/conversation-routes';
@@ -71,6 +72,7 @@ function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
   registerNearbyRoutes(app, context);
   registerSipEndpointRoutes(app, context);
   registerGroupSipRoutes(app, context);
+  registerCircleRoutes(app, context);
   registerReportRoutes(app, context);
   registerAssistantRoutes(app, context);
   registerAccountDeletionRoutes(app, context);

@@ -19,6 +19,8 @@ export { matchesSearchQuery, normalizeSearchText, splitSearchTerms } from './cac
 export type { UnreadRange } from './cache/unread-store';
 export type { CallHistoryEntry } from './calls/call-history';
 export type { CurrentCall, LocalCallEndReason } from './calls/call-participation';
+export type * from './circles/location-devices';
+export type { SharingState } from './circles/location-sharing';
 export { findConversationProfile, findPeerProfile } from './conversations/conversation-profiles';
 export type { GroupChanges, NewGroup } from './conversations/conversation-service';
 export type { ConversationSummary } from './conversations/conversation-summaries';
@@ -44,6 +46,7 @@ export type {
   NearbyState,
 } from './nearby/nearby-poller';
 export type * from './platform';
+export type { CircleAlert } from './push/circle-alerts';
 export type { UnreadConversation } from './push/notification-store';
 export type { HoldState } from './push-to-talk/hold/hold';
 export {

@@ -10,6 +10,7 @@ import { TokenManager } from './auth/token-manager';
 import type { Cache } from './cache/cache';
 import { saveValue } from './cache/value-store';
 import { CallService } from './calls/call-service';
+import { CircleService } from './circles/circle-service';
 import { ConversationService } from './conversations/conversation-service';
 import { PresenceTracker } from './conversations/presence-tracker';
 import { TypingTracker } from './conversations/typing-tracker';
@@ -63,6 +64,7 @@ export class Session {
   readonly calls: CallService;
   readonly nearby: NearbyService;
   readonly sipEndpoints: SipEndpointService;
+  readonly circles: CircleService;
   readonly push: PushService;
   readonly pushToTalk: PushToTalkService;
   readonly voicePlayer: VoicePlayer;
@@ -127,6 +129,7 @@ export class Session {
 
     this.calls = new CallService(context);
     this.sipEndpoints = new SipEndpointService(api);
+    this.circles = new CircleService(context);
     this.push = new PushService(context, this.calls.history);
     const voiceOutbox = new VoiceOutbox(context, this.outbox, this.files);
     this.pushToTalk = new PushToTalkService(context, this.calls, voiceOutbox);
@@ -144,6 +147,7 @@ export class Session {
     this.expiry.expireMessages();
     this.files.scheduleCleanup();
     runInBackground(this.context, this.outbox.flushAll());
+    this.circles.sharing.checkSharing();
     this.connection.start();
   }
 
@@ -155,6 +159,7 @@ export class Session {
     // The device clock may have been corrected since connecting, and the next start may be offline.
     runInBackground(this.context, this.saveServerTimeOffset());
     if (!isForeground) return;
+    this.circles.sharing.checkSharing();
     this.expiry.expireMessages();
     // The operating system can end a suspended app's socket without a close event.
     this.connection.reconnect();
@@ -163,6 +168,7 @@ export class Session {
   /** Stops all activity. The stored session remains for `AuthClient.restoreSession`. */
   async close(): Promise<void> {
     this.calls.stop();
+    this.circles.sharing.stop();
     this.pushToTalk.stop();
     this.replyPlayer.clearQueue();
     this.voicePlayer.stop();
@@ -206,6 +212,7 @@ export class Session {
       this.conversationSync.refreshAllConversations(),
       this.calls.sync.refreshAllCalls(),
       this.calls.history.markSeenOnNewDevice(),
+      this.circles.sync.refreshCircles(),
       this.pushToTalk.speakers.refreshSpeakers(),
     ]);
     await this.readState.reportPendingPositions();
@@ -227,7 +234,13 @@ export class Session {
       case 'assistant.changed':
         return this.assistant.refreshStatus();
       case 'contacts.changed':
-        return this.accountSync.refreshContacts();
+        await this.accountSync.refreshContacts();
+        // A block hides that member's events.
+        return this.circles.sync.refreshCircles();
+      case 'circles.changed':
+        return this.circles.sync.refreshCircles();
+      case 'locations.changed':
+        return this.events.emit('circleLocationsChanged', { circleId: frame.circleId });
       case 'call.changed':
         return this.calls.sync.refreshCall(frame.callId);
       case 'conversation.changed':

@@ -19,6 +19,9 @@ export const RATE_LIMITS = {
   unknownNumbers: { maxCount: 30, windowMs: HOUR_MS, store: 'database' },
   conversationRequests: { maxCount: 30, windowMs: DAY_MS, store: 'database' },
   reports: { maxCount: 30, windowMs: DAY_MS, store: 'database' },
+  unknownInviteCodes: { maxCount: 30, windowMs: HOUR_MS, store: 'database' },
+  newCircles: { maxCount: 20, windowMs: DAY_MS, store: 'database' },
+  circleInvitations: { maxCount: 60, windowMs: DAY_MS, store: 'database' },
   callInvitations: { maxCount: 120, windowMs: HOUR_MS, store: 'database' },
   nearbySearches: { maxCount: 60, windowMs: MINUTE_MS, store: 'database' },
   nearbyCells: { maxCount: 60, windowMs: HOUR_MS, store: 'database' },
@@ -72,6 +75,22 @@ export class RateLimiter {
     if (await this.getCounter(name).get(this.getStoredKey(name, `${key} ${value}`))) return;
     await this.consumeLimit(name, key);
     await this.refundRepeatedValue(name, key, value);
+  }
+
+  /**
+   * Counts each distinct `value` for which `findResult` finds nothing. The use is counted before
+   * the lookup and refunded after it, so that a refusal reveals nothing about the value.
+   */
+  async limitFailedLookups<Result>(
+    name: RateLimitName,
+    key: string,
+    value: string,
+    findResult: () => Promise<Result | undefined>,
+  ): Promise<Result | undefined> {
+    await this.consumeLimit(name, key);
+    const result = await findResult();
+    await (result ? this.refundLimit(name, key) : this.refundRepeatedValue(name, key, value));
+    return result;
   }
 
   /** Keys contain email and IP addresses, so the database stores only their hashes. */

@@ -1,4 +1,11 @@
-import type { AssistantStatus, Call, ContactList, CurrentUser } from '@all-one/protocol';
+import type {
+  AssistantStatus,
+  Call,
+  CircleList,
+  CirclePing,
+  ContactList,
+  CurrentUser,
+} from '@all-one/protocol';
 import type { Sql } from './cache';
 
 interface StoredValues {
@@ -10,6 +17,11 @@ interface StoredValues {
   callHistorySeenAt: string;
   /** Missed calls whose notification the user has dismissed. Newest first. */
   dismissedCallIds: string[];
+  circleList: CircleList;
+  /** Newest first. */
+  dismissedCircleEventIds: string[];
+  /** The newest ping that this device recorded, whether or not it has been uploaded. */
+  lastPing: CirclePing | null;
   isPermissionPromptDismissed: boolean;
   syncEpoch: string;
   serverTimeOffsetMs: number;

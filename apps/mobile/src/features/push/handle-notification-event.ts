@@ -10,6 +10,7 @@ function isRinging(session: Session, data: PushData): boolean {
 }
 
 function getTarget(data: PushData): NotificationTarget {
+  if (data.type === 'circle') return { screen: 'Circle', circleId: data.id, userId: data.userId };
   const conversationId = data.type === 'message' ? data.id : data.conversationId;
   return conversationId ? { screen: 'Conversation', conversationId } : { screen: 'CallHistory' };
 }
