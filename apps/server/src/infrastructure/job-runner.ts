@@ -26,6 +26,11 @@ async function unlockAbandonedJobs(pool: pg.Pool): Promise<void> {
   );
 }
 
+/** Each runner holds a connection that only listens. The pool would close a silent one as stalled. */
+async function notifyRunners(pool: pg.Pool): Promise<void> {
+  await pool.query('NOTIFY "jobs:insert"');
+}
+
 /** Runs the jobs that `handlers` names, and replaces the runner if it stops itself. */
 async function superviseRunner(
   pool: pg.Pool,
@@ -71,7 +76,10 @@ export async function startJobRunner(
   const stopTasks = [
     await superviseRunner(pool, logger, otherHandlers, CRONTAB),
     await superviseRunner(pool, logger, { sendDevicePushes }, ''),
-    startPeriodicTask(logger, 'unlockJobs', CHECK_INTERVAL_MS, () => unlockAbandonedJobs(pool)),
+    startPeriodicTask(logger, 'unlockJobs', CHECK_INTERVAL_MS, async () => {
+      await unlockAbandonedJobs(pool);
+      await notifyRunners(pool);
+    }),
   ];
   return async () => {
     await Promise.all(stopTasks.map((stopTask) => stopTask()));
