@@ -76,9 +76,10 @@ export function mockAccount({ user, ...lists }: AccountData = {}) {
   }));
   mockRoute('GET /v1/assistant', () => account.assistantStatus);
   mockRoute('GET /v1/attachments/:id', () => new Response('image bytes'));
-  mockRoute('GET /v1/conversations', () => ({
+  mockRoute('POST /v1/conversations/syncs', () => ({
     syncEpoch: '1',
-    conversations: account.conversations,
+    changed: account.conversations.map((conversation) => ({ conversation, hash: 'hash' })),
+    unchangedIds: [],
   }));
   mockRoute('GET /v1/conversations/:id', ({ params }) =>
     findById(account.conversations, params.id),

@@ -54,7 +54,24 @@ export const conversationListSchema = z.object({
   syncEpoch: z.string(),
   conversations: z.array(conversationSchema),
 });
-export type ConversationList = z.infer<typeof conversationListSchema>;
+
+export const CONVERSATION_HASH_LENGTH = 16;
+/** Keeps a sync request under `MAX_JSON_BYTES`. Further conversations count as changed. */
+export const MAX_CONVERSATION_HASH_COUNT = 5000;
+
+const conversationHashSchema = z.string().max(CONVERSATION_HASH_LENGTH);
+
+export const syncConversationsRequestSchema = z.object({
+  /** The hashes, from earlier snapshots, of the conversations that the device holds unchanged. */
+  cachedHashes: z.array(conversationHashSchema).max(MAX_CONVERSATION_HASH_COUNT),
+});
+
+/** Each of the caller's conversations is in exactly one of the two lists. */
+export const conversationSnapshotSchema = conversationListSchema.pick({ syncEpoch: true }).extend({
+  changed: z.array(z.object({ conversation: conversationSchema, hash: conversationHashSchema })),
+  unchangedIds: z.array(idSchema),
+});
+export type ConversationSnapshot = z.infer<typeof conversationSnapshotSchema>;
 
 export const createGroupRequestSchema = z.object({
   type: z.literal('group'),

@@ -81,6 +81,7 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   },
 
   'GET /v1/conversations': { outsiderStatus: 200 },
+  'POST /v1/conversations/syncs': { outsiderStatus: 200, createBody: () => ({ cachedHashes: [] }) },
   'POST /v1/conversations': {
     outsiderStatus: 404,
     createBody: ({ userId, attachmentId }) => ({

@@ -8,7 +8,7 @@ import {
   profileSchema,
   type ReportRequest,
 } from '@all-one/protocol';
-import { listConversations } from '../cache/conversation-store';
+import { listConversationsWithUser } from '../cache/conversation-store';
 import { getContactList } from '../cache/value-store';
 import type { SessionContext } from '../session-context';
 import type { AccountSync } from '../sync/account-sync';
@@ -28,7 +28,7 @@ export class ContactService {
   /** Finds a contact, a blocked user or a current or former member of any conversation. */
   async findCachedProfile(userId: string): Promise<Profile | null> {
     const { contacts, blockedUsers } = await this.getContactList();
-    const conversations = await listConversations(this.context.cache.sql);
+    const conversations = await listConversationsWithUser(this.context.cache.sql, userId);
     const members = conversations.flatMap((item) => [...item.members, ...item.formerMembers]);
     return [...members, ...contacts, ...blockedUsers].find(({ id }) => id === userId) ?? null;
   }

@@ -1,4 +1,4 @@
-import type { Conversation } from '@all-one/protocol';
+import { type Conversation, MAX_CONVERSATION_HASH_COUNT } from '@all-one/protocol';
 import type { Sql } from './cache';
 
 /** A conversation with the state that only this device keeps. */
@@ -15,6 +15,10 @@ export interface CachedConversation {
 
 type ConversationRow = Omit<CachedConversation, 'conversation'> & { json: string };
 
+function parseConversationRow(row: { json: string }): Conversation {
+  return JSON.parse(row.json) as Conversation;
+}
+
 function getMemberReadSequence(conversation: Conversation, userId: string): number {
   return conversation.members.find((member) => member.id === userId)?.lastReadSequence ?? 0;
 }
@@ -29,7 +33,7 @@ export async function findCachedConversation(
     FROM conversations WHERE id = ${conversationId}`;
   if (!row) return null;
   const { json, ...localState } = row;
-  return { ...localState, conversation: JSON.parse(json) as Conversation };
+  return { ...localState, conversation: parseConversationRow({ json }) };
 }
 
 export async function isAssistantConversation(sql: Sql, conversationId: string): Promise<boolean> {
@@ -40,21 +44,56 @@ export async function isAssistantConversation(sql: Sql, conversationId: string):
 
 export async function listConversations(sql: Sql): Promise<Conversation[]> {
   const rows = await sql<{ json: string }>`SELECT json FROM conversations`;
-  return rows.map((row) => JSON.parse(row.json) as Conversation);
+  return rows.map(parseConversationRow);
 }
 
-/** Stores `conversation`, and deletes the messages that `userId` can no longer see. */
+/** Lists the conversations that name `userId` anywhere, as a member or otherwise. */
+export async function listConversationsWithUser(sql: Sql, userId: string): Promise<Conversation[]> {
+  const rows = await sql<{ json: string }>`
+    SELECT json FROM conversations WHERE instr(json, ${userId})`;
+  return rows.map(parseConversationRow);
+}
+
+export async function findConversations(
+  sql: Sql,
+  conversationIds: string[],
+): Promise<Map<string, Conversation>> {
+  const rows = await sql<{ id: string; json: string }>`
+    SELECT id, json FROM conversations
+    WHERE id IN (SELECT value FROM json_each(${JSON.stringify(conversationIds)}))`;
+  return new Map(rows.map((row) => [row.id, parseConversationRow(row)]));
+}
+
+export async function listConversationIds(sql: Sql): Promise<string[]> {
+  const rows = await sql<{ id: string }>`SELECT id FROM conversations ORDER BY rowid`;
+  return rows.map((row) => row.id);
+}
+
+export async function listServerHashes(sql: Sql): Promise<string[]> {
+  const rows = await sql<{ hash: string }>`
+    SELECT server_hash AS hash FROM conversations
+    WHERE server_hash IS NOT NULL LIMIT ${MAX_CONVERSATION_HASH_COUNT}`;
+  return rows.map((row) => row.hash);
+}
+
+/**
+ * Stores `conversation`, and deletes the messages that `userId` can no longer see. Without
+ * `serverHash`, the next snapshot replaces it.
+ */
 export async function saveConversation(
   sql: Sql,
   conversation: Conversation,
   userId: string,
+  serverHash: string | null = null,
 ): Promise<void> {
   const { id, historyStartSequence } = conversation;
   await sql`
-    INSERT INTO conversations (id, json, read_sequence)
-    VALUES (${id}, ${JSON.stringify(conversation)}, ${getMemberReadSequence(conversation, userId)})
+    INSERT INTO conversations (id, json, server_hash, read_sequence)
+    VALUES (${id}, ${JSON.stringify(conversation)}, ${serverHash},
+      ${getMemberReadSequence(conversation, userId)})
     ON CONFLICT (id) DO UPDATE SET
       json = excluded.json,
+      server_hash = excluded.server_hash,
       read_sequence = max(read_sequence, excluded.read_sequence),
       last_message_at = iif(history_start_sequence = ${historyStartSequence}, last_message_at, NULL)`;
   await sql`

@@ -118,6 +118,13 @@ export async function findLowestRevisionBefore(
   return row?.revision ?? null;
 }
 
+/** Lists the conversations that hold an expired message, once for each such message. */
+export async function listConversationIdsToPurge(sql: Sql, now: string): Promise<string[]> {
+  const rows = await sql<{ id: string }>`
+    SELECT conversation_id AS id FROM messages WHERE expires_at <= ${now}`;
+  return rows.map((row) => row.id);
+}
+
 export interface ExpiredMessage {
   conversationId: string;
   expiresAt: string;

@@ -81,4 +81,13 @@ export const MIGRATIONS: string[][] = [
   [
     `UPDATE key_values SET json = json_insert(json, '$.nearbyRadiusKm', 25) WHERE key = 'currentUser'`,
   ],
+  [
+    // Covering indexes: counting unread messages and scanning for a search term read no table row.
+    `CREATE INDEX messages_unread ON messages (conversation_id, sequence, sender_id, expires_at)
+    WHERE kind <> 'system' AND deleted_at IS NULL`,
+    `DROP INDEX messages_created_at`,
+    `CREATE INDEX messages_search_scan ON messages (created_at, search_text)`,
+    // The server's hash of `json`, or NULL. A migration that needs a new field in `json` clears it.
+    `ALTER TABLE conversations ADD server_hash TEXT`,
+  ],
 ];

@@ -17,7 +17,8 @@ export function listUnreadRanges(
   return sql<UnreadRange>`
     SELECT conversations.id AS conversationId, min(sequence) AS firstSequence, count(*) AS messageCount
     FROM conversations
-    CROSS JOIN messages ON conversation_id = conversations.id AND sequence > read_sequence
+    CROSS JOIN messages INDEXED BY messages_unread
+      ON conversation_id = conversations.id AND sequence > read_sequence
     WHERE conversations.id IN (SELECT value FROM json_each(${JSON.stringify(conversationIds)}))
       AND sender_id <> ${userId} AND kind <> 'system' AND deleted_at IS NULL
       AND (expires_at IS NULL OR expires_at > ${now})

@@ -1,5 +1,5 @@
 import type { Call, Conversation } from '@all-one/protocol';
-import { listConversations } from '../cache/conversation-store';
+import { findConversations } from '../cache/conversation-store';
 import { findValue, saveValue } from '../cache/value-store';
 import type { SessionContext } from '../session-context';
 import { listEndedCalls } from './ended-call-store';
@@ -27,9 +27,8 @@ export class CallHistory {
   async listEntries(): Promise<CallHistoryEntry[]> {
     const { cache, userId } = this.context;
     const calls = await listEndedCalls(cache.sql);
-    const conversations = new Map(
-      (await listConversations(cache.sql)).map((item) => [item.id, item]),
-    );
+    const conversationIds = calls.flatMap((call) => call.conversationId ?? []);
+    const conversations = await findConversations(cache.sql, conversationIds);
     const seenAt = await findValue(cache.sql, 'callHistorySeenAt');
 
     return calls.flatMap((call) => {

@@ -1,4 +1,9 @@
-import { createDevicePair, TestDevice } from '@all-one/test-support/test-device';
+import { MINUTE_MS } from '@all-one/protocol';
+import {
+  createDevicePair,
+  createDeviceWithPeer,
+  TestDevice,
+} from '@all-one/test-support/test-device';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { afterAll, expect, it, vi } from 'vitest';
 
@@ -37,5 +42,34 @@ it('clears the unread count by lastSequence when the last message is unsent', as
 
   expect(await conversations.listSummaries()).toMatchObject([
     { unreadCount: 0, lastMessage: { body: 'Queued' } },
+  ]);
+});
+
+it('keeps the summary object of a conversation that a new message does not change', async () => {
+  const { device, peer, conversationId } = await createDeviceWithPeer(server);
+  await device.session.conversations.createGroup({ title: 'Trail crew', memberIds: [peer.id] });
+  await device.restart();
+  await device.waitUntilOnline();
+  const [groupSummary] = await device.session.conversations.listSummaries();
+
+  await device.waitForMessage((await peer.sendMessage(conversationId)).id);
+
+  const summaries = await device.session.conversations.listSummaries();
+  expect(summaries).toHaveLength(2);
+  expect(summaries).toContain(groupSummary);
+});
+
+it('omits an expired message from a summary that was read earlier, before any purge', async () => {
+  const { device, peer, conversationId } = await createDeviceWithPeer(server);
+  const { conversations } = device.session;
+  await peer.sendMessage(conversationId, { ttlSeconds: 30 });
+  await expect.poll(() => conversations.listSummaries()).toMatchObject([{ unreadCount: 1 }]);
+  device.goOffline();
+  device.session.expiry.stop();
+
+  device.clock.advanceTime(MINUTE_MS);
+
+  expect(await conversations.listSummaries()).toMatchObject([
+    { unreadCount: 0, lastMessage: null },
   ]);
 });

@@ -7,7 +7,7 @@ import {
 import {
   findCachedConversation,
   hasUnloadedConversation,
-  listConversations,
+  listConversationsWithUser,
   saveDraft,
 } from '../cache/conversation-store';
 import { findValue } from '../cache/value-store';
@@ -16,8 +16,9 @@ import { type LocalImage, uploadAvatar } from '../files/upload-image';
 import type { SessionContext } from '../session-context';
 import type { ConversationSync } from '../sync/conversation-sync';
 import type { HttpRequest } from '../transport/http-client';
+import { ConversationList } from './conversation-list';
 import { findPeerProfile } from './conversation-profiles';
-import { type ConversationSummary, listConversationSummaries } from './conversation-summaries';
+import type { ConversationSummary } from './conversation-summaries';
 
 export interface NewGroup {
   title: string;
@@ -37,14 +38,18 @@ export interface GroupChanges {
  * and resolves once the cache shows it.
  */
 export class ConversationService {
+  private readonly list: ConversationList;
+
   constructor(
     private readonly context: SessionContext,
     private readonly sync: ConversationSync,
     private readonly files: FileCache,
-  ) {}
+  ) {
+    this.list = new ConversationList(context);
+  }
 
   listSummaries(): Promise<ConversationSummary[]> {
-    return listConversationSummaries(this.context);
+    return this.list.listSummaries();
   }
 
   /** False on a new device until it has every conversation with its newest messages. */
@@ -60,7 +65,7 @@ export class ConversationService {
 
   async findDirectConversation(peerId: string): Promise<Conversation | null> {
     const { cache, userId } = this.context;
-    const conversations = await listConversations(cache.sql);
+    const conversations = await listConversationsWithUser(cache.sql, peerId);
     return conversations.find((item) => findPeerProfile(item, userId)?.id === peerId) ?? null;
   }
 

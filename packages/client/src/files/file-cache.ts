@@ -6,14 +6,14 @@ import type { FileLocation } from '../platform';
 import { runInBackground, type SessionContext } from '../session-context';
 import { deleteFilesExcept } from './delete-files-except';
 import {
+  getDownloadAttachmentId,
   getDownloadLocation,
   getUploadLocation,
   getVoiceDownloadLocation,
   getVoiceUploadId,
-  listDownloadNames,
   type VoiceFormat,
 } from './file-locations';
-import { listReferencedAttachmentIds, listReferencedUploadIds } from './file-references';
+import { filterUnreferencedIds, listReferencedUploadIds } from './file-references';
 
 const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
@@ -86,10 +86,19 @@ export class FileCache {
     this.cleanupCount += 1;
     const uploadIds = [...this.retainedUploadIds, ...(await listReferencedUploadIds(cache.sql))];
     await deleteFilesExcept(platform.files, 'uploads', uploadIds);
-
-    const attachmentIds = await listReferencedAttachmentIds(cache.sql);
-    await deleteFilesExcept(platform.files, 'downloads', attachmentIds.flatMap(listDownloadNames));
+    await this.deleteUnreferencedDownloads();
   });
+
+  private async deleteUnreferencedDownloads(): Promise<void> {
+    const { cache, platform } = this.context;
+    const names = await platform.files.listFileNames('downloads');
+    const attachmentIds = names.map(getDownloadAttachmentId);
+    const unreferencedIds = new Set(await filterUnreferencedIds(cache.sql, attachmentIds));
+    for (const name of names) {
+      if (!unreferencedIds.has(getDownloadAttachmentId(name))) continue;
+      await platform.files.deleteFile({ directory: 'downloads', name });
+    }
+  }
 
   private loadFileOnce(location: FileLocation, path: string): Promise<string> {
     const load =

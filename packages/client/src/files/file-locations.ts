@@ -1,9 +1,10 @@
-import { type AttachmentVariant, attachmentVariantSchema } from '@all-one/protocol';
+import type { AttachmentVariant } from '@all-one/protocol';
 import type { FileLocation } from '../platform';
 
+const UUID_LENGTH = 36;
+
 // The share sheet and iOS's audio player take a file's format from its extension.
-const VOICE_FORMATS = ['m4a', 'mp3'] as const;
-export type VoiceFormat = (typeof VOICE_FORMATS)[number];
+export type VoiceFormat = 'm4a' | 'mp3';
 
 export function getDownloadLocation(
   attachmentId: string,
@@ -19,15 +20,9 @@ export function getVoiceDownloadLocation(
   return { directory: 'downloads', name: `${attachmentId}.${format}` };
 }
 
-/** Lists every name under which an attachment can be stored. */
-export function listDownloadNames(attachmentId: string): string[] {
-  const imageLocations = attachmentVariantSchema.options.map((variant) =>
-    getDownloadLocation(attachmentId, variant),
-  );
-  const voiceLocations = VOICE_FORMATS.map((format) =>
-    getVoiceDownloadLocation(attachmentId, format),
-  );
-  return [...imageLocations, ...voiceLocations].map(({ name }) => name);
+/** Returns the id of the attachment that a file in `downloads` belongs to. */
+export function getDownloadAttachmentId(name: string): string {
+  return name.slice(0, UUID_LENGTH);
 }
 
 export function getUploadLocation(uploadId: string): FileLocation {

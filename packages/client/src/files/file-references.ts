@@ -3,11 +3,7 @@ import { listConversations } from '../cache/conversation-store';
 import { getContactList, getCurrentUser } from '../cache/value-store';
 import { getVoiceUploadId } from './file-locations';
 
-/** Lists the attachments that a cached message, conversation or profile refers to. */
-export async function listReferencedAttachmentIds(sql: Sql): Promise<string[]> {
-  const messageRows = await sql<{ attachmentId: string | null }>`
-    SELECT attachment_id AS attachmentId FROM messages WHERE attachment_id IS NOT NULL
-    UNION ALL SELECT command_json ->> 'attachmentId' FROM outbox`;
+async function listPhotoIds(sql: Sql): Promise<(string | null)[]> {
   const conversations = await listConversations(sql);
   const { contacts, blockedUsers } = await getContactList(sql);
   const profiles = [
@@ -16,12 +12,22 @@ export async function listReferencedAttachmentIds(sql: Sql): Promise<string[]> {
     ...blockedUsers,
     ...conversations.flatMap(({ members, formerMembers }) => [...members, ...formerMembers]),
   ];
-
   return [
-    ...messageRows.map((row) => row.attachmentId),
     ...conversations.map((conversation) => conversation.photoId),
     ...profiles.map((profile) => profile.avatarId),
-  ].filter((attachmentId) => attachmentId !== null);
+  ];
+}
+
+/** Returns those of `attachmentIds` that no cached message, conversation or profile refers to. */
+export async function filterUnreferencedIds(sql: Sql, attachmentIds: string[]): Promise<string[]> {
+  const rows = await sql<{ id: string }>`
+    SELECT value AS id FROM json_each(${JSON.stringify(attachmentIds)})
+    WHERE NOT EXISTS (SELECT 1 FROM messages WHERE attachment_id = value)
+    EXCEPT SELECT command_json ->> 'attachmentId' FROM outbox`;
+  if (rows.length === 0) return [];
+
+  const photoIds = new Set(await listPhotoIds(sql));
+  return rows.map((row) => row.id).filter((id) => !photoIds.has(id));
 }
 
 /** An unsent image or recording is stored under its message's id. */

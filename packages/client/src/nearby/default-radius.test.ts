@@ -1,13 +1,9 @@
-import { FakeNetwork } from '@all-one/test-support/fake-network';
-import { createFakePlatform } from '@all-one/test-support/fake-platform';
+import { createReleasedStore } from '@all-one/test-support/released-cache';
 import { createTestDevice } from '@all-one/test-support/test-device';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { afterAll, expect, it } from 'vitest';
 import { Cache } from '../cache/cache';
-import { MIGRATIONS } from '../cache/migrations';
 import { getCurrentUser } from '../cache/value-store';
-
-const VERSION_WITHOUT_RADIUS = 2;
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -24,10 +20,7 @@ it("shares the default radius with the user's other devices", async () => {
 });
 
 it('adds the default radius to a user who was cached without one', async () => {
-  const { sqlite } = createFakePlatform(new FakeNetwork());
-  await sqlite.openDatabase();
-  sqlite.queryRows(MIGRATIONS.slice(0, VERSION_WITHOUT_RADIUS).flat().join(';'));
-  sqlite.queryRows(`PRAGMA user_version = ${VERSION_WITHOUT_RADIUS}`);
+  const sqlite = await createReleasedStore();
   sqlite.queryRows(`INSERT INTO key_values VALUES ('currentUser', '{"displayName":"Alex"}')`);
 
   const cache = await Cache.open(sqlite);

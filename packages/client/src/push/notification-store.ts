@@ -11,34 +11,48 @@ export interface UnreadConversation {
   lastSequence: number;
 }
 
-/** Omits what is muted, blocked, dismissed, deleted or expired. */
-export async function listUnreadConversations(
-  sql: Sql,
-  userId: string,
-  now: string,
-): Promise<UnreadConversation[]> {
-  const { blockedUsers } = await getContactList(sql);
-  const blockedIds = JSON.stringify(blockedUsers.map((user) => user.id));
-  const rows = await sql<{ conversation: string; messages: string; lastSequence: number }>`
-    WITH blocked_ids AS (SELECT value FROM json_each(${blockedIds})), unread AS (
-      SELECT conversation_id, conversations.json AS conversation, messages.json AS message, sequence,
-        row_number() OVER (PARTITION BY conversation_id ORDER BY sequence DESC) AS position
-      FROM conversations CROSS JOIN messages
-        ON conversation_id = conversations.id AND sequence > max(read_sequence, dismissed_sequence)
-      WHERE NOT conversations.json ->> 'isMuted'
-        AND (conversations.json ->> 'isAccepted' OR conversations.json ->> 'inviterId' NOT IN blocked_ids)
-        AND sender_id <> ${userId} AND sender_id NOT IN blocked_ids
-        AND kind <> 'system' AND deleted_at IS NULL AND (expires_at IS NULL OR expires_at > ${now})
-    )
-    SELECT conversation, json_group_array(json(message) ORDER BY sequence) AS messages,
-      max(sequence) AS lastSequence
-    FROM unread WHERE position <= ${MAX_MESSAGES_PER_CONVERSATION} GROUP BY conversation_id`;
+interface UnreadRow {
+  id: string;
+  conversation: string;
+  messages: string;
+  lastSequence: number;
+}
 
-  return rows.map((row) => ({
+function parseUnreadRow(row: UnreadRow): UnreadConversation {
+  return {
     conversation: JSON.parse(row.conversation) as Conversation,
     messages: JSON.parse(row.messages) as Message[],
     lastSequence: row.lastSequence,
-  }));
+  };
+}
+
+/** Omits what is muted, blocked, dismissed, deleted or expired. */
+export async function readUnreadConversations(
+  sql: Sql,
+  conversationIds: string[],
+  userId: string,
+  now: string,
+): Promise<Map<string, UnreadConversation>> {
+  const { blockedUsers } = await getContactList(sql);
+  const blockedIds = JSON.stringify(blockedUsers.map((user) => user.id));
+  // The conditions on `conversations.json` are in HAVING, so that only unread ones are parsed.
+  const rows = await sql<UnreadRow>`
+    WITH blocked_ids AS (SELECT value FROM json_each(${blockedIds}))
+    SELECT conversations.id, conversations.json AS conversation, max(sequence) AS lastSequence,
+      json_group_array(json(messages.json) ORDER BY sequence) AS messages
+    FROM conversations CROSS JOIN messages ON row_id IN (
+      SELECT row_id FROM messages
+      WHERE conversation_id = conversations.id AND sequence > max(read_sequence, dismissed_sequence)
+        AND sender_id <> ${userId} AND sender_id NOT IN blocked_ids
+        AND kind <> 'system' AND deleted_at IS NULL AND (expires_at IS NULL OR expires_at > ${now})
+      ORDER BY sequence DESC LIMIT ${MAX_MESSAGES_PER_CONVERSATION}
+    )
+    WHERE conversations.id IN (SELECT value FROM json_each(${JSON.stringify(conversationIds)}))
+    GROUP BY conversations.id
+    HAVING NOT conversations.json ->> 'isMuted'
+      AND (conversations.json ->> 'isAccepted' OR conversations.json ->> 'inviterId' NOT IN blocked_ids)`;
+
+  return new Map(rows.map((row) => [row.id, parseUnreadRow(row)]));
 }
 
 export async function advanceDismissedSequence(

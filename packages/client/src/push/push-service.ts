@@ -10,20 +10,28 @@ import {
 import { findCachedConversation } from '../cache/conversation-store';
 import { findValue, getCurrentUser, saveValue } from '../cache/value-store';
 import type { CallHistory, CallHistoryEntry } from '../calls/call-history';
+import { ConversationMemo } from '../conversations/conversation-memo';
 import type { SessionContext } from '../session-context';
 import {
   advanceDismissedSequence,
   hasMessageContent,
-  listUnreadConversations,
+  readUnreadConversations,
   type UnreadConversation,
 } from './notification-store';
 
 /** Decides from the cache what this device notifies its user of. */
 export class PushService {
+  private readonly unreadMemo: ConversationMemo<UnreadConversation>;
+
   constructor(
     private readonly context: SessionContext,
     private readonly callHistory: CallHistory,
-  ) {}
+  ) {
+    this.unreadMemo = new ConversationMemo(context, (sql, conversationIds, now) =>
+      readUnreadConversations(sql, conversationIds, context.userId, now),
+    );
+    context.events.on('contactsChanged', () => this.unreadMemo.invalidateAllValues());
+  }
 
   async registerDeviceToken(body: DeviceToken): Promise<void> {
     await this.context.api.sendRequest({ method: 'PUT', path: '/v1/push/token', body });
@@ -34,10 +42,8 @@ export class PushService {
   }
 
   async listUnreadConversations(): Promise<UnreadConversation[]> {
-    const { cache, serverClock, userId } = this.context;
-    const { hasMessageNotifications } = await getCurrentUser(cache.sql);
-    if (!hasMessageNotifications) return [];
-    return listUnreadConversations(cache.sql, userId, serverClock.getTimestamp());
+    const { hasMessageNotifications } = await getCurrentUser(this.context.cache.sql);
+    return hasMessageNotifications ? this.unreadMemo.listValues() : [];
   }
 
   /** Omits calls that were silenced, dismissed or seen in the call history. */
@@ -53,7 +59,10 @@ export class PushService {
   /** Stops notifying of a missed call, or of a message and earlier ones. They stay unread. */
   dismissNotification(data: PushData): Promise<void> {
     return this.context.cache.runTransaction(async (sql) => {
-      if (data.type === 'message') return advanceDismissedSequence(sql, data.id, data.sequence);
+      if (data.type === 'message') {
+        this.unreadMemo.invalidateValue(data.id);
+        return advanceDismissedSequence(sql, data.id, data.sequence);
+      }
       const dismissedIds = (await findValue(sql, 'dismissedCallIds')) ?? [];
       await saveValue(
         sql,

@@ -3,7 +3,7 @@ import { createGroup } from '@all-one/test-support/test-conversations';
 import { createDevicePair, createTestDevice } from '@all-one/test-support/test-device';
 import { sendImage } from '@all-one/test-support/test-images';
 import { startTestServer } from '@all-one/test-support/test-server';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, vi } from 'vitest';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -99,4 +99,29 @@ it('shows the sender a read position that was reached offline', async () => {
   await recipient.goOnline();
 
   await expect.poll(() => timeline.getState().messages).toMatchObject([{ status: 'read' }]);
+});
+
+it('reports no conversation as changed after a reconnect without changes', async () => {
+  const { device } = await createMemberDevice();
+  const handleChange = vi.fn();
+  device.session.events.on('conversationChanged', handleChange);
+  device.goOffline();
+
+  await device.goOnline();
+
+  expect(handleChange).not.toHaveBeenCalled();
+});
+
+it('reverts muting after a restart if its request was never sent', async () => {
+  const { device, conversationId } = await createMemberDevice();
+  const fetchResponse = vi.spyOn(device.network, 'fetch').mockReturnValueOnce(new Promise(vi.fn()));
+  void device.session.conversations.updateMembership(conversationId, { isMuted: true });
+  await expect.poll(() => fetchResponse).toHaveBeenCalled();
+
+  await device.restart();
+  await device.waitUntilOnline();
+
+  expect(await device.session.conversations.findConversation(conversationId)).toMatchObject({
+    isMuted: false,
+  });
 });

@@ -1,7 +1,7 @@
 import {
   type Conversation,
-  conversationListSchema,
   conversationSchema,
+  conversationSnapshotSchema,
   hasErrorCode,
   type Message,
 } from '@all-one/protocol';
@@ -10,6 +10,7 @@ import {
   deleteConversation,
   findCachedConversation,
   listOutdatedConversationIds,
+  listServerHashes,
   saveConversation,
 } from '../cache/conversation-store';
 import type { FileCache } from '../files/file-cache';
@@ -31,7 +32,11 @@ export class ConversationSync {
   async refreshAllConversations(): Promise<void> {
     const { api, cache, serverClock, userId } = this.context;
     const changedIds = await this.mutex.runExclusive(async () => {
-      const snapshot = await api.getResource(conversationListSchema, '/v1/conversations');
+      const snapshot = await api.fetchJson(conversationSnapshotSchema, {
+        method: 'POST',
+        path: '/v1/conversations/syncs',
+        body: { cachedHashes: await listServerHashes(cache.sql) },
+      });
       return cache.runTransaction((sql) => saveSnapshot(sql, snapshot, userId, serverClock.now()));
     });
     this.reportChanges(changedIds);
@@ -105,6 +110,6 @@ export class ConversationSync {
     for (const conversationId of conversationIds) {
       this.context.events.emit('conversationChanged', { conversationId });
     }
-    this.files.scheduleCleanup();
+    if (conversationIds.length > 0) this.files.scheduleCleanup();
   }
 }

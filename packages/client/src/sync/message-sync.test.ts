@@ -1,6 +1,10 @@
 import { MESSAGE_PAGE_SIZE } from '@all-one/protocol';
 import { sendNumberedMessages } from '@all-one/test-support/test-conversations';
-import { createDeviceWithPeer } from '@all-one/test-support/test-device';
+import {
+  createDeviceWithPeer,
+  createTestDevice,
+  type TestDevice,
+} from '@all-one/test-support/test-device';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { waitUntil } from '@all-one/test-support/wait-until';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -12,7 +16,7 @@ it('fetches a missed message although a later one arrives before the catch-up', 
   const { device, peer, conversationId } = await createDeviceWithPeer(server);
   device.goOffline();
   const missedMessage = await peer.sendMessage(conversationId);
-  const snapshot = device.network.holdResponses(/\/v1\/conversations$/);
+  const snapshot = device.network.holdResponses(/\/v1\/conversations\/syncs$/);
   device.network.setOnline(true);
   await snapshot.waitForResponse();
 
@@ -63,13 +67,17 @@ it('keeps a deletion when an older page arrives after it', async () => {
 });
 
 describe('when the sync epoch changes', () => {
-  async function createOutdatedCache() {
-    const { device, peer, conversationId } = await createDeviceWithPeer(server);
-    const message = await device.sendMessage({ conversationId, body: 'Before the backup' });
+  function setEarlierEpoch(device: TestDevice) {
     device.goOffline();
     device.platform.sqlite.queryRows(
       `UPDATE key_values SET json = '"earlier"' WHERE key = 'syncEpoch'`,
     );
+  }
+
+  async function createOutdatedCache() {
+    const { device, peer, conversationId } = await createDeviceWithPeer(server);
+    const message = await device.sendMessage({ conversationId, body: 'Before the backup' });
+    setEarlierEpoch(device);
     return { device, peer, conversationId, message };
   }
 
@@ -86,10 +94,24 @@ describe('when the sync epoch changes', () => {
       .toMatchObject([{ body: 'Queued', sequence: 1 }]);
   });
 
+  it('keeps the read position of a conversation that has not changed', async () => {
+    const { device, peer, conversationId } = await createDeviceWithPeer(server);
+    const { sequence } = await device.sendMessage({ conversationId, body: 'Read' });
+    await peer.executeCommand({ type: 'conversation.read', conversationId, sequence });
+    const peerDevice = await createTestDevice(server, peer.email);
+    setEarlierEpoch(peerDevice);
+
+    await peerDevice.goOnline();
+
+    expect(await peerDevice.session.conversations.listSummaries()).toMatchObject([
+      { unreadCount: 0, lastMessage: { body: 'Read' } },
+    ]);
+  });
+
   it('reloads the history although a catch-up from the old cursor is in flight', async () => {
     const { device, peer, conversationId, message } = await createOutdatedCache();
     const missedMessage = await peer.sendMessage(conversationId);
-    const snapshot = device.network.holdResponses(/\/v1\/conversations$/);
+    const snapshot = device.network.holdResponses(/\/v1\/conversations\/syncs$/);
     const page = device.network.holdResponses(/afterRevision/);
     device.network.setOnline(true);
     await snapshot.waitForResponse();

@@ -29,6 +29,11 @@ function getOldestLoadedSequence(page: MessagePage): number {
   return page.hasMore ? (page.messages[0]?.sequence ?? 0) : 0;
 }
 
+/** A deletion releases a download, and an own attachment that has arrived releases its upload. */
+function canReleaseFile({ deletedAt, attachment, senderId }: Message, userId: string): boolean {
+  return deletedAt !== null || (attachment !== null && senderId === userId);
+}
+
 /** Keeps the cached messages equal to the server's, with one revision cursor per conversation. */
 export class MessageSync {
   private readonly catchUpSemaphore = new Semaphore(MAX_CONCURRENT_CATCH_UPS);
@@ -135,8 +140,7 @@ export class MessageSync {
     });
     this.context.events.emit('conversationChanged', { conversationId });
     if (messages.some((message) => message.expiresAt)) this.expiry.schedulePurge();
-    // A deletion releases a download, and an own image that has arrived releases its upload.
-    if (messages.some((message) => message.deletedAt ?? message.attachment)) {
+    if (messages.some((message) => canReleaseFile(message, this.context.userId))) {
       this.files.scheduleCleanup();
     }
     return result;

@@ -1,8 +1,9 @@
-import { type ConversationList, SECOND_MS } from '@all-one/protocol';
+import { type ConversationSnapshot, SECOND_MS } from '@all-one/protocol';
 import type { Sql } from '../cache/cache';
 import {
   deleteConversation,
-  listConversations,
+  findConversations,
+  listConversationIds,
   resetMessageCache,
   saveConversation,
 } from '../cache/conversation-store';
@@ -21,34 +22,33 @@ async function isCacheInvalid(sql: Sql, syncEpoch: string, serverTime: number): 
   return purgedExpiresAt !== null && Date.parse(purgedExpiresAt) > serverTime + CLOCK_TOLERANCE_MS;
 }
 
+async function resetCache(sql: Sql, unchangedIds: string[], userId: string): Promise<void> {
+  await resetMessageCache(sql);
+  await saveValue(sql, 'latestPurgedExpiresAt', null);
+  // Saving a conversation restores the read position that the reset has cleared.
+  for (const conversation of (await findConversations(sql, unchangedIds)).values()) {
+    await saveConversation(sql, conversation, userId);
+  }
+}
+
 /** Replaces the cached conversations by the server's. Returns the ids of those that changed. */
 export async function saveSnapshot(
   sql: Sql,
-  snapshot: ConversationList,
+  snapshot: ConversationSnapshot,
   userId: string,
   serverTime: number,
 ): Promise<string[]> {
   const isInvalid = await isCacheInvalid(sql, snapshot.syncEpoch, serverTime);
-  if (isInvalid) {
-    await resetMessageCache(sql);
-    await saveValue(sql, 'latestPurgedExpiresAt', null);
-  }
+  if (isInvalid) await resetCache(sql, snapshot.unchangedIds, userId);
   await saveValue(sql, 'syncEpoch', snapshot.syncEpoch);
 
-  const cachedConversations = await listConversations(sql);
-  const currentIds = new Set(snapshot.conversations.map(({ id }) => id));
-  const removedConversations = cachedConversations.filter(({ id }) => !currentIds.has(id));
-  for (const { id } of removedConversations) await deleteConversation(sql, id);
-
-  const cachedJson = new Set(
-    cachedConversations.map((conversation) => JSON.stringify(conversation)),
-  );
-  const changedConversations = snapshot.conversations.filter(
-    (conversation) => isInvalid || !cachedJson.has(JSON.stringify(conversation)),
-  );
-  for (const conversation of changedConversations) {
-    await saveConversation(sql, conversation, userId);
+  const changedIds = snapshot.changed.map(({ conversation }) => conversation.id);
+  const currentIds = new Set([...changedIds, ...snapshot.unchangedIds]);
+  const removedIds = (await listConversationIds(sql)).filter((id) => !currentIds.has(id));
+  for (const id of removedIds) await deleteConversation(sql, id);
+  for (const { conversation, hash } of snapshot.changed) {
+    await saveConversation(sql, conversation, userId, hash);
   }
 
-  return [...removedConversations, ...changedConversations].map(({ id }) => id);
+  return [...removedIds, ...(isInvalid ? currentIds : changedIds)];
 }

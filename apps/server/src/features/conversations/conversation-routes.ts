@@ -3,8 +3,10 @@ import {
   conversationListSchema,
   conversationParamsSchema,
   conversationSchema,
+  conversationSnapshotSchema,
   createConversationRequestSchema,
   memberParamsSchema,
+  syncConversationsRequestSchema,
   updateConversationRequestSchema,
 } from '@all-one/protocol';
 import type { App } from '../../infrastructure/http/create-app';
@@ -13,6 +15,7 @@ import { addMembers } from './add-members';
 import { getConversation, listConversations } from './conversation-repository';
 import { createConversation } from './create-conversation';
 import { removeMember } from './remove-member';
+import { syncConversations } from './sync-conversations';
 import { getSyncEpoch } from './sync-epoch';
 import { clearHistory, updateConversation } from './update-conversation';
 
@@ -26,6 +29,17 @@ export function registerConversationRoutes(app: App, context: ServerContext): vo
       syncEpoch: await getSyncEpoch(database),
       conversations: await listConversations(database, caller.userId),
     }),
+  );
+
+  app.post(
+    '/v1/conversations/syncs',
+    {
+      schema: {
+        body: syncConversationsRequestSchema,
+        response: { 200: conversationSnapshotSchema },
+      },
+    },
+    ({ caller, body }) => syncConversations(database, caller.userId, body.cachedHashes),
   );
 
   app.post(

@@ -10,10 +10,10 @@ async function renderBeforeFirstSync() {
   const services = createFakeServices();
   let finishSync;
   const snapshot = new Promise((resolve) => {
-    finishSync = () => resolve({ syncEpoch: '1', conversations: [] });
+    finishSync = () => resolve({ syncEpoch: '1', changed: [], unchangedIds: [] });
   });
   mockAccount();
-  mockRoute('GET /v1/conversations', () => snapshot);
+  mockRoute('POST /v1/conversations/syncs', () => snapshot);
   const session = await new AuthClient(services).signIn(
     SERVER_URL,
     TEST_USER.email,
