@@ -12,3 +12,15 @@ export function subscribeToEvents(
     for (const eventType of eventTypes) session.events.off(eventType, listener);
   };
 }
+
+export function subscribeToConversation(
+  session: Session,
+  conversationId: string,
+  listener: () => void,
+): Unsubscribe {
+  function handleChange(event: SessionEventMap['conversationChanged']): void {
+    if (event.conversationId === conversationId) listener();
+  }
+  session.events.on('conversationChanged', handleChange);
+  return () => session.events.off('conversationChanged', handleChange);
+}

@@ -1,13 +1,19 @@
 import { coalesceRuns, SessionClosedError, type Session } from '@all-one/client';
 import { useEffect, useReducer, useState } from 'react';
 import { logUnexpectedError } from './log-unexpected-error';
-import { subscribeToEvents, type SessionEventType } from './subscribe-to-events';
+import {
+  subscribeToConversation,
+  subscribeToEvents,
+  type SessionEventType,
+} from './subscribe-to-events';
 import { useSession } from './use-session';
 
 export interface CacheQuery<Data> {
   readData: (session: Session) => Promise<Data>;
   /** The events after which the data is read again. */
   eventTypes: readonly SessionEventType[];
+  /** The data is also read again after a change to this conversation, but not to others. */
+  conversationId?: string | null;
 }
 
 export interface CacheQueryResult<Data> {
@@ -46,11 +52,15 @@ export function useCacheQuery<Data>(query: CacheQuery<Data>): CacheQueryResult<D
       }
     });
 
-    const unsubscribe = subscribeToEvents(session, query.eventTypes, () => void refreshData());
+    const handleChange = (): void => void refreshData();
+    const subscriptions = [subscribeToEvents(session, query.eventTypes, handleChange)];
+    if (query.conversationId) {
+      subscriptions.push(subscribeToConversation(session, query.conversationId, handleChange));
+    }
     void refreshData();
     return () => {
       isCurrent = false;
-      unsubscribe();
+      for (const unsubscribe of subscriptions) unsubscribe();
     };
   }, [session, query, retryCount]);
 

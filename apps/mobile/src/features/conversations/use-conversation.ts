@@ -14,7 +14,8 @@ export function useConversation(
     (): CacheQuery<Conversation | null> => ({
       readData: async (session) =>
         conversationId === null ? null : session.conversations.findConversation(conversationId),
-      eventTypes: ['conversationChanged'],
+      eventTypes: [],
+      conversationId,
     }),
     [conversationId],
   );
