@@ -11,7 +11,7 @@ function getUri({ directory, name }: FileLocation) {
 }
 
 export class FakeFileStore implements FileStore {
-  readonly contentByUri = new Map<string, Uint8Array>();
+  readonly contentByUri = new Map<string, Uint8Array<ArrayBuffer>>();
 
   constructor(private readonly network: Network) {}
 
@@ -21,7 +21,7 @@ export class FakeFileStore implements FileStore {
     await this.writeFile(destination, content);
   }
 
-  async writeFile(destination: FileLocation, bytes: Uint8Array) {
+  async writeFile(destination: FileLocation, bytes: Uint8Array<ArrayBuffer>) {
     this.contentByUri.set(getUri(destination), bytes);
   }
 

@@ -59,7 +59,7 @@ export class FakeNetwork implements Network {
   holdResponses(urlPattern: RegExp) {
     const { interceptResponse } = this;
     let hasResponse = false;
-    let releaseResponses: () => void;
+    let releaseResponses!: () => void;
     const release = new Promise<void>((resolve) => (releaseResponses = resolve));
     this.interceptResponse = (url) => {
       if (!urlPattern.test(url)) return interceptResponse(url);

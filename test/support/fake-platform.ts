@@ -4,20 +4,26 @@ import {
   type ClientPlatform,
   type Network,
   type SecureStorage,
+  type SqliteConnection,
   type SqliteStore,
+  type SqlValue,
 } from '@all-one/client';
+import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { FakeAudioPlayer, FakeAudioRecorder } from './fake-audio-devices';
 import { FakeFileStore } from './fake-file-store';
 
 // Node's own loader, because Jest cannot compile this ES module.
 const requireWithNode = process.getBuiltinModule('node:module').createRequire(`${process.cwd()}/`);
-const sqlitePromise = requireWithNode('@sqlite.org/sqlite-wasm').default();
+const sqliteModule = requireWithNode('@sqlite.org/sqlite-wasm') as {
+  default(): Promise<Sqlite3Static>;
+};
+const sqlitePromise = sqliteModule.default();
 
 /** Real SQLite in memory. The content survives closing the connection, as a file's does. */
 class FakeSqliteStore implements SqliteStore {
-  private database = null;
+  private database: Database | null = null;
 
-  async openDatabase() {
+  async openDatabase(): Promise<SqliteConnection> {
     this.database ??= new (await sqlitePromise).oo1.DB();
     return {
       execute: async (sql, parameters) => this.queryRows(sql, parameters),
@@ -30,7 +36,8 @@ class FakeSqliteStore implements SqliteStore {
     this.database = null;
   }
 
-  queryRows(sql: string, parameters: unknown[] = []) {
+  queryRows(sql: string, parameters: SqlValue[] = []) {
+    if (!this.database) throw new Error('The database is not open');
     return this.database.exec({
       sql,
       bind: parameters,
@@ -69,7 +76,7 @@ export function createFakePlatform<DeviceNetwork extends Network>(network: Devic
     secureStorage: new FakeSecureStorage(),
     files: new FakeFileStore(network),
     /** `createMediaDevice` sets this for the tests that need audio. */
-    webRtc: null,
+    webRtc: null as unknown as ClientPlatform['webRtc'],
     audioSession: new AudioSession({
       activate: async () => undefined,
       deactivate: async () => undefined,
