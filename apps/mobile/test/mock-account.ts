@@ -1,5 +1,6 @@
 import type {
   AssistantStatus,
+  Circle,
   Contact,
   Conversation,
   CurrentUser,
@@ -34,6 +35,7 @@ export interface AccountData {
   devices?: Device[];
   contacts?: Contact[];
   blockedUsers?: Profile[];
+  circles?: Circle[];
   conversations?: Conversation[];
   messages?: Message[];
 }
@@ -46,6 +48,7 @@ export function mockAccount({ user, ...lists }: AccountData = {}) {
     devices: [],
     contacts: [],
     blockedUsers: [],
+    circles: [],
     conversations: [],
     messages: [],
     ...lists,
@@ -67,6 +70,7 @@ export function mockAccount({ user, ...lists }: AccountData = {}) {
     phoneNumber: null,
     endpoints: [],
   }));
+  mockRoute('GET /v1/circles', () => ({ circles: account.circles, isOtherDeviceReporting: false }));
   mockRoute('GET /v1/speakers', () => ({ speakers: [] }));
   mockRoute('POST /v1/conversations/:id/room', () => createErrorResponse('media_not_configured'));
   mockRoute('GET /v1/devices', () => ({ devices: account.devices }));

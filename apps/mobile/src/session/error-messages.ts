@@ -1,8 +1,10 @@
-import { getFailureCode, type FailureCode } from '@all-one/client';
+import { type FailureCode, getFailureCode } from '@all-one/client';
 import {
   ApiError,
   HOUR_MS,
   MAX_CALL_PARTICIPANTS,
+  MAX_CIRCLE_MEMBERS,
+  MAX_GEOFENCES_PER_CIRCLE,
   MAX_GROUP_MEMBERS,
   MAX_IMAGE_BYTES,
   MAX_IMAGE_PIXELS,
@@ -24,6 +26,7 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   cache_unreadable: "The data on this phone couldn't be read.",
   call_ended: 'This call has ended.',
   call_full: `Call is full. A call can have up to ${MAX_CALL_PARTICIPANTS} people.`,
+  circle_full: `This circle is full. A circle can have up to ${MAX_CIRCLE_MEMBERS} members.`,
   code_expired: 'That code no longer works. Request a new one.',
   forbidden: "You don't have permission to do that.",
   group_full: `A group can have up to ${MAX_GROUP_MEMBERS} members.`,
@@ -49,6 +52,7 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   storage_unavailable: "The server can't handle photos and voice messages right now.",
   sip_endpoint_limit: `You can have up to ${MAX_SIP_ENDPOINTS} endpoints. Delete one to add another.`,
   sip_not_configured: "This server isn't set up for SIP.",
+  too_many_geofences: `A circle can have up to ${MAX_GEOFENCES_PER_CIRCLE} places.`,
   unauthorized: "You've been signed out. Sign in again.",
   unexpected_error: 'Something went wrong. Try again.',
 };

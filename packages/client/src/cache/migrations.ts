@@ -82,6 +82,14 @@ export const MIGRATIONS: string[][] = [
     `UPDATE key_values SET json = json_insert(json, '$.nearbyRadiusKm', 25) WHERE key = 'currentUser'`,
   ],
   [
+    `CREATE TABLE buffered_pings (id INTEGER PRIMARY KEY AUTOINCREMENT, json TEXT NOT NULL)`,
+    `CREATE TABLE pending_circle_statuses (
+      id INTEGER PRIMARY KEY AUTOINCREMENT,
+      circle_id TEXT NOT NULL UNIQUE,
+      status TEXT NOT NULL
+    )`,
+  ],
+  [
     // Covering indexes: counting unread messages and scanning for a search term read no table row.
     `CREATE INDEX messages_unread ON messages (conversation_id, sequence, sender_id, expires_at)
     WHERE kind <> 'system' AND deleted_at IS NULL`,

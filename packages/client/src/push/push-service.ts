@@ -13,6 +13,12 @@ import type { CallHistory, CallHistoryEntry } from '../calls/call-history';
 import { ConversationMemo } from '../conversations/conversation-memo';
 import type { SessionContext } from '../session-context';
 import {
+  type CircleAlert,
+  dismissCircleAlert,
+  isCircleAlertObsolete,
+  listCircleAlerts,
+} from './circle-alerts';
+import {
   advanceDismissedSequence,
   hasMessageContent,
   readUnreadConversations,
@@ -56,13 +62,18 @@ export class PushService {
     );
   }
 
-  /** Stops notifying of a missed call, or of a message and earlier ones. They stay unread. */
+  listCircleAlerts(): Promise<CircleAlert[]> {
+    return listCircleAlerts(this.context.cache.sql, this.context.userId);
+  }
+
+  /** Stops notifying of a call or circle event, or of a message and earlier ones, which stay unread. */
   dismissNotification(data: PushData): Promise<void> {
     return this.context.cache.runTransaction(async (sql) => {
       if (data.type === 'message') {
         this.unreadMemo.invalidateValue(data.id);
         return advanceDismissedSequence(sql, data.id, data.sequence);
       }
+      if (data.type === 'circle') return dismissCircleAlert(sql, data);
       const dismissedIds = (await findValue(sql, 'dismissedCallIds')) ?? [];
       await saveValue(
         sql,
@@ -74,6 +85,8 @@ export class PushService {
 
   /** Whether the cache shows that a push needs no more attention. A push can be ahead of it. */
   isPushObsolete(data: PushData): Promise<boolean> {
+    const { cache, userId } = this.context;
+    if (data.type === 'circle') return isCircleAlertObsolete(cache.sql, userId, data);
     return data.type === 'message' ? this.isMessageObsolete(data) : this.isCallObsolete(data);
   }
 

@@ -5,6 +5,8 @@ import { deleteAssistantData } from '../assistant/link-service';
 import { releaseAttachments } from '../attachments/attachment-references';
 import { revokeAllDevices } from '../auth/device-service';
 import { eraseUserCalls } from '../calls/erase-user-calls';
+import { deleteUserLocations } from '../circles/delete-locations';
+import { leaveAllCircles } from '../circles/leave-circle';
 import { leaveConversation } from '../conversations/remove-member';
 import { findMembership, lockConversation } from '../memberships/membership-access';
 import { publishConversationChange } from '../memberships/membership-repository';
@@ -55,6 +57,7 @@ export function deleteAccount(database: Database, userId: string): Promise<void>
     await deleteAssistantData(transaction, userId);
     await publishProfileChange(transaction, userId);
     await deleteRelationships(transaction, userId);
+    await deleteUserLocations(transaction, userId);
     await addJob(transaction, 'deleteAccountContent', { userId });
   });
 }
@@ -65,6 +68,7 @@ export async function deleteAccountContent(
   userId: string,
 ): Promise<void> {
   await eraseUserSipData(database, userId, clock.now());
+  await leaveAllCircles(database, userId);
   for (const conversationId of await listPastAndPresentConversationIds(database, userId)) {
     await database.transaction().execute(async (transaction) => {
       await lockConversation(transaction, conversationId);

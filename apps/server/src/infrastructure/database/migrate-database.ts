@@ -7,6 +7,7 @@ import { CALLS_MIGRATION } from './migrations/0004-calls';
 import { PUSH_MIGRATION } from './migrations/0005-push';
 import { PUSH_TO_TALK_MIGRATION } from './migrations/0006-push-to-talk';
 import { NEARBY_MIGRATION } from './migrations/0007-nearby';
+import { CIRCLES_MIGRATION } from './migrations/0008-circles';
 import { SIP_ENDPOINTS_MIGRATION } from './migrations/0009-sip-endpoints';
 import { ASSISTANT_MIGRATION } from './migrations/0010-assistant';
 
@@ -23,6 +24,7 @@ const MIGRATIONS = {
   '0005-push': createMigration(PUSH_MIGRATION),
   '0006-push-to-talk': createMigration(PUSH_TO_TALK_MIGRATION),
   '0007-nearby': createMigration(NEARBY_MIGRATION),
+  '0008-circles': createMigration(CIRCLES_MIGRATION),
   '0009-sip-endpoints': createMigration(SIP_ENDPOINTS_MIGRATION),
   '0010-assistant': createMigration(ASSISTANT_MIGRATION),
 };
