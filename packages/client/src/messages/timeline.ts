@@ -9,7 +9,7 @@ import { runInBackground, type SessionContext } from '../session-context';
 import type { MessageSync } from '../sync/message-sync';
 import { isMessageExpired } from './message-expiry';
 import { readTimeline, type TimelineMessage } from './read-timeline';
-import { extendRangeBack, findPageEnd, getPageStart, getRangeAround } from './timeline-range';
+import { findPageEnd, getPageStart, getRangeAround } from './timeline-range';
 
 export interface TimelineState {
   /** True until the device has the first page. `messages` can already hold unsent messages. */
@@ -75,7 +75,10 @@ export class Timeline {
       if (cachedStart === range.fromSequence) {
         await this.messageSync.loadOlderPage(this.conversationId);
       }
-      return extendRangeBack(sql, this.conversationId, range);
+      return {
+        ...range,
+        fromSequence: await getPageStart(sql, this.conversationId, range.fromSequence),
+      };
     });
   }
 
