@@ -5,7 +5,7 @@ export class FakeBackgroundLocation implements BackgroundLocation {
   /** Null stands for a phone that gets no signal. */
   fix: LocationFix | null = null;
   isUpdating = false;
-  handleFix: (fix: LocationFix) => Promise<void>;
+  handleFix?: (fix: LocationFix) => Promise<void>;
 
   async getAccess() {
     return this.access;

@@ -1,6 +1,7 @@
 import { NetworkError } from '@all-one/common';
-import { createDeviceWithPeer } from '@all-one/test-support/test-device';
-import { pickImage, sendImage } from '@all-one/test-support/test-images';
+import { createCircleWithMember } from '@all-one/test-support/test-circles';
+import { createDeviceWithPeer, createTestDevice } from '@all-one/test-support/test-device';
+import { pickImage, sendImage, uploadImage } from '@all-one/test-support/test-images';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { waitUntil } from '@all-one/test-support/wait-until';
 import { afterAll, expect, it, vi } from 'vitest';
@@ -102,4 +103,19 @@ it('deletes the file of a cancelled image', async () => {
   await device.session.messages.deleteMessage({ id, conversationId });
 
   await expect.poll(() => device.platform.files.listFileNames('uploads')).toEqual([]);
+});
+
+it('keeps the photo of a user who shares only a circle, but not an unreferenced file', async () => {
+  const { owner, member } = await createCircleWithMember(server);
+  const { id: avatarId } = await uploadImage(owner, undefined, 'avatar');
+  await owner.callApi('PATCH', '/v1/me', { avatarId });
+  const { session, platform } = await createTestDevice(server, member.email);
+  await session.files.getAttachmentUri(avatarId, 'thumbnail');
+  await platform.files.writeFile({ directory: 'downloads', name: 'other.jpg' }, new Uint8Array());
+
+  session.files.scheduleCleanup();
+
+  await expect
+    .poll(() => platform.files.listFileNames('downloads'))
+    .toEqual([`${avatarId}-thumbnail.jpg`]);
 });

@@ -1,15 +1,17 @@
 import type { Sql } from '../cache/cache';
 import { listConversations } from '../cache/conversation-store';
-import { getContactList, getCurrentUser } from '../cache/value-store';
+import { findValue, getContactList, getCurrentUser } from '../cache/value-store';
 import { getVoiceUploadId } from './file-locations';
 
 async function listPhotoIds(sql: Sql): Promise<(string | null)[]> {
   const conversations = await listConversations(sql);
   const { contacts, blockedUsers } = await getContactList(sql);
+  const circles = (await findValue(sql, 'circleList'))?.circles ?? [];
   const profiles = [
     await getCurrentUser(sql),
     ...contacts,
     ...blockedUsers,
+    ...circles.flatMap((circle) => circle.members),
     ...conversations.flatMap(({ members, formerMembers }) => [...members, ...formerMembers]),
   ];
   return [
