@@ -1,0 +1,1 @@
+UPDATE conversations SET server_hash = 'hash';
