@@ -22,6 +22,8 @@ const server = await startProductionServerForFile({
   ALEXA_GATEWAY_URL: gatewayProxy.redirectUrl(ALEXA_GATEWAY_URL),
   ALEXA_TOKEN_URL: tokenProxy.redirectUrl(ALEXA_TOKEN_URL),
 });
+// The first request also starts the speech threads and the fake's recognizer, which takes seconds.
+await (await createTestThread(server, amazon)).askQuestion();
 
 it.each([
   ['cutConnections', 'Alexa', gatewayProxy],

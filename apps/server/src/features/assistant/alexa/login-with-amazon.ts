@@ -3,6 +3,7 @@ import { SECOND_MS } from '@all-one/protocol';
 import { z } from 'zod';
 import type { AlexaSettings } from '../../../infrastructure/alexa-settings';
 import { LinkExpiredError } from './alexa-errors';
+import { postForm } from './post-form';
 
 const SCOPE = 'alexa:all';
 const TOKEN_REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
@@ -59,14 +60,9 @@ async function requestTokens(
   { tokenUrl, clientId, clientSecret }: AlexaSettings,
   grant: Record<string, string>,
 ): Promise<AmazonTokens> {
-  const response = await fetch(tokenUrl, {
-    method: 'POST',
-    body: new URLSearchParams({ ...grant, client_id: clientId, client_secret: clientSecret }),
-    redirect: 'error',
-    signal: AbortSignal.timeout(TOKEN_REQUEST_TIMEOUT_MS),
-  });
-  const text = await response.text();
-  const tokens = response.ok ? parseJson(tokenResponseSchema, text) : null;
+  const fields = { ...grant, client_id: clientId, client_secret: clientSecret };
+  const { status, text } = await postForm(tokenUrl, fields, TOKEN_REQUEST_TIMEOUT_MS);
+  const tokens = status === 200 ? parseJson(tokenResponseSchema, text) : null;
   if (tokens) {
     return {
       accessToken: tokens.access_token,
@@ -76,7 +72,7 @@ async function requestTokens(
   }
 
   const errorCode = parseJson(errorResponseSchema, text)?.error;
-  const message = `Login with Amazon returned status=${response.status} error=${errorCode}`;
+  const message = `Login with Amazon returned status=${status} error=${errorCode}`;
   throw errorCode === 'invalid_grant' ? new LinkExpiredError(message) : new Error(message);
 }
 
