@@ -91,8 +91,9 @@ it.each(createCommands(sharedResources, sharedResources.conversationId).map(({ t
     const commands = createCommands({ conversationId, messageId }, conversationId);
     const command = commands.find((item) => item.type === type);
 
-    for (const text of listJsonVariants({ ...command, requestId: 1 }))
+    for (const text of listJsonVariants({ ...command, requestId: 1 })) {
       owner.socket.webSocket.send(text);
+    }
     // A socket's commands run in order, so this returns after all variants.
     await owner.executeCommand(command);
 

@@ -13,7 +13,9 @@ export async function registerSocketRoute(
   context: ServerContext,
   handlers: SocketHandlers,
 ): Promise<void> {
-  const options = { ...FRAME_SIZE_LIMIT_OPTIONS, closeTimeout: CLOSE_TIMEOUT_MS };
+  // The type hides `WebSocket`: the plugin has ws's CommonJS types, which refuse the ES module's class.
+  const sizeOptions: { maxPayload: number } = FRAME_SIZE_LIMIT_OPTIONS;
+  const options = { ...sizeOptions, closeTimeout: CLOSE_TIMEOUT_MS };
   await app.register(websocket, {
     options,
     // ws is already closing the socket with the matching code, such as 1009 for a large frame.
