@@ -1,0 +1,1 @@
+-- This version adds indexes, and a column that its migration fills.
