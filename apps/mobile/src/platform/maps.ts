@@ -42,7 +42,7 @@ export interface MapViewProps {
   markers: MapMarker[];
   circles: MapCircle[];
   isInteractive: boolean;
-  /** Receives the centre of the padded area after each movement. */
+  /** Receives the centre of the padded area after each movement by the user. */
   onCenterChange?: (center: Coordinates) => void;
 }
 

@@ -3,4 +3,3 @@ export const TILE_SIZE_PIXELS = 512;
 
 /** The highest zoom level in the tile pack. A map enlarges those tiles beyond it. */
 export const MAX_TILE_ZOOM = 17;
-export const MAX_MAP_ZOOM = 19;

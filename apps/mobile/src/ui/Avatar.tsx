@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GradientTile } from './GradientTile';
 import { Icon } from './Icon';
+import { ImageDisplayContext } from './image-display-context';
 import { getInitials } from './initials';
 import { Text } from './Text';
 import { createThemedStyles, getHue } from './theme';
@@ -29,6 +30,7 @@ export function Avatar({
   isOnline,
 }: AvatarProps): ReactElement {
   const styles = useStyles();
+  const onImageDisplay = useContext(ImageDisplayContext);
   const initials = getInitials(name);
   const dotSize = Math.round(6 + size * 0.18);
   return (
@@ -52,6 +54,7 @@ export function Avatar({
               source={{ uri: imageUri }}
               recyclingKey={imageUri}
               cachePolicy="memory"
+              onDisplay={onImageDisplay}
               style={StyleSheet.absoluteFill}
             />
           ) : null}

@@ -1,9 +1,11 @@
-import { MAX_MAP_ZOOM, MAX_TILE_ZOOM } from '@all-one/mobile/src/platform/tile-format';
+import { MAX_TILE_ZOOM } from '@all-one/mobile/src/platform/tile-format';
 import { TILE_ARCHIVES } from '@all-one/mobile/src/platform/tile-pack';
 import type { ColorScheme } from '@all-one/mobile/src/ui/theme';
 import { Asset } from 'expo-asset';
 import { unzipSync } from 'fflate';
 import { TileLayer, Util, type Coords } from 'leaflet';
+
+const MAX_MAP_ZOOM = 19;
 
 const tileUrlsByScheme: Partial<Record<ColorScheme, Map<string, string>>> = {};
 

@@ -1,11 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Image } from 'expo-image';
+import { Text, View } from 'react-native';
+import { Avatar } from '../../../ui/Avatar';
 import type { MapViewProps } from '../../maps';
 import { NativeMapView } from './NativeMapView';
 import { MARKER_MOVE_DURATION_MS } from './NativeMarker';
 
-const mockCommands = { animateToRegion: jest.fn(), animateMarkerToCoordinate: jest.fn() };
+const mockCommands = {
+  animateToRegion: jest.fn(),
+  animateMarkerToCoordinate: jest.fn(),
+  redraw: jest.fn(),
+};
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.mock('./tile-directory', () => ({ getTileUrlTemplate: (name) => `file:///${name}` }));
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');
@@ -40,19 +48,32 @@ const DEFAULT_PROPS: MapViewProps = {
   markers: [MARKER],
   circles: [],
   isInteractive: true,
+  onCenterChange: jest.fn(),
 };
 
 function renderReadyMap() {
   render(<NativeMapView {...DEFAULT_PROPS} />);
   fireEvent(screen.getByTestId('map'), 'mapReady');
-  mockCommands.animateToRegion.mockClear();
+  act(() => jest.runOnlyPendingTimers());
+  jest.clearAllMocks();
+}
+
+function updateMarker(changes: object) {
+  screen.rerender(<NativeMapView {...DEFAULT_PROPS} markers={[{ ...MARKER, ...changes }]} />);
 }
 
 function moveMarker(coordinates) {
-  screen.rerender(<NativeMapView {...DEFAULT_PROPS} markers={[{ ...MARKER, coordinates }]} />);
+  updateMarker({ coordinates });
 }
 
-beforeEach(() => jest.useFakeTimers());
+function endMapMovement() {
+  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', { latitude: 61, longitude: 25 });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  useIsFocused.mockReturnValue(true);
+});
 afterEach(() => jest.useRealTimers());
 
 it("draws the theme's tiles", () => {
@@ -112,4 +133,52 @@ it("sets a marker's coordinates when its animation has ended", () => {
   act(() => jest.advanceTimersByTime(MARKER_MOVE_DURATION_MS));
 
   expect(screen.getByTestId('marker').props.coordinate.latitude).toBe(TALLINN.lat);
+});
+
+it('moves a marker without an animation while another screen covers the map', () => {
+  useIsFocused.mockReturnValue(false);
+  renderReadyMap();
+
+  moveMarker(TALLINN);
+  act(() => jest.advanceTimersByTime(0));
+
+  expect(mockCommands.animateMarkerToCoordinate).not.toHaveBeenCalled();
+  expect(screen.getByTestId('marker').props.coordinate.latitude).toBe(TALLINN.lat);
+});
+
+it('redraws a marker whose content changes', () => {
+  renderReadyMap();
+
+  updateMarker({ content: <Text>SOS</Text> });
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(mockCommands.redraw).toHaveBeenCalledTimes(1);
+});
+
+it("redraws a marker when its avatar's image appears", () => {
+  renderReadyMap();
+  updateMarker({
+    content: <Avatar name="Maya" colorSeed="1" size={42} imageUri="file:///a.jpg" />,
+  });
+
+  fireEvent(screen.UNSAFE_getByType(Image), 'display');
+
+  expect(mockCommands.redraw).toHaveBeenCalledTimes(1);
+});
+
+it('reports the centre after the user moves the map', () => {
+  renderReadyMap();
+
+  fireEvent(screen.getByTestId('map'), 'touchStart');
+  endMapMovement();
+
+  expect(DEFAULT_PROPS.onCenterChange).toHaveBeenCalledWith({ lat: 61, lng: 25 });
+});
+
+it('reports no centre after fitting the focus area', () => {
+  renderReadyMap();
+
+  endMapMovement();
+
+  expect(DEFAULT_PROPS.onCenterChange).not.toHaveBeenCalled();
 });
