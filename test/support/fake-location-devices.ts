@@ -1,10 +1,17 @@
-import type { BackgroundLocation, Battery, LocationAccess, LocationFix } from '@all-one/client';
+import type {
+  BackgroundLocation,
+  Battery,
+  LocationAccess,
+  LocationFix,
+  LocationUpdateMode,
+} from '@all-one/client';
 
 export class FakeBackgroundLocation implements BackgroundLocation {
   access: LocationAccess = 'always';
   /** Null stands for a phone that gets no signal. */
   fix: LocationFix | null = null;
   isUpdating = false;
+  mode?: LocationUpdateMode;
   handleFix: (fix: LocationFix) => Promise<void>;
 
   async getAccess() {
@@ -15,7 +22,8 @@ export class FakeBackgroundLocation implements BackgroundLocation {
     this.access = 'always';
   }
 
-  async startUpdates() {
+  async startUpdates(mode: LocationUpdateMode) {
+    this.mode = mode;
     this.isUpdating = true;
   }
 

@@ -7,16 +7,19 @@ export interface LocationFix extends Coordinates {
 /** `whileInUse` is enough to share. Only `always` lets sharing resume after a restart. */
 export type LocationAccess = 'undetermined' | 'denied' | 'servicesOff' | 'whileInUse' | 'always';
 
+/** `sos` spends more battery on frequent fixes from satellites. */
+export type LocationUpdateMode = 'normal' | 'sos';
+
 /** Location updates that continue while the app is not on screen. */
 export interface BackgroundLocation {
   getAccess(): Promise<LocationAccess>;
   /** Asks the user to raise `whileInUse` to `always`, in a prompt or in the system settings. */
   requestAlwaysAccess(): Promise<void>;
   /**
-   * Starts the updates and the system's indicator, unless they are running. The client repeats
-   * the call every minute, so the platform can tell the user when the app has stopped running.
+   * Starts the updates and the system's indicator, unless they are running in `mode`. The client
+   * repeats the call every minute, so the platform can tell the user when the app has stopped.
    */
-  startUpdates(): Promise<void>;
+  startUpdates(mode: LocationUpdateMode): Promise<void>;
   /** Also stops the updates that an earlier process started. */
   stopUpdates(): Promise<void>;
   /** Measures the position now. Returns null if the device cannot. */

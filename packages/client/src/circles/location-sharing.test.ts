@@ -33,6 +33,16 @@ describe('location updates', () => {
     expect(device.session.circles.sharing.getState().status).toBe('inactive');
   });
 
+  it('change to the SOS mode until the SOS ends', async () => {
+    const { device, circleId, backgroundLocation } = await createSharingDevice(server);
+    await device.session.circles.startSos(circleId);
+    await waitUntil(() => backgroundLocation.mode === 'sos');
+
+    await device.session.circles.endSos(circleId);
+
+    await expect.poll(() => backgroundLocation.mode).toBe('normal');
+  });
+
   it('resume after a reboot without a network', async () => {
     const { device, backgroundLocation, deliverFix, countBufferedPings } =
       await createSharingDevice(server);

@@ -7,6 +7,7 @@ import type { CircleSync } from './circle-sync';
 import type { LocationAccess, LocationFix } from './location-devices';
 import { deleteAllPings } from './ping-buffer';
 import { recordFix, recordOverduePing } from './ping-recorder';
+import { listSosTimestamps } from './ping-schedule';
 import { PingUploader } from './ping-uploader';
 
 export const SHARING_CHECK_INTERVAL_MS = MINUTE_MS;
@@ -74,14 +75,15 @@ export class LocationSharing {
     if (this.hasSessionEnded) return backgroundLocation.stopUpdates();
 
     const access = await backgroundLocation.getAccess();
-    const status = await cache.runTransaction(async (sql) => {
-      const value = getSharingStatus(await getCircleList(sql, userId), access);
+    const { status, hasSos } = await cache.runTransaction(async (sql) => {
+      const list = await getCircleList(sql, userId);
+      const value = getSharingStatus(list, access);
       if (value === 'inactive' || value === 'otherDevice') await deleteAllPings(sql);
-      return value;
+      return { status: value, hasSos: listSosTimestamps(list.circles, userId).length > 0 };
     });
     this.setState({ status, access });
     await (status === 'sharing'
-      ? backgroundLocation.startUpdates()
+      ? backgroundLocation.startUpdates(hasSos ? 'sos' : 'normal')
       : backgroundLocation.stopUpdates());
   });
 

@@ -16,10 +16,15 @@ export interface PingSchedule {
   startTime: number;
 }
 
+/** Lists when each SOS of the user started. A pause ends an SOS, even before the server knows. */
+export function listSosTimestamps(circles: Circle[], userId: string): string[] {
+  return circles
+    .filter((circle) => circle.ownStatus === 'active')
+    .flatMap(({ members }) => members.find((member) => member.id === userId)?.sosStartedAt ?? []);
+}
+
 export function getPingSchedule(activeCircles: Circle[], userId: string): PingSchedule {
-  const sosTimestamps = activeCircles.flatMap(
-    ({ members }) => members.find((member) => member.id === userId)?.sosStartedAt ?? [],
-  );
+  const sosTimestamps = listSosTimestamps(activeCircles, userId);
   const sharingTimestamps = activeCircles.flatMap((circle) => circle.sharingSince ?? []);
   return {
     intervalMs: sosTimestamps.length > 0 ? SOS_PING_INTERVAL_MS : CIRCLE_PING_INTERVAL_MS,

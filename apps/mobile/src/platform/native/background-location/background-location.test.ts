@@ -3,6 +3,7 @@ import * as ExpoLocation from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 import { mockLocationAccess } from '../../../../test/mock-expo-location';
+import { setAppState } from '../../../../test/set-app-state';
 import { nativeLinks } from '../links';
 import { createNativeBackgroundLocation } from './background-location';
 
@@ -49,12 +50,46 @@ it('opens the settings once the system no longer asks for access all the time', 
   expect(nativeLinks.openSystemSettings).toHaveBeenCalled();
 });
 
+it('opens the settings if the request for access all the time shows no prompt', async () => {
+  mockLocationAccess('whileInUse');
+  ExpoLocation.requestBackgroundPermissionsAsync.mockResolvedValue({ granted: false });
+
+  await createNativeBackgroundLocation().requestAlwaysAccess();
+
+  expect(nativeLinks.openSystemSettings).toHaveBeenCalled();
+});
+
+it('does not open the settings after the user refuses the prompt', async () => {
+  mockLocationAccess('whileInUse');
+  ExpoLocation.requestBackgroundPermissionsAsync.mockImplementation(async () => {
+    setAppState('inactive');
+    return { granted: false };
+  });
+
+  await createNativeBackgroundLocation().requestAlwaysAccess();
+
+  expect(nativeLinks.openSystemSettings).not.toHaveBeenCalled();
+});
+
+it('raises the accuracy of running updates for an SOS', async () => {
+  AppState.currentState = 'active';
+  const backgroundLocation = createNativeBackgroundLocation();
+  await backgroundLocation.startUpdates('normal');
+
+  await backgroundLocation.startUpdates('sos');
+
+  expect(listStartOptions()).toMatchObject([
+    { accuracy: ExpoLocation.Accuracy.Balanced },
+    { accuracy: ExpoLocation.Accuracy.High },
+  ]);
+});
+
 it("starts once in the foreground, with the system's indicator and no distance filter", async () => {
   AppState.currentState = 'active';
   const backgroundLocation = createNativeBackgroundLocation();
 
-  await backgroundLocation.startUpdates();
-  await backgroundLocation.startUpdates();
+  await backgroundLocation.startUpdates('normal');
+  await backgroundLocation.startUpdates('normal');
 
   expect(listStartOptions()).toMatchObject([
     {
@@ -83,7 +118,7 @@ describe('after a reboot', () => {
   it('resumes without the service, which Android would refuse', async () => {
     mockLocationAccess('always');
 
-    await createNativeBackgroundLocation().startUpdates();
+    await createNativeBackgroundLocation().startUpdates('normal');
 
     expect(listStartOptions()).toEqual([
       expect.not.objectContaining({ foregroundService: expect.anything() }),
@@ -94,10 +129,10 @@ describe('after a reboot', () => {
   it('starts the service when the app opens', async () => {
     mockLocationAccess('always');
     const backgroundLocation = createNativeBackgroundLocation();
-    await backgroundLocation.startUpdates();
+    await backgroundLocation.startUpdates('normal');
 
     AppState.currentState = 'active';
-    await backgroundLocation.startUpdates();
+    await backgroundLocation.startUpdates('normal');
 
     expect(listStartOptions()[1]).toHaveProperty('foregroundService');
   });
@@ -106,8 +141,8 @@ describe('after a reboot', () => {
     mockLocationAccess('whileInUse');
     const backgroundLocation = createNativeBackgroundLocation();
 
-    await backgroundLocation.startUpdates();
-    await backgroundLocation.startUpdates();
+    await backgroundLocation.startUpdates('normal');
+    await backgroundLocation.startUpdates('normal');
 
     expect(mockNotices.showStoppedNotice).toHaveBeenCalledTimes(1);
     expect(mockNotices.confirmRunning).not.toHaveBeenCalled();
@@ -121,6 +156,13 @@ describe('the task', () => {
     });
 
     expect(handleFix.mock.calls).toEqual([[{ lat: 61, lng: 25, accuracyMeters: 15 }]]);
+  });
+
+  it('drops a fix that iOS marks as invalid', async () => {
+    const location = createLocationObject(60);
+    location.coords.accuracy = -1;
+
+    expect(await runTask({ locations: [location] })).not.toHaveBeenCalled();
   });
 
   it('ignores an error report', async () => {

@@ -1,23 +1,31 @@
-import type { BackgroundLocation, LocationAccess } from '@all-one/client';
+import type { BackgroundLocation, LocationAccess, LocationUpdateMode } from '@all-one/client';
 import { MINUTE_MS, SECOND_MS } from '@all-one/protocol';
 import * as ExpoLocation from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { isForeground } from '../../foreground';
-import { nativeLinks } from '../links';
 import { convertToPosition, nativeLocation } from '../location';
 import { createSharingNotices } from './create-sharing-notices';
+import { requestAlwaysAccess } from './request-always-access';
 import { SHARING_TEXT } from './sharing-notices';
 
 const TASK_NAME = 'circle-location';
 
 /** Android combines the two intervals with AND, so the client applies "5 minutes or 200 m" itself. */
-const UPDATE_OPTIONS: ExpoLocation.LocationTaskOptions = {
-  accuracy: ExpoLocation.Accuracy.Balanced,
-  timeInterval: 30 * SECOND_MS,
+const COMMON_OPTIONS: ExpoLocation.LocationTaskOptions = {
   distanceInterval: 0,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
+};
+
+/** On Android, `Balanced` relies on Wi-Fi and cell towers, so it can be kilometres off outdoors. */
+const OPTIONS_BY_MODE: Record<LocationUpdateMode, ExpoLocation.LocationTaskOptions> = {
+  normal: {
+    ...COMMON_OPTIONS,
+    accuracy: ExpoLocation.Accuracy.Balanced,
+    timeInterval: 30 * SECOND_MS,
+  },
+  sos: { ...COMMON_OPTIONS, accuracy: ExpoLocation.Accuracy.High, timeInterval: 5 * SECOND_MS },
 };
 
 const FOREGROUND_SERVICE = {
@@ -40,22 +48,30 @@ function isRecent({ timestamp }: ExpoLocation.LocationObject): boolean {
   return Platform.OS === 'android' || Date.now() - timestamp < MINUTE_MS;
 }
 
+/** iOS marks invalid coordinates with a negative accuracy, for which the server refuses a report. */
+function isValid({ coords }: ExpoLocation.LocationObject): boolean {
+  return coords.accuracy === null || coords.accuracy >= 0;
+}
+
 export function createNativeBackgroundLocation(): BackgroundLocation {
   const notices = createSharingNotices();
   /** How this process has started the updates. Only a start in the foreground runs the service. */
   let startState: 'none' | 'forbidden' | 'background' | 'foreground' = 'none';
+  let foregroundMode: LocationUpdateMode | null = null;
 
-  async function startInForeground(): Promise<void> {
-    if (startState === 'foreground') return;
-    const options = { ...UPDATE_OPTIONS, foregroundService: FOREGROUND_SERVICE };
+  async function startInForeground(mode: LocationUpdateMode): Promise<void> {
+    if (startState === 'foreground' && foregroundMode === mode) return;
+    const options = { ...OPTIONS_BY_MODE[mode], foregroundService: FOREGROUND_SERVICE };
     await ExpoLocation.startLocationUpdatesAsync(TASK_NAME, options);
     startState = 'foreground';
+    foregroundMode = mode;
   }
 
-  async function startInBackground(): Promise<void> {
+  /** Running updates keep their mode, because Android refuses the service's options here. */
+  async function startInBackground(mode: LocationUpdateMode): Promise<void> {
     if (startState !== 'none') return;
     if ((await getAccess()) === 'always') {
-      await ExpoLocation.startLocationUpdatesAsync(TASK_NAME, UPDATE_OPTIONS);
+      await ExpoLocation.startLocationUpdatesAsync(TASK_NAME, OPTIONS_BY_MODE[mode]);
       startState = 'background';
     } else {
       await notices.showStoppedNotice();
@@ -66,15 +82,10 @@ export function createNativeBackgroundLocation(): BackgroundLocation {
   return {
     getAccess,
     findCurrentFix: () => nativeLocation.findPosition(),
+    requestAlwaysAccess,
 
-    async requestAlwaysAccess() {
-      const { canAskAgain } = await ExpoLocation.getBackgroundPermissionsAsync();
-      if (canAskAgain) await ExpoLocation.requestBackgroundPermissionsAsync();
-      else await nativeLinks.openSystemSettings();
-    },
-
-    async startUpdates() {
-      await (isForeground() ? startInForeground() : startInBackground());
+    async startUpdates(mode) {
+      await (isForeground() ? startInForeground(mode) : startInBackground(mode));
       if (startState !== 'forbidden') await notices.confirmRunning(startState === 'foreground');
     },
 
@@ -91,7 +102,7 @@ export function createNativeBackgroundLocation(): BackgroundLocation {
       defineTask<{ locations: ExpoLocation.LocationObject[] } | null>(
         TASK_NAME,
         async ({ data }) => {
-          const location = data?.locations.at(-1);
+          const location = data?.locations.findLast(isValid);
           if (location && isRecent(location)) await handleFix(convertToPosition(location));
         },
       );
