@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { createFakeServices } from '../../test/fake-services';
 import { renderApp, renderSignedInApp } from '../../test/render-app';
 import { setAppState } from '../../test/set-app-state';
@@ -57,4 +58,10 @@ describe('when the database cannot be opened', () => {
 
     expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
   });
+});
+
+it('limits the back swipe to the edge of the screen', async () => {
+  await renderApp();
+
+  expect(screen.UNSAFE_getByType(ScreenStackItem).props.fullScreenSwipeEnabled).toBe(false);
 });

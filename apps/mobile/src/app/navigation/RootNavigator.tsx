@@ -33,7 +33,8 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // iOS 26 otherwise goes back on a swipe from anywhere, which competes with maps and sliders.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         layout={hasProfile ? (props) => <CallLayout {...props} /> : undefined}
       >
         {!user && (
