@@ -1,5 +1,6 @@
 import { MAX_CIRCLE_MEMBERS } from '@all-one/protocol';
 import {
+  addCircleMember,
   createCircle,
   createCircleWithInvitee,
   createCircleWithMember,
@@ -11,7 +12,7 @@ import {
 import { listPushPayloads } from '@all-one/test-support/test-push';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { createTestUser, createTestUsers } from '@all-one/test-support/test-user';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, describe, expect, it } from 'vitest';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -86,6 +87,39 @@ it('hides an invitation once the invitee blocks the inviter', async () => {
   await invitee.callApi('PUT', `/v1/blocks/${owner.id}`);
 
   expect(await findCircle(invitee, circleId)).toBeUndefined();
+});
+
+describe('an invitation that a block hides', () => {
+  async function createHiddenInvitation() {
+    const { owner, invitee, circleId } = await createCircleWithInvitee(server);
+    const member = await addCircleMember(owner, circleId);
+    await invitee.callApi('PUT', `/v1/blocks/${owner.id}`);
+    return { owner, invitee, member, circleId };
+  }
+
+  it('stays listed for its inviter', async () => {
+    const { owner, invitee, circleId } = await createHiddenInvitation();
+
+    const { members } = await findCircle(owner, circleId);
+
+    expect(members.map(({ id }) => id)).toContain(invitee.id);
+  });
+
+  it('is not listed for other members', async () => {
+    const { owner, member, circleId } = await createHiddenInvitation();
+
+    const { members } = await findCircle(member, circleId);
+
+    expect(members.map(({ id }) => id)).toEqual([owner.id, member.id]);
+  });
+
+  it("is replaced by another member's invitation", async () => {
+    const { invitee, member, circleId } = await createHiddenInvitation();
+
+    await inviteToCircle(member, circleId, invitee);
+
+    expect(await findCircle(invitee, circleId)).toMatchObject({ inviterId: member.id });
+  });
 });
 
 it('admits 20 members when more join at once', async () => {

@@ -13,7 +13,7 @@ import {
 } from './circle-access';
 import { announceEvent } from './circle-push';
 import { createUnknownCodeError, findCircleByInviteCode, lookUpInviteCode } from './invite-codes';
-import { deleteMember, insertActiveMember } from './member-repository';
+import { deleteHiddenInvitation, deleteMember, insertActiveMember } from './member-repository';
 
 function assertCapacity(circleId: string, memberCount: number): void {
   if (memberCount < MAX_CIRCLE_MEMBERS) return;
@@ -32,6 +32,7 @@ export async function inviteToCircle(
   const { circleId, userId: inviterId } = inviter;
   await rateLimiter.consumeLimit('circleInvitations', inviterId);
   await changeCircleAsMember(database, inviter, async (transaction) => {
+    await deleteHiddenInvitation(transaction, { circleId, userId: inviteeId }, inviterId);
     const members = await listMemberStatuses(transaction, circleId);
     if (members.some((member) => member.userId === inviteeId)) return;
     assertCapacity(circleId, members.length);

@@ -1,7 +1,9 @@
 import type { Circle, CircleList, CircleMember, Geofence } from '@all-one/protocol';
+import { sql } from 'kysely';
 import type { Caller } from '../../infrastructure/caller';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
+import { buildBlockCondition } from '../contacts/block-service';
 import { PROFILE_COLUMNS } from '../users/user-repository';
 import { HAS_CIRCLE_ACCESS } from './circle-access';
 import { listVisibleEvents } from './circle-events';
@@ -9,6 +11,12 @@ import { findReporterDeviceId } from './location-reporter';
 import { IS_PAIR_BLOCKED, selectMemberPairs } from './location-visibility';
 
 type InCircle<Item> = Item & { circleId: string };
+
+/** Only its inviter still sees an invitation that a block hides, so others can send their own. */
+const IS_SUBJECT_LISTED = sql<boolean>`(
+  subject.inviter_id = viewer.user_id
+  OR NOT ${buildBlockCondition(sql.ref('subject.userId'), sql.ref('subject.inviterId'))}
+)`;
 
 async function listCircleDetails(
   database: Database,
@@ -42,6 +50,7 @@ async function listMembers(
     .select([...PROFILE_COLUMNS, 'subject.circleId', 'subject.status', 'subject.sosStartedAt'])
     .select(['viewer.status as viewerStatus', IS_PAIR_BLOCKED.as('isBlocked')])
     .where('viewer.userId', '=', viewerId)
+    .where(IS_SUBJECT_LISTED)
     .orderBy('subject.joinedAt')
     .orderBy('subject.joinOrder')
     .execute();

@@ -3,7 +3,7 @@ import type { Caller } from '../../infrastructure/caller';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
 import { lockExistingUsers } from '../users/user-repository';
-import type { MemberKey } from './circle-access';
+import { HAS_CIRCLE_ACCESS, type MemberKey } from './circle-access';
 import { claimReporter } from './location-reporter';
 
 export async function insertActiveMember(
@@ -39,5 +39,19 @@ export async function deleteMember(
   await transaction
     .deleteFrom('circleMembers')
     .where((builder) => builder.and({ circleId, userId }))
+    .execute();
+}
+
+/** Deletes the user's invitation if a block hides it, unless it is from `newInviterId`. */
+export async function deleteHiddenInvitation(
+  transaction: Transaction,
+  { circleId, userId }: MemberKey,
+  newInviterId: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('circleMembers as viewer')
+    .where((builder) => builder.and({ circleId, userId }))
+    .where('inviterId', '<>', newInviterId)
+    .where(({ not }) => not(HAS_CIRCLE_ACCESS))
     .execute();
 }
