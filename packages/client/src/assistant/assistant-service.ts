@@ -9,6 +9,11 @@ import { findValue, saveValue } from '../cache/value-store';
 import type { SessionContext } from '../session-context';
 
 const AUTHORIZATIONS_PATH = '/v1/assistant/authorizations';
+const UNCONFIGURED_STATUS: AssistantStatus = {
+  isConfigured: false,
+  link: null,
+  authorization: null,
+};
 
 /** The link to the user's Amazon account. Requests are ordinary messages in its conversation. */
 export class AssistantService {
@@ -21,8 +26,9 @@ export class AssistantService {
 
   readonly refreshStatus = coalesceRuns(async () => {
     const { api, cache, events } = this.context;
-    const status = await api.getResource(assistantStatusSchema, '/v1/assistant');
-    await saveValue(cache.sql, 'assistantStatus', status);
+    // An older server has no assistant.
+    const status = await api.findResource(assistantStatusSchema, '/v1/assistant');
+    await saveValue(cache.sql, 'assistantStatus', status ?? UNCONFIGURED_STATUS);
     events.emit('assistantChanged');
   });
 

@@ -1,3 +1,4 @@
+import { currentUserSchema } from '@all-one/protocol';
 import { FakeNetwork } from '@all-one/test-support/fake-network';
 import { createFakePlatform } from '@all-one/test-support/fake-platform';
 import { createTestDevice } from '@all-one/test-support/test-device';
@@ -33,4 +34,12 @@ it('adds the default radius to a user who was cached without one', async () => {
   const cache = await Cache.open(sqlite);
 
   expect(await getCurrentUser(cache.sql)).toEqual({ displayName: 'Alex', nearbyRadiusKm: 25 });
+});
+
+it('adds the default radius to a user from a server that predates Nearby', async () => {
+  const user = await (await createTestDevice(server)).session.account.getCurrentUser();
+
+  const parsedUser = currentUserSchema.parse({ ...user, nearbyRadiusKm: undefined });
+
+  expect(parsedUser.nearbyRadiusKm).toBe(25);
 });
