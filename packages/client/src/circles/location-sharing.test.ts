@@ -108,6 +108,16 @@ describe('a second device', () => {
     expect(tablet.platform.backgroundLocation.isUpdating).toBe(false);
   });
 
+  it('takes over when the first signs out', async () => {
+    const { device } = await createSharingDevice(server);
+    const tablet = await createTestDevice(server, device.email);
+
+    await device.session.signOut();
+
+    await waitUntil(() => tablet.platform.backgroundLocation.isUpdating);
+    expect(tablet.session.circles.sharing.getState().status).toBe('sharing');
+  });
+
   it('stops the first when it takes over', async () => {
     const { device, backgroundLocation } = await createSharingDevice(server);
     const tablet = await createTestDevice(server, device.email);
