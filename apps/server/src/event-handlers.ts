@@ -23,7 +23,9 @@ async function handleEvent(
       return services.sipStatusPolls.answerPolls(event.sessionId);
     case 'devicesRevoked':
       services.controlSockets.sendAccessChange({ userIds: [event.userId] });
-      return context.connections.closeRevokedConnections(event.userId, event.deviceId);
+      context.connections.closeRevokedConnections(event.userId, event.deviceId);
+      // If the device reported the user's location, another can take over.
+      return context.connections.sendFrame([event.userId], { type: 'circles.changed' });
     case 'presenceChanged':
       return services.presenceSubscriptions.handlePresenceChange(event.userIds);
   }

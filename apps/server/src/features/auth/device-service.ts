@@ -3,7 +3,6 @@ import type { Caller } from '../../infrastructure/caller';
 import type { Database, Transaction } from '../../infrastructure/database/database';
 import { publishEvents } from '../../infrastructure/events/publish-event';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { announceReporterRemoval } from '../circles/location-reporter';
 import { issueTokens, type RefreshClaims, verifyRefreshToken } from './tokens';
 
 export function createDevice(
@@ -50,7 +49,6 @@ export function revokeDevice(
   deviceId: string,
 ): Promise<boolean> {
   return database.transaction().execute(async (transaction) => {
-    await announceReporterRemoval(transaction, { userId, deviceId });
     const { numDeletedRows } = await transaction
       .deleteFrom('devices')
       .where('id', '=', deviceId)

@@ -47,15 +47,6 @@ export async function replaceReporter(
   await publishFrame(database, [userId], { type: 'circles.changed' });
 }
 
-/** Call before deleting a device. If it is the reporter, the user's other devices can take over. */
-export async function announceReporterRemoval(
-  transaction: Transaction,
-  { userId, deviceId }: Caller,
-): Promise<void> {
-  if ((await findReporterDeviceId(transaction, userId)) !== deviceId) return;
-  await publishFrame(transaction, [userId], { type: 'circles.changed' });
-}
-
 /** Throws `forbidden` if another device reports. The row lock serializes one user's reports. */
 export async function updateReporter(
   transaction: Transaction,

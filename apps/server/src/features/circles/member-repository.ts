@@ -52,6 +52,6 @@ export async function deleteHiddenInvitation(
     .deleteFrom('circleMembers as viewer')
     .where((builder) => builder.and({ circleId, userId }))
     .where('inviterId', '<>', newInviterId)
-    .where(({ not }) => not(HAS_CIRCLE_ACCESS))
+    .where((builder) => builder.not(HAS_CIRCLE_ACCESS))
     .execute();
 }
