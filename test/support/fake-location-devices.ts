@@ -12,7 +12,7 @@ export class FakeBackgroundLocation implements BackgroundLocation {
   fix: LocationFix | null = null;
   isUpdating = false;
   mode?: LocationUpdateMode;
-  handleFix: (fix: LocationFix) => Promise<void>;
+  handleFix?: (fix: LocationFix) => Promise<void>;
 
   async getAccess() {
     return this.access;

@@ -10,6 +10,7 @@ import {
 import { findCachedConversation } from '../cache/conversation-store';
 import { findValue, getCurrentUser, saveValue } from '../cache/value-store';
 import type { CallHistory, CallHistoryEntry } from '../calls/call-history';
+import { ConversationMemo } from '../conversations/conversation-memo';
 import type { SessionContext } from '../session-context';
 import {
   type CircleAlert,
@@ -20,16 +21,23 @@ import {
 import {
   advanceDismissedSequence,
   hasMessageContent,
-  listUnreadConversations,
+  readUnreadConversations,
   type UnreadConversation,
 } from './notification-store';
 
 /** Decides from the cache what this device notifies its user of. */
 export class PushService {
+  private readonly unreadMemo: ConversationMemo<UnreadConversation>;
+
   constructor(
     private readonly context: SessionContext,
     private readonly callHistory: CallHistory,
-  ) {}
+  ) {
+    this.unreadMemo = new ConversationMemo(context, (sql, conversationIds, now) =>
+      readUnreadConversations(sql, conversationIds, context.userId, now),
+    );
+    context.events.on('contactsChanged', () => this.unreadMemo.invalidateAllValues());
+  }
 
   async registerDeviceToken(body: DeviceToken): Promise<void> {
     await this.context.api.sendRequest({ method: 'PUT', path: '/v1/push/token', body });
@@ -40,10 +48,8 @@ export class PushService {
   }
 
   async listUnreadConversations(): Promise<UnreadConversation[]> {
-    const { cache, serverClock, userId } = this.context;
-    const { hasMessageNotifications } = await getCurrentUser(cache.sql);
-    if (!hasMessageNotifications) return [];
-    return listUnreadConversations(cache.sql, userId, serverClock.getTimestamp());
+    const { hasMessageNotifications } = await getCurrentUser(this.context.cache.sql);
+    return hasMessageNotifications ? this.unreadMemo.listValues() : [];
   }
 
   /** Omits calls that were silenced, dismissed or seen in the call history. */
@@ -63,7 +69,10 @@ export class PushService {
   /** Stops notifying of a call or circle event, or of a message and earlier ones, which stay unread. */
   dismissNotification(data: PushData): Promise<void> {
     return this.context.cache.runTransaction(async (sql) => {
-      if (data.type === 'message') return advanceDismissedSequence(sql, data.id, data.sequence);
+      if (data.type === 'message') {
+        this.unreadMemo.invalidateValue(data.id);
+        return advanceDismissedSequence(sql, data.id, data.sequence);
+      }
       if (data.type === 'circle') return dismissCircleAlert(sql, data);
       const dismissedIds = (await findValue(sql, 'dismissedCallIds')) ?? [];
       await saveValue(
