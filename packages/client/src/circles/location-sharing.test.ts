@@ -33,6 +33,16 @@ describe('location updates', () => {
     expect(device.session.circles.sharing.getState().status).toBe('inactive');
   });
 
+  it('change to the SOS mode until the SOS ends', async () => {
+    const { device, circleId, backgroundLocation } = await createSharingDevice(server);
+    await device.session.circles.startSos(circleId);
+    await waitUntil(() => backgroundLocation.mode === 'sos');
+
+    await device.session.circles.endSos(circleId);
+
+    await expect.poll(() => backgroundLocation.mode).toBe('normal');
+  });
+
   it('resume after a reboot without a network', async () => {
     const { device, backgroundLocation, deliverFix, countBufferedPings } =
       await createSharingDevice(server);
@@ -96,6 +106,16 @@ describe('a second device', () => {
 
     await waitUntil(() => tablet.session.circles.sharing.getState().status === 'otherDevice');
     expect(tablet.platform.backgroundLocation.isUpdating).toBe(false);
+  });
+
+  it('takes over when the first signs out', async () => {
+    const { device } = await createSharingDevice(server);
+    const tablet = await createTestDevice(server, device.email);
+
+    await device.session.signOut();
+
+    await waitUntil(() => tablet.platform.backgroundLocation.isUpdating);
+    expect(tablet.session.circles.sharing.getState().status).toBe('sharing');
   });
 
   it('stops the first when it takes over', async () => {
