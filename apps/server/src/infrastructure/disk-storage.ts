@@ -8,6 +8,11 @@ const MAX_CONCURRENT_OPERATIONS = 2;
 /** Bounds the memory that uploads hold while the disk is stalled. */
 const MAX_WAITING_OPERATIONS = 256;
 
+/** Keys start with a UUID, so their first two characters spread files over 256 directories. */
+export function getFilePath(directory: string, key: string): string {
+  return join(directory, key.slice(0, 2), key);
+}
+
 export function createDiskStorage(directory: string): FileStorage {
   const limitConcurrency = createLimit(MAX_CONCURRENT_OPERATIONS);
 
@@ -18,8 +23,7 @@ export function createDiskStorage(directory: string): FileStorage {
     if (limitConcurrency.pendingCount >= MAX_WAITING_OPERATIONS) {
       throw new Error(`${MAX_WAITING_OPERATIONS} operations wait for directory=${directory}`);
     }
-    // Keys start with a UUID, so their first two characters spread files over 256 directories.
-    return limitConcurrency(operation, join(directory, key.slice(0, 2), key));
+    return limitConcurrency(operation, getFilePath(directory, key));
   }
 
   return {
