@@ -17,6 +17,7 @@ export class TestUser {
     readonly server: TestServer,
     { user, accessToken, refreshToken }: SignInResponse,
     readonly socket: TestSocket,
+    private readonly serverUrl = server.url,
   ) {
     this.id = user.id;
     this.email = user.email;
@@ -27,7 +28,7 @@ export class TestUser {
 
   /** Returns `{ status, body }` for any status. */
   sendRequest(method: string, path: string, body?: unknown) {
-    return sendRequest(this.server.url, method, path, { body, accessToken: this.accessToken });
+    return sendRequest(this.serverUrl, method, path, { body, accessToken: this.accessToken });
   }
 
   /** Returns the response body, and throws if the request fails. */
