@@ -59,3 +59,15 @@ export async function createLargeGroup(server: TestServer, memberCount: number) 
   });
   return { users, conversationId: id };
 }
+
+/** Stores `messageCount` messages of `sender` with SQL, which is faster than sending them. */
+export async function insertHistory(sender: TestUser, conversationId: string, messageCount: number) {
+  await sender.server.queryRows(
+    `WITH counter AS (UPDATE conversations SET revision = revision + $3 WHERE id = $1 RETURNING revision)
+    INSERT INTO messages
+      (id, conversation_id, sender_id, sequence, revision, kind, body, is_forwarded, is_sender_only, created_at)
+    SELECT gen_random_uuid(), $1, $2, sequence, sequence, 'text', 'History', false, false, now()
+    FROM counter, generate_series(revision - $3 + 1, revision) AS sequence`,
+    [conversationId, sender.id, messageCount],
+  );
+}

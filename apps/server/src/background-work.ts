@@ -11,6 +11,7 @@ import {
   LOCATION_EXPIRY_INTERVAL_MS,
 } from './features/circles/delete-locations';
 import { deleteExpiredMessages, EXPIRY_INTERVAL_MS } from './features/messages/message-expiry';
+import { purgeHistory } from './features/messages/purge-messages';
 import { deleteStaleNearbyPings, NEARBY_PURGE_INTERVAL_MS } from './features/nearby/nearby-pings';
 import { sendDevicePushes } from './features/push/send-device-pushes';
 import {
@@ -33,6 +34,8 @@ export async function startBackgroundWork(
     deleteAttachmentFiles: ({ attachmentIds }) => deleteAttachmentFiles(storage, attachmentIds),
     deleteUnusedUpload: ({ attachmentId }) => deleteUnusedUpload(database, attachmentId),
     deleteAccountContent: ({ userId }) => deleteAccountContent(context, userId),
+    purgeHistory: (history) =>
+      database.transaction().execute((transaction) => purgeHistory(transaction, history)),
     deleteExpiredSignInCodes: () => deleteExpiredSignInCodes(database, clock.now()),
     deleteExpiredSipAttempts: () => deleteExpiredSipAttempts(database, clock.now()),
     sendDevicePushes: (queuedPushes) => sendDevicePushes(context, queuedPushes, buildDevicePush),

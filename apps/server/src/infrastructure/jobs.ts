@@ -21,6 +21,7 @@ interface JobPayloads {
   deleteAttachmentFiles: { attachmentIds: string[] };
   deleteUnusedUpload: { attachmentId: string };
   deleteAccountContent: { userId: string };
+  purgeHistory: { conversationId: string; maxSequence: number };
   deleteExpiredSignInCodes: object;
   deleteExpiredSipAttempts: object;
   sendDevicePushes: QueuedPush[];

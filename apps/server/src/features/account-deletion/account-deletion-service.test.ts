@@ -1,9 +1,11 @@
 import { UNAUTHORIZED_CLOSE_CODE } from '@all-one/protocol';
 import { locateOnServer } from '@all-one/test-support/locate-content';
-import { createDirectConversation, createGroup } from '@all-one/test-support/test-conversations';
+import { createDirectConversation, createGroup, insertHistory } from '@all-one/test-support/test-conversations';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { createTestUser, createTestUsers } from '@all-one/test-support/test-user';
 import { afterAll, expect, it } from 'vitest';
+import { ERASE_BATCH_SIZE } from '../messages/erase-user-messages';
+import { PURGE_BATCH_SIZE } from '../messages/purge-messages';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -74,4 +76,31 @@ it('gives the same address a new, empty account', async () => {
 
   expect(newUser.phoneNumber).not.toBe(sender.phoneNumber);
   expect(await newUser.callApi('GET', '/v1/conversations')).toMatchObject({ conversations: [] });
+});
+
+it('gives each message of a long history a tombstone with a new revision of its own', async () => {
+  const { sender, conversationId } = await createDirectConversation(server);
+  const messageCount = 2 * ERASE_BATCH_SIZE + 1;
+  await insertHistory(sender, conversationId, messageCount);
+
+  await sender.callApi('DELETE', '/v1/me');
+  await server.runDueJobs();
+
+  const revisions = await server.queryRows(
+    'SELECT DISTINCT revision FROM messages WHERE conversation_id = $1 AND revision > $2 AND body IS NULL',
+    [conversationId, messageCount],
+  );
+  expect(revisions).toHaveLength(messageCount);
+});
+
+it("deletes a group's long history with its last member", async () => {
+  const { owner, member, otherMember, conversationId } = await createGroup(server);
+  await insertHistory(member, conversationId, PURGE_BATCH_SIZE + 1);
+  await owner.callApi('DELETE', `/v1/conversations/${conversationId}/members/${member.id}`);
+  await owner.callApi('DELETE', `/v1/conversations/${conversationId}/members/${otherMember.id}`);
+
+  await owner.callApi('DELETE', '/v1/me');
+  await server.runDueJobs();
+
+  expect(await server.queryRows('SELECT id FROM messages WHERE conversation_id = $1', [conversationId])).toEqual([]);
 });

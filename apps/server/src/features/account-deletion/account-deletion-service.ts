@@ -10,7 +10,7 @@ import { leaveAllCircles } from '../circles/leave-circle';
 import { leaveConversation } from '../conversations/remove-member';
 import { findMembership, lockConversation } from '../memberships/membership-access';
 import { publishConversationChange } from '../memberships/membership-repository';
-import { eraseUserMessages } from '../messages/erase-user-messages';
+import { eraseOlderUserMessages, eraseUserMessages } from '../messages/erase-user-messages';
 import { eraseUserSipData } from '../sip-endpoints/erase-user-sip-data';
 import {
   listPastAndPresentConversationIds,
@@ -62,7 +62,7 @@ export function deleteAccount(database: Database, userId: string): Promise<void>
   });
 }
 
-/** Uses one transaction per conversation, so that no conversation stays locked for long. */
+/** Uses many short transactions, so that no conversation stays locked for long. */
 export async function deleteAccountContent(
   { clock, database }: ServerContext,
   userId: string,
@@ -70,10 +70,11 @@ export async function deleteAccountContent(
   await eraseUserSipData(database, userId, clock.now());
   await leaveAllCircles(database, userId);
   for (const conversationId of await listPastAndPresentConversationIds(database, userId)) {
+    const newestRange = await eraseOlderUserMessages(database, conversationId, userId, clock.now());
     await database.transaction().execute(async (transaction) => {
       await lockConversation(transaction, conversationId);
       await eraseUserCalls(transaction, conversationId, userId, clock.now());
-      await eraseUserMessages(transaction, conversationId, userId, clock.now());
+      await eraseUserMessages(transaction, newestRange, userId, clock.now());
       await publishConversationChange(transaction, conversationId);
       const membership = await findMembership(transaction, conversationId, userId);
       if (membership) await leaveConversation(transaction, membership, clock.now());

@@ -27,8 +27,8 @@ export async function deleteAttachmentFiles(
   attachmentIds: string[],
 ): Promise<void> {
   for (const attachmentId of attachmentIds) {
-    for (const variant of STORED_VARIANTS) {
-      await storage.deleteFile(getStorageKey(attachmentId, variant));
-    }
+    await Promise.all(
+      STORED_VARIANTS.map((variant) => storage.deleteFile(getStorageKey(attachmentId, variant))),
+    );
   }
 }

@@ -5,6 +5,10 @@ import {
   type Transaction,
 } from '../../infrastructure/database/database';
 import { addJob } from '../../infrastructure/jobs';
+import { splitIntoChunks } from '../../infrastructure/split-into-chunks';
+
+/** Keeps a job shorter than the job runner's lock timeout, also on remote storage. */
+const MAX_ATTACHMENTS_PER_JOB = 100;
 
 // Must name every foreign key to attachments. A forwarded message shares its source's attachment.
 const IS_UNREFERENCED = sql<boolean>`
@@ -53,8 +57,8 @@ export async function releaseAttachments(
     .returning('id')
     .execute();
 
-  const attachmentIds = deletedRows.map((row) => row.id);
-  if (attachmentIds.length > 0) {
+  const deletedIds = deletedRows.map((row) => row.id);
+  for (const attachmentIds of splitIntoChunks(deletedIds, MAX_ATTACHMENTS_PER_JOB)) {
     await addJob(transaction, 'deleteAttachmentFiles', { attachmentIds });
   }
 }

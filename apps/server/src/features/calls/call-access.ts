@@ -11,9 +11,14 @@ async function listVisibleCalls(
   viewer: Caller,
   callIds: string[],
 ): Promise<Call[]> {
+  if (callIds.length === 0) return [];
   const rows = await database
     .selectFrom('calls')
-    .leftJoin('memberships', 'memberships.conversationId', 'calls.conversationId')
+    .leftJoin('memberships', (join) =>
+      join
+        .onRef('memberships.conversationId', '=', 'calls.conversationId')
+        .on('memberships.userId', '=', viewer.userId),
+    )
     .selectAll('calls')
     .select(SIP_CALLER_JSON)
     .select((builder) =>
@@ -69,9 +74,9 @@ export async function listCalls(database: Database, viewer: Caller): Promise<Cal
     SELECT id FROM calls JOIN memberships USING (conversation_id)
     WHERE user_id = ${viewer.userId} AND ended_at IS NULL
     UNION (
-      SELECT id FROM calls JOIN call_participants ON call_id = id
+      SELECT call_id FROM call_participants
       WHERE user_id = ${viewer.userId} AND NOT is_hidden
-      ORDER BY created_at DESC LIMIT ${CALL_HISTORY_LENGTH}
+      ORDER BY added_at DESC LIMIT ${CALL_HISTORY_LENGTH}
     )
   `.execute(database);
   return listVisibleCalls(

@@ -4,7 +4,7 @@ import type { Tables } from '../../infrastructure/database/tables';
 import { lockConversation } from '../memberships/membership-access';
 
 export type CallRow = Selectable<Tables['calls']>;
-export type ParticipantRow = Tables['callParticipants'];
+export type ParticipantRow = Omit<Tables['callParticipants'], 'addedAt'>;
 
 export function listParticipants(database: Database, callId: string): Promise<ParticipantRow[]> {
   return database.selectFrom('callParticipants').selectAll().where('callId', '=', callId).execute();

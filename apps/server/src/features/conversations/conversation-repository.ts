@@ -4,6 +4,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database, Transaction } from '../../infrastructure/database/database';
 import { releaseAttachments } from '../attachments/attachment-references';
 import { createConversationNotFoundError } from '../memberships/membership-access';
+import { purgeHistory } from '../messages/purge-messages';
 import { PROFILE_COLUMNS } from '../users/user-repository';
 
 /** The assistant has no account, so it has no row in `memberships`. */
@@ -92,16 +93,11 @@ export async function deleteConversation(
   transaction: Transaction,
   conversationId: string,
 ): Promise<void> {
-  const { rows } = await sql<{ attachmentId: string | null }>`
-    WITH deleted_messages AS (
-      DELETE FROM messages WHERE conversation_id = ${conversationId} RETURNING attachment_id
-    ), deleted_conversation AS (
-      DELETE FROM conversations WHERE id = ${conversationId} RETURNING photo_id
-    )
-    SELECT attachment_id FROM deleted_messages UNION SELECT photo_id FROM deleted_conversation
-  `.execute(transaction);
-  await releaseAttachments(
-    transaction,
-    rows.map((row) => row.attachmentId),
-  );
+  const { photoId, revision } = await transaction
+    .deleteFrom('conversations')
+    .where('id', '=', conversationId)
+    .returning(['photoId', 'revision'])
+    .executeTakeFirstOrThrow();
+  await purgeHistory(transaction, { conversationId, maxSequence: revision });
+  await releaseAttachments(transaction, [photoId]);
 }

@@ -13,7 +13,7 @@ import {
   publishConversationChange,
   updateMembershipRow,
 } from '../memberships/membership-repository';
-import { expireAllMessages } from '../messages/message-expiry';
+import { purgeHistory } from '../messages/purge-messages';
 import { addSystemMessage } from '../messages/system-messages';
 
 /** Returns one event for each field of `changes` that differs from its current value. */
@@ -55,7 +55,7 @@ export function updateConversation(
 
 /** Hides all existing messages from this member. The other members keep them. */
 export function clearHistory(
-  { clock, database }: ServerContext,
+  { database }: ServerContext,
   conversationId: string,
   userId: string,
 ): Promise<void> {
@@ -65,7 +65,7 @@ export function clearHistory(
     });
     // Nobody else has a copy of the assistant's conversation.
     if (membership.type === 'assistant') {
-      await expireAllMessages(transaction, conversationId, clock.now());
+      await purgeHistory(transaction, { conversationId, maxSequence: membership.revision });
     }
     await publishConversationChange(transaction, conversationId, [userId]);
   });

@@ -56,7 +56,9 @@ export async function getMessagePage(
   const query = selectVisibleMessages(database, membership, now);
 
   if (afterRevision !== undefined) {
-    const page = await readPage(query.where('revision', '>', afterRevision).orderBy('revision'));
+    // A revision is never below its message's sequence, so the scan can skip the hidden history.
+    const startRevision = Math.max(afterRevision, membership.historyStartSequence);
+    const page = await readPage(query.where('revision', '>', startRevision).orderBy('revision'));
     const lastRevision = page.messages.at(-1)?.revision ?? 0;
     return {
       ...page,

@@ -1,12 +1,7 @@
 import { SECOND_MS } from '@all-one/protocol';
-import {
-  type Database,
-  matchAnyId,
-  type Transaction,
-} from '../../infrastructure/database/database';
+import type { Database } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { releaseAttachments } from '../attachments/attachment-references';
-import { retireMessageIds } from './retired-message-ids';
+import { purgeMessages } from './purge-messages';
 
 export const EXPIRY_INTERVAL_MS = SECOND_MS;
 export const EXPIRY_BATCH_SIZE = 2000;
@@ -24,15 +19,7 @@ function deleteExpiredBatch(database: Database, now: Date): Promise<number> {
       .forUpdate()
       .skipLocked()
       .execute();
-    if (rows.length === 0) return 0;
-
-    const ids = rows.map((row) => row.id);
-    await transaction.deleteFrom('messages').where('id', '=', matchAnyId(ids)).execute();
-    await retireMessageIds(transaction, ids);
-    await releaseAttachments(
-      transaction,
-      rows.map((row) => row.attachmentId),
-    );
+    await purgeMessages(transaction, rows);
     return rows.length;
   });
 }
@@ -43,17 +30,4 @@ export async function deleteExpiredMessages({ clock, database }: ServerContext):
   do {
     deletedCount = await deleteExpiredBatch(database, clock.now());
   } while (deletedCount === EXPIRY_BATCH_SIZE);
-}
-
-/** Hands all messages of a locked conversation to `deleteExpiredMessages`. */
-export async function expireAllMessages(
-  transaction: Transaction,
-  conversationId: string,
-  now: Date,
-): Promise<void> {
-  await transaction
-    .updateTable('messages')
-    .set({ expiresAt: now })
-    .where('conversationId', '=', conversationId)
-    .execute();
 }

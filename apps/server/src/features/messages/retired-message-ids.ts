@@ -1,10 +1,11 @@
+import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 
 /** Prevents a late send from creating a message with any of `ids`. */
 export async function retireMessageIds(database: Database, ids: string[]): Promise<void> {
   await database
     .insertInto('retiredMessageIds')
-    .values(ids.map((id) => ({ id })))
+    .expression(sql`SELECT unnest(${ids}::uuid[])`)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -1,6 +1,7 @@
 import { ApiError, type Coordinates, MINUTE_MS, NEARBY_PING_TTL_MS } from '@all-one/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { deleteInBatches } from '../../infrastructure/database/delete-in-batches';
 
 export const NEARBY_PURGE_INTERVAL_MS = MINUTE_MS;
 
@@ -39,6 +40,6 @@ export async function saveNearbyPing(
 
 export async function deleteStaleNearbyPings(database: Database, now: Date): Promise<void> {
   const minRecordedAt = getMinRecordedAt(now);
-  await database.deleteFrom('nearbyPings').where('recordedAt', '<', minRecordedAt).execute();
-  await database.deleteFrom('nearbyCells').where('lastPingAt', '<', minRecordedAt).execute();
+  await deleteInBatches(database, 'nearbyPings', sql`recorded_at < ${minRecordedAt}`);
+  await deleteInBatches(database, 'nearbyCells', sql`last_ping_at < ${minRecordedAt}`);
 }

@@ -9,7 +9,11 @@ import { CONVERSATIONS_MIGRATION } from '../../infrastructure/database/migration
 import { CALLS_MIGRATION } from '../../infrastructure/database/migrations/0004-calls';
 import { PUSH_MIGRATION } from '../../infrastructure/database/migrations/0005-push';
 import { PUSH_TO_TALK_MIGRATION } from '../../infrastructure/database/migrations/0006-push-to-talk';
+import { NEARBY_MIGRATION } from '../../infrastructure/database/migrations/0007-nearby';
+import { CIRCLES_MIGRATION } from '../../infrastructure/database/migrations/0008-circles';
 import { SIP_ENDPOINTS_MIGRATION } from '../../infrastructure/database/migrations/0009-sip-endpoints';
+import { ASSISTANT_MIGRATION } from '../../infrastructure/database/migrations/0010-assistant';
+import { INDEXES_MIGRATION } from '../../infrastructure/database/migrations/0011-indexes';
 import { listCalls } from '../calls/call-access';
 
 const [userId, conversationId, callId] = [randomUUID(), randomUUID(), randomUUID()];
@@ -38,7 +42,11 @@ await pool.query(
     PUSH_MIGRATION,
     PUSH_TO_TALK_MIGRATION,
     EXISTING_ROWS,
+    NEARBY_MIGRATION,
+    CIRCLES_MIGRATION,
     SIP_ENDPOINTS_MIGRATION,
+    ASSISTANT_MIGRATION,
+    INDEXES_MIGRATION,
   ].join(''),
 );
 

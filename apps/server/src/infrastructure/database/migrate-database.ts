@@ -10,6 +10,7 @@ import { NEARBY_MIGRATION } from './migrations/0007-nearby';
 import { CIRCLES_MIGRATION } from './migrations/0008-circles';
 import { SIP_ENDPOINTS_MIGRATION } from './migrations/0009-sip-endpoints';
 import { ASSISTANT_MIGRATION } from './migrations/0010-assistant';
+import { INDEXES_MIGRATION } from './migrations/0011-indexes';
 
 function createMigration(statements: string): Migration {
   return { up: async (database) => void (await sql.raw(statements).execute(database)) };
@@ -27,6 +28,7 @@ const MIGRATIONS = {
   '0008-circles': createMigration(CIRCLES_MIGRATION),
   '0009-sip-endpoints': createMigration(SIP_ENDPOINTS_MIGRATION),
   '0010-assistant': createMigration(ASSISTANT_MIGRATION),
+  '0011-indexes': createMigration(INDEXES_MIGRATION),
 };
 
 /** Applies pending migrations in one transaction, under a lock that other servers wait for. */

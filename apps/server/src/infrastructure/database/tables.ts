@@ -163,5 +163,6 @@ export interface Tables extends AssistantTables, CircleTables, SipTables {
     hasEnteredRoom: boolean;
     isSilenced: boolean;
     isHidden: boolean;
+    addedAt: Generated<Date>;
   };
 }

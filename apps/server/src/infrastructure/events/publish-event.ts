@@ -1,6 +1,7 @@
 import type { EventFrame } from '@all-one/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { splitIntoChunks } from '../split-into-chunks';
 
 export const EVENT_CHANNEL = 'server_events';
 /** A NOTIFY payload holds fewer than 8,000 bytes, so events carry ids and never content. */
@@ -27,9 +28,7 @@ export type ServerEvent =
   | { type: 'presenceChanged'; userIds: string[] };
 
 export function splitIdsIntoChunks(ids: string[]): string[][] {
-  return Array.from({ length: Math.ceil(ids.length / MAX_IDS_PER_EVENT) }, (_, index) =>
-    ids.slice(index * MAX_IDS_PER_EVENT, (index + 1) * MAX_IDS_PER_EVENT),
-  );
+  return splitIntoChunks(ids, MAX_IDS_PER_EVENT);
 }
 
 /** Inside a transaction, PostgreSQL delivers the events when it commits, and never otherwise. */

@@ -1,0 +1,32 @@
+import { CALL_HISTORY_LENGTH } from '@all-one/protocol';
+import { createRingingCall, leaveCall, listCalls } from '@all-one/test-support/test-calls';
+import { startTestMediaServer } from '@all-one/test-support/test-media-server';
+import { startTestServer } from '@all-one/test-support/test-server';
+import { afterAll, expect, it } from 'vitest';
+
+const server = await startTestServer();
+const mediaServer = await startTestMediaServer(server);
+afterAll(async () => {
+  await mediaServer.stop();
+  await server.stop();
+});
+
+it('keeps the newest call in a full history', async () => {
+  const { caller, callId, conversationId } = await createRingingCall(server);
+  await leaveCall(caller, callId);
+  await server.queryRows(
+    `WITH old_calls AS (
+      INSERT INTO calls (conversation_id, initiator_id, state, end_reason, created_at, ended_at)
+      SELECT $1, $2, 'ended', 'missed', 'epoch', 'epoch' FROM generate_series(1, $3) RETURNING id
+    )
+    INSERT INTO call_participants
+      (call_id, user_id, inviter_id, state, has_entered_room, is_silenced, is_hidden, added_at)
+    SELECT id, $2, $2, 'left', true, false, false, 'epoch' FROM old_calls`,
+    [conversationId, caller.id, CALL_HISTORY_LENGTH],
+  );
+
+  const calls = await listCalls(caller);
+
+  expect(calls).toHaveLength(CALL_HISTORY_LENGTH);
+  expect(calls[0].id).toBe(callId);
+});
