@@ -54,8 +54,8 @@ async function canReadAttachment(
   );
 }
 
-function registerAuthenticatedRoutes(app: App, context: ServerContext): void {
-  requireAccessToken(app, context);
+function registerAuthenticatedRoutes(app: App, context: ServerContext, services: Services): void {
+  requireAccessToken(app, context, services.deviceChecker);
   documentAccessToken(app);
   registerAttachmentRoutes(app, context, (attachmentId, userId) =>
     canReadAttachment(context, attachmentId, userId),
@@ -113,7 +113,7 @@ export function registerHttpRoutes(
     done();
   });
   app.register((authenticatedScope, _options, done) => {
-    registerAuthenticatedRoutes(authenticatedScope, context);
+    registerAuthenticatedRoutes(authenticatedScope, context, services);
     done();
   });
 }

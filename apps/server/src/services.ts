@@ -1,4 +1,5 @@
 import { RequestDispatcher } from './features/assistant/request-dispatcher';
+import { DeviceChecker } from './features/auth/device-checker';
 import { MessageWriter } from './features/messages/message-writer';
 import { PresencePublisher } from './features/presence/presence-publisher';
 import { PresenceSubscriptions } from './features/presence/presence-subscriptions';
@@ -9,6 +10,7 @@ import type { ServerContext } from './infrastructure/server-context';
 /** The parts of features that keep state in this process. All other feature code is functions. */
 export interface Services {
   assistantRequests: RequestDispatcher;
+  deviceChecker: DeviceChecker;
   messageWriter: MessageWriter;
   presencePublisher: PresencePublisher;
   presenceSubscriptions: PresenceSubscriptions;
@@ -19,6 +21,7 @@ export interface Services {
 export function createServices(context: ServerContext): Services {
   return {
     assistantRequests: new RequestDispatcher(context),
+    deviceChecker: new DeviceChecker(context.database),
     messageWriter: new MessageWriter(context),
     presencePublisher: new PresencePublisher(context),
     presenceSubscriptions: new PresenceSubscriptions(context.database),

@@ -1,6 +1,6 @@
 import type { Command, Message } from '@all-one/protocol';
+import createLimit from 'p-limit';
 import { submitAssistantRequest } from './features/assistant/submit-request';
-import { assertDeviceExists } from './features/auth/device-service';
 import { verifyAccessToken } from './features/auth/tokens';
 import { markConversationRead, publishTyping } from './features/memberships/member-activity';
 import { changeMessage } from './features/messages/change-message';
@@ -11,6 +11,13 @@ import type { ServerContext } from './infrastructure/server-context';
 import type { SocketConnection } from './infrastructure/socket/socket-connection';
 import type { SocketHandlers } from './infrastructure/socket/socket-session';
 import type { Services } from './services';
+
+/**
+ * A client requests its snapshot once it is authorized, and authorization waits for the same
+ * connection pool. So with this limit, a mass reconnect advances only as fast as snapshots are
+ * served, and the pool's queue stays short for the clients that are online.
+ */
+const MAX_CONCURRENT_AUTHORIZATIONS = 8;
 
 async function executeCommand(
   context: ServerContext,
@@ -54,11 +61,12 @@ export function createSocketHandlers(
   services: Services,
   assertReady: () => void,
 ): SocketHandlers {
+  const limitAuthorizations = createLimit(MAX_CONCURRENT_AUTHORIZATIONS);
   return {
     verifyAccessToken: (accessToken) => verifyAccessToken(context, accessToken),
     async authorizeCaller(caller) {
       assertReady();
-      await assertDeviceExists(context.database, caller);
+      await limitAuthorizations(() => services.deviceChecker.assertDeviceExists(caller));
     },
     onOpen: (connection) => services.presencePublisher.setConnectionActive(connection, true),
     onClose(connection) {

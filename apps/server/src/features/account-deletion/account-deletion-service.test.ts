@@ -1,6 +1,10 @@
 import { UNAUTHORIZED_CLOSE_CODE } from '@all-one/protocol';
 import { locateOnServer } from '@all-one/test-support/locate-content';
-import { createDirectConversation, createGroup, insertHistory } from '@all-one/test-support/test-conversations';
+import {
+  createDirectConversation,
+  createGroup,
+  insertHistory,
+} from '@all-one/test-support/test-conversations';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { createTestUser, createTestUsers } from '@all-one/test-support/test-user';
 import { afterAll, expect, it } from 'vitest';
@@ -102,5 +106,7 @@ it("deletes a group's long history with its last member", async () => {
   await owner.callApi('DELETE', '/v1/me');
   await server.runDueJobs();
 
-  expect(await server.queryRows('SELECT id FROM messages WHERE conversation_id = $1', [conversationId])).toEqual([]);
+  expect(
+    await server.queryRows('SELECT id FROM messages WHERE conversation_id = $1', [conversationId]),
+  ).toEqual([]);
 });

@@ -18,15 +18,6 @@ export function createDevice(
     .executeTakeFirstOrThrow();
 }
 
-/** Makes a revocation take effect at once, although the device's access token has not expired. */
-export async function assertDeviceExists(database: Database, { deviceId }: Caller): Promise<void> {
-  await database
-    .selectFrom('devices')
-    .select('id')
-    .where('id', '=', deviceId)
-    .executeTakeFirstOrThrow(() => new ApiError('unauthorized', `deviceId=${deviceId} is revoked`));
-}
-
 export async function listDevices(database: Database, caller: Caller): Promise<Device[]> {
   const rows = await database
     .selectFrom('devices')

@@ -1,5 +1,9 @@
 import { type RawBuilder, sql } from 'kysely';
-import { type Database, matchAnyId, type Transaction } from '../../infrastructure/database/database';
+import {
+  type Database,
+  matchAnyId,
+  type Transaction,
+} from '../../infrastructure/database/database';
 import { releaseAttachments } from '../attachments/attachment-references';
 import { lockConversation } from '../memberships/membership-access';
 import { getTombstoneValues } from './tombstone';
@@ -14,7 +18,11 @@ interface MessageRange {
   maxSequence?: number;
 }
 
-function buildRangeCondition({ conversationId, afterSequence, maxSequence }: MessageRange): RawBuilder<boolean> {
+function buildRangeCondition({
+  conversationId,
+  afterSequence,
+  maxSequence,
+}: MessageRange): RawBuilder<boolean> {
   const condition = sql<boolean>`conversation_id = ${conversationId} AND sequence > ${afterSequence}`;
   return maxSequence === undefined ? condition : sql`${condition} AND sequence <= ${maxSequence}`;
 }
@@ -93,7 +101,8 @@ export async function eraseUserMessages(
   const deletedIds = await deleteSentMessages(transaction, range, userId, now);
   const reactedIds = await removeReactions(transaction, range, userId);
   const changedIds = [...deletedIds, ...reactedIds];
-  if (changedIds.length > 0) await assignNewRevisions(transaction, range.conversationId, changedIds);
+  if (changedIds.length > 0)
+    await assignNewRevisions(transaction, range.conversationId, changedIds);
 }
 
 /**
