@@ -61,7 +61,11 @@ export async function createLargeGroup(server: TestServer, memberCount: number) 
 }
 
 /** Stores `messageCount` messages of `sender` with SQL, which is faster than sending them. */
-export async function insertHistory(sender: TestUser, conversationId: string, messageCount: number) {
+export async function insertHistory(
+  sender: TestUser,
+  conversationId: string,
+  messageCount: number,
+) {
   await sender.server.queryRows(
     `WITH counter AS (UPDATE conversations SET revision = revision + $3 WHERE id = $1 RETURNING revision)
     INSERT INTO messages

@@ -16,7 +16,9 @@ afterAll(async () => {
 function postToBothProcesses(requestCount: number, path: string, body: object) {
   const urls = [server.url, otherProcess.url];
   return Promise.all(
-    Array.from({ length: requestCount }, (_, index) => sendRequest(urls[index % 2], 'POST', path, { body })),
+    Array.from({ length: requestCount }, (_, index) =>
+      sendRequest(urls[index % 2], 'POST', path, { body }),
+    ),
   );
 }
 
@@ -43,7 +45,9 @@ it('accepts a code once, although both processes receive it', async () => {
 it('counts the codes that both processes send against one limit', async () => {
   const { maxCount } = RATE_LIMITS.signInCodesPerEmailAndIp;
 
-  const responses = await postToBothProcesses(maxCount + 1, '/v1/auth/codes', { email: generateEmail() });
+  const responses = await postToBothProcesses(maxCount + 1, '/v1/auth/codes', {
+    email: generateEmail(),
+  });
 
   expect(responses.filter(({ status }) => status !== 204)).toMatchObject([{ status: 429 }]);
 });
@@ -53,7 +57,9 @@ it('counts the wrong codes that both processes receive against one limit', async
   const code = await server.issueSignInCode(email, '123456');
   await postToBothProcesses(MAX_SIGN_IN_ATTEMPTS, '/v1/auth/sessions', { email, code: '654321' });
 
-  const response = await sendRequest(server.url, 'POST', '/v1/auth/sessions', { body: { email, code } });
+  const response = await sendRequest(server.url, 'POST', '/v1/auth/sessions', {
+    body: { email, code },
+  });
 
   expect(response.body).toMatchObject({ code: 'code_expired' });
 });

@@ -14,7 +14,6 @@ export async function startTestCluster() {
 
   return {
     server,
-    mediaServers,
     mediaUrls: mediaServers.map(({ config }) => config.MEDIA_PUBLIC_URL),
 
     /** Returns the same device, with its socket and its requests on the second process. */
