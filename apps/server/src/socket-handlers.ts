@@ -1,5 +1,4 @@
 import type { Command, Message } from '@all-one/protocol';
-import createLimit from 'p-limit';
 import { submitAssistantRequest } from './features/assistant/submit-request';
 import { verifyAccessToken } from './features/auth/tokens';
 import { markConversationRead, publishTyping } from './features/memberships/member-activity';
@@ -8,16 +7,10 @@ import { executeDeleteCommand } from './features/messages/delete-message';
 import { executeSendCommand } from './features/messages/send-message';
 import { queueReadPushes } from './features/push/push-queue';
 import type { ServerContext } from './infrastructure/server-context';
+import { AdmissionQueue } from './infrastructure/socket/admission-queue';
 import type { SocketConnection } from './infrastructure/socket/socket-connection';
 import type { SocketHandlers } from './infrastructure/socket/socket-session';
 import type { Services } from './services';
-
-/**
- * A client requests its snapshot once it is authorized, and authorization waits for the same
- * connection pool. So with this limit, a mass reconnect advances only as fast as snapshots are
- * served, and the pool's queue stays short for the clients that are online.
- */
-const MAX_CONCURRENT_AUTHORIZATIONS = 8;
 
 async function executeCommand(
   context: ServerContext,
@@ -61,13 +54,14 @@ export function createSocketHandlers(
   services: Services,
   assertReady: () => void,
 ): SocketHandlers {
-  const limitAuthorizations = createLimit(MAX_CONCURRENT_AUTHORIZATIONS);
+  const admissionQueue = new AdmissionQueue();
   return {
     verifyAccessToken: (accessToken) => verifyAccessToken(context, accessToken),
-    async authorizeCaller(caller) {
-      assertReady();
-      await limitAuthorizations(() => services.deviceChecker.assertDeviceExists(caller));
-    },
+    authorizeCaller: (connection) =>
+      admissionQueue.admitConnection(connection, async () => {
+        assertReady();
+        await services.deviceChecker.assertDeviceExists(connection);
+      }),
     onOpen: (connection) => services.presencePublisher.setConnectionActive(connection, true),
     onClose(connection) {
       services.presencePublisher.setConnectionActive(connection, false);

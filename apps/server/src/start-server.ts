@@ -28,6 +28,9 @@ import { registerSocketRoute } from './infrastructure/socket/socket-route';
 import { createServices } from './services';
 import { createSocketHandlers } from './socket-handlers';
 
+/** Node's default of 511 overflows in a mass reconnect. Linux caps it at `net.core.somaxconn`. */
+const LISTEN_BACKLOG = 65_535;
+
 export interface ServerOptions {
   config: Config;
   /** Without it, an iPhone is notified only while the app is open. */
@@ -72,7 +75,7 @@ function createContext({ config, apns, clock, logger }: ServerOptions): ServerCo
 }
 
 function startListening(app: App, { HOST, PORT }: Config): Promise<string> {
-  return app.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
+  return app.listen({ host: HOST, port: PORT, backlog: LISTEN_BACKLOG }).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new StartupError(`${HOST}:${PORT} is in use. Stop the other program, or set PORT.`);
   });

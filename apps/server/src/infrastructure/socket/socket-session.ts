@@ -33,7 +33,7 @@ const CLOSE_CODE_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
 export interface SocketHandlers {
   verifyAccessToken(accessToken: string): Promise<Caller>;
   /** Rejects if the caller's device was revoked, or the server cannot deliver events. */
-  authorizeCaller(caller: Caller): Promise<void>;
+  authorizeCaller(connection: SocketConnection): Promise<void>;
   onOpen(connection: SocketConnection): void;
   onClose(connection: SocketConnection): void;
   executeCommand(connection: SocketConnection, command: Command): Promise<Message | void>;
@@ -91,7 +91,7 @@ export class SocketSession {
       // Registered before the device is checked, so that a concurrent revocation finds the socket.
       this.connection = new SocketConnection(this.webSocket, this.tcpSocket, caller);
       connections.addConnection(this.connection);
-      await this.handlers.authorizeCaller(caller);
+      await this.handlers.authorizeCaller(this.connection);
 
       clearTimeout(this.authenticationTimer);
       this.connection.sendReady(clock.now());
