@@ -66,7 +66,10 @@ it('keeps the number reserved, but unreachable', async () => {
 
   await user.callApi('DELETE', '/v1/me');
 
-  expect(await locateOnServer(server, [user.phoneNumber])).toEqual(['public.users']);
+  expect(await locateOnServer(server, [user.phoneNumber])).toEqual([
+    'public.phone_numbers',
+    'public.users',
+  ]);
   expect(
     await otherUser.sendRequest('POST', '/v1/contacts', { phoneNumber: user.phoneNumber }),
   ).toMatchObject({ status: 404 });
