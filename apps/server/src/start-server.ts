@@ -75,10 +75,12 @@ function createContext({ config, apns, clock, logger }: ServerOptions): ServerCo
 }
 
 function startListening(app: App, { HOST, PORT }: Config): Promise<string> {
-  return app.listen({ host: HOST, port: PORT, backlog: LISTEN_BACKLOG }).catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'EADDRINUSE') throw error;
-    throw new StartupError(`${HOST}:${PORT} is in use. Stop the other program, or set PORT.`);
-  });
+  return app
+    .listen({ host: HOST, port: PORT, backlog: LISTEN_BACKLOG })
+    .catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'EADDRINUSE') throw error;
+      throw new StartupError(`${HOST}:${PORT} is in use. Stop the other program, or set PORT.`);
+    });
 }
 
 async function prepareDatabase(databaseUrl: string, logger: Logger): Promise<void> {

@@ -131,7 +131,9 @@ describe.each([
 
 it('continues a call on another media server when its own stops', async () => {
   const thirdMediaServer = await startTestMediaServer(server);
-  const { caller, callee, callId } = await createSplitCall(thirdMediaServer.config.MEDIA_PUBLIC_URL);
+  const { caller, callee, callId } = await createSplitCall(
+    thirdMediaServer.config.MEDIA_PUBLIC_URL,
+  );
   await thirdMediaServer.stop();
 
   await connectToCall(caller.user, callId);

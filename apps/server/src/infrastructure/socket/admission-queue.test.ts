@@ -31,7 +31,10 @@ it('admits a connection past the limit only after an earlier one', async () => {
 it('refuses a closed connection without authorizing it', async () => {
   const authorizeConnection = vi.fn();
 
-  const admission = new AdmissionQueue().admitConnection({ isOpen: () => false }, authorizeConnection);
+  const admission = new AdmissionQueue().admitConnection(
+    { isOpen: () => false },
+    authorizeConnection,
+  );
 
   await expect(admission).rejects.toMatchObject({ code: 'unauthorized' });
   expect(authorizeConnection).not.toHaveBeenCalled();
