@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, unlink, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import createLimit from 'p-limit';
 import type { FileStorage } from './file-storage';
@@ -33,7 +33,9 @@ export function createDiskStorage(directory: string): FileStorage {
         await writeFile(path, content, { flush: true });
       }),
     readFile: (key) => runOperation(key, (path) => readFile(path).catch(ignoreMissingFile)),
-    deleteFile: (key) => runOperation(key, (path) => rm(path, { force: true })),
+    async deleteFile(key) {
+      await runOperation(key, (path) => unlink(path).catch(ignoreMissingFile));
+    },
   };
 }
 

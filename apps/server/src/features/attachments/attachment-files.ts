@@ -1,5 +1,8 @@
 import { attachmentVariantSchema } from '@all-one/protocol';
 import type { FileStorage } from '../../infrastructure/file-storage';
+import { splitIntoChunks } from '../../infrastructure/split-into-chunks';
+
+const MAX_CONCURRENT_DELETIONS = 16;
 
 /** `speech` is a spoken request in the format of speech recognition. It cannot be downloaded. */
 const STORED_VARIANTS = [...attachmentVariantSchema.options, 'speech'] as const;
@@ -26,9 +29,10 @@ export async function deleteAttachmentFiles(
   storage: FileStorage,
   attachmentIds: string[],
 ): Promise<void> {
-  for (const attachmentId of attachmentIds) {
-    await Promise.all(
-      STORED_VARIANTS.map((variant) => storage.deleteFile(getStorageKey(attachmentId, variant))),
-    );
+  const keys = attachmentIds.flatMap((id) =>
+    STORED_VARIANTS.map((variant) => getStorageKey(id, variant)),
+  );
+  for (const chunk of splitIntoChunks(keys, MAX_CONCURRENT_DELETIONS)) {
+    await Promise.all(chunk.map((key) => storage.deleteFile(key)));
   }
 }

@@ -101,8 +101,9 @@ export async function eraseUserMessages(
   const deletedIds = await deleteSentMessages(transaction, range, userId, now);
   const reactedIds = await removeReactions(transaction, range, userId);
   const changedIds = [...deletedIds, ...reactedIds];
-  if (changedIds.length > 0)
+  if (changedIds.length > 0) {
     await assignNewRevisions(transaction, range.conversationId, changedIds);
+  }
 }
 
 /**
