@@ -1,7 +1,7 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { MINUTE_MS } from '@all-one/protocol';
 import { getStorageKey } from '@all-one/server/features/attachments/attachment-files';
+import { getFilePath } from '@all-one/server/infrastructure/disk-storage';
 import { createDirectConversation } from '@all-one/test-support/test-conversations';
 import { createDeviceWithPeer } from '@all-one/test-support/test-device';
 import { pickImage, sendImage } from '@all-one/test-support/test-images';
@@ -82,7 +82,7 @@ describe('while storage stalls', () => {
     const { sender, conversationId } = await createDirectConversation(server);
     const { attachment } = await sendImage(sender, conversationId);
     const key = getStorageKey(attachment.id, 'full');
-    const path = join(server.config.STORAGE_DIRECTORY, key.slice(0, 2), key);
+    const path = getFilePath(server.config.STORAGE_DIRECTORY, key);
     await rm(path);
     await execa('mkfifo', [path]);
     const downloads = Array.from({ length: 10 }, () =>
