@@ -5,7 +5,7 @@ import {
   MIN_DISPLAY_NAME_LENGTH,
   PHONE_NUMBER_LENGTH,
 } from './limits';
-import { DEFAULT_NEARBY_RADIUS_KM, nearbyRadiusKmSchema } from './nearby';
+import { nearbyRadiusKmSchema } from './nearby';
 import { idSchema, ttlSecondsSchema } from './primitives';
 import { notificationSettingsSchema } from './push';
 import { createDigitsSchema, createSingleLineSchema } from './text';
@@ -32,8 +32,7 @@ export const currentUserSchema = profileSchema.extend({
   email: z.string(),
   phoneNumber: z.string(),
   discoverable: z.boolean(),
-  /** An older server sends none. */
-  nearbyRadiusKm: nearbyRadiusKmSchema.default(DEFAULT_NEARBY_RADIUS_KM),
+  nearbyRadiusKm: nearbyRadiusKmSchema,
   defaultTtlSeconds: ttlSecondsSchema,
   ...notificationSettingsSchema.shape,
 });

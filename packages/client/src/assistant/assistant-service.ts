@@ -9,11 +9,6 @@ import { findValue, saveValue } from '../cache/value-store';
 import type { SessionContext } from '../session-context';
 
 const AUTHORIZATIONS_PATH = '/v1/assistant/authorizations';
-const UNCONFIGURED_STATUS: AssistantStatus = {
-  isConfigured: false,
-  link: null,
-  authorization: null,
-};
 
 /** The link to the user's Amazon account. Requests are ordinary messages in its conversation. */
 export class AssistantService {
@@ -26,9 +21,8 @@ export class AssistantService {
 
   readonly refreshStatus = coalesceRuns(async () => {
     const { api, cache, events } = this.context;
-    // An older server has no assistant.
-    const status = await api.findResource(assistantStatusSchema, '/v1/assistant');
-    await saveValue(cache.sql, 'assistantStatus', status ?? UNCONFIGURED_STATUS);
+    const status = await api.getResource(assistantStatusSchema, '/v1/assistant');
+    await saveValue(cache.sql, 'assistantStatus', status);
     events.emit('assistantChanged');
   });
 

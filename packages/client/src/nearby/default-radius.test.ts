@@ -1,4 +1,3 @@
-import { currentUserSchema } from '@all-one/protocol';
 import { createReleasedStore } from '@all-one/test-support/released-cache';
 import { createTestDevice } from '@all-one/test-support/test-device';
 import { startTestServer } from '@all-one/test-support/test-server';
@@ -27,12 +26,4 @@ it('adds the default radius to a user who was cached without one', async () => {
   const cache = await Cache.open(sqlite);
 
   expect(await getCurrentUser(cache.sql)).toEqual({ displayName: 'Alex', nearbyRadiusKm: 25 });
-});
-
-it('adds the default radius to a user from a server that predates Nearby', async () => {
-  const user = await (await createTestDevice(server)).session.account.getCurrentUser();
-
-  const parsedUser = currentUserSchema.parse({ ...user, nearbyRadiusKm: undefined });
-
-  expect(parsedUser.nearbyRadiusKm).toBe(25);
 });
