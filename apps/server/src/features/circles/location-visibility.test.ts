@@ -161,3 +161,12 @@ it('keeps sharing with one circle while another is paused', async () => {
 
   expect(await listLocations(viewer, circleId)).toMatchObject([POSITION]);
 });
+
+it('hides the last position of a suspended member, who can no longer pause', async () => {
+  const { subject, viewer, circleId } = await createSubjectAndViewer();
+  await reportPosition(subject, POSITION);
+
+  await server.queryRows('UPDATE users SET is_suspended = true WHERE id = $1', [subject.id]);
+
+  expect(await listLocations(viewer, circleId)).toEqual([]);
+});

@@ -36,6 +36,7 @@ export function buildLocationVisibility(
 ): RawBuilder<boolean> {
   return sql`(
     subject.status = 'active' AND viewer.status = 'active' AND NOT ${IS_PAIR_BLOCKED}
+    AND NOT (SELECT is_suspended FROM users WHERE id = subject.user_id)
     AND ${time} >= subject.sharing_since AND ${time} > ${getExpiryCutoff(now)}::timestamptz
   )`;
 }
