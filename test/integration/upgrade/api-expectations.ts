@@ -74,6 +74,11 @@ export const API_EXPECTATIONS = [
     },
   },
   {
+    version: '0004-calls',
+    route: 'GET /v1/calls',
+    expected: { calls: expect.arrayContaining([expect.objectContaining({ source: 'app' })]) },
+  },
+  {
     version: '0005-push',
     route: 'GET /v1/me',
     expected: { hasMessagePreviews: false, isSilencingUnknownCallers: true },
