@@ -1,3 +1,4 @@
+import { expect } from 'vitest';
 import { DIRECT_CONVERSATION_ID } from './fixtures';
 
 const GROUP_PATH = '/v1/conversations/cccccccc-0000-4000-8000-000000000001';
