@@ -7,7 +7,7 @@ import { executeDeleteCommand } from './features/messages/delete-message';
 import { executeSendCommand } from './features/messages/send-message';
 import { queueReadPushes } from './features/push/push-queue';
 import type { ServerContext } from './infrastructure/server-context';
-import { AdmissionQueue } from './infrastructure/socket/admission-queue';
+import type { AdmissionQueue } from './infrastructure/socket/admission-queue';
 import type { SocketConnection } from './infrastructure/socket/socket-connection';
 import type { SocketHandlers } from './infrastructure/socket/socket-session';
 import type { Services } from './services';
@@ -52,9 +52,9 @@ async function executeCommand(
 export function createSocketHandlers(
   context: ServerContext,
   services: Services,
+  admissionQueue: AdmissionQueue,
   assertReady: () => void,
 ): SocketHandlers {
-  const admissionQueue = new AdmissionQueue();
   return {
     verifyAccessToken: (accessToken) => verifyAccessToken(context, accessToken),
     authorizeCaller: (connection) =>

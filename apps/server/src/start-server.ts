@@ -23,6 +23,7 @@ import { RateLimiter } from './infrastructure/rate-limiter';
 import { createS3Storage } from './infrastructure/s3-storage';
 import { deriveSecretKeys } from './infrastructure/secret-keys';
 import type { ServerContext } from './infrastructure/server-context';
+import { AdmissionQueue } from './infrastructure/socket/admission-queue';
 import { ConnectionRegistry } from './infrastructure/socket/connection-registry';
 import { registerSocketRoute } from './infrastructure/socket/socket-route';
 import { createServices } from './services';
@@ -111,7 +112,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const app = createApp(logger, config.TRUSTED_PROXIES);
   options.extendApp?.(app);
   context.metrics.observeRequests(app);
-  await registerSocketRoute(app, context, createSocketHandlers(context, services, assertReady));
+  const admissionQueue = new AdmissionQueue(app.server);
+  const socketHandlers = createSocketHandlers(context, services, admissionQueue, assertReady);
+  await registerSocketRoute(app, context, socketHandlers);
   await registerOpenApi(app);
   registerHttpRoutes(app, context, services, assertReady);
   const url = await startListening(app, config);

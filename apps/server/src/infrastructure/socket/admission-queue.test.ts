@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 import { expect, it, vi } from 'vitest';
 import { AdmissionQueue, MAX_CONCURRENT_ADMISSIONS } from './admission-queue';
@@ -14,8 +15,15 @@ function fillQueue(queue: AdmissionQueue) {
   return completeAdmissions;
 }
 
+async function acceptConnections(httpServer: EventEmitter, signal: AbortSignal) {
+  while (!signal.aborted) {
+    httpServer.emit('connection');
+    await setImmediate();
+  }
+}
+
 it('admits a connection past the limit only after an earlier one', async () => {
-  const queue = new AdmissionQueue();
+  const queue = new AdmissionQueue(new EventEmitter());
   const completeAdmissions = fillQueue(queue);
   const steps = [];
 
@@ -31,11 +39,28 @@ it('admits a connection past the limit only after an earlier one', async () => {
 it('refuses a closed connection without authorizing it', async () => {
   const authorizeConnection = vi.fn();
 
-  const admission = new AdmissionQueue().admitConnection(
+  const admission = new AdmissionQueue(new EventEmitter()).admitConnection(
     { isOpen: () => false },
     authorizeConnection,
   );
 
   await expect(admission).rejects.toMatchObject({ code: 'unauthorized' });
   expect(authorizeConnection).not.toHaveBeenCalled();
+});
+
+it('holds a backlog until the server has accepted every waiting TCP connection', async () => {
+  const httpServer = new EventEmitter();
+  const queue = new AdmissionQueue(httpServer);
+  const completeAdmissions = fillQueue(queue);
+  const steps = [];
+  const admission = queue.admitConnection(OPEN_CONNECTION, async () => void steps.push('admitted'));
+  fillQueue(queue);
+  await setImmediate();
+
+  completeAdmissions();
+  await acceptConnections(httpServer, AbortSignal.timeout(100));
+  steps.push('accepted');
+  await admission;
+
+  expect(steps).toEqual(['accepted', 'admitted']);
 });
