@@ -91,9 +91,10 @@ export class SocketSession {
       // Registered before the device is checked, so that a concurrent revocation finds the socket.
       this.connection = new SocketConnection(this.webSocket, this.tcpSocket, caller);
       connections.addConnection(this.connection);
+      // Closing a socket that waits for admission would only cost another handshake.
+      clearTimeout(this.authenticationTimer);
       await this.handlers.authorizeCaller(this.connection);
 
-      clearTimeout(this.authenticationTimer);
       this.connection.sendReady(clock.now());
       this.handlers.onOpen(this.connection);
     } catch (error) {
