@@ -30,8 +30,9 @@ export async function captureStories(
     // The workers share one iterator, so each story goes to exactly one of them.
     const queue = storyIds.values();
     const workers = Array.from({ length: CONCURRENT_PAGE_COUNT }, async () => {
+      const page = await context.newPage();
       for (const storyId of queue) {
-        const errors = await captureStory(context, storyId, options.outputDirectory);
+        const errors = await captureStory(page, storyId, options);
         errorLines.push(...errors.map((error) => `${storyId}: ${error}`));
       }
     });
@@ -45,12 +46,12 @@ export async function captureStories(
 async function createPhoneContext(
   browser: Browser,
   previewUrl: string,
-  { viewport }: ScreenshotOptions,
+  { viewport, pixelRatio }: ScreenshotOptions,
 ): Promise<BrowserContext> {
   const context = await browser.newContext({
     baseURL: previewUrl,
     viewport,
-    deviceScaleFactor: 2,
+    deviceScaleFactor: pixelRatio,
     locale: 'en-GB',
     timezoneId: 'UTC',
     reducedMotion: 'reduce',

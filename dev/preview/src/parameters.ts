@@ -11,15 +11,19 @@ export const parameters = {
   initialUrl: query.get('initialUrl'),
   /** The story to show in place of the app. */
   storyId: query.get('story'),
+  /** The phone's text size setting, where 2 is 200%. */
+  fontScale: Number(query.get('fontScale') ?? 1),
   /** Shows the phone's screen alone, filling the window. The preview page embeds this view. */
   isScreenOnly: query.get('view') === 'screen',
 };
 
-/** Returns this page's URL with one query parameter set, or removed if `value` is null. */
-export function buildPreviewUrl(name: string, value: string | null): string {
+/** Returns this page's URL with `changes` applied to its query. A null removes the parameter. */
+export function buildPreviewUrl(changes: Record<string, string | null>): string {
   const url = new URL(location.href);
-  if (value === null) url.searchParams.delete(name);
-  else url.searchParams.set(name, value);
+  for (const [name, value] of Object.entries(changes)) {
+    if (value === null) url.searchParams.delete(name);
+    else url.searchParams.set(name, value);
+  }
   return url.href;
 }
 

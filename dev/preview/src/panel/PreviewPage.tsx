@@ -15,19 +15,28 @@ import { Switch } from './Switch';
 import './page.css';
 import './panel.css';
 
+const LARGE_FONT_SCALE = 2;
+
 /** The screen is an iframe, so the app's window, modals and sheets have the size of a phone. */
 export function PreviewPage(): ReactElement {
   useAppFonts();
   const [isDark, setIsDark] = useState(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const [fontScale, setFontScale] = useState(parameters.fontScale);
+  const screenUrl = buildPreviewUrl({ view: 'screen', fontScale: String(fontScale) });
   return (
     <div className="page" style={{ colorScheme: isDark ? 'dark' : 'light' }}>
-      <iframe className="phone" title="Phone" src={buildPreviewUrl('view', 'screen')} />
+      <iframe className="phone" title="Phone" src={screenUrl} />
       <aside className="panel">
         <h1>Device {parameters.deviceId}</h1>
         <div className="card">
           <DeviceSettingSwitch label="Airplane mode" setting="airplaneMode" />
           <DeviceSettingSwitch label="Camera permission" setting="cameraPermission" />
           <Switch label="Dark mode" isOn={isDark} onChange={setIsDark} />
+          <Switch
+            label="Large text"
+            isOn={fontScale > 1}
+            onChange={(isOn) => setFontScale(isOn ? LARGE_FONT_SCALE : 1)}
+          />
         </div>
         {parameters.controlUrl !== null && <SignInCodeList controlUrl={parameters.controlUrl} />}
         <NotificationSection />

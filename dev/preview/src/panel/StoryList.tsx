@@ -10,7 +10,7 @@ export function StoryList(): ReactElement {
       <h2>Stories</h2>
       <nav className="card" aria-label="Stories">
         {parameters.storyId !== null && (
-          <a className="row" href={buildPreviewUrl('story', null)}>
+          <a className="row" href={buildPreviewUrl({ story: null })}>
             Back to the app
           </a>
         )}
@@ -24,7 +24,7 @@ export function StoryList(): ReactElement {
               {groupStoryIds.map((storyId) => (
                 <a
                   key={storyId}
-                  href={buildPreviewUrl('story', storyId)}
+                  href={buildPreviewUrl({ story: storyId })}
                   aria-current={storyId === parameters.storyId}
                   data-story-id={storyId}
                 >

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { installFakeAppState } from '../fakes/app-state';
+import { installFakeFontScale } from '../fakes/font-scale';
 import { createFakeServices } from '../fakes/services';
 import { parameters } from '../parameters';
 import { StoryHost } from './StoryHost';
@@ -13,6 +14,7 @@ import './screen.css';
 const SAFE_AREA_INSETS = { top: 50, right: 0, bottom: 30, left: 0 };
 
 const services = createFakeServices();
+if (parameters.fontScale !== 1) installFakeFontScale(parameters.fontScale);
 
 function startAppProcess(): AppRuntime {
   installFakeAppState();
@@ -29,9 +31,7 @@ export function PhoneScreen(): ReactElement {
       <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
         <SafeAreaInsetsContext value={SAFE_AREA_INSETS}>
           {runtime && <App runtime={runtime} />}
-          {parameters.storyId !== null && (
-            <StoryHost storyId={parameters.storyId} services={services} />
-          )}
+          {parameters.storyId !== null && <StoryHost services={services} />}
         </SafeAreaInsetsContext>
       </SafeAreaFrameContext>
       <SystemBars />

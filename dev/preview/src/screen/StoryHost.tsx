@@ -1,16 +1,17 @@
 import { ServicesContext, type Services } from '@all-one/mobile/src/platform/services';
 import { UiProvider } from '@all-one/mobile/src/ui/UiProvider';
 import { useAppFonts } from '@all-one/mobile/src/ui/use-app-fonts';
-import { createElement, type ReactElement } from 'react';
+import { createElement, useSyncExternalStore, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { loadStories } from '../stories';
 
 interface StoryHostProps {
-  storyId: string;
   services: Services;
 }
 
-export function StoryHost({ storyId, services }: StoryHostProps): ReactElement | null {
+/** Follows the URL's `story` parameter, which the screenshot script changes without a reload. */
+export function StoryHost({ services }: StoryHostProps): ReactElement | null {
+  const storyId = useSyncExternalStore(subscribeToUrl, getStoryId);
   const areFontsReady = useAppFonts();
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const story = loadStories()[storyId];
@@ -18,10 +19,19 @@ export function StoryHost({ storyId, services }: StoryHostProps): ReactElement |
   if (!areFontsReady) return null;
 
   return (
-    <div className="story">
+    <div key={storyId} id={storyId} className="story">
       <ServicesContext value={services}>
         <UiProvider colorScheme={colorScheme}>{createElement(story)}</UiProvider>
       </ServicesContext>
     </div>
   );
+}
+
+function getStoryId(): string {
+  return new URLSearchParams(location.search).get('story') ?? '';
+}
+
+function subscribeToUrl(listener: () => void): () => void {
+  addEventListener('popstate', listener);
+  return () => removeEventListener('popstate', listener);
 }
