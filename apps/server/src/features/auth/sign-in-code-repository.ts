@@ -1,4 +1,4 @@
-import { MAX_SIGN_IN_ATTEMPTS, SIGN_IN_CODE_TTL_MS } from '@all-one/protocol';
+import { MAX_SIGN_IN_ATTEMPTS, SIGN_IN_CODE_RESEND_DELAY_MS, SIGN_IN_CODE_TTL_MS } from '@all-one/protocol';
 import { sql } from 'kysely';
 import { addMilliseconds } from '../../infrastructure/clock';
 import type { Database, Transaction } from '../../infrastructure/database/database';
@@ -25,6 +25,22 @@ async function lockActiveCodes(
     .where('expiresAt', '>', now)
     .execute();
   return { codeHashes: rows.map((row) => row.codeHash), attemptCount: rows[0]?.attemptCount ?? 0 };
+}
+
+/** Whether `email` has an unused code that is younger than SIGN_IN_CODE_RESEND_DELAY_MS. */
+export async function hasRecentSignInCode(
+  database: Database,
+  email: string,
+  now: Date,
+): Promise<boolean> {
+  const minExpiresAt = addMilliseconds(now, SIGN_IN_CODE_TTL_MS - SIGN_IN_CODE_RESEND_DELAY_MS);
+  const row = await database
+    .selectFrom('signInCodes')
+    .select('email')
+    .where('email', '=', email)
+    .where('expiresAt', '>', minExpiresAt)
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 export function storeSignInCode(

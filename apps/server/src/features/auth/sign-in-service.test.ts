@@ -136,6 +136,20 @@ it('reports mail_unavailable when the SMTP server refuses the email', async () =
   });
 });
 
+it.each([
+  { delayMs: SIGN_IN_CODE_RESEND_DELAY_MS - 1000, expectedCount: 1 },
+  { delayMs: SIGN_IN_CODE_RESEND_DELAY_MS, expectedCount: 2 },
+])('sends $expectedCount emails for two requests $delayMs ms apart', async (testCase) => {
+  const email = generateEmail();
+  await requestCode(email);
+  server.advanceTime(testCase.delayMs);
+
+  await requestCode(email);
+
+  const sentCodes = server.smtp.codes.filter((code) => code.email === email);
+  expect(sentCodes).toHaveLength(testCase.expectedCount);
+});
+
 describe('after a resend', () => {
   async function requestTwoCodes() {
     const email = generateEmail();

@@ -13,7 +13,7 @@ import { computeHmac, type SecretKeys } from '../../infrastructure/secret-keys';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { findOrCreateUser, getCurrentUser } from '../users/user-repository';
 import { createDevice } from './device-service';
-import { consumeSignInCode, storeSignInCode } from './sign-in-code-repository';
+import { consumeSignInCode, hasRecentSignInCode, storeSignInCode } from './sign-in-code-repository';
 import { issueTokens } from './tokens';
 
 const REFUSAL_MESSAGES = {
@@ -51,6 +51,8 @@ export async function sendSignInCode(
   await rateLimiter.consumeLimit('signInCodesPerEmailAndIp', `${email} ${ipAddress}`);
   await rateLimiter.consumeLimit('signInCodesPerIp', ipAddress);
   await rateLimiter.consumeLimit('signInCodesPerEmail', email);
+  // The request succeeds without an email, because the code that was just sent is still valid.
+  if (await hasRecentSignInCode(database, email, clock.now())) return;
 
   const code = generateSignInCode();
   try {
