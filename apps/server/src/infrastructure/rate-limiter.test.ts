@@ -108,6 +108,17 @@ describe('unknown numbers', () => {
       await user.sendRequest('POST', '/v1/contacts', { phoneNumber: stranger.phoneNumber }),
     ).toMatchObject({ status: 429 });
   });
+
+  it('past the limit, finds the number of a contact who was removed', async () => {
+    const [user, { id, phoneNumber }] = await createTestUsers(server, 2);
+    await user.callApi('POST', '/v1/contacts', { phoneNumber });
+    await user.callApi('DELETE', `/v1/contacts/${id}`);
+    await consumeUses('unknownNumbers', user.id, 30);
+
+    const response = await user.sendRequest('POST', '/v1/contacts', { phoneNumber });
+
+    expect(response).toMatchObject({ status: 200 });
+  });
 });
 
 describe('new conversations', () => {

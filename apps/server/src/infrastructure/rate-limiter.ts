@@ -17,6 +17,8 @@ export const RATE_LIMITS = {
   signInCodesPerIp: { maxCount: 100, windowMs: HOUR_MS, store: 'database' },
   signInCodesPerEmail: { maxCount: 20, windowMs: HOUR_MS, store: 'database' },
   unknownNumbers: { maxCount: 30, windowMs: HOUR_MS, store: 'database' },
+  // Never refuses: it records the values that `limitFailedLookups` exempts.
+  successfulLookups: { maxCount: 1, windowMs: 90 * DAY_MS, store: 'database' },
   conversationRequests: { maxCount: 30, windowMs: DAY_MS, store: 'database' },
   reports: { maxCount: 30, windowMs: DAY_MS, store: 'database' },
   unknownInviteCodes: { maxCount: 30, windowMs: HOUR_MS, store: 'database' },
@@ -79,7 +81,8 @@ export class RateLimiter {
 
   /**
    * Counts each distinct `value` for which `findResult` finds nothing. The use is counted before
-   * the lookup and refunded after it, so that a refusal reveals nothing about the value.
+   * the lookup and refunded after it, so that a refusal reveals nothing about the value. A
+   * value that `key` has found before is allowed even past the limit.
    */
   async limitFailedLookups<Result>(
     name: RateLimitName,
@@ -87,9 +90,14 @@ export class RateLimiter {
     value: string,
     findResult: () => Promise<Result | undefined>,
   ): Promise<Result | undefined> {
+    const successCounter = this.getCounter('successfulLookups');
+    const successKey = this.getStoredKey('successfulLookups', `${name} ${key} ${value}`);
+    if (await successCounter.get(successKey)) return findResult();
+
     await this.consumeLimit(name, key);
     const result = await findResult();
-    await (result ? this.refundLimit(name, key) : this.refundRepeatedValue(name, key, value));
+    if (result) await Promise.all([this.refundLimit(name, key), successCounter.penalty(successKey)]);
+    else await this.refundRepeatedValue(name, key, value);
     return result;
   }
 
