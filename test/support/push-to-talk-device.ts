@@ -37,13 +37,13 @@ export class PushToTalkDevice extends MediaDevice {
     return closeConversation;
   }
 
-  pressButton(conversationId: string, defaultTtlSeconds: number | null = null) {
-    return this.pushToTalk.startHold({ id: conversationId, defaultTtlSeconds });
+  pressButton(conversationId: string, defaultTtlSeconds: number | null = null, replyToId?: string) {
+    return this.pushToTalk.startHold({ id: conversationId, defaultTtlSeconds }, replyToId);
   }
 
   /** Presses the button, and waits until the microphone is open. */
-  async startTalking(conversationId: string, defaultTtlSeconds?: number) {
-    const outcome = this.pressButton(conversationId, defaultTtlSeconds);
+  async startTalking(conversationId: string, defaultTtlSeconds?: number, replyToId?: string) {
+    const outcome = this.pressButton(conversationId, defaultTtlSeconds, replyToId);
     await waitUntil(() => ['live', 'local'].includes(this.pushToTalk.getHoldState()?.phase));
     return { outcome };
   }

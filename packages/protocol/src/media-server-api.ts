@@ -71,6 +71,7 @@ export const recordingHeaderSchema = z.object({
   sipEndpointLabel: z.string().optional(),
   messageId: idSchema,
   ttlSeconds: ttlSecondsSchema,
+  replyToId: idSchema.nullish(),
 });
 export type RecordingHeader = z.infer<typeof recordingHeaderSchema>;
 

@@ -47,6 +47,7 @@ export const roomCommandSchema = z.discriminatedUnion('type', [
     type: z.literal('transmission.start'),
     messageId: idSchema,
     ttlSeconds: ttlSecondsSchema,
+    replyToId: idSchema.nullish(),
   }),
   z.object({ type: z.literal('transmission.stop'), messageId: idSchema, isDiscarded: z.boolean() }),
 ]);

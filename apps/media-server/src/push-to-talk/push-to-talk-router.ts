@@ -38,9 +38,7 @@ export class PushToTalkRouter implements AudioRouter {
 
   handleCommand(source: Participant, command: RoomCommand): void {
     if (command.type === 'listen') this.setListening(source, command.isListening);
-    if (command.type === 'transmission.start') {
-      this.acquireSpeakerLock(source, command.messageId, command.ttlSeconds);
-    }
+    if (command.type === 'transmission.start') this.acquireSpeakerLock(source, command);
     if (command.type === 'transmission.stop') {
       this.releaseSpeakerLock(source, command.messageId, command.isDiscarded);
     }
@@ -67,8 +65,7 @@ export class PushToTalkRouter implements AudioRouter {
 
   private acquireSpeakerLock(
     speaker: Participant,
-    messageId: string,
-    ttlSeconds: number | null,
+    { messageId, ttlSeconds, replyToId }: Extract<RoomCommand, { type: 'transmission.start' }>,
   ): void {
     // A speaker who presses again at once must not be refused by their own release tail.
     if (this.transmission?.speaker === speaker && this.transmission.isReleased) {
@@ -83,6 +80,7 @@ export class PushToTalkRouter implements AudioRouter {
       sipEndpointLabel: speaker.sipEndpointLabel,
       messageId,
       ttlSeconds,
+      replyToId,
     });
     this.transmission = new Transmission(speaker, messageId, recording, (transmission) =>
       this.handleTransmissionEnd(transmission),

@@ -44,6 +44,7 @@ export class PushToTalkService {
   /** Starts talking. Resolves when the hold is over and its voice message, if any, is queued. */
   async startHold(
     conversation: Pick<Conversation, 'id' | 'type' | 'defaultTtlSeconds'>,
+    replyToId: string | null = null,
   ): Promise<HoldOutcome> {
     const { context, liveAudio, voiceOutbox } = this;
     if (this.hasCall()) return 'audio_busy';
@@ -54,6 +55,7 @@ export class PushToTalkService {
       conversationId: conversation.id,
       messageId: context.platform.generateUuid(),
       ttlSeconds: conversation.defaultTtlSeconds,
+      replyToId,
       isAssistantRequest: conversation.type === 'assistant',
     };
     const hold = new Hold({ context, liveAudio, voiceOutbox }, target);

@@ -56,14 +56,14 @@ export class VoiceOutbox {
   }
 
   private createEntry(
-    { conversationId, messageId, ttlSeconds }: HoldTarget,
+    { conversationId, messageId, ttlSeconds, replyToId }: HoldTarget,
     summary: VoiceSummary,
     isOnMediaServer: boolean,
   ): NewOutboxEntry {
     const voice = { ...summary, attachmentId: null, isOnMediaServer };
     return {
-      command: { type: 'message.send', kind: 'voice', conversationId, messageId, ttlSeconds },
-      content: { body: null, image: null, voice, replyToId: null, ttlSeconds },
+      command: { type: 'message.send', kind: 'voice', conversationId, messageId, ttlSeconds, replyToId },
+      content: { body: null, image: null, voice, replyToId, ttlSeconds },
       queuedAt: this.context.serverClock.getTimestamp(),
     };
   }

@@ -6,7 +6,7 @@ import type { NewMessage } from './insert-messages';
 import { getMessageForMember } from './message-access';
 
 /** Returns a message that `userId` may reply to or forward. */
-async function getQuotableMessage(
+export async function getQuotableMessage(
   { clock, database }: ServerContext,
   userId: string,
   conversationId: string,

@@ -9,13 +9,17 @@ import { afterAll, expect, it } from 'vitest';
 const server = await startTestServer();
 afterAll(() => server.stop());
 
+function formatRecording(header: object, packets = encodeOpusTone(1000)) {
+  return [header, ...packets].map((line) => `${JSON.stringify(line)}\n`).join('');
+}
+
 async function createRecording(packets = encodeOpusTone(1000)) {
   const { owner, member: speaker, conversationId } = await createGroup(server);
   const header = { conversationId, senderId: speaker.id, messageId: randomUUID(), ttlSeconds: 300 };
   return {
     header,
     owner,
-    content: [header, ...packets].map((line) => `${JSON.stringify(line)}\n`).join(''),
+    content: formatRecording(header, packets),
     listVoiceMessages: async () =>
       (await owner.listMessages(conversationId)).filter(({ kind }) => kind === 'voice'),
     listAttachments: () =>
@@ -47,6 +51,25 @@ it('stores a recording as a voice message with the id and lifetime of its header
       attachment: { durationMs: 1000 },
     },
   ]);
+});
+
+it('stores a recording as a reply to the message that its header names', async () => {
+  const { header, owner, listVoiceMessages } = await createRecording();
+  const { id: replyToId } = await owner.sendMessage(header.conversationId);
+
+  await uploadRecording(formatRecording({ ...header, replyToId }));
+
+  expect(await listVoiceMessages()).toMatchObject([{ replyToId }]);
+});
+
+it('keeps the audio but not the quote of a reply to a message of another conversation', async () => {
+  const { header, listVoiceMessages } = await createRecording();
+  const otherGroup = await createGroup(server);
+  const { id: replyToId } = await otherGroup.owner.sendMessage(otherGroup.conversationId);
+
+  await uploadRecording(formatRecording({ ...header, replyToId }));
+
+  expect(await listVoiceMessages()).toMatchObject([{ replyToId: null }]);
 });
 
 it('keeps one message and one attachment when an upload is repeated', async () => {

@@ -1,9 +1,24 @@
 import { parseJson } from '@all-one/common';
-import { ApiError, recordedPacketSchema, recordingHeaderSchema } from '@all-one/protocol';
+import { ApiError, recordedPacketSchema, recordingHeaderSchema, type RecordingHeader } from '@all-one/protocol';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { createVoiceAttachment, deleteUnusedUpload } from '../attachments/attachment-service';
+import { getQuotableMessage } from '../messages/compose-message';
 import type { MessageWriter } from '../messages/message-writer';
 import { sendMessage } from '../messages/send-message';
+
+/** Listeners have heard the audio, so a `replyToId` that cannot be quoted drops only the quote. */
+async function findQuotedMessageId(
+  context: ServerContext,
+  { senderId, conversationId, replyToId }: RecordingHeader,
+): Promise<string | null> {
+  if (!replyToId) return null;
+  try {
+    return (await getQuotableMessage(context, senderId, conversationId, replyToId)).id;
+  } catch (error) {
+    if (error instanceof ApiError) return null;
+    throw error;
+  }
+}
 
 /** Turns a media server's recording into a voice message. Storing it again changes nothing. */
 export async function storeRecording(
@@ -32,7 +47,7 @@ export async function storeRecording(
       body: null,
       attachment,
       systemEvent: null,
-      replyToId: null,
+      replyToId: await findQuotedMessageId(context, header),
       isForwarded: false,
       ttlSeconds,
     });

@@ -5,6 +5,7 @@ export interface HoldTarget {
   conversationId: string;
   messageId: string;
   ttlSeconds: number | null;
+  replyToId: string | null;
   /** A request is never live, and has a shorter time limit. */
   isAssistantRequest: boolean;
 }

@@ -76,6 +76,18 @@ describe('a live hold', () => {
     });
   });
 
+  it('becomes a reply to the message that was chosen at the press', async () => {
+    const { speaker, listener, conversationId } = await createPushToTalkPair(server);
+    const question = await listener.user.sendMessage(conversationId);
+    await speaker.startTalking(conversationId, null, question.id);
+    await listener.audio.waitForAudioFrom(speaker.userId);
+    speaker.advanceTime(1000);
+
+    await speaker.releaseButton();
+
+    expect(await listener.waitForVoiceMessage()).toMatchObject({ replyToId: question.id });
+  });
+
   it('is shown as sending from the release until its message arrives', async () => {
     const { speaker, conversationId } = await createTalkingPair(server);
     const timeline = await speaker.openTimeline(conversationId);

@@ -26,7 +26,7 @@ export class LiveCapture implements Capture {
 
   acquireSpeakerLock(): Promise<'granted' | 'denied' | 'disconnected'> {
     const { room, connection, target, onEnd } = this.options;
-    const { messageId, ttlSeconds } = target;
+    const { messageId, ttlSeconds, replyToId } = target;
     if (!connection.isOpen()) return Promise.resolve('disconnected');
 
     return new Promise((resolve) => {
@@ -45,7 +45,7 @@ export class LiveCapture implements Capture {
             return isGranted ? onEnd('connection_lost') : resolve('disconnected');
         }
       };
-      connection.sendCommand({ type: 'transmission.start', messageId, ttlSeconds });
+      connection.sendCommand({ type: 'transmission.start', messageId, ttlSeconds, replyToId });
     });
   }
 

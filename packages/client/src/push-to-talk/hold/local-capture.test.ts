@@ -19,6 +19,17 @@ it('sends a local recording when there is no media server', async () => {
   });
 });
 
+it('sends a local recording as a reply', async () => {
+  const { speaker, listener, conversationId } = await createPushToTalkPair(server);
+  const question = await listener.user.sendMessage(conversationId);
+  await speaker.startTalking(conversationId, null, question.id);
+
+  speaker.advanceTime(1000);
+  await speaker.releaseButton();
+
+  expect(await listener.waitForVoiceMessage()).toMatchObject({ replyToId: question.id });
+});
+
 it('sends an offline hold after a restart and a reconnect', async () => {
   const { speaker, listener, conversationId } = await createPushToTalkPair(server);
   speaker.goOffline();

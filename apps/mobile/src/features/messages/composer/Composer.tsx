@@ -10,8 +10,14 @@ import { useComposer, type ComposerProps } from './use-composer';
 export function Composer(props: ComposerProps): ReactElement {
   const { conversation, onClearTarget } = props;
   const { input, target, sendMessage } = useComposer(props);
-  const talkControl = useTalkControl(conversation, props.onSent);
+  const talkControl = useTalkControl(conversation, handleVoiceSent, target?.message.id);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function handleVoiceSent(): void {
+    onClearTarget();
+    props.onSent();
+  }
+
   return (
     <>
       <ComposerView

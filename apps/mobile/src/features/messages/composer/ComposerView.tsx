@@ -22,7 +22,7 @@ export interface ComposerInput {
 export interface ComposerViewProps extends ComposerInput {
   conversation: Conversation;
   target: ComposerTarget | null;
-  /** Takes the place of Send while there is no text, reply or edit. */
+  /** Takes the place of Send while there is no text or edit. */
   talkButton: ReactElement;
   onClearTarget: () => void;
   onAttach: () => void;
@@ -68,7 +68,7 @@ export function ComposerView(props: ComposerViewProps): ReactElement {
         label="Message"
         value={text}
         leadingButton={!editedMessage && attachButton}
-        trailingButton={text === '' && !target ? props.talkButton : trailingButton}
+        trailingButton={text === '' && !editedMessage ? props.talkButton : trailingButton}
         onChangeText={props.onChangeText}
       />
     </TtlCover>

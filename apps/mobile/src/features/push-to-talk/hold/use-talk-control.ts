@@ -21,7 +21,7 @@ const OUTCOME_EFFECTS: Partial<Record<HoldOutcome, HapticEffect>> = {
   too_short: 'selection',
 };
 
-export function useTalkControl(conversation: Conversation, onSent: () => void): TalkControl {
+export function useTalkControl(conversation: Conversation, onSent: () => void, replyToId?: string): TalkControl {
   const { pushToTalk } = useSession();
   const { haptics } = useServices();
   const showErrorToast = useErrorToast();
@@ -47,7 +47,7 @@ export function useTalkControl(conversation: Conversation, onSent: () => void): 
   function startHold(newMode: HoldMode): void {
     setMode(newMode);
     setHint(null);
-    pushToTalk.startHold(conversation).then(showOutcome, showErrorToast);
+    pushToTalk.startHold(conversation, replyToId).then(showOutcome, showErrorToast);
   }
 
   return {
