@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { ScreenshotOptions } from './options';
 
 const RENDER_TIMEOUT_MS = 15_000;
@@ -48,6 +48,11 @@ async function openStory(page: Page, storyId: string, fontScale: number): Promis
     );
   }
   await page.locator(`.story[id="${storyId}"]`).waitFor({ timeout: RENDER_TIMEOUT_MS });
+
+  // A sheet stays off screen until it has measured itself, which would pass for a stable frame.
+  for (const heading of await page.getByRole('dialog').getByRole('heading').first().all()) {
+    await expect(heading).toBeInViewport({ timeout: RENDER_TIMEOUT_MS });
+  }
 }
 
 /** Lists and sheets lay out over several frames, so this captures until two frames are equal. */

@@ -14,7 +14,7 @@ const TONE_COLORS: Record<BadgeTone, { background: ColorName; foreground: ColorN
   danger: { background: 'dangerTint', foreground: 'danger' },
 };
 
-interface BadgeProps {
+export interface BadgeProps {
   text: string;
   tone?: BadgeTone;
   /** What a screen reader announces in place of `text`, such as "3 unread messages". */

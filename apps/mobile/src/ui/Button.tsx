@@ -5,7 +5,8 @@ import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
-import { RADII, SIZES, useTheme, type ColorName } from './theme';
+import { MAX_BAR_FONT_SCALE, RADII, SIZES, useTheme, type ColorName } from './theme';
+import { useHasLargeText } from './use-has-large-text';
 
 type ButtonVariant =
   'primary' | 'tinted' | 'plain' | 'success' | 'destructive' | 'destructiveTinted';
@@ -29,6 +30,7 @@ interface ButtonProps {
   /** Replaces the icon with a spinner and ignores presses. */
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** For a button that shares its row or bar, and so limits the scaling of its label. */
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -46,6 +48,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
+  const hasLargeLabel = useHasLargeText() && !isCompact;
   return (
     <Pressable
       aria-label={accessibleName}
@@ -56,16 +59,18 @@ export function Button({
         styles.button,
         background && { backgroundColor: colors[background] },
         isCompact && styles.compact,
+        hasLargeLabel && styles.narrowPadding,
         isDisabled && styles.disabled,
         style,
       ]}
     >
       {isLoading && <Spinner color={foreground} />}
-      {icon && !isLoading && <Icon icon={icon} color={foreground} size={20} />}
+      {icon && !isLoading && !hasLargeLabel && <Icon icon={icon} color={foreground} size={20} />}
       <Text
         variant={isCompact ? 'subhead' : 'headline'}
         weight="semibold"
         color={foreground}
+        maxFontSizeMultiplier={isCompact ? MAX_BAR_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}
@@ -86,6 +91,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   compact: { minHeight: SIZES.touchTarget, paddingHorizontal: 14, borderRadius: RADII.small },
+  narrowPadding: { paddingHorizontal: 10 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -4,6 +4,7 @@ import { Button } from './Button';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
 import { createThemedStyles, FLOATING_SHADOW, RADII } from './theme';
+import { useHasLargeText } from './use-has-large-text';
 
 /** A native modal covers every view, so it must be hidden for another view to be seen. */
 export const DialogsHiddenContext = createContext(false);
@@ -37,6 +38,7 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps): ReactElement {
   const styles = useStyles();
   const isHidden = use(DialogsHiddenContext);
+  const paddingHorizontal = useHasLargeText() ? 8 : 24;
   return (
     <Modal
       visible={isOpen && !isHidden}
@@ -47,7 +49,7 @@ export function ConfirmationDialog({
       animationType="fade"
       onRequestClose={onCancel}
     >
-      <ScrollView bounces={false} style={styles.backdrop} contentContainerStyle={styles.container}>
+      <ScrollView bounces={false} style={styles.backdrop} contentContainerStyle={[styles.container, { paddingHorizontal }]}>
         <View style={styles.dialog}>
           <Text role="heading" variant="title">
             {title}
@@ -77,7 +79,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 24,
     paddingVertical: 64,
   },
   dialog: {

@@ -26,7 +26,7 @@ export function ConnectionStatus({ label }: { label: string }): ReactElement {
 
 const styles = StyleSheet.create({
   status: {
-    flex: 1.3,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FormScrollView } from './FormScrollView';
 import { OrbitIllustration, type OrbitIllustrationProps } from './OrbitIllustration';
 import { Text } from './Text';
+import { useHasLargeText } from './use-has-large-text';
 
 interface EmptyStateProps extends OrbitIllustrationProps {
   title: string;
@@ -18,8 +19,9 @@ export function EmptyState({
   children,
   ...illustrationProps
 }: EmptyStateProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <FormScrollView contentStyle={styles.content}>
+    <FormScrollView contentStyle={[styles.content, !hasLargeText && styles.wideMargins]}>
       <OrbitIllustration {...illustrationProps} />
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
@@ -35,7 +37,8 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingHorizontal: 40, paddingTop: 32 },
+  content: { justifyContent: 'center', paddingTop: 12 },
+  wideMargins: { paddingHorizontal: 40, paddingTop: 32 },
   text: { gap: 8 },
   actions: { gap: 10, marginTop: 6 },
 });

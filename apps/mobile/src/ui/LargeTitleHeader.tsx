@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { MAX_BAR_FONT_SCALE, SIZES } from './theme';
+import { SIZES } from './theme';
 
 interface LargeTitleHeaderProps {
   title: string;
@@ -15,7 +15,6 @@ export function LargeTitleHeader({ title, actions }: LargeTitleHeaderProps): Rea
         role="heading"
         variant="largeTitle"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
       >
         {title}
@@ -34,5 +33,5 @@ const styles = StyleSheet.create({
     paddingStart: SIZES.screenMargin,
     paddingEnd: SIZES.screenMargin - 2,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1 },
 });

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { RowContainer, type RowContainerProps } from './RowContainer';
 import { Text } from './Text';
 import type { GradientName } from './theme';
+import { useHasLargeText } from './use-has-large-text';
 
 const TONE_COLORS = { default: 'text', accent: 'accent', destructive: 'danger' } as const;
 
@@ -14,6 +15,7 @@ export interface ListRowProps extends Omit<RowContainerProps, 'children'> {
   title: string;
   subtitle?: string;
   value?: string;
+  /** Large text takes its room. */
   icon?: LucideIcon;
   /** Draws `icon` on a tile with this gradient. */
   iconGradient?: GradientName;
@@ -33,14 +35,20 @@ export function ListRow({
   trailing,
   ...containerProps
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const valueText = value !== undefined && (
+    <Text variant="subhead" color="secondaryText" style={!hasLargeText && styles.trailingValue}>
+      {value}
+    </Text>
+  );
   return (
     <RowContainer {...containerProps}>
-      {icon && iconGradient && (
+      {icon && iconGradient && !hasLargeText && (
         <GradientTile gradient={iconGradient} size={30} radius={9}>
           <Icon icon={icon} color="onFill" size={18} />
         </GradientTile>
       )}
-      {icon && !iconGradient && <Icon icon={icon} color={TONE_COLORS[tone]} />}
+      {icon && !iconGradient && !hasLargeText && <Icon icon={icon} color={TONE_COLORS[tone]} />}
       <View style={styles.text}>
         <Text color={TONE_COLORS[tone]}>{title}</Text>
         {subtitle !== undefined && (
@@ -48,12 +56,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {hasLargeText && valueText}
       </View>
-      {value !== undefined && (
-        <Text variant="subhead" color="secondaryText" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!hasLargeText && valueText}
       {trailing}
       {hasChevron && (
         <View style={styles.chevron}>
@@ -66,6 +71,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
-  value: { maxWidth: '45%' },
+  trailingValue: { maxWidth: '45%', textAlign: 'right' },
   chevron: { marginHorizontal: -4 },
 });

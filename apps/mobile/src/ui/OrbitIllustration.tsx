@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GradientTile } from './GradientTile';
 import { Icon } from './Icon';
-import { createThemedStyles } from './theme';
+import { createThemedStyles, RADII } from './theme';
+import { useHasLargeText } from './use-has-large-text';
 
 const ORBIT_SIZE = 190;
 const HALO_SIZE = 134;
@@ -19,8 +20,19 @@ export interface OrbitIllustrationProps {
   satelliteIcons?: readonly [LucideIcon, LucideIcon, LucideIcon];
 }
 
+/** Shrinks to its tile when the text is large, which needs the room. */
 export function OrbitIllustration({ icon, satelliteIcons }: OrbitIllustrationProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) {
+    return (
+      <View aria-hidden style={styles.compactTile}>
+        <GradientTile gradient="brand" size={52} radius={RADII.card}>
+          <Icon icon={icon} color="onFill" size={28} />
+        </GradientTile>
+      </View>
+    );
+  }
   return (
     <View aria-hidden style={styles.orbit}>
       <View style={styles.halo}>
@@ -47,6 +59,7 @@ export function OrbitIllustration({ icon, satelliteIcons }: OrbitIllustrationPro
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  compactTile: { alignSelf: 'center' },
   orbit: {
     alignSelf: 'center',
     alignItems: 'center',

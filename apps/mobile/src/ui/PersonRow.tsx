@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RowContainer, type RowContainerProps } from './RowContainer';
 import { Text } from './Text';
+import { useHasLargeText } from './use-has-large-text';
 
 export const PERSON_ROW_AVATAR_SIZE = 46;
 
@@ -20,11 +21,12 @@ export function PersonRow({
   trailing,
   ...containerProps
 }: PersonRowProps): ReactElement {
+  const titleLineCount = useHasLargeText() ? 2 : 1;
   return (
     <RowContainer {...containerProps}>
       {avatar}
       <View style={styles.text}>
-        <Text variant="headline" align="left" numberOfLines={1} directionFrom={title}>
+        <Text variant="headline" align="left" numberOfLines={titleLineCount} directionFrom={title}>
           {title}
         </Text>
         {subtitle ? (

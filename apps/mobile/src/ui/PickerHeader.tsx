@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { StackHeader } from './StackHeader';
-import { Text } from './Text';
-import { MAX_BAR_FONT_SCALE, SIZES } from './theme';
+import { BAR_LINE_PROPS, Text } from './Text';
+import { SIZES } from './theme';
 
 interface PickerHeaderProps {
   title: string;
@@ -29,10 +29,10 @@ export function PickerHeader(props: PickerHeaderProps): ReactElement {
   );
   return (
     <StackHeader actions={submitButton} onBack={props.onBack}>
-      <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Text role="heading" variant="headline" {...BAR_LINE_PROPS}>
         {props.title}
       </Text>
-      <Text variant="footnote" color="secondaryText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Text variant="footnote" color="secondaryText" {...BAR_LINE_PROPS}>
         {props.subtitle}
       </Text>
     </StackHeader>

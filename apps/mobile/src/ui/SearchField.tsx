@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput, type TextInputProps } from './TextInput';
-import { createThemedStyles, RADII, SIZES } from './theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, RADII, SIZES } from './theme';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** The placeholder and the accessibility label. */
@@ -25,6 +25,7 @@ export function SearchField({ label = 'Search', ...inputProps }: SearchFieldProp
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         {...inputProps}
         style={styles.input}
       />

@@ -3,12 +3,17 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { getTextDirectionStyle } from './text-direction';
 import {
   FONT_FAMILIES,
+  MAX_BAR_FONT_SCALE,
+  MAX_FONT_SCALES,
   TYPOGRAPHY,
   useTheme,
   type ColorName,
   type FontWeight,
   type TextVariant,
 } from './theme';
+
+/** The props of one line of text in a bar or tile, which cannot scroll. */
+export const BAR_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -34,6 +39,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         styles[variant],

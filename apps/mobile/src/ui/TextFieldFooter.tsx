@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE } from './theme';
 
 export interface TextFieldFooterProps {
   value: string;
@@ -37,6 +38,7 @@ export function TextFieldFooter({
           variant="footnote"
           color={characterCount > characterLimit ? 'danger' : 'secondaryText'}
           isTabular
+ maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {characterCount}/{characterLimit}
         </Text>

@@ -25,7 +25,13 @@ export function createFakeSqliteStore(): SqliteStore {
 
 async function loadSqlite(url: string): Promise<Sqlite3Static> {
   const sqliteModule = (await import(/* @metro-ignore */ url)) as SqliteModule;
+  Object.assign(globalThis, { sqlite3ApiConfig: { warn: logSqliteWarning } });
   return sqliteModule.default();
+}
+
+/** sqlite-wasm always tries to install its OPFS file system, which this fake does not use. */
+function logSqliteWarning(...parts: unknown[]): void {
+  if (!String(parts[0]).includes('OPFS')) console.warn(...parts);
 }
 
 async function openConnection(sqlite: Sqlite3Static): Promise<SqliteConnection> {

@@ -31,8 +31,8 @@ body:has(.screen) textarea {
   pointer-events: none;
 }
 
-/* A call's colours would tint blended bars. */
-body:has([role='dialog'][aria-label='Call'], [aria-label='Return to call']) .system-bars {
+/* The colours of a call or an SOS would tint blended bars. */
+body:has([role='dialog'][aria-label='Call'], [aria-label='Return to call'], [aria-label='SOS countdown']) .system-bars {
   mix-blend-mode: normal;
 }
 

@@ -11,8 +11,11 @@ import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, MAX_BAR_FONT_SCALE } from '../../ui/theme';
+import { createThemedStyles } from '../../ui/theme';
 import type { TabParamList } from './routes';
+
+/** Five labels must fit side by side in a window 320 wide. */
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 const TABS: Record<keyof TabParamList, { label: string; icon: LucideIcon; badgeLabel?: string }> = {
   ConversationList: { label: 'Chats', icon: MessageCircle },
@@ -63,7 +66,7 @@ export function TabButton({
         variant="metadata"
         weight={isSelected ? 'semibold' : 'medium'}
         color={color}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       >
         {label}
       </Text>

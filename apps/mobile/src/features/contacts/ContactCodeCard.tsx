@@ -37,7 +37,7 @@ export function ContactCodeCard({ user, linkUrl }: ContactCodeCardProps): ReactE
             backgroundColor={colors.qrCodeBackground}
           />
         </View>
-        <Text variant="title" color="onFill" align="center" directionFrom={name}>
+        <Text variant="title" color="onFill" align="center" directionFrom={name} style={styles.name}>
           {name}
         </Text>
         <Text color="onFill" weight="medium" isTabular>
@@ -65,6 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: AVATAR_OVERHANG + 14,
     borderRadius: RADII.sheet,
   },
+  name: { alignSelf: 'stretch' },
   // The padding is the quiet zone that scanners need around a code.
   code: {
     marginBottom: 14,

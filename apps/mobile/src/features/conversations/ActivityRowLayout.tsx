@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { RowContainer, type RowContainerProps } from '../../ui/RowContainer';
 import { Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme';
+import { MAX_BAR_FONT_SCALE } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 
 export interface ActivityRowLayoutProps extends RowContainerProps {
   avatar: ReactNode;
@@ -25,6 +27,7 @@ export function ActivityRowLayout({
   children,
   ...containerProps
 }: ActivityRowLayoutProps): ReactElement {
+  const titleLineCount = useHasLargeText() ? 2 : 1;
   return (
     <RowContainer {...containerProps} aria-label={`${title}, ${description}, ${time}`}>
       {avatar}
@@ -34,13 +37,13 @@ export function ActivityRowLayout({
             variant="headline"
             color={titleColor}
             align="left"
-            numberOfLines={1}
+            numberOfLines={titleLineCount}
             directionFrom={title}
             style={styles.fill}
           >
             {title}
           </Text>
-          <Text variant="footnote" color="secondaryText">
+          <Text variant="footnote" color="secondaryText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {time}
           </Text>
         </View>

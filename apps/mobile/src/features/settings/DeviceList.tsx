@@ -1,14 +1,11 @@
 import type { Device } from '@all-one/protocol';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card } from '../../ui/Card';
 import { FormScrollView } from '../../ui/FormScrollView';
-import { InlineError } from '../../ui/InlineError';
 import { PersonListSkeleton } from '../../ui/PersonListSkeleton';
 import { RowContainer } from '../../ui/RowContainer';
 import { Section } from '../../ui/Section';
+import { StaleDataNotice } from '../../ui/StaleDataNotice';
 import { Text } from '../../ui/Text';
-import { SIZES } from '../../ui/theme';
 import { DeviceRow } from './DeviceRow';
 
 const SKELETON_ROW = <PersonListSkeleton rowCount={1} avatarSize={30} rowHeight={76} />;
@@ -27,11 +24,7 @@ export function DeviceList({ devices, error, ...rowProps }: DeviceListProps): Re
   const otherDevices = devices?.filter((device) => !device.isCurrent);
   return (
     <FormScrollView>
-      {error !== undefined && (
-        <Card style={styles.error}>
-          <InlineError message={`This list may be out of date. ${error}`} />
-        </Card>
-      )}
+      {error !== undefined && <StaleDataNotice error={error} />}
       <Section title="This device">
         {currentDevice ? <DeviceRow device={currentDevice} {...rowProps} /> : SKELETON_ROW}
       </Section>
@@ -52,7 +45,3 @@ export function DeviceList({ devices, error, ...rowProps }: DeviceListProps): Re
     </FormScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  error: { padding: SIZES.screenMargin },
-});

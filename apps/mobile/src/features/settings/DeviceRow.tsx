@@ -1,7 +1,8 @@
 import type { Device } from '@all-one/protocol';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
-import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { formatDeviceActivity, formatSignInDate, getDeviceName } from './device-labels';
 
@@ -21,11 +22,10 @@ export function DeviceRow({ device, nowMs, onRevoke }: DeviceRowProps): ReactEle
       iconGradient={device.isCurrent ? 'green' : 'amber'}
       trailing={
         !device.isCurrent && (
-          <Button
-            label="Sign out"
-            aria-label={`Sign out ${name}`}
-            variant="destructiveTinted"
-            isCompact
+          <IconButton
+            icon={LogOut}
+            label={`Sign out ${name}`}
+            color="danger"
             onPress={() => onRevoke(device)}
           />
         )

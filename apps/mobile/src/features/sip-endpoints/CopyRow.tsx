@@ -1,27 +1,18 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../platform/services';
-import { useErrorToast } from '../../session/use-error-toast';
+import { useCopyText } from '../../session/use-copy-text';
 import { Icon } from '../../ui/Icon';
 import { RowContainer } from '../../ui/RowContainer';
 import { Text } from '../../ui/Text';
-import { useToast } from '../../ui/use-toast';
 
 /** A value to enter in a phone's settings. Pressing the row copies it. */
 export function CopyRow({ label, value }: { label: string; value: string }): ReactElement {
-  const { clipboard } = useServices();
-  const showToast = useToast();
-  const showErrorToast = useErrorToast();
-
-  function copyValue(): void {
-    clipboard.copyText(value).then(() => showToast(`${label} copied`), showErrorToast);
-  }
-
+  const copyText = useCopyText();
   return (
     <RowContainer
       aria-label={`Copy ${label.toLowerCase()}, ${value}`}
-      onPress={copyValue}
+      onPress={() => copyText(label, value)}
       style={styles.row}
     >
       <View style={styles.text}>

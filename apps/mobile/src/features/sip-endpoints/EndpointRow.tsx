@@ -1,15 +1,11 @@
 import type { SipEndpoint, SipEndpointState } from '@all-one/protocol';
-import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../ui/Badge';
-import { RowContainer } from '../../ui/RowContainer';
-import { Text } from '../../ui/Text';
+import type { ReactElement } from 'react';
+import type { BadgeProps } from '../../ui/Badge';
+import { StatusRow } from '../../ui/StatusRow';
 import { formatEndpointStatus } from './endpoint-labels';
 import { SipEndpointAvatar } from './SipEndpointAvatar';
 
-export const ENDPOINT_ROW_HEIGHT = 72;
-
-const STATE_BADGES: Record<SipEndpointState, ComponentProps<typeof Badge>> = {
+const STATE_BADGES: Record<SipEndpointState, BadgeProps> = {
   pending: { text: 'Pending', tone: 'warning' },
   active: { text: 'Active', tone: 'success' },
   failing: { text: 'Failing', tone: 'danger' },
@@ -24,22 +20,12 @@ interface EndpointRowProps {
 
 export function EndpointRow({ endpoint, startOfTodayMs, onPress }: EndpointRowProps): ReactElement {
   return (
-    <RowContainer onPress={onPress} style={styles.row}>
-      <SipEndpointAvatar />
-      <View style={styles.text}>
-        <Text variant="headline" align="left" numberOfLines={2} directionFrom={endpoint.label}>
-          {endpoint.label}
-        </Text>
-        <Text variant="footnote" color="secondaryText">
-          {formatEndpointStatus(endpoint, startOfTodayMs)}
-        </Text>
-      </View>
-      <Badge {...STATE_BADGES[endpoint.state]} />
-    </RowContainer>
+    <StatusRow
+      avatar={<SipEndpointAvatar />}
+      title={endpoint.label}
+      subtitle={formatEndpointStatus(endpoint, startOfTodayMs)}
+      badge={STATE_BADGES[endpoint.state]}
+      onPress={onPress}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: ENDPOINT_ROW_HEIGHT },
-  text: { flex: 1 },
-});

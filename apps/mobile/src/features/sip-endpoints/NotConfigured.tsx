@@ -4,7 +4,7 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import ServerOff from 'lucide-react-native/icons/server-off';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
-import { Notice } from '../push/settings/Notice';
+import { Notice } from '../../ui/Notice';
 
 const CONTENT = {
   icon: ServerOff,

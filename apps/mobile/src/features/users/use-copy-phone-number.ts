@@ -1,15 +1,7 @@
-import { useServices } from '../../platform/services';
-import { useErrorToast } from '../../session/use-error-toast';
-import { useToast } from '../../ui/use-toast';
+import { useCopyText } from '../../session/use-copy-text';
 import { formatPhoneNumber } from './phone-number';
 
 export function useCopyPhoneNumber(): (phoneNumber: string) => void {
-  const { clipboard } = useServices();
-  const showToast = useToast();
-  const showErrorToast = useErrorToast();
-  return (phoneNumber) => {
-    clipboard
-      .copyText(formatPhoneNumber(phoneNumber))
-      .then(() => showToast('Number copied'), showErrorToast);
-  };
+  const copyText = useCopyText();
+  return (phoneNumber) => copyText('Number', formatPhoneNumber(phoneNumber));
 }

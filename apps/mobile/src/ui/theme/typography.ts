@@ -25,3 +25,10 @@ export const MAX_BAR_FONT_SCALE = 1.3;
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Titles and timestamps grow less than body text, so that they need no break inside a word. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  largeTitle: MAX_BAR_FONT_SCALE,
+  title: 1.6,
+  metadata: 1.5,
+};

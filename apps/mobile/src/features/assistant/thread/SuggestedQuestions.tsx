@@ -9,6 +9,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { AssistantAvatar } from '../AssistantAvatar';
 
 const QUESTION_ICONS: Record<(typeof SUGGESTED_ASSISTANT_QUESTIONS)[number], LucideIcon> = {
@@ -19,9 +20,10 @@ const QUESTION_ICONS: Record<(typeof SUGGESTED_ASSISTANT_QUESTIONS)[number], Luc
 };
 
 export function SuggestedQuestions({ onAsk }: { onAsk: (question: string) => void }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <AssistantAvatar size={96} />
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, hasLargeText && styles.narrowMargins]}>
+      {!hasLargeText && <AssistantAvatar size={96} />}
       <Text role="heading" variant="title" align="center" style={styles.title}>
         What can Alexa help with?
       </Text>
@@ -47,6 +49,7 @@ export function SuggestedQuestions({ onAsk }: { onAsk: (question: string) => voi
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 6, padding: 32 },
+  narrowMargins: { padding: SIZES.screenMargin },
   title: { marginTop: 12 },
   questions: { alignItems: 'center', gap: 8, marginTop: 18 },
   question: { paddingHorizontal: 18, borderRadius: SIZES.touchTarget / 2 },

@@ -5,6 +5,7 @@ import { Button } from '../../../ui/Button';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, RADII, SIZES } from '../../../ui/theme';
 import { formatTime } from '../../../ui/time-format';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { useMessageContext } from '../../messages/message-context';
 import { appendDetail, getEventOutcome, type CallEndedEvent } from '../call-outcome';
 import { OutcomeIcon } from '../OutcomeIcon';
@@ -20,9 +21,19 @@ export function CallMessageRow({ message, event, isGroup }: CallMessageRowProps)
   const { canSend, onCall } = useMessageContext();
   const outcome = getEventOutcome(event, { isOutgoing: message.isOwn, isGroup });
   const time = formatTime(message.createdAt);
+  const hasLargeText = useHasLargeText();
+  const callButton = canSend && (
+    <Button
+      label={message.isOwn ? 'Call again' : 'Call back'}
+      variant="plain"
+      isCompact
+      onPress={() => onCall(message.conversationId)}
+    />
+  );
   return (
     <View style={styles.row}>
       <View style={styles.card}>
+<View style={styles.summary}>
         <View style={[styles.icon, outcome.direction === 'missed' && styles.missedIcon]}>
           <OutcomeIcon outcome={outcome} size={17} />
         </View>
@@ -34,14 +45,9 @@ export function CallMessageRow({ message, event, isGroup }: CallMessageRowProps)
             {appendDetail(time, outcome)}
           </Text>
         </View>
-        {canSend && (
-          <Button
-            label={message.isOwn ? 'Call again' : 'Call back'}
-            variant="plain"
-            isCompact
-            onPress={() => onCall(message.conversationId)}
-          />
-        )}
+{!hasLargeText && callButton}
+</View>
+{hasLargeText && callButton}
       </View>
     </View>
   );
@@ -50,14 +56,13 @@ export function CallMessageRow({ message, event, isGroup }: CallMessageRowProps)
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { alignItems: 'center', paddingHorizontal: SIZES.screenMargin, paddingBottom: 10 },
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     width: '100%',
     maxWidth: 320,
     borderWidth: 1,
     borderColor: colors.separator,
     borderRadius: RADII.card,
   },
+  summary: { flexDirection: 'row', alignItems: 'center' },
   icon: { margin: 10, padding: 9, borderRadius: 18, backgroundColor: colors.inputBackground },
   missedIcon: { backgroundColor: colors.dangerTint },
   text: { flex: 1, paddingVertical: 6 },

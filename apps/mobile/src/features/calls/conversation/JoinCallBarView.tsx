@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
-import { Text } from '../../../ui/Text';
+import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
 import { createThemedStyles, RADII } from '../../../ui/theme';
 import { getFirstName } from '../../users/first-name';
 
@@ -30,10 +30,10 @@ export function JoinCallBarView({
     <View style={styles.bar}>
       <Icon icon={PhoneCall} color="success" />
       <View accessible style={styles.text}>
-        <Text variant="subhead" weight="semibold" color="success" numberOfLines={1}>
+        <Text variant="subhead" weight="semibold" color="success" {...BAR_LINE_PROPS}>
           Call in progress
         </Text>
-        <Text variant="footnote" color="secondaryText" numberOfLines={1}>
+        <Text variant="footnote" color="secondaryText" {...BAR_LINE_PROPS}>
           {isOnOtherDevice ? 'On your other device' : names.join(', ')}
         </Text>
       </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../ui/Avatar';
 import { Text } from '../../../ui/Text';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { ConversationAvatar } from '../../conversations/ConversationAvatar';
 import { SipEndpointAvatar } from '../../sip-endpoints/SipEndpointAvatar';
 import type { CallStatus } from '../call-status';
@@ -9,7 +10,8 @@ import { getCallTitle, type DisplayedCall } from '../displayed-call';
 import { AvatarRings } from './AvatarRings';
 import { SipCallerDetails } from './SipCallerDetails';
 
-const AVATAR_SIZE = 128;
+const DEFAULT_LAYOUT = { avatarSize: 128, paddingHorizontal: 32 };
+const LARGE_TEXT_LAYOUT = { avatarSize: 56, paddingHorizontal: 12 };
 const PULSING_STATUSES: CallStatus[] = ['incoming', 'calling', 'ringing'];
 
 /** Who the call is with, and its status. */
@@ -18,14 +20,15 @@ export function CallSummary({ call }: { call: DisplayedCall }): ReactElement {
   const title = getCallTitle(call);
   const isLive = status === 'live';
   const note = isLive && peerStatus === 'muted' ? 'Their microphone is off' : ending?.description;
+  const { avatarSize, paddingHorizontal } = useHasLargeText() ? LARGE_TEXT_LAYOUT : DEFAULT_LAYOUT;
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.content}>
+    <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingHorizontal }]}>
       <View style={styles.topSpace} />
       <AvatarRings
-        avatarSize={AVATAR_SIZE}
+        avatarSize={avatarSize}
         isVisible={PULSING_STATUSES.includes(status) || (isLive && peerStatus === 'speaking')}
       >
-        <CallAvatar call={call} />
+        <CallAvatar call={call} size={avatarSize} />
       </AvatarRings>
       <View style={styles.text}>
         <Text
@@ -60,21 +63,21 @@ export function CallSummary({ call }: { call: DisplayedCall }): ReactElement {
   );
 }
 
-function CallAvatar({ call }: { call: DisplayedCall }): ReactElement {
+function CallAvatar({ call, size }: { call: DisplayedCall; size: number }): ReactElement {
   const { conversation, currentUserId, sipCaller } = call;
-  if (sipCaller) return <SipEndpointAvatar size={AVATAR_SIZE} />;
-  if (!conversation) return <Avatar name="" colorSeed={currentUserId} size={AVATAR_SIZE} />;
+  if (sipCaller) return <SipEndpointAvatar size={size} />;
+  if (!conversation) return <Avatar name="" colorSeed={currentUserId} size={size} />;
   return (
     <ConversationAvatar
       conversation={conversation}
       currentUserId={currentUserId}
-      size={AVATAR_SIZE}
+      size={size}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 32 },
+  content: { flexGrow: 1, alignItems: 'center' },
   topSpace: { flex: 1, maxHeight: 24 },
   text: { alignSelf: 'stretch', gap: 6, marginTop: 20 },
   bottomSpace: { flex: 1 },

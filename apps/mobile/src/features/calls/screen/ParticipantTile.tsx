@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../../ui/Avatar';
 import { Icon } from '../../../ui/Icon';
-import { Text } from '../../../ui/Text';
+import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
 import { getFirstName } from '../../users/first-name';
 import { UserAvatar } from '../../users/UserAvatar';
 import type { ParticipantStatus } from '../call-participants';
 import { PROGRESS_TEXTS } from '../displayed-call';
+
 
 interface ParticipantTileProps {
   /** Null until a new member is synced. */
@@ -45,13 +46,13 @@ export function ParticipantTile({
         )}
       </View>
       <View style={styles.caption}>
-        <Text variant="headline" numberOfLines={1} directionFrom={name} style={styles.name}>
+        <Text {...BAR_LINE_PROPS} variant="headline" directionFrom={name} style={styles.name}>
           {name}
         </Text>
         {status === 'speaking' && <Icon icon={AudioLines} color="success" size={16} />}
         {status === 'muted' && <Icon icon={MicOff} color="secondaryOnFill" size={16} />}
         {progressText !== undefined && (
-          <Text variant="footnote" color="secondaryOnFill">
+          <Text {...BAR_LINE_PROPS} variant="footnote" color="secondaryOnFill">
             {progressText}
           </Text>
         )}

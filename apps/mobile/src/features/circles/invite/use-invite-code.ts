@@ -2,16 +2,16 @@ import { type Circle, formatInviteCode } from '@all-one/protocol';
 import { useServices } from '../../../platform/services';
 import { formatServerAddress } from '../../../session/server-address';
 import { useAsyncAction } from '../../../session/use-async-action';
+import { useCopyText } from '../../../session/use-copy-text';
 import { useErrorToast } from '../../../session/use-error-toast';
 import { useSession } from '../../../session/use-session';
-import { useToast } from '../../../ui/use-toast';
 import { useServerTime } from '../use-server-time';
 import type { InviteCodeCardProps } from './InviteCodeCard';
 
 export function useInviteCode({ id, name, invite }: Circle): InviteCodeCardProps {
-  const { clipboard, sharing } = useServices();
+  const { sharing } = useServices();
   const { circles, serverUrl } = useSession();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const showErrorToast = useErrorToast();
   const nowMs = useServerTime();
   const renewal = useAsyncAction(() => circles.renewInviteCode(id), showErrorToast);
@@ -26,8 +26,7 @@ export function useInviteCode({ id, name, invite }: Circle): InviteCodeCardProps
     remainingMs: invite ? Date.parse(invite.expiresAt) - nowMs : 0,
     isRenewing: renewal.isPending,
     onShare: () => void sharing.shareText(message).catch(showErrorToast),
-    onCopy: () =>
-      void clipboard.copyText(code).then(() => showToast('Code copied'), showErrorToast),
+    onCopy: () => copyText('Code', code),
     onRenew: renewal.runAction,
   };
 }

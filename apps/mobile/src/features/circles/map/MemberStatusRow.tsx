@@ -4,6 +4,7 @@ import { Badge } from '../../../ui/Badge';
 import { PERSON_ROW_AVATAR_SIZE } from '../../../ui/PersonRow';
 import { RowContainer } from '../../../ui/RowContainer';
 import { Text } from '../../../ui/Text';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { hasSos } from '../circle-members';
 import { BatteryLevel } from './BatteryLevel';
 import type { MemberSummary } from './member-summaries';
@@ -24,6 +25,8 @@ export function MemberStatusRow({
 }: MemberStatusRowProps): ReactElement {
   const { member, name, location, isStale, statusText } = summary;
   const batteryPercent = location?.batteryPercent ?? null;
+  const battery = !trailing && batteryPercent !== null && <BatteryLevel percent={batteryPercent} />;
+  const hasLargeText = useHasLargeText();
   return (
     <RowContainer onPress={onPress}>
       <MemberAvatar summary={summary} size={PERSON_ROW_AVATAR_SIZE} />
@@ -37,8 +40,10 @@ export function MemberStatusRow({
         <Text variant="subhead" color={isStale ? 'warning' : 'secondaryText'}>
           {statusText}
         </Text>
+        {hasLargeText && battery}
       </View>
-      {trailing ?? (batteryPercent !== null && <BatteryLevel percent={batteryPercent} />)}
+      {!hasLargeText && battery}
+      {trailing}
     </RowContainer>
   );
 }

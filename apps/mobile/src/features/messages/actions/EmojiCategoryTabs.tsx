@@ -9,14 +9,12 @@ import Smile from 'lucide-react-native/icons/smile';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Volleyball from 'lucide-react-native/icons/volleyball';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+// Inside a sheet, Android scrolls only the lists of the gesture handler.
+import { ScrollView } from 'react-native-gesture-handler';
 import { IconButton } from '../../../ui/IconButton';
-import { SIZES } from '../../../ui/theme';
 
 export const DEFAULT_EMOJI_CATEGORY = 'Smileys & Emotion';
-
-/** Restores the height that a tab loses when it shrinks to fit a narrow phone. */
-const HIT_SLOP = { top: 6, bottom: 6 };
 
 const CATEGORY_ICONS: Record<string, LucideIcon> = {
   [DEFAULT_EMOJI_CATEGORY]: Smile,
@@ -40,7 +38,7 @@ export function EmojiCategoryTabs({
   onSelect,
 }: EmojiCategoryTabsProps): ReactElement {
   return (
-    <View role="tablist" style={styles.tabs}>
+    <ScrollView role="tablist" horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tabs}>
       {Object.entries(CATEGORY_ICONS).map(([category, icon]) => {
         const isSelected = category === selectedCategory;
         return (
@@ -53,16 +51,13 @@ export function EmojiCategoryTabs({
             variant={isSelected ? 'tinted' : 'plain'}
             color={isSelected ? 'accent' : 'secondaryText'}
             onPress={() => onSelect(category)}
-            hitSlop={HIT_SLOP}
-            style={styles.tab}
           />
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', alignItems: 'center', height: SIZES.touchTarget },
-  tab: { flex: 1, width: 'auto', height: 'auto', aspectRatio: 1 },
+  tabs: { flexGrow: 1, justifyContent: 'space-between' },
 });

@@ -12,7 +12,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { Icon } from '../../../ui/Icon';
 import { RowContainer } from '../../../ui/RowContainer';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, DURATIONS_MS, FLOATING_SHADOW, RADII } from '../../../ui/theme';
+import { createThemedStyles, DURATIONS_MS, FLOATING_SHADOW, MAX_BAR_FONT_SCALE, RADII } from '../../../ui/theme';
 import { useMessageContext, type MessageProps } from '../message-context';
 import { getActionLabel, listMenuActions, type MenuAction } from './message-actions';
 
@@ -48,7 +48,7 @@ export function MenuActionList({ message, style, onSelect }: MenuActionListProps
               onPress={() => onSelect(action)}
               style={[styles.row, index > 0 && styles.separator]}
             >
-              <Text color={color} style={styles.label}>
+              <Text color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
                 {getActionLabel(action, message)}
               </Text>
               <Icon icon={ACTION_ICONS[action]} color={color} size={20} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/Text';
 import { getTextDirectionStyle } from '../../../ui/text-direction';
-import { TYPOGRAPHY } from '../../../ui/theme';
+import { MAX_FONT_SCALES, TYPOGRAPHY } from '../../../ui/theme';
 import type { ContentProps } from '../message-context';
 import { BUBBLE_PADDING, getBubbleColors } from './bubble-style';
 import { LinkedText } from './LinkedText';
@@ -25,7 +25,7 @@ export function TextContent({ message, onLongPress }: ContentProps): ReactElemen
       <Text directionFrom={text} textBreakStrategy="simple">
         <LinkedText text={text} colors={colors} onLongPress={onLongPress} />
         {canShareLine && (
-          <Text aria-hidden style={styles.spacer}>
+          <Text aria-hidden maxFontSizeMultiplier={MAX_FONT_SCALES.metadata} style={styles.spacer}>
             {` ${getMetadataSpacer(message)}`}
           </Text>
         )}

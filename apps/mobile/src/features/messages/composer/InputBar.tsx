@@ -3,9 +3,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { InlineError } from '../../../ui/InlineError';
 import { TextInput, type TextInputProps } from '../../../ui/TextInput';
 import { createThemedStyles, SIZES, TYPOGRAPHY } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { getLengthError } from './message-length';
 
 const MAX_LINE_COUNT = 5;
+/** Five large lines and the keyboard would cover the timeline. */
+const MAX_LARGE_LINE_COUNT = 3;
 const { lineHeight } = TYPOGRAPHY.body;
 const VERTICAL_PADDING = (SIZES.touchTarget - lineHeight) / 2;
 const BAR_PADDING = 6;
@@ -29,7 +32,8 @@ export function InputBar({
 }: InputBarProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const maxHeight = MAX_LINE_COUNT * lineHeight * fontScale + 2 * VERTICAL_PADDING;
+  const lineCount = useHasLargeText() ? MAX_LARGE_LINE_COUNT : MAX_LINE_COUNT;
+  const maxHeight = lineCount * lineHeight * fontScale + 2 * VERTICAL_PADDING;
   const lengthError = getLengthError(inputProps.value, maxTextLength);
   return (
     <View>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
-import { Text } from '../../../ui/Text';
+import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
 import { createThemedStyles, SIZES } from '../../../ui/theme';
 import { formatDayAndTime } from '../../../ui/time-format';
 import type { MessageItem } from '../timeline/timeline-items';
@@ -30,10 +30,10 @@ export function ViewerControls(props: ViewerControlsProps): ReactElement {
       <View style={[styles.header, { paddingTop: insets.top + 6 }]}>
         <IconButton icon={X} label="Close" onPress={props.onClose} />
         <View style={styles.text}>
-          <Text variant="headline" align="left" numberOfLines={1} directionFrom={senderName}>
+          <Text variant="headline" align="left" {...BAR_LINE_PROPS} directionFrom={senderName}>
             {senderName}
           </Text>
-          <Text variant="footnote" color="secondaryOnFill" numberOfLines={1}>
+          <Text variant="footnote" color="secondaryOnFill" {...BAR_LINE_PROPS}>
             {formatDayAndTime(message.createdAt, props.nowMs)}
           </Text>
         </View>

@@ -3,12 +3,13 @@ import { MAX_NEARBY_RADIUS_KM, type NearbyUser } from '@all-one/protocol';
 import { FlashList } from '@shopify/flash-list';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Telescope from 'lucide-react-native/icons/telescope';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
+import { IconNote } from '../../../ui/IconNote';
 import { SIZES, useTheme } from '../../../ui/theme';
 import { NearbyEmptyState } from '../NearbyEmptyState';
-import { PrivacyNote } from '../PrivacyNote';
 import { NearbyUserRow } from './NearbyUserRow';
 
 export interface NearbyListProps {
@@ -56,7 +57,7 @@ export function NearbyList(props: NearbyListProps): ReactElement {
       }
       ListFooterComponent={
         <View style={styles.footer}>
-          <PrivacyNote text="Others see your distance, never your position." />
+          <IconNote icon={ShieldCheck} text="Others see your distance, never your position." />
           {hideButton}
         </View>
       }

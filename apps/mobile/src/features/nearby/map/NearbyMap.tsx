@@ -1,10 +1,11 @@
 import type { NearbyResult } from '@all-one/client';
 import type { NearbyUser } from '@all-one/protocol';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconNote } from '../../../ui/IconNote';
 import { SIZES } from '../../../ui/theme';
-import { PrivacyNote } from '../PrivacyNote';
 import { RadiusCard, type RadiusCardProps } from '../radius/RadiusCard';
 import { DistanceMap } from './DistanceMap';
 import type { UserGroup } from './group-users';
@@ -50,7 +51,7 @@ export function NearbyMap(props: NearbyMapProps): ReactElement {
         <RadiusCard
           {...props}
           variant="floating"
-          footer={<PrivacyNote text="Rings show distance only, not direction." />}
+          footer={<IconNote icon={ShieldCheck} text="Rings show distance only, not direction." />}
         />
       </View>
       {sheet && (

@@ -5,12 +5,11 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { IconButton } from '../../../ui/IconButton';
 import { Pressable } from '../../../ui/Pressable';
-import { Text } from '../../../ui/Text';
+import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
 import {
   createThemedStyles,
   DURATIONS_MS,
   FLOATING_SHADOW,
-  MAX_BAR_FONT_SCALE,
   RADII,
 } from '../../../ui/theme';
 import { SipEndpointAvatar } from '../../sip-endpoints/SipEndpointAvatar';
@@ -21,7 +20,6 @@ import { SpeakingBars } from './SpeakingBars';
 const AVATAR_SIZE = 36;
 const ENTERING_ANIMATION = FadeInUp.duration(DURATIONS_MS.fast);
 const EXITING_ANIMATION = FadeOut.duration(DURATIONS_MS.fast);
-const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 export interface SpeakerBannerViewProps {
   speaker: SpeakerProfile;
@@ -46,12 +44,12 @@ export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
         )}
       </View>
       <View style={styles.lines}>
-        <Text {...LINE_PROPS} variant="headline" color="pushToTalkAccent" ellipsizeMode="middle">
+        <Text {...BAR_LINE_PROPS} variant="headline" color="pushToTalkAccent" ellipsizeMode="middle">
           {getSpeakerLabel(speaker)}
         </Text>
         {link && (
           <Text
-            {...LINE_PROPS}
+            {...BAR_LINE_PROPS}
             variant="footnote"
             color="secondaryText"
             align="left"

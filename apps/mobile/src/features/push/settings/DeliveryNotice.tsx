@@ -4,7 +4,7 @@ import ServerOff from 'lucide-react-native/icons/server-off';
 import type { ReactElement } from 'react';
 import type { Permission } from '../../../session/use-permission';
 import { Button } from '../../../ui/Button';
-import { Notice } from './Notice';
+import { Notice } from '../../../ui/Notice';
 
 export interface DeliveryNoticeProps {
   permission: Permission;

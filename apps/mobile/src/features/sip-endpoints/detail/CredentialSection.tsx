@@ -3,10 +3,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../ui/Icon';
+import { IconNote } from '../../../ui/IconNote';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
-import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme';
 import { CopyRow } from '../CopyRow';
 
@@ -35,10 +34,7 @@ export function CredentialSection({
       </Section>
       {password !== undefined && (
         <View style={styles.note}>
-          <Icon icon={EyeOff} color="secondaryText" size={16} />
-          <Text variant="footnote" color="secondaryText" style={styles.noteText}>
-            Copy the password now. It's shown only once.
-          </Text>
+          <IconNote icon={EyeOff} text="Copy the password now. It's shown only once." />
         </View>
       )}
     </View>
@@ -47,6 +43,5 @@ export function CredentialSection({
 
 const styles = StyleSheet.create({
   section: { gap: 8 },
-  note: { flexDirection: 'row', gap: 6, paddingHorizontal: SIZES.screenMargin },
-  noteText: { flex: 1 },
+  note: { paddingHorizontal: SIZES.screenMargin },
 });

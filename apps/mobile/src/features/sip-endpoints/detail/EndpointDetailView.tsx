@@ -14,7 +14,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
 import { StackHeader } from '../../../ui/StackHeader';
-import { ENDPOINT_ROW_HEIGHT } from '../EndpointRow';
+import { STATUS_ROW_HEIGHT } from '../../../ui/StatusRow';
 import { EndpointDialogs, type EndpointDialogsProps } from './EndpointDialogs';
 import { EndpointSections, type EndpointSectionsProps } from './EndpointSections';
 import { SectionSkeleton } from './SectionSkeleton';
@@ -63,7 +63,7 @@ function Content({ endpoint, ...props }: EndpointDetailViewProps): ReactElement 
   return (
     <FormScrollView>
       <Card>
-        <PersonListSkeleton rowCount={1} rowHeight={ENDPOINT_ROW_HEIGHT} />
+        <PersonListSkeleton rowCount={1} rowHeight={STATUS_ROW_HEIGHT} />
       </Card>
       <SectionSkeleton title="Sign-in details" rowCount={3} />
       <SectionSkeleton title="Allowed addresses" rowCount={2} />

@@ -9,11 +9,11 @@ import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { StackHeader } from '../../../ui/StackHeader';
+import { StaleDataNotice } from '../../../ui/StaleDataNotice';
 import { isGroupOwner } from '../../conversations/groups/group-owner';
 import { formatPhoneNumber } from '../../users/phone-number';
 import { CopyRow } from '../CopyRow';
 import { NotConfiguredNotice, NotConfiguredState } from '../NotConfigured';
-import { StaleDataNotice } from '../StaleDataNotice';
 import { GroupEndpointSection, type GroupEndpointSectionProps } from './GroupEndpointSection';
 import { NoGroupNumber, type NoGroupNumberProps } from './NoGroupNumber';
 

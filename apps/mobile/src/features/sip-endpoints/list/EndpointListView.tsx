@@ -15,9 +15,10 @@ import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { StackHeader } from '../../../ui/StackHeader';
-import { ENDPOINT_ROW_HEIGHT, EndpointRow } from '../EndpointRow';
+import { StaleDataNotice } from '../../../ui/StaleDataNotice';
+import { STATUS_ROW_HEIGHT } from '../../../ui/StatusRow';
+import { EndpointRow } from '../EndpointRow';
 import { NotConfiguredNotice, NotConfiguredState } from '../NotConfigured';
-import { StaleDataNotice } from '../StaleDataNotice';
 
 export interface EndpointListViewProps {
   /** Undefined while loading. */
@@ -53,7 +54,7 @@ function Content({ list, error, ...props }: EndpointListViewProps): ReactElement
     return (
       <FormScrollView>
         <Card>
-          <PersonListSkeleton rowCount={2} rowHeight={ENDPOINT_ROW_HEIGHT} />
+          <PersonListSkeleton rowCount={2} rowHeight={STATUS_ROW_HEIGHT} />
         </Card>
       </FormScrollView>
     );

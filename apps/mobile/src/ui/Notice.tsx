@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../ui/Card';
-import { GradientTile } from '../../../ui/GradientTile';
-import { Icon } from '../../../ui/Icon';
-import { Text } from '../../../ui/Text';
-import { RADII, SIZES } from '../../../ui/theme';
+import { Card } from './Card';
+import { GradientTile } from './GradientTile';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { RADII, SIZES } from './theme';
+import { useHasLargeText } from './use-has-large-text';
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -14,10 +15,12 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
+/** A problem that stands above a screen's sections. `children` are the buttons that solve it. */
 export function Notice({ icon, title, description, children }: NoticeProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={[styles.message, !hasLargeText && styles.row]}>
         <GradientTile gradient="orange" size={40} radius={RADII.small}>
           <Icon icon={icon} color="onFill" />
         </GradientTile>
@@ -35,6 +38,7 @@ export function Notice({ icon, title, description, children }: NoticeProps): Rea
 
 const styles = StyleSheet.create({
   card: { gap: 14, padding: SIZES.screenMargin },
-  row: { flexDirection: 'row', gap: 12 },
+  message: { gap: 12 },
+  row: { flexDirection: 'row' },
   text: { flex: 1, gap: 2 },
 });

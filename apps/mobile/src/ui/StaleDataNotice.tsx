@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../ui/Card';
-import { InlineError } from '../../ui/InlineError';
-import { SIZES } from '../../ui/theme';
+import { Card } from './Card';
+import { InlineError } from './InlineError';
+import { SIZES } from './theme';
 
 export function StaleDataNotice({ error }: { error: string }): ReactElement {
   return (
