@@ -78,11 +78,12 @@ export const Listening: Story = () => (
 );
 
 export const DeskPhoneConnected: Story = () => (
-  <TrailCrew speakerBanner={<ConnectedPhonesView label="Front desk is listening" />} />
+  <TrailCrew banner={<ConnectedPhonesView label="Front desk is listening" />} />
 );
 
 export const DeskPhoneTalking: Story = () => (
   <TrailCrew
+    banner={<ConnectedPhonesView label="Front desk is connected" />}
     talk={{ isOtherUserTalking: true }}
     speakerBanner={
       <SpeakerBannerView {...BANNER_PROPS} speaker={{ ...OMAR, sipEndpointLabel: 'Front desk' }} />
