@@ -20,6 +20,7 @@ export const parameters = {
 /** Returns this page's URL with `changes` applied to its query. A null removes the parameter. */
 export function buildPreviewUrl(changes: Record<string, string | null>): string {
   const url = new URL(location.href);
+  url.hash = '';
   for (const [name, value] of Object.entries(changes)) {
     if (value === null) url.searchParams.delete(name);
     else url.searchParams.set(name, value);

@@ -30,7 +30,7 @@ export function AlexaSection({ controlUrl }: { controlUrl: string }): ReactEleme
 
   if (!state) return null;
   return (
-    <section>
+    <section id="alexa">
       <h2>Alexa</h2>
       <div className="card">
         <label className="row">

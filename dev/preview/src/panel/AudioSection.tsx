@@ -9,7 +9,7 @@ export function AudioSection(): ReactElement {
   useEffect(() => subscribeToDeviceEvent('tones', setHeardTones), []);
 
   return (
-    <section>
+    <section id="audio">
       <h2>Audio</h2>
       <div className="card">
         <label className="row">

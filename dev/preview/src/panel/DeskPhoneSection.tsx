@@ -21,7 +21,7 @@ export function DeskPhoneSection({ controlUrl }: { controlUrl: string }): ReactE
   }
 
   return (
-    <section aria-label="Desk phone" className="desk-phone">
+    <section id="desk-phone" aria-label="Desk phone" className="desk-phone">
       <h2>Desk phone</h2>
       {error && <p className="card row note">Can't reach {controlUrl}</p>}
       {state && !error && <DeskPhoneForm state={state} onAction={runAction} />}

@@ -27,7 +27,7 @@ export function LocationSection(): ReactElement {
   }
 
   return (
-    <section>
+    <section id="location">
       <h2>Location</h2>
       <div className="card">
         <label className="row">

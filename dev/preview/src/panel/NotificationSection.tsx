@@ -21,7 +21,7 @@ export function NotificationSection(): ReactElement {
   }
 
   return (
-    <section>
+    <section id="notifications">
       <h2>Notifications</h2>
       <div className="card">
         <Switch label="App in background" isOn={isInBackground} onChange={setIsInBackground} />

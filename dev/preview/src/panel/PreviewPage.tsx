@@ -9,6 +9,7 @@ import { DeviceEventForm } from './DeviceEventForm';
 import { DeviceSettingSwitch } from './DeviceSettingSwitch';
 import { LocationSection } from './LocationSection';
 import { NotificationSection } from './NotificationSection';
+import { SectionLinks } from './SectionLinks';
 import { SignInCodeList } from './SignInCodeList';
 import { StoryList } from './StoryList';
 import { Switch } from './Switch';
@@ -27,8 +28,8 @@ export function PreviewPage(): ReactElement {
     <div className="page" style={{ colorScheme: isDark ? 'dark' : 'light' }}>
       <iframe className="phone" title="Phone" src={screenUrl} />
       <aside className="panel">
-        <h1>Device {parameters.deviceId}</h1>
-        <div className="card">
+        <header><h1>Device {parameters.deviceId}</h1><SectionLinks /></header>
+        <div id="device" className="card">
           <DeviceSettingSwitch label="Airplane mode" setting="airplaneMode" />
           <DeviceSettingSwitch label="Camera permission" setting="cameraPermission" />
           <Switch label="Dark mode" isOn={isDark} onChange={setIsDark} />
@@ -41,16 +42,16 @@ export function PreviewPage(): ReactElement {
         {parameters.controlUrl !== null && <SignInCodeList controlUrl={parameters.controlUrl} />}
         <NotificationSection />
         <AudioSection />
-        {parameters.controlUrl !== null && <DeskPhoneSection controlUrl={parameters.controlUrl} />}
         <LocationSection />
-        <section>
+        {parameters.controlUrl !== null && <DeskPhoneSection controlUrl={parameters.controlUrl} />}
+        {parameters.controlUrl !== null && <AlexaSection controlUrl={parameters.controlUrl} />}
+        <section id="links">
           <h2>Send to the phone</h2>
           <div className="card">
             <DeviceEventForm type="scan" label="QR code text" submitLabel="Scan" />
             <DeviceEventForm type="link" label="allone:// link" submitLabel="Open" />
           </div>
         </section>
-        {parameters.controlUrl !== null && <AlexaSection controlUrl={parameters.controlUrl} />}
         <ActivityLog />
         <StoryList />
       </aside>

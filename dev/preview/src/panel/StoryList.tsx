@@ -6,7 +6,7 @@ export function StoryList(): ReactElement {
   const storyIds = Object.keys(loadStories());
   const groups = Map.groupBy(storyIds, (storyId) => storyId.slice(0, storyId.lastIndexOf('/')));
   return (
-    <section>
+    <section id="stories">
       <h2>Stories</h2>
       <nav className="card" aria-label="Stories">
         {parameters.storyId !== null && (

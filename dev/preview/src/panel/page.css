@@ -1,4 +1,5 @@
 .page {
+  --page: light-dark(#dde0ea, #181a22);
   --card: light-dark(#ffffff, #232732);
   --input: light-dark(#eff1f6, #14161d);
   --separator: light-dark(#e3e5ec, #343949);
@@ -14,7 +15,7 @@
   gap: 32px;
   overflow: auto;
   padding: 16px;
-  background: light-dark(#dde0ea, #181a22);
+  background: var(--page);
   color: light-dark(#12141c, #f2f3f7);
   font:
     14px/20px Inter_400Regular,
@@ -40,5 +41,6 @@
   width: 320px;
   height: min(844px, 100%);
   overflow-y: auto;
+  scroll-padding-top: 112px;
   scrollbar-width: thin;
 }

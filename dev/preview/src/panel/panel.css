@@ -1,3 +1,27 @@
+.panel header {
+  position: sticky;
+  top: 0;
+  margin-bottom: -8px;
+  padding-bottom: 8px;
+  background: var(--page);
+}
+
+.panel .section-links {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
+  margin-top: 8px;
+}
+
+.panel .section-links a {
+  flex: auto;
+  padding: 3px 8px;
+  border-radius: 13px;
+  background: var(--card);
+  font-size: 12px;
+  text-align: center;
+}
+
 .panel h1 {
   margin: 8px 14px 0;
   font:

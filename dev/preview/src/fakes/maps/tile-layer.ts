@@ -2,18 +2,17 @@ import { MAX_MAP_ZOOM, MAX_TILE_ZOOM } from '@all-one/mobile/src/platform/tile-f
 import { TILE_ARCHIVES } from '@all-one/mobile/src/platform/tile-pack';
 import type { ColorScheme } from '@all-one/mobile/src/ui/theme';
 import { Asset } from 'expo-asset';
-import { unzipSync } from 'fflate';
+import { unzipSync, type Unzipped } from 'fflate';
 import { TileLayer, Util, type Coords } from 'leaflet';
 
-const tileUrlsByScheme: Partial<Record<ColorScheme, Map<string, string>>> = {};
+const tilesByScheme: Partial<Record<ColorScheme, Unzipped>> = {};
+/** Filled on demand, because creating the URLs of a whole pack blocks the page for seconds. */
+const urlsByTile = new Map<Uint8Array, string>();
 
 export async function loadTiles(colorScheme: ColorScheme): Promise<void> {
-  if (tileUrlsByScheme[colorScheme]) return;
+  if (tilesByScheme[colorScheme]) return;
   const response = await fetch(Asset.fromModule(TILE_ARCHIVES[colorScheme]).uri);
-  const tiles = Object.entries(unzipSync(await response.bytes()));
-  tileUrlsByScheme[colorScheme] = new Map(
-    tiles.map(([path, bytes]) => [path, URL.createObjectURL(new Blob([bytes]))]),
-  );
+  tilesByScheme[colorScheme] = unzipSync(await response.bytes());
 }
 
 /** Draws the loaded pack. Where it has no tile, a phone shows its own map, and this shows none. */
@@ -23,6 +22,10 @@ export class PackTileLayer extends TileLayer {
   }
 
   override getTileUrl({ z, x, y }: Coords): string {
-    return tileUrlsByScheme[this.colorScheme]?.get(`${z}/${x}/${y}.png`) ?? Util.emptyImageUrl;
+    const tile = tilesByScheme[this.colorScheme]?.[`${z}/${x}/${y}.png`];
+    if (!tile) return Util.emptyImageUrl;
+    const url = urlsByTile.get(tile) ?? URL.createObjectURL(new Blob([tile]));
+    urlsByTile.set(tile, url);
+    return url;
   }
 }
