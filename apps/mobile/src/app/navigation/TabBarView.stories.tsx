@@ -10,6 +10,7 @@ export const WithUnreadCount: Story = () => (
       tabs={[
         { name: 'ConversationList', badge: '12', isSelected: true, onPress: ignoreEvent },
         { name: 'CallHistory', badge: '1', isSelected: false, onPress: ignoreEvent },
+        { name: 'Nearby', isSelected: false, onPress: ignoreEvent },
         { name: 'CircleList', isSharingLocation: true, isSelected: false, onPress: ignoreEvent },
         { name: 'Settings', isSelected: false, onPress: ignoreEvent },
       ]}

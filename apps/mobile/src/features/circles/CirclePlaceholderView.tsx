@@ -1,4 +1,7 @@
+import House from 'lucide-react-native/icons/house';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { CacheErrorState } from '../../ui/CacheErrorState';
@@ -32,6 +35,7 @@ function Content(props: CirclePlaceholderViewProps): ReactElement {
   return (
     <EmptyState
       icon={MapPinOff}
+      satelliteIcons={[UsersRound, House, ShieldCheck]}
       title="You're not in this circle"
       description="It was deleted, or you left or were removed. Its members can't see your location."
     >

@@ -1,17 +1,17 @@
 import { SOS_COUNTDOWN_SECONDS } from '@all-one/protocol';
 import { StatusBar } from 'expo-status-bar';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../ui/Button';
-import { FormScrollView } from '../../../ui/FormScrollView';
 import { Icon } from '../../../ui/Icon';
 import { Screen } from '../../../ui/Screen';
 import { Spinner } from '../../../ui/Spinner';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles } from '../../../ui/theme';
+import { createThemedStyles, SIZES } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { ProgressRing } from '../../messages/ProgressRing';
 
 const RING_SIZE = 184;
@@ -31,7 +31,7 @@ export function SosView(props: SosViewProps): ReactElement {
   const insets = useSafeAreaInsets();
   if (props.error !== undefined) return <Failure {...props} />;
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View testID="sos-countdown" style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar style="light" />
       <Countdown {...props} />
     </View>
@@ -48,8 +48,8 @@ function Countdown({
   const styles = useStyles();
   useAnnouncement(isSending ? 'Sending SOS' : `SOS in ${remainingSeconds}`);
   return (
-    <FormScrollView>
-      <View style={styles.message}>
+    <>
+      <ScrollView contentContainerStyle={styles.message}>
         <View style={styles.disc}>
           <View style={StyleSheet.absoluteFill}>
             <ProgressRing
@@ -74,8 +74,8 @@ function Countdown({
           Everyone in {circleName} will be alerted, and your location is shared even if you had
           paused it. This does not call emergency services.
         </Text>
-      </View>
-      <View style={styles.buttons}>
+      </ScrollView>
+      <Footer>
         <Button
           label="Send now"
           variant="destructive"
@@ -89,22 +89,22 @@ function Countdown({
           isDisabled={isSending}
           onPress={onClose}
         />
-      </View>
-    </FormScrollView>
+      </Footer>
+    </>
   );
 }
 
 /** Drops the red ground, so that it cannot be mistaken for an SOS that is under way. */
 function Failure({ error, onSend, onClose }: SosViewProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   useAnnouncement('SOS not sent');
   return (
     <Screen>
-      <FormScrollView>
-        <View style={styles.message}>
-          <View style={[styles.disc, styles.failureDisc]}>
+<ScrollView contentContainerStyle={styles.message}>
+          {!hasLargeText && (<View style={[styles.disc, styles.failureDisc]}>
             <Icon icon={TriangleAlert} color="danger" size={76} strokeWidth={1.6} />
-          </View>
+          </View>)}
           <Text role="heading" variant="largeTitle" color="danger" align="center">
             SOS not sent
           </Text>
@@ -114,19 +114,25 @@ function Failure({ error, onSend, onClose }: SosViewProps): ReactElement {
           <Text color="secondaryText" align="center">
             {error}
           </Text>
-        </View>
-        <View style={styles.buttons}>
+</ScrollView>
+<Footer>
           <Button label="Try again" variant="destructive" onPress={onSend} />
           <Button label="Close" variant="plain" onPress={onClose} />
-        </View>
-      </FormScrollView>
+</Footer>
     </Screen>
   );
 }
 
+/** Does not scroll, so that Cancel is on screen during the countdown at every text size. */
+function Footer({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return <View style={[styles.footer, { marginBottom: insets.bottom }]}>{children}</View>;
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.dangerFill },
-  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10, padding: 12 },
+  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10, padding: 24 },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -136,6 +142,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   failureDisc: { borderRadius: RING_SIZE / 2, backgroundColor: colors.dangerTint },
   seconds: { fontSize: 88, lineHeight: 104 },
-  buttons: { gap: 10 },
+  footer: { gap: 10, padding: SIZES.screenMargin },
   outlinedButton: { borderWidth: 1.5, borderColor: colors.onFill },
 }));
