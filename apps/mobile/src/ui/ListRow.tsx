@@ -42,7 +42,7 @@ export function ListRow({
     </Text>
   );
   return (
-    <RowContainer {...containerProps}>
+    <RowContainer {...containerProps} style={[hasLargeText && styles.narrowGaps, containerProps.style]}>
       {icon && iconGradient && !hasLargeText && (
         <GradientTile gradient={iconGradient} size={30} radius={9}>
           <Icon icon={icon} color="onFill" size={18} />
@@ -70,6 +70,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
+  narrowGaps: { gap: 6 },
   text: { flex: 1 },
   trailingValue: { maxWidth: '45%', textAlign: 'right' },
   chevron: { marginHorizontal: -4 },

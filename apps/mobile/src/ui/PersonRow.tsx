@@ -21,12 +21,13 @@ export function PersonRow({
   trailing,
   ...containerProps
 }: PersonRowProps): ReactElement {
-  const titleLineCount = useHasLargeText() ? 2 : 1;
+  const hasLargeText = useHasLargeText();
   return (
     <RowContainer {...containerProps}>
       {avatar}
-      <View style={styles.text}>
-        <Text variant="headline" align="left" numberOfLines={titleLineCount} directionFrom={title}>
+<View style={styles.content}>
+<View style={[styles.text, hasLargeText && styles.largeText]}>
+        <Text variant="headline" align="left" numberOfLines={hasLargeText ? 2 : 1} directionFrom={title}>
           {title}
         </Text>
         {subtitle ? (
@@ -41,11 +42,15 @@ export function PersonRow({
           </Text>
         ) : null}
       </View>
-      {trailing}
+{trailing}
+</View>
     </RowContainer>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: 4 },
   text: { flex: 1 },
+  // A wide `trailing` wraps below the text.
+  largeText: { minWidth: 140 },
 });

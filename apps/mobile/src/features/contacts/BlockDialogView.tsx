@@ -12,7 +12,7 @@ export function BlockDialogView({ profile, ...dialogProps }: BlockDialogViewProp
     <ConfirmationDialog
       {...dialogProps}
       title={`Block ${getDisplayName(profile)}?`}
-      description="Their calls and direct messages won't reach you, and they can't add you to groups. They won't be told."
+      description="Their calls and direct messages won't reach you. They can't add you to groups or circles, or see where you are. They won't be told."
       confirmLabel="Block"
       isDestructive
     />

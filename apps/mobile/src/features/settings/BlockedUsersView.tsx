@@ -55,7 +55,7 @@ function BlockedUserList({
   }
   return (
     <FormScrollView>
-      <Section footer="Their calls and direct messages don't reach you, and they can't add you to groups. Unblocking doesn't deliver what they sent in the meantime.">
+      <Section footer="Their calls and direct messages don't reach you. They can't add you to groups or circles, or see where you are. Unblocking doesn't deliver what they sent in the meantime.">
         {!blockedUsers && <PersonListSkeleton rowCount={2} />}
         {blockedUsers?.map((profile) => (
           <PersonRow

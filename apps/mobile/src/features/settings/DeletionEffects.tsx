@@ -11,7 +11,7 @@ export function DeletionEffects(): ReactElement {
     <Section>
       <ListRow
         title="Your profile is erased"
-        subtitle="So are your email address and contacts. Nobody gets your number again."
+        subtitle="So are your email address, contacts, locations, SIP endpoints and Alexa link. Nobody gets your number again."
         icon={UserRoundX}
         iconGradient="orange"
       />
@@ -22,8 +22,8 @@ export function DeletionEffects(): ReactElement {
         iconGradient="pink"
       />
       <ListRow
-        title="You leave every group"
-        subtitle="A group that you own passes to its longest-standing member."
+        title="You leave every group and circle"
+        subtitle="One that you own passes to its longest-standing member."
         icon={UsersRound}
         iconGradient="violet"
       />

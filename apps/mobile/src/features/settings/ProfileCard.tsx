@@ -7,6 +7,7 @@ import { IconButton } from '../../ui/IconButton';
 import { RowContainer } from '../../ui/RowContainer';
 import { Text } from '../../ui/Text';
 import { SIZES } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import { getDisplayName } from '../users/display-name';
 import { formatPhoneNumber } from '../users/phone-number';
 import { UserAvatar } from '../users/UserAvatar';
@@ -22,6 +23,7 @@ interface ProfileCardProps {
 export function ProfileCard({ user, onEditProfile, onShowCode }: ProfileCardProps): ReactElement {
   const name = getDisplayName(user);
   const phoneNumber = formatPhoneNumber(user.phoneNumber);
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.card}>
       <RowContainer
@@ -29,7 +31,7 @@ export function ProfileCard({ user, onEditProfile, onShowCode }: ProfileCardProp
         onPress={onEditProfile}
         style={styles.row}
       >
-        <UserAvatar profile={user} size={60} />
+        {!hasLargeText && <UserAvatar profile={user} size={60} />}
         <View style={styles.text}>
           <Text
             variant="title"

@@ -6,6 +6,9 @@ import { Icon } from '../../ui/Icon';
 import { RowContainer } from '../../ui/RowContainer';
 import { Text } from '../../ui/Text';
 
+/** A value has no spaces, and a line break inside it invites typing errors. */
+const MAX_VALUE_FONT_SCALE = 1.6;
+
 /** A value to enter in a phone's settings. Pressing the row copies it. */
 export function CopyRow({ label, value }: { label: string; value: string }): ReactElement {
   const copyText = useCopyText();
@@ -19,7 +22,7 @@ export function CopyRow({ label, value }: { label: string; value: string }): Rea
         <Text variant="footnote" color="secondaryText">
           {label}
         </Text>
-        <Text style={styles.value}>{value}</Text>
+        <Text maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE} style={styles.value}>{value}</Text>
       </View>
       <Icon icon={Copy} color="accent" />
     </RowContainer>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import type { Preview } from './preview';
 
 const COLORS: Record<Preview['kind'], ColorName> = {
@@ -21,6 +22,7 @@ interface PreviewLineProps {
 /** The prefix is its own paragraph, so that it does not set the direction of the text. */
 export function PreviewLine({ preview, children }: PreviewLineProps): ReactElement {
   const { kind, prefix, icon, text } = preview;
+  const lineCount = useHasLargeText() && prefix === undefined ? 2 : 1;
   return (
     <View style={styles.line}>
       {prefix !== undefined && (
@@ -38,7 +40,7 @@ export function PreviewLine({ preview, children }: PreviewLineProps): ReactEleme
         variant="subhead"
         color={COLORS[kind]}
         weight={kind === 'talking' ? 'medium' : 'regular'}
-        numberOfLines={1}
+        numberOfLines={lineCount}
         directionFrom={text}
         style={styles.text}
       >

@@ -6,6 +6,7 @@ import type { MessageItem } from '../timeline/timeline-items';
 export const ROW_MARGIN = 12;
 export const SENDER_COLUMN_WIDTH = 34;
 export const MAX_BUBBLE_WIDTH = '80%';
+export const MAX_LARGE_TEXT_BUBBLE_WIDTH = '88%';
 export const BUBBLE_RADIUS = 18;
 export const BUBBLE_PADDING = { paddingHorizontal: 12, paddingVertical: 8 };
 const GROUPED_RADIUS = 5;

@@ -5,6 +5,7 @@ import { Icon } from '../../../ui/Icon';
 import { Pressable } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, MAX_BAR_FONT_SCALE, SIZES } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { useOptionSheet } from '../../../ui/use-option-sheet';
 import { ConversationTtlSheet } from '../ConversationTtlSheet';
 import { formatShortTtl, formatTtl } from '../ttl-labels';
@@ -18,6 +19,7 @@ interface TtlButtonProps {
 export function TtlButton({ ttlSeconds, onChange }: TtlButtonProps): ReactElement {
   const styles = useStyles();
   const ttlSheet = useOptionSheet(ttlSeconds, onChange);
+  const hasLargeText = useHasLargeText();
 
   return (
     <>
@@ -31,14 +33,14 @@ export function TtlButton({ ttlSeconds, onChange }: TtlButtonProps): ReactElemen
         ) : (
           <View style={styles.pill}>
             <Icon icon={Timer} color="accent" size={16} />
-            <Text
+            {!hasLargeText && (<Text
               variant="footnote"
               weight="semibold"
               color="accent"
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {formatShortTtl(ttlSeconds)}
-            </Text>
+            </Text>)}
           </View>
         )}
       </Pressable>

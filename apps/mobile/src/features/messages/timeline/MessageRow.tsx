@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { createThemedStyles, DURATIONS_MS } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { AttachmentAvatar } from '../../attachments/AttachmentAvatar';
 import { SwipeToReply } from '../actions/SwipeToReply';
-import { MAX_BUBBLE_WIDTH, ROW_MARGIN, SENDER_COLUMN_WIDTH } from '../bubble/bubble-style';
+import { MAX_BUBBLE_WIDTH, MAX_LARGE_TEXT_BUBBLE_WIDTH, ROW_MARGIN, SENDER_COLUMN_WIDTH } from '../bubble/bubble-style';
 import { PressableBubble } from '../bubble/PressableBubble';
 import { ReactionPills } from '../bubble/ReactionPills';
 import { SendFailure } from '../bubble/SendFailure';
@@ -23,6 +24,7 @@ export function MessageRow({ item, isHighlighted }: MessageRowProps): ReactEleme
   const { message, isSenderShown, isGroupedWithNext } = item;
   const styles = useStyles();
   const animation = useMessageAnimation(message);
+  const hasLargeText = useHasLargeText();
   return (
     <View style={isGroupedWithNext ? styles.groupedRow : styles.row}>
       {isHighlighted && (
@@ -47,7 +49,7 @@ export function MessageRow({ item, isHighlighted }: MessageRowProps): ReactEleme
                 )}
               </View>
             )}
-            <PressableBubble item={item} style={styles.bubble} />
+            <PressableBubble item={item} style={hasLargeText ? styles.wideBubble : styles.bubble} />
           </View>
           {message.reactions.length > 0 && (
             <TtlCover ttlSeconds={message.ttlSeconds}>
@@ -70,5 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   ownLine: { justifyContent: 'flex-end' },
   senderColumn: { width: SENDER_COLUMN_WIDTH },
   bubble: { maxWidth: MAX_BUBBLE_WIDTH },
+  wideBubble: { maxWidth: MAX_LARGE_TEXT_BUBBLE_WIDTH },
   indented: { marginLeft: SENDER_COLUMN_WIDTH },
 }));

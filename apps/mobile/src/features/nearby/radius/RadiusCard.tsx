@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InlineError } from '../../../ui/InlineError';
 import { createThemedStyles, MAP_SHADOW, RADII, SIZES } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { RadiusSlider } from './RadiusSlider';
 import { getFailureNotice, getStatusText } from './search-status';
 
@@ -14,12 +15,14 @@ export interface RadiusCardProps extends NearbyState {
 interface CardLayoutProps {
   /** `floating` lies on the map. */
   variant: 'inline' | 'floating';
+  /** With large text, a failure replaces it, because both would cover the map. */
   footer?: ReactNode;
 }
 
 export function RadiusCard(props: RadiusCardProps & CardLayoutProps): ReactElement {
   const { radiusKm, failure, variant, footer, onChangeRadius } = props;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.card, styles[variant]]}>
       <RadiusSlider
@@ -32,7 +35,7 @@ export function RadiusCard(props: RadiusCardProps & CardLayoutProps): ReactEleme
           <InlineError message={getFailureNotice(failure)} />
         </View>
       )}
-      {footer !== undefined && <View style={styles.note}>{footer}</View>}
+      {footer !== undefined && !(failure && hasLargeText) && <View style={styles.note}>{footer}</View>}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { MAX_NEARBY_RADIUS_KM, MIN_NEARBY_RADIUS_KM } from '@all-one/protocol';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Slider } from '../../../ui/Slider';
-import { Text } from '../../../ui/Text';
+import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
 
 interface RadiusSliderProps {
   radiusKm: number;
@@ -23,8 +23,8 @@ export function RadiusSlider({ radiusKm, statusText, onChange }: RadiusSliderPro
   return (
     <View>
       <View style={styles.labels}>
-        <Text variant="headline">Within {valueText}</Text>
-        <Text aria-live="polite" variant="footnote" color="secondaryText">
+        <Text {...BAR_LINE_PROPS} variant="headline">Within {valueText}</Text>
+        <Text {...BAR_LINE_PROPS} aria-live="polite" variant="footnote" color="secondaryText">
           {statusText}
         </Text>
       </View>

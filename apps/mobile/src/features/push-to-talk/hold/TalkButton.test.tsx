@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { renderConversation, typeMessage } from '../../../../test/render-conversation';
+import { renderConversation, selectAction, typeMessage } from '../../../../test/render-conversation';
 import { createMessage, MAYA } from '../../conversations/conversation.fixtures';
 import { MAYA_CONVERSATION } from '../../messages/message.fixtures';
 import { DISCARD_DISTANCE } from './talk-control';
@@ -46,6 +46,19 @@ it('queues a voice message on release', async () => {
   await fireTalkGesture('onFinalize', { state: State.FAILED });
 
   expect(await findQueuedVoiceMessage()).toBeOnTheScreen();
+});
+
+it('quotes the message of a reply that was started before the press', async () => {
+  await startRecording(async () => {
+    await selectAction('Hello', 'Reply');
+    await fireTalkGesture('onBegin');
+  });
+
+  await fireTalkGesture('onFinalize', { state: State.FAILED });
+
+  const name = /^You, Reply to Maya Lind: Hello, Voice message/;
+  expect(await screen.findByRole('article', { name })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByLabelText('Cancel reply')).not.toBeOnTheScreen());
 });
 
 it('closes the microphone when the touch is cancelled', async () => {

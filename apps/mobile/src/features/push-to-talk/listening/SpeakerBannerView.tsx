@@ -12,6 +12,7 @@ import {
   FLOATING_SHADOW,
   RADII,
 } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { SipEndpointAvatar } from '../../sip-endpoints/SipEndpointAvatar';
 import { UserAvatar } from '../../users/UserAvatar';
 import { getSpeakerLabel, type SpeakerProfile } from '../speaker-label';
@@ -34,6 +35,7 @@ export interface SpeakerBannerViewProps {
 export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
   const { speaker, isSilenced, link } = props;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const summary = (
     <>
       <View style={styles.ring}>
@@ -59,7 +61,7 @@ export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
           </Text>
         )}
       </View>
-      {!isSilenced && <SpeakingBars />}
+      {!isSilenced && !hasLargeText && <SpeakingBars />}
     </>
   );
   return (

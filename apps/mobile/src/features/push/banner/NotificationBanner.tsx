@@ -6,7 +6,7 @@ import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../ui/IconButton';
 import { Pressable } from '../../../ui/Pressable';
-import { Text } from '../../../ui/Text';
+import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
 import { createThemedStyles, DURATIONS_MS, FLOATING_SHADOW } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
 
@@ -53,12 +53,12 @@ export function NotificationBanner({
               variant="subhead"
               weight="semibold"
               color={isUrgent ? 'onFill' : 'text'}
-              numberOfLines={1}
+              {...BAR_LINE_PROPS}
               directionFrom={title}
             >
               {title}
             </Text>
-            <Text variant="subhead" color={secondaryColor} numberOfLines={2} directionFrom={body}>
+            <Text {...BAR_LINE_PROPS} variant="subhead" color={secondaryColor} numberOfLines={2} directionFrom={body}>
               {body}
             </Text>
           </View>

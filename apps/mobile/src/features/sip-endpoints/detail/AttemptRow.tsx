@@ -9,6 +9,7 @@ import { Icon } from '../../../ui/Icon';
 import { RowContainer } from '../../../ui/RowContainer';
 import { Text } from '../../../ui/Text';
 import { formatActivityTime } from '../../../ui/time-format';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import {
   canAllowAddress,
   describeAttempt,
@@ -30,13 +31,14 @@ export interface AttemptRowProps {
 
 export function AttemptRow({ attempt, ...props }: AttemptRowProps): ReactElement {
   const { tone, title, advice } = describeAttempt(attempt);
+  const hasLargeText = useHasLargeText();
   return (
     <RowContainer style={styles.row}>
       <Icon {...TONE_ICONS[tone]} />
       <View style={styles.fill}>
         <View accessible>
-          <View style={styles.titleLine}>
-            <Text style={styles.fill}>{title}</Text>
+          <View style={!hasLargeText && styles.titleLine}>
+            <Text style={!hasLargeText && styles.fill}>{title}</Text>
             <Text variant="footnote" color="secondaryText">
               {formatActivityTime(attempt.lastOccurredAt, props.startOfTodayMs)}
             </Text>
