@@ -49,7 +49,11 @@ export function ConfirmationDialog({
       animationType="fade"
       onRequestClose={onCancel}
     >
-      <ScrollView bounces={false} style={styles.backdrop} contentContainerStyle={[styles.container, { paddingHorizontal }]}>
+      <ScrollView
+        bounces={false}
+        style={styles.backdrop}
+        contentContainerStyle={[styles.container, { paddingHorizontal }]}
+      >
         <View style={styles.dialog}>
           <Text role="heading" variant="title">
             {title}

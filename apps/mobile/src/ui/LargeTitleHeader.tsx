@@ -11,12 +11,7 @@ interface LargeTitleHeaderProps {
 export function LargeTitleHeader({ title, actions }: LargeTitleHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <Text
-        role="heading"
-        variant="largeTitle"
-        numberOfLines={1}
-        style={styles.title}
-      >
+      <Text role="heading" variant="largeTitle" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
       {actions}

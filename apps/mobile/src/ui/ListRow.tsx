@@ -42,7 +42,10 @@ export function ListRow({
     </Text>
   );
   return (
-    <RowContainer {...containerProps} style={[hasLargeText && styles.narrowGaps, containerProps.style]}>
+    <RowContainer
+      {...containerProps}
+      style={[hasLargeText && styles.narrowGaps, containerProps.style]}
+    >
       {icon && iconGradient && !hasLargeText && (
         <GradientTile gradient={iconGradient} size={30} radius={9}>
           <Icon icon={icon} color="onFill" size={18} />

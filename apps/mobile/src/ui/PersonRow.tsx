@@ -25,31 +25,43 @@ export function PersonRow({
   return (
     <RowContainer {...containerProps}>
       {avatar}
-<View style={styles.content}>
-<View style={[styles.text, hasLargeText && styles.largeText]}>
-        <Text variant="headline" align="left" numberOfLines={hasLargeText ? 2 : 1} directionFrom={title}>
-          {title}
-        </Text>
-        {subtitle ? (
+      <View style={styles.content}>
+        <View style={[styles.text, hasLargeText && styles.largeText]}>
           <Text
-            variant="subhead"
-            color="secondaryText"
+            variant="headline"
             align="left"
-            numberOfLines={1}
-            directionFrom={subtitle}
+            numberOfLines={hasLargeText ? 2 : 1}
+            directionFrom={title}
           >
-            {subtitle}
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text
+              variant="subhead"
+              color="secondaryText"
+              align="left"
+              numberOfLines={1}
+              directionFrom={subtitle}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-{trailing}
-</View>
     </RowContainer>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: 4 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 4,
+  },
   text: { flex: 1 },
   // A wide `trailing` wraps below the text.
   largeText: { minWidth: 140 },

@@ -16,7 +16,13 @@ interface StatusRowProps {
 }
 
 /** A connected service or device with its state. Large text moves the badge below the text. */
-export function StatusRow({ avatar, title, subtitle, badge, onPress }: StatusRowProps): ReactElement {
+export function StatusRow({
+  avatar,
+  title,
+  subtitle,
+  badge,
+  onPress,
+}: StatusRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
   return (
     <RowContainer onPress={onPress} style={[styles.row, hasLargeText && styles.column]}>

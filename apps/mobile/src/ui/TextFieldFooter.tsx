@@ -38,7 +38,7 @@ export function TextFieldFooter({
           variant="footnote"
           color={characterCount > characterLimit ? 'danger' : 'secondaryText'}
           isTabular
- maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {characterCount}/{characterLimit}
         </Text>

@@ -28,7 +28,10 @@ export function PreviewPage(): ReactElement {
     <div className="page" style={{ colorScheme: isDark ? 'dark' : 'light' }}>
       <iframe className="phone" title="Phone" src={screenUrl} />
       <aside className="panel">
-        <header><h1>Device {parameters.deviceId}</h1><SectionLinks /></header>
+        <header>
+          <h1>Device {parameters.deviceId}</h1>
+          <SectionLinks />
+        </header>
         <div id="device" className="card">
           <DeviceSettingSwitch label="Airplane mode" setting="airplaneMode" />
           <DeviceSettingSwitch label="Camera permission" setting="cameraPermission" />

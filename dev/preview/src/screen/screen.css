@@ -32,7 +32,12 @@ body:has(.screen) textarea {
 }
 
 /* The colours of a call or an SOS would tint blended bars. */
-body:has([role='dialog'][aria-label='Call'], [aria-label='Return to call'], [data-testid='sos-countdown']) .system-bars {
+body:has(
+    [role='dialog'][aria-label='Call'],
+    [aria-label='Return to call'],
+    [data-testid='sos-countdown']
+  )
+  .system-bars {
   mix-blend-mode: normal;
 }
 

@@ -62,7 +62,14 @@ export class VoiceOutbox {
   ): NewOutboxEntry {
     const voice = { ...summary, attachmentId: null, isOnMediaServer };
     return {
-      command: { type: 'message.send', kind: 'voice', conversationId, messageId, ttlSeconds, replyToId },
+      command: {
+        type: 'message.send',
+        kind: 'voice',
+        conversationId,
+        messageId,
+        ttlSeconds,
+        replyToId,
+      },
       content: { body: null, image: null, voice, replyToId, ttlSeconds },
       queuedAt: this.context.serverClock.getTimestamp(),
     };

@@ -37,7 +37,13 @@ export function ContactCodeCard({ user, linkUrl }: ContactCodeCardProps): ReactE
             backgroundColor={colors.qrCodeBackground}
           />
         </View>
-        <Text variant="title" color="onFill" align="center" directionFrom={name} style={styles.name}>
+        <Text
+          variant="title"
+          color="onFill"
+          align="center"
+          directionFrom={name}
+          style={styles.name}
+        >
           {name}
         </Text>
         <Text color="onFill" weight="medium" isTabular>

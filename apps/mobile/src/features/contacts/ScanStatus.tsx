@@ -20,7 +20,9 @@ export function ScanStatus({ isAdding, error, onScanAgain }: ContactCodeScan): R
     return (
       <View style={styles.status}>
         <Spinner color="accent" />
-        <Text variant="headline" align="center">Adding contact…</Text>
+        <Text variant="headline" align="center">
+          Adding contact…
+        </Text>
       </View>
     );
   }

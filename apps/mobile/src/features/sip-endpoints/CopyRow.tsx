@@ -22,7 +22,9 @@ export function CopyRow({ label, value }: { label: string; value: string }): Rea
         <Text variant="footnote" color="secondaryText">
           {label}
         </Text>
-        <Text maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE} style={styles.value}>{value}</Text>
+        <Text maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE} style={styles.value}>
+          {value}
+        </Text>
       </View>
       <Icon icon={Copy} color="accent" />
     </RowContainer>

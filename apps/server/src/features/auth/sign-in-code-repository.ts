@@ -1,4 +1,8 @@
-import { MAX_SIGN_IN_ATTEMPTS, SIGN_IN_CODE_RESEND_DELAY_MS, SIGN_IN_CODE_TTL_MS } from '@all-one/protocol';
+import {
+  MAX_SIGN_IN_ATTEMPTS,
+  SIGN_IN_CODE_RESEND_DELAY_MS,
+  SIGN_IN_CODE_TTL_MS,
+} from '@all-one/protocol';
 import { sql } from 'kysely';
 import { addMilliseconds } from '../../infrastructure/clock';
 import type { Database, Transaction } from '../../infrastructure/database/database';

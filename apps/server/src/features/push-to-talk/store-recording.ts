@@ -1,5 +1,10 @@
 import { parseJson } from '@all-one/common';
-import { ApiError, recordedPacketSchema, recordingHeaderSchema, type RecordingHeader } from '@all-one/protocol';
+import {
+  ApiError,
+  recordedPacketSchema,
+  recordingHeaderSchema,
+  type RecordingHeader,
+} from '@all-one/protocol';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { createVoiceAttachment, deleteUnusedUpload } from '../attachments/attachment-service';
 import { getQuotableMessage } from '../messages/compose-message';

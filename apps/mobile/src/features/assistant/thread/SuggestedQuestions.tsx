@@ -22,7 +22,10 @@ const QUESTION_ICONS: Record<(typeof SUGGESTED_ASSISTANT_QUESTIONS)[number], Luc
 export function SuggestedQuestions({ onAsk }: { onAsk: (question: string) => void }): ReactElement {
   const hasLargeText = useHasLargeText();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, hasLargeText && styles.narrowMargins]}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, hasLargeText && styles.narrowMargins]}
+    >
       {!hasLargeText && <AssistantAvatar size={96} />}
       <Text role="heading" variant="title" align="center" style={styles.title}>
         What can Alexa help with?

@@ -33,21 +33,21 @@ export function CallMessageRow({ message, event, isGroup }: CallMessageRowProps)
   return (
     <View style={styles.row}>
       <View style={styles.card}>
-<View style={styles.summary}>
-        <View style={[styles.icon, outcome.direction === 'missed' && styles.missedIcon]}>
-          <OutcomeIcon outcome={outcome} size={17} />
+        <View style={styles.summary}>
+          <View style={[styles.icon, outcome.direction === 'missed' && styles.missedIcon]}>
+            <OutcomeIcon outcome={outcome} size={17} />
+          </View>
+          <View accessible style={styles.text}>
+            <Text variant="subhead" weight="semibold">
+              {outcome.label} call
+            </Text>
+            <Text variant="footnote" color="secondaryText">
+              {appendDetail(time, outcome)}
+            </Text>
+          </View>
+          {!hasLargeText && callButton}
         </View>
-        <View accessible style={styles.text}>
-          <Text variant="subhead" weight="semibold">
-            {outcome.label} call
-          </Text>
-          <Text variant="footnote" color="secondaryText">
-            {appendDetail(time, outcome)}
-          </Text>
-        </View>
-{!hasLargeText && callButton}
-</View>
-{hasLargeText && callButton}
+        {hasLargeText && callButton}
       </View>
     </View>
   );

@@ -68,11 +68,7 @@ function CallAvatar({ call, size }: { call: DisplayedCall; size: number }): Reac
   if (sipCaller) return <SipEndpointAvatar size={size} />;
   if (!conversation) return <Avatar name="" colorSeed={currentUserId} size={size} />;
   return (
-    <ConversationAvatar
-      conversation={conversation}
-      currentUserId={currentUserId}
-      size={size}
-    />
+    <ConversationAvatar conversation={conversation} currentUserId={currentUserId} size={size} />
   );
 }
 

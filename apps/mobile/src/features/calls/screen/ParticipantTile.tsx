@@ -12,7 +12,6 @@ import { UserAvatar } from '../../users/UserAvatar';
 import type { ParticipantStatus } from '../call-participants';
 import { PROGRESS_TEXTS } from '../displayed-call';
 
-
 interface ParticipantTileProps {
   /** Null until a new member is synced. */
   profile: Profile | null;

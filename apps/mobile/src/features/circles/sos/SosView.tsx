@@ -101,24 +101,26 @@ function Failure({ error, onSend, onClose }: SosViewProps): ReactElement {
   useAnnouncement('SOS not sent');
   return (
     <Screen>
-<ScrollView contentContainerStyle={styles.message}>
-          {!hasLargeText && (<View style={[styles.disc, styles.failureDisc]}>
+      <ScrollView contentContainerStyle={styles.message}>
+        {!hasLargeText && (
+          <View style={[styles.disc, styles.failureDisc]}>
             <Icon icon={TriangleAlert} color="danger" size={76} strokeWidth={1.6} />
-          </View>)}
-          <Text role="heading" variant="largeTitle" color="danger" align="center">
-            SOS not sent
-          </Text>
-          <Text weight="semibold" align="center">
-            {"If you're in danger, call your local emergency number."}
-          </Text>
-          <Text color="secondaryText" align="center">
-            {error}
-          </Text>
-</ScrollView>
-<Footer>
-          <Button label="Try again" variant="destructive" onPress={onSend} />
-          <Button label="Close" variant="plain" onPress={onClose} />
-</Footer>
+          </View>
+        )}
+        <Text role="heading" variant="largeTitle" color="danger" align="center">
+          SOS not sent
+        </Text>
+        <Text weight="semibold" align="center">
+          {"If you're in danger, call your local emergency number."}
+        </Text>
+        <Text color="secondaryText" align="center">
+          {error}
+        </Text>
+      </ScrollView>
+      <Footer>
+        <Button label="Try again" variant="destructive" onPress={onSend} />
+        <Button label="Close" variant="plain" onPress={onClose} />
+      </Footer>
     </Screen>
   );
 }

@@ -38,7 +38,13 @@ export function EmojiCategoryTabs({
   onSelect,
 }: EmojiCategoryTabsProps): ReactElement {
   return (
-    <ScrollView role="tablist" horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tabs}>
+    <ScrollView
+      role="tablist"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.tabs}
+    >
       {Object.entries(CATEGORY_ICONS).map(([category, icon]) => {
         const isSelected = category === selectedCategory;
         return (

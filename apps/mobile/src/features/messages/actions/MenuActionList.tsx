@@ -12,7 +12,13 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { Icon } from '../../../ui/Icon';
 import { RowContainer } from '../../../ui/RowContainer';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, DURATIONS_MS, FLOATING_SHADOW, MAX_BAR_FONT_SCALE, RADII } from '../../../ui/theme';
+import {
+  createThemedStyles,
+  DURATIONS_MS,
+  FLOATING_SHADOW,
+  MAX_BAR_FONT_SCALE,
+  RADII,
+} from '../../../ui/theme';
 import { useMessageContext, type MessageProps } from '../message-context';
 import { getActionLabel, listMenuActions, type MenuAction } from './message-actions';
 

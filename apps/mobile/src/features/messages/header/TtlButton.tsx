@@ -33,14 +33,16 @@ export function TtlButton({ ttlSeconds, onChange }: TtlButtonProps): ReactElemen
         ) : (
           <View style={styles.pill}>
             <Icon icon={Timer} color="accent" size={16} />
-            {!hasLargeText && (<Text
-              variant="footnote"
-              weight="semibold"
-              color="accent"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
-              {formatShortTtl(ttlSeconds)}
-            </Text>)}
+            {!hasLargeText && (
+              <Text
+                variant="footnote"
+                weight="semibold"
+                color="accent"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {formatShortTtl(ttlSeconds)}
+              </Text>
+            )}
           </View>
         )}
       </Pressable>

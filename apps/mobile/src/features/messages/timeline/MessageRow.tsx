@@ -5,7 +5,12 @@ import { createThemedStyles, DURATIONS_MS } from '../../../ui/theme';
 import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { AttachmentAvatar } from '../../attachments/AttachmentAvatar';
 import { SwipeToReply } from '../actions/SwipeToReply';
-import { MAX_BUBBLE_WIDTH, MAX_LARGE_TEXT_BUBBLE_WIDTH, ROW_MARGIN, SENDER_COLUMN_WIDTH } from '../bubble/bubble-style';
+import {
+  MAX_BUBBLE_WIDTH,
+  MAX_LARGE_TEXT_BUBBLE_WIDTH,
+  ROW_MARGIN,
+  SENDER_COLUMN_WIDTH,
+} from '../bubble/bubble-style';
 import { PressableBubble } from '../bubble/PressableBubble';
 import { ReactionPills } from '../bubble/ReactionPills';
 import { SendFailure } from '../bubble/SendFailure';

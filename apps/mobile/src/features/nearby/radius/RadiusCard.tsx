@@ -35,7 +35,9 @@ export function RadiusCard(props: RadiusCardProps & CardLayoutProps): ReactEleme
           <InlineError message={getFailureNotice(failure)} />
         </View>
       )}
-      {footer !== undefined && !(failure && hasLargeText) && <View style={styles.note}>{footer}</View>}
+      {footer !== undefined && !(failure && hasLargeText) && (
+        <View style={styles.note}>{footer}</View>
+      )}
     </View>
   );
 }

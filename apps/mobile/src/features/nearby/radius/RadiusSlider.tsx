@@ -23,7 +23,9 @@ export function RadiusSlider({ radiusKm, statusText, onChange }: RadiusSliderPro
   return (
     <View>
       <View style={styles.labels}>
-        <Text {...BAR_LINE_PROPS} variant="headline">Within {valueText}</Text>
+        <Text {...BAR_LINE_PROPS} variant="headline">
+          Within {valueText}
+        </Text>
         <Text {...BAR_LINE_PROPS} aria-live="polite" variant="footnote" color="secondaryText">
           {statusText}
         </Text>

@@ -1,7 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { renderConversation, selectAction, typeMessage } from '../../../../test/render-conversation';
+import {
+  renderConversation,
+  selectAction,
+  typeMessage,
+} from '../../../../test/render-conversation';
 import { createMessage, MAYA } from '../../conversations/conversation.fixtures';
 import { MAYA_CONVERSATION } from '../../messages/message.fixtures';
 import { DISCARD_DISTANCE } from './talk-control';

@@ -21,7 +21,11 @@ const OUTCOME_EFFECTS: Partial<Record<HoldOutcome, HapticEffect>> = {
   too_short: 'selection',
 };
 
-export function useTalkControl(conversation: Conversation, onSent: () => void, replyToId?: string): TalkControl {
+export function useTalkControl(
+  conversation: Conversation,
+  onSent: () => void,
+  replyToId?: string,
+): TalkControl {
   const { pushToTalk } = useSession();
   const { haptics } = useServices();
   const showErrorToast = useErrorToast();

@@ -6,12 +6,7 @@ import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { IconButton } from '../../../ui/IconButton';
 import { Pressable } from '../../../ui/Pressable';
 import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
-import {
-  createThemedStyles,
-  DURATIONS_MS,
-  FLOATING_SHADOW,
-  RADII,
-} from '../../../ui/theme';
+import { createThemedStyles, DURATIONS_MS, FLOATING_SHADOW, RADII } from '../../../ui/theme';
 import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { SipEndpointAvatar } from '../../sip-endpoints/SipEndpointAvatar';
 import { UserAvatar } from '../../users/UserAvatar';
@@ -46,7 +41,12 @@ export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
         )}
       </View>
       <View style={styles.lines}>
-        <Text {...BAR_LINE_PROPS} variant="headline" color="pushToTalkAccent" ellipsizeMode="middle">
+        <Text
+          {...BAR_LINE_PROPS}
+          variant="headline"
+          color="pushToTalkAccent"
+          ellipsizeMode="middle"
+        >
           {getSpeakerLabel(speaker)}
         </Text>
         {link && (

@@ -58,7 +58,13 @@ export function NotificationBanner({
             >
               {title}
             </Text>
-            <Text {...BAR_LINE_PROPS} variant="subhead" color={secondaryColor} numberOfLines={2} directionFrom={body}>
+            <Text
+              {...BAR_LINE_PROPS}
+              variant="subhead"
+              color={secondaryColor}
+              numberOfLines={2}
+              directionFrom={body}
+            >
               {body}
             </Text>
           </View>
