@@ -4,22 +4,24 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { PERSON_ROW_AVATAR_SIZE } from './PersonRow';
 import { RowContainer } from './RowContainer';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 
 interface ActionRowProps {
   icon: LucideIcon;
   title: string;
+  isLoading?: boolean;
   onPress: () => void;
 }
 
 /** An action in a list of people, with its icon in the avatars' column. */
-export function ActionRow({ icon, title, onPress }: ActionRowProps): ReactElement {
+export function ActionRow({ icon, title, isLoading, onPress }: ActionRowProps): ReactElement {
   const styles = useStyles();
   return (
     <RowContainer onPress={onPress} style={styles.row}>
       <View style={styles.circle}>
-        <Icon icon={icon} color="accent" />
+        {isLoading ? <Spinner color="accent" /> : <Icon icon={icon} color="accent" />}
       </View>
       <Text weight="medium" color="accent" style={styles.title}>
         {title}

@@ -15,15 +15,20 @@ interface NearbyConsentViewProps {
   permission: Permission;
 }
 
-/** Asks for discovery and then for the permission, unless a denial makes discovery pointless. */
+/** Asks for discovery and the permission, unless a denial makes discovery pointless. */
 export function NearbyConsentView({ discovery, permission }: NearbyConsentViewProps): ReactElement {
+  function enableDiscovery(): void {
+    discovery.onEnable();
+    if (permission.status === 'undetermined') permission.onRequest();
+  }
+
   return (
     <Screen>
       <LargeTitleHeader title="Nearby" />
       {discovery.isEnabled || permission.status === 'denied' ? (
         <PermissionPrompt {...permission} />
       ) : (
-        <DiscoveryPrompt {...discovery} />
+        <DiscoveryPrompt {...discovery} onEnable={enableDiscovery} />
       )}
     </Screen>
   );

@@ -6,8 +6,7 @@ import { ActionRow } from '../../../ui/ActionRow';
 
 export interface NewConversationOptionsProps {
   onNewGroup: () => void;
-  /** `phoneNumber` is the number typed into the search field, if any. */
-  onAddContact: (phoneNumber?: string) => void;
+  onAddContact: () => void;
   onScanCode: () => void;
 }
 

@@ -1,6 +1,9 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { createErrorResponse, mockRoute } from '../../../../test/fake-api';
+import { mockAddContactRoutes } from '../../../../test/mock-contact-routes';
 import { pressButton } from '../../../../test/press-button';
 import { renderSignedInApp } from '../../../../test/render-app';
+import { MAYA_CONTACT } from '../../contacts/contact.fixtures';
 import { CONTACTS, createDirectConversation, MAYA, TRAIL_CREW } from '../conversation.fixtures';
 
 async function openNewConversation(accountData = {}) {
@@ -20,13 +23,24 @@ it('returns to Chats from the chat that it opened', async () => {
   expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
 });
 
-it.each(['55102284', ' 55 10-22 84 '])('offers to add the number %j', async (query) => {
-  await openNewConversation();
+it.each(['73015526', ' 73 01-55 26 '])('adds the number %j and opens its chat', async (query) => {
+  const { account } = await openNewConversation({ contacts: [], conversations: [TRAIL_CREW] });
+  mockAddContactRoutes(account, MAYA_CONTACT);
 
   await userEvent.paste(screen.getByLabelText('Name or number'), query);
+  await pressButton('Add 7301 5526');
+
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+});
+
+it('says so when nobody has the typed number', async () => {
+  await openNewConversation();
+  mockRoute('POST /v1/contacts', () => createErrorResponse('not_found'));
+
+  await userEvent.paste(screen.getByLabelText('Name or number'), '55102284');
   await pressButton('Add 5510 2284');
 
-  expect(await screen.findByDisplayValue('5510 2284')).toBeOnTheScreen();
+  expect(await screen.findByText('Nobody on this server has that number.')).toBeOnTheScreen();
 });
 
 it('shows the contact who has a typed number instead of offering to add it', async () => {

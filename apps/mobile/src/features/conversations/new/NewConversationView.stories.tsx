@@ -10,6 +10,8 @@ function Example(props: Partial<NewConversationViewProps>): ReactElement {
       hasFailed={false}
       query=""
       pendingUserId={null}
+      isAddingNumber={false}
+      onAddNumber={ignoreEvent}
       onChangeQuery={ignoreEvent}
       onOpenContact={ignoreEvent}
       onNewGroup={ignoreEvent}
@@ -28,6 +30,10 @@ export const Contacts: Story = () => <Example />;
 export const OpeningMatch: Story = () => <Example query="ma" pendingUserId={MAYA.id} />;
 
 export const UnknownNumber: Story = () => <Example query="5510-22 84" />;
+
+export const NumberNotFound: Story = () => (
+  <Example query="5510 2284" addNumberError="Nobody on this server has that number." />
+);
 
 export const NoResults: Story = () => <Example query="Zelda" />;
 

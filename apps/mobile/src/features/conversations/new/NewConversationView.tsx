@@ -1,11 +1,8 @@
-import { PHONE_NUMBER_LENGTH, phoneNumberSchema, type Contact } from '@all-one/protocol';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { Contact } from '@all-one/protocol';
 import type { ReactElement } from 'react';
-import { ActionRow } from '../../../ui/ActionRow';
 import { CacheErrorState } from '../../../ui/CacheErrorState';
 import { FilteredList } from '../../../ui/FilteredList';
 import { ListHeading } from '../../../ui/ListHeading';
-import { NoResults } from '../../../ui/NoResults';
 import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
 import { SearchBar } from '../../../ui/SearchBar';
@@ -13,17 +10,15 @@ import { Spinner } from '../../../ui/Spinner';
 import { StackHeader } from '../../../ui/StackHeader';
 import { ContactRow } from '../../contacts/ContactRow';
 import { filterContacts } from '../../contacts/filter-contacts';
-import { formatPhoneNumber } from '../../users/phone-number';
 import { NewConversationOptions, type NewConversationOptionsProps } from './NewConversationOptions';
 import { NoContactsCard } from './NoContactsCard';
+import { NoMatchingContact, type NoMatchingContactProps } from './NoMatchingContact';
 
-const NO_MATCH_DESCRIPTION = `No contact matches. To add someone new, type their ${PHONE_NUMBER_LENGTH}-digit number.`;
-
-export interface NewConversationViewProps extends NewConversationOptionsProps {
+export interface NewConversationViewProps
+  extends NewConversationOptionsProps, NoMatchingContactProps {
   /** Undefined while loading. */
   contacts: Contact[] | undefined;
   hasFailed: boolean;
-  query: string;
   pendingUserId: string | null;
   onChangeQuery: (query: string) => void;
   onOpenContact: (userId: string) => void;
@@ -71,18 +66,6 @@ function Content(props: NewConversationViewProps): ReactElement {
           onPress={() => onOpenContact(item.id)}
         />
       )}
-    />
-  );
-}
-
-function NoMatchingContact({ query, onAddContact }: NewConversationViewProps): ReactElement {
-  const { data: phoneNumber } = phoneNumberSchema.safeParse(query);
-  if (phoneNumber === undefined) return <NoResults description={NO_MATCH_DESCRIPTION} />;
-  return (
-    <ActionRow
-      icon={UserRoundPlus}
-      title={`Add ${formatPhoneNumber(phoneNumber)}`}
-      onPress={() => onAddContact(phoneNumber)}
     />
   );
 }

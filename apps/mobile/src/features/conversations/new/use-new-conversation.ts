@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useAppNavigation } from '../../../app/navigation/routes';
+import { useAddContactByNumber } from '../../contacts/use-add-contact-by-number';
 import { useUnblockedContacts } from '../../contacts/use-unblocked-contacts';
 import { useOpenDirectConversation } from '../use-open-conversation';
 import type { NewConversationViewProps } from './NewConversationView';
@@ -9,16 +10,25 @@ export function useNewConversation(): NewConversationViewProps {
   const { data: contacts, hasFailed, retryQuery } = useUnblockedContacts();
   const { pendingUserId, openDirectConversation } = useOpenDirectConversation();
   const [query, setQuery] = useState('');
+  const { addContact, isAdding, error, clearError } = useAddContactByNumber();
+
+  function changeQuery(newQuery: string): void {
+    setQuery(newQuery);
+    clearError();
+  }
 
   return {
     contacts,
     hasFailed,
     query,
     pendingUserId,
-    onChangeQuery: setQuery,
+    isAddingNumber: isAdding,
+    addNumberError: error,
+    onChangeQuery: changeQuery,
+    onAddNumber: addContact,
     onOpenContact: openDirectConversation,
     onNewGroup: () => navigation.navigate('NewGroupMembers'),
-    onAddContact: (phoneNumber) => navigation.navigate('AddContact', { phoneNumber }),
+    onAddContact: () => navigation.navigate('AddContact'),
     onScanCode: () => navigation.navigate('ScanContactCode'),
     onShareNumber: () => navigation.navigate('ContactCode'),
     onRetry: retryQuery,
