@@ -1,3 +1,7 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { ErrorState } from './ErrorState';
 
@@ -7,5 +11,12 @@ interface CacheErrorStateProps {
 }
 
 export function CacheErrorState(props: CacheErrorStateProps): ReactElement {
-  return <ErrorState {...props} description="The data on this phone couldn't be read." />;
+  return (
+    <ErrorState
+      {...props}
+      icon={HardDrive}
+      satelliteIcons={[TriangleAlert, FileX, Smartphone]}
+      description="The data on this phone couldn't be read."
+    />
+  );
 }

@@ -3,14 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { MAX_BAR_FONT_SCALE } from './theme';
+import { useHasLargeText } from './use-has-large-text';
 
 /** Sits in the header's free space, so that the list does not move when it appears. */
 export function ConnectionStatus({ label }: { label: string }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View accessible role="status" aria-live="polite" aria-label={label} style={styles.status}>
-      <View aria-hidden style={styles.spinner}>
-        <Spinner />
-      </View>
+      {!hasLargeText && (
+        <View aria-hidden style={styles.spinner}>
+          <Spinner />
+        </View>
+      )}
       <Text
         variant="footnote"
         color="secondaryText"

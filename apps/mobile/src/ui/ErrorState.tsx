@@ -6,21 +6,18 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import type { OrbitIllustrationProps } from './OrbitIllustration';
 
-interface ErrorStateProps {
+interface ErrorStateProps extends Partial<OrbitIllustrationProps> {
   title: string;
   description: string;
   onRetry: () => void;
 }
 
-export function ErrorState({ title, description, onRetry }: ErrorStateProps): ReactElement {
+/** The default illustration is that of a failed request. */
+export function ErrorState({ onRetry, ...stateProps }: ErrorStateProps): ReactElement {
   return (
-    <EmptyState
-      icon={CloudAlert}
-      satelliteIcons={[WifiOff, Server, Smartphone]}
-      title={title}
-      description={description}
-    >
+    <EmptyState icon={CloudAlert} satelliteIcons={[WifiOff, Server, Smartphone]} {...stateProps}>
       <Button label="Retry" icon={RotateCw} onPress={onRetry} />
     </EmptyState>
   );

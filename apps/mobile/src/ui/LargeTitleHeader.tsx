@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
     paddingStart: SIZES.screenMargin,
     paddingEnd: SIZES.screenMargin - 2,
   },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, flexShrink: 0 },
 });

@@ -36,9 +36,11 @@ function addFontScaling(component: ForwardRefComponent, fontScale: number): void
     const parent = use(ParentScalingContext);
     const {
       allowFontScaling = parent.allowFontScaling ?? true,
-      maxFontSizeMultiplier = parent.maxFontSizeMultiplier ?? Infinity,
+      maxFontSizeMultiplier = parent.maxFontSizeMultiplier,
     } = props;
-    const multiplier = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
+    const multiplier = allowFontScaling
+      ? Math.min(fontScale, maxFontSizeMultiplier ?? Infinity)
+      : 1;
     const style = [props.style, scaleFont(StyleSheet.flatten([props.style]), multiplier)];
     return createElement(
       ParentScalingContext,

@@ -49,7 +49,7 @@ export function PreviewPage(): ReactElement {
         {parameters.controlUrl !== null && <DeskPhoneSection controlUrl={parameters.controlUrl} />}
         {parameters.controlUrl !== null && <AlexaSection controlUrl={parameters.controlUrl} />}
         <section id="links">
-          <h2>Send to the phone</h2>
+          <h2>QR codes and links</h2>
           <div className="card">
             <DeviceEventForm type="scan" label="QR code text" submitLabel="Scan" />
             <DeviceEventForm type="link" label="allone:// link" submitLabel="Open" />

@@ -78,7 +78,7 @@ describe('a live hold', () => {
 
   it('becomes a reply to the message that was chosen at the press', async () => {
     const { speaker, listener, conversationId } = await createPushToTalkPair(server);
-    const question = await listener.user.sendMessage(conversationId);
+    const question = await listener.sendMessage({ conversationId, body: 'Where are you?' });
     await speaker.startTalking(conversationId, null, question.id);
     await listener.audio.waitForAudioFrom(speaker.userId);
     speaker.advanceTime(1000);

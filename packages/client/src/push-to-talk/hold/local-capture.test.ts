@@ -21,7 +21,7 @@ it('sends a local recording when there is no media server', async () => {
 
 it('sends a local recording as a reply', async () => {
   const { speaker, listener, conversationId } = await createPushToTalkPair(server);
-  const question = await listener.user.sendMessage(conversationId);
+  const question = await listener.sendMessage({ conversationId, body: 'Where are you?' });
   await speaker.startTalking(conversationId, null, question.id);
 
   speaker.advanceTime(1000);

@@ -41,7 +41,7 @@ export function EmojiCategoryTabs({
     <ScrollView
       role="tablist"
       horizontal
-      showsHorizontalScrollIndicator={false}
+      persistentScrollbar
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.tabs}
     >
