@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 4,
-    paddingEnd: 4,
+    paddingHorizontal: 4,
   },
   spinner: { transform: [{ scale: 0.75 }] },
   label: { flexShrink: 1 },

@@ -15,7 +15,7 @@ interface StatusRowProps {
   onPress?: () => void;
 }
 
-/** A connected service or device with its state. Large text moves the badge below the text. */
+/** A connected service or device with its state. The badge wraps below the text if it must. */
 export function StatusRow({
   avatar,
   title,
@@ -25,24 +25,26 @@ export function StatusRow({
 }: StatusRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
   return (
-    <RowContainer onPress={onPress} style={[styles.row, hasLargeText && styles.column]}>
+    <RowContainer onPress={onPress} style={styles.row}>
       {!hasLargeText && avatar}
-      <View style={hasLargeText ? styles.columnText : styles.rowText}>
-        <Text variant="headline" align="left" numberOfLines={2} directionFrom={title}>
-          {title}
-        </Text>
-        <Text variant="footnote" color="secondaryText">
-          {subtitle}
-        </Text>
+      <View style={styles.content}>
+        <View style={[styles.text, hasLargeText && styles.largeText]}>
+          <Text variant="headline" align="left" numberOfLines={2} directionFrom={title}>
+            {title}
+          </Text>
+          <Text variant="footnote" color="secondaryText">
+            {subtitle}
+          </Text>
+        </View>
+        <Badge {...badge} />
       </View>
-      <Badge {...badge} />
     </RowContainer>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: STATUS_ROW_HEIGHT },
-  column: { flexDirection: 'column', alignItems: 'flex-start', gap: 6, paddingBottom: 14 },
-  rowText: { flex: 1 },
-  columnText: { alignSelf: 'stretch' },
+  row: { minHeight: STATUS_ROW_HEIGHT, paddingVertical: 12 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  text: { flex: 1, minWidth: 120 },
+  largeText: { minWidth: '100%' },
 });

@@ -97,7 +97,7 @@ export class RateLimiter {
     await this.consumeLimit(name, key);
     const result = await findResult();
     if (result)
-      await Promise.all([this.refundLimit(name, key), successCounter.penalty(successKey)]);
+      {await Promise.all([this.refundLimit(name, key), successCounter.penalty(successKey)]);}
     else await this.refundRepeatedValue(name, key, value);
     return result;
   }

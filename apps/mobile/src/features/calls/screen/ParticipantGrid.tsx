@@ -9,8 +9,10 @@ import { ParticipantTile } from './ParticipantTile';
 import { getTileLayout } from './tile-layout';
 
 const MAX_AVATAR_SIZE = 88;
-/** The part of the window's height that the avatars of one column take together. */
-const AVATAR_HEIGHT_FRACTION = 0.23;
+/** The system bars, the call's header and its buttons. */
+const RESERVED_HEIGHT = 300;
+/** The part of the grid's height that the avatars of one column take together. */
+const AVATAR_HEIGHT_FRACTION = 0.33;
 /** Two lines and the tile's padding. Every row has room for them, so a status resizes none. */
 const CAPTION_HEIGHT = 56;
 
@@ -27,7 +29,8 @@ export function ParticipantGrid({
 }: ParticipantGridProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const { rows, hiddenCount } = getTileLayout(participants);
-  const fittingSize = Math.round((height * AVATAR_HEIGHT_FRACTION) / rows.length);
+  const gridHeight = height - RESERVED_HEIGHT;
+  const fittingSize = Math.round((gridHeight * AVATAR_HEIGHT_FRACTION) / rows.length);
   const avatarSize = Math.min(fittingSize, MAX_AVATAR_SIZE);
   const minHeight = avatarSize + CAPTION_HEIGHT * Math.min(fontScale, MAX_BAR_FONT_SCALE);
   return (
