@@ -96,9 +96,11 @@ export class RateLimiter {
 
     await this.consumeLimit(name, key);
     const result = await findResult();
-    if (result)
-      {await Promise.all([this.refundLimit(name, key), successCounter.penalty(successKey)]);}
-    else await this.refundRepeatedValue(name, key, value);
+    if (result) {
+      await Promise.all([this.refundLimit(name, key), successCounter.penalty(successKey)]);
+    } else {
+      await this.refundRepeatedValue(name, key, value);
+    }
     return result;
   }
 
