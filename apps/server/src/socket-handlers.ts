@@ -1,6 +1,5 @@
 import type { Command, Message } from '@all-one/protocol';
 import { submitAssistantRequest } from './features/assistant/submit-request';
-import { assertDeviceExists } from './features/auth/device-service';
 import { verifyAccessToken } from './features/auth/tokens';
 import { markConversationRead, publishTyping } from './features/memberships/member-activity';
 import { changeMessage } from './features/messages/change-message';
@@ -8,6 +7,7 @@ import { executeDeleteCommand } from './features/messages/delete-message';
 import { executeSendCommand } from './features/messages/send-message';
 import { queueReadPushes } from './features/push/push-queue';
 import type { ServerContext } from './infrastructure/server-context';
+import { AdmissionQueue } from './infrastructure/socket/admission-queue';
 import type { SocketConnection } from './infrastructure/socket/socket-connection';
 import type { SocketHandlers } from './infrastructure/socket/socket-session';
 import type { Services } from './services';
@@ -54,12 +54,14 @@ export function createSocketHandlers(
   services: Services,
   assertReady: () => void,
 ): SocketHandlers {
+  const admissionQueue = new AdmissionQueue();
   return {
     verifyAccessToken: (accessToken) => verifyAccessToken(context, accessToken),
-    async authorizeCaller(caller) {
-      assertReady();
-      await assertDeviceExists(context.database, caller);
-    },
+    authorizeCaller: (connection) =>
+      admissionQueue.admitConnection(connection, async () => {
+        assertReady();
+        await services.deviceChecker.assertDeviceExists(connection);
+      }),
     onOpen: (connection) => services.presencePublisher.setConnectionActive(connection, true),
     onClose(connection) {
       services.presencePublisher.setConnectionActive(connection, false);

@@ -7,6 +7,7 @@ import { installFakeAppState } from '../fakes/app-state';
 import { installFakeFontScale } from '../fakes/font-scale';
 import { createFakeServices } from '../fakes/services';
 import { parameters } from '../parameters';
+import { remeasureSlidersOnPress } from './slider-position';
 import { StoryHost } from './StoryHost';
 import { SystemBars } from './SystemBars';
 import './screen.css';
@@ -15,6 +16,7 @@ const SAFE_AREA_INSETS = { top: 50, right: 0, bottom: 30, left: 0 };
 
 const services = createFakeServices();
 if (parameters.fontScale !== 1) installFakeFontScale(parameters.fontScale);
+remeasureSlidersOnPress();
 
 function startAppProcess(): AppRuntime {
   installFakeAppState();

@@ -1,13 +1,19 @@
-import { MAX_MAP_ZOOM, MAX_TILE_ZOOM } from '@all-one/mobile/src/platform/tile-format';
+import { MAX_TILE_ZOOM } from '@all-one/mobile/src/platform/tile-format';
 import { TILE_ARCHIVES } from '@all-one/mobile/src/platform/tile-pack';
 import type { ColorScheme } from '@all-one/mobile/src/ui/theme';
 import { Asset } from 'expo-asset';
 import { unzipSync, type Unzipped } from 'fflate';
 import { TileLayer, Util, type Coords } from 'leaflet';
 
+<<<<<<< HEAD
 const tilesByScheme: Partial<Record<ColorScheme, Unzipped>> = {};
 /** Filled on demand, because creating the URLs of a whole pack blocks the page for seconds. */
 const urlsByTile = new Map<Uint8Array, string>();
+=======
+const MAX_MAP_ZOOM = 19;
+
+const tileUrlsByScheme: Partial<Record<ColorScheme, Map<string, string>>> = {};
+>>>>>>> 3389ca8db7ed034c3229385012cc506ad09a0b7f
 
 export async function loadTiles(colorScheme: ColorScheme): Promise<void> {
   if (tilesByScheme[colorScheme]) return;
