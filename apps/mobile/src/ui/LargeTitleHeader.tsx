@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { MAX_BAR_FONT_SCALE, SIZES } from './theme';
+import { SIZES } from './theme';
 
 interface LargeTitleHeaderProps {
   title: string;
@@ -11,13 +11,7 @@ interface LargeTitleHeaderProps {
 export function LargeTitleHeader({ title, actions }: LargeTitleHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <Text
-        role="heading"
-        variant="largeTitle"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.title}
-      >
+      <Text role="heading" variant="largeTitle" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
       {actions}
@@ -34,5 +28,5 @@ const styles = StyleSheet.create({
     paddingStart: SIZES.screenMargin,
     paddingEnd: SIZES.screenMargin - 2,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 0 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RowContainer, type RowContainerProps } from './RowContainer';
 import { Text } from './Text';
+import { useHasLargeText } from './use-has-large-text';
 
 export const PERSON_ROW_AVATAR_SIZE = 46;
 
@@ -20,30 +21,48 @@ export function PersonRow({
   trailing,
   ...containerProps
 }: PersonRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <RowContainer {...containerProps}>
       {avatar}
-      <View style={styles.text}>
-        <Text variant="headline" align="left" numberOfLines={1} directionFrom={title}>
-          {title}
-        </Text>
-        {subtitle ? (
+      <View style={styles.content}>
+        <View style={[styles.text, hasLargeText && styles.largeText]}>
           <Text
-            variant="subhead"
-            color="secondaryText"
+            variant="headline"
             align="left"
-            numberOfLines={1}
-            directionFrom={subtitle}
+            numberOfLines={hasLargeText ? 2 : 1}
+            directionFrom={title}
           >
-            {subtitle}
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text
+              variant="subhead"
+              color="secondaryText"
+              align="left"
+              numberOfLines={1}
+              directionFrom={subtitle}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </RowContainer>
   );
 }
 
 const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 4,
+  },
   text: { flex: 1 },
+  // A wide `trailing` wraps below the text.
+  largeText: { minWidth: 140 },
 });

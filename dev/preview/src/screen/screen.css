@@ -31,8 +31,13 @@ body:has(.screen) textarea {
   pointer-events: none;
 }
 
-/* A call's colours would tint blended bars. */
-body:has([role='dialog'][aria-label='Call'], [aria-label='Return to call']) .system-bars {
+/* The colours of a call or an SOS would tint blended bars. */
+body:has(
+    [role='dialog'][aria-label='Call'],
+    [aria-label='Return to call'],
+    [data-testid='sos-countdown']
+  )
+  .system-bars {
   mix-blend-mode: normal;
 }
 

@@ -5,14 +5,9 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { IconButton } from '../../../ui/IconButton';
 import { Pressable } from '../../../ui/Pressable';
-import { Text } from '../../../ui/Text';
-import {
-  createThemedStyles,
-  DURATIONS_MS,
-  FLOATING_SHADOW,
-  MAX_BAR_FONT_SCALE,
-  RADII,
-} from '../../../ui/theme';
+import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
+import { createThemedStyles, DURATIONS_MS, FLOATING_SHADOW, RADII } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { SipEndpointAvatar } from '../../sip-endpoints/SipEndpointAvatar';
 import { UserAvatar } from '../../users/UserAvatar';
 import { getSpeakerLabel, type SpeakerProfile } from '../speaker-label';
@@ -21,7 +16,6 @@ import { SpeakingBars } from './SpeakingBars';
 const AVATAR_SIZE = 36;
 const ENTERING_ANIMATION = FadeInUp.duration(DURATIONS_MS.fast);
 const EXITING_ANIMATION = FadeOut.duration(DURATIONS_MS.fast);
-const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 export interface SpeakerBannerViewProps {
   speaker: SpeakerProfile;
@@ -36,6 +30,7 @@ export interface SpeakerBannerViewProps {
 export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
   const { speaker, isSilenced, link } = props;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const summary = (
     <>
       <View style={styles.ring}>
@@ -46,12 +41,17 @@ export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
         )}
       </View>
       <View style={styles.lines}>
-        <Text {...LINE_PROPS} variant="headline" color="pushToTalkAccent" ellipsizeMode="middle">
+        <Text
+          {...BAR_LINE_PROPS}
+          variant="headline"
+          color="pushToTalkAccent"
+          ellipsizeMode="middle"
+        >
           {getSpeakerLabel(speaker)}
         </Text>
         {link && (
           <Text
-            {...LINE_PROPS}
+            {...BAR_LINE_PROPS}
             variant="footnote"
             color="secondaryText"
             align="left"
@@ -61,7 +61,7 @@ export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
           </Text>
         )}
       </View>
-      {!isSilenced && <SpeakingBars />}
+      {!isSilenced && !hasLargeText && <SpeakingBars />}
     </>
   );
   return (
