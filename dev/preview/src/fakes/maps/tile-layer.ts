@@ -5,15 +5,11 @@ import { Asset } from 'expo-asset';
 import { unzipSync, type Unzipped } from 'fflate';
 import { TileLayer, Util, type Coords } from 'leaflet';
 
-<<<<<<< HEAD
+const MAX_MAP_ZOOM = 19;
+
 const tilesByScheme: Partial<Record<ColorScheme, Unzipped>> = {};
 /** Filled on demand, because creating the URLs of a whole pack blocks the page for seconds. */
 const urlsByTile = new Map<Uint8Array, string>();
-=======
-const MAX_MAP_ZOOM = 19;
-
-const tileUrlsByScheme: Partial<Record<ColorScheme, Map<string, string>>> = {};
->>>>>>> 3389ca8db7ed034c3229385012cc506ad09a0b7f
 
 export async function loadTiles(colorScheme: ColorScheme): Promise<void> {
   if (tilesByScheme[colorScheme]) return;
