@@ -15,6 +15,7 @@ import {
   createVoiceAttachment,
   findContentType,
 } from './attachment-service';
+import { UploadBudget } from './upload-budget';
 
 /** Later features decide who sees an attachment, so the check is passed in at start-up. */
 export type CanReadAttachment = (attachmentId: string, userId: string) => Promise<boolean>;
@@ -23,12 +24,23 @@ function registerUploadRoute(app: App, context: ServerContext): void {
   // The format is detected from the bytes, because phones mislabel the content type.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  const budget = new UploadBudget();
 
   app.post(
     '/v1/attachments',
     {
       bodyLimit: MAX_IMAGE_BYTES,
-      onRequest: ({ caller }) => context.rateLimiter.consumeLimit('uploads', caller.userId),
+      async onRequest({ caller, headers }, reply) {
+        // The `close` event of a client that has already left would never release the reservation.
+        if (!reply.raw.closed) {
+          const sizeBytes = Math.min(
+            Number(headers['content-length'] ?? Infinity),
+            MAX_IMAGE_BYTES,
+          );
+          reply.raw.once('close', budget.reserveBytes(caller.userId, sizeBytes));
+        }
+        await context.rateLimiter.consumeLimit('uploads', caller.userId);
+      },
       schema: {
         querystring: uploadQuerySchema,
         body: z.instanceof(Buffer),
