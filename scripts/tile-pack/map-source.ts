@@ -1,6 +1,6 @@
+import { MAX_TILE_ZOOM } from '@all-one/mobile/src/platform/tile-format';
 import type { Feature, Position } from 'geojson';
 import createTileIndex from 'geojson-vt';
-import { MAX_TILE_ZOOM } from '@all-one/mobile/src/platform/tile-format';
 import type { LabelStyleName } from './label-styles';
 import type { PaletteColor } from './palettes';
 

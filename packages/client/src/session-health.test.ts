@@ -65,8 +65,8 @@ describe('with an app that is too old for the server', () => {
     const { network } = fixture.device;
     network.openSocket = (url, listeners) => {
       const socket = FakeNetwork.prototype.openSocket.call(network, url, listeners);
-      const send = (frame) => socket.send(frame.replace(/("protocolVersion"):\d+/, '$1:0'));
-      return { ...socket, send };
+      const sendFrame = (frame) => socket.send(frame.replace(/("protocolVersion"):\d+/, '$1:0'));
+      return { ...socket, send: sendFrame };
     };
     network.setOnline(true);
     return fixture;

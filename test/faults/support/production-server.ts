@@ -57,8 +57,8 @@ export class ProductionServer extends TestServer {
     // The test's own connections bypass the proxy.
     const pool = createPool(DATABASE_URL, createLogger('silent'));
     const context = { pool, database: createDatabase(pool), keys: deriveSecretKeys(SECRET_KEY) };
-    const stop = () => Promise.all([this.app.stop('SIGKILL'), pool.end()]);
-    return { url: this.clientProxy.redirectUrl(url), context, stop };
+    const stopProcess = () => Promise.all([this.app.stop('SIGKILL'), pool.end()]);
+    return { url: this.clientProxy.redirectUrl(url), context, stop: stopProcess };
   }
 
   startProxy(targetUrl: string) {
