@@ -1,12 +1,21 @@
 import type { KeyObject } from 'node:crypto';
-import { ApiError } from '@all-one/protocol';
-import { jwtVerify, SignJWT } from 'jose';
+import { promisify } from 'node:util';
+import { ApiError, SECOND_MS } from '@all-one/protocol';
+import jwt from 'jsonwebtoken';
 
 const ALGORITHM = 'HS256';
 
+// Every request checks a token. This library uses node:crypto, which is much faster than Web Crypto.
+const signJwt = promisify<object, KeyObject, jwt.SignOptions, string>(jwt.sign);
+const verifyJwt = promisify<string, KeyObject, jwt.VerifyOptions, unknown>(jwt.verify);
+
+function convertToSeconds(time: Date): number {
+  return Math.floor(time.getTime() / SECOND_MS);
+}
+
 export function signToken(claims: object, key: KeyObject, expiresAt?: Date): Promise<string> {
-  const token = new SignJWT({ ...claims }).setProtectedHeader({ alg: ALGORITHM });
-  return (expiresAt ? token.setExpirationTime(expiresAt) : token).sign(key);
+  const payload = expiresAt ? { ...claims, exp: convertToSeconds(expiresAt) } : { ...claims };
+  return signJwt(payload, key, { algorithm: ALGORITHM, noTimestamp: true });
 }
 
 /** Returns the claims that `signToken` signed with `key`, or throws `unauthorized`. */
@@ -15,12 +24,9 @@ export async function verifyToken<Claims>(
   key: KeyObject,
   now: Date,
 ): Promise<Claims> {
+  const clockTimestamp = convertToSeconds(now);
   try {
-    const { payload } = await jwtVerify<Claims>(token, key, {
-      algorithms: [ALGORITHM],
-      currentDate: now,
-    });
-    return payload;
+    return (await verifyJwt(token, key, { algorithms: [ALGORITHM], clockTimestamp })) as Claims;
   } catch {
     throw new ApiError('unauthorized', 'The token is missing, invalid or expired');
   }

@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import createLimit from 'p-limit';
 import type { FileStorage } from './file-storage';
 
-/** Node has four threads for files, DNS and token checks. A stalled disk must not hold them all. */
+/** Node has four threads for files, DNS and images. A stalled disk must not hold them all. */
 const MAX_CONCURRENT_OPERATIONS = 2;
 /** Bounds the memory that uploads hold while the disk is stalled. */
 const MAX_WAITING_OPERATIONS = 256;

@@ -16,7 +16,7 @@ const SIZES = {
   avatar: { fullPixels: 640, thumbnailPixels: 192 },
 } satisfies Record<ImagePurpose, object>;
 
-// Leaves half of Node's four worker threads to token verification and file access.
+// Leaves half of Node's four worker threads to file access and DNS.
 const limitConcurrency = createLimit(2);
 
 export interface ProcessedImage {
