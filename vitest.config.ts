@@ -7,6 +7,8 @@ export default defineConfig({
       'test/integration/**/*.test.ts',
     ],
     globalSetup: 'test/support/check-prerequisites.ts',
+    // Each file has its own servers and database. Loading the modules again would double the time.
+    isolate: false,
     testTimeout: 30_000,
     hookTimeout: 30_000,
     expect: { poll: { timeout: 10_000, interval: 20 } },
