@@ -35,9 +35,10 @@ function loadRootComponent() {
   return getComponent();
 }
 
-it('replaces the splash screen with Sign-in at the first launch', async () => {
-  const PhoneRoot = loadRootComponent();
+// Outside the test, whose timeout would otherwise include compiling the whole app.
+const PhoneRoot = loadRootComponent();
 
+it('replaces the splash screen with Sign-in at the first launch', async () => {
   render(<PhoneRoot />);
 
   expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
