@@ -77,3 +77,8 @@ body[data-in-background] .screen::after {
     16px Inter_600SemiBold,
     sans-serif;
 }
+
+/* A browser scrolls a sheet's clipped container to reveal a focused control. A phone never does. */
+div[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
