@@ -1,7 +1,7 @@
 import which from 'which';
 
-export function findProgram(command: string, debianPackageName: string) {
+export function findProgram(command: string, packageName: string) {
   const path = which.sync(command, { nothrow: true });
-  if (!path) throw new Error(`${command} was not found on PATH. Install ${debianPackageName}.`);
+  if (!path) throw new Error(`${command} was not found on PATH. Install ${packageName}.`);
   return path;
 }

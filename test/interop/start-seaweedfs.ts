@@ -6,15 +6,13 @@ import { waitUntil } from '@all-one/test-support/wait-until';
 import { AwsClient } from 'aws4fetch';
 import { execa } from 'execa';
 import getPort from 'get-port';
-import which from 'which';
+import { findProgram } from './find-program';
 
 const START_TIMEOUT_MS = 90_000;
 
 /** Starts SeaweedFS on loopback, with one private bucket. */
 export async function startSeaweedFs() {
-  const executablePath = which.sync('weed', { nothrow: true });
-  if (!executablePath) throw new Error('weed was not found on PATH. Install SeaweedFS.');
-
+  const executablePath = findProgram('weed', 'SeaweedFS');
   const directory = await mkdtemp(join(tmpdir(), 'all-one-seaweedfs-'));
   const accessKeyId = 'all-one';
   const secretAccessKey = randomBytes(16).toString('hex');
