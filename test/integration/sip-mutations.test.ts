@@ -20,7 +20,7 @@ import { createSdpContent } from '../../dev/fakes/sip-phone/fake-sip-call';
 const { server } = await startServersForFile();
 /** Small enough for a socket's receive buffer, so that the gateway sees every message. */
 const BATCH_SIZE = 10;
-const MESSAGE_COUNT = 3000;
+const MESSAGE_COUNT = 5000;
 const MAX_GROWTH_BYTES_PER_MESSAGE = 400;
 const MEDIA_PACKETS = [
   // Audio, audio with a header extension, a key press, and a sender report with a source name.
@@ -93,7 +93,7 @@ it('keeps the audio of a call during mutated requests within another', async () 
     'session-expires': '600;refresher=uas',
   });
 
-  await sendMutations(phone, 3, 250, (mutateData) =>
+  await sendMutations(phone, 3, 500, (mutateData) =>
     call.dialog.flow.sendData(
       mutateData(serializeMessage(createRequest(call.dialog, 'UPDATE', content))),
     ),
@@ -111,7 +111,7 @@ it('accepts or refuses each mutated offer', async () => {
   const offer = Buffer.from(`${createOffer(call)}m=video 0 RTP/AVP 96\r\n`);
   const statuses = new Set();
 
-  await sendMutations(phone, 4, 250, async (mutateData) => {
+  await sendMutations(phone, 4, 500, async (mutateData) => {
     const sdp = mutateData(offer).toString('ascii');
     statuses.add((await call.sendRequest('UPDATE', createSdpContent(sdp))).status);
   });
@@ -125,7 +125,7 @@ it('keeps the audio of a call during mutated RTP and RTCP in another', async () 
   const { gateway, expectLiveAudio } = await startGatewayWithLiveCall();
   const { phone, call } = await createConnectedDeskCall(gateway, { codecName: 'OPUS' });
 
-  await sendMutations(phone, 5, 250, (mutateData, index) =>
+  await sendMutations(phone, 5, 500, (mutateData, index) =>
     call.audio.sendData(mutateData(MEDIA_PACKETS[index % MEDIA_PACKETS.length])),
   );
 
