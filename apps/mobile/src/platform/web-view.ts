@@ -5,6 +5,6 @@ export interface WebViewProps {
   onLoad: () => void;
   /** A page failed to load. The receiver must unmount the web view. */
   onError: () => void;
-  /** The page tried to leave `allowedOrigins` or to open a window, and is still shown. */
-  onNavigationBlocked: () => void;
+  /** The page tried to open `url`, which is outside `allowedOrigins` or in a new window. */
+  onNavigationBlocked: (url: string) => void;
 }

@@ -14,6 +14,7 @@ import { FakeMapView } from './maps/FakeMapView';
 import { loadTiles } from './maps/tile-layer';
 import { fakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
+import { openDevelopmentPage } from './page-links';
 import { fakeQrScanner } from './qr-scanner';
 import { createFakeSecureStorage } from './secure-storage';
 import { createFakeSqliteStore } from './sqlite';
@@ -48,7 +49,10 @@ export function createFakeServices(): Services {
       playEffect: (effect) => void reportActivity(`Haptic effect: ${effect}`),
     },
     links: {
-      openUrl: (url) => reportActivity(`Opened ${url}`),
+      openUrl(url) {
+        openDevelopmentPage(url);
+        return reportActivity(`Opened ${url}`);
+      },
       openSystemSettings: () => reportActivity('Opened the system settings'),
       getInitialUrl: () => Promise.resolve(parameters.initialUrl),
       subscribe: (listener) => subscribeToDeviceEvent('link', listener),

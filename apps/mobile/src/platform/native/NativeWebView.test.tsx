@@ -29,12 +29,13 @@ it.each([
   'https://www.amazon.com@example.org/',
   'http://www.amazon.com/',
   'intent://scan',
+  'allone://assistant/authorizations/1',
   'not a URL',
-])('blocks %s, and reports that', (url) => {
+])('blocks and reports %s', (url) => {
   const { shouldStartLoad, onNavigationBlocked } = renderWebView();
 
   expect(shouldStartLoad({ url })).toBe(false);
-  expect(onNavigationBlocked).toHaveBeenCalled();
+  expect(onNavigationBlocked).toHaveBeenCalledWith(url);
 });
 
 it('lets an allowed page load its own frames', () => {
@@ -43,7 +44,15 @@ it('lets an allowed page load its own frames', () => {
   );
 });
 
-it('fails if a page on another origin loads all the same', () => {
+it('reports the URL of a navigation that Android has started without waiting', () => {
+  const { onNavigationBlocked } = renderWebView();
+
+  fireEvent(screen.root, 'navigationStateChange', { url: 'allone://assistant' });
+
+  expect(onNavigationBlocked).toHaveBeenCalledWith('allone://assistant');
+});
+
+it('fails if a page outside allowedOrigins starts to load', () => {
   const { onError } = renderWebView();
 
   fireEvent(screen.root, 'navigationStateChange', { url: 'https://example.org/' });

@@ -28,14 +28,16 @@ export function NativeWebView(props: WebViewProps): ReactElement {
       onShouldStartLoadWithRequest={({ url, isTopFrame }) => {
         // iOS also asks about a page's own frames, such as a CAPTCHA. Android omits isTopFrame.
         const isAllowed = isTopFrame === false || isAllowedUrl(url);
-        if (!isAllowed) onNavigationBlocked();
+        if (!isAllowed) onNavigationBlocked(url);
         return isAllowed;
       }}
       onNavigationStateChange={({ url }) => {
+        if (isAllowedUrl(url)) return;
         // Android navigates anyway if JavaScript is slow to answer the request above.
-        if (!isAllowedUrl(url)) onError();
+        onNavigationBlocked(url);
+        onError();
       }}
-      onOpenWindow={() => onNavigationBlocked()}
+      onOpenWindow={({ nativeEvent }) => onNavigationBlocked(nativeEvent.targetUrl)}
       onLoad={() => props.onLoad()}
       onError={() => onError()}
       onContentProcessDidTerminate={() => onError()}
