@@ -1,44 +1,67 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from './Card';
-import { GradientTile } from './GradientTile';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { RADII, SIZES } from './theme';
+import { RADII, useTheme } from './theme';
 import { useHasLargeText } from './use-has-large-text';
 
-interface NoticeProps {
+export interface NoticeProps {
   icon: LucideIcon;
   title: string;
   description: string;
+  tone?: 'accent' | 'warning' | 'danger';
+  /** The compact button that resolves the state. */
   children?: ReactNode;
 }
 
-/** A problem that stands above a screen's sections. `children` are the buttons that solve it. */
-export function Notice({ icon, title, description, children }: NoticeProps): ReactElement {
+/** A state that requires the user's attention, above a screen's sections. */
+export function Notice({
+  icon,
+  title,
+  description,
+  tone = 'warning',
+  children,
+}: NoticeProps): ReactElement {
+  const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
   return (
-    <Card style={styles.card}>
-      <View style={[styles.message, !hasLargeText && styles.row]}>
-        <GradientTile gradient="orange" size={40} radius={RADII.small}>
-          <Icon icon={icon} color="onFill" />
-        </GradientTile>
+    <View style={[styles.card, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <View style={[styles.message, hasLargeText && styles.fullWidth]}>
+        {!hasLargeText && <Icon icon={icon} color={tone} />}
         <View style={styles.text}>
-          <Text variant="headline">{title}</Text>
-          <Text variant="subhead" color="secondaryText">
+          <Text variant="subhead" weight="semibold">
+            {title}
+          </Text>
+          <Text variant="footnote" color="secondaryText">
             {description}
           </Text>
         </View>
       </View>
-      {children}
-    </Card>
+      {children ? <View style={styles.action}>{children}</View> : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 14, padding: SIZES.screenMargin },
-  message: { gap: 12 },
-  row: { flexDirection: 'row' },
-  text: { flex: 1, gap: 2 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 10,
+    padding: 12,
+    borderRadius: RADII.card,
+  },
+  // The action keeps its own width beside the message, and fills the line when it wraps.
+  message: {
+    flexGrow: 100,
+    flexBasis: 200,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingStart: 4,
+  },
+  fullWidth: { flexBasis: '100%' },
+  action: { flexGrow: 1, maxWidth: '100%' },
+  text: { flex: 1 },
 });
