@@ -1,4 +1,8 @@
-import { deliverMessages } from './features/messages/deliver-messages';
+import {
+  deliverMessage,
+  type MessageDelivery,
+  readMessageDeliveries,
+} from './features/messages/deliver-messages';
 import type { EventHandlers } from './infrastructure/events/event-listener';
 import type { ServerEvent } from './infrastructure/events/publish-event';
 import type { ServerContext } from './infrastructure/server-context';
@@ -8,13 +12,17 @@ async function handleEvent(
   context: ServerContext,
   services: Services,
   event: ServerEvent,
+  deliveriesById: Map<string, MessageDelivery>,
 ): Promise<void> {
   switch (event.type) {
     case 'frame':
       return context.connections.sendFrame(event.userIds, event.frame);
     case 'messagesChanged':
-      if (event.deliveredByProcessId === context.processId) return;
-      return deliverMessages(context, event);
+      for (const messageId of event.messageIds) {
+        const delivery = deliveriesById.get(messageId);
+        if (delivery) deliverMessage(context.connections, delivery, event);
+      }
+      return;
     case 'assistantLinkChanged':
       return services.assistantRequests.scheduleLink(event.userId);
     case 'roomAccessChanged':
@@ -31,9 +39,25 @@ async function handleEvent(
   }
 }
 
+/** One query reads the messages of all `events`, so a backlog lowers the cost per event. */
+async function handleEvents(
+  context: ServerContext,
+  services: Services,
+  events: ServerEvent[],
+): Promise<void> {
+  const unhandledEvents = events.filter(
+    (event) => event.type !== 'messagesChanged' || event.deliveredByProcessId !== context.processId,
+  );
+  const deliveriesById = await readMessageDeliveries(
+    context,
+    unhandledEvents.flatMap((event) => (event.type === 'messagesChanged' ? event.messageIds : [])),
+  );
+  for (const event of unhandledEvents) await handleEvent(context, services, event, deliveriesById);
+}
+
 export function createEventHandlers(context: ServerContext, services: Services): EventHandlers {
   return {
-    onEvent: (event) => handleEvent(context, services, event),
+    onEvents: (events) => handleEvents(context, services, events),
     onEventsLost() {
       context.connections.closeAllConnections();
       services.controlSockets.closeAllSockets();

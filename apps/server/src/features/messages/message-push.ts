@@ -26,22 +26,20 @@ export async function buildMessagePush(
   { reason, subjectId }: QueuedPush,
   userId: string,
 ): Promise<AlertPush | null> {
-  const audience = buildMessageAudience({
-    conversationId: sql.ref('messages.conversationId'),
-    senderId: sql.ref('messages.senderId'),
-    viewerIds: sql`ARRAY(
-      SELECT user_id FROM memberships
-      WHERE conversation_id = messages.conversation_id AND user_id = ${userId}
-        AND messages.sequence > last_read_sequence
-        AND ${buildVisibilityCondition(JOINED_VIEWER, clock.now())}
-    )`,
-  });
+  const audience = buildMessageAudience(sql`messages.conversation_id`, sql`messages.sender_id`);
+  const isUnread = sql<boolean>`EXISTS (
+    SELECT FROM memberships
+    WHERE conversation_id = messages.conversation_id AND user_id = ${userId}
+      AND messages.sequence > last_read_sequence
+      AND ${buildVisibilityCondition(JOINED_VIEWER, clock.now())}
+  )`;
   const row = await selectMessages(database)
     .select(audience.as('audience'))
     .where('id', '=', subjectId)
+    .where(isUnread)
     .executeTakeFirst();
   if (!row || (row.deletedAt && reason === 'messageCreated')) return null;
-  const [payload] = createMessagePayloads(convertMessageRow(row), row.audience);
+  const [payload] = createMessagePayloads(convertMessageRow(row), [userId], row.audience);
   if (!payload) return null;
 
   return {

@@ -3,18 +3,21 @@ import pg from 'pg';
 import { BatchQueue } from '../../infrastructure/batch-queue';
 import { addMilliseconds } from '../../infrastructure/clock';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { buildInsertStatement, type InsertedMessage, type NewMessage } from './insert-messages';
+import type { MessageDelivery } from './deliver-messages';
+import {
+  createInsertParameters,
+  INSERT_STATEMENT,
+  type InsertedMessage,
+  type NewMessage,
+} from './insert-messages';
 
 const FOREIGN_KEY_VIOLATION_CODE = '23503';
 // With two small batches, PostgreSQL writes one while this process delivers the other.
 // A batch's ids go into one event, so maxBatchSize cannot exceed MAX_IDS_PER_EVENT.
-const BATCH_LIMITS = { maxBatchSize: 32, maxConcurrentBatches: 2 };
+const BATCH_LIMITS = { maxBatchSize: 64, maxConcurrentBatches: 2 };
 
-export interface WrittenMessage extends Pick<
-  InsertedMessage,
-  'recipientIds' | 'isSenderAccepted' | 'audience'
-> {
-  message: Message;
+interface WrittenMessage extends MessageDelivery {
+  isSenderAccepted: boolean;
 }
 
 type WriteResult = WrittenMessage | null;
@@ -54,7 +57,11 @@ export class MessageWriter {
     this.writeBatch(messages),
   );
 
-  constructor(private readonly context: ServerContext) {}
+  private readonly statementText: string;
+
+  constructor(private readonly context: ServerContext) {
+    this.statementText = INSERT_STATEMENT.compile(context.database).sql;
+  }
 
   /**
    * Resolves after the commit. Null means that the sender is not a member, the id is in use, or the
@@ -80,15 +87,13 @@ export class MessageWriter {
   }
 
   private async insertMessages(messages: NewMessage[]): Promise<WriteResult[]> {
-    const { clock, database, pool, processId } = this.context;
+    const { clock, pool, processId } = this.context;
     const now = clock.now();
-    const options = { deliveredByProcessId: processId };
-    const statement = buildInsertStatement(messages, now, options).compile(database);
     // A named statement is planned once per connection, which Kysely cannot request.
     const { rows } = await pool.query<InsertedMessage>({
       name: 'insert_messages',
-      text: statement.sql,
-      values: [...statement.parameters],
+      text: this.statementText,
+      values: createInsertParameters(messages, now, { deliveredByProcessId: processId }),
     });
 
     const rowsByIndex = new Map(rows.map((row) => [row.index, row]));

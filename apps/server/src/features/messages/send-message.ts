@@ -3,8 +3,8 @@ import type { ServerContext } from '../../infrastructure/server-context';
 import type { SocketConnection } from '../../infrastructure/socket/socket-connection';
 import { createConversationNotFoundError, getMembership } from '../memberships/membership-access';
 import { updateMembership } from '../memberships/membership-service';
-import { sendMessagePushFrames } from '../push/push-payloads';
 import { composeForwardedMessage, composeMessage } from './compose-message';
+import { deliverMessage } from './deliver-messages';
 import type { NewMessage } from './insert-messages';
 import { convertMessageRow, selectMessages } from './message-rows';
 import type { MessageWriter } from './message-writer';
@@ -41,13 +41,8 @@ async function writeAndDeliverMessage(
   const written = await writer.writeMessage(newMessage);
   if (!written) return findEarlierAttempt(context, newMessage);
 
-  const { message, recipientIds, isSenderAccepted, audience } = written;
-  context.connections.sendFrame(
-    recipientIds,
-    { type: 'message.changed', message },
-    sourceConnectionId,
-  );
-  sendMessagePushFrames(context.connections, message, audience);
+  const { message, isSenderAccepted } = written;
+  deliverMessage(context.connections, written, { isNew: true, sourceConnectionId });
   // Replying to a request accepts it.
   if (!isSenderAccepted) {
     await updateMembership(context.database, message.conversationId, message.senderId, {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { SystemEvent } from '@all-one/protocol';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { Membership } from '../memberships/membership-access';
-import { buildInsertStatement, type NewMessage } from './insert-messages';
+import { insertMessages, type NewMessage } from './insert-messages';
 
 /** Records what `actor` did. The actor must still be a member. */
 export async function addSystemMessage(
@@ -23,5 +23,5 @@ export async function addSystemMessage(
     isForwarded: false,
     ttlSeconds: null,
   };
-  await buildInsertStatement([message], now).execute(transaction);
+  await insertMessages(transaction, [message], now);
 }

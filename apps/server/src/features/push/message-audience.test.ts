@@ -78,6 +78,16 @@ describe.each([
     expect(await listPushPayloads(device)).toHaveLength(1);
   });
 
+  it('does not push a message again when its send is retried', async () => {
+    const { sender, recipient, conversationId } = await createDirectConversation(server);
+    const device = await connectDevice(recipient);
+    const message = await sender.sendMessage(conversationId);
+
+    await sender.sendMessage(conversationId, { messageId: message.id });
+
+    expect(await listPushPayloads(device)).toHaveLength(1);
+  });
+
   it('pushes no direct message to a user whom the sender blocks', async () => {
     const { sender, recipient, conversationId } = await createDirectConversation(server);
     await sender.callApi('PUT', `/v1/blocks/${recipient.id}`);

@@ -6,10 +6,9 @@ import {
 } from '@all-one/protocol';
 import type { Database } from '../../infrastructure/database/database';
 import { publishEvents } from '../../infrastructure/events/publish-event';
-import type { ConnectionRegistry } from '../../infrastructure/socket/connection-registry';
 import type { MessageAudience } from './message-audience';
 
-type PushedMessage = PreviewedMessage & Pick<Message, 'conversationId' | 'sequence'>;
+type PushedMessage = PreviewedMessage & Pick<Message, 'conversationId' | 'senderId' | 'sequence'>;
 
 /** A group's notification has the group as its title, and names the sender in its body. */
 export function formatTitleAndBody(
@@ -22,28 +21,22 @@ export function formatTitleAndBody(
     : { title: groupTitle, body: `${name}: ${text}` };
 }
 
+/** Returns a payload for each of `viewerIds`, who can see the message, that is to be notified. */
 export function createMessagePayloads(
   message: PushedMessage,
+  viewerIds: string[],
   audience: MessageAudience,
 ): PushPayload[] {
   const data = { type: 'message', id: message.conversationId, sequence: message.sequence } as const;
   const previewText = formatTitleAndBody(audience, getNotificationText(message, true));
   const genericText = formatTitleAndBody(audience, getNotificationText(message, false));
-  return audience.recipients.map(({ userId, hasMessagePreviews }) => {
-    const { title, body } = hasMessagePreviews ? previewText : genericText;
-    return { to: userId, title, body, data };
-  });
-}
-
-/** Sends the `push` frames of a new message to the sockets on this process. */
-export function sendMessagePushFrames(
-  connections: ConnectionRegistry,
-  message: PushedMessage,
-  audience: MessageAudience,
-): void {
-  for (const payload of createMessagePayloads(message, audience)) {
-    connections.sendFrame([payload.to], { type: 'push', payload });
-  }
+  return viewerIds
+    .filter((userId) => userId !== message.senderId && !audience.silencedUserIds.includes(userId))
+    .map((userId) => {
+      const isPreviewHidden = audience.hiddenPreviewUserIds.includes(userId);
+      const { title, body } = isPreviewHidden ? genericText : previewText;
+      return { to: userId, title, body, data };
+    });
 }
 
 /** Sends each payload to its recipient's sockets, on every server process. */

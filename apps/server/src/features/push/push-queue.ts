@@ -5,22 +5,23 @@ import type { QueuedPush } from '../../infrastructure/jobs';
 
 /**
  * Builds a statement that adds one `sendDevicePushes` job, or none if no device has a token.
- * `targets` selects rows of a `subjectId` and the ids of the users to notify.
+ * `targets` selects rows of a `subjectId` and the ids of the users to notify. Without
+ * `excludedDeviceId`, the statement adds no parameter.
  */
 export function buildQueueStatement(
   reason: QueuedPush['reason'],
   targets: RawBuilder<unknown>,
-  excludedDeviceId: string | null = null,
+  excludedDeviceId?: string,
 ): RawBuilder<unknown> {
   // A lower number runs first: a backlog of pushes delays no ring, SOS or other job, at 0.
   const priority = reason === 'callRinging' || reason === 'sosStarted' ? -1 : 1;
   return sql`
     SELECT graphile_worker.add_job('sendDevicePushes', json_agg(json_build_object(
-      'reason', ${reason}::text, 'subjectId', subject_id, 'deviceId', device_id
-    )), priority := ${priority})
+      'reason', ${sql.lit(reason)}, 'subjectId', subject_id, 'deviceId', device_id
+    )), priority := ${sql.lit(priority)})
     FROM (${targets}) AS targets (subject_id, user_ids)
     JOIN device_tokens ON user_id = ANY (user_ids)
-    WHERE device_id IS DISTINCT FROM ${excludedDeviceId}
+    WHERE device_id IS DISTINCT FROM ${excludedDeviceId ?? sql.lit(null)}
     HAVING count(*) > 0`;
 }
 

@@ -6,17 +6,19 @@ import { EVENT_CHANNEL, type ServerEvent } from './publish-event';
 
 export const LISTENER_APPLICATION_NAME = 'event-listener';
 const CHECK_INTERVAL_MS = SECOND_MS;
+const MAX_EVENTS_PER_DISPATCH = 100;
 
 export interface EventHandlers {
-  /** Called for one event at a time, in commit order. */
-  onEvent(event: ServerEvent): Promise<void>;
-  /** Called when the connection is lost or `onEvent` fails. */
+  /** Receives events in commit order. Those that arrive during one call share the next. */
+  onEvents(events: ServerEvent[]): Promise<void>;
+  /** Called when the connection is lost or `onEvents` fails. */
   onEventsLost(): void;
 }
 
 /** Receives server events over one PostgreSQL connection, and replaces it when it is lost. */
 export class EventListener {
   private client: pg.Client | null = null;
+  private readonly pendingPayloads: string[] = [];
   private lastDispatch = Promise.resolve();
   private stopChecks?: StopTask;
 
@@ -52,7 +54,7 @@ export class EventListener {
       query_timeout: CONNECT_TIMEOUT_MS,
     });
     client.on('error', (error) => this.handleConnectionLoss(client, error));
-    client.on('notification', ({ payload = '' }) => this.dispatchEvent(payload));
+    client.on('notification', ({ payload = '' }) => this.enqueueEvent(payload));
     try {
       await client.connect();
       await client.query(`LISTEN ${EVENT_CHANNEL}`);
@@ -79,10 +81,17 @@ export class EventListener {
     this.reportLostEvents(error);
   }
 
-  private dispatchEvent(payload: string): void {
+  private enqueueEvent(payload: string): void {
+    this.pendingPayloads.push(payload);
     this.lastDispatch = this.lastDispatch
-      .then(() => this.handlers.onEvent(JSON.parse(payload) as ServerEvent))
+      .then(() => this.dispatchEvents())
       .catch((error: unknown) => this.reportLostEvents(error));
+  }
+
+  private async dispatchEvents(): Promise<void> {
+    const payloads = this.pendingPayloads.splice(0, MAX_EVENTS_PER_DISPATCH);
+    if (payloads.length === 0) return;
+    await this.handlers.onEvents(payloads.map((payload) => JSON.parse(payload) as ServerEvent));
   }
 
   private reportLostEvents(error: unknown): void {

@@ -1,5 +1,5 @@
 import { type EventFrame, UNAUTHORIZED_CLOSE_CODE } from '@all-one/protocol';
-import type { SocketConnection } from './socket-connection';
+import { serializeFrame, type SocketConnection } from './socket-connection';
 
 /** "Try Again Later" in the WebSocket close code registry. */
 export const RETRY_CLOSE_CODE = 1013;
@@ -29,10 +29,12 @@ export class ConnectionRegistry {
   }
 
   sendFrame(userIds: string[], frame: EventFrame, excludedConnectionId?: string): void {
-    const serializedFrame = JSON.stringify(frame);
+    let serializedFrame: Buffer | undefined;
     for (const userId of userIds) {
       for (const connection of this.listUserConnections(userId)) {
-        if (connection.id !== excludedConnectionId) connection.sendSerializedFrame(serializedFrame);
+        if (connection.id === excludedConnectionId) continue;
+        serializedFrame ??= serializeFrame(frame);
+        connection.sendSerializedFrame(serializedFrame);
       }
     }
   }

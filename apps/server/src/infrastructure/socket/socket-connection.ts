@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import type { Socket } from 'node:net';
 import type { ServerFrame } from '@all-one/protocol';
 import type { WebSocket } from 'ws';
@@ -7,9 +7,14 @@ import type { Caller } from '../caller';
 /** A client that has this much unread output is disconnected. It catches up when it reconnects. */
 const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
 
+export function serializeFrame(frame: ServerFrame): Buffer {
+  return Buffer.from(JSON.stringify(frame));
+}
+
 /** The sending side of one authenticated socket. */
 export class SocketConnection implements Caller {
-  readonly id = randomUUID();
+  // Compared for every frame. V8 compares the concatenated result of `randomUUID` slowly.
+  readonly id = randomBytes(16).toString('hex');
   readonly userId: string;
   readonly deviceId: string;
   private isReady = false;
@@ -36,10 +41,10 @@ export class SocketConnection implements Caller {
   }
 
   sendFrame(frame: ServerFrame): void {
-    this.sendSerializedFrame(JSON.stringify(frame));
+    this.sendSerializedFrame(serializeFrame(frame));
   }
 
-  sendSerializedFrame(frame: string): void {
+  sendSerializedFrame(frame: Buffer): void {
     if (!this.isReady || !this.isOpen()) return;
     if (this.webSocket.bufferedAmount > MAX_BUFFERED_BYTES) return this.webSocket.terminate();
 
@@ -48,7 +53,7 @@ export class SocketConnection implements Caller {
       this.tcpSocket.cork();
       process.nextTick(() => this.tcpSocket.uncork());
     }
-    this.webSocket.send(frame);
+    this.webSocket.send(frame, { binary: false });
   }
 
   /** Sends a frame as well as a ping, because a phone's JavaScript cannot observe pings. */

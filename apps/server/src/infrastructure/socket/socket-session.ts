@@ -16,6 +16,7 @@ import {
   UNAUTHORIZED_CLOSE_CODE,
 } from '@all-one/protocol';
 import type { WebSocket } from 'ws';
+import { z } from 'zod';
 import type { Caller } from '../caller';
 import type { ServerContext } from '../server-context';
 import { RETRY_CLOSE_CODE } from './connection-registry';
@@ -29,6 +30,8 @@ const CLOSE_CODE_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
   app_outdated: APP_OUTDATED_CLOSE_CODE,
   internal_error: RETRY_CLOSE_CODE,
 };
+
+const compiledCommandSchema = z.compile(commandSchema, { strict: true });
 
 export interface SocketHandlers {
   verifyAccessToken(accessToken: string): Promise<Caller>;
@@ -110,7 +113,7 @@ export class SocketSession {
     try {
       const frame = parseFrame(text);
       requestId = parseRequest(commandEnvelopeSchema, frame).requestId;
-      const command = parseRequest(commandSchema, frame);
+      const command = parseRequest(compiledCommandSchema, frame);
       type = command.type;
       const message = (await this.handlers.executeCommand(connection, command)) ?? undefined;
       if (requestId !== undefined) connection.sendFrame({ type: 'ack', requestId, message });
