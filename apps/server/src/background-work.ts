@@ -22,15 +22,12 @@ import { deleteTimedOutMediaServers } from './features/rooms/media-server-reposi
 import { deleteExpiredSipAttempts } from './features/sip-endpoints/attempt-repository';
 import { enforceSipSessionDeadlines } from './features/sip-endpoints/sessions/session-deadlines';
 import { startJobRunner } from './infrastructure/job-runner';
+import type { JobHandlers } from './infrastructure/jobs';
 import type { ServerContext } from './infrastructure/server-context';
 
-/** Starts the job runner and the timers. Every server process runs all of them. */
-export async function startBackgroundWork(
-  context: ServerContext,
-  databaseUrl: string,
-): Promise<StopTask> {
-  const { clock, connections, database, logger, storage } = context;
-  const stopJobRunner = await startJobRunner(databaseUrl, logger, {
+function createJobHandlers(context: ServerContext): JobHandlers {
+  const { clock, database, storage } = context;
+  return {
     deleteAttachmentFiles: ({ attachmentIds }) => deleteAttachmentFiles(storage, attachmentIds),
     deleteUnusedUpload: ({ attachmentId }) => deleteUnusedUpload(database, attachmentId),
     deleteAccountContent: ({ userId }) => deleteAccountContent(context, userId),
@@ -39,50 +36,51 @@ export async function startBackgroundWork(
     deleteExpiredSignInCodes: () => deleteExpiredSignInCodes(database, clock.now()),
     deleteExpiredSipAttempts: () => deleteExpiredSipAttempts(database, clock.now()),
     sendDevicePushes: (queuedPushes) => sendDevicePushes(context, queuedPushes, buildDevicePush),
-  });
-  // A timer, not a job: the job runner's schedule has a resolution of one minute.
-  const stopExpiry = startPeriodicTask(logger, 'deleteExpiredMessages', EXPIRY_INTERVAL_MS, () =>
-    deleteExpiredMessages(context),
-  );
-  const stopCallDeadlines = startPeriodicTask(
-    logger,
-    'enforceCallDeadlines',
-    CALL_DEADLINE_INTERVAL_MS,
-    async () => {
+  };
+}
+
+/** These are timers, not jobs, because the job runner's schedule has a resolution of one minute. */
+function startPeriodicTasks(context: ServerContext): StopTask[] {
+  const { clock, database, logger } = context;
+  return [
+    startPeriodicTask(logger, 'deleteExpiredMessages', EXPIRY_INTERVAL_MS, () =>
+      deleteExpiredMessages(context),
+    ),
+    startPeriodicTask(logger, 'enforceCallDeadlines', CALL_DEADLINE_INTERVAL_MS, async () => {
       await deleteTimedOutMediaServers(database);
       await enforceCallDeadlines(context);
       await enforceSipSessionDeadlines(context);
-    },
+    }),
+    startPeriodicTask(logger, 'deleteExpiredLocations', LOCATION_EXPIRY_INTERVAL_MS, () =>
+      deleteExpiredLocations(context),
+    ),
+    startPeriodicTask(logger, 'deleteOrphanedSpeakers', ORPHANED_SPEAKER_INTERVAL_MS, () =>
+      deleteOrphanedSpeakers(database),
+    ),
+    startPeriodicTask(logger, 'deleteStaleNearbyPings', NEARBY_PURGE_INTERVAL_MS, () =>
+      deleteStaleNearbyPings(database, clock.now()),
+    ),
+  ];
+}
+
+/** Starts the job runner and the timers. Every server process runs all of them. */
+export async function startBackgroundWork(
+  context: ServerContext,
+  databaseUrl: string,
+): Promise<StopTask> {
+  const stopJobRunner = await startJobRunner(
+    databaseUrl,
+    context.logger,
+    createJobHandlers(context),
   );
-  const stopLocationExpiry = startPeriodicTask(
-    logger,
-    'deleteExpiredLocations',
-    LOCATION_EXPIRY_INTERVAL_MS,
-    () => deleteExpiredLocations(context),
-  );
-  const stopSpeakerCleanup = startPeriodicTask(
-    logger,
-    'deleteOrphanedSpeakers',
-    ORPHANED_SPEAKER_INTERVAL_MS,
-    () => deleteOrphanedSpeakers(database),
-  );
-  const stopNearbyPurge = startPeriodicTask(
-    logger,
-    'deleteStaleNearbyPings',
-    NEARBY_PURGE_INTERVAL_MS,
-    () => deleteStaleNearbyPings(database, clock.now()),
-  );
+  const stopTasks = startPeriodicTasks(context);
   const heartbeatTimer = setInterval(() => {
-    for (const connection of connections.listConnections()) connection.sendHeartbeat();
+    for (const connection of context.connections.listConnections()) connection.sendHeartbeat();
   }, HEARTBEAT_INTERVAL_MS);
 
   return async () => {
     clearInterval(heartbeatTimer);
-    await stopExpiry();
-    await stopCallDeadlines();
-    await stopLocationExpiry();
-    await stopSpeakerCleanup();
-    await stopNearbyPurge();
+    for (const stopTask of stopTasks) await stopTask();
     await stopJobRunner();
   };
 }

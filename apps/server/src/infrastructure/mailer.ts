@@ -21,5 +21,9 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
-  return { sendEmail: async (email) => void (await transport.sendMail({ ...email, from })) };
+  return {
+    async sendEmail(email) {
+      await transport.sendMail({ ...email, from });
+    },
+  };
 }

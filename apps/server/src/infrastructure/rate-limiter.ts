@@ -60,12 +60,12 @@ export class RateLimiter {
     throw new ApiError('rate_limited', message, msBeforeNext);
   }
 
-  /** Takes back one use that `consumeLimit` counted. */
+  /** Reverses one call of `consumeLimit`. */
   async refundLimit(name: RateLimitName, key: string): Promise<void> {
     await this.getCounter(name).reward(this.getStoredKey(name, key));
   }
 
-  /** For a limit on distinct values: takes back one use if `value` was counted in this window. */
+  /** For a limit on distinct values: refunds one use if `value` was counted in this window. */
   async refundRepeatedValue(name: RateLimitName, key: string, value: string): Promise<void> {
     const valueKey = this.getStoredKey(name, `${key} ${value}`);
     const { consumedPoints } = await this.getCounter(name).penalty(valueKey);

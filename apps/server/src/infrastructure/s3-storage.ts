@@ -23,16 +23,19 @@ export function createS3Storage({ bucketUrl, ...credentials }: S3Settings): File
     const content = Buffer.from(await response.arrayBuffer());
     if (response.ok) return content;
 
-    // A missing bucket also has status 404, and must not pass for a deleted file.
+    // A missing bucket also has status 404, and must not be reported as a missing file.
     const errorCode = /<Code>(\w+)<\/Code>/.exec(content.toString())?.[1];
     if (errorCode === 'NoSuchKey') return null;
     throw new Error(`S3 refused ${method} with status=${response.status}, code=${errorCode}`);
   }
 
   return {
-    writeFile: async (key, content) =>
-      void (await sendRequest('PUT', key, new Uint8Array(content))),
+    async writeFile(key, content) {
+      await sendRequest('PUT', key, new Uint8Array(content));
+    },
     readFile: (key) => sendRequest('GET', key),
-    deleteFile: async (key) => void (await sendRequest('DELETE', key)),
+    async deleteFile(key) {
+      await sendRequest('DELETE', key);
+    },
   };
 }

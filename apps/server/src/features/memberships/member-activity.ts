@@ -13,7 +13,7 @@ async function listActivityObserverIds(
   return membership.isAccepted ? listUnblockedPeerIds(database, membership) : [];
 }
 
-/** Moves the member's read position forward to `sequence`, and tells those who may see it. */
+/** Raises `lastReadSequence` to `sequence`, and notifies the members who may see it. */
 export async function advanceReadSequence(
   transaction: Transaction,
   membership: Membership,

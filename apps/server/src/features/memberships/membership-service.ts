@@ -6,7 +6,7 @@ import { advanceReadSequence } from './member-activity';
 import { assertNotAssistantConversation, type Membership, runAsMember } from './membership-access';
 import { publishConversationChange, updateMembershipRow } from './membership-repository';
 
-/** Releases what a request withholds: the read position and the online state. */
+/** Publishes the read sequence and the online state, which are hidden while isAccepted=false. */
 async function completeAcceptance(transaction: Transaction, membership: Membership): Promise<void> {
   const { userId, inviterId, lastReadSequence } = membership;
   await advanceReadSequence(transaction, { ...membership, isAccepted: true }, lastReadSequence);

@@ -13,7 +13,7 @@ export async function executeDeleteCommand(
   try {
     return await changeMessage(context, connection, command);
   } catch (error) {
-    // A cancelled send can still be on its way, on a socket that the client has given up.
+    // A cancelled send can still be in flight, on a socket that the client has closed.
     if (hasErrorCode(error, 'not_found')) {
       await getMembership(context.database, command.conversationId, connection.userId);
       await retireMessageIds(context.database, [command.messageId]);

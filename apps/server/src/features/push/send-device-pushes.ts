@@ -7,7 +7,7 @@ import { deleteDeviceToken, findDeviceToken } from './device-token-repository';
 /** Leaves most of the connection pool to requests. Sends are not limited: HTTP/2 multiplexes them. */
 const MAX_CONCURRENT_QUERIES = 2;
 
-/** Builds a push from the current state. Null means that there is nothing left to tell `userId`. */
+/** Builds a push from the current state. Returns null if the push is obsolete. */
 export type BuildPush = (
   context: ServerContext,
   queuedPush: QueuedPush,

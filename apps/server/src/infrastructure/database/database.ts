@@ -44,7 +44,7 @@ export function createPool(
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     max: maxSize,
     stream: () => createSocket(stallTimeoutMs),
-    // Releases the row locks of a transaction whose server has been cut off.
+    // Releases the row locks of a transaction whose server process is unreachable.
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it, despite its type.
     onConnect: (client) =>
       client.query(`SET idle_in_transaction_session_timeout = ${stallTimeoutMs}`),
