@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: [
       '{apps/media-server,apps/server,apps/sip-gateway,packages/*}/src/**/*.test.ts',
-      'test/integration/**/*.test.ts',
+      '{scripts,test/integration}/**/*.test.ts',
     ],
     globalSetup: 'test/support/check-prerequisites.ts',
     // Each file has its own servers and database. Loading the modules again would double the time.
