@@ -5,3 +5,8 @@
   background: none;
   font: inherit;
 }
+
+/* At a fractional zoom, Leaflet's blend mode draws white lines between tiles. */
+.map.leaflet-container img.leaflet-tile {
+  mix-blend-mode: normal;
+}
