@@ -1,9 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { Portal } from './Portal';
+import { ModalLayer } from './ModalLayer';
 import { DURATIONS_MS } from './theme';
-import { useAndroidBack } from './use-android-back';
 
 const ENTERING_ANIMATION = FadeIn.duration(DURATIONS_MS.fast);
 
@@ -13,24 +12,13 @@ export interface OverlayProps {
   onClose: () => void;
 }
 
-/** Covers the screen while mounted. Like a sheet's, its children have no context of the screen. */
+/** A ModalLayer that fades in and covers the screen while it is mounted. */
 export function Overlay({ label, children, onClose }: OverlayProps): ReactElement {
-  useAndroidBack(true, onClose);
-  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Portal>
-      <Animated.View
-        role="dialog"
-        aria-label={label}
-        aria-modal
-        // A native View ignores aria-modal.
-        accessibilityViewIsModal
-        entering={ENTERING_ANIMATION}
-        onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}
-      >
+    <ModalLayer isOpen label={label} onClose={onClose}>
+      <Animated.View entering={ENTERING_ANIMATION} style={StyleSheet.absoluteFill}>
         {children}
       </Animated.View>
-    </Portal>
+    </ModalLayer>
   );
 }

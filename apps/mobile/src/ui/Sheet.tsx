@@ -1,12 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Portal } from './Portal';
+import { ModalLayer } from './ModalLayer';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { createThemedStyles, DURATIONS_MS, RADII } from './theme';
-import { useAndroidBack } from './use-android-back';
 
 const ANIMATION = { duration: DURATIONS_MS.normal };
 
@@ -16,10 +14,7 @@ export interface SheetProps extends SheetContentProps {
   onClose: () => void;
 }
 
-/**
- * Renders through a portal, not a native modal: iOS cannot present a picker or a dialog while a
- * modal is closing. The children therefore have no navigation context.
- */
+/** A bottom sheet in a ModalLayer, so its children have no navigation context. */
 export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -28,14 +23,9 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
 
-  useAndroidBack(isOpen, onClose);
   useEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
-      sheetRef.current?.expand();
-    } else {
-      sheetRef.current?.close();
-    }
+    if (isOpen) sheetRef.current?.expand();
+    else sheetRef.current?.close();
   }, [isOpen]);
 
   // BottomSheet ignores close() until it has measured its content, and then opens.
@@ -50,39 +40,28 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
 
   if (!isMounted) return null;
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-label={contentProps.title}
-        aria-modal={isOpen}
-        // A native View ignores aria-modal.
-        accessibilityViewIsModal={isOpen}
-        aria-hidden={!isOpen}
-        style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    <ModalLayer isOpen={isOpen} label={contentProps.title} onClose={onClose}>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole="none"
+        enablePanDownToClose
+        topInset={insets.top}
+        animationConfigs={ANIMATION}
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={null}
+        style={styles.sheet}
+        handleIndicatorStyle={styles.handle}
+        onChange={handleIndexChange}
+        onClose={handleClosed}
       >
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          accessibilityRole="none"
-          enablePanDownToClose
-          topInset={insets.top}
-          animationConfigs={ANIMATION}
-          backdropComponent={SheetBackdrop}
-          backgroundComponent={null}
-          style={styles.sheet}
-          handleIndicatorStyle={styles.handle}
-          onChange={handleIndexChange}
-          onClose={handleClosed}
-        >
-          <SheetContent {...contentProps} />
-        </BottomSheet>
-      </View>
-    </Portal>
+        <SheetContent {...contentProps} />
+      </BottomSheet>
+    </ModalLayer>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  closing: { pointerEvents: 'none' },
   sheet: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

@@ -1,7 +1,7 @@
-import { PortalProvider } from '@gorhom/portal';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ModalLayerHost } from './ModalLayerHost';
 import { ColorSchemeContext, type ColorScheme } from './theme';
 import { ToastHost } from './ToastHost';
 
@@ -16,7 +16,7 @@ export function UiProvider({ colorScheme, children }: UiProviderProps): ReactEle
     <ColorSchemeContext value={colorScheme}>
       <GestureHandlerRootView>
         <KeyboardProvider>
-          <PortalProvider>{children}</PortalProvider>
+          <ModalLayerHost>{children}</ModalLayerHost>
           <ToastHost />
         </KeyboardProvider>
       </GestureHandlerRootView>
