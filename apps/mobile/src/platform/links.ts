@@ -5,8 +5,8 @@ export interface Links {
   openUrl(url: string): Promise<void>;
   /** Opens this app's page in the system settings. */
   openSystemSettings(): Promise<void>;
-  /** Returns the `allone://` link that launched the app, or null. */
+  /** Returns the `allone://` link that arrived before the app mounted, or null. */
   getInitialUrl(): Promise<string | null>;
-  /** Calls `listener` with each link that arrives while the app is running. */
+  /** Calls `listener` with each link that arrives while the app is mounted. */
   subscribe(listener: (url: string) => void): Unsubscribe;
 }
