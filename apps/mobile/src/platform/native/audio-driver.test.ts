@@ -3,6 +3,8 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { createAudioRouteStore } from '../audio-route-store';
 import { createNativeAudioDriver } from './audio-driver';
+import { createNativeAudioRouting } from './audio-routing';
+import { restartInCallManager } from './in-call-manager';
 
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(), setIsAudioActiveAsync: jest.fn() }));
 jest.mock('react-native-incall-manager');
@@ -10,6 +12,8 @@ jest.mock('react-native-incall-manager');
 const requestPermission = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
 const routeStore = createAudioRouteStore();
 const driver = createNativeAudioDriver(routeStore);
+
+InCallManager.requestAudioFocus.mockResolvedValue('AUDIOFOCUS_REQUEST_GRANTED');
 
 it.each([
   ['call', 'audio'],
@@ -66,7 +70,7 @@ it.each([
   expect(runNativeMethod).toHaveBeenCalled();
 });
 
-it('does not carry the speaker over to the next call', async () => {
+it('resets the route to the earpiece after a call', async () => {
   routeStore.updateRoutes({ selectedRoute: 'speaker' });
 
   await driver.deactivate('call');
@@ -89,3 +93,47 @@ it.each([
     expect(requestPermission).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+describe('on Android', () => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+
+  it.each(['playback', 'pushToTalk', 'recording', 'ringtone'])(
+    'refuses %s before it changes the audio mode of a cellular call',
+    async (use) => {
+      InCallManager.requestAudioFocus.mockResolvedValueOnce('AUDIOFOCUS_REQUEST_FAILED');
+
+      await expect(driver.activate(use)).rejects.toMatchObject({ code: 'already_in_call' });
+
+      expect(setAudioModeAsync).not.toHaveBeenCalled();
+    },
+  );
+
+  it('releases the audio focus after a recording', async () => {
+    await driver.activate('recording');
+
+    await driver.deactivate('recording');
+
+    expect(InCallManager.abandonAudioFocus).toHaveBeenCalledTimes(1);
+  });
+
+  it("restores a call's mode and route after the activity is destroyed", async () => {
+    await driver.activate('call');
+    routeStore.updateRoutes({ selectedRoute: 'speaker' });
+    InCallManager.start.mockClear();
+
+    restartInCallManager(createNativeAudioRouting(routeStore));
+
+    expect(InCallManager.start).toHaveBeenCalledWith({ media: 'audio' });
+    expect(InCallManager.chooseAudioRoute).toHaveBeenCalledWith('SPEAKER_PHONE');
+  });
+
+  it('does not restart InCallManager for a call that has ended', async () => {
+    await driver.activate('call');
+    await driver.deactivate('call');
+    InCallManager.start.mockClear();
+
+    restartInCallManager(createNativeAudioRouting(routeStore));
+
+    expect(InCallManager.start).not.toHaveBeenCalled();
+  });
+});

@@ -1,9 +1,14 @@
 import type { AudioDriver, AudioUse } from '@all-one/client';
 import { setAudioModeAsync, setIsAudioActiveAsync, type AudioMode } from 'expo-audio';
 import { PermissionsAndroid, Platform } from 'react-native';
-import InCallManager from 'react-native-incall-manager';
 import type { AudioRouteStore } from '../audio-route-store';
 import { BUILT_IN_AUDIO_ROUTES } from '../audio-routing';
+import {
+  acquireAudioFocus,
+  releaseAudioFocus,
+  startInCallManager,
+  stopInCallManager,
+} from './in-call-manager';
 
 const ANDROID_12_API_LEVEL = 31;
 
@@ -27,33 +32,25 @@ const AUDIO_MODES: Record<AudioUse, Partial<AudioMode>> = {
 export function createNativeAudioDriver(routeStore: AudioRouteStore): AudioDriver {
   return {
     async activate(use) {
-      // This resets the route and the system's audio mode, so it must precede InCallManager.start.
+      // A call that the user has started or accepted needs its route even without the focus.
+      if (use !== 'call') await acquireAudioFocus();
+      // This resets the route and the system's audio mode, so it must precede InCallManager.
       await setAudioModeAsync(AUDIO_MODES[use]);
       await setIsAudioActiveAsync(true);
-      // `video` selects the loudspeaker unless a headset is connected, and never blanks the screen.
-      if (use === 'pushToTalk') InCallManager.start({ media: 'video' });
+      if (use === 'pushToTalk') await startInCallManager('video');
       if (use === 'call') {
         await requestBluetoothPermission();
-        InCallManager.start({ media: 'audio' });
+        await startInCallManager('audio');
       }
-      await waitForInCallManager();
     },
 
     async deactivate(use) {
-      if (use === 'call' || use === 'pushToTalk') InCallManager.stop();
-      await waitForInCallManager();
+      if (use === 'call' || use === 'pushToTalk') await stopInCallManager();
+      await releaseAudioFocus();
       routeStore.updateRoutes(BUILT_IN_AUDIO_ROUTES);
       await setIsAudioActiveAsync(false);
     },
   };
-}
-
-/**
- * On iOS, `start` and `stop` return before they change the audio session, and a late `stop` would
- * deactivate it under the next use. This query resolves after them, because it shares their queue.
- */
-async function waitForInCallManager(): Promise<void> {
-  await InCallManager.getIsWiredHeadsetPluggedIn();
 }
 
 /** InCallManager checks the permission once, on start. Without it a call has no Bluetooth route. */
