@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -18,7 +19,10 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactElemen
   return (
     <NativeTextInput
       placeholderTextColor={colors.secondaryText}
+      // iOS derives the cursor, the handles and a translucent highlight from selectionColor.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : colors.messageHighlight}
       cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
       keyboardAppearance={colorScheme}
       {...inputProps}
       style={[styles.input, getTextDirectionStyle(inputProps.value), style]}
