@@ -1,5 +1,6 @@
 import { cleanup, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { mockRoute } from '../../test/fake-api';
 import { createFakeServices } from '../../test/fake-services';
 import { mockAccount } from '../../test/mock-account';
 import {
@@ -10,8 +11,13 @@ import {
   receiveMessage,
 } from '../../test/notification-support';
 import { openSession } from '../../test/render-app';
+import { setAppState } from '../../test/set-app-state';
+import { FAMILY_CIRCLE } from '../features/circles/circle.fixtures';
+import { formatTime } from '../ui/time-format';
 import { App } from './App';
 import { AppRuntime } from './app-runtime';
+
+const FIX = { lat: 60.17, lng: 24.94, accuracyMeters: 15 };
 
 let runtime: AppRuntime;
 afterEach(async () => {
@@ -20,9 +26,9 @@ afterEach(async () => {
 });
 
 /** Starts the process of a signed-in device, without an activity. */
-async function startHeadlessProcess() {
+async function startHeadlessProcess(circles = []) {
   const services = createFakeServices();
-  const account = mockAccount({ conversations: [CONVERSATION] });
+  const account = mockAccount({ conversations: [CONVERSATION], circles });
   await (await openSession(services)).close();
   AppState.currentState = 'background';
   runtime = new AppRuntime(services);
@@ -68,11 +74,44 @@ it('opens one session for concurrent callers', async () => {
   expect(openDatabase).toHaveBeenCalledTimes(1);
 });
 
-it('stops a service that starts while nobody is signed in', async () => {
+it('stops a service that starts without a session', async () => {
   const services = createFakeServices();
   runtime = new AppRuntime(services);
 
   await services.notifications.emitEvent({ type: 'serviceStarted' });
 
   expect(services.notifications.stopDelivery).toHaveBeenCalled();
+});
+
+it('uploads a fix that starts the process without a screen', async () => {
+  const reportLocation = mockRoute('POST /v1/location/reports');
+  const { services } = await startHeadlessProcess([FAMILY_CIRCLE]);
+
+  await services.backgroundLocation.handleFix(FIX);
+
+  expect(reportLocation.mock.calls.flatMap(([{ body }]) => body.pings)).toMatchObject([FIX]);
+});
+
+it('stops the location updates when a fix arrives without a session', async () => {
+  const services = createFakeServices();
+  runtime = new AppRuntime(services);
+  services.backgroundLocation.isUpdating = true;
+
+  await services.backgroundLocation.handleFix(FIX);
+
+  expect(services.backgroundLocation.isUpdating).toBe(false);
+});
+
+it('formats times in a new time zone after it returns to the foreground', async () => {
+  const timestamp = '2026-06-12T09:41:00Z';
+  const options = { timeStyle: 'short', timeZone: 'Asia/Kathmandu' };
+  const formatter = new Intl.DateTimeFormat('en-GB', options);
+  await startHeadlessProcess();
+  await runtime.restoreSession();
+  formatTime(timestamp);
+  jest.spyOn(Intl, 'DateTimeFormat').mockReturnValueOnce(formatter);
+
+  setAppState('active');
+
+  expect(formatTime(timestamp)).toBe('15:26');
 });

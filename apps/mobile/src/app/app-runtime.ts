@@ -12,10 +12,11 @@ import type { NotificationEvent } from '../platform/notifications';
 import type { Services } from '../platform/services';
 import { logUnexpectedError } from '../session/log-unexpected-error';
 import { activateSessionAtom, sessionAtom } from '../session/session-atoms';
+import { clearFormatterCache } from '../ui/time-format';
 
 /**
- * What belongs to the process and not to the React tree. Android runs the process without an
- * activity, and can unmount and mount `<App>` within it. The entry point creates one.
+ * The state of the process, outside the React tree. Both platforms can run the process without a
+ * screen, and can unmount and mount `<App>` within it. The entry point creates one.
  */
 export class AppRuntime {
   readonly store = createStore();
@@ -35,7 +36,7 @@ export class AppRuntime {
     );
   }
 
-  /** Opens the stored session once, however many callers ask. A failure can be retried. */
+  /** Opens the stored session once for all concurrent callers. A failure can be retried. */
   async restoreSession(): Promise<void> {
     if (this.store.get(sessionAtom)) return;
     this.restoration ??= this.openStoredSession().catch((error: unknown) => {
@@ -78,6 +79,7 @@ export class AppRuntime {
     if (!isForeground()) session.setForeground(false);
     this.sessionSubscriptions = [
       startCallAudio(session, this.services),
+      subscribeToForeground(clearFormatterCache),
       subscribeToForeground((value) => session.setForeground(value)),
     ];
     this.notificationSync = startNotificationSync(session, this.services.notifications);
