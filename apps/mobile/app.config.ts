@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  withAndroidManifest,
+  withAppDelegate,
+} from 'expo/config-plugins';
 
 const APPLICATION_ID = 'org.allone.messenger';
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
@@ -18,7 +23,9 @@ const config: ExpoConfig = {
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       NSPhotoLibraryUsageDescription: 'Choose photos to send in chats or use as a profile picture.',
-      NSMicrophoneUsageDescription: 'Talk in calls and on the walkie-talkie.',
+      // The share sheet's Save Image action requires this text.
+      NSPhotoLibraryAddUsageDescription: 'Save photos from your chats.',
+      NSMicrophoneUsageDescription: 'Talk in calls, on the walkie-talkie and to Alexa.',
       NSLocalNetworkUsageDescription: 'Connect to an All One server on your own network.',
       UIBackgroundModes: ['audio'],
     },
@@ -74,7 +81,8 @@ const config: ExpoConfig = {
           'Keep sharing your location with your circles while the app is closed.',
         // Only iOS 10 and earlier read this text.
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, so App Store Connect rejects a build without this text.
+        motionUsagePermission: 'All One does not use your motion activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -123,4 +131,33 @@ function withLeftToRightLayout(baseConfig: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withLeftToRightLayout(config);
+// The call does nothing if a scene has started React Native within the delay, as on a launch by the
+// user. A development build leaves the start to its launcher.
+const BACKGROUND_LAUNCH_SWIFT = `#if !DEBUG
+    DispatchQueue.main.asyncAfter(deadline: .now() + 1) {
+      factory.rootViewFactory.initializeReactHost(
+        launchOptions: nil,
+        bundleConfiguration: factory.bundleConfiguration,
+        devMenuConfiguration: RCTDevMenuConfiguration())
+    }
+#endif`;
+
+/**
+ * Expo starts React Native only when a scene connects. iOS can relaunch the app without one, for a
+ * location update or a background push, and the tasks that handle those are JavaScript.
+ */
+function withBackgroundLaunch(baseConfig: ExpoConfig): ExpoConfig {
+  return withAppDelegate(baseConfig, (delegateConfig) => {
+    delegateConfig.modResults.contents = CodeGenerator.mergeContents({
+      src: delegateConfig.modResults.contents,
+      newSrc: BACKGROUND_LAUNCH_SWIFT,
+      anchor: /reactNativeFactory = factory/,
+      offset: 1,
+      tag: 'background-launch',
+      comment: '//',
+    }).contents;
+    return delegateConfig;
+  });
+}
+
+export default withBackgroundLaunch(withLeftToRightLayout(config));

@@ -33,7 +33,9 @@ const EXPECTED_IOS_USAGE_DESCRIPTIONS = [
   'LocationAlwaysAndWhenInUse',
   'LocationWhenInUse',
   'Microphone',
+  'Motion',
   'PhotoLibrary',
+  'PhotoLibraryAdd',
 ];
 // expo-task-manager's plugin always adds `fetch`.
 const EXPECTED_IOS_BACKGROUND_MODES = ['audio', 'fetch', 'location', 'remote-notification'];
@@ -47,10 +49,12 @@ export async function checkPrebuild(projectDirectory: string): Promise<void> {
   }
   await runExpo(projectDirectory, ['prebuild', '--no-install']);
 
-  const manifestPath = path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
-  checkAndroidManifest(await readFile(manifestPath, 'utf8'));
+  const readProjectFile = (filePath: string): Promise<string> =>
+    readFile(path.join(projectDirectory, filePath), 'utf8');
+  checkAndroidManifest(await readProjectFile('android/app/src/main/AndroidManifest.xml'));
   await access(path.join(projectDirectory, STATUS_BAR_ICON_PATH));
-  checkInfoPlist(await readFile(path.join(projectDirectory, 'ios/AllOne/Info.plist'), 'utf8'));
+  checkInfoPlist(await readProjectFile('ios/AllOne/Info.plist'));
+  assert.match(await readProjectFile('ios/AllOne/AppDelegate.swift'), /initializeReactHost/);
   console.log('Native projects: permissions, background modes and URL scheme are as expected');
 }
 
