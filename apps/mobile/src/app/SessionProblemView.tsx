@@ -50,12 +50,13 @@ export function SessionProblemView({
   onErase,
   onDismiss,
 }: SessionProblemViewProps): ReactElement {
+  const canRetry = problem !== 'app_outdated';
   return (
     <Screen>
       <EmptyState {...EXPLANATIONS[problem]}>
-        {problem !== 'app_outdated' && <Button label="Retry" icon={RotateCw} onPress={onRetry} />}
+        {canRetry && <Button label="Retry" icon={RotateCw} onPress={onRetry} />}
         {problem === 'cache_unreadable' && <EraseDeviceButton onErase={onErase} />}
-        <Button label="Not now" variant="plain" onPress={onDismiss} />
+        <Button label="Not now" variant={canRetry ? 'plain' : 'tinted'} onPress={onDismiss} />
       </EmptyState>
     </Screen>
   );

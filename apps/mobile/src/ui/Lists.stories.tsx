@@ -1,21 +1,21 @@
-import Ban from 'lucide-react-native/icons/ban';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import Pin from 'lucide-react-native/icons/pin';
 import Plus from 'lucide-react-native/icons/plus';
-import Timer from 'lucide-react-native/icons/timer';
+import Siren from 'lucide-react-native/icons/siren';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { Avatar } from './Avatar';
 import { Badge } from './Badge';
+import { Button } from './Button';
 import { ErrorState } from './ErrorState';
+import { ExampleSettings } from './ExampleSettings.fixtures';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { LargeTitleHeader } from './LargeTitleHeader';
-import { ListRow } from './ListRow';
+import { Notice } from './Notice';
 import { PersonListSkeleton } from './PersonListSkeleton';
 import { PERSON_ROW_AVATAR_SIZE, PersonRow } from './PersonRow';
 import { Screen } from './Screen';
-import { Section } from './Section';
+import { StaleDataNotice } from './StaleDataNotice';
 import { ignoreEvent, type Story } from './story';
-import { SwitchRow } from './SwitchRow';
 
 const PEOPLE = [
   {
@@ -51,43 +51,34 @@ export const People: Story = () => (
   </Screen>
 );
 
-export const Sections: Story = () => (
+export const Sections: Story = () => <ExampleSettings />;
+
+export const Notices: Story = () => (
   <Screen variant="grouped">
-    <LargeTitleHeader title="Sections" />
+    <LargeTitleHeader title="Notices" />
     <FormScrollView>
-      <Section>
-        <ListRow
-          title="Default message lifetime"
-          value="Off"
-          icon={Timer}
-          iconGradient="violet"
-          hasChevron
-          onPress={ignoreEvent}
-        />
-        <ListRow
-          title="Blocked users"
-          value="2"
-          icon={Ban}
-          iconGradient="pink"
-          hasChevron
-          onPress={ignoreEvent}
-        />
-      </Section>
-      <Section title="This chat" footer="Only you see these settings.">
-        <SwitchRow
-          title="Mute"
-          subtitle="No notifications"
-          icon={BellOff}
-          iconGradient="orange"
-          isOn
-          onChange={ignoreEvent}
-        />
-        <SwitchRow title="Pin" icon={Pin} iconGradient="blue" isOn={false} onChange={ignoreEvent} />
-      </Section>
-      <Section>
-        <ListRow title="Add members" icon={Plus} tone="accent" onPress={ignoreEvent} />
-        <ListRow title="Leave group" tone="destructive" onPress={ignoreEvent} />
-      </Section>
+      <Notice
+        tone="accent"
+        icon={Smartphone}
+        title="Sharing from another phone"
+        description="Only one device shares at a time."
+      />
+      <Notice
+        icon={BellOff}
+        title="Notifications are blocked"
+        description="To hear about messages and calls, allow notifications in your phone's settings."
+      >
+        <Button label="Open Settings" isCompact onPress={ignoreEvent} />
+      </Notice>
+      <Notice
+        tone="danger"
+        icon={Siren}
+        title="Your SOS is on"
+        description="Family can see where you are."
+      >
+        <Button label="End" variant="destructive" isCompact onPress={ignoreEvent} />
+      </Notice>
+      <StaleDataNotice error="Can't reach the server." />
     </FormScrollView>
   </Screen>
 );

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { Button } from './Button';
+import { View } from 'react-native';
 import { ConfirmationDialog } from './ConfirmationDialog';
-import { FormScrollView } from './FormScrollView';
+import { ExampleSettings } from './ExampleSettings.fixtures';
 import { OptionList } from './OptionList';
-import { Screen } from './Screen';
 import { Sheet } from './Sheet';
 import { ignoreEvent, type Story } from './story';
 import { Toast } from './Toast';
@@ -17,10 +16,8 @@ export const OptionSheet: Story = () => {
   const [isOpen, setIsOpen] = useState(true);
   const [selectedValue, setSelectedValue] = useState('1 hour');
   return (
-    <Screen>
-      <FormScrollView>
-        <Button label={selectedValue} variant="tinted" onPress={() => setIsOpen(true)} />
-      </FormScrollView>
+    <>
+      <ExampleSettings ttlLabel={selectedValue} onPressTtl={() => setIsOpen(true)} />
       <Sheet
         isOpen={isOpen}
         title="Disappearing messages"
@@ -36,12 +33,13 @@ export const OptionSheet: Story = () => {
           }}
         />
       </Sheet>
-    </Screen>
+    </>
   );
 };
 
 export const Confirmation: Story = () => (
-  <Screen>
+  <>
+    <ExampleSettings />
     <ConfirmationDialog
       isOpen
       isDestructive
@@ -51,14 +49,15 @@ export const Confirmation: Story = () => (
       onConfirm={ignoreEvent}
       onCancel={ignoreEvent}
     />
-  </Screen>
+  </>
 );
 
 export const Toasts: Story = () => (
-  <Screen>
-    <FormScrollView>
+  <>
+    <ExampleSettings />
+    <View style={{ position: 'absolute', bottom: 56, left: 16, right: 16, gap: 12 }}>
       <Toast message="Profile saved" tone="success" />
       <Toast message="Can't reach the server. Check your connection and try again." tone="error" />
-    </FormScrollView>
-  </Screen>
+    </View>
+  </>
 );

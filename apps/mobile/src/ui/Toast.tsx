@@ -4,16 +4,24 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { createThemedStyles, FLOATING_SHADOW } from './theme';
+import { ColorSchemeContext, createThemedStyles, FLOATING_SHADOW } from './theme';
 import { useAnnouncement } from './use-announcement';
 import type { ToastContent } from './use-toast';
+
+const TONE_ICONS = {
+  success: { icon: CircleCheck, color: 'success' },
+  error: { icon: CircleAlert, color: 'danger' },
+} as const;
 
 export function Toast({ message, tone }: ToastContent): ReactElement {
   const styles = useStyles();
   useAnnouncement(message);
   return (
-    <View accessible role="alert" style={[styles.toast, styles[tone]]}>
-      <Icon icon={tone === 'success' ? CircleCheck : CircleAlert} color="onFill" size={20} />
+    <View accessible role="alert" style={styles.toast}>
+      {/* A toast is dark in both themes. */}
+      <ColorSchemeContext value="dark">
+        <Icon {...TONE_ICONS[tone]} />
+      </ColorSchemeContext>
       <Text variant="subhead" weight="medium" color="onFill" style={styles.message}>
         {message}
       </Text>
@@ -31,10 +39,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingStart: 14,
     paddingEnd: 18,
     paddingVertical: 12,
-    borderRadius: 22,
+    borderRadius: 23,
+    backgroundColor: colors.toastFill,
     boxShadow: FLOATING_SHADOW,
   },
-  success: { backgroundColor: colors.toastFill },
-  error: { backgroundColor: colors.dangerFill },
   message: { flexShrink: 1 },
 }));

@@ -58,7 +58,9 @@ export function TabButton({
         {isSharingLocation && <SharingDot />}
         {badge !== undefined && (
           <View style={styles.badge}>
-            <Badge text={badge} />
+            <View style={styles.badgeOutline}>
+              <Badge text={badge} />
+            </View>
           </View>
         )}
       </View>
@@ -87,11 +89,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selectedIndicator: { backgroundColor: colors.accentTint },
   badge: {
     position: 'absolute',
-    top: -6,
-    left: 30,
+    top: -8,
+    left: 29,
     alignItems: 'flex-start',
     width: 60,
     transformOrigin: 'left',
     transform: [{ scale: 0.84 }],
   },
+  badgeOutline: { padding: 2, borderRadius: 18, backgroundColor: colors.background },
 }));
