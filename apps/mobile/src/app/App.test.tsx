@@ -52,7 +52,7 @@ describe('when the database cannot be opened', () => {
     expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
   });
 
-  it('returns to Sign-in after a confirmed reset', async () => {
+  it('returns to Sign-in after the device is erased', async () => {
     await userEvent.press(screen.getByRole('button', { name: 'Sign in again' }));
     await userEvent.press(screen.getByRole('button', { name: 'Erase and sign in' }));
 

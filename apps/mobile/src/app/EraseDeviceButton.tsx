@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../ui/Button';
 import { ConfirmationDialog } from '../ui/ConfirmationDialog';
 
-/** The way out of a database that stays unreadable. */
+/** Asks for confirmation before `onErase` deletes an unreadable database. */
 export function EraseDeviceButton({ onErase }: { onErase: () => void }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   return (

@@ -6,7 +6,7 @@ import { useSessionValue } from '../session/use-session-value';
 import { Overlay } from '../ui/Overlay';
 import { SessionProblemView } from './SessionProblemView';
 
-/** Explains each problem once. After a dismissal, the screens' connection label names it. */
+/** Shows each problem once. After a dismissal, only the connection label reports it. */
 export function SessionProblemOverlay(): ReactElement | null {
   const session = useSession();
   const showErrorToast = useErrorToast();

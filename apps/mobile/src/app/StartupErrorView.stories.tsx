@@ -2,5 +2,5 @@ import { ignoreEvent, type Story } from '../ui/story';
 import { StartupErrorView } from './StartupErrorView';
 
 export const StorageUnreadable: Story = () => (
-  <StartupErrorView onRetry={ignoreEvent} onReset={ignoreEvent} />
+  <StartupErrorView onRetry={ignoreEvent} onErase={ignoreEvent} />
 );

@@ -11,11 +11,10 @@ import { EraseDeviceButton } from './EraseDeviceButton';
 
 export interface StartupErrorViewProps {
   onRetry: () => void;
-  /** Erases the device's data, for a database that stays unreadable. */
-  onReset: () => void;
+  onErase: () => void;
 }
 
-export function StartupErrorView({ onRetry, onReset }: StartupErrorViewProps): ReactElement {
+export function StartupErrorView({ onRetry, onErase }: StartupErrorViewProps): ReactElement {
   return (
     <Screen>
       <EmptyState
@@ -25,7 +24,7 @@ export function StartupErrorView({ onRetry, onReset }: StartupErrorViewProps): R
         description="Check that your phone has some free storage, then try again."
       >
         <Button label="Retry" icon={RotateCw} onPress={onRetry} />
-        <EraseDeviceButton onErase={onReset} />
+        <EraseDeviceButton onErase={onErase} />
       </EmptyState>
     </Screen>
   );

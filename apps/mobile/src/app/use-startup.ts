@@ -38,6 +38,6 @@ export function useStartup(runtime: AppRuntime): Startup {
   return {
     status,
     onRetry: () => recovery.runAction(restoreState),
-    onReset: () => recovery.runAction(() => runtime.eraseDevice()),
+    onErase: () => recovery.runAction(() => runtime.eraseDevice()),
   };
 }

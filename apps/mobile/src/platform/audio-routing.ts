@@ -12,7 +12,7 @@ export const BUILT_IN_AUDIO_ROUTES: AudioRoutes = {
   availableRoutes: ['earpiece', 'speaker'],
 };
 
-/** Where a call is heard. Valid while a `call` claim holds the audio session, which resets it. */
+/** A call's output device. Valid while a `call` claim holds the audio session, which resets it. */
 export interface AudioRouting {
   /** Returns the same object until a listener is called. */
   getRoutes: () => AudioRoutes;

@@ -12,7 +12,7 @@ export interface DisplayedNotification {
   data: PushData;
 }
 
-export interface NotificationLine {
+interface NotificationLine {
   senderName: string;
   text: string;
   timeMs: number;

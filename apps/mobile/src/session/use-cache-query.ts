@@ -1,4 +1,5 @@
-import { coalesceRuns, SessionClosedError, type Session } from '@all-one/client';
+import { SessionClosedError, type Session } from '@all-one/client';
+import { coalesceRuns } from '@all-one/common';
 import { useEffect, useReducer, useState } from 'react';
 import { logUnexpectedError } from './log-unexpected-error';
 import {

@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { MAX_BAR_FONT_SCALE } from './theme';
 import { useHasLargeText } from './use-has-large-text';
 
-/** Sits in the header's free space, so that the list does not move when it appears. */
+/** Renders inside a header, so that the list does not move when it appears. */
 export function ConnectionStatus({ label }: { label: string }): ReactElement {
   const hasLargeText = useHasLargeText();
   return (

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES } from './theme';
 
-/** The distance from the caret to the keyboard: room for the field's error and a button. */
+/** The distance from the caret to the keyboard, which fits the field's error and a button. */
 const KEYBOARD_OFFSET = 120;
 
 interface FormScrollViewProps {

@@ -15,7 +15,7 @@ export interface ListRowProps extends Omit<RowContainerProps, 'children'> {
   title: string;
   subtitle?: string;
   value?: string;
-  /** Large text takes its room. */
+  /** Omitted when the text is large. */
   icon?: LucideIcon;
   /** Draws `icon` on a tile with this gradient. */
   iconGradient?: GradientName;

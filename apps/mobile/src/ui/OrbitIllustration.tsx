@@ -20,7 +20,7 @@ export interface OrbitIllustrationProps {
   satelliteIcons?: readonly [LucideIcon, LucideIcon, LucideIcon];
 }
 
-/** Shrinks to its tile when the text is large, which needs the room. */
+/** Renders only the central tile when the text is large. */
 export function OrbitIllustration({ icon, satelliteIcons }: OrbitIllustrationProps): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();

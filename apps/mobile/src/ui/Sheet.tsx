@@ -6,7 +6,7 @@ import { SheetBackdrop } from './SheetBackdrop';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { createThemedStyles, DURATIONS_MS, RADII } from './theme';
 
-const ANIMATION = { duration: DURATIONS_MS.normal };
+const ANIMATION_OPTIONS = { duration: DURATIONS_MS.normal };
 
 export interface SheetProps extends SheetContentProps {
   isOpen: boolean;
@@ -47,7 +47,7 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
         accessibilityRole="none"
         enablePanDownToClose
         topInset={insets.top}
-        animationConfigs={ANIMATION}
+        animationConfigs={ANIMATION_OPTIONS}
         backdropComponent={SheetBackdrop}
         backgroundComponent={null}
         style={styles.sheet}

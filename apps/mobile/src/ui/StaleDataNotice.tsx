@@ -4,6 +4,7 @@ import { Card } from './Card';
 import { InlineError } from './InlineError';
 import { SIZES } from './theme';
 
+/** Reports a failed refresh above the data of the last successful one. */
 export function StaleDataNotice({ error }: { error: string }): ReactElement {
   return (
     <Card style={styles.card}>

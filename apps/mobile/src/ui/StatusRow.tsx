@@ -15,7 +15,7 @@ interface StatusRowProps {
   onPress?: () => void;
 }
 
-/** A connected service or device with its state. The badge wraps below the text if it must. */
+/** A connected service or device with its state. A badge that does not fit wraps. */
 export function StatusRow({
   avatar,
   title,

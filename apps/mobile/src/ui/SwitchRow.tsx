@@ -3,8 +3,8 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { ListRow, type ListRowProps } from './ListRow';
 import { createThemedStyles, DURATIONS_MS, useTheme } from './theme';
 
-const THUMB_TRAVEL = 20;
-const TIMING = { duration: DURATIONS_MS.fast };
+const MAX_THUMB_OFFSET = 20;
+const TIMING_OPTIONS = { duration: DURATIONS_MS.fast };
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
@@ -19,9 +19,9 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   const { colors } = useTheme();
   const styles = useStyles();
   const trackColor = isOn ? colors.accentFill : colors.inactiveFill;
-  const trackStyle = useAnimatedStyle(() => ({ backgroundColor: withTiming(trackColor, TIMING) }));
+  const trackStyle = useAnimatedStyle(() => ({ backgroundColor: withTiming(trackColor, TIMING_OPTIONS) }));
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) }],
+    transform: [{ translateX: withTiming(isOn ? MAX_THUMB_OFFSET : 0, TIMING_OPTIONS) }],
   }));
   return (
     <ListRow
@@ -39,6 +39,6 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { width: 30 + THUMB_TRAVEL, padding: 2, borderRadius: 15 },
+  track: { width: 30 + MAX_THUMB_OFFSET, padding: 2, borderRadius: 15 },
   thumb: { width: 26, height: 26, borderRadius: 13, backgroundColor: colors.onFill },
 }));

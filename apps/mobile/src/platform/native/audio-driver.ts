@@ -12,7 +12,7 @@ import {
 
 const ANDROID_12_API_LEVEL = 31;
 
-/** InCallManager holds Android's audio focus. `mixWithOthers` keeps a tone from taking it away. */
+/** InCallManager holds Android's audio focus. `mixWithOthers` prevents a tone from requesting it. */
 const WEB_RTC_MODE: Partial<AudioMode> = {
   playsInSilentMode: true,
   allowsRecording: true,

@@ -2,7 +2,7 @@ import type { AudioPlayer } from '@all-one/client';
 import { SECOND_MS } from '@all-one/protocol';
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 
-// Without keepAudioSessionActive, expo-audio deactivates iOS's audio session behind its owner.
+// Without keepAudioSessionActive, expo-audio deactivates iOS's audio session during a claim.
 const PLAYER_OPTIONS = { updateInterval: 100, keepAudioSessionActive: true };
 /** iOS reports a pause at the end of the file just before it reports the finish. */
 const END_MARGIN_SECONDS = 0.25;

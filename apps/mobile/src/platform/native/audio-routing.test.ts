@@ -42,7 +42,7 @@ it.each([
   expect(routing.getRoutes().selectedRoute).toBe(route);
 });
 
-it('keeps the screen on near the face while iOS uses the speaker', () => {
+it('stops the proximity sensor while iOS uses the speaker', () => {
   createRouting('ios').selectRoute('speaker');
 
   expect(InCallManager.stopProximitySensor).toHaveBeenCalled();

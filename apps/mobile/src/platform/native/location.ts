@@ -5,7 +5,7 @@ import type { Location, Position } from '../location';
 import { getPermissionStatus } from './expo-permission';
 
 export const POSITION_TIMEOUT_MS = 20 * SECOND_MS;
-/** Stands for an accuracy that the device does not report, so that the position counts as coarse. */
+/** The fallback for an accuracy that the device does not report. It marks the position as coarse. */
 const UNKNOWN_ACCURACY_METERS = 5000;
 const POSITION_OPTIONS = {
   accuracy: ExpoLocation.Accuracy.Balanced,

@@ -5,7 +5,7 @@ import InCallManager from 'react-native-incall-manager';
 import { SOUNDS, type SoundName, type Sounds, type StopSound } from '../sounds';
 
 const RING_SECONDS = CALL_RING_TIMEOUT_MS / SECOND_MS;
-/** Pauses and pulses in turn. InCallManager does not repeat a pattern, so it spans the whole ring. */
+/** Alternating pauses and pulses for RING_SECONDS, because InCallManager repeats no pattern. */
 const ANDROID_VIBRATION_PATTERN_MS = [0, ...Array<number>(RING_SECONDS).fill(SECOND_MS)];
 /** The pauses between pulses, whose length iOS fixes. */
 const IOS_VIBRATION_PATTERN_MS = [0, 1500];

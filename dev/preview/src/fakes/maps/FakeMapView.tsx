@@ -6,7 +6,7 @@ import { PackTileLayer } from './tile-layer';
 import 'leaflet/dist/leaflet.css';
 import './map.css';
 
-/** Stands in for react-native-maps, which has no browser implementation. */
+/** Uses Leaflet, because react-native-maps has no browser implementation. */
 export function FakeMapView({
   colorScheme,
   focusArea,

@@ -18,8 +18,8 @@ async function scheduleStoppedNotice(delayMs: number): Promise<void> {
 }
 
 /**
- * Expo starts JavaScript when a scene connects, so a relaunch in the background may run none. The
- * running app therefore keeps postponing a notice, which iOS delivers once the app has stopped.
+ * iOS relaunches a terminated app only with the access `always`, and only after a significant move.
+ * The running app therefore keeps postponing a notice, which iOS delivers once the app has stopped.
  */
 export function createSharingNotices(): SharingNotices {
   return {

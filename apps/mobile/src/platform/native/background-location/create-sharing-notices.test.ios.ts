@@ -6,7 +6,7 @@ jest.mock('expo-notifications');
 
 Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
 
-it('postpones one notice by 15 minutes each time that the app proves to be running', async () => {
+it('postpones the notice by 15 minutes on each call of confirmRunning', async () => {
   const notices = createSharingNotices();
   const expected = {
     identifier: 'locationSharing',

@@ -62,10 +62,6 @@ function updateMarker(changes: object) {
   screen.rerender(<NativeMapView {...DEFAULT_PROPS} markers={[{ ...MARKER, ...changes }]} />);
 }
 
-function moveMarker(coordinates) {
-  updateMarker({ coordinates });
-}
-
 function endMapMovement() {
   fireEvent(screen.getByTestId('map'), 'regionChangeComplete', { latitude: 61, longitude: 25 });
 }
@@ -98,10 +94,10 @@ it('moves to a new focus area', () => {
   expect(mockCommands.animateToRegion.mock.lastCall[0]).toMatchObject({ latitude: TALLINN.lat });
 });
 
-it('stays where the user left it when a marker moves', () => {
+it('keeps its region when a marker moves', () => {
   renderReadyMap();
 
-  moveMarker(TALLINN);
+  updateMarker({ coordinates: TALLINN });
 
   expect(mockCommands.animateToRegion).not.toHaveBeenCalled();
 });
@@ -109,7 +105,7 @@ it('stays where the user left it when a marker moves', () => {
 it('animates a marker to new coordinates', () => {
   renderReadyMap();
 
-  moveMarker(TALLINN);
+  updateMarker({ coordinates: TALLINN });
 
   expect(mockCommands.animateMarkerToCoordinate).toHaveBeenLastCalledWith(
     { latitude: TALLINN.lat, longitude: TALLINN.lng },
@@ -119,16 +115,16 @@ it('animates a marker to new coordinates', () => {
 
 it('animates a marker back if it returns during its animation', () => {
   renderReadyMap();
-  moveMarker(TALLINN);
+  updateMarker({ coordinates: TALLINN });
 
-  moveMarker(HELSINKI);
+  updateMarker({ coordinates: HELSINKI });
 
   expect(mockCommands.animateMarkerToCoordinate.mock.lastCall[0].latitude).toBe(HELSINKI.lat);
 });
 
 it("sets a marker's coordinates when its animation has ended", () => {
   renderReadyMap();
-  moveMarker(TALLINN);
+  updateMarker({ coordinates: TALLINN });
 
   act(() => jest.advanceTimersByTime(MARKER_MOVE_DURATION_MS));
 
@@ -139,7 +135,7 @@ it('moves a marker without an animation while another screen covers the map', ()
   useIsFocused.mockReturnValue(false);
   renderReadyMap();
 
-  moveMarker(TALLINN);
+  updateMarker({ coordinates: TALLINN });
   act(() => jest.advanceTimersByTime(0));
 
   expect(mockCommands.animateMarkerToCoordinate).not.toHaveBeenCalled();

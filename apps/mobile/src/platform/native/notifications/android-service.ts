@@ -74,7 +74,7 @@ export class AndroidService {
       },
     };
 
-    // During a call, the trigger would take the microphone type away.
+    // During a call, the trigger would remove the microphone type.
     if (mode === 'call') await notifee.cancelTriggerNotification(NOTIFICATION_ID);
     else await notifee.createTriggerNotification(notification, RESTART_TRIGGER);
     await notifee.displayNotification(notification);
