@@ -19,7 +19,9 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   const { colors } = useTheme();
   const styles = useStyles();
   const trackColor = isOn ? colors.accentFill : colors.inactiveFill;
-  const trackStyle = useAnimatedStyle(() => ({ backgroundColor: withTiming(trackColor, TIMING_OPTIONS) }));
+  const trackStyle = useAnimatedStyle(() => ({
+    backgroundColor: withTiming(trackColor, TIMING_OPTIONS),
+  }));
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? MAX_THUMB_OFFSET : 0, TIMING_OPTIONS) }],
   }));
