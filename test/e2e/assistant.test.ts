@@ -30,6 +30,18 @@ test('acceptance 11: an expired link shows Reconnect instead', async ({ chat, ph
   await expect(chat.timeReply).toBeVisible();
 });
 
+test('a sign-in in the browser returns to the app, and connects Alexa', async ({ phone }) => {
+  await phone.screen.getByRole('tab', { name: 'Settings' }).click();
+  await phone.getButton(/^Alexa/).click();
+  await phone.getButton('Connect Amazon').click();
+  const browserTab = phone.page.waitForEvent('popup');
+  await phone.getButton('Open in browser').click();
+
+  await (await browserTab).getByRole('button', { name: 'Allow' }).click();
+
+  await expect(phone.getButton('Open Assistant')).toBeVisible();
+});
+
 test('a spoken question gets a reply', async ({ chat, phone }) => {
   const holdSwitch = phone.page.getByRole('switch', { name: 'Hold the talk button' });
   await phone.page.getByLabel('Phrase spoken').selectOption('What time is it?');

@@ -1,10 +1,6 @@
-import { ASSISTANT_PROFILE } from '@all-one/protocol';
+import { ASSISTANT_PROFILE, type AuthorizationResponse } from '@all-one/protocol';
 import { getDeviceSerialNumber } from '@all-one/server/features/assistant/linked-device';
-import {
-  type FakeAmazon,
-  startFakeAmazon,
-  submitConsent,
-} from '../../dev/fakes/amazon/fake-amazon';
+import { type FakeAmazon, grantConsent, startFakeAmazon } from '../../dev/fakes/amazon/fake-amazon';
 import { encodeWav } from './test-audio';
 import type { TestServer } from './test-server';
 import { createTestUser, type TestUser } from './test-user';
@@ -25,6 +21,13 @@ export function startAuthorization(user: TestUser) {
   return user.callApi('POST', '/v1/assistant/authorizations');
 }
 
+export function completeAuthorization(
+  user: TestUser,
+  { authorizationId, ...body }: AuthorizationResponse,
+) {
+  return user.callApi('POST', `/v1/assistant/authorizations/${authorizationId}/complete`, body);
+}
+
 export function getAssistantStatus(user: TestUser) {
   return user.callApi('GET', '/v1/assistant');
 }
@@ -32,7 +35,7 @@ export function getAssistantStatus(user: TestUser) {
 /** Returns the id of the assistant's conversation. */
 export async function linkAmazonAccount(user: TestUser): Promise<string> {
   const { url } = await startAuthorization(user);
-  await fetch(await submitConsent(url));
+  await completeAuthorization(user, await grantConsent(url));
   return (await getAssistantStatus(user)).link.conversationId;
 }
 

@@ -1,3 +1,4 @@
+import { type AuthorizationResponse, parseAuthorizationResponseUrl } from '@all-one/protocol';
 import {
   ALEXA_CALLBACK_PATH,
   type AlexaEnvironment,
@@ -47,4 +48,18 @@ export async function submitConsent(
   const callbackUrl = response.headers.get('location');
   if (!callbackUrl) throw new Error(`The consent page returned status=${response.status}`);
   return callbackUrl;
+}
+
+/** Loads the server's callback page, and returns what that page hands to the app. */
+export async function followCallback(callbackUrl: string | URL): Promise<AuthorizationResponse> {
+  const { headers, status } = await fetch(callbackUrl);
+  const appUrl = headers.get('refresh')?.replace('0; url=', '') ?? '';
+  const response = parseAuthorizationResponseUrl(appUrl);
+  if (!response) throw new Error(`The callback returned status=${status} and no app URL`);
+  return response;
+}
+
+/** Does the browser's part of a successful sign-in. */
+export async function grantConsent(authorizationUrl: string): Promise<AuthorizationResponse> {
+  return followCallback(await submitConsent(authorizationUrl));
 }

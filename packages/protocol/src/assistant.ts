@@ -11,6 +11,9 @@ export const MAX_ASSISTANT_SPEECH_DURATION_MS = 8 * SECOND_MS;
 export const ASSISTANT_SEND_TIMEOUT_MS = MINUTE_MS;
 export const ASSISTANT_AUTHORIZATION_TTL_MS = 10 * MINUTE_MS;
 
+const AUTHORIZATION_RESPONSE_URL_PATTERN =
+  /^allone:\/\/assistant\/authorizations\/([\da-f-]+)\?code=([\w.-]+)/;
+
 /** The other member of each conversation of type `assistant`. No account has this id. */
 export const ASSISTANT_PROFILE = {
   id: '00000000-0000-4000-8000-000000000000',
@@ -43,6 +46,25 @@ export const assistantAuthorizationSchema = z.object({
 export type AssistantAuthorization = z.infer<typeof assistantAuthorizationSchema>;
 
 export const authorizationParamsSchema = z.object({ authorizationId: idSchema });
+
+export const completeAuthorizationRequestSchema = z.object({ encryptedCode: z.string() });
+
+/** What the server's callback hands to the app, through the browser in which the user consented. */
+export interface AuthorizationResponse {
+  authorizationId: string;
+  /** Amazon's authorization code. The server accepts it only for `authorizationId`. */
+  encryptedCode: string;
+}
+
+export function formatAuthorizationResponseUrl(response: AuthorizationResponse): string {
+  return `allone://assistant/authorizations/${response.authorizationId}?code=${response.encryptedCode}`;
+}
+
+/** Returns null for any other URL. */
+export function parseAuthorizationResponseUrl(url: string): AuthorizationResponse | null {
+  const [, authorizationId, encryptedCode] = AUTHORIZATION_RESPONSE_URL_PATTERN.exec(url) ?? [];
+  return authorizationId && encryptedCode ? { authorizationId, encryptedCode } : null;
+}
 
 const authorizationOutcomeSchema = z.enum([
   'pending',

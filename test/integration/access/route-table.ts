@@ -86,6 +86,10 @@ export const AUTHENTICATED_ROUTES: Record<string, RouteEntry> = {
   'GET /v1/assistant': { outsiderStatus: 200 },
   // The server of these tests has no Alexa credentials.
   'POST /v1/assistant/authorizations': { outsiderStatus: 409 },
+  'POST /v1/assistant/authorizations/:authorizationId/complete': {
+    outsiderStatus: 204,
+    createBody: () => ({ encryptedCode: 'code' }),
+  },
   'DELETE /v1/assistant/authorizations/:authorizationId': { outsiderStatus: 204 },
   'DELETE /v1/assistant/link': { outsiderStatus: 204 },
 

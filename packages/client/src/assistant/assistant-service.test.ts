@@ -6,21 +6,33 @@ import { startTestServer } from '@all-one/test-support/test-server';
 import { createTestUser } from '@all-one/test-support/test-user';
 import { waitUntil } from '@all-one/test-support/wait-until';
 import { afterAll, describe, expect, it } from 'vitest';
-import { submitConsent } from '../../../../dev/fakes/amazon/fake-amazon';
+import { grantConsent, submitConsent } from '../../../../dev/fakes/amazon/fake-amazon';
 
 const server = await startTestServer();
 const amazon = await attachFakeAmazon(server);
 afterAll(() => Promise.all([server.stop(), amazon.stop()]));
 
-it('learns from an event that the authorization has linked the account', async () => {
+it('has the link once it has completed the authorization', async () => {
   const { assistant } = (await createTestDevice(server)).session;
   const { id, url } = await assistant.startAuthorization();
 
-  await fetch(await submitConsent(url));
+  await assistant.completeAuthorization(await grantConsent(url));
+
+  expect(await assistant.findStatus()).toMatchObject({
+    link: { state: 'linked' },
+    authorization: { id, outcome: 'linked' },
+  });
+});
+
+it('learns from an event that the user denied access', async () => {
+  const { assistant } = (await createTestDevice(server)).session;
+  const { id, url } = await assistant.startAuthorization();
+
+  await fetch(await submitConsent(url, 'deny'));
 
   await expect
     .poll(() => assistant.findStatus())
-    .toMatchObject({ link: { state: 'linked' }, authorization: { id, outcome: 'linked' } });
+    .toMatchObject({ authorization: { id, outcome: 'denied' } });
 });
 
 it('learns an outcome that arrived while it had no socket', async () => {

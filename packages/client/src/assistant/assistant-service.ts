@@ -4,6 +4,7 @@ import {
   assistantAuthorizationSchema,
   type AssistantStatus,
   assistantStatusSchema,
+  type AuthorizationResponse,
 } from '@all-one/protocol';
 import { findValue, saveValue } from '../cache/value-store';
 import type { SessionContext } from '../session-context';
@@ -26,10 +27,17 @@ export class AssistantService {
     events.emit('assistantChanged');
   });
 
-  /** The server completes the authorization, and its outcome arrives in the status. */
+  /** The authorization's outcome arrives in the status. */
   startAuthorization(): Promise<AssistantAuthorization> {
     const request = { method: 'POST', path: AUTHORIZATIONS_PATH } as const;
     return this.context.api.fetchJson(assistantAuthorizationSchema, request);
+  }
+
+  /** Does nothing to an authorization that has already ended, or that another user started. */
+  async completeAuthorization({ authorizationId, ...body }: AuthorizationResponse): Promise<void> {
+    const path = `${AUTHORIZATIONS_PATH}/${authorizationId}/complete`;
+    await this.context.api.sendRequest({ method: 'POST', path, body });
+    await this.refreshStatus();
   }
 
   /** Does nothing to an authorization that has already ended. */

@@ -2,15 +2,18 @@ import {
   assistantAuthorizationSchema,
   assistantStatusSchema,
   authorizationParamsSchema,
+  completeAuthorizationRequestSchema,
 } from '@all-one/protocol';
 import { ALEXA_CALLBACK_PATH } from '../../infrastructure/alexa-settings';
 import type { App } from '../../infrastructure/http/create-app';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { getAssistantStatus } from './assistant-status';
-import { CALLBACK_PAGE_HEADERS, renderCallbackPage } from './callback-page';
-import { callbackQuerySchema, completeAuthorization } from './complete-authorization';
+import { endAuthorization } from './authorization-repository';
+import { sendCallbackPage } from './callback-page';
+import { completeAuthorization } from './complete-authorization';
+import { callbackQuerySchema, handleCallback } from './handle-callback';
 import { disconnectAssistant } from './link-service';
-import { cancelAuthorization, startAuthorization } from './start-authorization';
+import { startAuthorization } from './start-authorization';
 
 export function registerAssistantRoutes(app: App, context: ServerContext): void {
   app.get('/v1/assistant', { schema: { response: { 200: assistantStatusSchema } } }, ({ caller }) =>
@@ -23,11 +26,21 @@ export function registerAssistantRoutes(app: App, context: ServerContext): void 
     ({ caller }) => startAuthorization(context, caller.userId),
   );
 
+  app.post(
+    '/v1/assistant/authorizations/:authorizationId/complete',
+    { schema: { params: authorizationParamsSchema, body: completeAuthorizationRequestSchema } },
+    async ({ caller, params, body }, reply) => {
+      await completeAuthorization(context, caller.userId, { ...params, ...body });
+      return reply.code(204).send();
+    },
+  );
+
   app.delete(
     '/v1/assistant/authorizations/:authorizationId',
     { schema: { params: authorizationParamsSchema } },
     async ({ caller, params }, reply) => {
-      await cancelAuthorization(context.database, caller.userId, params.authorizationId);
+      const key = { id: params.authorizationId, userId: caller.userId };
+      await endAuthorization(context.database, key, 'cancelled');
       return reply.code(204).send();
     },
   );
@@ -41,17 +54,7 @@ export function registerAssistantRoutes(app: App, context: ServerContext): void 
 export function registerAssistantCallbackRoute(app: App, context: ServerContext): void {
   app.get(
     ALEXA_CALLBACK_PATH,
-    {
-      // A HEAD request would use up the state.
-      exposeHeadRoute: false,
-      schema: { querystring: callbackQuerySchema },
-    },
-    async ({ query }, reply) => {
-      const result = await completeAuthorization(context, query);
-      return reply
-        .code(result === 'unknown_state' ? 400 : 200)
-        .headers(CALLBACK_PAGE_HEADERS)
-        .send(renderCallbackPage(result));
-    },
+    { schema: { querystring: callbackQuerySchema } },
+    async ({ query }, reply) => sendCallbackPage(reply, await handleCallback(context, query)),
   );
 }

@@ -1,89 +1,52 @@
-import type { AuthorizationOutcome } from '@all-one/protocol';
-import type { Selectable } from 'kysely';
-import { z } from 'zod';
-import type { Database } from '../../infrastructure/database/database';
-import type { Tables } from '../../infrastructure/database/tables';
+import type { AuthorizationResponse } from '@all-one/protocol';
 import { encryptSecret } from '../../infrastructure/secret-encryption';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { exchangeAuthorizationCode } from './alexa/login-with-amazon';
-import { requireAlexaSettings, publishStatusChange } from './assistant-status';
+import { requireAlexaSettings } from './assistant-status';
+import { decryptAuthorizationCode } from './authorization-code';
+import {
+  type Authorization,
+  consumeAuthorization,
+  recordOutcome,
+} from './authorization-repository';
 import { saveLink } from './link-service';
-import { hashState } from './start-authorization';
-
-/** A browser shows the response, so a missing or repeated parameter counts as empty. */
-const parameterSchema = z.string().catch('');
-
-export const callbackQuerySchema = z.object({
-  state: parameterSchema,
-  code: parameterSchema,
-  error: parameterSchema,
-});
-
-type Authorization = Selectable<Tables['assistantAuthorizations']>;
-type FinalOutcome = Exclude<AuthorizationOutcome, 'pending' | 'cancelled'>;
-export type CallbackResult = FinalOutcome | 'unknown_state';
-
-/** Returns the authorization of `state` to one caller only. */
-function consumeState(database: Database, state: string): Promise<Authorization | undefined> {
-  return database
-    .updateTable('assistantAuthorizations')
-    .set({ stateHash: null })
-    .where('stateHash', '=', hashState(state))
-    .returningAll()
-    .executeTakeFirst();
-}
-
-async function recordOutcome(
-  database: Database,
-  { id, userId }: Authorization,
-  outcome: FinalOutcome,
-): Promise<FinalOutcome> {
-  await database
-    .updateTable('assistantAuthorizations')
-    .set({ outcome })
-    .where('userId', '=', userId)
-    .where('id', '=', id)
-    .execute();
-  await publishStatusChange(database, userId);
-  return outcome;
-}
 
 async function linkAccount(
   context: ServerContext,
   authorization: Authorization,
-  code: string,
-): Promise<FinalOutcome> {
+  encryptedCode: string,
+): Promise<void> {
   const { clock, database, keys } = context;
+  const code = await decryptAuthorizationCode(keys, authorization.id, encryptedCode);
   const { refreshToken } = await exchangeAuthorizationCode(requireAlexaSettings(context), code);
   const grant = {
     authorizationId: authorization.id,
     refreshTokenEncrypted: await encryptSecret(keys.storedSecret, refreshToken),
     linkedAt: clock.now(),
   };
-  return database.transaction().execute(async (transaction) => {
+  await database.transaction().execute(async (transaction) => {
     await saveLink(transaction, authorization.userId, grant);
-    return recordOutcome(transaction, authorization, 'linked');
+    await recordOutcome(transaction, authorization, 'linked');
   });
 }
 
-/** Handles Amazon's redirect. It carries no access token: `state` alone identifies the user. */
+/** Does nothing unless `userId` started the authorization and it is pending, so a retry is safe. */
 export async function completeAuthorization(
   context: ServerContext,
-  query: z.infer<typeof callbackQuerySchema>,
-): Promise<CallbackResult> {
+  userId: string,
+  { authorizationId, encryptedCode }: AuthorizationResponse,
+): Promise<void> {
   const { clock, database, logger } = context;
-  const authorization = await consumeState(database, query.state);
-  if (!authorization) return 'unknown_state';
+  const authorization = await consumeAuthorization(database, { id: authorizationId, userId });
+  if (!authorization) return;
   if (authorization.expiresAt <= clock.now()) {
     return recordOutcome(database, authorization, 'timed_out');
   }
-  if (query.error === 'access_denied') return recordOutcome(database, authorization, 'denied');
 
   try {
-    if (!query.code) throw new Error(`Login with Amazon returned no code; error=${query.error}`);
-    return await linkAccount(context, authorization, query.code);
+    await linkAccount(context, authorization, encryptedCode);
   } catch (error) {
-    logger.warn({ err: error, userId: authorization.userId }, 'Assistant authorization failed');
-    return recordOutcome(database, authorization, 'failed');
+    logger.warn({ err: error, userId }, 'Assistant authorization failed');
+    await recordOutcome(database, authorization, 'failed');
   }
 }

@@ -1,17 +1,13 @@
-import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { ASSISTANT_AUTHORIZATION_TTL_MS, type AssistantAuthorization } from '@all-one/protocol';
 import { addMilliseconds } from '../../infrastructure/clock';
-import type { Database } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { buildAuthorizationUrl, listSignInOrigins } from './alexa/login-with-amazon';
-import { requireAlexaSettings, publishStatusChange } from './assistant-status';
+import { requireAlexaSettings } from './assistant-status';
+import { hashState } from './authorization-repository';
 import { getDeviceSerialNumber } from './linked-device';
 
 const STATE_SIZE_BYTES = 32;
-
-export function hashState(state: string): string {
-  return hash('sha256', state);
-}
 
 /** Starts an authorization-code flow (RFC 6749, section 4.1), and ends the user's previous one. */
 export async function startAuthorization(
@@ -37,20 +33,4 @@ export async function startAuthorization(
     url: buildAuthorizationUrl(settings, getDeviceSerialNumber(userId), state),
     allowedOrigins: listSignInOrigins(settings),
   };
-}
-
-/** Does nothing once the callback has arrived. */
-export async function cancelAuthorization(
-  database: Database,
-  userId: string,
-  authorizationId: string,
-): Promise<void> {
-  await database
-    .updateTable('assistantAuthorizations')
-    .set({ stateHash: null, outcome: 'cancelled' })
-    .where('userId', '=', userId)
-    .where('id', '=', authorizationId)
-    .where('stateHash', 'is not', null)
-    .execute();
-  await publishStatusChange(database, userId);
 }

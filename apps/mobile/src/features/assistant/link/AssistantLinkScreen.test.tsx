@@ -9,6 +9,20 @@ const AUTHORIZATION = {
   url: 'https://amazon.test/ap/oa?state=1',
   allowedOrigins: ['https://amazon.test'],
 };
+const RESPONSE_URL = `allone://assistant/authorizations/${AUTHORIZATION.id}?code=a.b`;
+const COMPLETION_ROUTE = `POST /v1/assistant/authorizations/${AUTHORIZATION.id}/complete`;
+
+function mockCompletion(account) {
+  return mockRoute(COMPLETION_ROUTE, () => {
+    const authorization = { id: AUTHORIZATION.id, outcome: 'linked' };
+    account.assistantStatus = { ...createLinkStatus('linked'), authorization };
+  });
+}
+
+function openUrlFromBrowser(services, url: string) {
+  const [listener] = services.links.subscribe.mock.lastCall;
+  act(() => void listener(url));
+}
 
 async function renderLinkScreen(assistantStatus = UNLINKED_STATUS) {
   const { account, services } = await renderSettings({ assistantStatus });
@@ -20,7 +34,7 @@ async function renderLinkScreen(assistantStatus = UNLINKED_STATUS) {
     account.assistantStatus = { ...status, authorization: { id: AUTHORIZATION.id, outcome } };
     act(() => services.network.emitFrame({ type: 'assistant.changed' }));
   }
-  return { services, reportOutcome };
+  return { account, services, reportOutcome };
 }
 
 async function startSignIn() {
@@ -38,12 +52,43 @@ it('limits the web view to the origins that the server names', async () => {
   });
 });
 
+it('completes a sign-in with the response that the web view tries to open', async () => {
+  const { account, webView } = await startSignIn();
+  const completeAuthorization = mockCompletion(account);
+
+  fireEvent(webView, 'navigationBlocked', RESPONSE_URL);
+
+  expect(await screen.findByRole('button', { name: 'Open Assistant' })).toBeOnTheScreen();
+  expect(completeAuthorization.mock.calls).toMatchObject([[{ body: { encryptedCode: 'a.b' } }]]);
+});
+
+it('ignores the response to another authorization', async () => {
+  const { services } = await startSignIn();
+
+  openUrlFromBrowser(services, RESPONSE_URL.replace('a0000000', 'b0000000'));
+
+  expect(screen.getByTestId('web-view')).toBeOnTheScreen();
+});
+
+it('sends the response again after a failure, without a new sign-in', async () => {
+  const { account, webView } = await startSignIn();
+  mockRoute(COMPLETION_ROUTE, () => createErrorResponse('internal_error'));
+  fireEvent(webView, 'navigationBlocked', RESPONSE_URL);
+  await screen.findByText("Couldn't finish connecting");
+  mockCompletion(account);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Open Assistant' })).toBeOnTheScreen();
+});
+
 it('completes a sign-in that the user finishes in the browser', async () => {
-  const { services, reportOutcome } = await startSignIn();
+  const { account, services } = await startSignIn();
+  mockCompletion(account);
   await pressButton('Open in browser');
   await screen.findByText('Finish in your browser');
 
-  reportOutcome('linked', createLinkStatus('linked'));
+  openUrlFromBrowser(services, RESPONSE_URL);
 
   expect(await screen.findByRole('button', { name: 'Open Assistant' })).toBeOnTheScreen();
   expect(services.links.openUrl).toHaveBeenCalledWith(AUTHORIZATION.url);

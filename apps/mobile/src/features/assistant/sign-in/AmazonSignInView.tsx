@@ -9,6 +9,7 @@ import { Screen } from '../../../ui/Screen';
 import { StackHeader } from '../../../ui/StackHeader';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, MAX_BAR_FONT_SCALE } from '../../../ui/theme';
+import { CompletionState, type CompletionStateProps } from './CompletionState';
 import { InBrowserState } from './InBrowserState';
 import { SignInPageSkeleton } from './SignInPageSkeleton';
 
@@ -16,6 +17,8 @@ export type PageState = 'loading' | 'loaded' | 'failed' | 'inBrowser';
 
 export interface AmazonSignInViewProps {
   pageState: PageState;
+  /** Replaces the page once the user has consented. */
+  completion: CompletionStateProps | null;
   /** Shown in place of an address bar, so that the user sees who asks for their password. */
   host: string;
   webView: ReactElement;
@@ -25,12 +28,9 @@ export interface AmazonSignInViewProps {
 }
 
 export function AmazonSignInView(props: AmazonSignInViewProps): ReactElement {
-  const { pageState, onOpenBrowser, onCancel } = props;
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   return (
     <Screen>
-      <StackHeader title="Connect Amazon" hasSeparator onBack={onCancel}>
+      <StackHeader title="Connect Amazon" hasSeparator onBack={props.onCancel}>
         <Text
           variant="footnote"
           color="secondaryText"
@@ -42,33 +42,43 @@ export function AmazonSignInView(props: AmazonSignInViewProps): ReactElement {
           {props.host}
         </Text>
       </StackHeader>
-      {(pageState === 'loading' || pageState === 'loaded') && (
-        <KeyboardAvoidingView behavior="padding" style={styles.page}>
-          {props.webView}
-          {pageState === 'loading' && <SignInPageSkeleton />}
-        </KeyboardAvoidingView>
-      )}
-      {pageState === 'failed' && (
+      <SignInContent {...props} />
+    </Screen>
+  );
+}
+
+function SignInContent(props: AmazonSignInViewProps): ReactElement {
+  const { pageState, completion, onOpenBrowser } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (completion) return <CompletionState {...completion} />;
+  if (pageState === 'inBrowser') {
+    return <InBrowserState onOpenBrowser={onOpenBrowser} onCancel={props.onCancel} />;
+  }
+  return (
+    <>
+      {pageState === 'failed' ? (
         <ErrorState
           title="Couldn't load Amazon's page"
           description="Check your connection and try again, or sign in with your browser."
           onRetry={props.onRetry}
         />
-      )}
-      {pageState === 'inBrowser' ? (
-        <InBrowserState onOpenBrowser={onOpenBrowser} onCancel={onCancel} />
       ) : (
-        <View style={[styles.footer, { marginBottom: insets.bottom }]}>
-          <Button
-            label="Open in browser"
-            variant="plain"
-            icon={ExternalLink}
-            isCompact
-            onPress={onOpenBrowser}
-          />
-        </View>
+        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+          {props.webView}
+          {pageState === 'loading' && <SignInPageSkeleton />}
+        </KeyboardAvoidingView>
       )}
-    </Screen>
+      <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+        <Button
+          label="Open in browser"
+          variant="plain"
+          icon={ExternalLink}
+          isCompact
+          onPress={onOpenBrowser}
+        />
+      </View>
+    </>
   );
 }
 

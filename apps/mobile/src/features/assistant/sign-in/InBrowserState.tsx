@@ -17,7 +17,7 @@ export function InBrowserState({ onOpenBrowser, onCancel }: InBrowserStateProps)
       icon={Globe}
       satelliteIcons={[KeyRound, Link2, AudioLines]}
       title="Finish in your browser"
-      description="Sign in to Amazon there, then come back. This screen moves on by itself."
+      description="Sign in to Amazon there, then let your browser open this app."
     >
       <Button label="Open browser again" variant="tinted" onPress={onOpenBrowser} />
       <Button label="Cancel" variant="plain" onPress={onCancel} />

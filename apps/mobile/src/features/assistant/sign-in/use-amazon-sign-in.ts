@@ -8,6 +8,7 @@ import { logUnexpectedError } from '../../../session/log-unexpected-error';
 import { useSession } from '../../../session/use-session';
 import { useToast } from '../../../ui/use-toast';
 import type { AmazonSignInViewProps, PageState } from './AmazonSignInView';
+import { useAuthorizationCompletion } from './use-authorization-completion';
 import { useAuthorizationOutcome } from './use-authorization-outcome';
 
 interface AmazonSignIn {
@@ -15,7 +16,7 @@ interface AmazonSignIn {
   webViewProps: WebViewProps;
 }
 
-/** The server reports the outcome, so the screen also closes after a sign-in in the browser. */
+/** Closes the screen once the authorization has an outcome, from the web view or the browser. */
 export function useAmazonSignIn({ id, url, allowedOrigins }: AssistantAuthorization): AmazonSignIn {
   const { assistant } = useSession();
   const { haptics, links } = useServices();
@@ -23,6 +24,7 @@ export function useAmazonSignIn({ id, url, allowedOrigins }: AssistantAuthorizat
   const isFocused = useIsFocused();
   const showToast = useToast();
   const outcome = useAuthorizationOutcome(id);
+  const { completion, receiveUrl } = useAuthorizationCompletion(id);
   const [pageState, setPageState] = useState<PageState>('loading');
 
   useEffect(() => {
@@ -43,9 +45,14 @@ export function useAmazonSignIn({ id, url, allowedOrigins }: AssistantAuthorizat
     );
   }
 
+  function handleBlockedNavigation(blockedUrl: string): void {
+    if (!receiveUrl(blockedUrl)) showToast("That page can't open here. Use your browser.", 'error');
+  }
+
   return {
     viewProps: {
       pageState,
+      completion,
       host: new URL(url).host,
       onOpenBrowser: openBrowser,
       onRetry: () => setPageState('loading'),
@@ -56,7 +63,7 @@ export function useAmazonSignIn({ id, url, allowedOrigins }: AssistantAuthorizat
       allowedOrigins,
       onLoad: () => setPageState((state) => (state === 'loading' ? 'loaded' : state)),
       onError: () => setPageState('failed'),
-      onNavigationBlocked: () => showToast("That page can't open here. Use your browser.", 'error'),
+      onNavigationBlocked: handleBlockedNavigation,
     },
   };
 }
