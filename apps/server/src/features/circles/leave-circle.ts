@@ -9,7 +9,7 @@ import {
   type MemberKey,
 } from './circle-access';
 import { replaceInviteCode } from './invite-codes';
-import { deleteMember } from './member-repository';
+import { deleteMember, listMemberKeys } from './member-repository';
 
 /** An owner passes the circle to its longest-standing member. The last member deletes it. */
 async function leaveLockedCircle(transaction: Transaction, key: MemberKey): Promise<void> {
@@ -50,12 +50,7 @@ export function removeCircleMember(
 }
 
 export async function leaveAllCircles(database: Database, userId: string): Promise<void> {
-  const keys = await database
-    .selectFrom('circleMembers')
-    .select(['circleId', 'userId'])
-    .where('userId', '=', userId)
-    .execute();
-  for (const key of keys) {
+  for (const key of await listMemberKeys(database, userId)) {
     await changeCircle(database, key.circleId, (transaction) =>
       leaveLockedCircle(transaction, key),
     );

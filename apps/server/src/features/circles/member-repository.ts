@@ -1,10 +1,18 @@
 import type { Updateable } from 'kysely';
 import type { Caller } from '../../infrastructure/caller';
-import type { Transaction } from '../../infrastructure/database/database';
+import type { Database, Transaction } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
 import { lockExistingUsers } from '../users/user-repository';
 import { HAS_CIRCLE_ACCESS, type MemberKey } from './circle-access';
 import { claimReporter } from './location-reporter';
+
+export function listMemberKeys(database: Database, userId: string): Promise<MemberKey[]> {
+  return database
+    .selectFrom('circleMembers')
+    .select(['circleId', 'userId'])
+    .where('userId', '=', userId)
+    .execute();
+}
 
 export async function insertActiveMember(
   transaction: Transaction,

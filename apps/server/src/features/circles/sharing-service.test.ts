@@ -13,7 +13,8 @@ import {
   startServerWithApns,
 } from '@all-one/test-support/test-push';
 import { createTestUser, type TestUser } from '@all-one/test-support/test-user';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { setUserSuspended } from '../reports/report-service';
 
 const { server, listApnsPushes } = await startServerWithApns();
 
@@ -95,6 +96,43 @@ it('ends an SOS when its sender pauses', async () => {
   await setPaused(member, circleId, true);
 
   expect((await findMember(owner, circleId, member.id)).sosStartedAt).toBeNull();
+});
+
+describe('suspending the sender of an SOS', () => {
+  async function createCircleWithSos() {
+    const circle = await createCircleWithMember(server);
+    await circle.member.callApi('PUT', `${circle.circlePath}/sos`);
+    return circle;
+  }
+
+  function suspendUser({ phoneNumber }: TestUser) {
+    return setUserSuspended(server.context.database, phoneNumber, true);
+  }
+
+  it('ends the SOS', async () => {
+    const { owner, member, circleId } = await createCircleWithSos();
+
+    await suspendUser(member);
+
+    expect((await findMember(owner, circleId, member.id)).sosStartedAt).toBeNull();
+  });
+
+  it('tells the members to fetch the circle', async () => {
+    const { owner, member } = await createCircleWithSos();
+    const previousCount = (await owner.listEvents('circles.changed')).length;
+
+    await suspendUser(member);
+
+    expect(await owner.listEvents('circles.changed')).toHaveLength(previousCount + 1);
+  });
+
+  it('does not announce that the sender ended it', async () => {
+    const { owner, member } = await createCircleWithSos();
+
+    await suspendUser(member);
+
+    expect(await listSosTexts(owner)).toEqual(['Maya sent an SOS']);
+  });
 });
 
 it('hides an SOS from a member whom its sender has blocked', async () => {

@@ -1,10 +1,15 @@
 import type { Caller } from '../../infrastructure/caller';
-import type { Transaction } from '../../infrastructure/database/database';
+import type { Database, Transaction } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
-import { changeCircleAsMember, type CircleMembership, type MemberKey } from './circle-access';
+import {
+  changeCircle,
+  changeCircleAsMember,
+  type CircleMembership,
+  type MemberKey,
+} from './circle-access';
 import { announceEvent } from './circle-push';
 import { claimReporter, replaceReporter } from './location-reporter';
-import { updateMember } from './member-repository';
+import { listMemberKeys, updateMember } from './member-repository';
 
 async function resumeSharing(transaction: Transaction, key: MemberKey, now: Date): Promise<void> {
   await updateMember(transaction, key, { status: 'active', sharingSince: now });
@@ -70,4 +75,16 @@ export function endSos({ clock, database }: ServerContext, key: MemberKey): Prom
   return changeCircleAsMember(database, key, (transaction, membership) =>
     clearSos(transaction, membership, clock.now()),
   );
+}
+
+/**
+ * Ends each SOS of a suspended user, and makes their circles fetch positions again. It announces
+ * no `sosEnded` event, which would tell the members that the user ended it and is safe.
+ */
+export async function clearSosInAllCircles(database: Database, userId: string): Promise<void> {
+  for (const key of await listMemberKeys(database, userId)) {
+    await changeCircle(database, key.circleId, (transaction) =>
+      updateMember(transaction, key, { sosStartedAt: null }),
+    );
+  }
 }

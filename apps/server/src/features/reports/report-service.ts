@@ -2,6 +2,7 @@ import type { ReportReason, ReportRequest } from '@all-one/protocol';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { revokeAllDevices } from '../auth/device-service';
+import { clearSosInAllCircles } from '../circles/sharing-service';
 import { getProfile } from '../users/user-repository';
 
 export interface ReportSummary {
@@ -47,12 +48,12 @@ export function listReports(database: Database): Promise<ReportSummary[]> {
 }
 
 /** A suspended user is signed out everywhere and cannot sign in. Returns whether the user exists. */
-export function setUserSuspended(
+export async function setUserSuspended(
   database: Database,
   phoneNumber: string,
   isSuspended: boolean,
 ): Promise<boolean> {
-  return database.transaction().execute(async (transaction) => {
+  const userId = await database.transaction().execute(async (transaction) => {
     const user = await transaction
       .updateTable('users')
       .set({ isSuspended })
@@ -61,6 +62,9 @@ export function setUserSuspended(
       .returning('id')
       .executeTakeFirst();
     if (user && isSuspended) await revokeAllDevices(transaction, user.id);
-    return user !== undefined;
+    return user?.id;
   });
+  // Runs after the commit, because other transactions lock a circle before a user.
+  if (userId && isSuspended) await clearSosInAllCircles(database, userId);
+  return userId !== undefined;
 }
