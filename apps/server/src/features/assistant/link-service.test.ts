@@ -8,10 +8,11 @@ import {
 } from '@all-one/test-support/test-assistant';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { createSendCommand } from '@all-one/test-support/test-user';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { decryptSecret, encryptSecret } from '../../infrastructure/secret-encryption';
 import { UNUSED_UPLOAD_TTL_MS } from '../attachments/attachment-service';
 import { findLink, updateLink } from './link-repository';
+import { expireLink } from './link-service';
 
 const TOKEN_PREFIXES = ['Atza|', 'Atzr|'];
 
@@ -73,6 +74,29 @@ describe("Amazon's tokens", () => {
 
     expect(notice.systemEvent.reason).toBe('link_expired');
   });
+});
+
+it("keeps the link when Amazon refuses the operator's client secret", async () => {
+  const thread = await createTestThread(server, amazon);
+  const { alexa } = server.context;
+  alexa.clientSecret = 'wrong';
+  onTestFinished(() => void (alexa.clientSecret = amazon.environment.ALEXA_CLIENT_SECRET));
+
+  const notice = await thread.askQuestion();
+
+  expect(notice.systemEvent.reason).toBe('unavailable');
+  expect((await getAssistantStatus(thread.user)).link.state).toBe('linked');
+});
+
+it('keeps a new link when the link that it replaced expires', async () => {
+  const { database } = server.context;
+  const { user } = await createTestThread(server, amazon);
+  const previousLink = await findLink(database, user.id);
+  await linkAmazonAccount(user);
+
+  await expireLink(database, previousLink);
+
+  expect((await getAssistantStatus(user)).link.state).toBe('linked');
 });
 
 describe('a link that Amazon has revoked', () => {

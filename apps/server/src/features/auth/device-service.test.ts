@@ -33,6 +33,15 @@ it('refuses a refresh token in place of an access token', async () => {
   expect(response.status).toBe(401);
 });
 
+it('refuses an access token in place of a refresh token, and keeps its device', async () => {
+  const user = await createTestUser(server);
+
+  const response = await refreshTokens(user.accessToken);
+
+  expect(response.status).toBe(401);
+  expect(await user.sendRequest('GET', '/v1/me')).toMatchObject({ status: 200 });
+});
+
 it('accepts a refresh token again while its successor is unused', async () => {
   const user = await createTestUser(server);
   await refreshTokens(user.refreshToken);

@@ -7,6 +7,7 @@ import { sendRequest } from '@all-one/test-support/send-request';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { createTestUser, generateEmail } from '@all-one/test-support/test-user';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { deleteExpiredSignInCodes } from './sign-in-code-repository';
 
 const WRONG_CODE = '999999';
 
@@ -104,6 +105,20 @@ it.each([
   await signInConcurrently(email, WRONG_CODE, attemptCount);
 
   expect(await signIn(email, code)).toMatchObject({ status });
+});
+
+it.each([
+  [SIGN_IN_CODE_TTL_MS - 1, 1],
+  [SIGN_IN_CODE_TTL_MS, 0],
+])('after %i ms, the purge leaves %i codes', async (ageMs, expectedCount) => {
+  const email = generateEmail();
+  await server.issueSignInCode(email);
+  server.advanceTime(ageMs);
+
+  await deleteExpiredSignInCodes(server.context.database, server.getTime());
+
+  const rows = await server.queryRows('SELECT FROM sign_in_codes WHERE email = $1', [email]);
+  expect(rows).toHaveLength(expectedCount);
 });
 
 it('accepts a code once among concurrent attempts', async () => {

@@ -1,7 +1,13 @@
 import { CALL_HISTORY_LENGTH } from '@all-one/protocol';
-import { createRingingCall, leaveCall, listCalls } from '@all-one/test-support/test-calls';
+import {
+  createRingingCall,
+  createRingingGroupCall,
+  leaveCall,
+  listCalls,
+} from '@all-one/test-support/test-calls';
 import { startTestMediaServer } from '@all-one/test-support/test-media-server';
 import { startTestServer } from '@all-one/test-support/test-server';
+import { createTestUser } from '@all-one/test-support/test-user';
 import { afterAll, expect, it } from 'vitest';
 
 const server = await startTestServer();
@@ -9,6 +15,19 @@ const mediaServer = await startTestMediaServer(server);
 afterAll(async () => {
   await mediaServer.stop();
   await server.stop();
+});
+
+it('hides an ended call from a member who was added later', async () => {
+  const { owner, callId, conversationId } = await createRingingGroupCall(server);
+  await leaveCall(owner, callId);
+  const newMember = await createTestUser(server);
+  await owner.callApi('POST', `/v1/conversations/${conversationId}/members`, {
+    memberIds: [newMember.id],
+  });
+
+  const response = await newMember.sendRequest('GET', `/v1/calls/${callId}`);
+
+  expect(response.status).toBe(404);
 });
 
 it('keeps the newest call in a full history', async () => {

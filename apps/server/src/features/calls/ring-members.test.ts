@@ -47,6 +47,16 @@ it.each(['caller', 'callee'])('ends a call to the %s of another call as busy', a
   expect(call).toMatchObject({ state: 'ended', endReason: 'busy' });
 });
 
+it('does not make a user busy with a call that is silenced', async () => {
+  const callee = await createTestUser(server);
+  await callee.callApi('PATCH', '/v1/me', { isSilencingUnknownCallers: true });
+  await callFromNewUser(callee);
+
+  const call = await callFromNewUser(callee);
+
+  expect(call.state).toBe('ringing');
+});
+
 it('silences the call for a member who has muted the group', async () => {
   const { owner, member, conversationId } = await createGroup(server);
   await member.callApi('PATCH', `/v1/conversations/${conversationId}/membership`, {

@@ -2,7 +2,9 @@ import { formatInviteCode, INVITE_CODE_TTL_MS } from '@all-one/protocol';
 import { createCircleWithInvitee, findCircle } from '@all-one/test-support/test-circles';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { createTestUser, type TestUser } from '@all-one/test-support/test-user';
+import { waitUntil } from '@all-one/test-support/wait-until';
 import { afterAll, expect, it } from 'vitest';
+import { replaceInviteCode } from './invite-codes';
 
 const server = await startTestServer({ config: { RATE_LIMIT_MULTIPLIER: 1 } });
 afterAll(() => server.stop());
@@ -19,6 +21,13 @@ function sendCode(user: TestUser, inviteCode: string, action = 'preview') {
 
 async function sendCodesInSequence(user: TestUser, codes: string[]) {
   for (const code of codes) await sendCode(user, code);
+}
+
+async function hasLockWaiter() {
+  const rows = await server.queryRows(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'transactionid'`,
+  );
+  return rows.length > 0;
 }
 
 it('generates 8 characters without look-alikes', async () => {
@@ -74,6 +83,18 @@ it('does not let a removed member return with the code', async () => {
   await owner.callApi('DELETE', `${circlePath}/members/${user.id}`);
 
   expect((await sendCode(user, code, 'join')).status).toBe(404);
+});
+
+it('refuses a join that waits for the lock while its code is replaced', async () => {
+  const { user, code, circleId } = await createInviteCode();
+  const transaction = await server.context.database.startTransaction().execute();
+  await replaceInviteCode(transaction, circleId, server.getTime());
+  const response = sendCode(user, code, 'join');
+  await waitUntil(hasLockWaiter);
+
+  await transaction.commit().execute();
+
+  expect((await response).status).toBe(404);
 });
 
 it('treats the code as unknown for someone whom the owner has blocked', async () => {

@@ -97,6 +97,14 @@ describe('an invitation that a block hides', () => {
     return { owner, invitee, member, circleId };
   }
 
+  it('cannot be accepted', async () => {
+    const { invitee, circleId } = await createHiddenInvitation();
+
+    const response = await invitee.sendRequest('POST', `/v1/circles/${circleId}/join`);
+
+    expect(response.status).toBe(404);
+  });
+
   it('stays listed for its inviter', async () => {
     const { owner, invitee, circleId } = await createHiddenInvitation();
 

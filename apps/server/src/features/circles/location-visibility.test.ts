@@ -100,6 +100,16 @@ describe.each(Object.entries(RESTRICTIONS))('when %s', (_description, applyRestr
     expect(listDisclosures(data)).toEqual([]);
   });
 
+  it("does not disclose that the subject's location is off", async () => {
+    const circle = await createSubjectAndViewer();
+    await reportPings(circle.subject, [], true);
+
+    await applyRestriction(circle);
+
+    const { body } = await circle.viewer.sendRequest('GET', `${circle.circlePath}/locations`);
+    expect(JSON.stringify(body)).not.toContain(circle.subject.id);
+  });
+
   it('withdraws the earlier position and arrival', async () => {
     const circle = await createSubjectAndViewer();
     await circle.reportArrival();
@@ -135,6 +145,17 @@ it('hides a ping that was recorded before the member joined', async () => {
 it('hides a ping that was recorded during a pause and uploaded after it', async () => {
   const { subject, viewer, circleId } = await createSubjectAndViewer();
   await setPaused(subject, circleId, true);
+  const ping = createPing(server);
+  server.advanceTime(1);
+  await setPaused(subject, circleId, false);
+
+  await reportPings(subject, [ping]);
+
+  expect(await listLocations(viewer, circleId)).toEqual([]);
+});
+
+it('hides earlier pings at a resume, although the offline pause never arrived', async () => {
+  const { subject, viewer, circleId } = await createSubjectAndViewer();
   const ping = createPing(server);
   server.advanceTime(1);
   await setPaused(subject, circleId, false);

@@ -67,6 +67,14 @@ describe.each([
     expect(await target.listMessages(conversationId)).toEqual([earlierMessage]);
   });
 
+  it("does not change the conversation's default TTL", async () => {
+    const { source, target, conversationId } = await createBlockedPair();
+
+    await source.callApi('PATCH', `/v1/conversations/${conversationId}`, { defaultTtlSeconds: 30 });
+
+    expect((await target.getConversation(conversationId)).defaultTtlSeconds).toBeNull();
+  });
+
   it('leaves the user out of a new group', async () => {
     const { source, target } = await createBlockedPair();
     const friend = await createTestUser(server);

@@ -5,6 +5,7 @@ import {
 import { startTestServer } from '@all-one/test-support/test-server';
 import { createTestUser, createTestUsers } from '@all-one/test-support/test-user';
 import { afterAll, expect, it } from 'vitest';
+import { setUserSuspended } from '../reports/report-service';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -32,6 +33,15 @@ it("refuses the caller's own number", async () => {
   });
 
   expect(response.body.code).toBe('own_phone_number');
+});
+
+it("treats a suspended user's number as unknown", async () => {
+  const [user, { phoneNumber }] = await createTestUsers(server, 2);
+  await setUserSuspended(server.context.database, phoneNumber, true);
+
+  const response = await user.sendRequest('POST', '/v1/contacts', { phoneNumber });
+
+  expect(response.status).toBe(404);
 });
 
 it('withholds the number of a contact who was added from a profile', async () => {

@@ -40,6 +40,16 @@ describe('a new member', () => {
     });
   });
 
+  it('does not learn who left before their addition', async () => {
+    const { owner, member, conversationId } = await createGroup(server);
+    await member.callApi('DELETE', `/v1/conversations/${conversationId}/members/${member.id}`);
+    const newMember = await createTestUser(server);
+
+    await addMembers(owner, conversationId, [newMember.id]);
+
+    expect((await newMember.getConversation(conversationId)).formerMembers).toEqual([]);
+  });
+
   it('learns nothing from an edit of an earlier message', async () => {
     const { owner, newMember, conversationId, earlierMessage } = await addMemberAfterImage();
 
@@ -90,5 +100,15 @@ describe('the member limit', () => {
     const owner = await createTestUser(server);
 
     expect(await createGroupOfSize(owner, memberCount)).toMatchObject({ status });
+  });
+
+  it.each([
+    [MAX_GROUP_MEMBERS - 1, 204],
+    [MAX_GROUP_MEMBERS, 409],
+  ])('answers an addition to %i members with status %i', async (memberCount, status) => {
+    const owner = await createTestUser(server);
+    const { body: group } = await createGroupOfSize(owner, memberCount);
+
+    expect(await addMembers(owner, group.id, userIds.slice(-1))).toMatchObject({ status });
   });
 });

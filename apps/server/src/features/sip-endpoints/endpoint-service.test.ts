@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { SIP_REALM } from '@all-one/protocol';
+import { MAX_SIP_ENDPOINTS, SIP_REALM } from '@all-one/protocol';
 import { locateOnServer } from '@all-one/test-support/locate-content';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { createSipEndpoint, createUserWithSipEndpoint } from '@all-one/test-support/test-sip';
@@ -40,6 +40,15 @@ it('refuses a bad address by name', async () => {
     status: 400,
     body: { message: expect.stringContaining('10.0.0.300') },
   });
+});
+
+it('refuses an endpoint past the limit', async () => {
+  const user = await createTestUser(server);
+  await Promise.all(Array.from({ length: MAX_SIP_ENDPOINTS }, () => createSipEndpoint(user)));
+
+  const response = await requestCreation(user);
+
+  expect(response.body.code).toBe('sip_endpoint_limit');
 });
 
 it("lists only the caller's endpoints, oldest first", async () => {

@@ -185,14 +185,17 @@ it("does not treat the user's own endpoint as an unknown caller", async () => {
   expect(await listCalls(owner)).toMatchObject([{ ownParticipation: { isSilenced: false } }]);
 });
 
-it('refuses an endpoint that was disabled after its authentication', async () => {
-  const { endpoint, callee } = await createEndpointAndCallee();
-  await endpoint.update({ isDisabled: true });
+it.each([{ isDisabled: true }, { allowedIps: [] }])(
+  'refuses an endpoint that changed to %j after its authentication',
+  async (changes) => {
+    const { endpoint, callee } = await createEndpointAndCallee();
+    await endpoint.update(changes);
 
-  const response = await endpoint.dial(callee.phoneNumber);
+    const response = await endpoint.dial(callee.phoneNumber);
 
-  expect(response).toEqual({ state: 'refused', reason: 'not_permitted' });
-});
+    expect(response).toEqual({ state: 'refused', reason: 'not_permitted' });
+  },
+);
 
 it('rings nobody while no media server runs', async () => {
   const { endpoint, callee } = await createEndpointAndCallee();

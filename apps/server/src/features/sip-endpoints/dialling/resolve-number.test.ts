@@ -36,6 +36,16 @@ it('still rings a number that the endpoint has reached before', async () => {
   expect(await endpoint.dial(callee.phoneNumber)).toMatchObject({ state: 'ringing' });
 });
 
+it('still rings an earlier callee after the rate limiter has dropped that lookup', async () => {
+  const { endpoint, callee, sessionId } = await createRingingSipCall(server);
+  await endSession(server, sessionId);
+  await server.queryRows('DELETE FROM rate_limits');
+
+  await dialAll(endpoint, ['00000001', '00000002', '00000003']);
+
+  expect(await endpoint.dial(callee.phoneNumber)).toMatchObject({ state: 'ringing' });
+});
+
 it('does not count numbers that nobody can have', async () => {
   const endpoint = await createUserWithSipEndpoint(server);
   const { phoneNumber } = await createTestUser(server);
