@@ -44,6 +44,13 @@ export const Connected: Story = () => <Example status={createLinkStatus('linked'
 
 export const Expired: Story = () => <Example status={createLinkStatus('expired')} />;
 
+export const ReconnectDenied: Story = () => (
+  <Example
+    status={createLinkStatus('expired')}
+    connector={{ ...IDLE_CONNECTOR, failure: 'denied' }}
+  />
+);
+
 export const Disconnecting: Story = () => (
   <Example status={createLinkStatus('linked')} disconnectDialog={OPEN_DIALOG} />
 );

@@ -5,9 +5,9 @@ import { Button } from '../../../ui/Button';
 import { FormScrollView } from '../../../ui/FormScrollView';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
-import { getReconnectText } from '../sign-in/sign-in-failure';
 import type { AmazonConnector } from '../sign-in/use-amazon-connector';
 import { AccountRow } from './AccountRow';
+import { ReconnectNotice } from './ReconnectNotice';
 import { UsageTips } from './UsageTips';
 
 export interface LinkDetailsProps {
@@ -23,18 +23,13 @@ export function LinkDetails({
   onOpenConversation,
   onDisconnect,
 }: LinkDetailsProps): ReactElement {
-  const isExpired = link.state === 'expired';
   return (
     <FormScrollView>
-      <Section footer={isExpired ? getReconnectText(connector.failure) : undefined}>
+      <Section>
         <AccountRow state={link.state} linkedAt={link.linkedAt} />
       </Section>
-      {isExpired ? (
-        <Button
-          label="Reconnect"
-          isLoading={connector.isConnecting}
-          onPress={connector.onConnect}
-        />
+      {link.state === 'expired' ? (
+        <ReconnectNotice {...connector} />
       ) : (
         <Button
           label="Open Assistant"

@@ -1,5 +1,4 @@
 import { ASSISTANT_AUTHORIZATION_TTL_MS, MINUTE_MS } from '@all-one/protocol';
-import { getFailureMessage } from '../../../session/error-messages';
 
 export const SIGN_IN_FAILURE_TEXTS = {
   cancelled: {
@@ -21,10 +20,3 @@ export const SIGN_IN_FAILURE_TEXTS = {
 };
 
 export type SignInFailure = keyof typeof SIGN_IN_FAILURE_TEXTS;
-
-/** Explains an expired link, or why the latest attempt to reconnect it failed. */
-export function getReconnectText(failure: SignInFailure | null): string {
-  return failure
-    ? SIGN_IN_FAILURE_TEXTS[failure].description
-    : getFailureMessage('assistant_link_expired');
-}

@@ -19,8 +19,8 @@ const HOLD: HoldState = {
 
 function createHistory(...laterEntries: MessageEntry[]): TimelineMessage[] {
   return createTimelineMessages(ASSISTANT_CONVERSATION, [
-    [ALEX, 'what time is it'],
-    [ASSISTANT_PROFILE, "It's 8:01 a.m.", { kind: 'voice', voice: createVoice(2) }],
+    [ALEX, 'how far away is Tallinn'],
+    [ASSISTANT_PROFILE, 'About 80 kilometres.', { kind: 'voice', voice: createVoice(2) }],
     [ALEX, null, { kind: 'voice', voice: createVoice(3) }],
     [
       ASSISTANT_PROFILE,
@@ -42,6 +42,21 @@ function createFailedHistory(reason: AssistantFailureReason): TimelineMessage[] 
 
 export const Empty: Story = () => <ExampleThread messages={[]} />;
 
+export const Loading: Story = () => <ExampleThread messages={[]} isLoading />;
+
+export const LongReply: Story = () => (
+  <ExampleThread
+    messages={createHistory(
+      [ALEX, 'what causes the northern lights'],
+      [
+        ASSISTANT_PROFILE,
+        "Charged particles from the sun follow the Earth's magnetic field towards the poles, where they collide with gases high in the atmosphere. Oxygen then glows green or red, and nitrogen blue or purple. Dark, clear nights from September to March are the best time to see them.",
+        { kind: 'voice', voice: createVoice(19) },
+      ],
+    )}
+  />
+);
+
 export const Waiting: Story = () => <ExampleThread messages={createHistory(createRequest())} />;
 
 export const Unavailable: Story = () => (
@@ -57,6 +72,10 @@ export const NearTimeLimit: Story = () => (
     messages={createHistory()}
     hold={{ ...HOLD, durationMs: 6400, levels: createSpeechLevels(64, 1) }}
   />
+);
+
+export const MicrophoneDenied: Story = () => (
+  <ExampleThread messages={createHistory()} isPermissionDialogOpen />
 );
 
 export const TooLong: Story = () => (

@@ -20,13 +20,17 @@ interface ExampleThreadProps extends Partial<AssistantThreadViewProps> {
   messages: TimelineMessage[];
   text?: string;
   hold?: HoldState;
+  isLoading?: boolean;
+  isPermissionDialogOpen?: boolean;
 }
 
-/** The views of the assistant's conversation, put together without a session. */
+/** The views of the assistant's conversation, composed without a session. */
 export function ExampleThread({
   messages,
   text = '',
   hold,
+  isLoading = false,
+  isPermissionDialogOpen = false,
   ...viewProps
 }: ExampleThreadProps): ReactElement {
   const listRef = useRef(null);
@@ -38,7 +42,11 @@ export function ExampleThread({
         onChangeText={ignoreEvent}
         onSubmit={ignoreEvent}
       />
-      <TalkOverlaysView {...IDLE_TALK_CONTROL} hold={hold ?? null} />
+      <TalkOverlaysView
+        {...IDLE_TALK_CONTROL}
+        hold={hold ?? null}
+        isPermissionDialogOpen={isPermissionDialogOpen}
+      />
     </>
   );
   return (
@@ -46,6 +54,7 @@ export function ExampleThread({
       <AssistantThreadView
         timeline={{
           ...createExampleTimeline({ conversation: ASSISTANT_CONVERSATION, messages }),
+          isLoading,
           listRef,
         }}
         composer={composer}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { getFailureMessage } from '../../../session/error-messages';
 import { Button } from '../../../ui/Button';
 import { NoticeBar } from '../../messages/composer/NoticeBar';
-import { getReconnectText } from '../sign-in/sign-in-failure';
+import { SIGN_IN_FAILURE_TEXTS } from '../sign-in/sign-in-failure';
 import type { AmazonConnector } from '../sign-in/use-amazon-connector';
 
 interface LinkNoticeBarProps extends AmazonConnector {
@@ -19,8 +19,11 @@ export function LinkNoticeBar({
   if (linkState === 'notConfigured') {
     return <NoticeBar text={getFailureMessage('assistant_not_configured')} />;
   }
+  const text = failure
+    ? SIGN_IN_FAILURE_TEXTS[failure].description
+    : getFailureMessage('assistant_link_expired');
   return (
-    <NoticeBar text={getReconnectText(failure)}>
+    <NoticeBar text={text}>
       <Button label="Reconnect" isCompact isLoading={isConnecting} onPress={onConnect} />
     </NoticeBar>
   );
