@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { circleEventSchema } from './circle-events';
 import { geofenceSchema } from './geofences';
-import { MAX_TITLE_LENGTH } from './limits';
 import { idSchema, timestampSchema } from './primitives';
-import { createSingleLineSchema } from './text';
+import { titleSchema } from './text';
 import { profileSchema } from './users';
 
 export const MAX_CIRCLE_MEMBERS = 20;
@@ -55,6 +54,8 @@ export const circlePreviewSchema = z.object({
 export type CirclePreview = z.infer<typeof circlePreviewSchema>;
 
 export const circleParamsSchema = z.object({ circleId: idSchema });
-export const circleRequestSchema = z.object({ name: createSingleLineSchema(1, MAX_TITLE_LENGTH) });
+export const circleMemberParamsSchema = circleParamsSchema.extend({ userId: idSchema });
+export const geofenceParamsSchema = circleParamsSchema.extend({ geofenceId: idSchema });
+export const circleRequestSchema = z.object({ name: titleSchema });
 export const circlePauseRequestSchema = z.object({ isPaused: z.boolean() });
 export const circleMuteRequestSchema = z.object({ isMuted: z.boolean() });

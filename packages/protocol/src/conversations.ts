@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_GROUP_MEMBERS, MAX_TITLE_LENGTH } from './limits';
+import { MAX_GROUP_MEMBERS } from './limits';
 import {
   conversationParamsSchema,
   counterSchema,
@@ -7,10 +7,8 @@ import {
   timestampSchema,
   ttlSecondsSchema,
 } from './primitives';
-import { createSingleLineSchema } from './text';
+import { titleSchema } from './text';
 import { profileSchema } from './users';
-
-export const titleSchema = createSingleLineSchema(1, MAX_TITLE_LENGTH);
 
 const otherMemberIdsSchema = z
   .array(idSchema)
@@ -38,7 +36,7 @@ export const conversationSchema = z.object({
   members: z.array(memberSchema),
   /** Users who left after the caller joined. Messages can still name them. */
   formerMembers: z.array(profileSchema),
-  /** The user who brought the caller into the conversation. */
+  /** The user who added the caller to the conversation. */
   inviterId: idSchema,
   /** False while the conversation is a request from a non-contact. */
   isAccepted: z.boolean(),

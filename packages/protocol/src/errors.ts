@@ -81,7 +81,7 @@ export const errorBodySchema = z.object({
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;
 
-/** An error that crosses the wire: the server throws it, and the client throws it again. */
+/** An error of the wire protocol: the server throws it, and the client throws it again. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
 

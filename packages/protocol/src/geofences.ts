@@ -1,17 +1,16 @@
 import { z } from 'zod';
 import { type Coordinates, coordinatesSchema, getDistanceMeters } from './geography';
-import { MAX_TITLE_LENGTH } from './limits';
 import { idSchema } from './primitives';
-import { createSingleLineSchema } from './text';
+import { titleSchema } from './text';
 
 export const MAX_GEOFENCES_PER_CIRCLE = 20;
 export const MIN_GEOFENCE_RADIUS_METERS = 100;
 export const MAX_GEOFENCE_RADIUS_METERS = 1000;
-/** A less accurate position says nothing about a geofence. */
+/** A less accurate position is on neither side of a geofence. */
 export const MAX_GEOFENCE_ACCURACY_METERS = 100;
 
 export const geofenceRequestSchema = coordinatesSchema.extend({
-  name: createSingleLineSchema(1, MAX_TITLE_LENGTH),
+  name: titleSchema,
   radiusMeters: z.int().min(MIN_GEOFENCE_RADIUS_METERS).max(MAX_GEOFENCE_RADIUS_METERS),
 });
 export type GeofenceRequest = z.infer<typeof geofenceRequestSchema>;

@@ -3,7 +3,7 @@ import { SECOND_MS } from './limits';
 import { idSchema, ttlSecondsSchema } from './primitives';
 import { audioSourceSchema, roomModeSchema } from './rooms';
 
-// The API under /internal, through which media servers talk to the server.
+// The API under /internal, which media servers call.
 
 export const MEDIA_SERVER_HEARTBEAT_INTERVAL_MS = SECOND_MS;
 
@@ -15,7 +15,7 @@ export interface MediaServerClaims {
   url: string;
 }
 
-/** The answer to a heartbeat. The id changes if the media server timed out and lost its rooms. */
+/** The response to a heartbeat. The id changes if the media server timed out and lost its rooms. */
 export const mediaServerRegistrationSchema = z.object({ registrationId: idSchema });
 export type MediaServerRegistration = z.infer<typeof mediaServerRegistrationSchema>;
 
@@ -54,7 +54,7 @@ export const roomGrantSchema = z.object({
 });
 export type RoomGrant = z.infer<typeof roomGrantSchema>;
 
-/** The answer to a report. The media server removes every reported participant without a grant. */
+/** The response to a report. The media server removes every reported participant without a grant. */
 export const roomGrantListSchema = z.object({
   /** Null if the room belongs to another media server. */
   grants: z.array(roomGrantSchema).nullable(),

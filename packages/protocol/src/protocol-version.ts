@@ -1,6 +1,6 @@
 import { ApiError } from './errors';
 
-/** The version that this code speaks. Increase it with a change that an earlier app cannot follow. */
+/** Increase it with a change that makes an earlier app unusable. The server then refuses that app. */
 export const PROTOCOL_VERSION = 1;
 
 export const PROTOCOL_VERSION_HEADER = 'x-protocol-version';

@@ -13,7 +13,7 @@ export const APP_OUTDATED_CLOSE_CODE = 4426;
 export const eventFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message.changed'), message: messageSchema }),
   z.object({ type: z.literal('push'), payload: pushPayloadSchema }),
-  // These seven name a resource to fetch again.
+  // From here to `conversation.changed`, an event names a resource to fetch again.
   z.object({ type: z.literal('me.changed') }),
   z.object({ type: z.literal('assistant.changed') }),
   z.object({ type: z.literal('contacts.changed') }),

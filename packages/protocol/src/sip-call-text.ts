@@ -3,7 +3,7 @@ import type { PushPayload } from './push';
 
 /**
  * The notification of a SIP call, whether the server or the phone builds it. The owner precedes the
- * caller name, so that a long caller name cannot push the owner out of sight.
+ * caller name, so that a long caller name cannot get the owner truncated.
  */
 export function formatSipCallNotification(
   { endpointLabel, callerName, owner }: SipCaller,

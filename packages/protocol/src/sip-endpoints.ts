@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { allowedIpsSchema } from './allowed-ips';
-import { titleSchema } from './conversations';
 import { DAY_MS, MINUTE_MS } from './limits';
 import { conversationParamsSchema, idSchema, timestampSchema } from './primitives';
 import {
@@ -8,6 +7,7 @@ import {
   sipRejectionReasonSchema,
   sipSessionFailureSchema,
 } from './sip-gateway-api';
+import { titleSchema } from './text';
 
 export const MAX_SIP_ENDPOINTS = 5;
 /** This many wrong digests within the window make an endpoint `failing`. */
@@ -31,7 +31,7 @@ export const sipEndpointSchema = z.object({
 });
 export type SipEndpoint = z.infer<typeof sipEndpointSchema>;
 
-/** The answer to a creation or a password reset. The server cannot return the password again. */
+/** The response to a creation or a password reset. The server cannot return the password again. */
 export const sipEndpointWithPasswordSchema = sipEndpointSchema.extend({ password: z.string() });
 export type SipEndpointWithPassword = z.infer<typeof sipEndpointWithPasswordSchema>;
 

@@ -4,7 +4,7 @@ import { SECOND_MS } from './limits';
 import { idSchema } from './primitives';
 import { roomAccessSchema } from './rooms';
 
-// The API under /internal/sip, through which SIP gateways talk to the server.
+// The API under /internal/sip, which SIP gateways call.
 
 /** The purpose of the key, derived from `SIP_SECRET`, that signs each request's bearer token. */
 export const SIP_GATEWAY_KEY_PURPOSE = 'sipGatewayToken';
@@ -72,7 +72,7 @@ export type SipRejectionReport = z.infer<typeof sipRejectionReportSchema>;
 
 /** The body of `POST /internal/sip/sessions`. */
 export const sipDialRequestSchema = sipInviteSchema.extend({
-  /** The display name of the From header, or else its user part. The server cleans it. */
+  /** The display name of the From header, or else its user part. The server sanitizes it. */
   callerName: z.string(),
 });
 export type SipDialRequest = z.infer<typeof sipDialRequestSchema>;

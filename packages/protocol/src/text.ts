@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_TITLE_LENGTH } from './limits';
 
 // With the u flag, this range matches only surrogates that are not part of a pair.
 const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
@@ -50,6 +51,9 @@ export function createSingleLineSchema(minLength: number, maxLength: number): z.
   const schema = z.string().overwrite((text) => text.trim().replace(/\s+/g, ' '));
   return addTextChecks(schema, minLength, maxLength);
 }
+
+/** The name of a group, circle, geofence or SIP endpoint. */
+export const titleSchema = createSingleLineSchema(1, MAX_TITLE_LENGTH);
 
 /** Removes separators from a typed or pasted number, and converts its digits to ASCII. */
 export function normalizeDigits(text: string): string {

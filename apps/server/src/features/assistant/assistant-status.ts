@@ -6,7 +6,7 @@ import type { ServerContext } from '../../infrastructure/server-context';
 import { findLink } from './link-repository';
 
 /** Throws `assistant_not_configured` if there are none. */
-export function requireAlexaSettings({ alexa }: ServerContext): AlexaSettings {
+export function getAlexaSettings({ alexa }: ServerContext): AlexaSettings {
   if (!alexa) throw new ApiError('assistant_not_configured', 'The server has no ALEXA_CLIENT_ID');
   return alexa;
 }

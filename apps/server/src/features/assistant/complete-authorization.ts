@@ -2,7 +2,7 @@ import type { AuthorizationResponse } from '@all-one/protocol';
 import { encryptSecret } from '../../infrastructure/secret-encryption';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { exchangeAuthorizationCode } from './alexa/login-with-amazon';
-import { requireAlexaSettings } from './assistant-status';
+import { getAlexaSettings } from './assistant-status';
 import { decryptAuthorizationCode } from './authorization-code';
 import {
   type Authorization,
@@ -18,7 +18,7 @@ async function linkAccount(
 ): Promise<void> {
   const { clock, database, keys } = context;
   const code = await decryptAuthorizationCode(keys, authorization.id, encryptedCode);
-  const { refreshToken } = await exchangeAuthorizationCode(requireAlexaSettings(context), code);
+  const { refreshToken } = await exchangeAuthorizationCode(getAlexaSettings(context), code);
   const grant = {
     authorizationId: authorization.id,
     refreshTokenEncrypted: await encryptSecret(keys.storedSecret, refreshToken),

@@ -8,7 +8,7 @@ import { type AssistantRequest, deleteRequest } from './request-repository';
 import { measureSpeech, synthesizeSpeech } from './speech/process-speech';
 
 /** Returns the audio for Recognize, or null if the user has deleted the message or its history. */
-async function takeRequestAudio(
+async function consumeRequestAudio(
   { database, storage }: ServerContext,
   messageId: string,
 ): Promise<Buffer | null> {
@@ -44,7 +44,7 @@ export async function executeRequest(
   client: AlexaClient,
   request: AssistantRequest,
 ): Promise<void> {
-  const audio = await takeRequestAudio(context, request.messageId);
+  const audio = await consumeRequestAudio(context, request.messageId);
   if (!audio) {
     await deleteRequest(context.database, request.messageId);
     return;

@@ -36,7 +36,9 @@ export class LinkSession {
   async serveRequest(request: AssistantRequest): Promise<void> {
     const { context } = this;
     try {
-      await this.runUntil(request.deadlineAt, () => executeRequest(context, this.client, request));
+      await this.runWithDeadline(request.deadlineAt, () =>
+        executeRequest(context, this.client, request),
+      );
     } catch (error) {
       context.logger.warn({ err: error, messageId: request.messageId }, 'Assistant request failed');
       const isLinkExpired = error instanceof LinkExpiredError;
@@ -48,7 +50,7 @@ export class LinkSession {
   async endOverdueFollowUp(): Promise<void> {
     if (!this.client.hasOverdueFollowUp()) return;
     const deadlineAt = addMilliseconds(this.context.clock.now(), REQUEST_TIMEOUT_MS);
-    await this.runUntil(deadlineAt, () => this.client.endOverdueFollowUp());
+    await this.runWithDeadline(deadlineAt, () => this.client.endOverdueFollowUp());
   }
 
   closeIfOverdue(): void {
@@ -65,7 +67,7 @@ export class LinkSession {
     this.client.close();
   }
 
-  private async runUntil(deadlineAt: Date, work: () => Promise<void>): Promise<void> {
+  private async runWithDeadline(deadlineAt: Date, work: () => Promise<void>): Promise<void> {
     this.deadlineAt = deadlineAt;
     try {
       await work();

@@ -5,7 +5,7 @@ import type { ServerContext } from '../../infrastructure/server-context';
 import type { AlexaDevice } from './alexa/alexa-device';
 import { LinkExpiredError } from './alexa/alexa-errors';
 import { exchangeRefreshToken } from './alexa/login-with-amazon';
-import { requireAlexaSettings } from './assistant-status';
+import { getAlexaSettings } from './assistant-status';
 import { type AssistantLink, updateLink } from './link-repository';
 
 const SERIAL_NUMBER_LENGTH = 32;
@@ -18,7 +18,7 @@ export function getDeviceSerialNumber(userId: string): string {
 /** Returns a device that keeps its state in the row of `link`. */
 export function createLinkedDevice(context: ServerContext, link: AssistantLink): AlexaDevice {
   const { clock, database, keys } = context;
-  const settings = requireAlexaSettings(context);
+  const settings = getAlexaSettings(context);
   let { refreshTokenEncrypted, registration } = link;
 
   return {

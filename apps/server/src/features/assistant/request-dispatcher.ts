@@ -15,7 +15,7 @@ const SHUTDOWN_TIMEOUT_MS = 5 * SECOND_MS;
 
 /**
  * Executes queued requests, one at a time per link. Amazon allows a device one connection, so a
- * process claims a link for as long as it has a session, and the others leave that link alone.
+ * process claims a link for as long as it has a session, and the others skip that link.
  */
 export class RequestDispatcher {
   private readonly sessionsByUserId = new Map<string, LinkSession>();
@@ -45,7 +45,7 @@ export class RequestDispatcher {
     await Promise.all(this.activeRuns);
   }
 
-  /** Does whatever is due for the user's link, in the background. */
+  /** Serves the next request of the user's link, or releases the link, in the background. */
   scheduleLink(userId: string): void {
     const { logger } = this.context;
     const run = this.processLink(userId)

@@ -3,7 +3,7 @@ import { ASSISTANT_AUTHORIZATION_TTL_MS, type AssistantAuthorization } from '@al
 import { addMilliseconds } from '../../infrastructure/clock';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { buildAuthorizationUrl, listSignInOrigins } from './alexa/login-with-amazon';
-import { requireAlexaSettings } from './assistant-status';
+import { getAlexaSettings } from './assistant-status';
 import { hashState } from './authorization-repository';
 import { getDeviceSerialNumber } from './linked-device';
 
@@ -14,7 +14,7 @@ export async function startAuthorization(
   context: ServerContext,
   userId: string,
 ): Promise<AssistantAuthorization> {
-  const settings = requireAlexaSettings(context);
+  const settings = getAlexaSettings(context);
   const state = randomBytes(STATE_SIZE_BYTES).toString('base64url');
   const authorization = {
     id: randomUUID(),

@@ -13,7 +13,7 @@ import { getStorageKey } from '../attachments/attachment-files';
 import { createConversationNotFoundError, runAsMember } from '../memberships/membership-access';
 import { insertAssistantMessages, type NewMessage } from '../messages/insert-messages';
 import { getMessageForMember } from '../messages/message-access';
-import { requireAlexaSettings } from './assistant-status';
+import { getAlexaSettings } from './assistant-status';
 import { findLink } from './link-repository';
 
 /** A request that has not started by then fails. Exceeds the time to detect a crashed process. */
@@ -45,7 +45,7 @@ export async function submitAssistantRequest(
   if (link?.conversationId !== conversationId) {
     throw createConversationNotFoundError(conversationId);
   }
-  requireAlexaSettings(context);
+  getAlexaSettings(context);
   if (link.refreshTokenEncrypted === null) {
     throw new ApiError('assistant_link_expired', `The link of userId=${userId} has expired`);
   }

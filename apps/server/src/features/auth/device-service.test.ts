@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { ACCESS_TOKEN_TTL_MS, SECOND_MS, UNAUTHORIZED_CLOSE_CODE } from '@all-one/protocol';
 import { sendRequest } from '@all-one/test-support/send-request';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { TestSocket } from '@all-one/test-support/test-socket';
 import { createTestUser } from '@all-one/test-support/test-user';
 import { afterAll, describe, expect, it } from 'vitest';
+import { DeviceChecker } from './device-checker';
+import { verifyAccessToken } from './tokens';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -57,6 +60,17 @@ it('revokes a device whose refresh token is used after its successor', async () 
   await refreshTokens(user.refreshToken);
 
   expect(await user.sendRequest('GET', '/v1/me')).toMatchObject({ status: 401 });
+});
+
+it('refuses only the unknown device among concurrent checks', async () => {
+  const { accessToken } = await createTestUser(server);
+  const caller = await verifyAccessToken(server.context, accessToken);
+  const callers = [caller, { ...caller, deviceId: randomUUID() }, caller];
+  const checker = new DeviceChecker(server.context.database);
+
+  const results = await Promise.allSettled(callers.map((item) => checker.assertDeviceExists(item)));
+
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
 });
 
 describe('revoking a device', () => {

@@ -47,7 +47,7 @@ export async function sendSignInCode(
   ipAddress: string,
 ): Promise<void> {
   const { clock, database, keys, logger, mailer, rateLimiter } = context;
-  // In this order, one IP address cannot use up the limit that protects the email address.
+  // In this order, one IP address cannot exhaust the limit that protects the email address.
   await rateLimiter.consumeLimit('signInCodesPerEmailAndIp', `${email} ${ipAddress}`);
   await rateLimiter.consumeLimit('signInCodesPerIp', ipAddress);
   await rateLimiter.consumeLimit('signInCodesPerEmail', email);

@@ -11,11 +11,9 @@ import { createTestUser } from '@all-one/test-support/test-user';
 import { afterAll, expect, it } from 'vitest';
 
 const server = await startTestServer();
+afterAll(() => server.stop());
 const mediaServer = await startTestMediaServer(server);
-afterAll(async () => {
-  await mediaServer.stop();
-  await server.stop();
-});
+afterAll(() => mediaServer.stop());
 
 it('hides an ended call from a member who was added later', async () => {
   const { owner, callId, conversationId } = await createRingingGroupCall(server);

@@ -36,8 +36,10 @@ async function listVisibleCalls(
     .execute();
 
   return rows.flatMap((row) => {
-    const own = row.participants.find(({ userId }) => userId === viewer.userId);
-    const isVisible = own ? !own.isHidden : row.source === 'app' && row.state !== 'ended';
+    const ownParticipant = row.participants.find(({ userId }) => userId === viewer.userId);
+    const isVisible = ownParticipant
+      ? !ownParticipant.isHidden
+      : row.source === 'app' && row.state !== 'ended';
     if (!isVisible) return [];
     return {
       ...row,
@@ -45,13 +47,14 @@ async function listVisibleCalls(
       answeredAt: row.answeredAt?.toISOString() ?? null,
       endedAt: row.endedAt?.toISOString() ?? null,
       participants: row.participants.map(({ userId, state }) => ({ userId, state })),
-      ownParticipation: own
+      ownParticipation: ownParticipant
         ? {
-            state: own.state,
-            inviterId: own.inviterId,
-            isSilenced: own.isSilenced,
-            isOnThisDevice: own.deviceId === viewer.deviceId,
-            deadlineAt: own.deadlineAt && new Date(own.deadlineAt).toISOString(),
+            state: ownParticipant.state,
+            inviterId: ownParticipant.inviterId,
+            isSilenced: ownParticipant.isSilenced,
+            isOnThisDevice: ownParticipant.deviceId === viewer.deviceId,
+            deadlineAt:
+              ownParticipant.deadlineAt && new Date(ownParticipant.deadlineAt).toISOString(),
           }
         : null,
     };

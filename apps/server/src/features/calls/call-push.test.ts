@@ -1,3 +1,4 @@
+import { getCall, joinCall, leaveCall } from '@all-one/test-support/test-calls';
 import { createDirectRequest } from '@all-one/test-support/test-conversations';
 import { startTestMediaServer } from '@all-one/test-support/test-media-server';
 import {
@@ -13,7 +14,7 @@ const { server, listApnsPushes, runDuringApnsOutage, waitForPushJobs } =
 const mediaServer = await startTestMediaServer(server);
 afterAll(() => mediaServer.stop());
 
-async function createStrangers() {
+async function createNonContactPair() {
   const { sender: caller, recipient: callee, conversationId } = await createDirectRequest(server);
   async function startCall() {
     const { callId } = await caller.callApi('POST', `/v1/conversations/${conversationId}/calls`);
@@ -28,7 +29,7 @@ async function listAlertBodies(pushToken: string) {
 }
 
 it("pushes a call to the callee's socket", async () => {
-  const { caller, callee, conversationId, startCall } = await createStrangers();
+  const { caller, callee, conversationId, startCall } = await createNonContactPair();
   await caller.callApi('PATCH', '/v1/me', { displayName: 'Maya' });
 
   const id = await startCall();
@@ -44,7 +45,7 @@ it("pushes a call to the callee's socket", async () => {
 });
 
 it('sends a call to APNs as time-sensitive', async () => {
-  const { startCall, pushToken } = await createStrangers();
+  const { startCall, pushToken } = await createNonContactPair();
 
   await startCall();
 
@@ -54,14 +55,14 @@ it('sends a call to APNs as time-sensitive', async () => {
 });
 
 it.each([{ hasCallNotifications: false }, { isSilencingUnknownCallers: true }])(
-  "silences a stranger's call with the setting %j",
+  "silences a non-contact's call with the setting %j",
   async (settings) => {
-    const { callee, startCall, pushToken } = await createStrangers();
+    const { callee, startCall, pushToken } = await createNonContactPair();
     await callee.callApi('PATCH', '/v1/me', settings);
 
     const callId = await startCall();
 
-    const call = await callee.callApi('GET', `/v1/calls/${callId}`);
+    const call = await getCall(callee, callId);
     expect(call.ownParticipation.isSilenced).toBe(true);
     expect(await listPushPayloads(callee)).toEqual([]);
     expect(await listApnsPushes(pushToken)).toEqual([]);
@@ -69,7 +70,7 @@ it.each([{ hasCallNotifications: false }, { isSilencingUnknownCallers: true }])(
 );
 
 it("pushes a contact's call while unknown callers are silenced", async () => {
-  const { caller, callee, startCall } = await createStrangers();
+  const { caller, callee, startCall } = await createNonContactPair();
   await callee.callApi('PATCH', '/v1/me', { isSilencingUnknownCallers: true });
   await callee.callApi('PUT', `/v1/contacts/${caller.id}`);
 
@@ -79,21 +80,21 @@ it("pushes a contact's call while unknown callers are silenced", async () => {
 });
 
 it("pushes neither the start nor the end of a blocked user's call", async () => {
-  const { caller, callee, startCall, pushToken } = await createStrangers();
+  const { caller, callee, startCall, pushToken } = await createNonContactPair();
   await callee.callApi('PUT', `/v1/blocks/${caller.id}`);
 
-  await caller.callApi('POST', `/v1/calls/${await startCall()}/leave`, {});
+  await leaveCall(caller, await startCall());
 
   expect(await listPushPayloads(callee)).toEqual([]);
   expect(await listApnsPushes(pushToken)).toEqual([]);
 });
 
 it('replaces the alert of a call that is answered on another device', async () => {
-  const { callee, startCall, pushToken } = await createStrangers();
+  const { callee, startCall, pushToken } = await createNonContactPair();
   const tablet = await createTestUser(server, callee.email);
   const callId = await startCall();
 
-  await tablet.callApi('POST', `/v1/calls/${callId}/join`);
+  await joinCall(tablet, callId);
 
   const headers = { 'apns-collapse-id': callId };
   expect(await listApnsPushes(pushToken)).toMatchObject([{ headers }, { headers }]);
@@ -101,11 +102,9 @@ it('replaces the alert of a call that is answered on another device', async () =
 });
 
 it('reports a call that ended before its push only as missed', async () => {
-  const { caller, startCall, pushToken } = await createStrangers();
+  const { caller, startCall, pushToken } = await createNonContactPair();
 
-  await runDuringApnsOutage(async () =>
-    caller.callApi('POST', `/v1/calls/${await startCall()}/leave`, {}),
-  );
+  await runDuringApnsOutage(async () => leaveCall(caller, await startCall()));
 
   expect(await listAlertBodies(pushToken)).toEqual(['Missed call']);
 });

@@ -13,8 +13,9 @@ async function removeFromActiveCall(
   const call = await findActiveCall(transaction, conversationId);
   if (!call) return;
   const participants = await listParticipants(transaction, call.id);
-  const own = participants.find((participant) => participant.userId === userId);
-  if (own && isActiveParticipant(own)) await endParticipation(transaction, own);
+  const ownParticipant = participants.find((participant) => participant.userId === userId);
+  if (ownParticipant && isActiveParticipant(ownParticipant))
+    await endParticipation(transaction, ownParticipant);
   await advanceCall(transaction, call, now);
 
   await sql`

@@ -3,7 +3,7 @@ import type { Caller } from '../../infrastructure/caller';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { advanceCall, isActiveParticipant } from './advance-call';
 import { listParticipants } from './call-repository';
-import { assertCallHasSpace } from './join-call';
+import { assertCallCapacity } from './join-call';
 import { ringMembers } from './ring-members';
 import { runInActiveCall } from './run-in-active-call';
 
@@ -23,7 +23,7 @@ export async function inviteToCall(
       throw new ApiError('forbidden', `The caller has not joined callId=${callId}`);
     }
     if (participants.filter(isActiveParticipant).some(({ userId }) => userId === inviteeId)) return;
-    assertCallHasSpace(participants);
+    assertCallCapacity(participants);
 
     await ringMembers(transaction, call, caller.userId, [inviteeId], clock.now());
     await advanceCall(transaction, call, clock.now());

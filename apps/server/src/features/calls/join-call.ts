@@ -37,7 +37,7 @@ function createAlreadyInCallError(userId: string): ApiError {
   );
 }
 
-export function assertCallHasSpace(participants: ParticipantRow[]): void {
+export function assertCallCapacity(participants: ParticipantRow[]): void {
   const joinedCount = participants.filter(({ state }) => state === 'joined').length;
   if (joinedCount < MAX_CALL_PARTICIPANTS) return;
   throw new ApiError(
@@ -54,19 +54,19 @@ async function addJoinedParticipant(
   now: Date,
 ): Promise<void> {
   const participants = await listParticipants(transaction, callId);
-  const own = participants.find((participant) => participant.userId === userId);
-  if (own?.state === 'joined') {
-    if (own.deviceId === deviceId) return;
+  const ownParticipant = participants.find((participant) => participant.userId === userId);
+  if (ownParticipant?.state === 'joined') {
+    if (ownParticipant.deviceId === deviceId) return;
     throw createAlreadyInCallError(userId);
   }
-  assertCallHasSpace(participants);
+  assertCallCapacity(participants);
 
-  if (own) await pushRingEnd(transaction, own, deviceId);
+  if (ownParticipant) await pushRingEnd(transaction, ownParticipant, deviceId);
   await saveParticipant(transaction, {
     callId,
     userId,
     deviceId,
-    inviterId: own?.inviterId ?? userId,
+    inviterId: ownParticipant?.inviterId ?? userId,
     state: 'joined',
     deadlineAt: addMilliseconds(now, JOIN_DEADLINE_MS),
     hasEnteredRoom: false,

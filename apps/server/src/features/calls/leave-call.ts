@@ -13,10 +13,14 @@ export function leaveCall(
 ): Promise<void> {
   return runInActiveCall(database, caller, callId, async (transaction, call) => {
     const participants = await listParticipants(transaction, callId);
-    const own = participants.find(({ userId }) => userId === caller.userId);
-    if (!own || (own.state !== 'ringing' && own.deviceId !== caller.deviceId)) return;
+    const ownParticipant = participants.find(({ userId }) => userId === caller.userId);
+    if (
+      !ownParticipant ||
+      (ownParticipant.state !== 'ringing' && ownParticipant.deviceId !== caller.deviceId)
+    )
+      return;
 
-    await endParticipation(transaction, own, 'declined');
+    await endParticipation(transaction, ownParticipant, 'declined');
     await advanceCall(transaction, call, clock.now(), hasFailed);
   });
 }

@@ -55,7 +55,7 @@ it('does not notify the member who arrives', async () => {
   expect(await listCrossingTexts(member)).toEqual([]);
 });
 
-it('does not flap at the boundary', async () => {
+it('announces one arrival for pings that alternate around the boundary', async () => {
   const { owner, member } = await createMemberAwayFromHome();
 
   await reportDistancesFromHome(member, [95, 110, 90, 180, 99, 130]);

@@ -39,7 +39,7 @@ export async function announceGeofenceCrossings(
   previousPing: Ping | undefined,
   now: Date,
 ): Promise<void> {
-  // The user may have moved on since an older ping, and their device is due to send a new one.
+  // The user may have moved since an older ping, and their device is due to send a new one.
   if (ping.recordedAt < addMilliseconds(now, -CIRCLE_PING_INTERVAL_MS)) return;
 
   const geofences = await listWatchedGeofences(transaction, ping);

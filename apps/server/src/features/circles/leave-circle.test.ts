@@ -38,7 +38,7 @@ it("withdraws a removed member's open invitations", async () => {
   expect(await findCircle(invitee, circleId)).toBeUndefined();
 });
 
-it('passes the circle on when its owner leaves', async () => {
+it('transfers ownership when the owner leaves', async () => {
   const { owner, member, circleId, circlePath } = await createCircleWithMember(server);
 
   await owner.callApi('DELETE', `${circlePath}/members/${owner.id}`);

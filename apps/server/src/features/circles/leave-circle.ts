@@ -44,7 +44,7 @@ export function removeCircleMember(
     const member = members.find((item) => item.userId === userId);
     if (!member) throw new ApiError('not_found', `userId=${userId} is not in circleId=${circleId}`);
     await deleteMember(transaction, key);
-    // A joined member has seen the code, and could use it to come back.
+    // A joined member has seen the code, and could use it to join again.
     if (member.status !== 'invited') await replaceInviteCode(transaction, circleId, clock.now());
   });
 }

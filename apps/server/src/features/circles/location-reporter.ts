@@ -3,7 +3,7 @@ import type { Caller } from '../../infrastructure/caller';
 import type { Database, Transaction } from '../../infrastructure/database/database';
 import { publishFrame } from '../../infrastructure/events/publish-event';
 
-// One device reports per user, so that a tablet left at home does not move the phone's pin.
+// One device reports per user, so that a stationary second device cannot overwrite the position.
 
 export async function findReporterDeviceId(
   database: Database,

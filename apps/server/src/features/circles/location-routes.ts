@@ -2,8 +2,8 @@ import {
   circleLocationsSchema,
   circleParamsSchema,
   circlePauseRequestSchema,
+  geofenceParamsSchema,
   geofenceRequestSchema,
-  idSchema,
   locationReportSchema,
 } from '@all-one/protocol';
 import type { App } from '../../infrastructure/http/create-app';
@@ -17,7 +17,6 @@ import { endSos, setSharingPaused, startSos } from './sharing-service';
 export function registerLocationRoutes(app: App, context: ServerContext): void {
   const { database } = context;
   const circleRouteOptions = { schema: { params: circleParamsSchema } };
-  const geofenceParamsSchema = circleParamsSchema.extend({ geofenceId: idSchema });
 
   app.post(
     '/v1/location/reports',

@@ -15,6 +15,7 @@ import { getPositionNorthOfHome, SCHOOL } from '@all-one/test-support/test-posit
 import { registerPushToken, startServerWithApns } from '@all-one/test-support/test-push';
 import type { TestUser } from '@all-one/test-support/test-user';
 import { describe, expect, it } from 'vitest';
+import { setUserSuspended } from '../reports/report-service';
 
 const { server, listApnsPushes, runDuringApnsOutage } = await startServerWithApns();
 
@@ -187,7 +188,7 @@ it('hides the last position of a suspended member, who can no longer pause', asy
   const { subject, viewer, circleId } = await createSubjectAndViewer();
   await reportPosition(subject, POSITION);
 
-  await server.queryRows('UPDATE users SET is_suspended = true WHERE id = $1', [subject.id]);
+  await setUserSuspended(server.context.database, subject.phoneNumber, true);
 
   expect(await listLocations(viewer, circleId)).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import {
+  circleMemberParamsSchema,
   circleParamsSchema,
   circlePreviewSchema,
   inviteCodeRequestSchema,
@@ -36,7 +37,7 @@ export function registerMemberRoutes(app: App, context: ServerContext): void {
 
   app.delete(
     '/v1/circles/:circleId/members/:userId',
-    { schema: { params: circleParamsSchema.extend(userParamsSchema.shape) } },
+    { schema: { params: circleMemberParamsSchema } },
     async ({ caller, params }, reply) => {
       await removeCircleMember(context, caller.userId, params);
       return reply.code(204).send();

@@ -25,7 +25,7 @@ async function lockUserCircles(transaction: Transaction, userId: string): Promis
 }
 
 /** Returns the pings that some circle may see, newest first. The server stores no others. */
-async function selectSharedPings(
+async function filterSharedPings(
   transaction: Transaction,
   userId: string,
   pings: CirclePing[],
@@ -98,7 +98,7 @@ export async function sharePings(
   pings: CirclePing[],
   now: Date,
 ): Promise<void> {
-  await storePings(transaction, await selectSharedPings(transaction, userId, pings, now), now);
+  await storePings(transaction, await filterSharedPings(transaction, userId, pings, now), now);
   await publishLocationChange(transaction, userId, now);
 }
 

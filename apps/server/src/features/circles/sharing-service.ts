@@ -53,7 +53,7 @@ export function setSharingPaused(
   });
 }
 
-/** Resumes sharing, from the device that is in the user's hand. A repeated request alerts nobody. */
+/** Resumes sharing, with the caller's device as the reporter. A repeated request alerts nobody. */
 export function startSos(
   { clock, database }: ServerContext,
   caller: Caller,

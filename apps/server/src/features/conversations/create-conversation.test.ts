@@ -8,7 +8,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-it("takes the default lifetime from the creator's settings", async () => {
+it("takes the default TTL from the creator's settings", async () => {
   const [creator, peer] = await createTestUsers(server, 2);
   await creator.callApi('PATCH', '/v1/me', { defaultTtlSeconds: 300 });
 

@@ -53,8 +53,8 @@ async function findOrCreateDirectConversation(
     .selectFrom('conversations')
     .select('id')
     .where('directKey', '=', directKey);
-  const existing = await idQuery.executeTakeFirst();
-  if (existing) return existing.id;
+  const existingConversation = await idQuery.executeTakeFirst();
+  if (existingConversation) return existingConversation.id;
 
   // A blocked creator also gets a conversation, so the block stays silent. The peer sees no message.
   const invitees = await prepareInvitees(context, creatorId, [peerId]);

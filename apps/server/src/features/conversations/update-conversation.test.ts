@@ -30,7 +30,7 @@ it.each([{ title: 'Mine' }, { photoId: null }])(
   },
 );
 
-it('announces a default lifetime once, however often it is set', async () => {
+it('announces a default TTL once, however often it is set', async () => {
   const { sender, recipient, conversationId } = await createDirectConversation(server);
 
   await recipient.callApi('PATCH', `/v1/conversations/${conversationId}`, {

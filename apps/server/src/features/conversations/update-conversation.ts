@@ -28,7 +28,7 @@ function listSystemEvents(current: Membership, changes: UpdateConversationReques
   return events;
 }
 
-/** Any member can change the default lifetime. Only a group's owner can change its title or photo. */
+/** Any member can change the default TTL. Only a group's owner can change its title or photo. */
 export function updateConversation(
   { clock, database }: ServerContext,
   conversationId: string,

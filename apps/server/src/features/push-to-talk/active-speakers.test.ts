@@ -6,18 +6,16 @@ import type { TestUser } from '@all-one/test-support/test-user';
 import { afterAll, expect, it } from 'vitest';
 
 const server = await startTestServer();
+afterAll(() => server.stop());
 const mediaServer = await startTestMediaServer(server);
-afterAll(async () => {
-  await mediaServer.stop();
-  await server.stop();
-});
+afterAll(() => mediaServer.stop());
 
-async function startTalking(speaker: TestUser, observer: TestUser, conversationId: string) {
+async function startTransmission(speaker: TestUser, observer: TestUser, conversationId: string) {
   const client = await connectToPushToTalkRoom(speaker, conversationId);
   await client.startMicrophone();
   const { messageId } = await client.requestSpeakerLock();
   await observer.socket.waitForFrame('speaker.changed');
-  return async function stopTalking() {
+  return async function stopTransmission() {
     await client.releaseSpeakerLock(messageId, true);
     await observer.socket.waitForFrame('speaker.changed', ({ userId }) => userId === null);
   };
@@ -29,10 +27,10 @@ async function listAnnouncedSpeakerIds(user: TestUser) {
 
 it('announces the start and the end of a transmission once each', async () => {
   const { owner, member, conversationId } = await createGroup(server);
-  const stopTalking = await startTalking(owner, member, conversationId);
+  const stopTransmission = await startTransmission(owner, member, conversationId);
 
   await connectToPushToTalkRoom(member, conversationId);
-  await stopTalking();
+  await stopTransmission();
 
   expect(await listAnnouncedSpeakerIds(member)).toEqual([owner.id, null]);
 });
@@ -40,7 +38,7 @@ it('announces the start and the end of a transmission once each', async () => {
 it('lists the current speaker for a member who connects later', async () => {
   const { owner, member, conversationId } = await createGroup(server);
 
-  await startTalking(owner, member, conversationId);
+  await startTransmission(owner, member, conversationId);
 
   expect(await member.callApi('GET', '/v1/speakers')).toEqual({
     speakers: [{ conversationId, userId: owner.id }],
@@ -51,9 +49,9 @@ it('tells a blocked member nothing', async () => {
   const { owner, member, otherMember, conversationId } = await createGroup(server);
   await owner.callApi('PUT', `/v1/blocks/${otherMember.id}`);
 
-  const stopTalking = await startTalking(owner, member, conversationId);
+  const stopTransmission = await startTransmission(owner, member, conversationId);
   const { speakers } = await otherMember.callApi('GET', '/v1/speakers');
-  await stopTalking();
+  await stopTransmission();
 
   expect(speakers).toEqual([]);
   expect(await listAnnouncedSpeakerIds(otherMember)).toEqual([]);
@@ -61,15 +59,15 @@ it('tells a blocked member nothing', async () => {
 
 it('announces the end when the media server has timed out', async () => {
   const { owner, member, conversationId } = await createGroup(server);
-  await startTalking(owner, member, conversationId);
+  await startTransmission(owner, member, conversationId);
 
-  // The running media server would register again, so the room moves to one that is silent.
+  // The running media server would register again, so the room moves to one without heartbeats.
   await server.queryRows(
-    `WITH silent AS (
+    `WITH timed_out AS (
       INSERT INTO media_servers (id, url, heartbeat_at)
       VALUES (gen_random_uuid(), '', now() - interval '1 minute') RETURNING id
     )
-    UPDATE rooms SET media_server_id = silent.id FROM silent WHERE rooms.id = $1`,
+    UPDATE rooms SET media_server_id = timed_out.id FROM timed_out WHERE rooms.id = $1`,
     [conversationId],
   );
 

@@ -30,7 +30,7 @@ async function replaceActiveSpeaker(
   conversationId: string,
   speaker: AudioSource | null,
 ): Promise<void> {
-  const previous = await transaction
+  const previousSpeaker = await transaction
     .deleteFrom('activeSpeakers')
     .where('conversationId', '=', conversationId)
     .returning(['userId', 'sipEndpointLabel', 'observerIds'])
@@ -42,11 +42,11 @@ async function replaceActiveSpeaker(
   }
 
   const isSameSpeaker =
-    previous?.userId === speaker?.userId &&
-    previous?.sipEndpointLabel === (speaker?.sipEndpointLabel ?? null);
-  const informedIds = isSameSpeaker ? previous.observerIds : [];
+    previousSpeaker?.userId === speaker?.userId &&
+    previousSpeaker?.sipEndpointLabel === (speaker?.sipEndpointLabel ?? null);
+  const informedIds = isSameSpeaker ? previousSpeaker.observerIds : [];
   const addedIds = observerIds.filter((id) => !informedIds.includes(id));
-  const removedIds = previous?.observerIds.filter((id) => !observerIds.includes(id)) ?? [];
+  const removedIds = previousSpeaker?.observerIds.filter((id) => !observerIds.includes(id)) ?? [];
   const frame = { type: 'speaker.changed', conversationId, userId: null } as const;
   await publishFrame(transaction, addedIds, { ...frame, ...speaker });
   await publishFrame(transaction, removedIds, frame);

@@ -38,7 +38,7 @@ async function uploadRecording(content: string) {
   return status;
 }
 
-it('stores a recording as a voice message with the id and lifetime of its header', async () => {
+it('stores a recording as a voice message with the id and TTL of its header', async () => {
   const { header, content, listVoiceMessages } = await createRecording();
 
   await uploadRecording(content);

@@ -2,7 +2,7 @@ import type { MediaServerClaims, MediaServerRegistration } from '@all-one/protoc
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 
-export const MEDIA_SERVER_TIMEOUT_SECONDS = 10;
+const MEDIA_SERVER_TIMEOUT_SECONDS = 10;
 
 /** Registers the media server or renews its heartbeat. It replaces an earlier process at its URL. */
 export async function recordMediaServerHeartbeat(
@@ -22,7 +22,7 @@ export async function recordMediaServerHeartbeat(
     .executeTakeFirstOrThrow();
 }
 
-/** Also deletes its rooms, so that their next join assigns them anew. */
+/** Also deletes its rooms, so that their next join assigns them again. */
 export async function deleteMediaServer(database: Database, mediaServerId: string): Promise<void> {
   await database.deleteFrom('mediaServers').where('id', '=', mediaServerId).execute();
 }

@@ -21,7 +21,10 @@ export type RoomReportHandler = (
 ) => Promise<RoomGrant[]>;
 export type RoomReportHandlers = Record<RoomMode, RoomReportHandler>;
 
-async function findOwnerId(database: Database, roomId: string): Promise<string | undefined> {
+async function findAssignedServerId(
+  database: Database,
+  roomId: string,
+): Promise<string | undefined> {
   const room = await database
     .selectFrom('rooms')
     .select('mediaServerId')
@@ -30,13 +33,16 @@ async function findOwnerId(database: Database, roomId: string): Promise<string |
   return room?.mediaServerId;
 }
 
-/** Restores an assignment that timed out. Returns the owner, or nothing for a deleted conversation. */
+/**
+ * Restores an assignment that timed out. Returns its media server's id, or nothing for a
+ * deleted conversation.
+ */
 async function restoreAssignment(
   database: Database,
   mediaServerId: string,
   { id, conversationId }: RoomDescriptor,
 ): Promise<string | undefined> {
-  // Only a heartbeat registers a media server: a late report must not revive one that has stopped.
+  // Only a heartbeat registers a media server: a late report must not register one that has stopped.
   await database
     .selectFrom('mediaServers')
     .select('id')
@@ -50,7 +56,7 @@ async function restoreAssignment(
     WHERE ${conversationId === null} OR EXISTS (SELECT FROM conversations WHERE id = ${conversationId})
     ON CONFLICT DO NOTHING
   `.execute(database);
-  return findOwnerId(database, id);
+  return findAssignedServerId(database, id);
 }
 
 /** The `blockedUserIds` of a grant, for the user whose id is in `userIdColumn`. */
@@ -96,11 +102,11 @@ export async function handleRoomReport(
   report: RoomReport,
 ): Promise<RoomGrant[] | null> {
   const { database } = context;
-  let ownerId = await findOwnerId(database, report.room.id);
-  if (!ownerId && report.participants.length > 0) {
-    ownerId = await restoreAssignment(database, mediaServerId, report.room);
+  let assignedServerId = await findAssignedServerId(database, report.room.id);
+  if (!assignedServerId && report.participants.length > 0) {
+    assignedServerId = await restoreAssignment(database, mediaServerId, report.room);
   }
-  if (!ownerId) return [];
-  if (ownerId !== mediaServerId) return null;
+  if (!assignedServerId) return [];
+  if (assignedServerId !== mediaServerId) return null;
   return handlers[report.room.mode](context, report, await listMemberGrants(database, report));
 }

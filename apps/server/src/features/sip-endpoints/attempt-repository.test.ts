@@ -8,7 +8,7 @@ import { deleteExpiredSipAttempts } from './attempt-repository';
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-it('counts a repeated attempt, and moves it to the top', async () => {
+it('counts a repeated attempt, and lists it first', async () => {
   const endpoint = await createUserWithSipEndpoint(server);
 
   await endpoint.authenticate();
@@ -21,7 +21,7 @@ it('counts a repeated attempt, and moves it to the top', async () => {
   ]);
 });
 
-it("bounds the list without letting strangers displace the endpoint's own attempts", async () => {
+it('bounds the list by dropping attempts with outcome=unknown_source first', async () => {
   const endpoint = await createUserWithSipEndpoint(server);
   await endpoint.authenticate();
 
@@ -31,8 +31,8 @@ it("bounds the list without letting strangers displace the endpoint's own attemp
     ),
   );
 
-  const strangerOutcomes = Array(MAX_SIP_ATTEMPTS - 1).fill('unknown_source');
-  expect(await endpoint.listOutcomes()).toEqual([...strangerOutcomes, 'registered']);
+  const unknownSourceOutcomes = Array(MAX_SIP_ATTEMPTS - 1).fill('unknown_source');
+  expect(await endpoint.listOutcomes()).toEqual([...unknownSourceOutcomes, 'registered']);
 });
 
 it('marks a refused address once the owner has allowed it', async () => {

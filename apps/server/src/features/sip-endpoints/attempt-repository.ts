@@ -28,7 +28,7 @@ export async function recordAttempt(
   await sql`
     DELETE FROM sip_attempts WHERE id IN (
       SELECT id FROM sip_attempts WHERE endpoint_id = ${endpointId}
-      -- Strangers' requests are dropped first, so that they cannot displace the endpoint's own.
+      -- Unknown sources are dropped first, so that they cannot evict the endpoint's own attempts.
       ORDER BY outcome = 'unknown_source', occurrence_order DESC OFFSET ${MAX_SIP_ATTEMPTS}
     )
   `.execute(transaction);

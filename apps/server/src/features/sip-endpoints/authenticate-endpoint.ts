@@ -45,7 +45,7 @@ function findRefusal(
   return hasValidDigest ? null : 'wrong_password';
 }
 
-async function countFailure(
+async function recordFailure(
   transaction: Transaction,
   endpoint: EndpointRow,
   now: Date,
@@ -76,7 +76,7 @@ export async function authenticateEndpoint(
 
     const refusal = findRefusal(endpoint, await isDigestValid(keys, secretHash, digest));
     if (refusal) {
-      if (refusal === 'wrong_password') await countFailure(transaction, endpoint, now);
+      if (refusal === 'wrong_password') await recordFailure(transaction, endpoint, now);
       await recordAttempt(transaction, { ...attempt, outcome: refusal }, now);
       return null;
     }

@@ -40,7 +40,7 @@ export async function createEndpoint(
   request: CreateSipEndpointRequest,
   { sipUsername, password }: SipCredentials,
 ): Promise<SipEndpointWithPassword> {
-  // Other limits count per endpoint, and replacing an endpoint would otherwise reset them for free.
+  // Other limits count per endpoint, and replacing an endpoint resets their counters.
   await rateLimiter.consumeLimit('sipEndpointCreations', ownerId);
   const secretHash = await createSecretHash(keys, { sipUsername, password });
 

@@ -19,7 +19,7 @@ it("skips a user's number", async () => {
   expect(await reserveFirstFreeNumber([phoneNumber, '00000001'])).toBe('00000001');
 });
 
-it('skips a number that a group has given up', async () => {
+it('skips the removed number of a group', async () => {
   const { owner, phoneNumber, sipPath } = await createGroupWithSipEndpoint(server);
   await owner.callApi('DELETE', `${sipPath}/number`);
 

@@ -16,11 +16,11 @@ export function updateUser(
   if (Object.keys(changes).length === 0) return getCurrentUser(database, userId);
 
   return database.transaction().execute(async (transaction) => {
-    const previous = await lockUserForUpdate(transaction, userId);
+    const previousUser = await lockUserForUpdate(transaction, userId);
     if (changes.avatarId) await getAttachmentForOwner(transaction, changes.avatarId, userId);
 
     await transaction.updateTable('users').set(changes).where('id', '=', userId).execute();
-    await releaseAttachments(transaction, [previous.avatarId]);
+    await releaseAttachments(transaction, [previousUser.avatarId]);
 
     await publishFrame(transaction, [userId], { type: 'me.changed' });
     if (PROFILE_FIELDS.some((field) => field in changes)) {

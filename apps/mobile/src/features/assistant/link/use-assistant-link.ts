@@ -12,15 +12,15 @@ export function useAssistantLink(): AssistantLinkViewProps {
   const { assistant } = useSession();
   const navigation = useAppNavigation();
   const refresh = useSWR<void, unknown>('assistantStatus', () => assistant.refreshStatus());
-  const disconnection = useConfirmedAction(() => assistant.disconnectAccount());
+  const disconnectAction = useConfirmedAction(() => assistant.disconnectAccount());
 
   return {
     status: useAssistantStatus(),
     error: refresh.error ? getErrorMessage(refresh.error) : undefined,
     connector: useAmazonConnector(),
-    disconnectDialog: disconnection.dialog,
+    disconnectDialog: disconnectAction.dialog,
     onOpenConversation: useOpenConversation(),
-    onDisconnect: disconnection.openDialog,
+    onDisconnect: disconnectAction.openDialog,
     onRetry: () => void refresh.mutate(),
     onBack: () => navigation.goBack(),
   };

@@ -7,7 +7,7 @@ import { getLengthError } from '../../messages/composer/message-length';
 import { SubmitButton } from '../../messages/composer/SubmitButton';
 
 interface AssistantComposerViewProps extends ComposerInput {
-  /** Takes the place of Send while there is no text. */
+  /** Replaces Send while there is no text. */
   talkButton: ReactElement;
 }
 

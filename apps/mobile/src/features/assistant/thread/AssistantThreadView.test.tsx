@@ -35,7 +35,7 @@ it('shows that it is waiting for a reply', async () => {
   expect(await screen.findByLabelText('Waiting for Alexa')).toBeOnTheScreen();
 });
 
-it('stops waiting while the server is out of reach', async () => {
+it('stops waiting while the server is unreachable', async () => {
   renderThread({ messages: UNANSWERED_REQUEST, connectionLabel: 'Connecting…' });
   await screen.findByRole('article');
 

@@ -12,7 +12,7 @@ const PULSE_ANIMATION: CSSAnimationProperties = {
   animationIterationCount: 'infinite',
 };
 
-/** An incoming bubble that stands for the reply until it arrives. */
+/** The placeholder of a reply that has not arrived. */
 export function WaitingIndicator(): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();

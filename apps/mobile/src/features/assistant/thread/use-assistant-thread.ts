@@ -13,7 +13,7 @@ export function useAssistantThread(
 ): Omit<AssistantThreadViewProps, 'timeline' | 'composer'> {
   const { conversations, messages } = useSession();
   const navigation = useAppNavigation();
-  const clearing = useConfirmedAction(() => conversations.clearHistory(conversationId));
+  const clearAction = useConfirmedAction(() => conversations.clearHistory(conversationId));
   const { runAction: askQuestion } = useAsyncAction(
     (body: string) => messages.sendMessage({ conversationId, body }),
     useErrorToast(),
@@ -24,8 +24,8 @@ export function useAssistantThread(
     connectionLabel: useConnectionLabel(),
     connector: useAmazonConnector(),
     menu: {
-      clearDialog: clearing.dialog,
-      onClearHistory: clearing.openDialog,
+      clearDialog: clearAction.dialog,
+      onClearHistory: clearAction.openDialog,
       onOpenSettings: () => navigation.navigate('AssistantLink'),
     },
     onAsk: askQuestion,

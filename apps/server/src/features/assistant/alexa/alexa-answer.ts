@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { selectDirectives } from './alexa-directives';
+import { listDirectives } from './alexa-directives';
 import { convertCaptionToText } from './caption-text';
 import type { MimePart } from './multipart-parser';
 
@@ -42,16 +42,14 @@ function readSpeech(payload: unknown, parts: MimePart[]): Speech {
 
 /** Ignores the directives of other dialogs, and those that this client does not implement. */
 export function readAnswer(parts: MimePart[], dialogRequestId: string): AlexaAnswer {
-  const selectPayloads = (qualifiedName: string): unknown[] =>
-    selectDirectives(parts, qualifiedName)
+  const listPayloads = (qualifiedName: string): unknown[] =>
+    listDirectives(parts, qualifiedName)
       .filter(({ header }) => (header.dialogRequestId || dialogRequestId) === dialogRequestId)
       .map(({ payload }) => payload);
 
-  const [expectSpeechPayload] = selectPayloads('SpeechRecognizer.ExpectSpeech');
+  const [expectSpeechPayload] = listPayloads('SpeechRecognizer.ExpectSpeech');
   return {
-    speeches: selectPayloads('SpeechSynthesizer.Speak').map((payload) =>
-      readSpeech(payload, parts),
-    ),
+    speeches: listPayloads('SpeechSynthesizer.Speak').map((payload) => readSpeech(payload, parts)),
     expectedSpeech: expectSpeechPayloadSchema.optional().parse(expectSpeechPayload),
   };
 }

@@ -5,7 +5,7 @@ import {
   connect,
   type OutgoingHttpHeaders,
 } from 'node:http2';
-import { selectDirectives } from './alexa-directives';
+import { listDirectives } from './alexa-directives';
 import { StreamRefusedError } from './alexa-errors';
 import { type AlexaEvent, encodeEvent } from './alexa-events';
 import { readResponseParts, waitForSuccess } from './alexa-response';
@@ -59,7 +59,7 @@ export class AlexaConnection {
   /** Waits until the downchannel confirms the latest event. Rejects if the connection closes. */
   async waitForEventProcessed(eventCorrelationToken: string): Promise<void> {
     const isProcessed = (): boolean =>
-      selectDirectives(this.downchannelParts, 'Alexa.EventProcessed').some(
+      listDirectives(this.downchannelParts, 'Alexa.EventProcessed').some(
         ({ header }) => header.eventCorrelationToken === eventCorrelationToken,
       );
     while (!isProcessed()) {

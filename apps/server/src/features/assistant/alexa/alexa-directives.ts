@@ -16,7 +16,7 @@ export type Directive = z.infer<typeof directiveSchema>;
 const directivePartSchema = z.object({ directive: directiveSchema });
 
 /** Returns the directives called `qualifiedName`, such as `SpeechSynthesizer.Speak`, in order. */
-export function selectDirectives(parts: MimePart[], qualifiedName: string): Directive[] {
+export function listDirectives(parts: MimePart[], qualifiedName: string): Directive[] {
   return parts
     .filter(({ contentType }) => contentType === 'application/json')
     .flatMap(({ content }) => parseJson(directivePartSchema, content.toString())?.directive ?? [])

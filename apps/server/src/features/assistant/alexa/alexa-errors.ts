@@ -1,4 +1,4 @@
-/** Amazon no longer accepts the link's tokens. Only a new authorization helps. */
+/** Amazon no longer accepts the link's tokens. The link needs a new authorization. */
 export class LinkExpiredError extends Error {
   override readonly name = 'LinkExpiredError';
 }

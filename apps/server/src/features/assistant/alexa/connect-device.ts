@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { AlexaSettings } from '../../../infrastructure/alexa-settings';
 import type { AlexaConnection } from './alexa-connection';
 import type { AlexaDevice } from './alexa-device';
-import { selectDirectives } from './alexa-directives';
+import { listDirectives } from './alexa-directives';
 import {
   CAPABILITIES,
   createCapabilityReportEvent,
@@ -26,7 +26,7 @@ async function findOtherGatewayUrl(
   gatewayUrl: string,
 ): Promise<string | null> {
   const parts = await connection.sendEvent(VERIFY_GATEWAY_EVENT);
-  const [directive] = selectDirectives(parts, 'Alexa.ApiGateway.SetGateway');
+  const [directive] = listDirectives(parts, 'Alexa.ApiGateway.SetGateway');
   if (!directive) return null;
   const { gateway } = setGatewayPayloadSchema.parse(directive.payload);
   if (new URL(gateway).protocol !== new URL(gatewayUrl).protocol) {

@@ -156,7 +156,7 @@ it('shows a blocked call to the owner as unanswered', async () => {
   expect(await endpoint.listOutcomes()).toEqual(['unanswered']);
 });
 
-it("silences a stranger's endpoint for a user who silences unknown callers", async () => {
+it("silences a non-contact's endpoint for a user who silences unknown callers", async () => {
   const { endpoint, callee } = await createEndpointAndCallee();
   await callee.callApi('PATCH', '/v1/me', { isSilencingUnknownCallers: true });
 

@@ -6,7 +6,7 @@ const UNPRINTABLE_PATTERN = /[\p{Cc}\p{Cs}\p{Bidi_Control}]/gu;
 // Phones add a plus sign, the # key that sends the call, or parameters such as ;phone-context.
 const NUMBER_AFFIX_PATTERN = /^\+|[#;].*/g;
 
-/** A phone cannot be asked to correct its text, so it is repaired and not refused. */
+/** A phone cannot be asked to correct its text, so it is sanitized and not refused. */
 function sanitizeText(text: string, maxLength: number): string {
   const line = text.replace(UNPRINTABLE_PATTERN, ' ').replace(/\s+/g, ' ').trim();
   return Array.from(line).slice(0, maxLength).join('');

@@ -38,7 +38,7 @@ async function findEarlierCalleeId(
   return earlierCall?.userId;
 }
 
-/** Throws `not_found` or `rate_limited`. The limit on unknown numbers spares those reached before. */
+/** Throws `not_found` or `rate_limited`. An earlier callee is exempt from `unknownNumbers`. */
 export async function resolveNumber(
   context: ServerContext,
   invite: SipInvite,

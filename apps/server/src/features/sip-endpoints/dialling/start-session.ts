@@ -61,7 +61,7 @@ async function ringUser(
   return status?.state === 'ringing' ? { id: callId, roomId: callId, roomMode: 'call' } : null;
 }
 
-/** Returns null if the group has as many sessions as it can have. */
+/** Returns null if the group already has `MAX_SIP_SESSIONS_PER_GROUP` sessions. */
 async function enterGroup(
   transaction: Transaction,
   endpointId: string,

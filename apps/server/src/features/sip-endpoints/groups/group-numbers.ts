@@ -39,7 +39,7 @@ export async function assignGroupNumber(
   conversationId: string,
   callerId: string,
 ): Promise<void> {
-  // Numbers are never reused, so one user must not be able to use them up.
+  // Numbers are never reused, so one user must not be able to exhaust them.
   await rateLimiter.consumeLimit('groupNumbers', callerId);
   await runAsMember(database, conversationId, callerId, async (transaction, membership) => {
     assertGroupOwner(membership);
@@ -49,7 +49,7 @@ export async function assignGroupNumber(
   });
 }
 
-/** Retires the number for good, deletes its permissions, and removes its endpoints from the room. */
+/** Retires the number permanently, deletes its permissions, and removes its endpoints from the room. */
 export function removeGroupNumber(
   database: Database,
   conversationId: string,

@@ -21,7 +21,7 @@ async function createGroupSession() {
   return { ...group, sessionId, gatewayClient };
 }
 
-async function startTalking(user, conversationId: string) {
+async function startTransmission(user, conversationId: string) {
   const client = await connectToPushToTalkRoom(user, conversationId);
   await client.startMicrophone();
   await client.requestSpeakerLock();
@@ -30,7 +30,7 @@ async function startTalking(user, conversationId: string) {
 it('lets the phone hear a member, even its own owner', async () => {
   const { member, conversationId, gatewayClient } = await createGroupSession();
 
-  await startTalking(member, conversationId);
+  await startTransmission(member, conversationId);
 
   expect(await gatewayClient.audio.listUserIdsHeardWith(member.id)).toEqual([member.id]);
 });
@@ -48,7 +48,7 @@ it("plays the phone to the endpoint's other sessions, and not to itself", async 
 it("denies the phone the speaker lock while its owner's app holds it", async () => {
   const { member, conversationId, gatewayClient } = await createGroupSession();
 
-  await startTalking(member, conversationId);
+  await startTransmission(member, conversationId);
 
   expect(await gatewayClient.requestSpeakerLock()).toMatchObject({ type: 'transmission.denied' });
 });
@@ -61,7 +61,7 @@ it('shows members that the phone is connected', async () => {
   expect(endpoints).toMatchObject([{ isConnected: true }]);
 });
 
-it.each(['owner', 'member'])('tells the %s which phone is talking', async (role) => {
+it.each(['owner', 'member'])('tells the %s which endpoint holds the speaker lock', async (role) => {
   const group = await createGroupSession();
   const { conversationId, member } = group;
 
@@ -83,7 +83,7 @@ it("hides the phone from a member who blocks the phone's owner", async () => {
   expect(endpoints).toMatchObject([{ isConnected: false }]);
 });
 
-it("saves the phone's speech with its label and the group's lifetime", async () => {
+it("saves the phone's speech with its label and the group's default TTL", async () => {
   const { owner, member, endpoint, conversationId, gatewayClient } = await createGroupSession();
   await owner.callApi('PATCH', `/v1/conversations/${conversationId}`, { defaultTtlSeconds: 300 });
   const listener = await connectToPushToTalkRoom(owner, conversationId);

@@ -55,7 +55,7 @@ it('stops the ringing if the gateway never enters the room', async () => {
   expect(await getCall(callee, callId)).toMatchObject({ ownParticipation: { state: 'missed' } });
 });
 
-it('frees the callee of a gateway that has vanished', async () => {
+it('lets the callee be rung again after the gateway has timed out', async () => {
   const { endpoint, callee, gatewayClient, sessionId } = await createConnectedSipCall(server);
   gatewayClient.connection.close();
   await waitForDeadline(sessionId);

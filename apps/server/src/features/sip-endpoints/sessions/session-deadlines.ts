@@ -4,7 +4,7 @@ import { runWithEndpointLock } from '../endpoint-repository';
 import { endStaleSessions } from './end-session';
 import { getSessionDeadline, selectStaleSessions } from './session-repository';
 
-/** Ends the sessions whose gateway has vanished, whose call has ended or that have lost access. */
+/** Ends the sessions whose gateway has timed out, whose call has ended or that have lost access. */
 export async function enforceSipSessionDeadlines({
   clock,
   database,

@@ -26,7 +26,7 @@ export class SipStatusPolls {
     sessionId: string,
     knownState?: SipSessionStatus['state'],
   ): Promise<SipSessionStatus> {
-    // Subscribes before it reads, so that no change falls between the two.
+    // Subscribes before it reads, so that no change between the two is missed.
     const controller = new AbortController();
     const { signal } = controller;
     const changeOrTimeout = once(this.changes, sessionId, { signal }).catch(() => undefined);
