@@ -9,7 +9,7 @@ import { cleanup as stopWebRtcThreads } from 'node-datachannel';
 import createPrettyStream from 'pino-pretty';
 import { copySqliteAssets } from '../scripts/copy-sqlite-assets';
 import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY } from '../scripts/run-expo';
-import { allowPreviewOrigins } from './allow-preview-origins';
+import { adaptAppForPreview } from './adapt-app-for-preview';
 import { startControlServer } from './control-server';
 import { createDatabaseIfMissing, getDevelopmentDatabaseUrl } from './database';
 import { createSampleDeskPhone } from './desk-phone/sample-desk-phone';
@@ -57,7 +57,7 @@ async function main(): Promise<void> {
     apns: await apnsServer.start(),
     clock: systemClock,
     logger,
-    extendApp: allowPreviewOrigins,
+    extendApp: adaptAppForPreview,
   });
   await loadSampleDataOnce(server.context);
   const stopSampleNeighbors = await startSampleNeighbors(server.context);

@@ -1,6 +1,6 @@
 import { systemClock } from '@all-one/server/infrastructure/clock';
 import { test as base, expect } from '@playwright/test';
-import { allowPreviewOrigins } from '../../../dev/allow-preview-origins';
+import { adaptAppForPreview } from '../../../dev/adapt-app-for-preview';
 import { startTestServer, type TestServer } from '../../support/test-server';
 import { createTestUser } from '../../support/test-user';
 import { Phone } from './phone';
@@ -15,7 +15,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
     async ({}, provideFixture) => {
-      const server = await startTestServer({ clock: systemClock, extendApp: allowPreviewOrigins });
+      const server = await startTestServer({ clock: systemClock, extendApp: adaptAppForPreview });
       await provideFixture(server);
       await server.stop();
     },
