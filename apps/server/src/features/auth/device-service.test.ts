@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { ACCESS_TOKEN_TTL_MS, SECOND_MS, UNAUTHORIZED_CLOSE_CODE } from '@all-one/protocol';
 import { sendRequest } from '@all-one/test-support/send-request';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { TestSocket } from '@all-one/test-support/test-socket';
 import { createTestUser } from '@all-one/test-support/test-user';
 import { afterAll, describe, expect, it } from 'vitest';
+import { DeviceChecker } from './device-checker';
+import { verifyAccessToken } from './tokens';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -33,6 +36,15 @@ it('refuses a refresh token in place of an access token', async () => {
   expect(response.status).toBe(401);
 });
 
+it('refuses an access token in place of a refresh token, and keeps its device', async () => {
+  const user = await createTestUser(server);
+
+  const response = await refreshTokens(user.accessToken);
+
+  expect(response.status).toBe(401);
+  expect(await user.sendRequest('GET', '/v1/me')).toMatchObject({ status: 200 });
+});
+
 it('accepts a refresh token again while its successor is unused', async () => {
   const user = await createTestUser(server);
   await refreshTokens(user.refreshToken);
@@ -48,6 +60,17 @@ it('revokes a device whose refresh token is used after its successor', async () 
   await refreshTokens(user.refreshToken);
 
   expect(await user.sendRequest('GET', '/v1/me')).toMatchObject({ status: 401 });
+});
+
+it('refuses only the unknown device among concurrent checks', async () => {
+  const { accessToken } = await createTestUser(server);
+  const caller = await verifyAccessToken(server.context, accessToken);
+  const callers = [caller, { ...caller, deviceId: randomUUID() }, caller];
+  const checker = new DeviceChecker(server.context.database);
+
+  const results = await Promise.allSettled(callers.map((item) => checker.assertDeviceExists(item)));
+
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
 });
 
 describe('revoking a device', () => {

@@ -15,6 +15,7 @@ import { getPositionNorthOfHome, SCHOOL } from '@all-one/test-support/test-posit
 import { registerPushToken, startServerWithApns } from '@all-one/test-support/test-push';
 import type { TestUser } from '@all-one/test-support/test-user';
 import { describe, expect, it } from 'vitest';
+import { setUserSuspended } from '../reports/report-service';
 
 const { server, listApnsPushes, runDuringApnsOutage } = await startServerWithApns();
 
@@ -100,6 +101,16 @@ describe.each(Object.entries(RESTRICTIONS))('when %s', (_description, applyRestr
     expect(listDisclosures(data)).toEqual([]);
   });
 
+  it("does not disclose that the subject's location is off", async () => {
+    const circle = await createSubjectAndViewer();
+    await reportPings(circle.subject, [], true);
+
+    await applyRestriction(circle);
+
+    const { body } = await circle.viewer.sendRequest('GET', `${circle.circlePath}/locations`);
+    expect(JSON.stringify(body)).not.toContain(circle.subject.id);
+  });
+
   it('withdraws the earlier position and arrival', async () => {
     const circle = await createSubjectAndViewer();
     await circle.reportArrival();
@@ -144,6 +155,17 @@ it('hides a ping that was recorded during a pause and uploaded after it', async 
   expect(await listLocations(viewer, circleId)).toEqual([]);
 });
 
+it('hides earlier pings at a resume, although the offline pause never arrived', async () => {
+  const { subject, viewer, circleId } = await createSubjectAndViewer();
+  const ping = createPing(server);
+  server.advanceTime(1);
+  await setPaused(subject, circleId, false);
+
+  await reportPings(subject, [ping]);
+
+  expect(await listLocations(viewer, circleId)).toEqual([]);
+});
+
 it('shows a new member no earlier arrival', async () => {
   const { viewer, circleId, reportArrival } = await createSubjectAndViewer();
   await reportArrival();
@@ -166,7 +188,7 @@ it('hides the last position of a suspended member, who can no longer pause', asy
   const { subject, viewer, circleId } = await createSubjectAndViewer();
   await reportPosition(subject, POSITION);
 
-  await server.queryRows('UPDATE users SET is_suspended = true WHERE id = $1', [subject.id]);
+  await setUserSuspended(server.context.database, subject.phoneNumber, true);
 
   expect(await listLocations(viewer, circleId)).toEqual([]);
 });
