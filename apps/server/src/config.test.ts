@@ -8,16 +8,20 @@ const REQUIRED_VARIABLES = {
   SECRET_KEY: 'k'.repeat(32),
 };
 
-function parseWith(variables: object) {
+function parseConfig(variables: object) {
   return parseEnvironment(environmentSchema, { ...REQUIRED_VARIABLES, ...variables });
 }
 
 it('listens on loopback with unscaled rate limits by default', () => {
-  expect(parseWith({})).toMatchObject({ HOST: '127.0.0.1', PORT: 3000, RATE_LIMIT_MULTIPLIER: 1 });
+  expect(parseConfig({})).toMatchObject({
+    HOST: '127.0.0.1',
+    PORT: 3000,
+    RATE_LIMIT_MULTIPLIER: 1,
+  });
 });
 
 it('treats a blank variable as unset', () => {
-  expect(parseWith({ PORT: ' ' }).PORT).toBe(3000);
+  expect(parseConfig({ PORT: ' ' }).PORT).toBe(3000);
 });
 
 it('names every missing variable in one line', () => {
@@ -33,7 +37,7 @@ it.each([
   [{ PORT: '65536' }, /PORT: .*65535/],
   [{ RATE_LIMIT_MULTIPLIER: '0' }, /RATE_LIMIT_MULTIPLIER: .*>0/],
 ])('explains what is wrong with %j', (variables, message) => {
-  expect(() => parseWith(variables)).toThrow(message);
+  expect(() => parseConfig(variables)).toThrow(message);
 });
 
 it.each([
@@ -44,15 +48,15 @@ it.each([
   ],
   [{ MAIL_FROM: 'chat@example.org' }, 'chat@example.org'],
 ])('derives the mail sender from %j', (variables, expected) => {
-  expect(getMailSender(parseWith(variables))).toBe(expected);
+  expect(getMailSender(parseConfig(variables))).toBe(expected);
 });
 
 it('refuses an incomplete set of APNs variables', () => {
-  const config = parseWith({ APNS_KEY_ID: 'ABC123DEFG' });
+  const config = parseConfig({ APNS_KEY_ID: 'ABC123DEFG' });
 
   expect(() => createApnsSettings(config)).toThrow(/Set all of APNS_KEY_FILE/);
 });
 
 it('refuses an APNs key file that does not exist', () => {
-  expect(() => parseWith({ APNS_KEY_FILE: 'missing.p8' })).toThrow(/APNS_KEY_FILE/);
+  expect(() => parseConfig({ APNS_KEY_FILE: 'missing.p8' })).toThrow(/APNS_KEY_FILE/);
 });

@@ -56,8 +56,8 @@ describe('unknown numbers', () => {
     expect(await collectStatuses(31, () => lookUpUnknownNumber(user, 0))).not.toContain(429);
   });
 
-  it('past the limit, finds only a number that was reached before', async () => {
-    const [user, contact, stranger] = await createTestUsers(server, 3);
+  it("past the limit, finds a contact's number", async () => {
+    const [user, contact] = await createTestUsers(server, 2);
     await user.callApi('POST', '/v1/contacts', { phoneNumber: contact.phoneNumber });
 
     await consumeUses('unknownNumbers', user.id, 30);
@@ -65,9 +65,16 @@ describe('unknown numbers', () => {
     expect(
       await user.sendRequest('POST', '/v1/contacts', { phoneNumber: contact.phoneNumber }),
     ).toMatchObject({ status: 200 });
-    expect(
-      await user.sendRequest('POST', '/v1/contacts', { phoneNumber: stranger.phoneNumber }),
-    ).toMatchObject({ status: 429 });
+  });
+
+  it('past the limit, refuses an existing number that is new to the caller', async () => {
+    const [user, { phoneNumber }] = await createTestUsers(server, 2);
+
+    await consumeUses('unknownNumbers', user.id, 30);
+
+    expect(await user.sendRequest('POST', '/v1/contacts', { phoneNumber })).toMatchObject({
+      status: 429,
+    });
   });
 
   it('past the limit, finds the number of a contact who was removed', async () => {

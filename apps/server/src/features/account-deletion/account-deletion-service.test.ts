@@ -14,13 +14,21 @@ import { PURGE_BATCH_SIZE } from '../messages/purge-messages';
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-it("ends the access of all the user's devices at once", async () => {
+it("refuses the access token of the user's other device at once", async () => {
   const user = await createTestUser(server);
   const otherDevice = await createTestUser(server, user.email);
 
   await user.callApi('DELETE', '/v1/me');
 
   expect(await otherDevice.sendRequest('GET', '/v1/me')).toMatchObject({ status: 401 });
+});
+
+it("closes the socket of the user's other device", async () => {
+  const user = await createTestUser(server);
+  const otherDevice = await createTestUser(server, user.email);
+
+  await user.callApi('DELETE', '/v1/me');
+
   expect(await otherDevice.socket.waitForCloseCode()).toBe(UNAUTHORIZED_CLOSE_CODE);
 });
 
@@ -61,8 +69,8 @@ it('deletes messages in a group that the user has left', async () => {
   expect(await locateOnServer(server, [body])).toEqual([]);
 });
 
-it('keeps the number reserved, but unreachable', async () => {
-  const [user, otherUser] = await createTestUsers(server, 2);
+it('keeps the phone number reserved', async () => {
+  const user = await createTestUser(server);
 
   await user.callApi('DELETE', '/v1/me');
 
@@ -70,6 +78,13 @@ it('keeps the number reserved, but unreachable', async () => {
     'public.phone_numbers',
     'public.users',
   ]);
+});
+
+it('finds no user by the phone number', async () => {
+  const [user, otherUser] = await createTestUsers(server, 2);
+
+  await user.callApi('DELETE', '/v1/me');
+
   expect(
     await otherUser.sendRequest('POST', '/v1/contacts', { phoneNumber: user.phoneNumber }),
   ).toMatchObject({ status: 404 });

@@ -46,7 +46,7 @@ describe('a request from a non-contact', () => {
     },
   );
 
-  it('withholds the read position until it is accepted', async () => {
+  it('withholds the read sequence until it is accepted', async () => {
     const { sender, recipient, conversationId } = await createDirectRequest(server);
     const { sequence } = await sender.sendMessage(conversationId);
     await recipient.executeCommand({ type: 'conversation.read', conversationId, sequence });
@@ -87,7 +87,7 @@ it.each(['direct', 'group'])('accepts a %s conversation from a contact at once',
 it.each([
   ['backwards', 1],
   ['past the newest message', 1000],
-])('does not move the read position %s', async (_name, sequence) => {
+])('does not move the read sequence %s', async (_name, sequence) => {
   const { sender, recipient, conversationId } = await createDirectConversation(server);
   await sendNumberedMessages(sender, conversationId, 2);
   await recipient.executeCommand({ type: 'conversation.read', conversationId, sequence: 2 });

@@ -34,8 +34,8 @@ it.each([
   ['a lone surrogate', { body: '\ud83d' }],
   ['kind=image without an attachment', { kind: 'image' }],
   ['kind=system', { kind: 'system' }],
-  ['a lifetime of zero', { ttlSeconds: 0 }],
-  ['a lifetime past 7 days', { ttlSeconds: 604_801 }],
+  ['ttlSeconds=0', { ttlSeconds: 0 }],
+  ['a TTL past 7 days', { ttlSeconds: 604_801 }],
 ])('refuses %s', async (_name, fields) => {
   const { sender, conversationId } = await createDirectConversation(server);
 
@@ -47,7 +47,7 @@ it.each([
 it.each([
   ['a reply to', (message) => createSendCommand(message.conversationId, { replyToId: message.id })],
   ['forwarding', createForwardCommand],
-])('refuses %s a message that has a lifetime', async (_name, createCommand) => {
+])('refuses %s a message that has a TTL', async (_name, createCommand) => {
   const { sender, recipient, conversationId } = await createDirectConversation(server);
   const message = await sender.sendMessage(conversationId, { ttlSeconds: 30 });
 

@@ -14,7 +14,7 @@ it.each([
   [30, 30],
   [null, null],
 ])(
-  'in a conversation with a default of 300 s, turns ttlSeconds=%s into %s',
+  'in a conversation with a default of 300 s, stores ttlSeconds=%s as %s',
   async (ttlSeconds, expected) => {
     const { sender, conversationId } = await createDirectConversation(server);
     await sender.callApi('PATCH', `/v1/conversations/${conversationId}`, {
@@ -30,7 +30,7 @@ it.each([
 it.each([
   [29_999, 1],
   [30_000, 0],
-])('after %i ms, serves %i messages that have a lifetime of 30 s', async (ageMs, messageCount) => {
+])('after %i ms, serves %i messages with ttlSeconds=30', async (ageMs, messageCount) => {
   const { sender, recipient, conversationId } = await createDirectConversation(server);
   await sender.sendMessage(conversationId, { ttlSeconds: 30 });
 

@@ -66,7 +66,7 @@ it.each([
   });
 });
 
-it('wakes the phone when its user reads on another device', async () => {
+it('sends a background push when the user reads on another device', async () => {
   const { sender, recipient, conversationId, pushToken } = await createConversationWithToken();
   const message = await sender.sendMessage(conversationId);
   await waitForPushJobs();

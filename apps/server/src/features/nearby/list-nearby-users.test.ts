@@ -95,7 +95,7 @@ it.each([
 it('changes no response, at any radius, when a user moves within a cell', async () => {
   const cell = snapToCell(HELSINKI);
   await insertPopulation(getDestination(cell, 800, 90));
-  const mover = await createDiscoverableUser(server);
+  const movingUser = await createDiscoverableUser(server);
   const anyPositionInCell = createPositionAround(cell, 450).filter(
     (position) => getDistanceMeters(snapToCell(position), cell) === 0,
   );
@@ -104,9 +104,9 @@ it('changes no response, at any radius, when a user moves within a cell', async 
     .tuple(fc.constantFrom(1000, 2500, 60_000, 80_500, 100_000), fc.nat(359))
     .map(([distanceMeters, bearing]) => getDestination(cell, distanceMeters, bearing));
 
-  async function listResponses(origin: Coordinates, moverPosition: Coordinates) {
+  async function listResponses(origin: Coordinates, userPosition: Coordinates) {
     server.advanceTime(1000);
-    await searchNearby(mover, moverPosition);
+    await searchNearby(movingUser, userPosition);
     return Promise.all(
       ALL_RADII_KM.map(async (radiusKm) =>
         JSON.stringify(await runSearch({ ...origin, radiusKm })),

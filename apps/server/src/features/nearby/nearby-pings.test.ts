@@ -55,11 +55,11 @@ it.each([
 });
 
 it('keeps the other pings in the cell of a user who opts out', async () => {
-  const neighbor = await createNearbyUser(server, HELSINKI);
+  const nearbyUser = await createNearbyUser(server, HELSINKI);
 
   await optOut(await createNearbyUser(server, HELSINKI));
 
-  expect(await listPings()).toMatchObject([{ userId: neighbor.id }]);
+  expect(await listPings()).toMatchObject([{ userId: nearbyUser.id }]);
 });
 
 it('deletes a ping that commits while the opt-out waits', async () => {

@@ -41,11 +41,11 @@ describe('results', () => {
   });
 
   it('holds only the public profile and a distance of at least 1 km', async () => {
-    const neighbor = await createNearbyUser(server, HELSINKI);
-    await neighbor.callApi('PATCH', '/v1/me', { displayName: 'Noor', bio: 'Climber' });
+    const nearbyUser = await createNearbyUser(server, HELSINKI);
+    await nearbyUser.callApi('PATCH', '/v1/me', { displayName: 'Noor', bio: 'Climber' });
 
     expect(await searchNearby(await createDiscoverableUser(server), HELSINKI)).toEqual([
-      { userId: neighbor.id, displayName: 'Noor', bio: 'Climber', avatarId: null, distanceKm: 1 },
+      { userId: nearbyUser.id, displayName: 'Noor', bio: 'Climber', avatarId: null, distanceKm: 1 },
     ]);
   });
 
@@ -81,9 +81,9 @@ describe('results', () => {
   });
 
   it("uses a user's latest search", async () => {
-    const traveler = await createNearbyUser(server, HELSINKI);
+    const movingUser = await createNearbyUser(server, HELSINKI);
 
-    await searchNearby(traveler, getPositionAt(12));
+    await searchNearby(movingUser, getPositionAt(12));
 
     const viewer = await createDiscoverableUser(server);
     expect(await searchNearby(viewer, HELSINKI)).toMatchObject([{ distanceKm: 12 }]);
@@ -91,10 +91,15 @@ describe('results', () => {
 });
 
 describe('requests', () => {
-  it('refuses a user who is not discoverable, and stores no position', async () => {
+  it('refuses a user who is not discoverable', async () => {
     const response = await sendSearch(await createTestUser(server));
 
     expect(response).toMatchObject({ status: 403, body: { code: 'forbidden' } });
+  });
+
+  it('stores no position of a user who is not discoverable', async () => {
+    await sendSearch(await createTestUser(server));
+
     expect(await server.queryRows('SELECT FROM nearby_cells')).toEqual([]);
   });
 
