@@ -1,8 +1,8 @@
 import { Portal } from '@gorhom/portal';
 import { useAtom } from 'jotai';
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { openLayerIdsAtom } from './ModalLayerHost';
+import { OpenLayerIdsContext } from './ModalLayerHost';
 import { useAndroidBack } from './use-android-back';
 
 interface ModalLayerProps {
@@ -15,12 +15,12 @@ interface ModalLayerProps {
 }
 
 /**
- * Renders `children` above all screens, outside the contexts of the calling screen. It is not a
+ * Renders `children` in the nearest ModalLayerHost, outside the screen's contexts. It is not a
  * native modal, because iOS cannot present a picker or a dialog while a modal is closing.
  */
 export function ModalLayer({ label, isOpen, onClose, children }: ModalLayerProps): ReactElement {
   const layerId = useId();
-  const [openLayerIds, setOpenLayerIds] = useAtom(openLayerIdsAtom);
+  const [openLayerIds, setOpenLayerIds] = useAtom(use(OpenLayerIdsContext));
   const isCovered = openLayerIds.slice(0, -1).includes(layerId);
   const isTopmost = isOpen && !isCovered;
 

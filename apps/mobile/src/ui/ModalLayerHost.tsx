@@ -1,13 +1,17 @@
 import { PortalProvider } from '@gorhom/portal';
 import { atom, useAtomValue } from 'jotai';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** In the order of opening, so the last layer covers the others. */
-export const openLayerIdsAtom = atom<string[]>([]);
+/** The ids of a host's open layers, in the order of opening. The last one covers the others. */
+export const OpenLayerIdsContext = createContext(atom<string[]>([]));
 
-/** Renders each ModalLayer above `children`, and hides them from TalkBack while one is open. */
+/**
+ * Renders the ModalLayers of `children` above them, and hides `children` from TalkBack while one is
+ * open. A layer that opens further layers needs its own host.
+ */
 export function ModalLayerHost({ children }: { children: ReactNode }): ReactElement {
+  const [openLayerIdsAtom] = useState(() => atom<string[]>([]));
   const isCovered = useAtomValue(openLayerIdsAtom).length > 0;
   return (
     <PortalProvider>
@@ -17,7 +21,7 @@ export function ModalLayerHost({ children }: { children: ReactNode }): ReactElem
         collapsable={false}
         style={styles.content}
       >
-        {children}
+        <OpenLayerIdsContext value={openLayerIdsAtom}>{children}</OpenLayerIdsContext>
       </View>
     </PortalProvider>
   );

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { renderView } from '../../test/render-view';
+import { ModalLayerHost } from './ModalLayerHost';
 import { Overlay } from './Overlay';
 import { TextInput } from './TextInput';
 
@@ -51,5 +52,17 @@ it('exposes only the last of two overlays to a screen reader', () => {
   renderView(<Overlays hasMenu />);
 
   expect(screen.queryByLabelText('Menu')).toBeNull();
+  expect(screen.getByLabelText('Review')).toBeOnTheScreen();
+});
+
+it('exposes an overlay that is hosted inside another one', () => {
+  renderView(
+    <Overlay label="Call" onClose={jest.fn()}>
+      <ModalLayerHost>
+        <Overlays hasMenu={false} />
+      </ModalLayerHost>
+    </Overlay>,
+  );
+
   expect(screen.getByLabelText('Review')).toBeOnTheScreen();
 });
