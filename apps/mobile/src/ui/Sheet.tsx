@@ -1,5 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalLayer } from './ModalLayer';
 import { SheetBackdrop } from './SheetBackdrop';
@@ -51,7 +52,7 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
         backdropComponent={SheetBackdrop}
         backgroundComponent={null}
         style={styles.sheet}
-        handleIndicatorStyle={styles.handle}
+        handleComponent={SheetHandle}
         onChange={handleIndexChange}
         onClose={handleClosed}
       >
@@ -61,11 +62,22 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
   );
 }
 
+/** The library's handle presents itself to screen readers as a slider, which has no action. */
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   sheet: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.cardBackground,
   },
-  handle: { width: 36, height: 5, backgroundColor: colors.separator },
+  handleArea: { alignItems: 'center', padding: 10 },
+  handle: { width: 36, height: 5, borderRadius: 3, backgroundColor: colors.separator },
 }));
