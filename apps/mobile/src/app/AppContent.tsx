@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useEffect, type ReactElement } from 'react';
 import { AppearanceProvider } from '../features/appearance/AppearanceProvider';
+import { useLaunchAuthorization } from '../features/assistant/sign-in/use-launch-authorization';
 import { useContactLinkListener } from '../features/contacts/incoming-contact-link';
 import { useServices } from '../platform/services';
 import { sessionAtom } from '../session/session-atoms';
@@ -20,6 +21,7 @@ export function AppContent({ runtime }: { runtime: AppRuntime }): ReactElement |
 
   useSessionToasts(session);
   useContactLinkListener();
+  useLaunchAuthorization(session);
   useEffect(() => {
     if (isReady) systemUi.hideSplashScreen();
   }, [isReady, systemUi]);
