@@ -20,4 +20,5 @@ export const DURATIONS_MS = {
 };
 
 export const FLOATING_SHADOW = '0 8px 24px rgba(14, 16, 21, 0.22)';
-export const MAP_SHADOW = '0 1px 4px rgba(14, 16, 21, 0.28)';
+/** The second shadow outlines a card on the dark map, which has the same colour. */
+export const MAP_SHADOW = '0 1px 4px rgba(14, 16, 21, 0.28), 0 0 0 1px rgba(255, 255, 255, 0.12)';
