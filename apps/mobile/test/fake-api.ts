@@ -4,7 +4,10 @@ import { setupServer } from 'msw/native';
 
 export const SERVER_URL = 'https://chat.test';
 
-export const fakeApi = setupServer();
+const fakeApi = setupServer();
+beforeAll(() => fakeApi.listen({ onUnhandledRequest: 'error' }));
+beforeEach(() => fakeApi.resetHandlers());
+afterAll(() => fakeApi.close());
 
 interface RouteRequest {
   params: Record<string, string>;
