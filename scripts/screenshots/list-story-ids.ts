@@ -5,6 +5,7 @@ export async function listStoryIds(context: BrowserContext, filters: string[]): 
   const page = await context.newPage();
   page.on('pageerror', (error) => console.error(error));
   await page.goto('/', { waitUntil: 'domcontentloaded' });
+  await page.getByRole('button', { name: 'Show stories' }).click();
   const linkLocator = page.locator('[data-story-id]');
   await linkLocator.first().waitFor({ state: 'attached' });
   const links = await linkLocator.all();

@@ -11,7 +11,7 @@ import { LocationSection } from './LocationSection';
 import { NotificationSection } from './NotificationSection';
 import { SectionLinks } from './SectionLinks';
 import { SignInCodeList } from './SignInCodeList';
-import { StoryList } from './StoryList';
+import { StorySection } from './StorySection';
 import { Switch } from './Switch';
 import './page.css';
 import './panel.css';
@@ -56,7 +56,7 @@ export function PreviewPage(): ReactElement {
           </div>
         </section>
         <ActivityLog />
-        <StoryList />
+        <StorySection />
       </aside>
     </div>
   );

@@ -23,10 +23,9 @@ function startAppProcess(): AppRuntime {
   return new AppRuntime(services);
 }
 
-// The panel's page loads this module too, and must not open the device's session.
-const runtime = parameters.isScreenOnly && parameters.storyId === null ? startAppProcess() : null;
+const runtime = parameters.storyId === null ? startAppProcess() : null;
 
-export function PhoneScreen(): ReactElement {
+export default function PhoneScreen(): ReactElement {
   const { width, height } = useWindowDimensions();
   return (
     <div className="screen">

@@ -12,7 +12,7 @@ export function SystemBars(): ReactElement {
     getDeviceSetting('airplaneMode'),
   );
   return (
-    <div className="system-bars" aria-hidden>
+    <div aria-hidden>
       <div className="status-bar">
         <time>{time}</time>
         {isAirplaneMode ? <Plane size={18} /> : <Wifi size={19} />}

@@ -19,13 +19,10 @@ body:has(.screen) textarea {
 }
 
 /* The blend mode makes the bars dark on a light screen and light on a dark one. */
-.system-bars {
+.status-bar,
+.home-bar {
   position: fixed;
-  inset: 0;
   z-index: 10000;
-  display: flex;
-  flex-direction: column;
-  justify-content: space-between;
   color: white;
   mix-blend-mode: difference;
   pointer-events: none;
@@ -37,11 +34,12 @@ body:has(
     [aria-label='Return to call'],
     [data-testid='sos-countdown']
   )
-  .system-bars {
+  :is(.status-bar, .home-bar) {
   mix-blend-mode: normal;
 }
 
 .status-bar {
+  inset: 0 0 auto;
   display: flex;
   align-items: center;
   gap: 7px;
@@ -56,6 +54,7 @@ body:has(
 }
 
 .home-bar {
+  inset: auto 0 0;
   width: 134px;
   height: 5px;
   margin: 0 auto 8px;
