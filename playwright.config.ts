@@ -4,7 +4,7 @@ import { findChromium } from './scripts/find-chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  globalSetup: ['./test/support/check-prerequisites.ts', './test/e2e/support/serve-preview.ts'],
+  globalSetup: ['./test/support/global-setup.ts', './test/e2e/support/serve-preview.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -8,7 +8,9 @@ const MAINTENANCE_DATABASE_NAME = 'postgres';
 const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 export interface TemporaryDatabase {
+  name: string;
   url: string;
+  /** Also drops its copies. */
   drop(): Promise<void>;
 }
 
@@ -60,14 +62,35 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   });
 }
 
+function allocateTemporaryDatabase(namePrefix: string): TemporaryDatabase {
+  const name = `${namePrefix}_${randomBytes(8).toString('hex')}`;
+  const url = replaceDatabaseName(getDevelopmentDatabaseUrl(), name);
+
+  async function dropWithCopies(client: pg.Client): Promise<void> {
+    const { rows } = await client.query<{ datname: string }>(
+      'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
+      [name],
+    );
+    for (const { datname } of rows) {
+      await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(datname)} WITH (FORCE)`);
+    }
+  }
+  return { name, url, drop: () => runMaintenance(url, dropWithCopies) };
+}
+
 /** Creates an empty database on the development database's server, for tests and benchmarks. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
-  const databaseName = `all_one_temporary_${randomBytes(8).toString('hex')}`;
-  const url = replaceDatabaseName(getDevelopmentDatabaseUrl(), databaseName);
-  await createDatabaseIfMissing(url);
-  return {
-    url,
-    drop: () =>
-      runMaintenance(url, (client) => client.query(`DROP DATABASE ${databaseName} WITH (FORCE)`)),
-  };
+  const database = allocateTemporaryDatabase('all_one_temporary');
+  await createDatabaseIfMissing(database.url);
+  return database;
+}
+
+/** The template must have no open connection. Commits to the copy do not wait for the disk. */
+export async function copyTemporaryDatabase(templateName: string): Promise<TemporaryDatabase> {
+  const copy = allocateTemporaryDatabase(templateName);
+  await runMaintenance(copy.url, async (client) => {
+    await client.query(`CREATE DATABASE ${copy.name} TEMPLATE ${templateName}`);
+    await client.query(`ALTER DATABASE ${copy.name} SET synchronous_commit = off`);
+  });
+  return copy;
 }

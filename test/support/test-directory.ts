@@ -1,11 +1,10 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
 import { onTestFinished } from 'vitest';
+import { createTemporaryDirectory } from './temporary-directory';
 
 /** Creates a temporary directory that is removed when the test ends. */
 export async function createTestDirectory() {
-  const directory = await mkdtemp(join(tmpdir(), 'all-one-test-'));
+  const directory = await createTemporaryDirectory('test');
   onTestFinished(() => rm(directory, { recursive: true }));
   return directory;
 }

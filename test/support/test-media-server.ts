@@ -1,11 +1,10 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
 import { type Config, environmentSchema } from '@all-one/media-server/config';
 import { startMediaServer } from '@all-one/media-server/start-media-server';
 import { createLogger } from '@all-one/node-service';
 import getPort from 'get-port';
 import { findFreeUdpPort } from '../../dev/find-free-udp-port';
+import { createTemporaryDirectory } from './temporary-directory';
 import type { TestServer } from './test-server';
 
 export async function createTestMediaConfig(server: TestServer, overrides: Partial<Config> = {}) {
@@ -24,7 +23,7 @@ export async function createTestMediaConfig(server: TestServer, overrides: Parti
 /** Starts the real media server on loopback, registered with `server`. Stop it before `server`. */
 export async function startTestMediaServer(server: TestServer, overrides: Partial<Config> = {}) {
   const config = await createTestMediaConfig(server, {
-    SPOOL_DIRECTORY: await mkdtemp(join(tmpdir(), 'all-one-spool-')),
+    SPOOL_DIRECTORY: await createTemporaryDirectory('spool'),
     ...overrides,
   });
   const logger = createLogger('debug', { write: (line) => server.logLines.push(line) });

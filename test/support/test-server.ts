@@ -1,15 +1,18 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readdir, rm } from 'node:fs/promises';
 import { createLogger } from '@all-one/node-service';
 import { type Config, environmentSchema } from '@all-one/server/config';
 import { storeSignInCode } from '@all-one/server/features/auth/sign-in-code-repository';
 import { hashSignInCode } from '@all-one/server/features/auth/sign-in-service';
 import type { Clock } from '@all-one/server/infrastructure/clock';
 import { type RunningServer, type ServerOptions, startServer } from '@all-one/server/start-server';
-import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/database';
+import {
+  copyTemporaryDatabase,
+  createTemporaryDatabase,
+  type TemporaryDatabase,
+} from '../../dev/database';
 import { FakeSmtpServer } from '../../dev/fakes/fake-smtp-server';
+import { createTemporaryDirectory } from './temporary-directory';
 import { waitUntil } from './wait-until';
 
 interface TestServerOptions extends Pick<ServerOptions, 'apns' | 'extendApp'> {
@@ -19,12 +22,18 @@ interface TestServerOptions extends Pick<ServerOptions, 'apns' | 'extendApp'> {
   clock?: Clock;
 }
 
+/** A benchmark runs without the global setup, and so has no template. */
+function createTestDatabase() {
+  const templateName = process.env.TEST_TEMPLATE_DATABASE;
+  return templateName ? copyTemporaryDatabase(templateName) : createTemporaryDatabase();
+}
+
 /** The real server on loopback, with its own database, storage directory and fake SMTP server. */
 export class TestServer {
   readonly smtp = new FakeSmtpServer();
   readonly logLines: string[] = [];
   config: Config;
-  private database: TemporaryDatabase;
+  private database?: TemporaryDatabase;
   private process: RunningServer;
   private readonly startTime = new Date();
   private timeOffsetMs = 0;
@@ -40,16 +49,16 @@ export class TestServer {
   }
 
   async start() {
-    this.database = await createTemporaryDatabase();
+    if (!this.options.config?.DATABASE_URL) this.database = await createTestDatabase();
     this.config = environmentSchema.parse({
-      DATABASE_URL: this.database.url,
+      DATABASE_URL: this.database?.url,
       SMTP_URL: await this.smtp.start(),
       SECRET_KEY: randomBytes(32).toString('hex'),
       MEDIA_SECRET: randomBytes(32).toString('hex'),
       SIP_SECRET: randomBytes(32).toString('hex'),
       SIP_DOMAIN: 'sip.example.org',
       PORT: 0,
-      STORAGE_DIRECTORY: await mkdtemp(join(tmpdir(), 'all-one-storage-')),
+      STORAGE_DIRECTORY: await createTemporaryDirectory('storage'),
       RATE_LIMIT_MULTIPLIER: 1000,
       ...this.options.config,
     });
@@ -59,7 +68,7 @@ export class TestServer {
   async stop() {
     await this.process.stop();
     await this.smtp.stop();
-    await this.database.drop();
+    await this.database?.drop();
     await rm(this.config.STORAGE_DIRECTORY, { recursive: true });
   }
 

@@ -1,6 +1,5 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
+import { createTemporaryDirectory } from '@all-one/test-support/temporary-directory';
 import { createTestMediaConfig } from '@all-one/test-support/test-media-server';
 import { AppProcess } from './app-process';
 import type { ProductionServer } from './production-server';
@@ -8,7 +7,7 @@ import type { ProductionServer } from './production-server';
 /** Starts the media server's production build. It stops with `server`. */
 export async function startProductionMediaServer(server: ProductionServer) {
   const config = await createTestMediaConfig(server, {
-    SPOOL_DIRECTORY: await mkdtemp(join(tmpdir(), 'all-one-spool-')),
+    SPOOL_DIRECTORY: await createTemporaryDirectory('spool'),
   });
   const app = new AppProcess('media-server', config);
   server.registerCleanup(async () => {
