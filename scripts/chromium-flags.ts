@@ -1,7 +1,23 @@
-/** Lets Chromium use WebRTC unattended, on a machine that has no microphone and no network. */
-export const CHROMIUM_WEB_RTC_FLAGS = [
+const DISABLED_FEATURES = [
+  'PaintHolding',
+  // Even headless, each window would render its toolbar in a process of its own.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // An mDNS candidate cannot be resolved without a network.
+  'WebRtcHideLocalIpsWithMdns',
+];
+
+export const CHROMIUM_FLAGS = [
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  // Drawing on the CPU is cheaper than emulating a GPU.
+  '--disable-gpu',
+  '--disable-software-rasterizer',
+  // WebRTC runs unattended, on a machine that has no microphone and no network.
   '--allow-loopback-in-peer-connection',
   '--autoplay-policy=no-user-gesture-required',
-  '--disable-features=WebRtcHideLocalIpsWithMdns',
   '--use-fake-device-for-media-stream',
 ];

@@ -35,7 +35,7 @@ export async function startPreviewServer(): Promise<PreviewServer> {
 
   try {
     await exportPreview(outputDirectory);
-    await server.register(fastifyStatic, { root: outputDirectory });
+    await server.register(fastifyStatic, { root: outputDirectory, maxAge: '1d' });
     return { url: await server.listen({ host: '127.0.0.1', port: 0 }), close: closeServer };
   } catch (error) {
     await closeServer();

@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { STORY_TIME_MS } from '@all-one/mobile/src/ui/story';
 import { chromium, type Browser, type BrowserContext } from '@playwright/test';
+import { CHROMIUM_FLAGS } from '../chromium-flags';
 import { findChromium } from '../find-chromium';
 import { captureStory } from './capture-story';
 import { listStoryIds } from './list-story-ids';
@@ -17,7 +18,7 @@ export async function captureStories(
 ): Promise<string[]> {
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: ['--font-render-hinting=none'],
+    args: [...CHROMIUM_FLAGS, '--font-render-hinting=none'],
   });
   try {
     const context = await createPhoneContext(browser, previewUrl, options);

@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test';
 import { acceptConversation } from '../../support/test-conversations';
-import { createTestUser, type TestUser } from '../../support/test-user';
+import type { TestUser } from '../../support/test-user';
 import { test as base, expect } from './fixtures';
+import { createPeer } from './peer';
 import type { Phone } from './phone';
 
 const LONG_PRESS_MS = 900;
@@ -80,6 +81,7 @@ export class Chat {
     }
     await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY);
     await page.mouse.up();
+    await devTools.detach();
   }
 }
 
@@ -106,8 +108,7 @@ interface ChatFixtures {
 export const test = base.extend<ChatFixtures>({
   async directChat({ openSignedInPhone, server }, provideFixture) {
     const phone = await openSignedInPhone('Alex Novak');
-    const peer = await createTestUser(server);
-    await peer.callApi('PATCH', '/v1/me', { displayName: 'Maya Lind' });
+    const peer = await createPeer(server, 'Maya Lind');
     const conversationId = await createConversation(phone.user, peer);
     await provideFixture({ chat: new Chat(phone, 'Maya Lind'), phone, peer, conversationId });
   },

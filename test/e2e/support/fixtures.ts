@@ -2,7 +2,8 @@ import { systemClock } from '@all-one/server/infrastructure/clock';
 import { test as base, expect } from '@playwright/test';
 import { adaptAppForPreview } from '../../../dev/adapt-app-for-preview';
 import { startTestServer, type TestServer } from '../../support/test-server';
-import { createTestUser } from '../../support/test-user';
+import { PagePool } from './page-pool';
+import { createPeer } from './peer';
 import { Phone } from './phone';
 
 interface Fixtures {
@@ -12,7 +13,10 @@ interface Fixtures {
   openSignedInPhone: (displayName: string) => Promise<Phone>;
 }
 
-export const test = base.extend<Fixtures, { server: TestServer }>({
+/** The preview keeps separate storage for each device id, so a reused page starts empty. */
+let deviceCount = 0;
+
+export const test = base.extend<Fixtures, { server: TestServer; pagePool: PagePool }>({
   server: [
     async ({}, provideFixture) => {
       const server = await startTestServer({ clock: systemClock, extendApp: adaptAppForPreview });
@@ -22,25 +26,30 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     { scope: 'worker' },
   ],
 
-  async openPhone({ browser, server }, provideFixture) {
+  pagePool: [
+    ({ browser }, provideFixture) => provideFixture(new PagePool(browser)),
+    { scope: 'worker' },
+  ],
+
+  async openPhone({ pagePool, server }, provideFixture) {
     const pages = [];
     const pageErrors = [];
     await provideFixture(async () => {
-      const page = await browser.newPage();
+      const page = await pagePool.acquirePage();
       pages.push(page);
       page.on('pageerror', (error) => pageErrors.push(error));
-      await page.goto(`${process.env.PREVIEW_URL}/?serverUrl=${server.url}`);
+      const query = new URLSearchParams({ serverUrl: server.url, deviceId: String(++deviceCount) });
+      await page.goto(`${process.env.PREVIEW_URL}/?${query}`);
       return new Phone(page, server);
     });
-    await Promise.all(pages.map((page) => page.close()));
+    await Promise.all(pages.map((page) => pagePool.releasePage(page)));
     expect(pageErrors).toEqual([]);
   },
 
   async openSignedInPhone({ openPhone, server }, provideFixture) {
     await provideFixture(async (displayName) => {
       const phone = await openPhone();
-      phone.user = await createTestUser(server);
-      await phone.user.callApi('PATCH', '/v1/me', { displayName });
+      phone.user = await createPeer(server, displayName);
       await phone.user.executeCommand({
         type: 'presence.update',
         isActive: false,

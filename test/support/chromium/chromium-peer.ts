@@ -3,7 +3,7 @@ import type { RoomCommand, RoomEvent, ServerFrame } from '@all-one/protocol';
 import type { AudioDirection } from '@all-one/room-client';
 import { chromium, type JSHandle } from '@playwright/test';
 import { build } from 'esbuild';
-import { CHROMIUM_WEB_RTC_FLAGS } from '../../../scripts/chromium-flags';
+import { CHROMIUM_FLAGS } from '../../../scripts/chromium-flags';
 import { findChromium } from '../../../scripts/find-chromium';
 
 export interface ChromiumPeerOptions {
@@ -59,7 +59,7 @@ async function bundlePageModule(): Promise<string> {
 export async function launchPeerBrowser(serverUrl: string): Promise<PeerBrowser> {
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: CHROMIUM_WEB_RTC_FLAGS,
+    args: CHROMIUM_FLAGS,
   });
   const page = await browser.newPage({ bypassCSP: true });
   page.on('pageerror', (error) => console.error(error));
