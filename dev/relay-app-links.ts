@@ -16,9 +16,10 @@ function renderRelayScript(url: string): string {
  * preview that embeds or opened the page. On a phone, the page still redirects.
  */
 export function relayAppLinks(app: FastifyInstance): void {
-  app.addHook('onSend', (_request, reply, payload, done) => {
+  app.addHook('onSend', (request, reply, payload, done) => {
     const [url] = APP_LINK_PATTERN.exec(String(reply.getHeader('refresh'))) ?? [];
-    if (!url) return done(null, payload);
+    const isPageRequest = request.headers.accept?.includes('text/html');
+    if (!url || !isPageRequest) return done(null, payload);
     reply.removeHeader('refresh').removeHeader('content-security-policy');
     done(null, String(payload) + renderRelayScript(url));
   });
