@@ -20,9 +20,10 @@ export interface ExpoServer {
   stop(): Promise<void>;
 }
 
-async function isMetroRunning(port: number): Promise<boolean> {
+/** Another project's Metro can take `port` between its selection and its use. */
+async function isMetroRunning(port: number, projectDirectory: string): Promise<boolean> {
   const response = await fetch(`http://localhost:${port}/status`).catch(() => null);
-  return response?.ok ?? false;
+  return response?.headers.get('x-react-native-project-root') === encodeURI(projectDirectory);
 }
 
 /** Starts Metro for one Expo project. It ends with this process at the latest. */
@@ -49,7 +50,7 @@ export async function startExpoServer(options: ExpoServerOptions): Promise<ExpoS
   }
 
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT && child.exitCode === null; pollCount++) {
-    if (await isMetroRunning(port)) return { port, stop: stopServer };
+    if (await isMetroRunning(port, options.projectDirectory)) return { port, stop: stopServer };
     await sleep(POLL_INTERVAL_MS);
   }
   throw new StartupError(
