@@ -46,7 +46,7 @@ class LoopbackAudioPeer extends NodeRoomPeer implements AudioPeer {
     clearInterval(this.sendTimer);
     if (microphone && !this.isClosed) {
       let nextFrameTimeMs = performance.now() + FRAME_DURATION_MS;
-      // Timers run late, so each turn sends every frame that is due.
+      // Timers run late, so each tick sends every frame that is due.
       this.sendTimer = setInterval(() => {
         while (nextFrameTimeMs <= performance.now()) {
           this.sendFrame(microphone);

@@ -89,7 +89,7 @@ async function loadMessage(
     body: sample.body,
     replyToId,
   });
-  // Only the message is dated back: an old upload would be deleted as unused before it is sent.
+  // Only the message is backdated: an old upload would be deleted as unused before it is sent.
   const pastContext = createPastContext(context, sample.minutesAgo);
   const message = await sendMessage(pastContext, new MessageWriter(pastContext), newMessage);
   await markConversationRead(context.database, senderId, {

@@ -17,8 +17,8 @@ interface SamplePhone {
   batteryPercent: number;
 }
 
-/** Walks up and down the Esplanade park. */
-function getWalkerPosition(now: Date): Coordinates {
+/** Moves back and forth along `ESPLANADE`. */
+function getMovingPosition(now: Date): Coordinates {
   const { start, lengthMeters, bearingDegrees } = ESPLANADE;
   const walkedMeters = (now.getTime() / SECOND_MS) * WALKING_METERS_PER_SECOND;
   const offsetMeters = Math.abs((walkedMeters % (2 * lengthMeters)) - lengthMeters);
@@ -28,7 +28,7 @@ function getWalkerPosition(now: Date): Coordinates {
 const SAMPLE_PHONES: SamplePhone[] = [
   { user: ALEX, getPosition: () => HOME, accuracyMeters: 15, batteryPercent: 82 },
   { user: JONAS, getPosition: () => SCHOOL, accuracyMeters: 20, batteryPercent: 64 },
-  { user: ELENA, getPosition: getWalkerPosition, accuracyMeters: 10, batteryPercent: 9 },
+  { user: ELENA, getPosition: getMovingPosition, accuracyMeters: 10, batteryPercent: 9 },
   {
     user: MAYA,
     getPosition: () => ({ lat: 60.1719, lng: 24.9368 }),
@@ -49,7 +49,7 @@ const SAMPLE_PHONES: SamplePhone[] = [
   },
 ];
 
-/** Leaves alone a user who is signed in on a device that reports for them. */
+/** Skips a user who has a reporting device. */
 async function sendPing(
   { clock, database }: ServerContext,
   { user, getPosition, ...readings }: SamplePhone,
@@ -69,7 +69,7 @@ async function sendPing(
     .execute((transaction) => sharePings(transaction, account.id, [ping], now));
 }
 
-/** Keeps the sample circles' pins fresh. */
+/** Reports the sample users' positions periodically, so that none becomes stale. */
 export async function startSampleCirclePings(context: ServerContext): Promise<StopTask> {
   async function sendPings(): Promise<void> {
     for (const phone of SAMPLE_PHONES) await sendPing(context, phone);

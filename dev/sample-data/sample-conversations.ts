@@ -12,8 +12,7 @@ export interface SampleMessage {
   isReplyToPrevious?: boolean;
 }
 
-/** Each member has read the messages up to their own last one. */
-export interface SampleCall {
+interface SampleCall {
   caller: SampleUser;
   minutesAgo: number;
   /** Null if nobody answered. */
@@ -26,6 +25,7 @@ export interface SampleConversation {
   creator: SampleUser;
   invitees: [SampleUser, ...SampleUser[]];
   calls?: SampleCall[];
+  /** Each member has read the messages up to their own last one. */
   messages: SampleMessage[];
 }
 

@@ -10,34 +10,34 @@ const HELSINKI_CENTER = { lat: 60.1699, lng: 24.9441 };
 const INLAND_BEARING_DEGREES = 340;
 
 interface SampleNeighbor {
-  mailbox: string;
+  username: string;
   displayName: string;
   bio: string;
   distanceKm: number;
 }
 
 const SAMPLE_NEIGHBORS: SampleNeighbor[] = [
-  { mailbox: 'noor', displayName: 'Noor Haddad', bio: 'Climbing partner wanted', distanceKm: 0.6 },
-  { mailbox: 'eero', displayName: 'Eero Laine', bio: 'Sauna, then the sea', distanceKm: 2 },
-  { mailbox: 'aiko', displayName: 'Aiko Kato', bio: 'Runs by the river at seven', distanceKm: 4 },
-  { mailbox: 'tomas', displayName: 'Tomás Melo', bio: 'Bass player, no band yet', distanceKm: 9 },
-  { mailbox: 'ines', displayName: 'Ines Sole', bio: 'Learning Swedish', distanceKm: 12 },
-  { mailbox: 'ravi', displayName: 'Ravi Desai', bio: 'Two dogs, one kayak', distanceKm: 18 },
-  { mailbox: 'sanna', displayName: 'Sanna Virta', bio: 'Board games on Fridays', distanceKm: 19 },
-  { mailbox: 'kofi', displayName: 'Kofi Mensah', bio: '', distanceKm: 22 },
-  { mailbox: 'lena', displayName: 'Lena Holm', bio: 'Knows the mushroom spots', distanceKm: 23 },
-  { mailbox: 'mika', displayName: 'Mika Salo', bio: 'Restores old bicycles', distanceKm: 46 },
-  { mailbox: 'zofia', displayName: 'Zofia Nowak', bio: 'Skis all winter', distanceKm: 85 },
+  { username: 'noor', displayName: 'Noor Haddad', bio: 'Climbing partner wanted', distanceKm: 0.6 },
+  { username: 'eero', displayName: 'Eero Laine', bio: 'Sauna, then the sea', distanceKm: 2 },
+  { username: 'aiko', displayName: 'Aiko Kato', bio: 'Runs by the river at seven', distanceKm: 4 },
+  { username: 'tomas', displayName: 'Tomás Melo', bio: 'Bass player, no band yet', distanceKm: 9 },
+  { username: 'ines', displayName: 'Ines Sole', bio: 'Learning Swedish', distanceKm: 12 },
+  { username: 'ravi', displayName: 'Ravi Desai', bio: 'Two dogs, one kayak', distanceKm: 18 },
+  { username: 'sanna', displayName: 'Sanna Virta', bio: 'Board games on Fridays', distanceKm: 19 },
+  { username: 'kofi', displayName: 'Kofi Mensah', bio: '', distanceKm: 22 },
+  { username: 'lena', displayName: 'Lena Holm', bio: 'Knows the mushroom spots', distanceKm: 23 },
+  { username: 'mika', displayName: 'Mika Salo', bio: 'Restores old bicycles', distanceKm: 46 },
+  { username: 'zofia', displayName: 'Zofia Nowak', bio: 'Skis all winter', distanceKm: 85 },
 ];
 
 /** Creates the account on the first run. A neighbour who has since opted out stays hidden. */
 async function refreshNeighbor(
   { clock, database }: ServerContext,
-  { mailbox, displayName, bio, distanceKm }: SampleNeighbor,
+  { username, displayName, bio, distanceKm }: SampleNeighbor,
 ): Promise<void> {
   const { id, isSuspended } = await database
     .transaction()
-    .execute((transaction) => findOrCreateUser(transaction, `${mailbox}@example.com`, clock.now()));
+    .execute((transaction) => findOrCreateUser(transaction, `${username}@example.com`, clock.now()));
   let user = await getCurrentUser(database, id);
   if (user.displayName === null) {
     user = await updateUser(database, id, { displayName, bio, discoverable: true });
@@ -52,7 +52,7 @@ async function refreshNeighbor(
   await saveNearbyPing(database, id, snapToCell(position), clock.now());
 }
 
-/** Keeps sample people in Nearby, as if each of them had the screen open. */
+/** Renews the sample users' nearby pings, as if each of them had the screen open. */
 export async function startSampleNeighbors(context: ServerContext): Promise<StopTask> {
   async function refreshNeighbors(): Promise<void> {
     for (const neighbor of SAMPLE_NEIGHBORS) await refreshNeighbor(context, neighbor);

@@ -1,16 +1,11 @@
 import { DESK_PHONE_TONE_HZ } from '../../dev/fakes/sip-phone/fake-phone-audio';
-import { createTestUser, type TestUser } from '../support/test-user';
+import { createSipEndpoint, createUserWithSipEndpoint } from '../support/test-sip';
+import { createTestUser } from '../support/test-user';
 import { getCallScreen, MAYA_HZ } from './support/calls';
 import { test } from './support/desk-phone';
+import { startConversation } from './support/friends';
 import { expect, expectHeardTones } from './support/media';
 import { PushToTalkChat } from './support/push-to-talk';
-
-function createEndpoint(owner: TestUser) {
-  return owner.callApi('POST', '/v1/sip-endpoints', {
-    label: 'Front desk',
-    allowedIps: ['127.0.0.1'],
-  });
-}
 
 test('acceptance 10: a desk phone rings a user, and an unknown number is rejected', async ({
   server,
@@ -18,7 +13,7 @@ test('acceptance 10: a desk phone rings a user, and an unknown number is rejecte
   openTonePhone,
 }) => {
   const maya = await openTonePhone('Maya Lind', MAYA_HZ);
-  await deskPhone.enterCredentials(await createEndpoint(await createTestUser(server)));
+  await deskPhone.enterCredentials(await createUserWithSipEndpoint(server));
   await deskPhone.pressButton('Register');
   await expect(deskPhone.getOutput('Status')).toHaveText('Registered');
 
@@ -42,14 +37,10 @@ test("a desk phone listens and talks on a group's walkie-talkie", async ({
   openTonePhone,
 }) => {
   const maya = await openTonePhone('Maya Lind', MAYA_HZ);
-  const endpoint = await createEndpoint(maya.user);
-  const memberIds = [(await createTestUser(server)).id];
-  const group = await maya.user.callApi('POST', '/v1/conversations', {
-    type: 'group',
-    title: 'Warehouse',
-    memberIds,
-  });
-  const sipPath = `/v1/conversations/${group.id}/sip`;
+  const endpoint = await createSipEndpoint(maya.user);
+  const member = await createTestUser(server);
+  const conversationId = await startConversation(maya.user, [member], 'Warehouse');
+  const sipPath = `/v1/conversations/${conversationId}/sip`;
   const { phoneNumber } = await maya.user.callApi('PUT', `${sipPath}/number`);
   await maya.user.callApi('PUT', `${sipPath}/endpoints/${endpoint.id}`);
   const chat = new PushToTalkChat(maya, 'Warehouse');

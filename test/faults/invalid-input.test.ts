@@ -58,7 +58,7 @@ async function listFailingInputs(inputs: string[], sendInput) {
     .map((input) => input.slice(0, 300));
 }
 
-it.each(JSON_ROUTES)('handles bad values in the body of %s', async (route, { createBody }) => {
+it.each(JSON_ROUTES)('handles invalid values in the body of %s', async (route, { createBody }) => {
   // A call ends by itself, and a revocation ends the owner's session.
   const resources = /calls|revocations/.test(route)
     ? await createOwnedResources()
@@ -72,7 +72,7 @@ it.each(JSON_ROUTES)('handles bad values in the body of %s', async (route, { cre
   expect(await listFailingInputs(listJsonVariants(validBody), sendBody)).toEqual([]);
 });
 
-it.each(PARAMETER_ROUTES)('handles bad values in the URL of %s', async (route, entry) => {
+it.each(PARAMETER_ROUTES)('handles invalid values in the URL of %s', async (route, entry) => {
   const { method } = resolveRoute(route, sharedResources);
   const body = await entry.createBody?.(sharedResources);
   const sendPath = (path: string) => sharedResources.owner.sendRequest(method, path, body);
@@ -83,7 +83,7 @@ it.each(PARAMETER_ROUTES)('handles bad values in the URL of %s', async (route, e
 });
 
 it.each(createCommands(sharedResources, sharedResources.conversationId).map(({ type }) => type))(
-  'handles bad values in the command %s',
+  'handles invalid values in the command %s',
   async (type) => {
     const { conversationId } = sharedResources;
     const owner = await createTestUser(server, sharedResources.owner.email);

@@ -23,7 +23,7 @@ function stallOpenConnections(proxy: TcpProxy) {
 }
 
 async function expectExactDelivery(traffic: ChatTraffic) {
-  const stored = await traffic.finish();
+  const stored = await traffic.stopSending();
 
   expect(stored.bodiesByDevice).toEqual(traffic.sentBodies);
   await expect

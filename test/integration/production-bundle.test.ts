@@ -108,7 +108,7 @@ describe('the moderation script', () => {
     );
   });
 
-  it('signs a suspended user out, and keeps them out', async () => {
+  it('signs a suspended user out, and refuses their next sign-in', async () => {
     const user = await createTestUser(server);
 
     await runEntryPoint('moderate', ['suspend', user.phoneNumber]);

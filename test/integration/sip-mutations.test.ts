@@ -62,14 +62,14 @@ function createOffer(call) {
 }
 
 /** The gateway must answer `phone` after each batch, so a stall makes the test time out. */
-async function sendMutations(phone, seed: number, count: number, sendMutation) {
-  for (const [index, mutateData] of generateMutations(seed, count).entries()) {
+async function sendMutations(phone, seed: number, mutationCount: number, sendMutation) {
+  for (const [index, mutateData] of generateMutations(seed, mutationCount).entries()) {
     await sendMutation(mutateData, index);
     if (index % BATCH_SIZE === 0) await waitForDelivery(phone);
   }
 }
 
-it('keeps no memory for mutated messages, and keeps the audio of a call', async () => {
+it('retains no memory for mutated messages, and keeps the audio of a call', async () => {
   const { gateway, expectLiveAudio } = await startGatewayWithLiveCall();
   const { phone } = await createDeskPhone(gateway);
   const messages = await captureMessages(phone);

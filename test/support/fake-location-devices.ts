@@ -8,7 +8,7 @@ import type {
 
 export class FakeBackgroundLocation implements BackgroundLocation {
   access: LocationAccess = 'always';
-  /** Null stands for a phone that gets no signal. */
+  /** Null while the device has no position fix. */
   fix: LocationFix | null = null;
   isUpdating = false;
   mode?: LocationUpdateMode;

@@ -11,7 +11,7 @@ import { waitUntil } from './wait-until';
 export class FakeNetwork implements Network {
   /** Decides whether, when and how often a socket frame arrives. Applies to both directions. */
   routeFrame = (_frame: string, deliverFrame: () => void) => deliverFrame();
-  /** Runs after the server has answered. It can delay the response, or lose it by throwing. */
+  /** Runs after the server has answered. It can delay the response, or drop it by throwing. */
   interceptResponse: (url: string) => unknown = () => undefined;
   private isEnabled = true;
   private readonly listeners = new Set<() => void>();

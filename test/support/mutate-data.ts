@@ -1,6 +1,6 @@
 import { array, constantFrom, nat, oneof, record, sample, uint8Array } from 'fast-check';
 
-/** What parsers of text protocols give a meaning, or backtrack on. */
+/** Delimiters of text protocols, and input that makes a parser backtrack. */
 const FRAGMENTS = [
   ...' \t\0"\\<>;,=:@%/-[a19é',
   '\r\n',

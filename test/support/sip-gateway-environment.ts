@@ -7,7 +7,7 @@ export async function createGatewayEnvironment(serverUrl: string, sipSecret: str
     SIP_SECRET: sipSecret,
     SIP_HOST: '127.0.0.1',
     SIP_PORT: String(await findFreeSipPort()),
-    // Wide, so that gateways rarely meet in it, and below the ports that the system assigns.
+    // A wide range, so that gateways rarely choose the same port, and below the ephemeral ports.
     SIP_RTP_MIN_PORT: '12000',
     SIP_RTP_MAX_PORT: '29999',
   };

@@ -68,7 +68,7 @@ export function reportPings(user: TestUser, pings: object[], isLocationOff = fal
   return user.callApi('POST', '/v1/location/reports', { isLocationOff, pings });
 }
 
-/** Reports one ping. The server's time advances around it, so that it shares its time with nothing. */
+/** Reports one ping. The server's time advances around it, so that its timestamp is unique. */
 export async function reportPosition(user: TestUser, fields: object = {}) {
   user.server.advanceTime(1);
   await reportPings(user, [createPing(user.server, fields)]);

@@ -107,7 +107,7 @@ export async function createDevicePair(server: TestServer) {
   return { sender, recipient: await createTestDevice(server, peer.email), conversationId };
 }
 
-/** Creates a device that has a direct conversation with `peer`, who speaks the wire protocol. */
+/** Creates a device that has a direct conversation with `peer`, who uses the wire protocol. */
 export async function createDeviceWithPeer(server: TestServer) {
   const { sender, recipient: peer, conversationId } = await createDirectConversation(server);
   // The device signs in after these events, so that it has no request in flight when a test starts.

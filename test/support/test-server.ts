@@ -16,9 +16,9 @@ import { createTemporaryDirectory } from './temporary-directory';
 import { waitUntil } from './wait-until';
 
 interface TestServerOptions extends Pick<ServerOptions, 'apns' | 'extendApp'> {
-  /** Rate limits are out of reach unless this sets `RATE_LIMIT_MULTIPLIER`. */
+  /** `RATE_LIMIT_MULTIPLIER` defaults to 1000, so that no test reaches a limit by accident. */
   config?: Partial<Config>;
-  /** The base of the server's time. By default it stands still, except for `advanceTime`. */
+  /** The base of the server's time. By default it is constant, except for `advanceTime`. */
   clock?: Clock;
 }
 
@@ -34,18 +34,18 @@ export class TestServer {
   readonly logLines: string[] = [];
   config: Config;
   private database?: TemporaryDatabase;
-  private process: RunningServer;
+  private runningServer: RunningServer;
   private readonly startTime = new Date();
   private timeOffsetMs = 0;
 
   constructor(private readonly options: TestServerOptions) {}
 
   get url() {
-    return this.process.url;
+    return this.runningServer.url;
   }
 
   get context() {
-    return this.process.context;
+    return this.runningServer.context;
   }
 
   async start() {
@@ -62,11 +62,11 @@ export class TestServer {
       RATE_LIMIT_MULTIPLIER: 1000,
       ...this.options.config,
     });
-    this.process = await this.startProcess();
+    this.runningServer = await this.startProcess();
   }
 
   async stop() {
-    await this.process.stop();
+    await this.runningServer.stop();
     await this.smtp.stop();
     await this.database?.drop();
     await rm(this.config.STORAGE_DIRECTORY, { recursive: true });
@@ -86,9 +86,9 @@ export class TestServer {
   /** Stops the server, runs `whileStopped`, and starts the server again at the same address. */
   async restart(whileStopped?: () => unknown) {
     const port = Number(new URL(this.url).port);
-    await this.process.stop();
+    await this.runningServer.stop();
     await whileStopped?.();
-    this.process = await this.startProcess(port);
+    this.runningServer = await this.startProcess(port);
   }
 
   getTime() {

@@ -48,7 +48,7 @@ async function createTlsEnvironment() {
 
 /**
  * Starts the real gateway on loopback for one test, which fails if the gateway logs an error. By
- * default its signalling clock stands still, so it repeats no message and times nothing out.
+ * default its signalling clock does not advance, so it has no retransmission and no timeout.
  */
 export async function startTestSipGateway(
   server: TestServer,

@@ -29,7 +29,7 @@ export async function sendGatewayRequest(
   return sendRequest(serverUrl, method, `/internal/sip${path}`, { body, accessToken });
 }
 
-/** One endpoint: its owner's requests, and those that a gateway sends for it. Speaks no SIP. */
+/** One endpoint: its owner's requests, and those that a gateway sends for it. It uses only HTTP. */
 export class TestSipEndpoint {
   readonly id: string;
   readonly sipUsername: string;

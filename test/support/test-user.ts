@@ -5,7 +5,7 @@ import { sendRequest } from './send-request';
 import type { TestServer } from './test-server';
 import { TestSocket } from './test-socket';
 
-/** One signed-in device that speaks the wire protocol directly. */
+/** One signed-in device that uses the wire protocol directly. */
 export class TestUser {
   readonly id: string;
   readonly email: string;

@@ -2,7 +2,7 @@ import { AudioSession, type AudioUse } from '@all-one/client';
 import { createAudioRouteStore } from '../src/platform/audio-route-store';
 import type { SoundName } from '../src/platform/sounds';
 
-/** The real audio session on a fake driver. `audioState` says what the device is doing now. */
+/** The real audio session on a fake driver. `audioState` holds the driver's current state. */
 export function createFakeAudio() {
   const audioState = { activeUse: null as AudioUse | null, playingSounds: new Set<SoundName>() };
   const routeStore = createAudioRouteStore();

@@ -8,7 +8,7 @@ import {
 
 export const ROOM_URL = 'wss://media.test';
 
-/** Plays the media server's side of a room's socket. */
+/** Implements the media server's side of a room's socket. */
 export class FakeRoom {
   /** The commands that the app has sent, oldest first. */
   readonly commands: RoomCommand[] = [];

@@ -3,7 +3,7 @@ import type { Command, ServerFrame } from '@all-one/protocol';
 import { FakeNetwork } from '@all-one/test-support/fake-network';
 import { FakeRoom, ROOM_URL } from './fake-room';
 
-/** Sends HTTP requests to msw, and plays the server's side of the socket. */
+/** Sends HTTP requests to msw, and implements the server's side of the socket. */
 export class FakeSocketNetwork extends FakeNetwork {
   readonly room = new FakeRoom();
   /** The commands that the app has sent, oldest first. */

@@ -57,7 +57,7 @@ export function typeMessage(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
 }
 
-/** Returns `message` as the server sends it after it is deleted, as the next revision. */
+/** Returns `message` as the tombstone that the server sends for it, with the next revision. */
 export function markDeleted(message: Message): Message {
   const deletedAt = new Date().toISOString();
   return { ...message, body: null, attachment: null, deletedAt, revision: message.revision + 1 };

@@ -20,7 +20,7 @@ export class FakeSipCall {
   readonly receivedRequests: SipRequest[] = [];
   /** The latest INVITE that was sent. */
   invite?: SipRequest;
-  private setUp = Promise.resolve();
+  private invitePromise = Promise.resolve();
 
   constructor(
     private readonly userAgent: FakeUserAgent,
@@ -29,7 +29,7 @@ export class FakeSipCall {
   ) {}
 
   start(content: MessageContent): void {
-    this.setUp = this.sendInvite(content).then((response) => {
+    this.invitePromise = this.sendInvite(content).then((response) => {
       this.response = response;
       if (response?.status !== 200) this.stop('rejected');
       else if (this.isActive()) this.state = 'connected';
@@ -86,7 +86,7 @@ export class FakeSipCall {
     // A CANCEL finds nothing to cancel if its INVITE has meanwhile been challenged.
     if (this.state === 'dialling') await this.sendCancel();
     if (this.isActive() && !this.response) await this.sendCancel();
-    await this.setUp;
+    await this.invitePromise;
     if (this.state !== 'connected') return;
     this.stop();
     await this.sendRequest('BYE');

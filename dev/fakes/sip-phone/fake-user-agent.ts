@@ -24,7 +24,7 @@ interface RequestListeners extends InviteListeners {
 
 /** Sends and receives a fake phone's SIP messages, and answers digest challenges. */
 export class FakeUserAgent {
-  /** Sees each message in either direction, and returns false to lose it. */
+  /** Receives each message in either direction, and returns false to drop it. */
   filterMessage: (text: string) => boolean = () => true;
   private readonly transactions: TransactionLayer;
   private connection?: GatewayConnection;

@@ -1,5 +1,6 @@
 import type { LocalNotification, ServiceMode } from '@all-one/mobile/src/platform/notifications';
 import { getDeviceKey } from './parameters';
+import { subscribeToStorageKey } from './subscribe-to-storage-key';
 
 const STORAGE_KEY = getDeviceKey('notificationTray');
 
@@ -25,9 +26,5 @@ export function updateTray(changes: Partial<Tray>): Promise<void> {
 
 /** Calls `listener` when another frame, which is the phone's screen, changes the tray. */
 export function subscribeToTray(listener: (tray: Tray) => void): () => void {
-  function handleStorageEvent(event: StorageEvent): void {
-    if (event.key === STORAGE_KEY) listener(loadTray());
-  }
-  window.addEventListener('storage', handleStorageEvent);
-  return () => window.removeEventListener('storage', handleStorageEvent);
+  return subscribeToStorageKey(STORAGE_KEY, () => listener(loadTray()));
 }

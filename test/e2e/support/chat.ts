@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import { acceptConversation } from '../../support/test-conversations';
 import type { TestUser } from '../../support/test-user';
 import { test as base, expect } from './fixtures';
+import { startConversation } from './friends';
 import { createPeer } from './peer';
 import type { Phone } from './phone';
 
@@ -90,12 +91,9 @@ export function longPress(target: Locator) {
 }
 
 export async function createConversation(user: TestUser, peer: TestUser): Promise<string> {
-  const { id } = await user.callApi('POST', '/v1/conversations', {
-    type: 'direct',
-    memberIds: [peer.id],
-  });
-  await acceptConversation(peer, id);
-  return id;
+  const conversationId = await startConversation(user, [peer]);
+  await acceptConversation(peer, conversationId);
+  return conversationId;
 }
 
 interface ChatFixtures {

@@ -10,7 +10,7 @@ import { createGatewayEnvironment } from '../../support/sip-gateway-environment'
 import { test as base } from './media';
 
 /** The "Desk phone" section of the preview's panel. */
-export class DeskPhonePanel {
+class DeskPhonePanel {
   readonly section: Locator;
 
   constructor(page: Page) {

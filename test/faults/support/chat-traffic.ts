@@ -43,7 +43,7 @@ export class ChatTraffic {
     return new ChatTraffic(server, devices, conversationId);
   }
 
-  /** Calls `injectFault` `faultCount` times, each time while every device's messages get through. */
+  /** Calls `injectFault` `faultCount` times, each time while every device's sends succeed. */
   async repeatFault(faultCount: number, injectFault: (index: number) => unknown) {
     for (let index = 0; index < faultCount; index++) {
       await this.waitForAcknowledgements();
@@ -53,11 +53,11 @@ export class ChatTraffic {
   }
 
   /** Stops sending. Returns the stored bodies in the server's order, and split by sending device. */
-  async finish() {
+  async stopSending() {
     this.isSending = false;
     await Promise.all(this.sendLoops);
     await waitUntil(
-      () => this.devices.every((device) => !countQueued(device)),
+      () => this.devices.every((device) => !countOutboxRows(device)),
       RECOVERY_TIMEOUT_MS,
     );
 
@@ -91,7 +91,7 @@ export class ChatTraffic {
     const bodies = this.sentBodies[deviceIndex];
     while (this.isSending) {
       const body = `${deviceIndex}:${bodies.length}`;
-      if (countQueued(device) < MAX_QUEUED_MESSAGES) {
+      if (countOutboxRows(device) < MAX_QUEUED_MESSAGES) {
         await device.session.messages
           .sendMessage({ conversationId: this.conversationId, body })
           .then(() => bodies.push(body), ignoreClosedSession);
@@ -101,7 +101,7 @@ export class ChatTraffic {
   }
 }
 
-function countQueued(device: TestDevice) {
+function countOutboxRows(device: TestDevice) {
   return device.platform.sqlite.queryRows('SELECT id FROM outbox').length;
 }
 

@@ -37,7 +37,7 @@ function listTemplates(value: unknown): unknown[] {
   return [PLACEHOLDER, ...copies];
 }
 
-/** Returns the JSON of `validInput` with each field, and the whole, replaced by each bad value. */
+/** Returns the JSON of `validInput` with each field, and the whole, replaced by each invalid value. */
 export function listJsonVariants(validInput: object) {
   return listTemplates(validInput).flatMap((template) =>
     JSON_VALUES.map((text) => JSON.stringify(template).replace(`"${PLACEHOLDER}"`, () => text)),

@@ -39,7 +39,7 @@ export class TcpProxy {
     for (const socket of this.peersBySocket.keys()) socket.destroy();
   }
 
-  /** Silences every connection for good, without telling either end, as a lost route does. */
+  /** Stops forwarding on every connection permanently without closing it, as a lost route does. */
   stallConnections() {
     this.mode = 'stall';
     for (const socket of this.peersBySocket.keys()) {
