@@ -37,7 +37,9 @@ async function refreshNeighbor(
 ): Promise<void> {
   const { id, isSuspended } = await database
     .transaction()
-    .execute((transaction) => findOrCreateUser(transaction, `${username}@example.com`, clock.now()));
+    .execute((transaction) =>
+      findOrCreateUser(transaction, `${username}@example.com`, clock.now()),
+    );
   let user = await getCurrentUser(database, id);
   if (user.displayName === null) {
     user = await updateUser(database, id, { displayName, bio, discoverable: true });

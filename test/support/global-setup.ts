@@ -18,7 +18,7 @@ async function migrateTemplate(databaseUrl: string) {
 
 /**
  * Creates the database that each test server copies, and the parent of all temporary directories.
- * The teardown also deletes what a filtered, failed or interrupted test file has left.
+ * The teardown also cleans up after a file whose own `afterAll` did not run.
  */
 export default async function setUpTestRun() {
   // If PostgreSQL is not usable, the run ends with one line instead of one failure per file.
