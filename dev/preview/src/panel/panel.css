@@ -1,6 +1,7 @@
 .panel header {
   position: sticky;
   top: 0;
+  z-index: 1;
   margin-bottom: -8px;
   padding-bottom: 8px;
   background: var(--page);
