@@ -1,22 +1,31 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readdir, rm } from 'node:fs/promises';
 import { createLogger } from '@all-one/node-service';
 import { type Config, environmentSchema } from '@all-one/server/config';
 import { storeSignInCode } from '@all-one/server/features/auth/sign-in-code-repository';
 import { hashSignInCode } from '@all-one/server/features/auth/sign-in-service';
 import type { Clock } from '@all-one/server/infrastructure/clock';
 import { type RunningServer, type ServerOptions, startServer } from '@all-one/server/start-server';
-import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/database';
+import {
+  copyTemporaryDatabase,
+  createTemporaryDatabase,
+  type TemporaryDatabase,
+} from '../../dev/database';
 import { FakeSmtpServer } from '../../dev/fakes/fake-smtp-server';
+import { createTemporaryDirectory } from './temporary-directory';
 import { waitUntil } from './wait-until';
 
 interface TestServerOptions extends Pick<ServerOptions, 'apns' | 'extendApp'> {
-  /** Rate limits are out of reach unless this sets `RATE_LIMIT_MULTIPLIER`. */
+  /** `RATE_LIMIT_MULTIPLIER` defaults to 1000, so that no test reaches a limit by accident. */
   config?: Partial<Config>;
-  /** The base of the server's time. By default it stands still, except for `advanceTime`. */
+  /** The base of the server's time. By default it is constant, except for `advanceTime`. */
   clock?: Clock;
+}
+
+/** A benchmark runs without the global setup, and so has no template. */
+function createTestDatabase() {
+  const templateName = process.env.TEST_TEMPLATE_DATABASE;
+  return templateName ? copyTemporaryDatabase(templateName) : createTemporaryDatabase();
 }
 
 /** The real server on loopback, with its own database, storage directory and fake SMTP server. */
@@ -24,42 +33,42 @@ export class TestServer {
   readonly smtp = new FakeSmtpServer();
   readonly logLines: string[] = [];
   config: Config;
-  private database: TemporaryDatabase;
-  private process: RunningServer;
+  private database?: TemporaryDatabase;
+  private runningServer: RunningServer;
   private readonly startTime = new Date();
   private timeOffsetMs = 0;
 
   constructor(private readonly options: TestServerOptions) {}
 
   get url() {
-    return this.process.url;
+    return this.runningServer.url;
   }
 
   get context() {
-    return this.process.context;
+    return this.runningServer.context;
   }
 
   async start() {
-    this.database = await createTemporaryDatabase();
+    if (!this.options.config?.DATABASE_URL) this.database = await createTestDatabase();
     this.config = environmentSchema.parse({
-      DATABASE_URL: this.database.url,
+      DATABASE_URL: this.database?.url,
       SMTP_URL: await this.smtp.start(),
       SECRET_KEY: randomBytes(32).toString('hex'),
       MEDIA_SECRET: randomBytes(32).toString('hex'),
       SIP_SECRET: randomBytes(32).toString('hex'),
       SIP_DOMAIN: 'sip.example.org',
       PORT: 0,
-      STORAGE_DIRECTORY: await mkdtemp(join(tmpdir(), 'all-one-storage-')),
+      STORAGE_DIRECTORY: await createTemporaryDirectory('storage'),
       RATE_LIMIT_MULTIPLIER: 1000,
       ...this.options.config,
     });
-    this.process = await this.startProcess();
+    this.runningServer = await this.startProcess();
   }
 
   async stop() {
-    await this.process.stop();
+    await this.runningServer.stop();
     await this.smtp.stop();
-    await this.database.drop();
+    await this.database?.drop();
     await rm(this.config.STORAGE_DIRECTORY, { recursive: true });
   }
 
@@ -77,9 +86,9 @@ export class TestServer {
   /** Stops the server, runs `whileStopped`, and starts the server again at the same address. */
   async restart(whileStopped?: () => unknown) {
     const port = Number(new URL(this.url).port);
-    await this.process.stop();
+    await this.runningServer.stop();
     await whileStopped?.();
-    this.process = await this.startProcess(port);
+    this.runningServer = await this.startProcess(port);
   }
 
   getTime() {

@@ -1,7 +1,9 @@
 import type { Locator } from '@playwright/test';
 import { acceptConversation } from '../../support/test-conversations';
-import { createTestUser, type TestUser } from '../../support/test-user';
+import type { TestUser } from '../../support/test-user';
 import { test as base, expect } from './fixtures';
+import { startConversation } from './friends';
+import { createPeer } from './peer';
 import type { Phone } from './phone';
 
 const LONG_PRESS_MS = 900;
@@ -80,6 +82,7 @@ export class Chat {
     }
     await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY);
     await page.mouse.up();
+    await devTools.detach();
   }
 }
 
@@ -88,12 +91,9 @@ export function longPress(target: Locator) {
 }
 
 export async function createConversation(user: TestUser, peer: TestUser): Promise<string> {
-  const { id } = await user.callApi('POST', '/v1/conversations', {
-    type: 'direct',
-    memberIds: [peer.id],
-  });
-  await acceptConversation(peer, id);
-  return id;
+  const conversationId = await startConversation(user, [peer]);
+  await acceptConversation(peer, conversationId);
+  return conversationId;
 }
 
 interface ChatFixtures {
@@ -106,8 +106,7 @@ interface ChatFixtures {
 export const test = base.extend<ChatFixtures>({
   async directChat({ openSignedInPhone, server }, provideFixture) {
     const phone = await openSignedInPhone('Alex Novak');
-    const peer = await createTestUser(server);
-    await peer.callApi('PATCH', '/v1/me', { displayName: 'Maya Lind' });
+    const peer = await createPeer(server, 'Maya Lind');
     const conversationId = await createConversation(phone.user, peer);
     await provideFixture({ chat: new Chat(phone, 'Maya Lind'), phone, peer, conversationId });
   },
