@@ -36,9 +36,9 @@ export {
 export { isMessageExpired } from './messages/message-expiry';
 export { getMessagePermissions, type MessagePermissions } from './messages/message-permissions';
 export type { MessageReference, NewMessage } from './messages/message-service';
-export type { TimelineMessage } from './messages/read-timeline';
 export type { MessageSearchResult } from './messages/search-messages';
 export type { Timeline, TimelineState } from './messages/timeline';
+export type { TimelineMessage } from './messages/timeline-message';
 export type {
   NearbyFailure,
   NearbyPoller,

@@ -61,19 +61,22 @@ export async function findMessages(
   return rows.map(parseMessageRow);
 }
 
-export async function listMessagesInRange(
+export type MessageRevision = Pick<Message, 'id' | 'revision'>;
+
+/** In display order. Reading one JSON array is several times faster than reading a row for each. */
+export async function listRevisionsInRange(
   sql: Sql,
   conversationId: string,
   { fromSequence, toSequence }: SequenceRange,
   now: string,
-): Promise<Message[]> {
+): Promise<MessageRevision[]> {
   const rows = await sql<{ json: string }>`
-    SELECT json FROM messages
+    SELECT json_group_array(json_object('id', id, 'revision', revision) ORDER BY sequence) AS json
+    FROM messages
     WHERE conversation_id = ${conversationId}
       AND sequence BETWEEN ${fromSequence} AND ${toSequence ?? Number.MAX_SAFE_INTEGER}
-      AND (expires_at IS NULL OR expires_at > ${now})
-    ORDER BY sequence`;
-  return rows.map(parseMessageRow);
+      AND (expires_at IS NULL OR expires_at > ${now})`;
+  return rows.flatMap((row) => JSON.parse(row.json) as MessageRevision[]);
 }
 
 /** Returns the sequence `messageCount` cached messages before `sequence`, if that many exist. */

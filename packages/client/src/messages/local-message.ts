@@ -28,18 +28,25 @@ export interface LocalMessage extends Omit<Message, 'sequence' | 'revision' | 'a
   failureCode: FailureCode | null;
 }
 
+type MessageOrigin = Pick<LocalMessage, 'senderId' | 'sequence'>;
+
+function isMessageReader(member: Member, { senderId, sequence }: MessageOrigin): boolean {
+  if (sequence === null || member.id === senderId) return false;
+  return member.joinedSequence < sequence && sequence <= member.lastReadSequence;
+}
+
 /** Lists the members, other than its sender, who have read `message`. */
-export function listMessageReaders(
-  conversation: Conversation,
-  { senderId, sequence }: Pick<LocalMessage, 'senderId' | 'sequence'>,
-): Member[] {
-  if (sequence === null) return [];
-  return conversation.members.filter(
-    (member) =>
-      member.id !== senderId &&
-      member.joinedSequence < sequence &&
-      sequence <= member.lastReadSequence,
-  );
+export function listMessageReaders(conversation: Conversation, message: MessageOrigin): Member[] {
+  return conversation.members.filter((member) => isMessageReader(member, message));
+}
+
+function getAcceptedStatus(
+  message: MessageOrigin,
+  { members }: Conversation,
+  userId: string,
+): MessageStatus {
+  if (message.senderId !== userId) return 'sent';
+  return members.some((member) => isMessageReader(member, message)) ? 'read' : 'sent';
 }
 
 function convertAttachment(attachment: Attachment | null): Pick<LocalMessage, 'image' | 'voice'> {
@@ -71,13 +78,28 @@ function convertServerMessage(
   conversation: Conversation,
   userId: string,
 ): LocalMessage {
-  const { attachment, ...fields } = message;
-  const isOwn = message.senderId === userId;
+  const { image, voice } = convertAttachment(message.attachment);
+  // Listing the fields is several times faster than object rest and spread.
   return {
-    ...fields,
-    isOwn,
-    ...convertAttachment(attachment),
-    status: isOwn && listMessageReaders(conversation, message).length > 0 ? 'read' : 'sent',
+    id: message.id,
+    conversationId: message.conversationId,
+    senderId: message.senderId,
+    sequence: message.sequence,
+    kind: message.kind,
+    body: message.body,
+    image,
+    voice,
+    systemEvent: message.systemEvent,
+    replyToId: message.replyToId,
+    isForwarded: message.isForwarded,
+    reactions: message.reactions,
+    ttlSeconds: message.ttlSeconds,
+    createdAt: message.createdAt,
+    expiresAt: message.expiresAt,
+    editedAt: message.editedAt,
+    deletedAt: message.deletedAt,
+    isOwn: message.senderId === userId,
+    status: getAcceptedStatus(message, conversation, userId),
     failureCode: null,
   };
 }
@@ -160,6 +182,16 @@ export class LocalMessageBuilder {
         ? [this.applyEntries(createPendingMessage(entry, entry.content, this.userId))]
         : [],
     );
+  }
+
+  hasCommand(messageId: string): boolean {
+    return this.entries.some(({ command }) => command.messageId === messageId);
+  }
+
+  /** Whether a queued command or a read receipt changes `message`, which was built earlier. */
+  needsRebuild(message: LocalMessage): boolean {
+    const status = getAcceptedStatus(message, this.conversation, this.userId);
+    return status !== message.status || this.hasCommand(message.id);
   }
 
   private applyEntries(message: LocalMessage): LocalMessage {

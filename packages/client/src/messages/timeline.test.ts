@@ -151,6 +151,45 @@ it('keeps the object identity of an unchanged message', async () => {
   expect(timeline.getState().messages[0]).toBe(expected);
 });
 
+it('shows an edit of a message that it has already loaded', async () => {
+  const { device, peer, conversationId } = await createDeviceWithPeer(server);
+  const message = await device.waitForMessage((await peer.sendMessage(conversationId)).id);
+  const timeline = await device.openTimeline(conversationId);
+
+  await peer.changeMessage(message, { type: 'message.edit', body: 'Edited' });
+
+  await expect.poll(() => timeline.getState().messages).toMatchObject([{ body: 'Edited' }]);
+});
+
+it('reverts a queued edit that the server refuses', async () => {
+  const { device, peer, conversationId } = await createDeviceWithPeer(server);
+  const message = await peer.sendMessage(conversationId, { body: 'Original' });
+  await device.waitForMessage(message.id);
+  const timeline = await device.openTimeline(conversationId);
+  device.goOffline();
+  await device.session.messages.editMessage(message, 'Edited');
+  await waitUntil(() => timeline.getState().messages[0].body === 'Edited');
+
+  await device.goOnline();
+
+  await expect.poll(() => timeline.getState().messages).toMatchObject([{ body: 'Original' }]);
+});
+
+it.each([
+  ['inside', MESSAGE_COUNT - 1],
+  ['outside', 0],
+])('clears a loaded quote when its original %s the window is deleted', async (_name, index) => {
+  const { sender, device, conversationId, messages } = await createHistory(MESSAGE_COUNT);
+  const timeline = await device.openTimeline(conversationId);
+  const getQuotedMessage = () => timeline.getState().messages.at(-1).quotedMessage;
+  await sender.sendMessage(conversationId, { replyToId: messages[index].id });
+  await waitUntil(getQuotedMessage);
+
+  await sender.changeMessage(messages[index], { type: 'message.delete' });
+
+  await expect.poll(getQuotedMessage).toMatchObject({ body: null, deletedAt: expect.any(String) });
+});
+
 it('counts the messages that are still unread, including those beyond the window', async () => {
   const { device, conversationId } = await createHistory(0);
   const timeline = await device.openTimeline(conversationId);

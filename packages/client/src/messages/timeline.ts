@@ -8,7 +8,9 @@ import { reuseEqualItems } from '../reuse-equal-items';
 import { runInBackground, type SessionContext } from '../session-context';
 import type { MessageSync } from '../sync/message-sync';
 import { isMessageExpired } from './message-expiry';
-import { readTimeline, type TimelineMessage } from './read-timeline';
+import { readTimeline } from './read-timeline';
+import { TimelineMemo } from './timeline-memo';
+import type { TimelineMessage } from './timeline-message';
 import { findPageEnd, getPageStart, getRangeAround } from './timeline-range';
 
 export interface TimelineState {
@@ -38,6 +40,7 @@ export class Timeline {
   };
   private range: SequenceRange | null = null;
   private listener: (() => void) | null = null;
+  private readonly memo = new TimelineMemo();
   private readonly rangeMutex = new Mutex();
   private readonly requestedQuoteIds = new Set<string>();
 
@@ -137,12 +140,12 @@ export class Timeline {
     const cached = await findCachedConversation(this.context.cache.sql, this.conversationId);
     if (!cached) return this.setState({ messages: [] });
 
+    const unreadRange = await this.findUnreadRange();
     if (cached.revisionCursor === null) this.range = null;
-    else this.range ??= await this.selectInitialRange();
+    else this.range ??= await this.selectInitialRange(unreadRange);
 
     const range = this.range ?? FULL_RANGE;
-    const unreadRange = await this.findUnreadRange();
-    const messages = await readTimeline(this.context, cached.conversation, range);
+    const messages = await readTimeline(this.context, cached.conversation, range, this.memo);
     this.setState({
       isLoading: this.range === null,
       messages: reuseEqualItems(this.state.messages, messages, (message) => message.id),
@@ -157,8 +160,7 @@ export class Timeline {
     }
   });
 
-  private async selectInitialRange(): Promise<SequenceRange> {
-    const unreadRange = await this.findUnreadRange();
+  private async selectInitialRange(unreadRange: UnreadRange | null): Promise<SequenceRange> {
     this.setState({ initialUnreadRange: unreadRange });
 
     const sequence = this.anchorMessageId
