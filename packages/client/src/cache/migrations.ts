@@ -98,4 +98,32 @@ export const MIGRATIONS: string[][] = [
     // The server's hash of `json`, or NULL. A migration that needs a new field in `json` clears it.
     `ALTER TABLE conversations ADD server_hash TEXT`,
   ],
+  // Two trailing spaces make every character of a text the start of a trigram, so that a term of
+  // one or two characters can be found as a prefix in `message_trigrams`.
+  [
+    `DROP TRIGGER messages_after_insert`,
+    `DROP TRIGGER messages_after_delete`,
+    `DROP TRIGGER messages_after_update`,
+    `DROP TABLE message_search`,
+    `ALTER TABLE messages ADD padded_text TEXT AS (search_text || '  ')`,
+    `CREATE VIRTUAL TABLE message_search USING fts5 (
+      padded_text, content = messages, content_rowid = row_id, tokenize = 'trigram case_sensitive 1'
+    )`,
+    `INSERT INTO message_search (message_search, rank) VALUES ('secure-delete', 1)`,
+    `INSERT INTO message_search (message_search) VALUES ('rebuild')`,
+    `CREATE VIRTUAL TABLE message_trigrams USING fts5vocab (message_search, instance)`,
+    `CREATE TRIGGER messages_after_insert AFTER INSERT ON messages BEGIN
+      INSERT INTO message_search (rowid, padded_text) VALUES (new.row_id, new.padded_text);
+    END`,
+    `CREATE TRIGGER messages_after_delete AFTER DELETE ON messages BEGIN
+      INSERT INTO message_search (message_search, rowid, padded_text)
+        VALUES ('delete', old.row_id, old.padded_text);
+    END`,
+    `CREATE TRIGGER messages_after_update AFTER UPDATE ON messages
+    WHEN old.search_text <> new.search_text BEGIN
+      INSERT INTO message_search (message_search, rowid, padded_text)
+        VALUES ('delete', old.row_id, old.padded_text);
+      INSERT INTO message_search (rowid, padded_text) VALUES (new.row_id, new.padded_text);
+    END`,
+  ],
 ];

@@ -66,6 +66,9 @@ it.each([
   ['an indexed and a short term', ['early', '7.']],
   ['a short term that only the oldest message has', ['#0']],
   ['two short terms', ['#9', '9.']],
+  ['a rare short term that ends the text', ['0.', '#0']],
+  ['a frequent and a rare short term', ['#', 'ly']],
+  ['a single character that only old messages have', ['y']],
 ])('finds the newest matches of %s', async (_name, terms) => {
   const expected = MESSAGES.filter(({ body }) => terms.every((term) => body.includes(term)));
 

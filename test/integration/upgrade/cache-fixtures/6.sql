@@ -1,0 +1,1 @@
+-- This version stores only what it derives from the messages of version 1.
