@@ -42,11 +42,6 @@ export async function isAssistantConversation(sql: Sql, conversationId: string):
   return rows.length > 0;
 }
 
-export async function listConversations(sql: Sql): Promise<Conversation[]> {
-  const rows = await sql<{ json: string }>`SELECT json FROM conversations`;
-  return rows.map(parseConversationRow);
-}
-
 /** Lists the conversations that name `userId` anywhere, as a member or otherwise. */
 export async function listConversationsWithUser(sql: Sql, userId: string): Promise<Conversation[]> {
   const rows = await sql<{ json: string }>`

@@ -126,4 +126,25 @@ export const MIGRATIONS: string[][] = [
       INSERT INTO message_search (rowid, padded_text) VALUES (new.row_id, new.padded_text);
     END`,
   ],
+  // Each conversation's photo and avatars, so that deleting unreferenced files parses no conversation.
+  [
+    `CREATE TABLE conversation_photos (
+      conversation_id TEXT NOT NULL REFERENCES conversations ON DELETE CASCADE,
+      attachment_id TEXT NOT NULL
+    )`,
+    `CREATE INDEX conversation_photos_conversation ON conversation_photos (conversation_id)`,
+    `CREATE INDEX conversation_photos_attachment ON conversation_photos (attachment_id)`,
+    `INSERT INTO conversation_photos
+    SELECT conversations.id, atom FROM conversations, json_tree(conversations.json)
+    WHERE key IN ('photoId', 'avatarId') AND atom IS NOT NULL`,
+    `CREATE TRIGGER conversations_after_insert AFTER INSERT ON conversations BEGIN
+      INSERT INTO conversation_photos SELECT new.id, atom FROM json_tree(new.json)
+        WHERE key IN ('photoId', 'avatarId') AND atom IS NOT NULL;
+    END`,
+    `CREATE TRIGGER conversations_after_update AFTER UPDATE OF json ON conversations BEGIN
+      DELETE FROM conversation_photos WHERE conversation_id = new.id;
+      INSERT INTO conversation_photos SELECT new.id, atom FROM json_tree(new.json)
+        WHERE key IN ('photoId', 'avatarId') AND atom IS NOT NULL;
+    END`,
+  ],
 ];

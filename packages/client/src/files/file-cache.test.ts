@@ -1,10 +1,11 @@
 import { NetworkError } from '@all-one/common';
 import { createCircleWithMember } from '@all-one/test-support/test-circles';
+import { createGroup } from '@all-one/test-support/test-conversations';
 import { createDeviceWithPeer, createTestDevice } from '@all-one/test-support/test-device';
 import { pickImage, sendImage, uploadImage } from '@all-one/test-support/test-images';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { waitUntil } from '@all-one/test-support/wait-until';
-import { afterAll, expect, it, vi } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import { SessionClosedError } from '../errors';
 
 const DOWNLOAD_URL_PATTERN = /\/v1\/attachments\//;
@@ -118,4 +119,38 @@ it('keeps the photo of a user who shares only a circle, but not an unreferenced 
   await expect
     .poll(() => platform.files.listFileNames('downloads'))
     .toEqual([`${avatarId}-thumbnail.jpg`]);
+});
+
+describe.each([
+  { name: "a group's photo", field: 'photoId', getPath: (id) => `/v1/conversations/${id}` },
+  { name: "a group member's avatar", field: 'avatarId', getPath: () => '/v1/me' },
+])('$name', ({ field, getPath }) => {
+  async function downloadPhoto() {
+    const { owner, member, conversationId } = await createGroup(server);
+    const setPhoto = (id) => owner.callApi('PATCH', getPath(conversationId), { [field]: id });
+    const { id: attachmentId } = await uploadImage(owner, undefined, 'avatar');
+    await setPhoto(attachmentId);
+    const { session, platform } = await createTestDevice(server, member.email);
+    await session.files.getAttachmentUri(attachmentId, 'thumbnail');
+    return { session, files: platform.files, conversationId, attachmentId, setPhoto };
+  }
+
+  it('is kept after another change to the group', async () => {
+    const { session, files, conversationId, attachmentId } = await downloadPhoto();
+    await files.writeFile({ directory: 'downloads', name: 'other.jpg' }, new Uint8Array());
+
+    await session.conversations.updateMembership(conversationId, { isMuted: true });
+
+    await expect
+      .poll(() => files.listFileNames('downloads'))
+      .toEqual([`${attachmentId}-thumbnail.jpg`]);
+  });
+
+  it('is deleted when it is removed', async () => {
+    const { files, setPhoto } = await downloadPhoto();
+
+    await setPhoto(null);
+
+    await expect.poll(() => files.listFileNames('downloads')).toEqual([]);
+  });
 });

@@ -1,10 +1,9 @@
 import type { Sql } from '../cache/cache';
-import { listConversations } from '../cache/conversation-store';
 import { findValue, getContactList, getCurrentUser } from '../cache/value-store';
 import { getVoiceUploadId } from './file-locations';
 
-async function listPhotoIds(sql: Sql): Promise<(string | null)[]> {
-  const conversations = await listConversations(sql);
+/** Lists the avatars of the profiles that are cached outside conversations. */
+async function listAvatarIds(sql: Sql): Promise<(string | null)[]> {
   const { contacts, blockedUsers } = await getContactList(sql);
   const circles = (await findValue(sql, 'circleList'))?.circles ?? [];
   const profiles = [
@@ -12,12 +11,8 @@ async function listPhotoIds(sql: Sql): Promise<(string | null)[]> {
     ...contacts,
     ...blockedUsers,
     ...circles.flatMap((circle) => circle.members),
-    ...conversations.flatMap(({ members, formerMembers }) => [...members, ...formerMembers]),
   ];
-  return [
-    ...conversations.map((conversation) => conversation.photoId),
-    ...profiles.map((profile) => profile.avatarId),
-  ];
+  return profiles.map((profile) => profile.avatarId);
 }
 
 /** Returns those of `attachmentIds` that no cached message, conversation or profile refers to. */
@@ -25,11 +20,12 @@ export async function filterUnreferencedIds(sql: Sql, attachmentIds: string[]): 
   const rows = await sql<{ id: string }>`
     SELECT value AS id FROM json_each(${JSON.stringify(attachmentIds)})
     WHERE NOT EXISTS (SELECT 1 FROM messages WHERE attachment_id = value)
+      AND NOT EXISTS (SELECT 1 FROM conversation_photos WHERE attachment_id = value)
     EXCEPT SELECT command_json ->> 'attachmentId' FROM outbox`;
   if (rows.length === 0) return [];
 
-  const photoIds = new Set(await listPhotoIds(sql));
-  return rows.map((row) => row.id).filter((id) => !photoIds.has(id));
+  const avatarIds = new Set(await listAvatarIds(sql));
+  return rows.map((row) => row.id).filter((id) => !avatarIds.has(id));
 }
 
 /** An unsent image or recording is stored under its message's id. */
