@@ -3,6 +3,9 @@ import { listConversationIds } from '../cache/conversation-store';
 import { listConversationIdsToPurge } from '../cache/message-store';
 import type { SessionContext } from '../session-context';
 
+/** The screen can render between statements, so this limits how long parsing blocks it. */
+const READ_BATCH_SIZE = 100;
+
 /** Returns the values by conversation id. It omits the conversations that have none. */
 type ReadValues<Value> = (
   sql: Sql,
@@ -50,15 +53,19 @@ export class ConversationMemo<Value> {
     const now = this.context.serverClock.getTimestamp();
     // A message expires before its purge emits an event.
     const unpurgedIds = await listConversationIdsToPurge(sql, now);
-    const conversationIds = [...this.invalidIds, ...unpurgedIds];
-    if (conversationIds.length === 0) return;
+    const conversationIds = [...new Set([...this.invalidIds, ...unpurgedIds])];
+    for (let index = 0; index < conversationIds.length; index += READ_BATCH_SIZE) {
+      await this.refreshBatch(sql, conversationIds.slice(index, index + READ_BATCH_SIZE), now);
+    }
+    // Correcting the server time before the purge can make these messages visible again.
+    for (const id of unpurgedIds) this.invalidateValue(id);
+  }
 
+  private async refreshBatch(sql: Sql, conversationIds: string[], now: string): Promise<void> {
     const valuesById = await this.readValues(sql, conversationIds, now);
     for (const id of conversationIds) {
       this.valuesById.set(id, valuesById.get(id));
       this.invalidIds.delete(id);
     }
-    // Correcting the server time before the purge can make these messages visible again.
-    for (const id of unpurgedIds) this.invalidateValue(id);
   }
 }

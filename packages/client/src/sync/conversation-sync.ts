@@ -1,7 +1,6 @@
 import {
   type Conversation,
   conversationSchema,
-  conversationSnapshotSchema,
   hasErrorCode,
   type Message,
 } from '@all-one/protocol';
@@ -16,7 +15,7 @@ import {
 import type { FileCache } from '../files/file-cache';
 import type { SessionContext } from '../session-context';
 import type { MessageSync } from './message-sync';
-import { saveSnapshot } from './save-snapshot';
+import { saveSnapshot, snapshotEnvelopeSchema } from './save-snapshot';
 
 /** Keeps the cached conversations equal to the server's, and starts their message catch-up. */
 export class ConversationSync {
@@ -32,7 +31,7 @@ export class ConversationSync {
   async refreshAllConversations(): Promise<void> {
     const { api, cache, serverClock, userId } = this.context;
     const changedIds = await this.mutex.runExclusive(async () => {
-      const snapshot = await api.fetchJson(conversationSnapshotSchema, {
+      const snapshot = await api.fetchJson(snapshotEnvelopeSchema, {
         method: 'POST',
         path: '/v1/conversations/syncs',
         body: { cachedHashes: await listServerHashes(cache.sql) },
@@ -48,8 +47,11 @@ export class ConversationSync {
   /** Fetches one conversation and its new messages, or deletes it if the user has lost access. */
   async refreshConversation(conversationId: string): Promise<void> {
     await this.refreshDetails(conversationId);
-    const outdatedIds = await listOutdatedConversationIds(this.context.cache.sql);
-    if (outdatedIds.includes(conversationId)) await this.catchUp(conversationId);
+    const cached = await findCachedConversation(this.context.cache.sql, conversationId);
+    if (!cached) return;
+    const { revisionCursor, conversation } = cached;
+    const isOutdated = revisionCursor === null || revisionCursor < conversation.revision;
+    if (isOutdated) await this.catchUp(conversationId);
   }
 
   async receiveMessage(message: Message): Promise<void> {

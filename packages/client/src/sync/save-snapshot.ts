@@ -1,4 +1,5 @@
-import { type ConversationSnapshot, SECOND_MS } from '@all-one/protocol';
+import { conversationSnapshotSchema, SECOND_MS } from '@all-one/protocol';
+import { z } from 'zod';
 import type { Sql } from '../cache/cache';
 import {
   deleteConversation,
@@ -11,6 +12,12 @@ import { findValue, saveValue } from '../cache/value-store';
 
 /** The largest error of the estimated server time that network delay explains. */
 const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;
+
+/** Validating every conversation at once blocks the screen, so each is validated as it is saved. */
+export const snapshotEnvelopeSchema = conversationSnapshotSchema.extend({
+  changed: z.array(z.unknown()),
+});
+const changedItemSchema = conversationSnapshotSchema.shape.changed.element;
 
 /** Whether revision cursors can no longer bring the cached messages up to date. */
 async function isCacheInvalid(sql: Sql, syncEpoch: string, serverTime: number): Promise<boolean> {
@@ -34,7 +41,7 @@ async function resetCache(sql: Sql, unchangedIds: string[], userId: string): Pro
 /** Replaces the cached conversations by the server's. Returns the ids of those that changed. */
 export async function saveSnapshot(
   sql: Sql,
-  snapshot: ConversationSnapshot,
+  snapshot: z.infer<typeof snapshotEnvelopeSchema>,
   userId: string,
   serverTime: number,
 ): Promise<string[]> {
@@ -42,13 +49,15 @@ export async function saveSnapshot(
   if (isInvalid) await resetCache(sql, snapshot.unchangedIds, userId);
   await saveValue(sql, 'syncEpoch', snapshot.syncEpoch);
 
-  const changedIds = snapshot.changed.map(({ conversation }) => conversation.id);
+  const changedIds: string[] = [];
+  for (const item of snapshot.changed) {
+    const { conversation, hash } = changedItemSchema.parse(item);
+    await saveConversation(sql, conversation, userId, hash);
+    changedIds.push(conversation.id);
+  }
   const currentIds = new Set([...changedIds, ...snapshot.unchangedIds]);
   const removedIds = (await listConversationIds(sql)).filter((id) => !currentIds.has(id));
   for (const id of removedIds) await deleteConversation(sql, id);
-  for (const { conversation, hash } of snapshot.changed) {
-    await saveConversation(sql, conversation, userId, hash);
-  }
 
   return [...removedIds, ...(isInvalid ? currentIds : changedIds)];
 }
