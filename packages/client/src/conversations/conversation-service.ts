@@ -139,12 +139,9 @@ export class ConversationService {
         body: changes,
       });
     } catch (error) {
-      const { isAccepted, isMuted, isPinned } = previous;
-      await this.sync.updateCachedConversation(conversationId, () => ({
-        isAccepted,
-        isMuted,
-        isPinned,
-      }));
+      const changedKeys = Object.keys(changes) as (keyof UpdateMembershipRequest)[];
+      const previousValues = Object.fromEntries(changedKeys.map((key) => [key, previous[key]]));
+      await this.sync.updateCachedConversation(conversationId, () => previousValues);
       throw error;
     }
   }

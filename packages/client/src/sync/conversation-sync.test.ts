@@ -3,6 +3,7 @@ import { createGroup } from '@all-one/test-support/test-conversations';
 import { createDevicePair, createTestDevice } from '@all-one/test-support/test-device';
 import { sendImage } from '@all-one/test-support/test-images';
 import { startTestServer } from '@all-one/test-support/test-server';
+import { waitUntil } from '@all-one/test-support/wait-until';
 import { afterAll, expect, it, vi } from 'vitest';
 
 const server = await startTestServer();
@@ -84,6 +85,28 @@ it('reverts muting when its request fails', async () => {
 
   expect(await device.session.conversations.findConversation(conversationId)).toMatchObject({
     isMuted: false,
+  });
+});
+
+it('reverts both muting and pinning when their overlapping requests fail', async () => {
+  const { device, conversationId } = await createMemberDevice();
+  const { conversations } = device.session;
+  const fetchResponse = vi.spyOn(device.network, 'fetch').mockImplementation(async () => {
+    await waitUntil(() => fetchResponse.mock.calls.length === 2);
+    throw new TypeError('The request failed');
+  });
+  const muting = conversations.updateMembership(conversationId, { isMuted: true });
+  await waitUntil(() => fetchResponse.mock.calls.length === 1);
+  fetchResponse.mockImplementation(() => muting);
+
+  await Promise.allSettled([
+    muting,
+    conversations.updateMembership(conversationId, { isPinned: true }),
+  ]);
+
+  expect(await conversations.findConversation(conversationId)).toMatchObject({
+    isMuted: false,
+    isPinned: false,
   });
 });
 
