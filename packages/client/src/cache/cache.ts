@@ -61,6 +61,11 @@ export class Cache {
     });
   }
 
+  /** `secure_delete` does not reach the write-ahead log, which keeps earlier versions of pages. */
+  async truncateWriteAheadLog(): Promise<void> {
+    await this.sql`PRAGMA wal_checkpoint(TRUNCATE)`;
+  }
+
   close(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       if (this.isClosed) return;

@@ -71,9 +71,10 @@ export class FileCache {
     }
   }
 
-  /** Deletes the files that nothing refers to. Call it after removing a reference. */
+  /** Erases what deleted rows leave on disk: their files, and their copies in SQLite's log. */
   scheduleCleanup(): void {
     runInBackground(this.context, this.deleteUnreferencedFiles());
+    runInBackground(this.context, this.context.cache.truncateWriteAheadLog());
   }
 
   /** Prevents a pending download from writing a file after sign-out. */

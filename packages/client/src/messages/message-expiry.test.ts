@@ -2,7 +2,7 @@ import { HOUR_MS, SECOND_MS } from '@all-one/protocol';
 import { createDeviceWithPeer } from '@all-one/test-support/test-device';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { waitUntil } from '@all-one/test-support/wait-until';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 
 const TTL_MS = 30 * SECOND_MS;
 
@@ -49,6 +49,16 @@ it('hides a message synchronously when the app resumes offline after its expiry'
   device.session.setForeground(true);
 
   expect(timeline.getState().messages).toEqual([]);
+});
+
+it('truncates the write-ahead log after a purge', async () => {
+  const { device } = await receiveExpiringMessage();
+  device.goOffline();
+  const queryRows = vi.spyOn(device.platform.sqlite, 'queryRows');
+
+  device.clock.advanceTime(TTL_MS);
+
+  await expect.poll(() => queryRows).toHaveBeenCalledWith('PRAGMA wal_checkpoint(TRUNCATE)', []);
 });
 
 describe('after a restart past the expiry', () => {
