@@ -2,7 +2,7 @@ import type { Circle, CircleList } from '@all-one/protocol';
 import type { Sql } from '../cache/cache';
 import { findValue, saveValue } from '../cache/value-store';
 
-export const EMPTY_CIRCLE_LIST: CircleList = { circles: [], isOtherDeviceReporting: false };
+const EMPTY_CIRCLE_LIST: CircleList = { circles: [], isOtherDeviceReporting: false };
 
 /** A pause or a resume that the server has not acknowledged. A circle has at most one. */
 export interface PendingStatus {

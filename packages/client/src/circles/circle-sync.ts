@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 import { saveValue } from '../cache/value-store';
 import { ignoreNotFound } from '../errors';
 import type { SessionContext } from '../session-context';
-import { acknowledgeStatus, EMPTY_CIRCLE_LIST, listPendingStatuses } from './circle-store';
+import { acknowledgeStatus, listPendingStatuses } from './circle-store';
 
 /** Sends this device's pauses and resumes, and keeps the cached circles equal to the server's. */
 export class CircleSync {
@@ -17,9 +17,8 @@ export class CircleSync {
     const { api, cache, events } = this.context;
     await this.sendPendingStatuses();
     await this.mutex.runExclusive(async () => {
-      // An older server has no circles.
-      const list = await api.findResource(circleListSchema, '/v1/circles');
-      await saveValue(cache.sql, 'circleList', list ?? EMPTY_CIRCLE_LIST);
+      const list = await api.getResource(circleListSchema, '/v1/circles');
+      await saveValue(cache.sql, 'circleList', list);
     });
     events.emit('circlesChanged');
   });
