@@ -1,5 +1,4 @@
 import type { Clock } from '@all-one/common';
-import type { EventFrame } from '@all-one/protocol';
 import mitt from 'mitt';
 import { AccountService } from './account/account-service';
 import { ContactService } from './account/contact-service';
@@ -34,6 +33,7 @@ import { AccountSync } from './sync/account-sync';
 import { ConversationSync } from './sync/conversation-sync';
 import { MessageSync } from './sync/message-sync';
 import { ReadStateSync } from './sync/read-state-sync';
+import { handleEventFrame, syncAllTargets, type SyncTargets } from './sync/session-sync';
 import { ApiClient } from './transport/api-client';
 import { Connection } from './transport/connection';
 import type { HttpClient } from './transport/http-client';
@@ -79,8 +79,7 @@ export class Session {
 
   private readonly context: SessionContext;
   private readonly tokens: TokenManager;
-  private readonly accountSync: AccountSync;
-  private readonly conversationSync: ConversationSync;
+  private readonly syncTargets: SyncTargets;
   private readonly outbox: Outbox;
   private pendingSignOut: Promise<void> | null = null;
 
@@ -102,8 +101,8 @@ export class Session {
       clock,
       tokens: this.tokens,
       handlers: {
-        onReady: (serverTime) => this.reportFailure(this.syncAfterConnect(serverTime)),
-        onEvent: (frame) => this.reportFailure(this.handleEvent(frame)),
+        onReady: (serverTime) => this.reportRejection(this.syncAfterConnect(serverTime)),
+        onEvent: (frame) => this.reportRejection(handleEventFrame(this.syncTargets, frame)),
         onStateChange: () => this.handleConnectionChange(),
         onAttemptError: (error) => this.health.reportError(error),
       },
@@ -122,9 +121,9 @@ export class Session {
     this.expiry = new MessageExpiry(context, this.files);
 
     const messageSync = new MessageSync(context, this.files, this.expiry);
-    this.accountSync = new AccountSync(context, this.files);
-    this.conversationSync = new ConversationSync(context, messageSync, this.files);
-    const delivery = new OutboxDelivery(context, this.conversationSync, this.files, this.uploads);
+    const accountSync = new AccountSync(context, this.files);
+    const conversationSync = new ConversationSync(context, messageSync, this.files);
+    const delivery = new OutboxDelivery(context, conversationSync, this.files, this.uploads);
     this.outbox = new Outbox(context, delivery);
 
     this.calls = new CallService(context);
@@ -136,11 +135,25 @@ export class Session {
     this.voicePlayer = new VoicePlayer(context, this.files, this.pushToTalk);
     this.assistant = new AssistantService(context);
     this.replyPlayer = new ReplyPlayer(context, this.voicePlayer, this.pushToTalk);
-    this.account = new AccountService(context, this.accountSync, this.files);
-    this.contacts = new ContactService(context, this.accountSync);
+    this.account = new AccountService(context, accountSync, this.files);
+    this.contacts = new ContactService(context, accountSync);
     this.nearby = new NearbyService(context);
-    this.conversations = new ConversationService(context, this.conversationSync, this.files);
+    this.conversations = new ConversationService(context, conversationSync, this.files);
     this.messages = new MessageService(context, this.outbox, messageSync, this.files, this.uploads);
+
+    this.syncTargets = {
+      account: accountSync,
+      assistant: this.assistant,
+      calls: this.calls,
+      circles: this.circles.sync,
+      conversations: conversationSync,
+      events,
+      outbox: this.outbox,
+      presence: this.presence,
+      readState: this.readState,
+      speakers: this.pushToTalk.speakers,
+      typing: this.typing,
+    };
   }
 
   start(): void {
@@ -199,66 +212,14 @@ export class Session {
     return this.pendingSignOut;
   }
 
-  /** The socket is already subscribed, so no change can fall between this snapshot and events. */
   private async syncAfterConnect(serverTime: number): Promise<void> {
     this.serverClock.setTime(serverTime);
     this.expiry.expireMessages();
-    await Promise.all([
-      this.saveServerTimeOffset(),
-      this.outbox.flushAll(),
-      this.accountSync.refreshCurrentUser(),
-      this.accountSync.refreshContacts(),
-      this.assistant.refreshStatus(),
-      this.conversationSync.refreshAllConversations(),
-      this.calls.sync.refreshAllCalls(),
-      this.calls.history.markSeenOnNewDevice(),
-      this.circles.sync.refreshCircles(),
-      this.pushToTalk.speakers.refreshSpeakers(),
-    ]);
-    await this.readState.reportPendingPositions();
+    await Promise.all([this.saveServerTimeOffset(), syncAllTargets(this.syncTargets)]);
   }
 
   private saveServerTimeOffset(): Promise<void> {
     return saveValue(this.context.cache.sql, 'serverTimeOffsetMs', this.serverClock.getOffsetMs());
-  }
-
-  private async handleEvent(frame: EventFrame): Promise<void> {
-    switch (frame.type) {
-      case 'message.changed':
-        this.typing.removeTypist(frame.message.conversationId, frame.message.senderId);
-        return this.conversationSync.receiveMessage(frame.message);
-      case 'push':
-        return this.events.emit('pushReceived', frame.payload);
-      case 'me.changed':
-        return this.accountSync.refreshCurrentUser();
-      case 'assistant.changed':
-        return this.assistant.refreshStatus();
-      case 'contacts.changed':
-        await this.accountSync.refreshContacts();
-        // A block hides that member's events.
-        return this.circles.sync.refreshCircles();
-      case 'circles.changed':
-        return this.circles.sync.refreshCircles();
-      case 'locations.changed':
-        return this.events.emit('circleLocationsChanged', { circleId: frame.circleId });
-      case 'call.changed':
-        return this.calls.sync.refreshCall(frame.callId);
-      case 'conversation.changed':
-        this.presence.reportPresence();
-        return this.conversationSync.refreshConversation(frame.conversationId);
-      case 'conversation.read':
-        return this.conversationSync.receiveReadSequence(
-          frame.conversationId,
-          frame.userId,
-          frame.sequence,
-        );
-      case 'conversation.typing':
-        return this.typing.addTypist(frame.conversationId, frame.userId);
-      case 'speaker.changed':
-        return this.pushToTalk.speakers.receiveSpeaker(frame);
-      case 'presence.changed':
-        return this.presence.receivePresence(frame.conversationId, frame.onlineUserIds);
-    }
   }
 
   private handleConnectionChange(): void {
@@ -267,7 +228,8 @@ export class Session {
     this.events.emit('connectionChanged');
   }
 
-  private reportFailure(work: Promise<void>): Promise<void> {
+  /** Returns `work`, whose rejection is also emitted as `backgroundError`. */
+  private reportRejection(work: Promise<void>): Promise<void> {
     runInBackground(this.context, work);
     return work;
   }
