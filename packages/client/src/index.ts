@@ -1,6 +1,5 @@
 export {
   attachSocketListeners,
-  type CancelTimer,
   type Clock,
   coalesceRuns,
   NetworkError,
@@ -16,7 +15,6 @@ export { AuthClient } from './auth/auth-client';
 export { parseServerUrl } from './auth/server-url';
 export type { MessageImage, MessageVoice } from './cache/outbox-store';
 export { matchesSearchQuery, normalizeSearchText, splitSearchTerms } from './cache/search-text';
-export type { UnreadRange } from './cache/unread-store';
 export type { CallHistoryEntry } from './calls/call-history';
 export type { CurrentCall, LocalCallEndReason } from './calls/call-participation';
 export type * from './circles/location-devices';
@@ -34,8 +32,8 @@ export {
   type MessageStatus,
 } from './messages/local-message';
 export { isMessageExpired } from './messages/message-expiry';
-export { getMessagePermissions, type MessagePermissions } from './messages/message-permissions';
-export type { MessageReference, NewMessage } from './messages/message-service';
+export { getMessagePermissions } from './messages/message-permissions';
+export type { NewMessage } from './messages/message-service';
 export type { MessageSearchResult } from './messages/search-messages';
 export type { Timeline, TimelineState } from './messages/timeline';
 export type { TimelineMessage } from './messages/timeline-message';

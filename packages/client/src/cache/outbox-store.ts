@@ -141,6 +141,19 @@ export async function clearFailure(sql: Sql, messageId: string, queuedAt: string
     WHERE message_id = ${messageId} AND failure_code IS NOT NULL`;
 }
 
+export async function hasFailureWithCode(sql: Sql, code: FailureCode): Promise<boolean> {
+  const rows = await sql`SELECT 1 FROM outbox WHERE failure_code = ${code} LIMIT 1`;
+  return rows.length > 0;
+}
+
+/** Returns the conversation id of each entry that had failed with `code`. */
+export async function clearFailuresWithCode(sql: Sql, code: FailureCode): Promise<string[]> {
+  const rows = await sql<{ conversationId: string }>`
+    UPDATE outbox SET failure_code = NULL WHERE failure_code = ${code}
+    RETURNING conversation_id AS conversationId`;
+  return rows.map((row) => row.conversationId);
+}
+
 export async function deleteOutboxEntry(sql: Sql, entryId: number): Promise<void> {
   await sql`DELETE FROM outbox WHERE id = ${entryId}`;
 }

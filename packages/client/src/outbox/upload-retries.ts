@@ -1,5 +1,6 @@
 import type { CancelTimer } from '@all-one/common';
 import { type ErrorCode, MINUTE_MS, SECOND_MS } from '@all-one/protocol';
+import { clearFailuresWithCode, hasFailureWithCode } from '../cache/outbox-store';
 import { runInBackground, type SessionContext } from '../session-context';
 
 const FAILURE_CODE: ErrorCode = 'storage_unavailable';
@@ -23,14 +24,14 @@ export class UploadRetries {
   /** Does nothing if there is no such message, or a retry is already scheduled. */
   async scheduleRetry(): Promise<void> {
     const { cache, clock } = this.context;
-    const rows = await cache.sql`SELECT 1 FROM outbox WHERE failure_code = ${FAILURE_CODE} LIMIT 1`;
+    const hasFailedUpload = await hasFailureWithCode(cache.sql, FAILURE_CODE);
     if (this.cancelTimer) return;
-    if (rows.length === 0) {
+    if (!hasFailedUpload) {
       this.delayMs = INITIAL_DELAY_MS;
       return;
     }
     this.cancelTimer = clock.startTimer(this.delayMs, () =>
-      runInBackground(this.context, this.queueMessages()),
+      runInBackground(this.context, this.requeueMessages()),
     );
     this.delayMs = Math.min(2 * this.delayMs, MAX_DELAY_MS);
   }
@@ -39,11 +40,9 @@ export class UploadRetries {
     this.cancelTimer?.();
   }
 
-  private async queueMessages(): Promise<void> {
+  private async requeueMessages(): Promise<void> {
     this.cancelTimer = null;
-    const rows = await this.context.cache.sql<{ conversationId: string }>`
-      UPDATE outbox SET failure_code = NULL WHERE failure_code = ${FAILURE_CODE}
-      RETURNING conversation_id AS conversationId`;
-    for (const { conversationId } of rows) this.onQueued(conversationId);
+    const conversationIds = await clearFailuresWithCode(this.context.cache.sql, FAILURE_CODE);
+    for (const conversationId of conversationIds) this.onQueued(conversationId);
   }
 }

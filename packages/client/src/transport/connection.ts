@@ -8,7 +8,7 @@ import { SocketChannel } from './socket-channel';
 export type ConnectionState = 'offline' | 'connecting' | 'syncing' | 'online';
 
 /** A rejection from `onReady` or `onEvent` may have lost a change, so it causes a reconnect. */
-export interface ConnectionHandlers {
+interface ConnectionHandlers {
   onReady(serverTime: number): Promise<void>;
   onEvent(frame: EventFrame): Promise<void>;
   onStateChange(): void;

@@ -1,7 +1,7 @@
 import { MAX_ASSISTANT_SPEECH_DURATION_MS, MAX_TRANSMISSION_DURATION_MS } from '@all-one/protocol';
 
 /** A shorter hold is a tap. */
-export const MIN_HOLD_DURATION_MS = 500;
+const MIN_HOLD_DURATION_MS = 500;
 
 export function getMaxHoldDurationMs(hold: { isAssistantRequest: boolean }): number {
   return hold.isAssistantRequest ? MAX_ASSISTANT_SPEECH_DURATION_MS : MAX_TRANSMISSION_DURATION_MS;

@@ -11,7 +11,7 @@ import {
 } from './hold-outcome';
 import { type CaptureDependencies, startCapture } from './start-capture';
 
-export const LEVEL_INTERVAL_MS = 100;
+const LEVEL_INTERVAL_MS = 100;
 /** People let go during their last syllable, and audio lags behind the touch. */
 export const RELEASE_DELAY_MS = 150;
 
