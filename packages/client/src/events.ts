@@ -2,7 +2,7 @@ import type { PushPayload } from '@all-one/protocol';
 import type { Emitter } from 'mitt';
 import type { FailureCode } from './errors';
 
-/** Events say what to read again. Each is emitted after its change is committed to the cache. */
+/** Events name the data to read again. Each is emitted after its change is committed to the cache. */
 export type SessionEventMap = {
   currentUserChanged: undefined;
   /** Contacts or blocked users changed. */
@@ -36,7 +36,7 @@ export type SessionEventMap = {
   presenceChanged: undefined;
   /** Emitted synchronously when messages may have expired, before they are purged. */
   expiryCutoffChanged: undefined;
-  /** An edit, deletion, reaction, forward or transmission has failed for good, and is undone. */
+  /** An edit, deletion, reaction, forward or transmission has failed permanently, and is reverted. */
   commandRefused: { code: FailureCode };
   /** Background work failed for a reason other than the network. */
   backgroundError: unknown;

@@ -5,7 +5,6 @@ export {
   NetworkError,
   type Socket,
   type SocketListeners,
-  systemClock,
 } from '@all-one/common';
 export type { UserChanges } from './account/account-service';
 export { isAwaitingReply } from './assistant/awaiting-reply';

@@ -3,7 +3,7 @@ import type { SessionEvents } from './events';
 
 const PROBLEM_CODES = ['app_outdated', 'cache_full', 'cache_unreadable'] satisfies FailureCode[];
 
-/** A failure that stops the whole session until the user does something about it. */
+/** A failure that stops the whole session until the user resolves it. */
 export type SessionProblem = (typeof PROBLEM_CODES)[number];
 
 export class SessionHealth {

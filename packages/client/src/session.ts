@@ -101,7 +101,7 @@ export class Session {
       clock,
       tokens: this.tokens,
       handlers: {
-        onReady: (serverTime) => this.reportRejection(this.syncAfterConnect(serverTime)),
+        onReady: (serverTimeMs) => this.reportRejection(this.syncAfterConnect(serverTimeMs)),
         onEvent: (frame) => this.reportRejection(handleEventFrame(this.syncTargets, frame)),
         onStateChange: () => this.handleConnectionChange(),
         onAttemptError: (error) => this.health.reportError(error),
@@ -212,8 +212,8 @@ export class Session {
     return this.pendingSignOut;
   }
 
-  private async syncAfterConnect(serverTime: number): Promise<void> {
-    this.serverClock.setTime(serverTime);
+  private async syncAfterConnect(serverTimeMs: number): Promise<void> {
+    this.serverClock.setTime(serverTimeMs);
     this.expiry.expireMessages();
     await Promise.all([this.saveServerTimeOffset(), syncAllTargets(this.syncTargets)]);
   }

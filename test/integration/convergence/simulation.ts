@@ -79,7 +79,7 @@ export class Simulation {
       const client = selectItem(this.clients, step.deviceIndex);
       this.stepCount += 1;
       await this.runStep(client, step);
-      // Lets frames move without waiting for the step's outcome, so that steps overlap.
+      // Delivers pending frames without waiting for the step's outcome, so that steps overlap.
       await client.user.waitForPendingEvents();
     }
   }

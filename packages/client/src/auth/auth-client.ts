@@ -76,7 +76,7 @@ export class AuthClient {
   /** Signs out and deletes the cache and files. Requires that no session is open. */
   async eraseDevice(): Promise<void> {
     const { secureStorage, sqlite, files } = this.platform;
-    // The credentials go first: after an interruption, the next start then erases the rest.
+    // Credentials are deleted first, so that the next start completes an interrupted erasure.
     const credentials = await loadCredentials(secureStorage);
     if (credentials) await this.revocations.addRevocation(credentials);
     await deleteCredentials(secureStorage);

@@ -10,7 +10,7 @@ const MAX_PENDING_REVOCATIONS = 5;
 
 type Revocation = Pick<Credentials, 'serverUrl' | 'refreshToken'>;
 
-/** Tells servers about sign-outs, including those made offline. */
+/** Revokes the refresh tokens of ended sessions, including those that ended offline. */
 export class RevocationQueue {
   private readonly storageMutex = new Mutex();
 

@@ -5,7 +5,7 @@ import type { SecureStorage } from '../platform';
 import { type HttpClient, parseResponse } from '../transport/http-client';
 import { type Credentials, saveCredentials } from './credentials';
 
-// Refreshing early saves a long upload from being refused and sent again.
+// The margin keeps the token from expiring during a long upload, which would be sent again.
 const REFRESH_AGE_MS = ACCESS_TOKEN_TTL_MS - MINUTE_MS;
 
 export interface TokenManagerOptions {

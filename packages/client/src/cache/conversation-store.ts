@@ -8,7 +8,7 @@ export interface CachedConversation {
   revisionCursor: number | null;
   /** Every message from this sequence on is cached. Zero once the whole history is. */
   oldestLoadedSequence: number;
-  /** The user's read position. It is ahead of the server's until the server has been told. */
+  /** The user's read sequence. It is ahead of the server's until it is reported. */
   readSequence: number;
   draft: string;
 }
@@ -136,7 +136,7 @@ export async function extendLoadedHistory(
     WHERE id = ${conversationId} AND oldest_loaded_sequence = ${beforeSequence}`;
 }
 
-/** Returns whether the read position moved. */
+/** Returns whether the read sequence advanced. */
 export async function advanceReadSequence(
   sql: Sql,
   conversationId: string,
@@ -166,7 +166,7 @@ export async function hasUnloadedConversation(sql: Sql): Promise<boolean> {
   return rows.length > 0;
 }
 
-/** Lists the conversations whose local read position is ahead of the server's. */
+/** Lists the conversations whose local read sequence is ahead of the server's. */
 export async function listUnreportedReadIds(sql: Sql, userId: string): Promise<string[]> {
   const rows = await sql<{ id: string }>`
     SELECT conversations.id FROM conversations, json_each(conversations.json, '$.members') AS member

@@ -121,7 +121,7 @@ export async function markEntryFailed(sql: Sql, entryId: number, code: FailureCo
 }
 
 /** Fails the unsent messages queued at or before `cutoff`. Returns whether there were any. */
-export async function failOverdueMessages(
+export async function failTimedOutMessages(
   sql: Sql,
   conversationId: string,
   cutoff: string,

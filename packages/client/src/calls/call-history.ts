@@ -13,7 +13,7 @@ export interface CallHistoryEntry {
   isUnseen: boolean;
 }
 
-function getDirection(call: Call, userId: string): CallHistoryEntry['direction'] {
+function getCallDirection(call: Call, userId: string): CallHistoryEntry['direction'] {
   if (call.source === 'app' && call.initiatorId === userId) return 'outgoing';
   const state = call.ownParticipation?.state;
   return state === 'missed' || state === 'busy' ? 'missed' : 'incoming';
@@ -34,7 +34,7 @@ export class CallHistory {
     return calls.flatMap((call) => {
       const conversation = call.conversationId ? conversations.get(call.conversationId) : null;
       if (conversation === undefined) return [];
-      const direction = getDirection(call, userId);
+      const direction = getCallDirection(call, userId);
       const isUnseen = direction === 'missed' && seenAt !== null && (call.endedAt ?? '') > seenAt;
       return { call, conversation, direction, isUnseen };
     });

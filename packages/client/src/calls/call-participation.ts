@@ -28,13 +28,13 @@ export interface CurrentCall {
   phase: 'connecting' | 'connected' | 'reconnecting' | 'ended';
   endReason: LocalCallEndReason | null;
   isMuted: boolean;
-  /** Those with a media connection. */
+  /** The participants with a media connection. */
   roomParticipants: RoomParticipant[];
-  /** Everyone who has been in `roomParticipants`. Tells a reconnect from a first connect. */
+  /** Everyone who has been in `roomParticipants`. Distinguishes a reconnect from a first connect. */
   enteredUserIds: string[];
 }
 
-/** This device's part in one call, from the first request to its end. */
+/** This device's participation in one call, from the first request to its end. */
 export class CallParticipation {
   state: CurrentCall;
   callId: string | null;
@@ -78,7 +78,7 @@ export class CallParticipation {
   setMuted(isMuted: boolean): void {
     if (!this.isActive()) return;
     this.media.setMuted(isMuted);
-    this.setState({ isMuted });
+    this.updateState({ isMuted });
   }
 
   /** Ends the call on this device at once. If the request is lost, the server's deadline applies. */
@@ -95,7 +95,7 @@ export class CallParticipation {
 
   receiveCall(call: Call): void {
     if (call.id !== this.callId) return;
-    this.setState({ call });
+    this.updateState({ call });
     if (call.endReason) this.end(call.endReason);
   }
 
@@ -114,12 +114,12 @@ export class CallParticipation {
   private handleParticipants(roomParticipants: RoomParticipant[]): void {
     const userIds = roomParticipants.map(({ userId }) => userId);
     const enteredUserIds = [...new Set([...this.state.enteredUserIds, ...userIds])];
-    this.setState({ roomParticipants, enteredUserIds });
+    this.updateState({ roomParticipants, enteredUserIds });
   }
 
   private handleConnect(): void {
     this.cancelTimeout?.();
-    this.setState({ phase: 'connected' });
+    this.updateState({ phase: 'connected' });
   }
 
   private handleDisconnect(): void {
@@ -129,10 +129,10 @@ export class CallParticipation {
       ...participant,
       isSpeaking: false,
     }));
-    this.setState({ phase: 'reconnecting', roomParticipants });
+    this.updateState({ phase: 'reconnecting', roomParticipants });
   }
 
-  /** A refusal usually means that the call has ended, and then the call has the better reason. */
+  /** A refusal usually means that the call has ended, and then its `endReason` is more specific. */
   private async handleRefusal(error: ApiError): Promise<void> {
     try {
       if (this.callId) await this.sync.refreshCall(this.callId);
@@ -156,10 +156,10 @@ export class CallParticipation {
     if (!this.isActive()) return;
     this.cancelTimeout?.();
     this.media.stop();
-    this.setState({ phase: 'ended', endReason });
+    this.updateState({ phase: 'ended', endReason });
   }
 
-  private setState(changes: Partial<CurrentCall>): void {
+  private updateState(changes: Partial<CurrentCall>): void {
     this.state = { ...this.state, ...changes };
     this.context.events.emit('currentCallChanged');
   }

@@ -120,10 +120,10 @@ export class CallService {
 
   /** Returns how much longer `call` rings on this device: zero or less if it does not. */
   private getRemainingRingMs(call: Call): number {
-    const own = call.ownParticipation;
-    if (own?.state !== 'ringing' || own.isSilenced || !own.deadlineAt) return 0;
+    const { state, isSilenced, deadlineAt } = call.ownParticipation ?? {};
+    if (state !== 'ringing' || isSilenced || !deadlineAt) return 0;
     if (this.handledRingKeys.has(getRingKey(call))) return 0;
-    return Math.ceil(Date.parse(own.deadlineAt) - this.context.serverClock.now());
+    return Math.ceil(Date.parse(deadlineAt) - this.context.serverClock.now());
   }
 
   private updateIncomingCall(): void {

@@ -102,7 +102,7 @@ export class CircleService {
     return this.sendChange({ method: 'PUT', path, body: { isMuted } });
   }
 
-  /** Takes effect on this device at once. The server is told before it gets any further ping. */
+  /** Takes effect on this device at once. The server receives it before any further ping. */
   async setPaused(circleId: string, isPaused: boolean): Promise<void> {
     await this.context.cache.runTransaction(async (sql) => {
       await savePendingStatus(sql, circleId, isPaused ? 'paused' : 'active');

@@ -6,7 +6,7 @@ import { getCircleList } from './circle-store';
 import type { CircleSync } from './circle-sync';
 import type { LocationAccess, LocationFix } from './location-devices';
 import { deleteAllPings } from './ping-buffer';
-import { recordFix, recordOverduePing } from './ping-recorder';
+import { recordFix, recordDuePing } from './ping-recorder';
 import { listSosTimestamps } from './ping-schedule';
 import { PingUploader } from './ping-uploader';
 
@@ -57,7 +57,7 @@ export class LocationSharing {
   async receiveFix(fix: LocationFix): Promise<void> {
     if (!(await recordFix(this.context, fix))) return;
     // After a reboot, this shows the system's indicator before anything is uploaded.
-    const upload = this.syncUpdates().then(this.uploader.flush);
+    const upload = this.syncUpdates().then(this.uploader.flushPings);
     runInBackground(this.context, upload);
     await Promise.allSettled([upload]);
   }
@@ -77,9 +77,9 @@ export class LocationSharing {
     const access = await backgroundLocation.getAccess();
     const { status, hasSos } = await cache.runTransaction(async (sql) => {
       const list = await getCircleList(sql, userId);
-      const value = getSharingStatus(list, access);
-      if (value === 'inactive' || value === 'otherDevice') await deleteAllPings(sql);
-      return { status: value, hasSos: listSosTimestamps(list.circles, userId).length > 0 };
+      const newStatus = getSharingStatus(list, access);
+      if (newStatus === 'inactive' || newStatus === 'otherDevice') await deleteAllPings(sql);
+      return { status: newStatus, hasSos: listSosTimestamps(list.circles, userId).length > 0 };
     });
     this.setState({ status, access });
     await (status === 'sharing'
@@ -90,8 +90,8 @@ export class LocationSharing {
   /** Separate from `syncUpdates`, so that a pause never waits for a fix or for the network. */
   private readonly reportPosition = coalesceRuns(async () => {
     if (this.isStopped) return;
-    if (this.state.status === 'sharing') await recordOverduePing(this.context);
-    await this.uploader.flush();
+    if (this.state.status === 'sharing') await recordDuePing(this.context);
+    await this.uploader.flushPings();
   });
 
   private setState(state: SharingState): void {

@@ -47,7 +47,7 @@ it('uploads a fix whose accuracy is past the limit of the protocol', async () =>
   expect((await listPings())[0].accuracyMeters).toBe(MAX_PING_ACCURACY_METERS);
 });
 
-it("gives a new circle a ping at once, although the device's estimate of the time trails", async () => {
+it("gives a new circle a ping at once, although the device's estimate of the time lags", async () => {
   const { device, backgroundLocation, waitForPingCount } = await createSharingDevice(server);
   backgroundLocation.fix = FIX_AT_SCHOOL;
   server.advanceTime(800);

@@ -7,7 +7,7 @@ import type { LocationFix } from './location-devices';
 import { addPing } from './ping-buffer';
 import { getPingSchedule, isPingDue } from './ping-schedule';
 
-/** Returns the `recordedAt` of a ping that this device owes its circles now, or null. */
+/** Returns the `recordedAt` for a new ping, or null if none is due. */
 async function findDueTimestamp(
   { serverClock, userId }: SessionContext,
   sql: Sql,
@@ -18,16 +18,16 @@ async function findDueTimestamp(
   if (activeCircles.length === 0 || isOtherDeviceReporting) return null;
 
   const schedule = getPingSchedule(activeCircles, userId);
-  // The estimate trails the server's clock, which is known to have passed startTime.
-  const now = Math.max(serverClock.now(), schedule.startTime);
-  const isDue = isPingDue(schedule, await findValue(sql, 'lastPing'), now, position);
-  return isDue ? new Date(now).toISOString() : null;
+  // The estimate lags the server's clock, which is known to have passed `startTimeMs`.
+  const nowMs = Math.max(serverClock.now(), schedule.startTimeMs);
+  const isDue = isPingDue(schedule, await findValue(sql, 'lastPing'), nowMs, position);
+  return isDue ? new Date(nowMs).toISOString() : null;
 }
 
 /** Adds `fix` to the buffer if a ping is due, and returns whether it did. */
 export async function recordFix(context: SessionContext, fix: LocationFix): Promise<boolean> {
   const batteryPercent = await context.platform.battery.getPercent();
-  // One transaction, so that a pause comes wholly before or after it.
+  // One transaction, so that a pause is ordered before or after both the check and the insert.
   return context.cache.runTransaction(async (sql) => {
     const recordedAt = await findDueTimestamp(context, sql, fix);
     if (recordedAt === null) return false;
@@ -38,7 +38,7 @@ export async function recordFix(context: SessionContext, fix: LocationFix): Prom
 }
 
 /** Asks the device for a fix if a ping is due: a stationary phone may deliver none by itself. */
-export async function recordOverduePing(context: SessionContext): Promise<void> {
+export async function recordDuePing(context: SessionContext): Promise<void> {
   if ((await findDueTimestamp(context, context.cache.sql)) === null) return;
   const fix = await context.platform.backgroundLocation.findCurrentFix();
   if (fix) await recordFix(context, fix);

@@ -13,7 +13,7 @@ export const SOS_PING_INTERVAL_MS = 15 * SECOND_MS;
 export interface PingSchedule {
   intervalMs: number;
   /** The latest join, resume or SOS, in the server's time. Each needs a ping from after it. */
-  startTime: number;
+  startTimeMs: number;
 }
 
 /** Lists when each SOS of the user started. A pause ends an SOS, even before the server knows. */
@@ -28,21 +28,21 @@ export function getPingSchedule(activeCircles: Circle[], userId: string): PingSc
   const sharingTimestamps = activeCircles.flatMap((circle) => circle.sharingSince ?? []);
   return {
     intervalMs: sosTimestamps.length > 0 ? SOS_PING_INTERVAL_MS : CIRCLE_PING_INTERVAL_MS,
-    startTime: Math.max(0, ...[...sosTimestamps, ...sharingTimestamps].map(Date.parse)),
+    startTimeMs: Math.max(0, ...[...sosTimestamps, ...sharingTimestamps].map(Date.parse)),
   };
 }
 
 /** Without a `position`, only the time counts. */
 export function isPingDue(
-  { intervalMs, startTime }: PingSchedule,
+  { intervalMs, startTimeMs }: PingSchedule,
   lastPing: CirclePing | null,
-  now: number,
+  nowMs: number,
   position?: Coordinates,
 ): boolean {
   if (!lastPing) return true;
-  const lastTime = Date.parse(lastPing.recordedAt);
+  const lastPingTimeMs = Date.parse(lastPing.recordedAt);
   // The last ping is in the future if the phone's clock was changed while it was offline.
-  if (lastTime < startTime || Math.abs(now - lastTime) >= intervalMs) return true;
+  if (lastPingTimeMs < startTimeMs || Math.abs(nowMs - lastPingTimeMs) >= intervalMs) return true;
   return (
     position !== undefined && getDistanceMeters(lastPing, position) >= CIRCLE_PING_DISTANCE_METERS
   );

@@ -4,7 +4,7 @@ import type { SessionContext } from '../session-context';
 import type { CircleSync } from './circle-sync';
 import { deletePings, listUploadablePings } from './ping-buffer';
 
-/** Sends the buffered pings, and whether location is off. What fails stays for the next flush. */
+/** Sends the buffered pings, and whether location is off. A failed report stays buffered. */
 export class PingUploader {
   /** Null while this device does not report. */
   private isLocationOff: boolean | null = null;
@@ -24,13 +24,13 @@ export class PingUploader {
     this.acknowledgedIsLocationOff = null;
   }
 
-  readonly flush = coalesceRuns(async () => {
+  readonly flushPings = coalesceRuns(async () => {
     await this.sync.sendPendingStatuses();
     try {
       await this.sendReports();
     } catch (error) {
       if (!hasErrorCode(error, 'forbidden')) throw error;
-      // Another device has taken over. The refreshed list stops this one.
+      // Another device is now the reporter. The refreshed list stops this one.
       this.stopReporting();
       await this.sync.refreshCircles();
     }

@@ -14,7 +14,7 @@ function compareSummaries(first: ConversationSummary, second: ConversationSummar
   return first.lastActivityAt > second.lastActivityAt ? -1 : 1;
 }
 
-/** The chat list. A summary keeps its object identity until its conversation changes. */
+/** The conversation list. A summary keeps its object identity until its conversation changes. */
 export class ConversationList {
   private readonly memo: ConversationMemo<ConversationSummary>;
 
@@ -25,7 +25,7 @@ export class ConversationList {
     context.events.on('draftChanged', (event) => this.memo.invalidateValue(event.conversationId));
   }
 
-  /** Returns the chat list without requests from blocked users: assistant, pinned, then newest. */
+  /** Omits requests from blocked users. The order is assistant, pinned, then newest first. */
   async listSummaries(): Promise<ConversationSummary[]> {
     const { blockedUsers } = await getContactList(this.context.cache.sql);
     const blockedIds = new Set(blockedUsers.map((user) => user.id));

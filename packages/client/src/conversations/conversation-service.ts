@@ -121,13 +121,13 @@ export class ConversationService {
     return this.removeMember(conversationId, this.context.userId);
   }
 
-  /** Hides all messages so far on the user's devices. A direct chat leaves the chat list. */
+  /** Hides all messages so far on the user's devices, and unlists a direct conversation. */
   async clearHistory(conversationId: string): Promise<void> {
     await this.sendChange(conversationId, { method: 'DELETE', path: '/messages' });
     await this.saveDraft(conversationId, '');
   }
 
-  /** Accepts, mutes or pins. The cache changes at once, and changes back if the request fails. */
+  /** Accepts, mutes or pins. The cache changes at once, and reverts if the request fails. */
   async updateMembership(conversationId: string, changes: UpdateMembershipRequest): Promise<void> {
     const previous = await this.findConversation(conversationId);
     if (!previous) return;

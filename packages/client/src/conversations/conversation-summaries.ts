@@ -5,7 +5,7 @@ import { listOutboxEntries, type OutboxEntry } from '../cache/outbox-store';
 import { listUnreadRanges } from '../cache/unread-store';
 import { type LocalMessage, LocalMessageBuilder } from '../messages/local-message';
 
-/** One row of the chat list. */
+/** One row of the conversation list. */
 export interface ConversationSummary {
   conversation: Conversation;
   lastMessage: LocalMessage | null;
@@ -69,7 +69,7 @@ function createSummary(
   };
 }
 
-/** Returns the summaries of those `conversationIds` that belong in the chat list, by id. */
+/** Returns the summaries of those `conversationIds` that belong in the conversation list, by id. */
 export async function readConversationSummaries(
   sql: Sql,
   conversationIds: string[],

@@ -31,7 +31,7 @@ export class PresenceTracker {
     this.reportPresence();
   }
 
-  /** Forgets who is online, and asks the server again if connected. */
+  /** Clears the online users, and requests them again if connected. */
   resetPresence(): void {
     this.setOnlineUserIds(NO_USER_IDS);
     this.reportPresence();

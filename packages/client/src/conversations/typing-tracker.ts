@@ -11,7 +11,7 @@ export interface Typist {
 export class TypingTracker {
   private typists: Typist[] = [];
   private readonly timers = new Map<Typist, CancelTimer>();
-  private readonly lastReportTimes = new Map<string, number>();
+  private readonly lastReportTimesMs = new Map<string, number>();
 
   constructor(private readonly context: SessionContext) {}
 
@@ -22,9 +22,10 @@ export class TypingTracker {
 
   /** Call on every keystroke. At most one frame is sent per `TYPING_INTERVAL_MS`. */
   reportTyping(conversationId: string): void {
-    const now = this.context.clock.getMonotonicTime();
-    if (now - (this.lastReportTimes.get(conversationId) ?? -Infinity) < TYPING_INTERVAL_MS) return;
-    this.lastReportTimes.set(conversationId, now);
+    const nowMs = this.context.clock.getMonotonicTime();
+    const lastReportTimeMs = this.lastReportTimesMs.get(conversationId) ?? -Infinity;
+    if (nowMs - lastReportTimeMs < TYPING_INTERVAL_MS) return;
+    this.lastReportTimesMs.set(conversationId, nowMs);
     this.context.connection.sendCommand({ type: 'conversation.typing', conversationId });
   }
 

@@ -60,7 +60,7 @@ export class FileCache {
     const location = getUploadLocation(uploadId);
     this.retainedUploadIds.add(uploadId);
     try {
-      // A cleanup that started earlier does not know of uploadId, so it has to finish first.
+      // A cleanup that started earlier does not retain `uploadId`, so it must finish first.
       await this.deleteUnreferencedFiles();
       if (typeof source === 'string') await files.copyFile(source, location);
       else await files.writeFile(location, source);

@@ -129,7 +129,7 @@ function createPendingMessage(
   };
 }
 
-function applyEntry(
+function applyOutboxEntry(
   message: LocalMessage,
   { command, queuedAt }: OutboxEntry,
   userId: string,
@@ -172,14 +172,14 @@ export class LocalMessageBuilder {
   }
 
   buildMessage(message: Message): LocalMessage {
-    return this.applyEntries(convertServerMessage(message, this.conversation, this.userId));
+    return this.applyOutboxEntries(convertServerMessage(message, this.conversation, this.userId));
   }
 
   /** Returns the messages that the server does not have yet, oldest first. */
   buildPendingMessages(): LocalMessage[] {
     return this.entries.flatMap((entry) =>
       entry.content
-        ? [this.applyEntries(createPendingMessage(entry, entry.content, this.userId))]
+        ? [this.applyOutboxEntries(createPendingMessage(entry, entry.content, this.userId))]
         : [],
     );
   }
@@ -194,7 +194,10 @@ export class LocalMessageBuilder {
     return status !== message.status || this.hasCommand(message.id);
   }
 
-  private applyEntries(message: LocalMessage): LocalMessage {
-    return this.entries.reduce((result, entry) => applyEntry(result, entry, this.userId), message);
+  private applyOutboxEntries(message: LocalMessage): LocalMessage {
+    return this.entries.reduce(
+      (result, entry) => applyOutboxEntry(result, entry, this.userId),
+      message,
+    );
   }
 }

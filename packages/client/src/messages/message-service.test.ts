@@ -24,7 +24,7 @@ it.each([
   expect(await device.session.conversations.listSummaries()).toEqual([]);
 });
 
-it('fixes the lifetime when composing, and counts it from acceptance', async () => {
+it('fixes the TTL when composing, and counts it from acceptance', async () => {
   const { device, peer, conversationId } = await createDeviceWithPeer(server);
   await device.session.conversations.setDefaultTtl(conversationId, 30);
   device.goOffline();

@@ -63,7 +63,9 @@ export class MessageService {
       throw new ApiError('invalid_request', 'A message needs a body or an image');
     }
     const ttlSeconds =
-      input.ttlSeconds === undefined ? await this.getDefaultTtl(conversationId) : input.ttlSeconds;
+      input.ttlSeconds === undefined
+        ? await this.getDefaultTtlSeconds(conversationId)
+        : input.ttlSeconds;
 
     const messageId = this.context.platform.generateUuid();
     const command: SendCommand = {
@@ -96,10 +98,10 @@ export class MessageService {
     return messageId;
   }
 
-  /** Sends a copy of `message` with the default lifetime of `conversationId`. Returns its id. */
+  /** Sends a copy of `message` with the default TTL of `conversationId`. Returns its id. */
   async forwardMessage(message: LocalMessage, conversationId: string): Promise<string> {
     const messageId = this.context.platform.generateUuid();
-    const ttlSeconds = await this.getDefaultTtl(conversationId);
+    const ttlSeconds = await this.getDefaultTtlSeconds(conversationId);
     const source = { conversationId: message.conversationId, messageId: message.id };
     await this.outbox.enqueueCommand(
       { type: 'message.forward', conversationId, messageId, source, ttlSeconds },
@@ -136,7 +138,7 @@ export class MessageService {
     return this.outbox.retryMessage(conversationId, id);
   }
 
-  private async getDefaultTtl(conversationId: string): Promise<number | null> {
+  private async getDefaultTtlSeconds(conversationId: string): Promise<number | null> {
     const cached = await findCachedConversation(this.context.cache.sql, conversationId);
     if (!cached) throw new ApiError('not_found', `conversationId=${conversationId} is not cached`);
     return cached.conversation.defaultTtlSeconds;

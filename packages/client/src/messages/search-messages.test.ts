@@ -42,7 +42,7 @@ it.each(['', ' ', '"', '"""', '***', 'a\0b', '\ud83d', 'lunch OR dinner'])(
   },
 );
 
-it('follows an edit', async () => {
+it('finds an edited message only by its new body', async () => {
   const { device, conversationId } = await createDeviceWithPeer(server);
   const { messages } = device.session;
 

@@ -6,7 +6,7 @@ import { findSequenceAfter, findSequenceBefore, type SequenceRange } from '../ca
 export const TIMELINE_PAGE_SIZE = 50;
 
 /** Returns the start of the page before `sequence`, within the history that has no gaps. */
-export async function getPageStart(
+export async function getPageStartSequence(
   sql: Sql,
   conversationId: string,
   sequence: number,
@@ -17,7 +17,7 @@ export async function getPageStart(
 }
 
 /** Returns the end of the page after `sequence`, or null if that page has the newest message. */
-export async function findPageEnd(
+export async function findPageEndSequence(
   sql: Sql,
   conversationId: string,
   sequence: number,
@@ -38,7 +38,7 @@ export async function getRangeAround(
   sequence = Number.MAX_SAFE_INTEGER,
 ): Promise<SequenceRange> {
   return {
-    fromSequence: await getPageStart(sql, conversationId, sequence),
-    toSequence: await findPageEnd(sql, conversationId, sequence),
+    fromSequence: await getPageStartSequence(sql, conversationId, sequence),
+    toSequence: await findPageEndSequence(sql, conversationId, sequence),
   };
 }

@@ -11,7 +11,7 @@ import { isMessageExpired } from './message-expiry';
 import { readTimeline } from './read-timeline';
 import { TimelineMemo } from './timeline-memo';
 import type { TimelineMessage } from './timeline-message';
-import { findPageEnd, getPageStart, getRangeAround } from './timeline-range';
+import { findPageEndSequence, getPageStartSequence, getRangeAround } from './timeline-range';
 
 export interface TimelineState {
   /** True until the device has the first page. `messages` can already hold unsent messages. */
@@ -54,7 +54,7 @@ export class Timeline {
 
   readonly getState = (): TimelineState => this.state;
 
-  /** Starts following the cache. A timeline has one subscriber at a time. */
+  /** Subscribes to the cache's changes. A timeline has one subscriber at a time. */
   readonly subscribe = (listener: () => void): Unsubscribe => {
     const { events } = this.context;
     this.listener = listener;
@@ -74,13 +74,17 @@ export class Timeline {
   loadOlder(): Promise<void> {
     const { sql } = this.context.cache;
     return this.changeRange(async (range) => {
-      const cachedStart = await getPageStart(sql, this.conversationId, range.fromSequence);
-      if (cachedStart === range.fromSequence) {
+      const startSequence = await getPageStartSequence(
+        sql,
+        this.conversationId,
+        range.fromSequence,
+      );
+      if (startSequence === range.fromSequence) {
         await this.messageSync.loadOlderPage(this.conversationId);
       }
       return {
         ...range,
-        fromSequence: await getPageStart(sql, this.conversationId, range.fromSequence),
+        fromSequence: await getPageStartSequence(sql, this.conversationId, range.fromSequence),
       };
     });
   }
@@ -91,7 +95,7 @@ export class Timeline {
       if (range.toSequence === null) return range;
       return {
         ...range,
-        toSequence: await findPageEnd(sql, this.conversationId, range.toSequence),
+        toSequence: await findPageEndSequence(sql, this.conversationId, range.toSequence),
       };
     });
   }
@@ -133,12 +137,12 @@ export class Timeline {
   private readonly hideExpiredMessages = (): void => {
     const now = this.context.serverClock.getTimestamp();
     const messages = this.state.messages.filter((message) => !isMessageExpired(message, now));
-    if (messages.length < this.state.messages.length) this.setState({ messages });
+    if (messages.length < this.state.messages.length) this.updateState({ messages });
   };
 
   private readonly refreshState = coalesceRuns(async () => {
     const cached = await findCachedConversation(this.context.cache.sql, this.conversationId);
-    if (!cached) return this.setState({ messages: [] });
+    if (!cached) return this.updateState({ messages: [] });
 
     const unreadRange = await this.findUnreadRange();
     if (cached.revisionCursor === null) this.range = null;
@@ -146,7 +150,7 @@ export class Timeline {
 
     const range = this.range ?? FULL_RANGE;
     const messages = await readTimeline(this.context, cached.conversation, range, this.memo);
-    this.setState({
+    this.updateState({
       isLoading: this.range === null,
       messages: reuseEqualItems(this.state.messages, messages, (message) => message.id),
       hasOlder: range.fromSequence > 0,
@@ -161,7 +165,7 @@ export class Timeline {
   });
 
   private async selectInitialRange(unreadRange: UnreadRange | null): Promise<SequenceRange> {
-    this.setState({ initialUnreadRange: unreadRange });
+    this.updateState({ initialUnreadRange: unreadRange });
 
     const sequence = this.anchorMessageId
       ? await this.findSequence(this.anchorMessageId)
@@ -193,7 +197,7 @@ export class Timeline {
     }
   }
 
-  private setState(changes: Partial<TimelineState>): void {
+  private updateState(changes: Partial<TimelineState>): void {
     this.state = { ...this.state, ...changes };
     this.listener?.();
   }

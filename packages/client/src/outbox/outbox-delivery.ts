@@ -14,7 +14,7 @@ import type { AttachmentUploads } from './attachment-uploads';
 
 const TRANSIENT_ERROR_CODES: ErrorCode[] = ['rate_limited', 'internal_error', 'unauthorized'];
 
-/** Takes one outbox entry one step further: uploads its file, or sends its command. */
+/** Runs the next step of an outbox entry: uploads its file, or sends its command. */
 export class OutboxDelivery {
   constructor(
     private readonly context: SessionContext,
@@ -49,7 +49,7 @@ export class OutboxDelivery {
     const purpose = await this.getUploadPurpose(entry);
     const attachmentId = await this.uploads.uploadMessageFile(command.messageId, purpose);
     await setEntryAttachmentId(this.context.cache.sql, id, attachmentId);
-    // With the thumbnail cached, the bubble keeps its picture when the local file is deleted.
+    // With the thumbnail cached, the timeline keeps the image when the local file is deleted.
     if (purpose === 'message') await this.files.getAttachmentUri(attachmentId, 'thumbnail');
   }
 
@@ -67,14 +67,14 @@ export class OutboxDelivery {
       // The server removes uploads that stay unused, so the file is uploaded again.
       return setEntryAttachmentId(cache.sql, id, null);
     }
-    // message_expired means that an earlier attempt arrived, and its lifetime has passed.
+    // message_expired means that an earlier attempt arrived, and its TTL has passed.
     if (command.type === 'message.send' && code !== 'message_expired') {
       return markEntryFailed(cache.sql, id, code);
     }
 
     await deleteOutboxEntry(cache.sql, id);
     this.files.scheduleCleanup();
-    const isTargetGone = code === 'not_found' && command.type !== 'message.forward';
-    if (!isTargetGone && code !== 'message_expired') events.emit('commandRefused', { code });
+    const isTargetMissing = code === 'not_found' && command.type !== 'message.forward';
+    if (!isTargetMissing && code !== 'message_expired') events.emit('commandRefused', { code });
   }
 }

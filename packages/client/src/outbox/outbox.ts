@@ -4,7 +4,7 @@ import { isAssistantConversation } from '../cache/conversation-store';
 import {
   clearFailure,
   deleteEntriesOfMessage,
-  failOverdueMessages,
+  failTimedOutMessages,
   findNextOutboxEntry,
   insertOutboxEntry,
   listOutboxEntries,
@@ -16,7 +16,7 @@ import { runInBackground, type SessionContext } from '../session-context';
 import type { OutboxDelivery } from './outbox-delivery';
 import { UploadRetries } from './upload-retries';
 
-/** An unsent message fails after this long. Edits, deletions and reactions keep trying. */
+/** An unsent message fails after this long. Edits, deletions and reactions have no timeout. */
 export const SEND_TIMEOUT_MS = DAY_MS;
 
 interface ScheduledRetry {
@@ -105,19 +105,19 @@ export class Outbox {
     }
   });
 
-  /** A message can become overdue during an upload, so this checks before every step. */
+  /** A message can time out during an upload, so this checks before every step. */
   private async findNextEntry(conversationId: string): Promise<OutboxEntry | null> {
-    await this.failOverdueMessages(conversationId);
+    await this.failTimedOutMessages(conversationId);
     return findNextOutboxEntry(this.context.cache.sql, conversationId);
   }
 
-  private async failOverdueMessages(conversationId: string): Promise<void> {
+  private async failTimedOutMessages(conversationId: string): Promise<void> {
     const { cache, events, serverClock } = this.context;
     const isAssistant = await isAssistantConversation(cache.sql, conversationId);
     const timeoutMs = isAssistant ? ASSISTANT_SEND_TIMEOUT_MS : SEND_TIMEOUT_MS;
     const code = isAssistant ? 'assistant_send_timeout' : 'send_timeout';
     const cutoff = new Date(serverClock.now() - timeoutMs).toISOString();
-    if (await failOverdueMessages(cache.sql, conversationId, cutoff, code)) {
+    if (await failTimedOutMessages(cache.sql, conversationId, cutoff, code)) {
       events.emit('conversationChanged', { conversationId });
     }
   }

@@ -10,7 +10,7 @@ const MAX_DELAY_MS = 10 * MINUTE_MS;
 
 /**
  * Queues again the messages whose files the server could not store. Until then they count as
- * failed, so that they show the reason and do not hold back later messages.
+ * failed, so that they show the reason and do not block later messages.
  */
 export class UploadRetries {
   private delayMs = INITIAL_DELAY_MS;

@@ -34,7 +34,7 @@ export class JoinedRooms {
   async setRooms(directions: Map<string, AudioDirection>): Promise<void> {
     this.leaveRoomsExcept([...directions.keys()]);
     const needsAudio = [...directions.values()].some((direction) => direction !== 'inactive');
-    // The session comes first, because the media server replays the first words right at the join.
+    // The audio session is claimed first, because the media server sends buffered audio at the join.
     const hasAudio = needsAudio && !this.isStopped && (await this.claimAudio());
     if (this.isStopped) return;
     this.cancelAudioRetry?.();
@@ -82,7 +82,7 @@ export class JoinedRooms {
     this.context.events.emit('roomParticipantsChanged');
   }
 
-  /** Resolves with false if the session is taken, or the system refuses it during a cellular call. */
+  /** Resolves with false if the session is in use, or the system refuses it during a cellular call. */
   private async claimAudio(): Promise<boolean> {
     this.audioClaim ??= this.context.platform.audioSession.claimAudio('pushToTalk', () => {
       this.audioClaim = null;

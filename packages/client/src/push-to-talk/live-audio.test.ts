@@ -2,7 +2,7 @@ import { createPushToTalkPair, createTalkingPair } from '@all-one/test-support/p
 import { startTestMediaServer } from '@all-one/test-support/test-media-server';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { afterAll, expect, it, vi } from 'vitest';
-import { LINGER_TIMEOUT_MS } from './live-audio';
+import { ROOM_IDLE_TIMEOUT_MS } from './live-audio';
 
 const server = await startTestServer();
 const mediaServer = await startTestMediaServer(server);
@@ -89,13 +89,13 @@ it.each([
   },
 );
 
-it('stays in the room after the speaker ends, until the linger timeout', async () => {
+it('stays in the room after the speaker ends, until the idle timeout', async () => {
   const { speaker, listener, conversationId } = await createTalkingPair(server);
   await speaker.releaseButton();
   await listener.waitForVoiceMessage();
   const wasInRoom = listener.isInRoom(conversationId);
 
-  listener.advanceTime(LINGER_TIMEOUT_MS);
+  listener.advanceTime(ROOM_IDLE_TIMEOUT_MS);
 
   expect(wasInRoom).toBe(true);
   await expect.poll(() => listener.pushToTalk.liveAudio.rooms.findRoom(conversationId)).toBeNull();

@@ -8,7 +8,7 @@ import { type ListeningState, planRooms } from './room-plan';
 import type { SpeakerTracker } from './speaker-tracker';
 
 /** Covers the 5 s by which the media server can delay a late joiner's audio, and a quick reply. */
-export const LINGER_TIMEOUT_MS = 8 * SECOND_MS;
+export const ROOM_IDLE_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** Follows `planRooms` as speakers, screens, holds and calls change. */
 export class LiveAudio {
@@ -21,8 +21,8 @@ export class LiveAudio {
   private hold: ListeningState['hold'] = null;
   private selectedId: string | null = null;
   private silencedId: string | null = null;
-  private recentId: string | null = null;
-  private cancelLinger: CancelTimer | null = null;
+  private lastActiveId: string | null = null;
+  private cancelIdleTimeout: CancelTimer | null = null;
 
   constructor(
     private readonly context: SessionContext,
@@ -62,7 +62,7 @@ export class LiveAudio {
   /** Silencing lasts until the current transmission ends, and frees the audio session. */
   setSilenced(isSilenced: boolean): Promise<void> {
     this.silencedId = isSilenced ? this.selectedId : null;
-    this.setRecentId(null);
+    this.setLastActiveId(null);
     return this.updateRooms();
   }
 
@@ -85,7 +85,7 @@ export class LiveAudio {
   stop(): void {
     this.isStopped = true;
     this.rooms.stop();
-    this.setRecentId(null);
+    this.setLastActiveId(null);
   }
 
   private scheduleUpdate(): void {
@@ -99,9 +99,9 @@ export class LiveAudio {
     this.selectedId = selectedId;
     if (selectedId !== this.silencedId) this.silencedId = null;
 
-    if (state.hold?.hasSpeakerLock) this.setRecentId(state.hold.conversationId);
-    else if (selectedId && !this.isSilenced()) this.setRecentId(selectedId);
-    else if (this.recentId) this.startLingerTimeout();
+    if (state.hold?.hasSpeakerLock) this.setLastActiveId(state.hold.conversationId);
+    else if (selectedId && !this.isSilenced()) this.setLastActiveId(selectedId);
+    else if (this.lastActiveId) this.startIdleTimeout();
 
     this.context.events.emit('liveAudioChanged');
     await this.rooms.setRooms(directions);
@@ -109,22 +109,22 @@ export class LiveAudio {
 
   private async readState(): Promise<ListeningState> {
     const openId = this.getOpenConversationId();
-    const talkingIds = this.speakers.getSpeakers().map((speaker) => speaker.conversationId);
-    const otherIds = talkingIds.concat(this.recentId ?? []).filter((id) => id !== openId);
+    const transmittingIds = this.speakers.getSpeakers().map((speaker) => speaker.conversationId);
+    const otherIds = transmittingIds.concat(this.lastActiveId ?? []).filter((id) => id !== openId);
     const autoplayIds = await this.autoplay.filterAutoplayIds(otherIds, this.isForeground);
-    const { isInCall, recentId, silencedId, hold } = this;
-    return { isInCall, openId, talkingIds, recentId, autoplayIds, silencedId, hold };
+    const { isInCall, lastActiveId, silencedId, hold } = this;
+    return { isInCall, openId, transmittingIds, lastActiveId, autoplayIds, silencedId, hold };
   }
 
-  private setRecentId(conversationId: string | null): void {
-    this.recentId = conversationId;
-    this.cancelLinger?.();
-    this.cancelLinger = null;
+  private setLastActiveId(conversationId: string | null): void {
+    this.lastActiveId = conversationId;
+    this.cancelIdleTimeout?.();
+    this.cancelIdleTimeout = null;
   }
 
-  private startLingerTimeout(): void {
-    this.cancelLinger ??= this.context.clock.startTimer(LINGER_TIMEOUT_MS, () => {
-      this.setRecentId(null);
+  private startIdleTimeout(): void {
+    this.cancelIdleTimeout ??= this.context.clock.startTimer(ROOM_IDLE_TIMEOUT_MS, () => {
+      this.setLastActiveId(null);
       this.scheduleUpdate();
     });
   }

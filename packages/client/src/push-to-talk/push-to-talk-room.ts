@@ -58,7 +58,7 @@ export class PushToTalkRoom {
     if (!connection || direction === this.appliedDirection) return;
     this.appliedDirection = direction;
     await connection.peer.setDirection(direction);
-    // A phone needs a moment to start playing, so the media server holds the first words until now.
+    // Starting playback takes time, so the media server buffers the audio until this command.
     connection.sendCommand({ type: 'listen', isListening: direction !== 'inactive' });
   });
 

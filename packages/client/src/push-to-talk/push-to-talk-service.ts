@@ -9,7 +9,7 @@ import { LiveAudio } from './live-audio';
 import { SpeakerTracker } from './speaker-tracker';
 import type { VoiceOutbox } from './voice-outbox';
 
-/** The walkie-talkie. A device has at most one hold. */
+/** Sends and plays live audio. A device has at most one hold: one press of the talk button. */
 export class PushToTalkService {
   readonly speakers: SpeakerTracker;
   readonly autoplay: AutoplaySettings;
@@ -41,7 +41,7 @@ export class PushToTalkService {
     return this.hold?.getState() ?? null;
   }
 
-  /** Starts talking. Resolves when the hold is over and its voice message, if any, is queued. */
+  /** Resolves when the hold has ended and its voice message, if any, is queued. */
   async startHold(
     conversation: Pick<Conversation, 'id' | 'type' | 'defaultTtlSeconds'>,
     replyToId: string | null = null,

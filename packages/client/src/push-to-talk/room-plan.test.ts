@@ -4,8 +4,8 @@ import { canAutoplay, planRooms } from './room-plan';
 const IDLE_STATE = {
   isInCall: false,
   openId: null,
-  talkingIds: [],
-  recentId: null,
+  transmittingIds: [],
+  lastActiveId: null,
   autoplayIds: ['first', 'second'],
   silencedId: null,
   hold: null,
@@ -14,31 +14,39 @@ const IDLE_STATE = {
 it.each([
   ['is in no room while idle', {}, {}],
   ['joins the open room without audio', { openId: 'open' }, { open: 'inactive' }],
-  ['plays the earliest speaker', { talkingIds: ['second', 'first'] }, { second: 'recvonly' }],
+  ['plays the earliest speaker', { transmittingIds: ['second', 'first'] }, { second: 'recvonly' }],
   [
     'skips a conversation without autoplay',
-    { talkingIds: ['muted', 'first'] },
+    { transmittingIds: ['muted', 'first'] },
     { first: 'recvonly' },
   ],
   [
     'plays the open conversation first',
-    { openId: 'open', talkingIds: ['first', 'open'] },
+    { openId: 'open', transmittingIds: ['first', 'open'] },
     { open: 'recvonly' },
   ],
   [
     'stays in the open room while another plays',
-    { openId: 'open', talkingIds: ['first'] },
+    { openId: 'open', transmittingIds: ['first'] },
     { open: 'inactive', first: 'recvonly' },
   ],
-  ['lingers after a transmission', { recentId: 'first' }, { first: 'recvonly' }],
+  ['stays in the last active room', { lastActiveId: 'first' }, { first: 'recvonly' }],
   [
-    'stops lingering for a new speaker',
-    { recentId: 'first', talkingIds: ['second'] },
+    'leaves the last active room for a new speaker',
+    { lastActiveId: 'first', transmittingIds: ['second'] },
     { second: 'recvonly' },
   ],
-  ['does not linger without autoplay', { recentId: 'muted' }, {}],
-  ['plays nothing while silenced', { talkingIds: ['first', 'second'], silencedId: 'first' }, {}],
-  ['leaves every room for a call', { isInCall: true, openId: 'open', talkingIds: ['first'] }, {}],
+  ['leaves the last active room without autoplay', { lastActiveId: 'muted' }, {}],
+  [
+    'plays nothing while silenced',
+    { transmittingIds: ['first', 'second'], silencedId: 'first' },
+    {},
+  ],
+  [
+    'leaves every room for a call',
+    { isInCall: true, openId: 'open', transmittingIds: ['first'] },
+    {},
+  ],
   [
     'sends nothing before the lock',
     { hold: { conversationId: 'open', hasSpeakerLock: false } },
@@ -46,7 +54,7 @@ it.each([
   ],
   [
     'plays nothing else during a hold',
-    { talkingIds: ['first'], hold: { conversationId: 'open', hasSpeakerLock: true } },
+    { transmittingIds: ['first'], hold: { conversationId: 'open', hasSpeakerLock: true } },
     { open: 'sendrecv' },
   ],
 ])('%s', (_title, state, expectedDirections) => {

@@ -5,10 +5,10 @@ export interface ListeningState {
   isInCall: boolean;
   /** Null in the background. */
   openId: string | null;
-  /** Where another user is talking, earliest first. */
-  talkingIds: string[];
-  /** Where this device last sent or played audio, until the linger timeout. */
-  recentId: string | null;
+  /** Where another user is transmitting, earliest first. */
+  transmittingIds: string[];
+  /** Where this device last sent or played audio, until the idle timeout. */
+  lastActiveId: string | null;
   /** The conversations for which `canAutoplay` is true. */
   autoplayIds: string[];
   /** Where the user has silenced the current transmission. */
@@ -38,20 +38,21 @@ export function canAutoplay(conditions: AutoplayConditions): boolean {
 
 /** At most one room has audio. The open conversation's stays joined, so that a press is instant. */
 export function planRooms(state: ListeningState): RoomPlan {
-  const { openId, talkingIds, recentId, hold } = state;
+  const { openId, transmittingIds, lastActiveId, hold } = state;
   const directions = new Map<string, AudioDirection>();
   if (state.isInCall) return { selectedId: null, directions };
   if (openId) directions.set(openId, 'inactive');
 
   if (hold) {
-    const idleDirection = hold.conversationId === recentId ? 'recvonly' : 'inactive';
+    const idleDirection = hold.conversationId === lastActiveId ? 'recvonly' : 'inactive';
     directions.set(hold.conversationId, hold.hasSpeakerLock ? 'sendrecv' : idleDirection);
     return { selectedId: null, directions };
   }
 
   const isPlayable = (id: string): boolean => id === openId || state.autoplayIds.includes(id);
-  const selectedId = talkingIds.find((id) => id === openId) ?? talkingIds.find(isPlayable) ?? null;
-  const audibleId = selectedId ?? recentId;
+  const selectedId =
+    transmittingIds.find((id) => id === openId) ?? transmittingIds.find(isPlayable) ?? null;
+  const audibleId = selectedId ?? lastActiveId;
   if (audibleId && isPlayable(audibleId) && audibleId !== state.silencedId) {
     directions.set(audibleId, 'recvonly');
   }

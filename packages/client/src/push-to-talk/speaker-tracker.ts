@@ -7,11 +7,11 @@ import {
 import { dequal } from 'dequal';
 import type { SessionContext } from '../session-context';
 
-/** The speaker by conversation id. Null means that nobody is talking. */
+/** The speaker by conversation id. Null means that nobody is transmitting. */
 type SpeakerMap = Map<string, AudioSource | null>;
 type SpeakerFrame = Extract<EventFrame, { type: 'speaker.changed' }>;
 
-/** Tracks the other users and the SIP endpoints that are talking. */
+/** Tracks the other users and the SIP endpoints that are transmitting. */
 export class SpeakerTracker {
   private speakers: ActiveSpeaker[] = [];
   private serverSpeakers: SpeakerMap = new Map();

@@ -41,7 +41,7 @@ export class VoiceOutbox {
   }
 
   /** Adds an entry that the outbox never sends, because the media server uploads the audio. */
-  async awaitTransmission(target: HoldTarget, summary: VoiceSummary): Promise<void> {
+  async addPendingTransmission(target: HoldTarget, summary: VoiceSummary): Promise<void> {
     const entry = this.createEntry(target, summary, true);
     await this.context.cache.runTransaction(async (sql) => {
       const [message] = await findMessages(sql, [target.messageId], entry.queuedAt);
@@ -80,11 +80,11 @@ export class VoiceOutbox {
     this.cancelTimeout?.();
     if (context.connection.getState() !== 'online') return;
     this.cancelTimeout = context.clock.startTimer(TRANSMISSION_ARRIVAL_TIMEOUT_MS, () =>
-      runInBackground(context, this.deleteLostTransmissions()),
+      runInBackground(context, this.deleteTimedOutTransmissions()),
     );
   }
 
-  private async deleteLostTransmissions(): Promise<void> {
+  private async deleteTimedOutTransmissions(): Promise<void> {
     const { cache, events, serverClock } = this.context;
     for (const { id, command, content, queuedAt } of await listOutboxEntries(cache.sql)) {
       if (!content?.voice?.isOnMediaServer) continue;

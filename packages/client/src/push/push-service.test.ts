@@ -30,7 +30,7 @@ it('lists the five newest messages that arrived while the device was offline', a
   await expect.poll(() => listNotifiedBodies(device)).toEqual(['3', '4', '5', '6', '7']);
 });
 
-it('follows an edit', async () => {
+it('lists the edited body', async () => {
   const { device, peer, message } = await receiveMessage();
 
   await peer.changeMessage(message, { type: 'message.edit', body: 'Edited' });
@@ -55,7 +55,7 @@ it('omits a message that was read on another device', async () => {
   await expect.poll(() => listNotifiedBodies(device)).toEqual([]);
 });
 
-it('does not bring expired text back after a restart', async () => {
+it('omits an expired message after a restart', async () => {
   const { device, peer, conversationId } = await receiveMessage({ body: 'First', ttlSeconds: 30 });
   server.advanceTime(40 * SECOND_MS);
   device.clock.shiftWallTime(40 * SECOND_MS);

@@ -65,7 +65,7 @@ it('purges a history that another device clears', async () => {
   await expect.poll(locateContent).toEqual([]);
 });
 
-it('follows a change of title', async () => {
+it('caches a changed title', async () => {
   const { owner, device, conversationId } = await createMemberDevice();
 
   await owner.callApi('PATCH', `/v1/conversations/${conversationId}`, { title: 'Summit crew' });
@@ -110,7 +110,7 @@ it('reverts both muting and pinning when their overlapping requests fail', async
   });
 });
 
-it('shows the sender a read position that was reached offline', async () => {
+it('shows the sender a read sequence that was reached offline', async () => {
   const { sender, recipient, conversationId } = await createDevicePair(server);
   const timeline = await sender.openTimeline(conversationId);
   const { id, sequence } = await sender.sendMessage({ conversationId, body: 'Hello' });

@@ -38,7 +38,7 @@ export class ConversationSync {
       });
       return cache.runTransaction((sql) => saveSnapshot(sql, snapshot, userId, serverClock.now()));
     });
-    this.reportChanges(changedIds);
+    this.emitChanges(changedIds);
 
     const outdatedIds = await listOutdatedConversationIds(cache.sql);
     await Promise.all(outdatedIds.map((conversationId) => this.catchUp(conversationId)));
@@ -94,9 +94,11 @@ export class ConversationSync {
       const conversation = await api.findResource(conversationSchema, path);
       if (conversation) {
         await cache.runTransaction((sql) => saveConversation(sql, conversation, userId));
-      } else await deleteConversation(cache.sql, conversationId);
+      } else {
+        await deleteConversation(cache.sql, conversationId);
+      }
     });
-    this.reportChanges([conversationId]);
+    this.emitChanges([conversationId]);
   }
 
   private async catchUp(conversationId: string): Promise<void> {
@@ -108,7 +110,7 @@ export class ConversationSync {
     }
   }
 
-  private reportChanges(conversationIds: string[]): void {
+  private emitChanges(conversationIds: string[]): void {
     for (const conversationId of conversationIds) {
       this.context.events.emit('conversationChanged', { conversationId });
     }

@@ -27,7 +27,7 @@ it('fetches a missed message although a later one arrives before the catch-up', 
   await expect.poll(() => device.listCachedMessages()).toEqual([missedMessage, liveMessage]);
 });
 
-it('learns of a deletion that happened while it was offline', async () => {
+it('fetches a deletion that happened while it was offline', async () => {
   const { device, peer, conversationId } = await createDeviceWithPeer(server);
   const message = await peer.sendMessage(conversationId);
   await device.waitForMessage(message.id);
@@ -94,7 +94,7 @@ describe('when the sync epoch changes', () => {
       .toMatchObject([{ body: 'Queued', sequence: 1 }]);
   });
 
-  it('keeps the read position of a conversation that has not changed', async () => {
+  it('keeps the read sequence of a conversation that has not changed', async () => {
     const { device, peer, conversationId } = await createDeviceWithPeer(server);
     const { sequence } = await device.sendMessage({ conversationId, body: 'Read' });
     await peer.executeCommand({ type: 'conversation.read', conversationId, sequence });

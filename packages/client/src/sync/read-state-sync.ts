@@ -7,7 +7,7 @@ import {
 import { ignoreNotFound } from '../errors';
 import { runInBackground, type SessionContext } from '../session-context';
 
-/** Stores the user's read positions at once, and reports them to the server when connected. */
+/** Stores the user's read sequences at once, and reports them to the server when connected. */
 export class ReadStateSync {
   constructor(private readonly context: SessionContext) {}
 
@@ -15,19 +15,19 @@ export class ReadStateSync {
     const { cache, events } = this.context;
     if (!(await advanceReadSequence(cache.sql, conversationId, sequence))) return;
     events.emit('conversationChanged', { conversationId });
-    runInBackground(this.context, this.reportPosition(conversationId));
+    runInBackground(this.context, this.reportReadSequence(conversationId));
   }
 
-  /** Reports the positions that moved while there was no connection. */
-  async reportPendingPositions(): Promise<void> {
+  /** Reports the read sequences that advanced while there was no connection. */
+  async reportPendingReadSequences(): Promise<void> {
     const conversationIds = await listUnreportedReadIds(
       this.context.cache.sql,
       this.context.userId,
     );
-    for (const conversationId of conversationIds) await this.reportPosition(conversationId);
+    for (const conversationId of conversationIds) await this.reportReadSequence(conversationId);
   }
 
-  private readonly reportPosition = coalesceRuns(async (conversationId: string) => {
+  private readonly reportReadSequence = coalesceRuns(async (conversationId: string) => {
     const { cache, connection } = this.context;
     const cached = await findCachedConversation(cache.sql, conversationId);
     if (!cached) return;

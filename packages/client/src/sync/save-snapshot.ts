@@ -20,19 +20,21 @@ export const snapshotEnvelopeSchema = conversationSnapshotSchema.extend({
 const changedItemSchema = conversationSnapshotSchema.shape.changed.element;
 
 /** Whether revision cursors can no longer bring the cached messages up to date. */
-async function isCacheInvalid(sql: Sql, syncEpoch: string, serverTime: number): Promise<boolean> {
+async function isCacheInvalid(sql: Sql, syncEpoch: string, serverTimeMs: number): Promise<boolean> {
   const cachedEpoch = await findValue(sql, 'syncEpoch');
   if (cachedEpoch !== null && cachedEpoch !== syncEpoch) return true;
 
   // A device clock that was set forward while offline has purged messages before their time.
   const purgedExpiresAt = await findValue(sql, 'latestPurgedExpiresAt');
-  return purgedExpiresAt !== null && Date.parse(purgedExpiresAt) > serverTime + CLOCK_TOLERANCE_MS;
+  return (
+    purgedExpiresAt !== null && Date.parse(purgedExpiresAt) > serverTimeMs + CLOCK_TOLERANCE_MS
+  );
 }
 
 async function resetCache(sql: Sql, unchangedIds: string[], userId: string): Promise<void> {
   await resetMessageCache(sql);
   await saveValue(sql, 'latestPurgedExpiresAt', null);
-  // Saving a conversation restores the read position that the reset has cleared.
+  // Saving a conversation restores the read sequence that the reset has cleared.
   for (const conversation of (await findConversations(sql, unchangedIds)).values()) {
     await saveConversation(sql, conversation, userId);
   }
@@ -43,9 +45,9 @@ export async function saveSnapshot(
   sql: Sql,
   snapshot: z.infer<typeof snapshotEnvelopeSchema>,
   userId: string,
-  serverTime: number,
+  serverTimeMs: number,
 ): Promise<string[]> {
-  const isInvalid = await isCacheInvalid(sql, snapshot.syncEpoch, serverTime);
+  const isInvalid = await isCacheInvalid(sql, snapshot.syncEpoch, serverTimeMs);
   if (isInvalid) await resetCache(sql, snapshot.unchangedIds, userId);
   await saveValue(sql, 'syncEpoch', snapshot.syncEpoch);
 

@@ -39,7 +39,7 @@ export async function syncAllTargets(targets: SyncTargets): Promise<void> {
     targets.circles.refreshCircles(),
     targets.speakers.refreshSpeakers(),
   ]);
-  await targets.readState.reportPendingPositions();
+  await targets.readState.reportPendingReadSequences();
 }
 
 export async function handleEventFrame(targets: SyncTargets, frame: EventFrame): Promise<void> {

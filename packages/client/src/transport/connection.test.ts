@@ -30,7 +30,7 @@ it('reconnects after a server restart', async () => {
   await expect.poll(() => session.connection.getState()).toBe('online');
 });
 
-it('gives up a socket that receives no heartbeat', async () => {
+it('closes a socket that receives no heartbeat', async () => {
   const { session, clock } = await createTestDevice(server);
 
   clock.advanceTime(IDLE_TIMEOUT_MS);

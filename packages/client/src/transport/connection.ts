@@ -9,7 +9,7 @@ export type ConnectionState = 'offline' | 'connecting' | 'syncing' | 'online';
 
 /** A rejection from `onReady` or `onEvent` may have lost a change, so it causes a reconnect. */
 interface ConnectionHandlers {
-  onReady(serverTime: number): Promise<void>;
+  onReady(serverTimeMs: number): Promise<void>;
   onEvent(frame: EventFrame): Promise<void>;
   onStateChange(): void;
   onAttemptError(error: unknown): void;
@@ -102,13 +102,13 @@ export class Connection {
 
   private async connectAndSync(attemptId: number): Promise<void> {
     const { tokens, handlers } = this.options;
-    const serverTime = await tokens.runWithAccessToken((accessToken) =>
+    const serverTimeMs = await tokens.runWithAccessToken((accessToken) =>
       this.openChannel(attemptId, accessToken),
     );
     this.assertCurrentAttempt(attemptId);
     this.setState('syncing');
 
-    await handlers.onReady(serverTime);
+    await handlers.onReady(serverTimeMs);
     this.assertCurrentAttempt(attemptId);
     this.failureCount = 0;
     this.setState('online');

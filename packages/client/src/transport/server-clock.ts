@@ -1,9 +1,9 @@
 import type { Clock } from '@all-one/common';
 
 interface TimeSample {
-  serverTime: number;
-  wallTime: number;
-  monotonicTime: number;
+  serverTimeMs: number;
+  wallTimeMs: number;
+  monotonicTimeMs: number;
 }
 
 /** Estimates the server's time, so that a wrong device clock cannot change when messages expire. */
@@ -20,12 +20,12 @@ export class ServerClock {
   }
 
   now(): number {
-    const monotonicElapsedMs = this.clock.getMonotonicTime() - this.sample.monotonicTime;
-    if (this.isForeground) return this.sample.serverTime + monotonicElapsedMs;
+    const monotonicElapsedMs = this.clock.getMonotonicTime() - this.sample.monotonicTimeMs;
+    if (this.isForeground) return this.sample.serverTimeMs + monotonicElapsedMs;
 
     // In the background the phone can sleep, and only the wall clock counts that time.
-    const wallElapsedMs = this.clock.now() - this.sample.wallTime;
-    return this.sample.serverTime + Math.max(monotonicElapsedMs, wallElapsedMs);
+    const wallElapsedMs = this.clock.now() - this.sample.wallTimeMs;
+    return this.sample.serverTimeMs + Math.max(monotonicElapsedMs, wallElapsedMs);
   }
 
   /** Returns `now()` in ISO 8601, which compares as text with the protocol's timestamps. */
@@ -37,8 +37,8 @@ export class ServerClock {
     return this.now() - this.clock.now();
   }
 
-  setTime(serverTime: number): void {
-    this.sample = this.createSample(serverTime);
+  setTime(serverTimeMs: number): void {
+    this.sample = this.createSample(serverTimeMs);
   }
 
   setForeground(isForeground: boolean): void {
@@ -46,7 +46,11 @@ export class ServerClock {
     this.isForeground = isForeground;
   }
 
-  private createSample(serverTime: number): TimeSample {
-    return { serverTime, wallTime: this.clock.now(), monotonicTime: this.clock.getMonotonicTime() };
+  private createSample(serverTimeMs: number): TimeSample {
+    return {
+      serverTimeMs,
+      wallTimeMs: this.clock.now(),
+      monotonicTimeMs: this.clock.getMonotonicTime(),
+    };
   }
 }

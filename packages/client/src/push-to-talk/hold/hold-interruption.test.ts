@@ -23,7 +23,7 @@ it.each([
   expect(speaker.webRtc.openMicrophones.size).toBe(0);
 });
 
-it('saves one clip, frees the lock and becomes idle at 60 s', async () => {
+it('saves one clip, releases the lock and becomes idle at 60 s', async () => {
   const { speaker, listener, outcome } = await createTalkingPair(server);
 
   speaker.advanceTime(64_000);
@@ -35,7 +35,7 @@ it('saves one clip, frees the lock and becomes idle at 60 s', async () => {
   expect(listener.pushToTalk.speakers.getSpeakers()).toEqual([]);
 });
 
-it('saves the clip and frees the lock when a call arrives', async () => {
+it('saves the clip and releases the lock when a call arrives', async () => {
   const { speaker, listener, conversationId, outcome } = await createTalkingPair(server);
 
   await listener.calls.startCall(conversationId);
@@ -55,7 +55,7 @@ it('gives a call that interrupted a hold audio both ways', async () => {
   expect(await listener.audio.listUserIdsHeardWith(speaker.userId)).toEqual([speaker.userId]);
 });
 
-it("lets another member talk after the speaker's app has vanished", async () => {
+it("lets another member talk after the speaker's app has stopped responding", async () => {
   const { speaker, listener, conversationId } = await createTalkingPair(server);
   const { peer } = speaker.pushToTalk.liveAudio.rooms
     .findRoom(conversationId)
@@ -69,7 +69,7 @@ it("lets another member talk after the speaker's app has vanished", async () => 
   expect(listener.pushToTalk.getHoldState().phase).toBe('live');
 });
 
-it("makes one message with the lifetime when the speaker's connection dies", async () => {
+it("creates one message with the TTL when the speaker's connection is lost", async () => {
   const { speaker, listener, conversationId, outcome } = await createTalkingPair(server, 300);
 
   speaker.goOffline();
@@ -81,7 +81,7 @@ it("makes one message with the lifetime when the speaker's connection dies", asy
   expect(messages).toMatchObject([{ kind: 'voice', status: 'sent', ttlSeconds: 300 }]);
 });
 
-it('makes one message with the lifetime when the server restarts', async () => {
+it('creates one message with the TTL when the server restarts', async () => {
   const { speaker, listener } = await createTalkingPair(server, 300);
 
   await server.restart(async () => {

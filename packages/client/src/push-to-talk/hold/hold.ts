@@ -12,7 +12,7 @@ import {
 import { type CaptureDependencies, startCapture } from './start-capture';
 
 const LEVEL_INTERVAL_MS = 100;
-/** People let go during their last syllable, and audio lags behind the touch. */
+/** Users release the button during their last syllable, and audio lags the touch event. */
 export const RELEASE_DELAY_MS = 150;
 
 export interface HoldState {

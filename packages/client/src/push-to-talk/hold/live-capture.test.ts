@@ -20,7 +20,7 @@ describe('a press', () => {
     expect(speaker.pushToTalk.getHoldState().phase).toBe('live');
   });
 
-  it('records locally if the room takes too long', async () => {
+  it('records locally if joining the room times out', async () => {
     const { speaker, conversationId } = await createPushToTalkPair(server);
     const responses = speaker.network.holdResponses(/room$/);
     const start = speaker.startTalking(conversationId);
@@ -65,7 +65,7 @@ describe('a live hold', () => {
     expect(speaker.pushToTalk.getHoldState()).toMatchObject({ durationMs: 1000, listenerCount: 1 });
   });
 
-  it('becomes a voice message with the lifetime of its conversation', async () => {
+  it('becomes a voice message with the TTL of its conversation', async () => {
     const { speaker, listener } = await createTalkingPair(server, 300);
 
     await speaker.releaseButton();

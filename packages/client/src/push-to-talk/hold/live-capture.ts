@@ -59,7 +59,7 @@ export class LiveCapture implements Capture {
 
   save(summary: VoiceSummary): Promise<void> {
     this.stopTransmission(false);
-    return this.options.voiceOutbox.awaitTransmission(this.options.target, summary);
+    return this.options.voiceOutbox.addPendingTransmission(this.options.target, summary);
   }
 
   discard(): void {
@@ -69,7 +69,7 @@ export class LiveCapture implements Capture {
   private stopTransmission(isDiscarded: boolean): void {
     const { room, connection, microphone, target } = this.options;
     room.onTransmissionEvent = null;
-    // A phone frees a stopped track, so the peer must let go of it first.
+    // A phone frees a stopped track, so it is detached from the peer first.
     if (connection.isOpen()) runInBackground(this.context, connection.peer.setMicrophone(null));
     microphone.stop();
     connection.sendCommand({ type: 'transmission.stop', messageId: target.messageId, isDiscarded });

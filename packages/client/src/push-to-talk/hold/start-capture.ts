@@ -26,7 +26,7 @@ export interface CaptureRequest {
 }
 
 /** Resolves with null if the timeout or the end of the hold comes before `result`. */
-function waitForStep<Result>(
+function waitWithStartTimeout<Result>(
   { clock }: SessionContext,
   { holdEnded }: CaptureRequest,
   result: Promise<Result>,
@@ -48,7 +48,8 @@ async function startLiveCapture(
   if (target.isAssistantRequest) return null;
   await liveAudio.setHold({ conversationId, hasSpeakerLock: false });
   const room = liveAudio.rooms.findRoom(conversationId);
-  const connection = room && (await waitForStep(context, request, room.link.waitForConnection()));
+  const connection =
+    room && (await waitWithStartTimeout(context, request, room.link.waitForConnection()));
   if (!room || !connection) return null;
 
   const microphone = await context.platform.webRtc.openMicrophone();
@@ -63,9 +64,9 @@ async function startLiveCapture(
   });
   let isStarted = false;
   try {
-    // The permission prompt ends the hold, and nobody must be told of a speaker then.
+    // The permission prompt ends the hold, and the lock must not be requested then.
     if (hasHoldEnded()) return null;
-    const lockResult = await waitForStep(context, request, capture.acquireSpeakerLock());
+    const lockResult = await waitWithStartTimeout(context, request, capture.acquireSpeakerLock());
     if (lockResult !== 'granted') return lockResult === 'denied' ? 'speaker_busy' : null;
 
     await connection.peer.setMicrophone(microphone);

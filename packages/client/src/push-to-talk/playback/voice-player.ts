@@ -32,7 +32,7 @@ export class VoicePlayer {
     private readonly files: FileCache,
     private readonly pushToTalk: PushToTalkService,
   ) {
-    const checkMessage = (): void => runInBackground(context, this.stopIfMessageIsGone());
+    const checkMessage = (): void => runInBackground(context, this.stopUnplayableMessage());
     context.events.on('conversationChanged', checkMessage);
     context.events.on('holdChanged', () => {
       if (pushToTalk.getHoldState()?.phase === 'starting') this.pause();
@@ -136,7 +136,7 @@ export class VoicePlayer {
     return nextMessage ? this.playMessage(nextMessage, 0) : this.stop();
   }
 
-  private async stopIfMessageIsGone(): Promise<void> {
+  private async stopUnplayableMessage(): Promise<void> {
     const { cache, serverClock } = this.context;
     const messageId = this.state?.message.id;
     if (!messageId) return;
