@@ -23,3 +23,14 @@ it("finds a contact's profile offline", async () => {
 
   expect(profile).toMatchObject({ id: contact.userId });
 });
+
+it("shares the default nearby radius with the user's other devices", async () => {
+  const device = await createTestDevice(server);
+  const otherDevice = await createTestDevice(server, device.email);
+
+  await device.session.account.updateCurrentUser({ nearbyRadiusKm: 50 });
+
+  await expect
+    .poll(() => otherDevice.session.account.getCurrentUser())
+    .toMatchObject({ nearbyRadiusKm: 50 });
+});
