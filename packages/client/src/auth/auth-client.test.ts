@@ -4,7 +4,7 @@ import {
   createTestDevice,
   TestDevice,
 } from '@all-one/test-support/test-device';
-import { pickImage } from '@all-one/test-support/test-images';
+import { pickImage, sendImage } from '@all-one/test-support/test-images';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { generateEmail } from '@all-one/test-support/test-user';
 import { waitUntil } from '@all-one/test-support/wait-until';
@@ -75,6 +75,16 @@ it('erases a device that another device revokes', async () => {
   await sessionEnd;
 
   expect(await device.platform.sqlite.exportFile()).toHaveLength(0);
+});
+
+it('erases the downloaded files at sign-out', async () => {
+  const { device, peer, conversationId } = await createDeviceWithPeer(server);
+  const { attachment } = await device.waitForMessage((await sendImage(peer, conversationId)).id);
+  await device.session.files.getAttachmentUri(attachment.id, 'full');
+
+  await device.session.signOut();
+
+  expect(await device.platform.files.listFileNames('downloads')).toEqual([]);
 });
 
 describe('signing out offline', () => {

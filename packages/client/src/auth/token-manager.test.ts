@@ -41,3 +41,31 @@ it('continues the outbox after a lost refresh response', async () => {
     sequence: 1,
   });
 });
+
+it.each([
+  [429, 'rate_limited'],
+  [500, 'internal_error'],
+])('stays signed in when the refresh fails with status %i', async (status, code) => {
+  const { session, network, clock } = await createTestDevice(server);
+  clock.shiftWallTime(ACCESS_TOKEN_TTL_MS);
+  const response = Response.json({ code, message: 'Refused by the test' }, { status });
+  vi.spyOn(network, 'fetch').mockResolvedValueOnce(response);
+
+  await expect(session.account.fetchDevices()).rejects.toMatchObject({ code });
+
+  expect(await session.account.fetchDevices()).toMatchObject([{ isCurrent: true }]);
+});
+
+it('stores no credentials from a refresh that ends after sign-out', async () => {
+  const { session, network, clock, platform } = await createTestDevice(server);
+  clock.shiftWallTime(ACCESS_TOKEN_TTL_MS);
+  const { waitForResponse, releaseResponses } = network.holdResponses(REFRESH_URL_PATTERN);
+  const request = session.account.fetchDevices();
+  await waitForResponse();
+  await session.signOut();
+
+  releaseResponses();
+  await Promise.allSettled([request]);
+
+  expect(await platform.secureStorage.getItem('credentials')).toBeNull();
+});

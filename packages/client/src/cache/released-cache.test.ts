@@ -69,6 +69,7 @@ it.each([
   ['a rare short term that ends the text', ['0.', '#0']],
   ['a frequent and a rare short term', ['#', 'ly']],
   ['a single character that only old messages have', ['y']],
+  ['a rare combination of frequent short terms', ['1', '2', '3', '4']],
 ])('finds the newest matches of %s', async (_name, terms) => {
   const expected = MESSAGES.filter(({ body }) => terms.every((term) => body.includes(term)));
 

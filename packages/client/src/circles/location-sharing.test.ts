@@ -186,6 +186,23 @@ describe('a pause without a network', () => {
     expect(resources).toEqual(['pause', 'reports']);
   });
 
+  it('blocks an upload in progress from sending later pings', async () => {
+    const { device, circleId, deliverFix, countBufferedPings } = await createDeviceInTwoCircles();
+    const { network } = device;
+    const { waitForResponse, releaseResponses } = network.holdResponses(/reports$/);
+    const earlierUpload = deliverFix(SCHOOL);
+    await waitForResponse();
+    const fetch = vi.spyOn(network, 'fetch').mockRejectedValue(new TypeError('No route'));
+    await device.session.circles.setPaused(circleId, true);
+    const laterUpload = deliverFix(HOME);
+    await waitUntil(countBufferedPings);
+
+    releaseResponses();
+    await Promise.all([earlierUpload, laterUpload]);
+
+    expect(fetch.mock.calls.filter(([url]) => url.endsWith('reports'))).toEqual([]);
+  });
+
   it('hides the pings recorded during it, even if it also ends without a network', async () => {
     const { device, owner, circleId, advanceTime, deliverFix, waitForPingCount } =
       await pauseWithBufferedPing(await createDeviceInTwoCircles());

@@ -6,7 +6,7 @@ import { getCircleList } from './circle-store';
 import type { CircleSync } from './circle-sync';
 import type { LocationAccess, LocationFix } from './location-devices';
 import { deleteAllPings } from './ping-buffer';
-import { recordFix, recordDuePing } from './ping-recorder';
+import { recordDuePing, recordFix } from './ping-recorder';
 import { listSosTimestamps } from './ping-schedule';
 import { PingUploader } from './ping-uploader';
 

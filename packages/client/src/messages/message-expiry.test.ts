@@ -61,6 +61,36 @@ it('truncates the write-ahead log after a purge', async () => {
   await expect.poll(() => queryRows).toHaveBeenCalledWith('PRAGMA wal_checkpoint(TRUNCATE)', []);
 });
 
+describe('between the expiry and the purge', () => {
+  async function expireWithoutPurge() {
+    const { device, timeline } = await receiveExpiringMessage();
+    device.goOffline();
+    device.session.expiry.stop();
+    device.clock.advanceTime(TTL_MS);
+    return { session: device.session, timeline };
+  }
+
+  it('omits the message from a timeline that reads its window again', async () => {
+    const { timeline } = await expireWithoutPurge();
+
+    await timeline.loadNewest();
+
+    expect(timeline.getState().messages).toEqual([]);
+  });
+
+  it('omits the message from a search', async () => {
+    const { session } = await expireWithoutPurge();
+
+    expect(await session.messages.searchMessages('Ephemeral')).toEqual([]);
+  });
+
+  it('omits the message from the notifications', async () => {
+    const { session } = await expireWithoutPurge();
+
+    expect(await session.push.listUnreadConversations()).toEqual([]);
+  });
+});
+
 describe('after a restart past the expiry', () => {
   async function restartAfterExpiry() {
     const { device } = await receiveExpiringMessage();

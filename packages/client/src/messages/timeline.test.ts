@@ -190,6 +190,18 @@ it.each([
   await expect.poll(getQuotedMessage).toMatchObject({ body: null, deletedAt: expect.any(String) });
 });
 
+it('quotes nothing of a message whose deletion is queued', async () => {
+  const { device, conversationId } = await createDeviceWithPeer(server);
+  const original = await device.sendMessage({ conversationId, body: 'Regretted' });
+  await device.sendMessage({ conversationId, body: 'Reply', replyToId: original.id });
+  device.goOffline();
+  const timeline = await device.openTimeline(conversationId);
+
+  await device.session.messages.deleteMessage(original);
+
+  await expect.poll(() => timeline.getState().messages[1].quotedMessage.body).toBeNull();
+});
+
 it('counts the messages that are still unread, including those beyond the window', async () => {
   const { device, conversationId } = await createHistory(0);
   const timeline = await device.openTimeline(conversationId);

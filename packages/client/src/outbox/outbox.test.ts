@@ -1,7 +1,7 @@
+import { DAY_MS } from '@all-one/protocol';
 import { createDevicePair, createDeviceWithPeer } from '@all-one/test-support/test-device';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { afterAll, expect, it } from 'vitest';
-import { SEND_TIMEOUT_MS } from './outbox';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -25,11 +25,36 @@ it('fails a message that stays unsent for 24 hours', async () => {
   await sender.session.messages.sendMessage({ conversationId, body: 'Queued' });
   await expect.poll(() => timeline.getState().messages).toMatchObject([{ status: 'sending' }]);
 
-  sender.clock.advanceTime(SEND_TIMEOUT_MS);
+  sender.clock.advanceTime(DAY_MS);
 
   await expect
     .poll(() => timeline.getState().messages)
     .toMatchObject([{ status: 'failed', failureCode: 'send_timeout' }]);
+});
+
+it('sends a message that has been queued for just under 24 hours', async () => {
+  const { device, peer, conversationId } = await createDeviceWithPeer(server);
+  device.goOffline();
+  await device.session.messages.sendMessage({ conversationId, body: 'Queued' });
+  device.clock.advanceTime(DAY_MS - 1);
+  await device.restart();
+
+  await device.goOnline();
+
+  await expect.poll(() => peer.listMessages(conversationId)).toMatchObject([{ body: 'Queued' }]);
+});
+
+it('sends a deletion that has been queued for 24 hours', async () => {
+  const { device, peer, conversationId } = await createDeviceWithPeer(server);
+  const message = await device.sendMessage({ conversationId, body: 'Regretted' });
+  device.goOffline();
+  await device.session.messages.deleteMessage(message);
+  device.clock.advanceTime(DAY_MS);
+  await device.restart();
+
+  await device.goOnline();
+
+  await expect.poll(() => peer.listMessages(conversationId)).toMatchObject([{ body: null }]);
 });
 
 it('sends a failed message when the user retries it', async () => {
@@ -38,7 +63,7 @@ it('sends a failed message when the user retries it', async () => {
   sender.goOffline();
   const id = await sender.session.messages.sendMessage({ conversationId, body: 'Queued' });
   await expect.poll(() => timeline.getState().messages).toMatchObject([{ status: 'sending' }]);
-  sender.clock.advanceTime(SEND_TIMEOUT_MS);
+  sender.clock.advanceTime(DAY_MS);
   await expect.poll(() => timeline.getState().messages).toMatchObject([{ status: 'failed' }]);
   await sender.goOnline();
 

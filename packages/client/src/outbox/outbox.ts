@@ -17,7 +17,7 @@ import type { OutboxDelivery } from './outbox-delivery';
 import { UploadRetries } from './upload-retries';
 
 /** An unsent message fails after this long. Edits, deletions and reactions have no timeout. */
-export const SEND_TIMEOUT_MS = DAY_MS;
+const SEND_TIMEOUT_MS = DAY_MS;
 
 interface ScheduledRetry {
   failureCount: number;

@@ -1,6 +1,6 @@
 import { createPushToTalkPair } from '@all-one/test-support/push-to-talk-device';
 import { startTestServer } from '@all-one/test-support/test-server';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
 
 // No media server runs.
 const server = await startTestServer();
@@ -54,6 +54,23 @@ it('cuts a local recording off at 60 s', async () => {
   expect(await listener.waitForVoiceMessage()).toMatchObject({
     attachment: { durationMs: 60_000 },
   });
+});
+
+it.each([
+  [59_999, true],
+  [60_000, false],
+])('after %i ms, has an active hold: %s', async (durationMs, expected) => {
+  const { speaker, conversationId } = await createPushToTalkPair(server);
+  speaker.goOffline();
+  const { outcome } = await speaker.startTalking(conversationId);
+  onTestFinished(() => {
+    speaker.pushToTalk.endHold('discarded');
+    return outcome;
+  });
+
+  speaker.advanceTime(durationMs);
+
+  expect(speaker.pushToTalk.getHoldState() !== null).toBe(expected);
 });
 
 it('closes the microphone and stores nothing when discarded', async () => {
