@@ -60,7 +60,7 @@ export class FileCache {
     const location = getUploadLocation(uploadId);
     this.retainedUploadIds.add(uploadId);
     try {
-      // A cleanup that started earlier does not know of uploadId, so it has to finish first.
+      // A cleanup that started earlier does not retain `uploadId`, so it must finish first.
       await this.deleteUnreferencedFiles();
       if (typeof source === 'string') await files.copyFile(source, location);
       else await files.writeFile(location, source);
@@ -71,9 +71,10 @@ export class FileCache {
     }
   }
 
-  /** Deletes the files that nothing refers to. Call it after removing a reference. */
+  /** Erases what deleted rows leave on disk: their files, and their copies in SQLite's log. */
   scheduleCleanup(): void {
     runInBackground(this.context, this.deleteUnreferencedFiles());
+    runInBackground(this.context, this.context.cache.truncateWriteAheadLog());
   }
 
   /** Prevents a pending download from writing a file after sign-out. */

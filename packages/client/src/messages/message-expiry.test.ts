@@ -2,7 +2,7 @@ import { HOUR_MS, SECOND_MS } from '@all-one/protocol';
 import { createDeviceWithPeer } from '@all-one/test-support/test-device';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { waitUntil } from '@all-one/test-support/wait-until';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 
 const TTL_MS = 30 * SECOND_MS;
 
@@ -49,6 +49,46 @@ it('hides a message synchronously when the app resumes offline after its expiry'
   device.session.setForeground(true);
 
   expect(timeline.getState().messages).toEqual([]);
+});
+
+it('truncates the write-ahead log after a purge', async () => {
+  const { device } = await receiveExpiringMessage();
+  device.goOffline();
+  const queryRows = vi.spyOn(device.platform.sqlite, 'queryRows');
+
+  device.clock.advanceTime(TTL_MS);
+
+  await expect.poll(() => queryRows).toHaveBeenCalledWith('PRAGMA wal_checkpoint(TRUNCATE)', []);
+});
+
+describe('between the expiry and the purge', () => {
+  async function expireWithoutPurge() {
+    const { device, timeline } = await receiveExpiringMessage();
+    device.goOffline();
+    device.session.expiry.stop();
+    device.clock.advanceTime(TTL_MS);
+    return { session: device.session, timeline };
+  }
+
+  it('omits the message from a timeline that reads its window again', async () => {
+    const { timeline } = await expireWithoutPurge();
+
+    await timeline.loadNewest();
+
+    expect(timeline.getState().messages).toEqual([]);
+  });
+
+  it('omits the message from a search', async () => {
+    const { session } = await expireWithoutPurge();
+
+    expect(await session.messages.searchMessages('Ephemeral')).toEqual([]);
+  });
+
+  it('omits the message from the notifications', async () => {
+    const { session } = await expireWithoutPurge();
+
+    expect(await session.push.listUnreadConversations()).toEqual([]);
+  });
 });
 
 describe('after a restart past the expiry', () => {

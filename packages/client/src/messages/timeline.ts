@@ -8,8 +8,10 @@ import { reuseEqualItems } from '../reuse-equal-items';
 import { runInBackground, type SessionContext } from '../session-context';
 import type { MessageSync } from '../sync/message-sync';
 import { isMessageExpired } from './message-expiry';
-import { readTimeline, type TimelineMessage } from './read-timeline';
-import { findPageEnd, getPageStart, getRangeAround } from './timeline-range';
+import { readTimeline } from './read-timeline';
+import { TimelineMemo } from './timeline-memo';
+import type { TimelineMessage } from './timeline-message';
+import { findPageEndSequence, getPageStartSequence, getRangeAround } from './timeline-range';
 
 export interface TimelineState {
   /** True until the device has the first page. `messages` can already hold unsent messages. */
@@ -38,6 +40,7 @@ export class Timeline {
   };
   private range: SequenceRange | null = null;
   private listener: (() => void) | null = null;
+  private readonly memo = new TimelineMemo();
   private readonly rangeMutex = new Mutex();
   private readonly requestedQuoteIds = new Set<string>();
 
@@ -51,7 +54,7 @@ export class Timeline {
 
   readonly getState = (): TimelineState => this.state;
 
-  /** Starts following the cache. A timeline has one subscriber at a time. */
+  /** Subscribes to the cache's changes. A timeline has one subscriber at a time. */
   readonly subscribe = (listener: () => void): Unsubscribe => {
     const { events } = this.context;
     this.listener = listener;
@@ -71,13 +74,17 @@ export class Timeline {
   loadOlder(): Promise<void> {
     const { sql } = this.context.cache;
     return this.changeRange(async (range) => {
-      const cachedStart = await getPageStart(sql, this.conversationId, range.fromSequence);
-      if (cachedStart === range.fromSequence) {
+      const startSequence = await getPageStartSequence(
+        sql,
+        this.conversationId,
+        range.fromSequence,
+      );
+      if (startSequence === range.fromSequence) {
         await this.messageSync.loadOlderPage(this.conversationId);
       }
       return {
         ...range,
-        fromSequence: await getPageStart(sql, this.conversationId, range.fromSequence),
+        fromSequence: await getPageStartSequence(sql, this.conversationId, range.fromSequence),
       };
     });
   }
@@ -88,7 +95,7 @@ export class Timeline {
       if (range.toSequence === null) return range;
       return {
         ...range,
-        toSequence: await findPageEnd(sql, this.conversationId, range.toSequence),
+        toSequence: await findPageEndSequence(sql, this.conversationId, range.toSequence),
       };
     });
   }
@@ -130,20 +137,20 @@ export class Timeline {
   private readonly hideExpiredMessages = (): void => {
     const now = this.context.serverClock.getTimestamp();
     const messages = this.state.messages.filter((message) => !isMessageExpired(message, now));
-    if (messages.length < this.state.messages.length) this.setState({ messages });
+    if (messages.length < this.state.messages.length) this.updateState({ messages });
   };
 
   private readonly refreshState = coalesceRuns(async () => {
     const cached = await findCachedConversation(this.context.cache.sql, this.conversationId);
-    if (!cached) return this.setState({ messages: [] });
+    if (!cached) return this.updateState({ messages: [] });
 
+    const unreadRange = await this.findUnreadRange();
     if (cached.revisionCursor === null) this.range = null;
-    else this.range ??= await this.selectInitialRange();
+    else this.range ??= await this.selectInitialRange(unreadRange);
 
     const range = this.range ?? FULL_RANGE;
-    const unreadRange = await this.findUnreadRange();
-    const messages = await readTimeline(this.context, cached.conversation, range);
-    this.setState({
+    const messages = await readTimeline(this.context, cached.conversation, range, this.memo);
+    this.updateState({
       isLoading: this.range === null,
       messages: reuseEqualItems(this.state.messages, messages, (message) => message.id),
       hasOlder: range.fromSequence > 0,
@@ -157,9 +164,8 @@ export class Timeline {
     }
   });
 
-  private async selectInitialRange(): Promise<SequenceRange> {
-    const unreadRange = await this.findUnreadRange();
-    this.setState({ initialUnreadRange: unreadRange });
+  private async selectInitialRange(unreadRange: UnreadRange | null): Promise<SequenceRange> {
+    this.updateState({ initialUnreadRange: unreadRange });
 
     const sequence = this.anchorMessageId
       ? await this.findSequence(this.anchorMessageId)
@@ -191,7 +197,7 @@ export class Timeline {
     }
   }
 
-  private setState(changes: Partial<TimelineState>): void {
+  private updateState(changes: Partial<TimelineState>): void {
     this.state = { ...this.state, ...changes };
     this.listener?.();
   }

@@ -3,6 +3,7 @@ import { createGroup } from '@all-one/test-support/test-conversations';
 import { createDevicePair, createTestDevice } from '@all-one/test-support/test-device';
 import { sendImage } from '@all-one/test-support/test-images';
 import { startTestServer } from '@all-one/test-support/test-server';
+import { waitUntil } from '@all-one/test-support/wait-until';
 import { afterAll, expect, it, vi } from 'vitest';
 
 const server = await startTestServer();
@@ -64,7 +65,23 @@ it('purges a history that another device clears', async () => {
   await expect.poll(locateContent).toEqual([]);
 });
 
-it('follows a change of title', async () => {
+it('ignores a message whose event arrives after its history was cleared', async () => {
+  const { owner, device, conversationId } = await createMemberDevice();
+  const delayedEvent = new Promise((resolve) => {
+    device.network.routeFrame = (frame, deliverFrame) =>
+      JSON.parse(frame).type === 'message.changed' ? resolve(deliverFrame) : deliverFrame();
+  });
+  await owner.sendMessage(conversationId);
+  const deliverEvent = await delayedEvent;
+  await device.session.conversations.clearHistory(conversationId);
+
+  deliverEvent();
+  await new Promise((resolve) => device.session.events.on('conversationChanged', resolve));
+
+  expect(device.listCachedMessages()).toEqual([]);
+});
+
+it('caches a changed title', async () => {
   const { owner, device, conversationId } = await createMemberDevice();
 
   await owner.callApi('PATCH', `/v1/conversations/${conversationId}`, { title: 'Summit crew' });
@@ -87,7 +104,27 @@ it('reverts muting when its request fails', async () => {
   });
 });
 
-it('shows the sender a read position that was reached offline', async () => {
+it('reverts both muting and pinning when their overlapping requests fail', async () => {
+  const { device, conversationId } = await createMemberDevice();
+  const { conversations } = device.session;
+  let failRequests;
+  const response = new Promise((_resolve, reject) => (failRequests = reject));
+  const fetchResponse = vi.spyOn(device.network, 'fetch').mockReturnValue(response);
+  const muting = conversations.updateMembership(conversationId, { isMuted: true });
+  await waitUntil(() => fetchResponse.mock.calls.length === 1);
+  const pinning = conversations.updateMembership(conversationId, { isPinned: true });
+  await waitUntil(() => fetchResponse.mock.calls.length === 2);
+
+  failRequests(new TypeError('The connection was reset'));
+  await Promise.allSettled([muting, pinning]);
+
+  expect(await conversations.findConversation(conversationId)).toMatchObject({
+    isMuted: false,
+    isPinned: false,
+  });
+});
+
+it('shows the sender a read sequence that was reached offline', async () => {
   const { sender, recipient, conversationId } = await createDevicePair(server);
   const timeline = await sender.openTimeline(conversationId);
   const { id, sequence } = await sender.sendMessage({ conversationId, body: 'Hello' });

@@ -1,4 +1,5 @@
-import { type ConversationSnapshot, SECOND_MS } from '@all-one/protocol';
+import { conversationSnapshotSchema, SECOND_MS } from '@all-one/protocol';
+import { z } from 'zod';
 import type { Sql } from '../cache/cache';
 import {
   deleteConversation,
@@ -12,20 +13,28 @@ import { findValue, saveValue } from '../cache/value-store';
 /** The largest error of the estimated server time that network delay explains. */
 const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;
 
+/** Validating every conversation at once blocks the screen, so each is validated as it is saved. */
+export const snapshotEnvelopeSchema = conversationSnapshotSchema.extend({
+  changed: z.array(z.unknown()),
+});
+const changedItemSchema = conversationSnapshotSchema.shape.changed.element;
+
 /** Whether revision cursors can no longer bring the cached messages up to date. */
-async function isCacheInvalid(sql: Sql, syncEpoch: string, serverTime: number): Promise<boolean> {
+async function isCacheInvalid(sql: Sql, syncEpoch: string, serverTimeMs: number): Promise<boolean> {
   const cachedEpoch = await findValue(sql, 'syncEpoch');
   if (cachedEpoch !== null && cachedEpoch !== syncEpoch) return true;
 
   // A device clock that was set forward while offline has purged messages before their time.
   const purgedExpiresAt = await findValue(sql, 'latestPurgedExpiresAt');
-  return purgedExpiresAt !== null && Date.parse(purgedExpiresAt) > serverTime + CLOCK_TOLERANCE_MS;
+  return (
+    purgedExpiresAt !== null && Date.parse(purgedExpiresAt) > serverTimeMs + CLOCK_TOLERANCE_MS
+  );
 }
 
 async function resetCache(sql: Sql, unchangedIds: string[], userId: string): Promise<void> {
   await resetMessageCache(sql);
   await saveValue(sql, 'latestPurgedExpiresAt', null);
-  // Saving a conversation restores the read position that the reset has cleared.
+  // Saving a conversation restores the read sequence that the reset has cleared.
   for (const conversation of (await findConversations(sql, unchangedIds)).values()) {
     await saveConversation(sql, conversation, userId);
   }
@@ -34,21 +43,23 @@ async function resetCache(sql: Sql, unchangedIds: string[], userId: string): Pro
 /** Replaces the cached conversations by the server's. Returns the ids of those that changed. */
 export async function saveSnapshot(
   sql: Sql,
-  snapshot: ConversationSnapshot,
+  snapshot: z.infer<typeof snapshotEnvelopeSchema>,
   userId: string,
-  serverTime: number,
+  serverTimeMs: number,
 ): Promise<string[]> {
-  const isInvalid = await isCacheInvalid(sql, snapshot.syncEpoch, serverTime);
+  const isInvalid = await isCacheInvalid(sql, snapshot.syncEpoch, serverTimeMs);
   if (isInvalid) await resetCache(sql, snapshot.unchangedIds, userId);
   await saveValue(sql, 'syncEpoch', snapshot.syncEpoch);
 
-  const changedIds = snapshot.changed.map(({ conversation }) => conversation.id);
+  const changedIds: string[] = [];
+  for (const item of snapshot.changed) {
+    const { conversation, hash } = changedItemSchema.parse(item);
+    await saveConversation(sql, conversation, userId, hash);
+    changedIds.push(conversation.id);
+  }
   const currentIds = new Set([...changedIds, ...snapshot.unchangedIds]);
   const removedIds = (await listConversationIds(sql)).filter((id) => !currentIds.has(id));
   for (const id of removedIds) await deleteConversation(sql, id);
-  for (const { conversation, hash } of snapshot.changed) {
-    await saveConversation(sql, conversation, userId, hash);
-  }
 
   return [...removedIds, ...(isInvalid ? currentIds : changedIds)];
 }

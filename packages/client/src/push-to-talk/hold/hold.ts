@@ -11,8 +11,8 @@ import {
 } from './hold-outcome';
 import { type CaptureDependencies, startCapture } from './start-capture';
 
-export const LEVEL_INTERVAL_MS = 100;
-/** People let go during their last syllable, and audio lags behind the touch. */
+const LEVEL_INTERVAL_MS = 100;
+/** Users release the button during their last syllable, and audio lags the touch event. */
 export const RELEASE_DELAY_MS = 150;
 
 export interface HoldState {
