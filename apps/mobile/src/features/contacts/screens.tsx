@@ -1,8 +1,8 @@
 import { Stack } from '../../app/navigation/stack';
-import { AddContactScreen } from './AddContactScreen';
-import { ContactCodeScreen } from './ContactCodeScreen';
-import { PublicProfileScreen } from './PublicProfileScreen';
-import { ScanContactCodeScreen } from './ScanContactCodeScreen';
+import { AddContactScreen } from './add/AddContactScreen';
+import { PublicProfileScreen } from './profile/PublicProfileScreen';
+import { ContactCodeScreen } from './qr-code/ContactCodeScreen';
+import { ScanContactCodeScreen } from './qr-code/ScanContactCodeScreen';
 
 export const CONTACT_SCREENS = (
   <Stack.Group>

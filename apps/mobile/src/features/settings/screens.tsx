@@ -1,8 +1,8 @@
 import { Stack } from '../../app/navigation/stack';
 import { NotificationSettingsScreen } from '../push/settings/NotificationSettingsScreen';
-import { BlockedUsersScreen } from './BlockedUsersScreen';
-import { DeleteAccountScreen } from './DeleteAccountScreen';
-import { DevicesScreen } from './DevicesScreen';
+import { DeleteAccountScreen } from './account-deletion/DeleteAccountScreen';
+import { BlockedUsersScreen } from './blocked-users/BlockedUsersScreen';
+import { DevicesScreen } from './devices/DevicesScreen';
 
 export const SETTINGS_SCREENS = (
   <Stack.Group>

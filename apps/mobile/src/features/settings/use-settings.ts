@@ -9,9 +9,9 @@ import { useLinkState } from '../assistant/use-assistant-status';
 import { useContactList } from '../contacts/use-contact-list';
 import { useHasNotifications } from '../push/settings/use-has-notifications';
 import { useSipEndpointSummary } from '../sip-endpoints/list/use-endpoint-list';
+import { useDeviceList } from './devices/use-device-list';
 import type { SettingsViewProps } from './SettingsView';
 import { useAccountSetting } from './use-account-setting';
-import { useDeviceList } from './use-device-list';
 
 export function useSettings(): SettingsViewProps {
   const navigation = useAppNavigation();

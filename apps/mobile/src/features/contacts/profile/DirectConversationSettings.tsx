@@ -1,0 +1,8 @@
+import type { Conversation } from '@all-one/protocol';
+import type { ReactElement } from 'react';
+import { ConversationSettingsSection } from '../../conversations/settings/ConversationSettingsSection';
+import { useConversationSettings } from '../../conversations/settings/use-conversation-settings';
+
+export function DirectConversationSettings(props: { conversation: Conversation }): ReactElement {
+  return <ConversationSettingsSection {...useConversationSettings(props.conversation)} />;
+}

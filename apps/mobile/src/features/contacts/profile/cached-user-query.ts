@@ -1,0 +1,31 @@
+import type { Contact, Conversation, Profile } from '@all-one/protocol';
+import type { CacheQuery } from '../../../session/use-cache-query';
+
+/** What the signed-in user has to do with another user. */
+export interface Relationship {
+  contact: Contact | null;
+  isBlocked: boolean;
+  directConversation: Conversation | null;
+}
+
+interface CachedUser {
+  profile: Profile | null;
+  relationship: Relationship;
+}
+
+export function createCachedUserQuery(userId: string): CacheQuery<CachedUser> {
+  return {
+    eventTypes: ['contactsChanged', 'conversationChanged'],
+    async readData({ contacts, conversations }) {
+      const contactList = await contacts.getContactList();
+      return {
+        profile: await contacts.findCachedProfile(userId),
+        relationship: {
+          contact: contactList.contacts.find(({ id }) => id === userId) ?? null,
+          isBlocked: contactList.blockedUsers.some(({ id }) => id === userId),
+          directConversation: await conversations.findDirectConversation(userId),
+        },
+      };
+    },
+  };
+}

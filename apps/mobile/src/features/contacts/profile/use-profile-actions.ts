@@ -1,0 +1,79 @@
+import type { Profile } from '@all-one/protocol';
+import { useState } from 'react';
+import { useAppNavigation } from '../../../app/navigation/routes';
+import { useAsyncAction } from '../../../session/use-async-action';
+import { useConfirmedAction } from '../../../session/use-confirmed-action';
+import { useErrorToast } from '../../../session/use-error-toast';
+import { useSession } from '../../../session/use-session';
+import type { ConfirmationState } from '../../../ui/ConfirmationDialog';
+import { useToast } from '../../../ui/use-toast';
+import { useCallUser } from '../../calls/use-start-call';
+import { useDirectConversationAction } from '../../conversations/use-direct-conversation-action';
+import { useCopyPhoneNumber } from '../../users/use-copy-phone-number';
+import { useUnblockUser } from '../use-unblock-user';
+
+export interface ProfileActions {
+  isOpeningConversation: boolean;
+  isStartingCall: boolean;
+  isAddingContact: boolean;
+  isUnblocking: boolean;
+  onOpenConversation: () => void;
+  onCall: () => void;
+  onAddContact: () => void;
+  onRemoveContact: () => void;
+  onCopyPhoneNumber: (phoneNumber: string) => void;
+  onBlock: () => void;
+  onUnblock: (profile: Profile) => void;
+  onReport: () => void;
+}
+
+export interface ProfileOverlayState {
+  removeContactDialog: ConfirmationState;
+  openOverlay: 'block' | 'report' | null;
+  onClose: () => void;
+}
+
+export function useProfileActions(userId: string): {
+  actions: ProfileActions;
+  overlays: ProfileOverlayState;
+} {
+  const navigation = useAppNavigation();
+  const { contacts } = useSession();
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+  const [openOverlay, setOpenOverlay] = useState<ProfileOverlayState['openOverlay']>(null);
+
+  // popTo returns to the conversation if it is in the stack, and otherwise replaces this screen.
+  const openConversation = useDirectConversationAction((conversationId) =>
+    navigation.popTo('Conversation', { conversationId }),
+  );
+  const addContact = useAsyncAction(async () => {
+    await contacts.addContact(userId);
+    showToast('Added to contacts');
+  }, showErrorToast);
+  const removeContact = useConfirmedAction(() => contacts.removeContact(userId));
+  const callUser = useCallUser();
+  const unblock = useUnblockUser();
+
+  return {
+    actions: {
+      isOpeningConversation: openConversation.pendingUserId !== null,
+      isStartingCall: callUser.pendingUserId !== null,
+      isAddingContact: addContact.isPending,
+      isUnblocking: unblock.isPending,
+      onOpenConversation: () => openConversation.runAction(userId),
+      onCall: () => callUser.runAction(userId),
+      onAddContact: addContact.runAction,
+      onRemoveContact: removeContact.openDialog,
+      onCopyPhoneNumber: useCopyPhoneNumber(),
+      onBlock: () => setOpenOverlay('block'),
+      onUnblock: unblock.runAction,
+      onReport: () => setOpenOverlay('report'),
+    },
+    overlays: {
+      removeContactDialog: removeContact.dialog,
+      openOverlay,
+      onClose: () => setOpenOverlay(null),
+    },
+  };
+}
