@@ -1,5 +1,6 @@
 import type { PushData, PushPayload } from '@all-one/protocol';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useAppNavigation } from '../../../app/navigation/routes';
 import { isForeground } from '../../../platform/foreground';
 import { useSession } from '../../../session/use-session';
 
@@ -10,9 +11,13 @@ interface BannerPayload {
   clearPayload: () => void;
 }
 
-/** Holds, for a few seconds, the newest push that arrives in the foreground and `needsBanner`. */
+/**
+ * Holds the newest foreground push that `needsBanner`, until BANNER_TIMEOUT_MS elapses or a
+ * navigation makes `needsBanner` false.
+ */
 export function useBannerPayload(needsBanner: (data: PushData) => boolean): BannerPayload {
   const { events } = useSession();
+  const navigation = useAppNavigation();
   const [payload, setPayload] = useState<PushPayload | null>(null);
 
   const receivePush = useEffectEvent((push: PushPayload) => {
@@ -23,6 +28,11 @@ export function useBannerPayload(needsBanner: (data: PushData) => boolean): Bann
     events.on('pushReceived', handlePush);
     return () => events.off('pushReceived', handlePush);
   }, [events]);
+
+  const clearRedundantPayload = useEffectEvent(() => {
+    if (payload && !needsBanner(payload.data)) setPayload(null);
+  });
+  useEffect(() => navigation.addListener('state', () => clearRedundantPayload()), [navigation]);
 
   useEffect(() => {
     if (!payload) return;

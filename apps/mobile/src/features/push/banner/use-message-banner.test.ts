@@ -1,4 +1,4 @@
-import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { screen, userEvent, waitForElementToBeRemoved } from '@testing-library/react-native';
 import {
   CONVERSATION,
   MESSAGE,
@@ -12,10 +12,13 @@ import { renderSettings } from '../../../../test/render-settings';
 import { ALEX } from '../../conversations/conversation.fixtures';
 
 const BANNER_NAME = `Notification from Maya Lind: ${MESSAGE.body}`;
+const PUSH_FRAME = {
+  type: 'push',
+  payload: { to: ALEX.id, title: 'Maya Lind', body: MESSAGE.body, data: MESSAGE_DATA },
+};
 
 async function receivePush(app) {
-  const payload = { to: ALEX.id, title: 'Maya Lind', body: MESSAGE.body, data: MESSAGE_DATA };
-  await receiveFrame(app.services, { type: 'push', payload });
+  await receiveFrame(app.services, PUSH_FRAME);
   await receiveMessage(app);
 }
 
@@ -44,6 +47,32 @@ it('closes as soon as its message is deleted', async () => {
 
   await removal;
   expect(queryBanner()).toBeNull();
+});
+
+describe('while its message is not read', () => {
+  /** The message itself never arrives, so no read state can close the banner. */
+  async function renderBanner() {
+    const { services } = await renderSettings({ conversations: [CONVERSATION] });
+    await receiveFrame(services, PUSH_FRAME);
+    await screen.findByRole('button', { name: BANNER_NAME });
+    return services;
+  }
+
+  it('closes when the conversation opens', async () => {
+    const { notifications } = await renderBanner();
+
+    await notifications.emitEvent({ type: 'open', data: MESSAGE_DATA });
+
+    expect(queryBanner()).toBeNull();
+  });
+
+  it('closes when the conversation list opens', async () => {
+    await renderBanner();
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Chats' }));
+
+    expect(queryBanner()).toBeNull();
+  });
 });
 
 it('stays closed over the chat list, which shows the message', async () => {
