@@ -1,5 +1,9 @@
-import { StackActions } from '@react-navigation/native';
-import { useCallback } from 'react';
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+  StackActions,
+} from '@react-navigation/native';
+import { use, useCallback } from 'react';
 import { useAppNavigation } from '../../app/navigation/routes';
 import { useDirectConversationAction } from './use-direct-conversation-action';
 
@@ -14,14 +18,19 @@ export function useOpenConversationList(): () => void {
 
 /** Opens a conversation in place of every screen above the tabs, so that Back returns to Chats. */
 export function useOpenConversation(): (conversationId: string) => void {
-  const navigation = useAppNavigation();
-  const openConversationList = useOpenConversationList();
+  const rootNavigation = use(NavigationContainerRefContext);
   return useCallback(
     (conversationId) => {
-      openConversationList();
-      navigation.navigate('Conversation', { conversationId });
+      const state = rootNavigation?.getRootState();
+      if (!state) throw new Error('useOpenConversation requires a mounted navigator');
+      const routes = [
+        { ...state.routes[0], name: 'Tabs', params: { screen: 'ConversationList' } },
+        { name: 'Conversation', params: { conversationId } },
+      ];
+      // A form with unsaved changes defers one action, so a pop and a push would be separated.
+      rootNavigation?.dispatch(CommonActions.reset({ ...state, index: 1, routes }));
     },
-    [navigation, openConversationList],
+    [rootNavigation],
   );
 }
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { mockRoute } from '../../../test/fake-api';
 import {
@@ -9,7 +9,9 @@ import {
   MESSAGE_DATA,
   receiveCall,
 } from '../../../test/notification-support';
+import { pressButton } from '../../../test/press-button';
 import { renderApp, renderSignedInApp } from '../../../test/render-app';
+import { renderSettings } from '../../../test/render-settings';
 
 async function renderInBackground() {
   AppState.currentState = 'background';
@@ -76,4 +78,25 @@ it('opens the conversation of a missed call', async () => {
   await services.notifications.emitEvent({ type: 'open', data: CALL_DATA });
 
   expect(await screen.findByRole('button', { name: 'Chat info' })).toBeOnTheScreen();
+});
+
+it('opens the conversation after the user discards an unsaved form', async () => {
+  const { services } = await renderSettings({ conversations: [CONVERSATION] });
+  await pressButton(/^Edit profile/);
+  await userEvent.paste(screen.getByLabelText('Bio'), 'Two dogs, one kayak');
+
+  await services.notifications.emitEvent({ type: 'open', data: MESSAGE_DATA });
+  await pressButton('Discard');
+
+  expect(await screen.findByRole('button', { name: 'Chat info' })).toBeOnTheScreen();
+});
+
+it('returns to Chats from a conversation that opened over another tab', async () => {
+  const { services } = await renderSettings({ conversations: [CONVERSATION] });
+  await services.notifications.emitEvent({ type: 'open', data: MESSAGE_DATA });
+  await screen.findByRole('button', { name: 'Chat info' });
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('tab', { name: 'Chats' })).toBeSelected();
 });
