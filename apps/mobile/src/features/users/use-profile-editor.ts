@@ -1,7 +1,8 @@
 import type { UserChanges } from '@all-one/client';
-import { useState } from 'react';
 import { useAsyncAction } from '../../session/use-async-action';
 import { useCurrentUser, useSession } from '../../session/use-session';
+import type { DiscardChangesDialogProps } from '../../ui/DiscardChangesDialog';
+import { useFormExit } from '../../ui/use-form-exit';
 import { useToast } from '../../ui/use-toast';
 import type { ImagePickerSheetProps } from '../attachments/ImagePickerSheet';
 import { usePhotoField } from '../attachments/use-photo-field';
@@ -11,33 +12,34 @@ import { useProfileForm, type ProfileValues } from './use-profile-form';
 interface ProfileEditor {
   form: ProfileFormProps;
   photoSheet: ImagePickerSheetProps;
-  isSaved: boolean;
-  hasUnsavedChanges: boolean;
+  discardDialog: DiscardChangesDialogProps;
 }
 
 /** The state that Profile setup and Profile share. Nothing is uploaded before the user saves. */
-export function useProfileEditor(): ProfileEditor {
+export function useProfileEditor(onSaved?: () => void): ProfileEditor {
   const { account } = useSession();
   const user = useCurrentUser();
   const showToast = useToast();
   const { control, handleSubmit, formState } = useProfileForm(user);
-  const [isSaved, setIsSaved] = useState(false);
 
-  const update = useAsyncAction(async (changes: UserChanges) => {
+  const update = useAsyncAction(async (changes: UserChanges, onSuccess: () => void) => {
     await account.updateCurrentUser(changes);
     showToast('Profile saved');
-    setIsSaved(true);
+    onSuccess();
   });
   const avatar = usePhotoField({
     savedAttachmentId: user.avatarId,
     sheetTitle: 'Profile photo',
     onChange: update.clearError,
   });
+  const hasChanges = formState.isDirty || avatar.image !== undefined;
+  const { discardDialog, exitSavedForm } = useFormExit(hasChanges);
 
   function saveProfile({ discoverable, ...values }: ProfileValues): void {
     // An untouched switch must not undo an opt-out that another device made in the meantime.
     const isToggled = discoverable !== formState.defaultValues?.discoverable;
-    update.runAction({ ...values, ...(isToggled && { discoverable }), avatar: avatar.image });
+    const changes = { ...values, ...(isToggled && { discoverable }), avatar: avatar.image };
+    update.runAction(changes, () => exitSavedForm(() => onSaved?.()));
   }
 
   return {
@@ -51,7 +53,6 @@ export function useProfileEditor(): ProfileEditor {
       onSave: () => void handleSubmit(saveProfile)(),
     },
     photoSheet: avatar.sheet,
-    isSaved,
-    hasUnsavedChanges: (formState.isDirty || avatar.image !== undefined) && !isSaved,
+    discardDialog,
   };
 }

@@ -1,6 +1,6 @@
 import type { GroupChanges } from '@all-one/client';
 import type { Conversation } from '@all-one/protocol';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../../../app/navigation/routes';
 import { useSession } from '../../../../session/use-session';
 import { GroupLoader } from '../GroupLoader';
@@ -13,12 +13,17 @@ export function EditGroupScreen({ route }: ScreenProps<'EditGroup'>): ReactEleme
 function EditGroup({ conversation }: { conversation: Conversation }): ReactElement {
   const navigation = useAppNavigation();
   const { conversations } = useSession();
-  const goBack = useCallback(() => navigation.goBack(), [navigation]);
 
   async function saveGroup(changes: GroupChanges): Promise<string> {
     await conversations.updateGroup(conversation.id, changes);
     return conversation.id;
   }
 
-  return <GroupEditor conversation={conversation} saveGroup={saveGroup} onSaved={goBack} />;
+  return (
+    <GroupEditor
+      conversation={conversation}
+      saveGroup={saveGroup}
+      onSaved={() => navigation.goBack()}
+    />
+  );
 }

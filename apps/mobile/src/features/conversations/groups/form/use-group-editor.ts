@@ -1,9 +1,8 @@
 import type { NewGroup } from '@all-one/client';
 import type { Conversation } from '@all-one/protocol';
-import { useEffect, useState } from 'react';
 import { useAsyncAction } from '../../../../session/use-async-action';
 import type { DiscardChangesDialogProps } from '../../../../ui/DiscardChangesDialog';
-import { useDiscardConfirmation } from '../../../../ui/use-discard-confirmation';
+import { useFormExit } from '../../../../ui/use-form-exit';
 import type { ImagePickerSheetProps } from '../../../attachments/ImagePickerSheet';
 import { usePhotoField } from '../../../attachments/use-photo-field';
 import type { GroupFormState } from './GroupFormView';
@@ -16,7 +15,7 @@ export interface GroupEditorOptions {
   conversation?: Conversation;
   /** Resolves to the group's id. */
   saveGroup: (details: GroupDetails) => Promise<string>;
-  /** Leaves the screen. It must keep its identity between renders. */
+  /** Leaves the screen. */
   onSaved: (conversationId: string) => void;
 }
 
@@ -32,9 +31,8 @@ export function useGroupEditor({
   onSaved,
 }: GroupEditorOptions): GroupEditorState {
   const { control, handleSubmit, formState } = useGroupForm(conversation?.title ?? '');
-  const [savedId, setSavedId] = useState<string | null>(null);
-  const save = useAsyncAction(async (details: GroupDetails) => {
-    setSavedId(await saveGroup(details));
+  const save = useAsyncAction(async (details: GroupDetails, onSuccess: typeof onSaved) => {
+    onSuccess(await saveGroup(details));
   });
   const photo = usePhotoField({
     savedAttachmentId: conversation?.photoId ?? null,
@@ -42,15 +40,12 @@ export function useGroupEditor({
     onChange: save.clearError,
   });
   const hasChanges = formState.isDirty || photo.image !== undefined;
-  const discardDialog = useDiscardConfirmation(hasChanges && savedId === null);
-
-  // Leaving waits for the render that turns the discard confirmation off.
-  useEffect(() => {
-    if (savedId !== null) onSaved(savedId);
-  }, [savedId, onSaved]);
+  const { discardDialog, exitSavedForm } = useFormExit(hasChanges);
 
   function submitValues({ title }: GroupValues): void {
-    save.runAction({ title, photo: photo.image });
+    save.runAction({ title, photo: photo.image }, (conversationId) =>
+      exitSavedForm(() => onSaved(conversationId)),
+    );
   }
 
   return {
