@@ -9,13 +9,14 @@ import { useLinkState } from '../assistant/use-assistant-status';
 import { useContactList } from '../contacts/use-contact-list';
 import { useHasNotifications } from '../push/settings/use-has-notifications';
 import { useSipEndpointSummary } from '../sip-endpoints/list/use-endpoint-list';
+import { useAccountSettings } from '../users/use-account-settings';
 import { useDeviceList } from './devices/use-device-list';
 import type { SettingsViewProps } from './SettingsView';
-import { useAccountSetting } from './use-account-setting';
 
 export function useSettings(): SettingsViewProps {
   const navigation = useAppNavigation();
   const session = useSession();
+  const { settings, updateSettings } = useAccountSettings();
   const [isSignOutDialogOpen, setIsSignOutDialogOpen] = useState(false);
   // The session ends even if erasing fails, so only a toast outlives this screen to say so.
   const signOut = useAsyncAction(() => session.signOut(), useErrorToast());
@@ -25,8 +26,12 @@ export function useSettings(): SettingsViewProps {
     serverUrl: session.serverUrl,
     preferences: {
       assistant: { linkState: useLinkState(), onPress: () => navigation.navigate('AssistantLink') },
-      defaultTtl: useOptionSheet(...useAccountSetting('defaultTtlSeconds')),
-      nearbyRadius: useOptionSheet(...useAccountSetting('nearbyRadiusKm')),
+      defaultTtl: useOptionSheet(settings.defaultTtlSeconds, (defaultTtlSeconds) =>
+        updateSettings({ defaultTtlSeconds }),
+      ),
+      nearbyRadius: useOptionSheet(settings.nearbyRadiusKm, (nearbyRadiusKm) =>
+        updateSettings({ nearbyRadiusKm }),
+      ),
       appearance: useOptionSheet(...useAppearance()),
       hasNotifications: useHasNotifications(),
       blockedUserCount: useContactList().data?.blockedUsers.length,
