@@ -1,17 +1,12 @@
-import {
-  MAX_REPORT_DETAILS_LENGTH,
-  reportRequestSchema,
-  type ReportReason,
-} from '@all-one/protocol';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { MAX_REPORT_DETAILS_LENGTH, type ReportReason } from '@all-one/protocol';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { z } from 'zod';
 import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { InlineError } from '../../ui/InlineError';
 import { OptionList, type Option } from '../../ui/OptionList';
+import type { ReportValues } from './use-report-form';
 
 const REASON_OPTIONS: Option<ReportReason>[] = [
   { value: 'spam', label: 'Spam or scam' },
@@ -20,23 +15,14 @@ const REASON_OPTIONS: Option<ReportReason>[] = [
   { value: 'other', label: 'Something else' },
 ];
 
-const reportFormSchema = reportRequestSchema
-  .pick({ reason: true })
-  .extend({ details: reportRequestSchema.shape.details.unwrap() });
-
-export type ReportValues = z.infer<typeof reportFormSchema>;
-
 export interface ReportFormProps {
+  control: Control<ReportValues>;
   isSending: boolean;
   error?: string;
-  onSend: (values: ReportValues) => void;
+  onSend: () => void;
 }
 
-export function ReportForm({ isSending, error, onSend }: ReportFormProps): ReactElement {
-  const { control, handleSubmit } = useForm<ReportValues>({
-    resolver: zodResolver(reportFormSchema),
-    defaultValues: { reason: 'spam', details: '' },
-  });
+export function ReportForm({ control, isSending, error, onSend }: ReportFormProps): ReactElement {
   const reason = useController({ control, name: 'reason' });
   return (
     <>
@@ -56,11 +42,7 @@ export function ReportForm({ isSending, error, onSend }: ReportFormProps): React
           invalidMessage={`Use up to ${MAX_REPORT_DETAILS_LENGTH} characters`}
         />
         {error !== undefined && <InlineError message={error} />}
-        <Button
-          label="Send report"
-          isLoading={isSending}
-          onPress={() => void handleSubmit((values) => onSend(values))()}
-        />
+        <Button label="Send report" isLoading={isSending} onPress={onSend} />
       </View>
     </>
   );

@@ -1,5 +1,6 @@
 import { MAX_REPORT_DETAILS_LENGTH } from '@all-one/protocol';
-import { screen, userEvent } from '@testing-library/react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse, mockRoute } from '../../../test/fake-api';
 import { pressButton } from '../../../test/press-button';
 import { renderPublicProfile } from '../../../test/render-public-profile';
@@ -7,11 +8,15 @@ import { SAM } from '../conversations/conversation.fixtures';
 
 const FIELD_LABEL = 'Details (optional)';
 
-async function submitReport(details) {
+async function enterReport(details) {
   await renderPublicProfile(SAM);
   await pressButton('Report user');
   await userEvent.press(await screen.findByRole('radio', { name: 'Harassment or threats' }));
   await userEvent.paste(screen.getByLabelText(FIELD_LABEL), details);
+}
+
+async function submitReport(details) {
+  await enterReport(details);
   await pressButton('Send report');
 }
 
@@ -40,4 +45,13 @@ it('keeps the details when sending fails', async () => {
 
   expect(await screen.findByText(/The server ran into a problem/)).toBeOnTheScreen();
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Writes every night');
+});
+
+it('keeps the details when the sheet is dismissed and opened again', async () => {
+  await enterReport('Writes every night');
+  fireEvent(screen.UNSAFE_getByType(BottomSheet), 'close');
+
+  await pressButton('Report user');
+
+  expect(await screen.findByLabelText(FIELD_LABEL)).toHaveDisplayValue('Writes every night');
 });

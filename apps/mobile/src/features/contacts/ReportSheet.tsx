@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useAsyncAction } from '../../session/use-async-action';
 import { useSession } from '../../session/use-session';
 import { useToast } from '../../ui/use-toast';
-import type { ReportValues } from './ReportForm';
 import { ReportSheetView } from './ReportSheetView';
+import { useReportForm, type ReportValues } from './use-report-form';
 
 interface ReportSheetProps {
   profile: Profile;
@@ -16,9 +16,12 @@ interface ReportSheetProps {
 export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): ReactElement {
   const { contacts } = useSession();
   const showToast = useToast();
+  // The form is outside the sheet, whose content unmounts when it closes.
+  const { control, handleSubmit, reset } = useReportForm();
   const report = useAsyncAction(async (values: ReportValues) => {
     await contacts.reportUser({ ...values, userId: profile.id });
     showToast('Report sent');
+    reset();
     onClose();
   });
 
@@ -31,9 +34,10 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
     <ReportSheetView
       profile={profile}
       isOpen={isOpen}
+      control={control}
       isSending={report.isPending}
       error={report.errorMessage}
-      onSend={report.runAction}
+      onSend={() => void handleSubmit(report.runAction)()}
       onClose={cancelReport}
     />
   );
