@@ -5,6 +5,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
+import { ActionRow } from '../../ui/ActionRow';
 import { Button } from '../../ui/Button';
 import { CacheErrorState } from '../../ui/CacheErrorState';
 import { EmptyState } from '../../ui/EmptyState';
@@ -44,14 +45,23 @@ export function ContactPickerList(props: ContactPickerListProps): ReactElement {
   }
 
   const matchingContacts = filterContacts(contacts, query);
+  const addContactRow = (
+    <ActionRow icon={UserRoundPlus} title="Add by number" onPress={props.onAddContact} />
+  );
   if (matchingContacts.length === 0) {
-    return <NoResults description="No contact has that name or number." />;
+    return (
+      <>
+        {addContactRow}
+        <NoResults description="No contact has that name or number." />
+      </>
+    );
   }
   return (
     <FilteredList
       query={query}
       data={matchingContacts}
       keyExtractor={(contact) => contact.id}
+      ListHeaderComponent={addContactRow}
       renderItem={({ item }) => renderContact(item)}
     />
   );

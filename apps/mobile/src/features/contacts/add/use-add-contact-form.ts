@@ -13,7 +13,7 @@ export function useAddContactForm({
 }: AddContactParams = {}): AddContactViewProps {
   const navigation = useAppNavigation();
   const currentUser = useCurrentUser();
-  const { addContact, isAdding, error, clearError } = useAddContactByNumber({ shouldGoBack });
+  const { addContact, isAdding, error, clearError } = useAddContactByNumber();
   const [text, setText] = useState(phoneNumber ? formatPhoneNumber(phoneNumber) : '');
 
   // Many apps do not make an allone:// link tappable, so people paste it.

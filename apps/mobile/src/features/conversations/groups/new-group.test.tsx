@@ -1,10 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { mockRoute } from '../../../../test/fake-api';
 import { mockAddContactRoutes } from '../../../../test/mock-contact-routes';
 import { pressButton } from '../../../../test/press-button';
 import { renderSignedInApp } from '../../../../test/render-app';
 import { MAYA_CONTACT } from '../../contacts/contact.fixtures';
-import { CONTACTS, FAMILY, MAYA, TRAIL_CREW } from '../conversation.fixtures';
+import { CONTACTS, createContact, FAMILY, MAYA, SAM, TRAIL_CREW } from '../conversation.fixtures';
 
 const ATTACHMENT = {
   id: 'a77ac400-0000-4000-8000-000000000001',
@@ -45,6 +45,41 @@ it('returns to the member picker after adding a first contact', async () => {
   await pressButton('Add contact');
 
   expect(await screen.findByRole('checkbox', { name: 'Maya Lind' })).toBeOnTheScreen();
+});
+
+describe('for a person who is not a contact', () => {
+  async function openMemberPicker() {
+    const { account } = await renderSignedInApp({
+      contacts: [createContact(SAM)],
+      conversations: [FAMILY],
+    });
+    mockAddContactRoutes(account, MAYA_CONTACT);
+    await pressButton('New chat');
+    await pressButton('New group');
+  }
+
+  it('prefills Add contact with the searched number', async () => {
+    await openMemberPicker();
+    await userEvent.paste(screen.getByLabelText('Search contacts'), '7301-5526');
+
+    await pressButton('Add by number');
+
+    expect(screen.getByLabelText('Their All One number')).toHaveDisplayValue('7301 5526');
+  });
+
+  it('returns to the member picker after scanning their code', async () => {
+    await openMemberPicker();
+    await pressButton('Add by number');
+    await pressButton('Scan their QR code');
+
+    fireEvent(
+      await screen.findByTestId('scanner'),
+      'scan',
+      'allone://contact/73015526?server=chat.test',
+    );
+
+    expect(await screen.findByRole('checkbox', { name: 'Maya Lind' })).toBeOnTheScreen();
+  });
 });
 
 it('disables Next when the last chip is removed', async () => {

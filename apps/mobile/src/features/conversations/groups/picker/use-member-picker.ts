@@ -1,4 +1,4 @@
-import { MAX_GROUP_MEMBERS, type Contact } from '@all-one/protocol';
+import { MAX_GROUP_MEMBERS, phoneNumberSchema, type Contact } from '@all-one/protocol';
 import { useState } from 'react';
 import { useAppNavigation } from '../../../../app/navigation/routes';
 import { useServices } from '../../../../platform/services';
@@ -50,6 +50,11 @@ export function useMemberPicker(memberIds: string[]): MemberPicker {
     }
   }
 
+  function openAddContact(): void {
+    const { data: phoneNumber } = phoneNumberSchema.safeParse(query);
+    navigation.navigate('AddContact', { phoneNumber, shouldGoBack: true });
+  }
+
   return {
     candidates,
     selectedContacts,
@@ -58,7 +63,7 @@ export function useMemberPicker(memberIds: string[]): MemberPicker {
     hasFailed,
     onChangeQuery: setQuery,
     onToggleContact: toggleContact,
-    onAddContact: () => navigation.navigate('AddContact', { shouldGoBack: true }),
+    onAddContact: openAddContact,
     onRetry: retryQuery,
     onBack: () => navigation.goBack(),
   };
