@@ -33,6 +33,17 @@ it.each(['73015526', ' 73 01-55 26 '])('adds the number %j and opens its chat', 
   expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });
 
+it('prefills Add contact from a pasted link', async () => {
+  await openNewConversation();
+
+  await userEvent.paste(
+    screen.getByLabelText('Name or number'),
+    'allone://contact/55102284?server=chat.test',
+  );
+
+  expect(screen.getByLabelText('Their All One number')).toHaveDisplayValue('5510 2284');
+});
+
 it('says so when nobody has the typed number', async () => {
   await openNewConversation();
   mockRoute('POST /v1/contacts', () => createErrorResponse('not_found'));

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useAppNavigation } from '../../../app/navigation/routes';
+import { findContactLink } from '../../contacts/contact-link';
 import { useAddContactByNumber } from '../../contacts/use-add-contact-by-number';
 import { useUnblockedContacts } from '../../contacts/use-unblocked-contacts';
 import { useOpenDirectConversation } from '../use-open-conversation';
@@ -13,7 +14,9 @@ export function useNewConversation(): NewConversationViewProps {
   const { addContact, isAdding, error, clearError } = useAddContactByNumber();
 
   function changeQuery(newQuery: string): void {
-    setQuery(newQuery);
+    const pastedLink = findContactLink(newQuery);
+    if (pastedLink) navigation.navigate('AddContact', pastedLink);
+    else setQuery(newQuery);
     clearError();
   }
 
