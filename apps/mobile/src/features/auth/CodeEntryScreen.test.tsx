@@ -47,7 +47,7 @@ it('says so when the clipboard has no code', async () => {
 
 it.each([
   ['invalid_code', "That code isn't right. Check it and try again."],
-  ['code_expired', 'That code no longer works. Request a new one.'],
+  ['code_expired', 'A code expires after 10 minutes or 5 tries. Request a new one.'],
 ])('explains %s and keeps the typed code', async (errorCode, expectedMessage) => {
   const { codeField } = await openCodeEntry();
   mockRoute('POST /v1/auth/sessions', () => createErrorResponse(errorCode));

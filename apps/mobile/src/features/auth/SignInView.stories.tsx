@@ -21,6 +21,7 @@ function Example({
       control={control}
       defaultServerUrl={defaultServerUrl}
       isSubmitting={false}
+      onFocusEmail={ignoreEvent}
       onSubmit={ignoreEvent}
       {...viewProps}
     />

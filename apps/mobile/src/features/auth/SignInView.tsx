@@ -19,6 +19,7 @@ export interface SignInViewProps {
   defaultServerUrl: string | null;
   isSubmitting: boolean;
   error?: string;
+  onFocusEmail: () => void;
   onSubmit: () => void;
 }
 
@@ -27,6 +28,7 @@ export function SignInView({
   defaultServerUrl,
   isSubmitting,
   error,
+  onFocusEmail,
   onSubmit,
 }: SignInViewProps): ReactElement {
   const [isChangingServer, setIsChangingServer] = useState(false);
@@ -36,8 +38,6 @@ export function SignInView({
     hasInlineLabel: true,
     autoCapitalize: 'none',
     autoCorrect: false,
-    enterKeyHint: 'go',
-    onSubmitEditing: onSubmit,
   } as const;
   return (
     <Screen>
@@ -52,6 +52,9 @@ export function SignInView({
               icon={Server}
               inputMode="url"
               autoFocus={isChangingServer}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={onFocusEmail}
               invalidMessage="Enter an address like chat.example.org"
             />
           )}
@@ -62,6 +65,8 @@ export function SignInView({
             icon={Mail}
             inputMode="email"
             autoComplete="email"
+            enterKeyHint="go"
+            onSubmitEditing={onSubmit}
             invalidMessage="Enter an address like name@example.org"
           />
           <Button label="Continue" isLoading={isSubmitting} onPress={onSubmit} />

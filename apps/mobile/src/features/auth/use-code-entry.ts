@@ -7,6 +7,7 @@ import { useServices } from '../../platform/services';
 import { useAuthClient } from '../../session/auth-client-context';
 import { activateSessionAtom } from '../../session/session-atoms';
 import { useAsyncAction } from '../../session/use-async-action';
+import { useErrorToast } from '../../session/use-error-toast';
 import { useToast } from '../../ui/use-toast';
 import { applyCodeInput, findCode } from './code-input';
 import type { CodeEntryState, CodeEntryViewProps } from './CodeEntryView';
@@ -22,6 +23,7 @@ export function useCodeEntry({ serverUrl, email }: SignInValues): CodeEntryViewP
   const navigation = useAppNavigation();
   const activateSession = useSetAtom(activateSessionAtom);
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [code, setCode] = useState('');
 
   const verification = useAsyncAction(async (completeCode: string) => {
@@ -48,7 +50,7 @@ export function useCodeEntry({ serverUrl, email }: SignInValues): CodeEntryViewP
     state: getEntryState(verification.isPending, verification.error),
     resend: useCodeResend({ serverUrl, email }, () => changeCode('')),
     onChangeText: (text) => changeCode(applyCodeInput(code, text)),
-    onPaste: () => void pasteCode(),
+    onPaste: () => void pasteCode().catch(showErrorToast),
     onRetry: () => verification.runAction(code),
     onBack: () => navigation.goBack(),
   };

@@ -10,7 +10,7 @@ export function useSignIn(): SignInViewProps {
   const { defaultServerUrl } = useServices();
   const authClient = useAuthClient();
   const navigation = useAppNavigation();
-  const { control, handleSubmit } = useSignInForm(defaultServerUrl);
+  const { control, handleSubmit, setFocus } = useSignInForm(defaultServerUrl);
 
   const codeRequest = useAsyncAction(async ({ serverUrl, email }: SignInValues) => {
     await authClient.requestSignInCode(serverUrl, email);
@@ -22,6 +22,7 @@ export function useSignIn(): SignInViewProps {
     defaultServerUrl,
     isSubmitting: codeRequest.isPending,
     error: codeRequest.error ? getSignInErrorMessage(codeRequest.error) : undefined,
+    onFocusEmail: () => setFocus('email'),
     onSubmit: () => void handleSubmit(codeRequest.runAction)(),
   };
 }
