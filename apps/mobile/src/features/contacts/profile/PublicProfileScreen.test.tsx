@@ -2,7 +2,13 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, mockRoute } from '../../../../test/fake-api';
 import { pressButton } from '../../../../test/press-button';
 import { renderPublicProfile } from '../../../../test/render-public-profile';
-import { createContact, MAYA } from '../../conversations/conversation.fixtures';
+import {
+  createContact,
+  createDirectConversation,
+  FAMILY,
+  MAYA,
+  TRAIL_CREW,
+} from '../../conversations/conversation.fixtures';
 import { MAYA_CONTACT } from '../contact.fixtures';
 
 it('shows the cached profile when fetching it fails', async () => {
@@ -45,6 +51,15 @@ it('returns to the conversation on Message', async () => {
   await pressButton('Message');
 
   expect(await screen.findByRole('button', { name: 'Chat info' })).toBeOnTheScreen();
+});
+
+it('lists only the groups of which both users are members', async () => {
+  const conversations = [createDirectConversation(MAYA), TRAIL_CREW, FAMILY];
+
+  await renderPublicProfile(MAYA, { conversations });
+
+  expect(await screen.findByRole('button', { name: 'Trail crew' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Family' })).not.toBeOnTheScreen();
 });
 
 it('mutes the direct conversation', async () => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../app/navigation/routes';
+import { useSession } from '../../../session/use-session';
 import { BlockDialog } from '../BlockDialog';
 import { ReportSheet } from '../ReportSheet';
 import { DirectConversationSettings } from './DirectConversationSettings';
@@ -12,6 +13,7 @@ export function PublicProfileScreen({
   route,
   navigation,
 }: ScreenProps<'PublicProfile'>): ReactElement {
+  const session = useSession();
   const state = usePublicProfile(route.params.userId);
   const { actions, overlays } = useProfileActions(route.params.userId);
   const { removeContactDialog, openOverlay, onClose } = overlays;
@@ -21,6 +23,7 @@ export function PublicProfileScreen({
     <>
       <PublicProfileView
         state={state}
+        currentUserId={session.userId}
         actions={actions}
         distanceKm={route.params.distanceKm}
         conversationSettings={

@@ -1,49 +1,71 @@
 import type { Profile } from '@all-one/protocol';
 import Ban from 'lucide-react-native/icons/ban';
-import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type { ReactElement, ReactNode } from 'react';
-import { Icon } from '../../../ui/Icon';
+import { Button } from '../../../ui/Button';
 import { ListRow } from '../../../ui/ListRow';
+import { Notice } from '../../../ui/Notice';
 import { Section } from '../../../ui/Section';
-import { formatPhoneNumber } from '../../users/phone-number';
+import { ConversationNameRow } from '../../conversations/ConversationNameRow';
+import { getFirstName } from '../../users/first-name';
 import type { Relationship } from './cached-user-query';
-import { ProfileButtons } from './ProfileButtons';
+import { ContactSection } from './ContactSection';
+import { ProfileActionTiles } from './ProfileActionTiles';
 import type { ProfileActions } from './use-profile-actions';
 
 interface RelationshipSectionsProps {
   profile: Profile;
   relationship: Relationship;
+  currentUserId: string;
   actions: ProfileActions;
   isNumberHidden: boolean;
-  conversationSettings: ReactNode;
+  conversationSettings?: ReactNode;
 }
 
 export function RelationshipSections({
   profile,
-  relationship,
+  relationship: { contact, isBlocked, directConversation, commonGroups },
+  currentUserId,
   actions,
   isNumberHidden,
   conversationSettings,
 }: RelationshipSectionsProps): ReactElement {
-  const { contact, isBlocked } = relationship;
-  const phoneNumber = isNumberHidden ? null : (contact?.phoneNumber ?? null);
   return (
     <>
-      <ProfileButtons profile={profile} relationship={relationship} actions={actions} />
-      {phoneNumber !== null && (
-        <Section>
-          <ListRow
-            title={formatPhoneNumber(phoneNumber)}
-            subtitle="All One number"
-            aria-label={`Copy number, ${formatPhoneNumber(phoneNumber)}`}
-            trailing={<Icon icon={Copy} color="accent" size={20} />}
-            onPress={() => actions.onCopyPhoneNumber(phoneNumber)}
+      {isBlocked ? (
+        <Notice
+          icon={Ban}
+          tone="danger"
+          title={`You blocked ${getFirstName(profile)}`}
+          description="Their calls and direct messages don't reach you."
+        >
+          <Button
+            label="Unblock"
+            isCompact
+            isLoading={actions.isUnblocking}
+            onPress={() => actions.onUnblock(profile)}
           />
+        </Notice>
+      ) : (
+        <>
+          <ProfileActionTiles directConversation={directConversation} actions={actions} />
+          <ContactSection contact={contact} isNumberHidden={isNumberHidden} actions={actions} />
+          {conversationSettings}
+        </>
+      )}
+      {commonGroups.length > 0 && (
+        <Section title="Groups in common">
+          {commonGroups.map((group) => (
+            <ConversationNameRow
+              key={group.id}
+              conversation={group}
+              currentUserId={currentUserId}
+              onPress={() => actions.onOpenGroup(group.id)}
+            />
+          ))}
         </Section>
       )}
-      {!isBlocked && conversationSettings}
       <Section>
         {contact && (
           <ListRow

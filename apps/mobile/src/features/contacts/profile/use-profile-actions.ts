@@ -19,6 +19,8 @@ export interface ProfileActions {
   isUnblocking: boolean;
   onOpenConversation: () => void;
   onCall: () => void;
+  onChangeMuted: (conversationId: string, isMuted: boolean) => void;
+  onOpenGroup: (conversationId: string) => void;
   onAddContact: () => void;
   onRemoveContact: () => void;
   onCopyPhoneNumber: (phoneNumber: string) => void;
@@ -27,7 +29,7 @@ export interface ProfileActions {
   onReport: () => void;
 }
 
-export interface ProfileOverlayState {
+interface ProfileOverlayState {
   removeContactDialog: ConfirmationState;
   openOverlay: 'block' | 'report' | null;
   onClose: () => void;
@@ -38,15 +40,17 @@ export function useProfileActions(userId: string): {
   overlays: ProfileOverlayState;
 } {
   const navigation = useAppNavigation();
-  const { contacts } = useSession();
+  const { contacts, conversations } = useSession();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const [openOverlay, setOpenOverlay] = useState<ProfileOverlayState['openOverlay']>(null);
 
   // popTo returns to the conversation if it is in the stack, and otherwise replaces this screen.
-  const openConversation = useDirectConversationAction((conversationId) =>
-    navigation.popTo('Conversation', { conversationId }),
-  );
+  function openConversation(conversationId: string): void {
+    navigation.popTo('Conversation', { conversationId });
+  }
+
+  const messageUser = useDirectConversationAction(openConversation);
   const addContact = useAsyncAction(async () => {
     await contacts.addContact(userId);
     showToast('Added to contacts');
@@ -57,12 +61,16 @@ export function useProfileActions(userId: string): {
 
   return {
     actions: {
-      isOpeningConversation: openConversation.pendingUserId !== null,
+      isOpeningConversation: messageUser.pendingUserId !== null,
       isStartingCall: callUser.pendingUserId !== null,
       isAddingContact: addContact.isPending,
       isUnblocking: unblock.isPending,
-      onOpenConversation: () => openConversation.runAction(userId),
+      onOpenConversation: () => messageUser.runAction(userId),
       onCall: () => callUser.runAction(userId),
+      onChangeMuted: (conversationId, isMuted) => {
+        conversations.updateMembership(conversationId, { isMuted }).catch(showErrorToast);
+      },
+      onOpenGroup: openConversation,
       onAddContact: addContact.runAction,
       onRemoveContact: removeContact.openDialog,
       onCopyPhoneNumber: useCopyPhoneNumber(),

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { CacheErrorState } from '../../../ui/CacheErrorState';
-import { Card } from '../../../ui/Card';
 import { FormScrollView } from '../../../ui/FormScrollView';
-import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
-import { Skeleton } from '../../../ui/Skeleton';
 import { StackHeader } from '../../../ui/StackHeader';
+import { InfoSkeleton } from '../info/InfoHeading';
 import { MembershipEndedState, type MembershipEndedStateProps } from '../MembershipEndedState';
 
 export interface GroupPlaceholderViewProps extends MembershipEndedStateProps {
@@ -32,18 +29,7 @@ function Content(props: GroupPlaceholderViewProps): ReactElement {
   if (hasMembershipEnded) return <MembershipEndedState {...props} />;
   return (
     <FormScrollView>
-      <View style={styles.heading}>
-        <Skeleton width={104} height={104} />
-        <Skeleton width={150} height={20} />
-        <Skeleton width={90} height={13} />
-      </View>
-      <Card>
-        <PersonListSkeleton rowCount={4} />
-      </Card>
+      <InfoSkeleton />
     </FormScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: 14 },
-});

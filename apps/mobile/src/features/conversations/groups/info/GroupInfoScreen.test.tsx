@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { mockRoute } from '../../../../../test/fake-api';
 import { pressButton } from '../../../../../test/press-button';
 import { renderSignedInApp } from '../../../../../test/render-app';
@@ -24,6 +24,13 @@ async function openGroupInfo(group = TRAIL_CREW) {
   await pressButton(/^Chat info/);
   await screen.findByText('Group info');
   return { account, conversation, network: services.network };
+}
+
+function createOwnedGroup(memberCount) {
+  const profiles = Array.from({ length: memberCount - 1 }, (_, index) =>
+    createProfile(100 + index, `Hiker ${index + 1}`),
+  );
+  return createGroup(90, 'Hikers', [ALEX, ...profiles]);
 }
 
 async function selectContact(name) {
@@ -53,6 +60,25 @@ it("offers a member none of the owner's actions", async () => {
   await screen.findByText('View profile');
 
   expect(screen.queryByText('Remove from group')).not.toBeOnTheScreen();
+});
+
+it('lists the last member of a large group after Show all', async () => {
+  await openGroupInfo(createOwnedGroup(8));
+
+  await pressButton('Show all 8');
+
+  expect(screen.getByText('Hiker 7')).toBeOnTheScreen();
+});
+
+it('mutes the group', async () => {
+  const { conversation } = await openGroupInfo();
+  mockRoute('PATCH /v1/conversations/:id/membership', ({ body }) =>
+    Object.assign(conversation, body),
+  );
+
+  await userEvent.press(screen.getByRole('switch', { name: 'Mute' }));
+
+  await waitFor(() => expect(conversation.isMuted).toBe(true));
 });
 
 it('changes the message lifetime', async () => {
@@ -91,8 +117,7 @@ it('adds a contact as a member', async () => {
 });
 
 it('refuses a 51st member with the reason', async () => {
-  const profiles = Array.from({ length: 48 }, (_, index) => createProfile(100 + index, 'Hiker'));
-  await openGroupInfo(createGroup(90, 'Hikers', [ALEX, ...profiles]));
+  await openGroupInfo(createOwnedGroup(49));
   await userEvent.press(screen.getByText('Add members'));
   await selectContact('Sam Weber');
 

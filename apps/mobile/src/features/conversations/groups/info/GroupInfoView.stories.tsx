@@ -1,6 +1,7 @@
 import { MAX_GROUP_MEMBERS } from '@all-one/protocol';
 import type { ReactElement } from 'react';
 import { ignoreEvent, type Story } from '../../../../ui/story';
+import { OPEN_DIALOG } from '../../../contacts/contact.fixtures';
 import {
   ALEX,
   BOOK_CLUB,
@@ -15,13 +16,6 @@ import { LeaveGroupDialog } from '../LeaveGroupDialog';
 import { GroupInfoView, type GroupInfoViewProps } from './GroupInfoView';
 import { MemberSheet } from './MemberSheet';
 import { RemoveMemberDialog } from './RemoveMemberDialog';
-
-const OPEN_DIALOG = {
-  isOpen: true,
-  isConfirming: false,
-  onConfirm: ignoreEvent,
-  onCancel: ignoreEvent,
-};
 
 const FULL_GROUP = createGroup(90, 'Linden Street neighbours, allotment society and friends', [
   ALEX,
@@ -39,6 +33,8 @@ function Example(props: Partial<GroupInfoViewProps>): ReactElement {
       pendingUserId={null}
       backgroundListening={{ isOn: true, onChange: ignoreEvent }}
       sipSummary="7305 4418"
+      onOpenConversation={ignoreEvent}
+      onCall={ignoreEvent}
       onOpenSipSettings={ignoreEvent}
       onChangeTtl={ignoreEvent}
       onChangeMembership={ignoreEvent}

@@ -1,27 +1,32 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { FormScrollView } from '../../../../ui/FormScrollView';
 import { IconButton } from '../../../../ui/IconButton';
 import { ListRow } from '../../../../ui/ListRow';
 import { Screen } from '../../../../ui/Screen';
 import { Section } from '../../../../ui/Section';
 import { StackHeader } from '../../../../ui/StackHeader';
-import { Text } from '../../../../ui/Text';
 import { getConversationTitle } from '../../conversation-title';
 import { ConversationAvatar } from '../../ConversationAvatar';
+import { ActionTile, ActionTileRow } from '../../info/ActionTile';
 import {
   ConversationSettingsSection,
   type ConversationSettingsSectionProps,
-} from '../../settings/ConversationSettingsSection';
+} from '../../info/ConversationSettingsSection';
+import { INFO_AVATAR_SIZE, InfoHeading } from '../../info/InfoHeading';
+import { MuteTile } from '../../info/MuteTile';
 import { isGroupOwner } from '../group-owner';
 import { formatMemberCount } from '../member-count';
 import { MemberSection, type MemberSectionProps } from './MemberSection';
 
 export interface GroupInfoViewProps extends ConversationSettingsSectionProps, MemberSectionProps {
   sipSummary?: string;
+  onOpenConversation: () => void;
+  onCall: () => void;
   onOpenSipSettings: () => void;
   onEdit: () => void;
   onLeave: () => void;
@@ -30,7 +35,6 @@ export interface GroupInfoViewProps extends ConversationSettingsSectionProps, Me
 
 export function GroupInfoView(props: GroupInfoViewProps): ReactElement {
   const { conversation, currentUserId, onEdit, onLeave, onBack } = props;
-  const title = getConversationTitle(conversation, currentUserId);
   const editButton = isGroupOwner(conversation, currentUserId) && (
     <IconButton icon={Pencil} label="Edit group" color="accent" onPress={onEdit} />
   );
@@ -38,25 +42,31 @@ export function GroupInfoView(props: GroupInfoViewProps): ReactElement {
     <Screen variant="grouped">
       <StackHeader title="Group info" actions={editButton} onBack={onBack} />
       <FormScrollView>
-        <View style={styles.heading}>
-          <ConversationAvatar
-            conversation={conversation}
-            currentUserId={currentUserId}
-            size={104}
+        <InfoHeading
+          avatar={
+            <ConversationAvatar
+              conversation={conversation}
+              currentUserId={currentUserId}
+              size={INFO_AVATAR_SIZE}
+            />
+          }
+          title={getConversationTitle(conversation, currentUserId)}
+          description={formatMemberCount(conversation.members.length)}
+        />
+        <ActionTileRow>
+          <ActionTile
+            label="Message"
+            icon={MessageCircle}
+            isPrimary
+            onPress={props.onOpenConversation}
           />
-          <Text
-            role="heading"
-            variant="title"
-            align="center"
-            directionFrom={title}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          <Text variant="subhead" color="secondaryText">
-            {formatMemberCount(conversation.members.length)}
-          </Text>
-        </View>
+          <ActionTile label="Call" icon={Phone} onPress={props.onCall} />
+          <MuteTile
+            isMuted={conversation.isMuted}
+            onChange={(isMuted) => props.onChangeMembership({ isMuted })}
+          />
+        </ActionTileRow>
+        <MemberSection {...props} />
         <ConversationSettingsSection {...props} />
         <Section>
           <ListRow
@@ -68,7 +78,6 @@ export function GroupInfoView(props: GroupInfoViewProps): ReactElement {
             onPress={props.onOpenSipSettings}
           />
         </Section>
-        <MemberSection {...props} />
         <Section>
           <ListRow title="Leave group" icon={LogOut} tone="destructive" onPress={onLeave} />
         </Section>
@@ -76,8 +85,3 @@ export function GroupInfoView(props: GroupInfoViewProps): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: 2 },
-  title: { alignSelf: 'stretch', marginTop: 10 },
-});

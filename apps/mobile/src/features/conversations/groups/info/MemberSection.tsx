@@ -1,6 +1,7 @@
 import { MAX_GROUP_MEMBERS, type Conversation, type Member } from '@all-one/protocol';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActionRow } from '../../../../ui/ActionRow';
 import { Badge } from '../../../../ui/Badge';
 import { PERSON_ROW_AVATAR_SIZE, PersonRow } from '../../../../ui/PersonRow';
@@ -9,6 +10,8 @@ import { Spinner } from '../../../../ui/Spinner';
 import { getDisplayName } from '../../../users/display-name';
 import { UserAvatar } from '../../../users/UserAvatar';
 import { isGroupOwner } from '../group-owner';
+
+const MAX_COLLAPSED_MEMBER_COUNT = 6;
 
 export interface MemberSectionProps {
   conversation: Conversation;
@@ -24,14 +27,23 @@ export function MemberSection(props: MemberSectionProps): ReactElement {
   const { conversation, currentUserId, onAddMembers } = props;
   const { members } = conversation;
   const isFull = members.length >= MAX_GROUP_MEMBERS;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleMembers = isExpanded ? members : members.slice(0, MAX_COLLAPSED_MEMBER_COUNT);
   return (
     <Section title={isFull ? `Members (the limit of ${MAX_GROUP_MEMBERS} is reached)` : 'Members'}>
       {isGroupOwner(conversation, currentUserId) && !isFull && (
         <ActionRow icon={UserRoundPlus} title="Add members" onPress={onAddMembers} />
       )}
-      {members.map((member) => (
+      {visibleMembers.map((member) => (
         <MemberRow key={member.id} {...props} member={member} />
       ))}
+      {visibleMembers.length < members.length && (
+        <ActionRow
+          icon={ChevronDown}
+          title={`Show all ${members.length}`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </Section>
   );
 }

@@ -3,8 +3,9 @@ import { useEffect } from 'react';
 import { useAppNavigation } from '../../../../app/navigation/routes';
 import { useSession } from '../../../../session/use-session';
 import { useSessionValue } from '../../../../session/use-session-value';
+import { useCallConversation } from '../../../calls/use-start-call';
 import { useGroupSipSummary } from '../../../sip-endpoints/group/use-group-sip-settings';
-import { useConversationSettings } from '../../settings/use-conversation-settings';
+import { useConversationSettings } from '../../info/use-conversation-settings';
 import type { GroupInfoViewProps } from './GroupInfoView';
 
 type GroupInfoState = Omit<GroupInfoViewProps, 'pendingUserId' | 'onSelectMember' | 'onLeave'>;
@@ -13,6 +14,7 @@ export function useGroupInfo(conversation: Conversation): GroupInfoState {
   const { id: conversationId } = conversation;
   const navigation = useAppNavigation();
   const { userId, presence } = useSession();
+  const callConversation = useCallConversation();
   useEffect(() => presence.watchConversation(conversationId), [presence, conversationId]);
 
   return {
@@ -22,6 +24,8 @@ export function useGroupInfo(conversation: Conversation): GroupInfoState {
       presence.getOnlineUserIds(conversationId),
     ),
     sipSummary: useGroupSipSummary(conversationId),
+    onOpenConversation: () => navigation.popTo('Conversation', { conversationId }),
+    onCall: () => callConversation(conversationId),
     onOpenSipSettings: () => navigation.navigate('GroupSipSettings', { conversationId }),
     onAddMembers: () => navigation.navigate('AddGroupMembers', { conversationId }),
     onEdit: () => navigation.navigate('EditGroup', { conversationId }),

@@ -1,8 +1,7 @@
 import type { Conversation, UpdateMembershipRequest } from '@all-one/protocol';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Pin from 'lucide-react-native/icons/pin';
 import Timer from 'lucide-react-native/icons/timer';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { SwitchRow } from '../../../ui/SwitchRow';
@@ -39,13 +38,6 @@ export function ConversationSettingsSection({
           value={formatTtl(defaultTtlSeconds)}
           hasChevron
           onPress={ttlSheet.onOpen}
-        />
-        <SwitchRow
-          title="Mute"
-          icon={BellOff}
-          iconGradient="orange"
-          isOn={isMuted}
-          onChange={(isOn) => onChangeMembership({ isMuted: isOn })}
         />
         <SwitchRow
           title="Pin to top"
