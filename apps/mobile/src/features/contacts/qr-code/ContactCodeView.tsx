@@ -5,15 +5,15 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatServerAddress } from '../../../session/server-address';
-import { Button } from '../../../ui/Button';
 import { FormScrollView } from '../../../ui/FormScrollView';
 import { Screen } from '../../../ui/Screen';
 import { StackHeader } from '../../../ui/StackHeader';
 import { Text } from '../../../ui/Text';
+import { ActionTile, ActionTileRow } from '../../conversations/info/ActionTile';
 import { formatContactLink } from '../contact-link';
 import { ContactCodeCard } from './ContactCodeCard';
 
-export interface ContactCodeViewProps {
+interface ContactCodeViewProps {
   user: CurrentUser;
   serverUrl: string;
   onShareLink: (linkUrl: string) => void;
@@ -41,11 +41,26 @@ export function ContactCodeView({
             Anyone on {formatServerAddress(serverUrl)} can scan this code to message you.
           </Text>
         </View>
-        <View style={styles.actions}>
-          <Button label="Share link" icon={Share} onPress={() => onShareLink(linkUrl)} />
-          <Button label="Copy number" icon={Copy} variant="tinted" onPress={onCopyPhoneNumber} />
-          <Button label="Scan a QR code" icon={ScanLine} variant="plain" onPress={onScanCode} />
-        </View>
+        <ActionTileRow>
+          <ActionTile
+            label="Share link"
+            icon={Share}
+            isPrimary
+            onPress={() => onShareLink(linkUrl)}
+          />
+          <ActionTile
+            label="Copy"
+            aria-label="Copy number"
+            icon={Copy}
+            onPress={onCopyPhoneNumber}
+          />
+          <ActionTile
+            label="Scan"
+            aria-label="Scan a QR code"
+            icon={ScanLine}
+            onPress={onScanCode}
+          />
+        </ActionTileRow>
       </FormScrollView>
     </Screen>
   );
@@ -53,6 +68,5 @@ export function ContactCodeView({
 
 const styles = StyleSheet.create({
   code: { flexGrow: 1, justifyContent: 'center', gap: 16 },
-  caption: { paddingHorizontal: 32 },
-  actions: { gap: 8 },
+  caption: { alignSelf: 'center', maxWidth: 288 },
 });

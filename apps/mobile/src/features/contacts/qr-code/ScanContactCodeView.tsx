@@ -31,9 +31,10 @@ export function ScanContactCodeView({
       <StackHeader title="Scan QR code" onBack={onBack} />
       {permission.status === 'granted' ? (
         <FormScrollView>
-          <Viewfinder isActive={isFocused} onScan={scan.onScan} />
-          <ScanStatus {...scan} />
-          <Button label="My QR code" icon={QrCode} variant="plain" onPress={onShowCode} />
+          <Viewfinder isActive={isFocused} onScan={scan.onScan}>
+            <ScanStatus {...scan} />
+          </Viewfinder>
+          <Button label="My QR code" icon={QrCode} variant="tinted" onPress={onShowCode} />
         </FormScrollView>
       ) : (
         <CameraPermissionState {...permission} />
