@@ -1,5 +1,8 @@
 import type { Contact } from '@all-one/protocol';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
+import { Button } from '../../../ui/Button';
 import { CacheErrorState } from '../../../ui/CacheErrorState';
 import { FilteredList } from '../../../ui/FilteredList';
 import { ListHeading } from '../../../ui/ListHeading';
@@ -11,8 +14,8 @@ import { StackHeader } from '../../../ui/StackHeader';
 import { ContactRow } from '../../contacts/ContactRow';
 import { filterContacts } from '../../contacts/filter-contacts';
 import { NewConversationOptions, type NewConversationOptionsProps } from './NewConversationOptions';
-import { NoContactsCard } from './NoContactsCard';
 import { NoMatchingContact, type NoMatchingContactProps } from './NoMatchingContact';
+import { PromptCard } from './PromptCard';
 
 export interface NewConversationViewProps
   extends NewConversationOptionsProps, NoMatchingContactProps {
@@ -67,5 +70,17 @@ function Content(props: NewConversationViewProps): ReactElement {
         />
       )}
     />
+  );
+}
+
+function NoContactsCard({ onShareNumber }: { onShareNumber: () => void }): ReactElement {
+  return (
+    <PromptCard
+      icon={UsersRound}
+      title="No contacts yet"
+      description="Add a friend by their number or QR code, or send them yours."
+    >
+      <Button label="Share my number" variant="tinted" icon={QrCode} onPress={onShareNumber} />
+    </PromptCard>
   );
 }

@@ -1,11 +1,13 @@
 import { PHONE_NUMBER_LENGTH, phoneNumberSchema } from '@all-one/protocol';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
-import { ActionRow } from '../../../ui/ActionRow';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../ui/Button';
+import { FormScrollView } from '../../../ui/FormScrollView';
 import { InlineError } from '../../../ui/InlineError';
 import { NoResults } from '../../../ui/NoResults';
-import { RowContainer } from '../../../ui/RowContainer';
 import { formatPhoneNumber } from '../../users/phone-number';
+import { PromptCard } from './PromptCard';
 
 const NO_MATCH_DESCRIPTION = `No contact matches. To add someone new, type their ${PHONE_NUMBER_LENGTH}-digit number.`;
 
@@ -21,18 +23,23 @@ export function NoMatchingContact(props: NoMatchingContactProps): ReactElement {
   const { data: phoneNumber } = phoneNumberSchema.safeParse(props.query);
   if (phoneNumber === undefined) return <NoResults description={NO_MATCH_DESCRIPTION} />;
   return (
-    <>
-      <ActionRow
+    <FormScrollView contentStyle={styles.content}>
+      <PromptCard
         icon={UserRoundPlus}
-        title={`Add ${formatPhoneNumber(phoneNumber)}`}
-        isLoading={props.isAddingNumber}
-        onPress={() => props.onAddNumber(phoneNumber)}
-      />
-      {props.addNumberError !== undefined && (
-        <RowContainer>
-          <InlineError message={props.addNumberError} />
-        </RowContainer>
-      )}
-    </>
+        title="Not in your contacts"
+        description="Add this number to start a chat."
+      >
+        {props.addNumberError !== undefined && <InlineError message={props.addNumberError} />}
+        <Button
+          label={`Add ${formatPhoneNumber(phoneNumber)}`}
+          isLoading={props.isAddingNumber}
+          onPress={() => props.onAddNumber(phoneNumber)}
+        />
+      </PromptCard>
+    </FormScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 0 },
+});

@@ -1,35 +1,35 @@
-import QrCode from 'lucide-react-native/icons/qr-code';
-import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement } from 'react';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../ui/Button';
 import { GradientTile } from '../../../ui/GradientTile';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, RADII, SIZES } from '../../../ui/theme';
 
-export function NoContactsCard({ onShareNumber }: { onShareNumber: () => void }): ReactElement {
+interface PromptCardProps {
+  icon: LucideIcon;
+  title: string;
+  description: string;
+  /** The action, and its error. */
+  children: ReactNode;
+}
+
+export function PromptCard({ icon, title, description, children }: PromptCardProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.card}>
       <GradientTile gradient="brand" size={60} radius={20}>
-        <Icon icon={UsersRound} color="onFill" size={30} strokeWidth={1.8} />
+        <Icon icon={icon} color="onFill" size={30} strokeWidth={1.8} />
       </GradientTile>
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
-          No contacts yet
+          {title}
         </Text>
         <Text variant="subhead" color="secondaryText" align="center">
-          Add a friend by their number or QR code, or send them yours.
+          {description}
         </Text>
       </View>
-      <Button
-        label="Share my number"
-        variant="tinted"
-        icon={QrCode}
-        onPress={onShareNumber}
-        style={styles.button}
-      />
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -46,5 +46,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.card,
   },
   text: { alignSelf: 'stretch', gap: 6 },
-  button: { alignSelf: 'stretch' },
+  actions: { alignSelf: 'stretch', gap: 12 },
 }));
