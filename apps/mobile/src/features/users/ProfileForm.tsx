@@ -78,12 +78,12 @@ export function ProfileForm({
           onChange={discoverable.onChange}
         />
       </Card>
-      <Button label={saveLabel} isLoading={isSaving} onPress={onSave} style={styles.button} />
       {error !== undefined && (
         <View style={styles.error}>
           <InlineError message={error} />
         </View>
       )}
+      <Button label={saveLabel} isLoading={isSaving} onPress={onSave} style={styles.button} />
     </View>
   );
 }
@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   form: { gap: 8, paddingTop: 8 },
   discoverable: { marginVertical: 6 },
   button: { marginTop: 8 },
-  error: { paddingTop: 2, paddingHorizontal: SIZES.screenMargin },
+  error: { paddingHorizontal: SIZES.screenMargin },
 });

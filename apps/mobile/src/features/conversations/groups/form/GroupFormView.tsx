@@ -64,12 +64,12 @@ export function GroupFormView({ form, invitees, onBack }: GroupFormViewProps): R
                 : `Use up to ${MAX_TITLE_LENGTH} characters`
             }
           />
-          <Button label={isNew ? 'Create group' : 'Save'} isLoading={isSaving} onPress={onSave} />
           {error !== undefined && (
             <View style={styles.error}>
               <InlineError message={error} />
             </View>
           )}
+          <Button label={isNew ? 'Create group' : 'Save'} isLoading={isSaving} onPress={onSave} />
         </View>
         {invitees && (
           <Section
@@ -86,6 +86,6 @@ export function GroupFormView({ form, invitees, onBack }: GroupFormViewProps): R
 }
 
 const styles = StyleSheet.create({
-  form: { gap: 8, paddingTop: 8 },
-  error: { paddingTop: 2, paddingHorizontal: SIZES.screenMargin },
+  form: { gap: 12, paddingTop: 8 },
+  error: { paddingHorizontal: SIZES.screenMargin },
 });
