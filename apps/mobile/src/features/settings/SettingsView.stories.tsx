@@ -1,64 +1,29 @@
-import type { ReactElement } from 'react';
-import { ExampleTabs } from '../../app/navigation/ExampleTabs.fixtures';
 import type { Appearance } from '../../platform/system-ui';
-import { ignoreEvent, type Story } from '../../ui/story';
-import type { OptionSheet } from '../../ui/use-option-sheet';
-import { CURRENT_USER, EXAMPLE_SERVER_URL, OPEN_DIALOG } from '../contacts/contact.fixtures';
+import type { Story } from '../../ui/story';
+import { CURRENT_USER, OPEN_DIALOG } from '../contacts/contact.fixtures';
 import { LONG_NAME_PROFILE } from '../conversations/conversation.fixtures';
-import type { PreferenceSectionsProps } from './PreferenceSections';
-import { SettingsView, type SettingsViewProps } from './SettingsView';
+import { createSheet, ExampleSettings, PREFERENCES } from './ExampleSettings.fixtures';
 
-function createSheet<Value>(value: Value, isOpen = false): OptionSheet<Value> {
-  return { value, isOpen, onOpen: ignoreEvent, onSelect: ignoreEvent, onClose: ignoreEvent };
-}
+export const Default: Story = () => <ExampleSettings />;
 
-const PREFERENCES: PreferenceSectionsProps = {
-  assistant: { linkState: 'linked', onPress: ignoreEvent },
-  defaultTtl: createSheet<number | null>(null),
-  nearbyRadius: createSheet<number>(25),
-  appearance: createSheet<Appearance>('system'),
-  hasNotifications: true,
-  blockedUserCount: 2,
-  sipEndpointSummary: '1 active',
-  deviceCount: 2,
-  onOpenNotifications: ignoreEvent,
-  onOpenBlockedUsers: ignoreEvent,
-  onOpenSipEndpoints: ignoreEvent,
-  onOpenDevices: ignoreEvent,
-};
-
-function Example(props: Partial<SettingsViewProps>): ReactElement {
-  return (
-    <ExampleTabs selectedTab="Settings">
-      <SettingsView
-        user={CURRENT_USER}
-        serverUrl={EXAMPLE_SERVER_URL}
-        preferences={PREFERENCES}
-        signOutDialog={{ ...OPEN_DIALOG, isOpen: false }}
-        onEditProfile={ignoreEvent}
-        onShowCode={ignoreEvent}
-        onSignOut={ignoreEvent}
-        onDeleteAccount={ignoreEvent}
-        {...props}
-      />
-    </ExampleTabs>
-  );
-}
-
-export const Default: Story = () => <Example />;
-
-export const LongName: Story = () => <Example user={{ ...CURRENT_USER, ...LONG_NAME_PROFILE }} />;
+export const LongName: Story = () => (
+  <ExampleSettings user={{ ...CURRENT_USER, ...LONG_NAME_PROFILE }} />
+);
 
 export const ChoosingTtl: Story = () => (
-  <Example preferences={{ ...PREFERENCES, defaultTtl: createSheet<number | null>(3600, true) }} />
+  <ExampleSettings
+    preferences={{ ...PREFERENCES, defaultTtl: createSheet<number | null>(3600, true) }}
+  />
 );
 
 export const ChoosingNearbyRadius: Story = () => (
-  <Example preferences={{ ...PREFERENCES, nearbyRadius: createSheet<number>(25, true) }} />
+  <ExampleSettings preferences={{ ...PREFERENCES, nearbyRadius: createSheet<number>(25, true) }} />
 );
 
 export const ChoosingAppearance: Story = () => (
-  <Example preferences={{ ...PREFERENCES, appearance: createSheet<Appearance>('system', true) }} />
+  <ExampleSettings
+    preferences={{ ...PREFERENCES, appearance: createSheet<Appearance>('system', true) }}
+  />
 );
 
-export const SigningOut: Story = () => <Example signOutDialog={OPEN_DIALOG} />;
+export const SigningOut: Story = () => <ExampleSettings signOutDialog={OPEN_DIALOG} />;

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../../ui/Screen';
 import { ignoreEvent, type Story } from '../../../ui/story';
+import { ExampleConversationList } from '../../conversations/list/ExampleConversationList.fixtures';
 import { CircleBanner, type CircleBannerProps } from './CircleBanner';
 
 function Example(props: Partial<CircleBannerProps>): ReactElement {
   return (
-    <Screen>
+    <>
+      <ExampleConversationList />
       <CircleBanner
         title="Family"
         body="Jonas Okafor arrived at School"
@@ -14,7 +15,7 @@ function Example(props: Partial<CircleBannerProps>): ReactElement {
         onDismiss={ignoreEvent}
         {...props}
       />
-    </Screen>
+    </>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../../ui/Screen';
 import { ignoreEvent, type Story } from '../../../ui/story';
 import {
   ALEX,
@@ -7,11 +6,13 @@ import {
   MAYA,
   TRAIL_CREW,
 } from '../../conversations/conversation.fixtures';
+import { ExampleSettings } from '../../settings/ExampleSettings.fixtures';
 import { MessageBanner, type MessageBannerProps } from './MessageBanner';
 
 function Example(props: Partial<MessageBannerProps>): ReactElement {
   return (
-    <Screen>
+    <>
+      <ExampleSettings />
       <MessageBanner
         conversation={createDirectConversation(MAYA)}
         currentUserId={ALEX.id}
@@ -21,7 +22,7 @@ function Example(props: Partial<MessageBannerProps>): ReactElement {
         onDismiss={ignoreEvent}
         {...props}
       />
-    </Screen>
+    </>
   );
 }
 

@@ -54,6 +54,7 @@ export function NotificationBanner({
               weight="semibold"
               color={isUrgent ? 'onFill' : 'text'}
               {...BAR_LINE_PROPS}
+              align="left"
               directionFrom={title}
             >
               {title}
@@ -63,6 +64,7 @@ export function NotificationBanner({
               variant="subhead"
               color={secondaryColor}
               numberOfLines={2}
+              align="left"
               directionFrom={body}
             >
               {body}

@@ -1,17 +1,17 @@
-import { Screen } from '../../../ui/Screen';
+import type { ReactElement } from 'react';
 import { ignoreEvent, type Story } from '../../../ui/story';
-import { PermissionSheet } from './PermissionSheet';
+import { ExampleConversationList } from '../../conversations/list/ExampleConversationList.fixtures';
+import { PermissionSheet, type PermissionSheetProps } from './PermissionSheet';
 
-const PROPS = { isOpen: true, onAllow: ignoreEvent, onClose: ignoreEvent };
+function Example(props: Pick<PermissionSheetProps, 'permission'>): ReactElement {
+  return (
+    <>
+      <ExampleConversationList />
+      <PermissionSheet {...props} isOpen onAllow={ignoreEvent} onClose={ignoreEvent} />
+    </>
+  );
+}
 
-export const Notifications: Story = () => (
-  <Screen>
-    <PermissionSheet {...PROPS} permission="notifications" />
-  </Screen>
-);
+export const Notifications: Story = () => <Example permission="notifications" />;
 
-export const BatteryExemption: Story = () => (
-  <Screen>
-    <PermissionSheet {...PROPS} permission="batteryExemption" />
-  </Screen>
-);
+export const BatteryExemption: Story = () => <Example permission="batteryExemption" />;

@@ -1,8 +1,12 @@
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Bell from 'lucide-react-native/icons/bell';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import Radio from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
+import { OrbitIllustration } from '../../../ui/OrbitIllustration';
 import { Sheet } from '../../../ui/Sheet';
 import { SIZES } from '../../../ui/theme';
 
@@ -39,8 +43,9 @@ export function PermissionSheet({
   const { title, description, label, icon } = CONTENT[permission];
   return (
     <Sheet isOpen={isOpen} title={title} description={description} onClose={onClose}>
+      <OrbitIllustration icon={icon} satelliteIcons={[Radio, MessageCircle, Phone]} />
       <View style={styles.buttons}>
-        <Button label={label} icon={icon} onPress={onAllow} />
+        <Button label={label} onPress={onAllow} />
         <Button label="Not now" variant="plain" onPress={onClose} />
       </View>
     </Sheet>
@@ -48,5 +53,5 @@ export function PermissionSheet({
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: 4, paddingHorizontal: SIZES.screenMargin, paddingTop: 8 },
+  buttons: { gap: 4, paddingHorizontal: SIZES.screenMargin, paddingTop: 16 },
 });

@@ -30,6 +30,7 @@ export function DeliveryNotice({
     return (
       <Notice
         icon={Bell}
+        tone="accent"
         title="Notifications aren't on yet"
         description="Your phone won't ring or show new messages unless the app is open."
       >

@@ -1,4 +1,8 @@
 import type { NotificationSettings } from '@all-one/protocol';
+import Eye from 'lucide-react-native/icons/eye';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactElement } from 'react';
 import { FormScrollView } from '../../../ui/FormScrollView';
 import { Screen } from '../../../ui/Screen';
@@ -8,6 +12,21 @@ import { SwitchRow } from '../../../ui/SwitchRow';
 import type { SpecialPermissions } from '../permissions/use-special-permissions';
 import { DeliveryNotice, type DeliveryNoticeProps } from './DeliveryNotice';
 import { SpecialPermissionSection } from './SpecialPermissionSection';
+
+const SWITCH_ROWS = {
+  hasMessageNotifications: {
+    title: 'Message notifications',
+    icon: MessageCircle,
+    iconGradient: 'blue',
+  },
+  hasMessagePreviews: { title: 'Show previews', icon: Eye, iconGradient: 'violet' },
+  hasCallNotifications: { title: 'Call notifications', icon: Phone, iconGradient: 'green' },
+  isSilencingUnknownCallers: {
+    title: 'Silence unknown callers',
+    icon: PhoneOff,
+    iconGradient: 'orange',
+  },
+} as const;
 
 export interface NotificationSettingsViewProps extends DeliveryNoticeProps {
   settings: NotificationSettings;
@@ -23,10 +42,10 @@ export function NotificationSettingsView({
   onBack,
   ...noticeProps
 }: NotificationSettingsViewProps): ReactElement {
-  function renderSwitch(name: keyof NotificationSettings, title: string): ReactElement {
+  function renderSwitch(name: keyof NotificationSettings): ReactElement {
     return (
       <SwitchRow
-        title={title}
+        {...SWITCH_ROWS[name]}
         isOn={settings[name]}
         onChange={(isOn) => onChange({ [name]: isOn })}
       />
@@ -46,8 +65,8 @@ export function NotificationSettingsView({
               : 'New messages appear in Chats without a notification.'
           }
         >
-          {renderSwitch('hasMessageNotifications', 'Message notifications')}
-          {settings.hasMessageNotifications && renderSwitch('hasMessagePreviews', 'Show previews')}
+          {renderSwitch('hasMessageNotifications')}
+          {settings.hasMessageNotifications && renderSwitch('hasMessagePreviews')}
         </Section>
         <Section
           title="Calls"
@@ -57,9 +76,8 @@ export function NotificationSettingsView({
               : "Calls don't ring on any of your devices. They still appear in Calls."
           }
         >
-          {renderSwitch('hasCallNotifications', 'Call notifications')}
-          {settings.hasCallNotifications &&
-            renderSwitch('isSilencingUnknownCallers', 'Silence unknown callers')}
+          {renderSwitch('hasCallNotifications')}
+          {settings.hasCallNotifications && renderSwitch('isSilencingUnknownCallers')}
         </Section>
         {specialPermissions && <SpecialPermissionSection {...specialPermissions} />}
       </FormScrollView>
