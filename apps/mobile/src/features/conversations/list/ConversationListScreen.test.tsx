@@ -1,9 +1,14 @@
+import { AuthClient } from '@all-one/client';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { renderSignedInApp } from '../../../../test/render-app';
+import { mockRoute, SERVER_URL } from '../../../../test/fake-api';
+import { createFakeServices } from '../../../../test/fake-services';
+import { mockAccount, TEST_SIGN_IN_CODE, TEST_USER } from '../../../../test/mock-account';
+import { openSession, renderApp, renderSignedInApp } from '../../../../test/render-app';
 import { setAppState } from '../../../../test/set-app-state';
 import {
   createDirectConversation,
   createMessage,
+  getPastTimestamp,
   JONAS,
   MAYA,
   TRAIL_CREW,
@@ -17,7 +22,7 @@ async function renderList({ conversation = {}, message = {} } = {}) {
     conversations: [{ ...MAYA_CONVERSATION, ...conversation }, TRAIL_CREW],
     messages: [
       createMessage(MAYA_CONVERSATION, MAYA, 'See you at the gate', message),
-      createMessage(TRAIL_CREW, JONAS, 'Parking is full'),
+      createMessage(TRAIL_CREW, JONAS, 'Parking is full', { createdAt: getPastTimestamp(1) }),
     ],
   });
   await waitFor(() => {
@@ -72,16 +77,33 @@ it('reports that there is no network', async () => {
   expect(screen.getByText('Waiting for network…')).toBeOnTheScreen();
 });
 
-it('renders only the row that receives a message', async () => {
+it.each([
+  ['stays first', MAYA_CONVERSATION],
+  ['moves to the top', TRAIL_CREW],
+])('renders only the row that receives a message and %s', async (_movement, conversation) => {
   const network = await renderList();
-  const getRowContent = jest.spyOn(rowContent, 'getRowContent');
-  const message = createMessage(TRAIL_CREW, JONAS, 'Found a spot', { sequence: 2 });
+  const getRowContent = jest.spyOn(rowContent, 'getRowContent').mockClear();
+  const fields = { sequence: 2, createdAt: new Date().toISOString() };
+  const message = createMessage(conversation, MAYA, 'Found a spot', fields);
 
   act(() => network.emitFrame({ type: 'message.changed', message }));
   await screen.findByText('Found a spot');
 
   const renderedIds = getRowContent.mock.calls.map(([summary]) => summary.conversation.id);
-  expect(new Set(renderedIds)).toEqual(new Set([TRAIL_CREW.id]));
+  expect(new Set(renderedIds)).toEqual(new Set([conversation.id]));
+});
+
+it('starts with the cached conversations while the server does not respond', async () => {
+  const services = createFakeServices();
+  const messages = [createMessage(TRAIL_CREW, JONAS, 'Parking is full')];
+  mockAccount({ conversations: [TRAIL_CREW], messages });
+  await (await openSession(services)).close();
+  jest.spyOn(services.network, 'fetch').mockReturnValue(new Promise(() => undefined));
+  jest.spyOn(services.network, 'openSocket').mockReturnValue({ send: jest.fn(), close: jest.fn() });
+
+  await renderApp(services);
+
+  expect(await screen.findByText('Parking is full')).toBeOnTheScreen();
 });
 
 it('covers only previews with a lifetime in the background', async () => {
@@ -105,4 +127,41 @@ it('omits a preview that expired in the background from the first render after r
   expect(screen.getByLabelText(/^Maya Lind/)).toHaveTextContent(/No messages/);
   // The purge that follows would otherwise render outside act.
   screen.unmount();
+});
+
+describe('on a new device', () => {
+  /** Launches a new device whose first sync waits until the returned function is called. */
+  async function renderBeforeFirstSync() {
+    const services = createFakeServices();
+    let finishSync;
+    const snapshot = new Promise((resolve) => {
+      finishSync = () => resolve({ syncEpoch: '1', changed: [], unchangedIds: [] });
+    });
+    mockAccount();
+    mockRoute('POST /v1/conversations/syncs', () => snapshot);
+    const session = await new AuthClient(services).signIn(
+      SERVER_URL,
+      TEST_USER.email,
+      TEST_SIGN_IN_CODE,
+    );
+    await session.close();
+    await renderApp(services);
+    await screen.findByText('Updating…');
+    return finishSync;
+  }
+
+  it('shows a skeleton, not the empty state, during the first sync', async () => {
+    await renderBeforeFirstSync();
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    expect(screen.queryByText('No chats yet')).not.toBeOnTheScreen();
+  });
+
+  it('shows the empty state once the first sync finds no chats', async () => {
+    const finishSync = await renderBeforeFirstSync();
+
+    finishSync();
+
+    expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
+  });
 });
