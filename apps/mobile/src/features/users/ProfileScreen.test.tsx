@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, mockRoute } from '../../../test/fake-api';
-import { renderSignedInApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/press-button';
+import { renderSettings } from '../../../test/render-settings';
 
 const ATTACHMENT = {
   id: 'a77ac400-0000-4000-8000-000000000001',
@@ -9,13 +10,8 @@ const ATTACHMENT = {
   thumbhash: '',
 };
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openProfile(user) {
-  const app = await renderSignedInApp({ user });
-  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  const app = await renderSettings({ user });
   await pressButton(/^Edit profile/);
   return app;
 }

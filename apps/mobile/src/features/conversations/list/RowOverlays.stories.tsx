@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { getFailureMessage } from '../../../session/error-messages';
 import { ignoreEvent, type Story } from '../../../ui/story';
+import { OFFLINE_MESSAGE, OPEN_DIALOG } from '../../contacts/contact.fixtures';
 import {
   ALEX,
   createDirectConversation,
@@ -10,13 +10,6 @@ import {
 } from '../conversation.fixtures';
 import { ExampleConversationList } from './ExampleConversationList.fixtures';
 import { RowOverlays, type RowOverlaysProps } from './RowOverlays';
-
-const OPEN_DIALOG = {
-  isOpen: true,
-  isConfirming: false,
-  onConfirm: ignoreEvent,
-  onCancel: ignoreEvent,
-};
 
 function Example(props: Partial<RowOverlaysProps>): ReactElement {
   return (
@@ -42,6 +35,6 @@ export const Deleting: Story = () => <Example removalDialog={OPEN_DIALOG} />;
 export const LeaveFailed: Story = () => (
   <Example
     selectedSummary={createSummary(TRAIL_CREW)}
-    removalDialog={{ ...OPEN_DIALOG, error: getFailureMessage('network_error') }}
+    removalDialog={{ ...OPEN_DIALOG, error: OFFLINE_MESSAGE }}
   />
 );

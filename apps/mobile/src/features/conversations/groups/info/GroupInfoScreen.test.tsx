@@ -51,10 +51,15 @@ it('marks the members who are online', async () => {
   expect(await screen.findByLabelText('Maya Lind, Online')).toBeOnTheScreen();
 });
 
-it("offers a member none of the owner's actions", async () => {
+it('hides Edit group and Add members from a member who is not the owner', async () => {
   await openGroupInfo(BOOK_CLUB);
+
   expect(screen.queryByLabelText('Edit group')).not.toBeOnTheScreen();
   expect(screen.queryByText('Add members')).not.toBeOnTheScreen();
+});
+
+it('hides Remove from group from a member who is not the owner', async () => {
+  await openGroupInfo(BOOK_CLUB);
 
   await pressButton('Sam Weber');
   await screen.findByText('View profile');
