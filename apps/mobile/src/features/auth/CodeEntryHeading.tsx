@@ -11,7 +11,7 @@ export function CodeEntryHeading({ email }: { email: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.heading}>
-      <View style={styles.halo}>
+      <View style={styles.iconBackground}>
         <GradientTile gradient="brand" size={60} radius={20}>
           <Icon icon={MailOpen} color="onFill" size={30} strokeWidth={1.8} />
         </GradientTile>
@@ -31,7 +31,7 @@ export function CodeEntryHeading({ email }: { email: string }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   heading: { gap: 8, paddingBottom: 6 },
-  halo: {
+  iconBackground: {
     alignSelf: 'center',
     marginBottom: 10,
     padding: 22,

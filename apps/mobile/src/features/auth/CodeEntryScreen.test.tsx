@@ -37,7 +37,7 @@ it('signs in with a pasted code that has spaces and leading zeros', async () => 
   expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
 });
 
-it('says so when the clipboard has no code', async () => {
+it('shows an error when the clipboard has no code', async () => {
   await openCodeEntry();
 
   await userEvent.press(screen.getByRole('button', { name: 'Paste code' }));

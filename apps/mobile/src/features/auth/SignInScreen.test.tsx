@@ -38,7 +38,7 @@ it('keeps the address when the server is unreachable', async () => {
   expect(screen.getByLabelText('Email address')).toHaveDisplayValue('alex@example.org');
 });
 
-it('says how long to wait after too many requests', async () => {
+it('shows the retry delay after too many requests', async () => {
   mockRoute('POST /v1/auth/codes', () => createErrorResponse('rate_limited', 1_200_000));
   await renderApp();
 

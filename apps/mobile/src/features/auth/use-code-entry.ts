@@ -31,7 +31,7 @@ export function useCodeEntry({ serverUrl, email }: SignInValues): CodeEntryViewP
   });
 
   function changeCode(nextCode: string): void {
-    // Submitting an unchanged code would use up one of its few attempts.
+    // Submitting an unchanged code would count toward MAX_SIGN_IN_ATTEMPTS.
     if (verification.isPending || nextCode === code) return;
     setCode(nextCode);
     verification.clearError();

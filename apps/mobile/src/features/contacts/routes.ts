@@ -2,7 +2,7 @@ export interface AddContactParams {
   phoneNumber?: string;
   /** The server of `phoneNumber`. The default is the session's server. */
   serverUrl?: string;
-  /** Goes back after adding, to a screen that picks contacts, instead of opening the chat. */
+  /** Returns to a contact picker after adding, instead of opening the conversation. */
   shouldGoBack?: boolean;
 }
 

@@ -10,7 +10,7 @@ const CONTACT_LIST_QUERY: CacheQuery<ContactList> = {
   eventTypes: ['contactsChanged'],
 };
 
-/** Follows the cached contacts and blocked users. */
+/** Subscribes to the cached contacts and blocked users. */
 export function useContactList(): CacheQueryResult<ContactList> {
   return useCacheQuery(CONTACT_LIST_QUERY);
 }

@@ -8,8 +8,8 @@ import {
 import { useSessionValue } from '../../session/use-session-value';
 
 /**
- * The chat list. An unchanged summary keeps its identity, so that React skips its row. On a new
- * device, `data` is undefined rather than empty until the first sync has finished.
+ * An unchanged summary keeps its identity, so that React skips its row. On a new device, `data`
+ * is undefined rather than empty until the first sync has finished.
  */
 export function useConversationSummaries(): CacheQueryResult<ConversationSummary[]> {
   const [query] = useState(createSummaryQuery);

@@ -7,7 +7,7 @@ import { PermissionSheet } from './permissions/PermissionSheet';
 import { usePermissionPrompt } from './permissions/use-permission-prompt';
 import { type RootNavigation, useNotificationNavigation } from './use-notification-navigation';
 
-/** The parts of notifications that belong to no one screen. Mount it after the navigator. */
+/** The banners, permission prompt and notification navigation. Mount it after the navigator. */
 export function PushOverlays({ navigation }: { navigation: RootNavigation }): ReactElement {
   useNotificationNavigation(navigation);
   const banner = useMessageBanner(navigation);

@@ -2,12 +2,12 @@ import type { Session } from '@all-one/client';
 import { SECOND_MS } from '@all-one/protocol';
 
 /** iOS ends a background task after 30 s. */
-const TIMEOUT_MS = 20 * SECOND_MS;
+const SYNC_TIMEOUT_MS = 20 * SECOND_MS;
 
 /** Resolves when `session` has caught up with the server, or after a timeout. */
 export function waitUntilOnline({ connection, events }: Session): Promise<void> {
   return new Promise((resolve) => {
-    const timer = setTimeout(finishWaiting, TIMEOUT_MS);
+    const timer = setTimeout(finishWaiting, SYNC_TIMEOUT_MS);
 
     function finishWaiting(): void {
       clearTimeout(timer);

@@ -7,7 +7,7 @@ async function selectOption(rowName, optionName) {
   await userEvent.press(await screen.findByRole('radio', { name: optionName }));
 }
 
-it('saves the default message lifetime', async () => {
+it('saves the default message TTL', async () => {
   const { account } = await renderSettings();
 
   await selectOption(/^Default message lifetime/, '1 hour');
@@ -16,7 +16,7 @@ it('saves the default message lifetime', async () => {
   expect(screen.getByText('1 h')).toBeOnTheScreen();
 });
 
-it('restores the default message lifetime when saving fails', async () => {
+it('restores the default message TTL when saving fails', async () => {
   const { services } = await renderSettings({ user: { defaultTtlSeconds: 30 } });
   await act(async () => services.network.setOnline(false));
 

@@ -18,7 +18,7 @@ export function useSettings(): SettingsViewProps {
   const session = useSession();
   const { settings, updateSettings } = useAccountSettings();
   const [isSignOutDialogOpen, setIsSignOutDialogOpen] = useState(false);
-  // The session ends even if erasing fails, so only a toast outlives this screen to say so.
+  // The session ends even if erasing fails, which unmounts this screen, so the error is a toast.
   const signOut = useAsyncAction(() => session.signOut(), useErrorToast());
 
   return {

@@ -13,22 +13,22 @@ export type PublicProfileState =
 
 export function usePublicProfile(userId: string): PublicProfileState {
   const { contacts } = useSession();
-  const cached = useCacheQuery(useMemo(() => createCachedUserQuery(userId), [userId]));
+  const cachedUser = useCacheQuery(useMemo(() => createCachedUserQuery(userId), [userId]));
   // A cached user is fetched too, because removing or unblocking them can drop them from the cache.
-  const fetched = useSWR<Profile, unknown>(['profile', userId], () =>
+  const profileRequest = useSWR<Profile, unknown>(['profile', userId], () =>
     contacts.fetchProfile(userId),
   );
   // The cache takes priority, because the server's events keep it current.
-  const profile = cached.data?.profile ?? fetched.data;
+  const profile = cachedUser.data?.profile ?? profileRequest.data;
 
-  if (cached.hasFailed) {
+  if (cachedUser.hasFailed) {
     const error = getFailureMessage('unexpected_error');
-    return { status: 'failed', error, onRetry: cached.retryQuery };
+    return { status: 'failed', error, onRetry: cachedUser.retryQuery };
   }
-  if (!cached.data) return { status: 'loading' };
-  if (profile) return { status: 'loaded', profile, relationship: cached.data.relationship };
-  if (fetched.isLoading) return { status: 'loading' };
+  if (!cachedUser.data) return { status: 'loading' };
+  if (profile) return { status: 'loaded', profile, relationship: cachedUser.data.relationship };
+  if (profileRequest.isLoading) return { status: 'loading' };
 
-  const error = getErrorMessage(fetched.error, { not_found: "This account doesn't exist." });
-  return { status: 'failed', error, onRetry: () => void fetched.mutate() };
+  const error = getErrorMessage(profileRequest.error, { not_found: "This account doesn't exist." });
+  return { status: 'failed', error, onRetry: () => void profileRequest.mutate() };
 }

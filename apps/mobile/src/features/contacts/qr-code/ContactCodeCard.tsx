@@ -12,7 +12,7 @@ import { UserAvatar } from '../../users/UserAvatar';
 const CODE_SIZE = 192;
 const AVATAR_SIZE = 72;
 const AVATAR_RING_WIDTH = 4;
-const AVATAR_OVERHANG = AVATAR_SIZE / 2 + AVATAR_RING_WIDTH;
+const AVATAR_RING_RADIUS = AVATAR_SIZE / 2 + AVATAR_RING_WIDTH;
 
 interface ContactCodeCardProps {
   user: CurrentUser;
@@ -59,16 +59,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   avatarRing: {
     zIndex: 1,
     alignSelf: 'center',
-    marginBottom: -AVATAR_OVERHANG,
+    marginBottom: -AVATAR_RING_RADIUS,
     padding: AVATAR_RING_WIDTH,
-    borderRadius: AVATAR_OVERHANG,
+    borderRadius: AVATAR_RING_RADIUS,
     backgroundColor: colors.groupedBackground,
   },
   card: {
     alignItems: 'center',
     gap: 2,
     padding: 22,
-    paddingTop: AVATAR_OVERHANG + 14,
+    paddingTop: AVATAR_RING_RADIUS + 14,
     borderRadius: RADII.sheet,
   },
   name: { alignSelf: 'stretch' },

@@ -31,7 +31,7 @@ export function useContactCodeScan(): ContactCodeScan {
   }
 
   function handleScan(text: string): void {
-    // The camera reports a code on every frame, which would repeat a failed request without end.
+    // The camera reports a code on every frame, which would repeat a failed request indefinitely.
     if (isAdding || text === scannedText) return;
     resetScan();
     setScannedText(text);

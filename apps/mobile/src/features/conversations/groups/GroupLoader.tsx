@@ -10,7 +10,7 @@ interface GroupLoaderProps {
   component: ComponentType<{ conversation: Conversation }>;
 }
 
-/** Renders `component` while the user is a member of the group, and otherwise says why not. */
+/** Renders `component` while the user is a member of the group, and otherwise a placeholder. */
 export function GroupLoader({
   conversationId,
   component: Component,

@@ -30,7 +30,7 @@ export function ConversationList({
       ref={listRef}
       data={summaries}
       keyExtractor={(summary) => summary.conversation.id}
-      // By default FlashList holds the first visible row still, which hides a row that moves above it.
+      // By default FlashList anchors the first visible row, which hides a row that moves above it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}

@@ -43,7 +43,7 @@ it('counts unread messages on the tab', async () => {
   expect(await screen.findByRole('tab', { name: 'Chats, 2 unread' })).toBeOnTheScreen();
 });
 
-it('leaves a muted chat out of the tab count', async () => {
+it('leaves a muted conversation out of the tab count', async () => {
   await renderList({ conversation: { isMuted: true } });
 
   expect(await screen.findByRole('tab', { name: 'Chats, 1 unread' })).toBeOnTheScreen();
@@ -106,7 +106,7 @@ it('starts with the cached conversations while the server does not respond', asy
   expect(await screen.findByText('Parking is full')).toBeOnTheScreen();
 });
 
-it('covers only previews with a lifetime in the background', async () => {
+it('hides only previews with a TTL in the background', async () => {
   await renderList({ message: createTtlFields(300) });
 
   setAppState('background');
@@ -157,7 +157,7 @@ describe('on a new device', () => {
     expect(screen.queryByText('No chats yet')).not.toBeOnTheScreen();
   });
 
-  it('shows the empty state once the first sync finds no chats', async () => {
+  it('shows the empty state once the first sync finds no conversations', async () => {
     const finishSync = await renderBeforeFirstSync();
 
     finishSync();

@@ -55,7 +55,7 @@ it('reports that pinning failed offline', async () => {
   expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
 });
 
-it('deletes a chat after confirmation', async () => {
+it('deletes a conversation after confirmation', async () => {
   const { row, conversation } = await renderRow();
   mockRoute('DELETE /v1/conversations/:id/messages', () => {
     conversation.historyStartSequence = 1;

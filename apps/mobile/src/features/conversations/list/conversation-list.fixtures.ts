@@ -25,11 +25,11 @@ import {
 import { PREVIEW_OPTIONS } from '../preview/preview.fixtures';
 import type { ConversationListViewProps } from './ConversationListView';
 
-const DAY_MINUTES = 24 * 60;
+const MINUTES_PER_DAY = 24 * 60;
 const IMAGE = { attachmentId: null, width: 400, height: 300, thumbhash: null };
 const NOA = createProfile(71, 'נועה לוי');
-const STRANGER = createProfile(73, 'Tomas Berg');
-const NEIGHBOURS = createGroup(74, 'Linden Street neighbours and allotment society', [
+const TOMAS = createProfile(73, 'Tomas Berg');
+const LONG_TITLE_GROUP = createGroup(74, 'Linden Street neighbours and allotment society', [
   LONG_NAME_PROFILE,
   ALEX,
 ]);
@@ -67,30 +67,30 @@ const TYPICAL_SUMMARIES = [
   createRow(FAMILY, ALEX, 'Leaving now, home by six', { ageMinutes: 29, status: 'read' }),
   createRow(createDirectConversation(JONAS), JONAS, 'One second', { ageMinutes: 54 }),
   createRow(createDirectConversation(PRIYA), PRIYA, null, {
-    ageMinutes: DAY_MINUTES,
+    ageMinutes: MINUTES_PER_DAY,
     kind: 'voice',
     voice: createVoice(12),
   }),
   createRow({ ...BOOK_CLUB, isMuted: true }, ELENA, 'Chapter nine changed my mind about her', {
-    ageMinutes: 3 * DAY_MINUTES,
+    ageMinutes: 3 * MINUTES_PER_DAY,
     unreadCount: 24,
   }),
   createRow(createDirectConversation(SAM), SAM, 'Any plans?', {
-    ageMinutes: 4 * DAY_MINUTES,
+    ageMinutes: 4 * MINUTES_PER_DAY,
     draft: 'About Saturday',
   }),
 ];
 
 export const EDGE_CASE_SUMMARIES = [
   createRow(
-    { ...NEIGHBOURS, isPinned: true, isMuted: true, defaultTtlSeconds: 300 },
+    { ...LONG_TITLE_GROUP, isPinned: true, isMuted: true, defaultTtlSeconds: 300 },
     LONG_NAME_PROFILE,
     'Who has the key to the shed?',
-    { ageMinutes: DAY_MINUTES, unreadCount: 1200 },
+    { ageMinutes: MINUTES_PER_DAY, unreadCount: 1200 },
   ),
   createRow(
-    createDirectConversation(STRANGER, { isAccepted: false }),
-    STRANGER,
+    createDirectConversation(TOMAS, { isAccepted: false }),
+    TOMAS,
     'Hi, we met at the trailhead',
     { ageMinutes: 1, unreadCount: 1 },
   ),
@@ -106,12 +106,12 @@ export const EDGE_CASE_SUMMARIES = [
   }),
   createRow(createDirectConversation(NOA), ALEX, 'שלום Bob 123!', { ageMinutes: 30 }),
   createRow(createDirectConversation(SAM), SAM, null, {
-    ageMinutes: 9 * DAY_MINUTES,
+    ageMinutes: 9 * MINUTES_PER_DAY,
     deletedAt: getPastTimestamp(0),
   }),
   createSummary(createDirectConversation(PRIYA, { defaultTtlSeconds: 30 })),
   createRow(FAMILY, ALEX, null, {
-    ageMinutes: 400 * DAY_MINUTES,
+    ageMinutes: 400 * MINUTES_PER_DAY,
     kind: 'system',
     systemEvent: { type: 'group_created' },
   }),

@@ -13,7 +13,7 @@ async function openNewConversation(accountData = {}) {
   return app;
 }
 
-it('returns to Chats from the chat that it opened', async () => {
+it('returns to Chats from the conversation that it opened', async () => {
   await openNewConversation();
   await pressButton('Maya Lind');
   await screen.findByLabelText('Message');
@@ -23,15 +23,18 @@ it('returns to Chats from the chat that it opened', async () => {
   expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
 });
 
-it.each(['73015526', ' 73 01-55 26 '])('adds the number %j and opens its chat', async (query) => {
-  const { account } = await openNewConversation({ contacts: [], conversations: [TRAIL_CREW] });
-  mockAddContactRoutes(account, MAYA_CONTACT);
+it.each(['73015526', ' 73 01-55 26 '])(
+  'adds the number %j and opens its conversation',
+  async (query) => {
+    const { account } = await openNewConversation({ contacts: [], conversations: [TRAIL_CREW] });
+    mockAddContactRoutes(account, MAYA_CONTACT);
 
-  await userEvent.paste(screen.getByLabelText('Name or number'), query);
-  await pressButton('Add 7301 5526');
+    await userEvent.paste(screen.getByLabelText('Name or number'), query);
+    await pressButton('Add 7301 5526');
 
-  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
-});
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+  },
+);
 
 it('prefills Add contact from a pasted link', async () => {
   await openNewConversation();
@@ -44,7 +47,7 @@ it('prefills Add contact from a pasted link', async () => {
   expect(screen.getByLabelText('Their All One number')).toHaveDisplayValue('5510 2284');
 });
 
-it('says so when nobody has the typed number', async () => {
+it('shows an error when no user has the typed number', async () => {
   await openNewConversation();
   mockRoute('POST /v1/contacts', () => createErrorResponse('not_found'));
 
@@ -71,13 +74,13 @@ it('omits a blocked contact', async () => {
   expect(screen.queryByText('Maya Lind')).not.toBeOnTheScreen();
 });
 
-it('says that there are no contacts', async () => {
+it('shows the empty state without contacts', async () => {
   await openNewConversation({ contacts: [] });
 
   expect(await screen.findByText('No contacts yet')).toBeOnTheScreen();
 });
 
-it('reports that a first chat cannot start offline', async () => {
+it('reports that a first conversation cannot start offline', async () => {
   const { services } = await openNewConversation();
   await act(async () => services.network.setOnline(false));
 

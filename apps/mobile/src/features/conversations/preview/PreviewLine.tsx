@@ -6,7 +6,7 @@ import type { ColorName } from '../../../ui/theme';
 import { useHasLargeText } from '../../../ui/use-has-large-text';
 import type { Preview } from './preview';
 
-const COLORS: Record<Preview['kind'], ColorName> = {
+const COLORS_BY_KIND: Record<Preview['kind'], ColorName> = {
   message: 'secondaryText',
   draft: 'secondaryText',
   typing: 'accent',
@@ -35,10 +35,10 @@ export function PreviewLine({ preview, children }: PreviewLineProps): ReactEleme
           {prefix}:
         </Text>
       )}
-      {icon && <Icon icon={icon} color={COLORS[kind]} size={16} />}
+      {icon && <Icon icon={icon} color={COLORS_BY_KIND[kind]} size={16} />}
       <Text
         variant="subhead"
-        color={COLORS[kind]}
+        color={COLORS_BY_KIND[kind]}
         weight={kind === 'talking' ? 'medium' : 'regular'}
         numberOfLines={lineCount}
         directionFrom={text}

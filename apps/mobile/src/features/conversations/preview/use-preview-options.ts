@@ -9,7 +9,7 @@ export interface PreviewOptions {
   startOfTodayMs: number;
   /**
    * True in the background. The system shows the last frame again when the app resumes, and by
-   * then a message with a lifetime can have expired.
+   * then a message with a TTL can have expired.
    */
   isExpiringContentHidden: boolean;
 }

@@ -26,8 +26,8 @@ async function searchFor(query, accountData = {}) {
 }
 
 it.each([
-  ['a chat by its title', ' CREW ', '5 members'],
-  ['a contact without a chat', 'jonas', 'Jonas Okafor'],
+  ['a conversation by its title', ' CREW ', '5 members'],
+  ['a contact without a conversation', 'jonas', 'Jonas Okafor'],
   ['a message, and highlights the match', 'cafe', 'Café'],
 ])('finds %s', async (_title, query, expectedText) => {
   await searchFor(query);
@@ -35,7 +35,7 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('lists a contact who has a chat only once', async () => {
+it('lists a contact who has a conversation only once', async () => {
   await searchFor('ma');
 
   await screen.findByText('Omar Haddad');
@@ -43,7 +43,7 @@ it('lists a contact who has a chat only once', async () => {
   expect(screen.getAllByText('Maya Lind')).toHaveLength(1);
 });
 
-it('says that nothing matches', async () => {
+it('shows the empty state when nothing matches', async () => {
   await searchFor('"zebra* OR');
 
   expect(await screen.findByText('No results')).toBeOnTheScreen();

@@ -36,7 +36,7 @@ export function useSearchResults(
     .filter((item) => matchesSearchQuery(getConversationTitle(item, userId), data.query));
   const peerIds = new Set(conversations.map((item) => findPeerProfile(item, userId)?.id));
   const contacts = filterContacts(allContacts, data.query).filter(({ id }) => !peerIds.has(id));
-  // The cache also holds the requests of blocked users, which the chat list omits.
+  // The cache also holds the requests of blocked users, which the conversation list omits.
   const listedIds = new Set(summaries.map((summary) => summary.conversation.id));
   const messages = data.messages.filter(
     ({ message }) => listedIds.has(message.conversationId) && !isMessageExpired(message, cutoff),

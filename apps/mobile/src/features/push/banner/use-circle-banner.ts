@@ -21,9 +21,9 @@ export function useCircleBanner(): CircleBannerProps | null {
   const { payload, clearPayload } = useBannerPayload(
     (data) => data.type === 'circle' && !isSosPush(data),
   );
-  const [seenEventIds, setSeenEventIds] = useState<string[]>([]);
+  const [dismissedEventIds, setDismissedEventIds] = useState<string[]>([]);
   const sosAlert = useCacheQuery(ALERT_QUERY).data?.find(
-    ({ data }) => isSosPush(data) && !seenEventIds.includes(data.eventId),
+    ({ data }) => isSosPush(data) && !dismissedEventIds.includes(data.eventId),
   );
 
   const content = sosAlert ?? payload;
@@ -31,7 +31,7 @@ export function useCircleBanner(): CircleBannerProps | null {
   const { id: circleId, userId, eventId, eventType } = content.data;
 
   function dismissBanner(): void {
-    if (sosAlert) setSeenEventIds([...seenEventIds, eventId]);
+    if (sosAlert) setDismissedEventIds([...dismissedEventIds, eventId]);
     clearPayload();
   }
 

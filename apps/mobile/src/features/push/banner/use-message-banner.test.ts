@@ -75,7 +75,7 @@ describe('while its message is not read', () => {
   });
 });
 
-it('stays closed over the chat list, which shows the message', async () => {
+it('stays closed over the conversation list, which shows the message', async () => {
   const app = await renderSignedInApp({ conversations: [CONVERSATION] });
   await screen.findByText('No chats yet');
 

@@ -22,7 +22,7 @@ function createContentQuery(payload: PushPayload | null): CacheQuery<BannerConte
   };
 }
 
-/** Follows the newest message push that the current screen does not show by itself. */
+/** Returns the banner of the newest message push that the current screen does not display. */
 export function useMessageBanner(navigation: RootNavigation): MessageBannerProps | null {
   const setTarget = useSetAtom(notificationTargetAtom);
   const { payload, clearPayload } = useBannerPayload(({ type, id }) => {

@@ -10,7 +10,7 @@ import { OrbitIllustration } from '../../../ui/OrbitIllustration';
 import { Sheet } from '../../../ui/Sheet';
 import { SIZES } from '../../../ui/theme';
 
-const CONTENT = {
+const CONTENT_BY_PERMISSION = {
   notifications: {
     title: 'Never miss a message or call',
     description:
@@ -28,7 +28,7 @@ const CONTENT = {
 };
 
 export interface PermissionSheetProps {
-  permission: keyof typeof CONTENT;
+  permission: keyof typeof CONTENT_BY_PERMISSION;
   isOpen: boolean;
   onAllow: () => void;
   onClose: () => void;
@@ -40,7 +40,7 @@ export function PermissionSheet({
   onAllow,
   onClose,
 }: PermissionSheetProps): ReactElement {
-  const { title, description, label, icon } = CONTENT[permission];
+  const { title, description, label, icon } = CONTENT_BY_PERMISSION[permission];
   return (
     <Sheet isOpen={isOpen} title={title} description={description} onClose={onClose}>
       <OrbitIllustration icon={icon} satelliteIcons={[Radio, MessageCircle, Phone]} />

@@ -17,7 +17,7 @@ export function usePermissionPrompt(): PermissionSheetProps {
   const { push } = useSession();
   const { status, onRequest } = usePermission('notifications');
   const specialPermissions = useSpecialPermissions();
-  const wasDismissed = useCacheQuery(DISMISSAL_QUERY).data ?? true;
+  const isDismissalStored = useCacheQuery(DISMISSAL_QUERY).data ?? true;
   const [isDismissed, setIsDismissed] = useState(false);
   const hasCall = useCallConversationId() !== null;
 
@@ -26,7 +26,7 @@ export function usePermissionPrompt(): PermissionSheetProps {
     push.dismissPermissionPrompt().catch(logUnexpectedError);
   }
 
-  const canOpen = !wasDismissed && !isDismissed && !hasCall;
+  const canOpen = !isDismissalStored && !isDismissed && !hasCall;
   if (status === 'granted' && specialPermissions?.isGranted.batteryExemption === false) {
     return {
       permission: 'batteryExemption',

@@ -12,7 +12,7 @@ export interface DeliveryNoticeProps {
   isApnsMissing: boolean;
 }
 
-/** Says why notifications cannot reach this phone, if they cannot. */
+/** Shows why notifications cannot be delivered to this device, or nothing if they can. */
 export function DeliveryNotice({
   permission,
   isApnsMissing,

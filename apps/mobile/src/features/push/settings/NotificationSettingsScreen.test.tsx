@@ -55,7 +55,7 @@ it('requests the full-screen permission', async () => {
   expect(requestSpecialPermission).toHaveBeenCalledWith('fullScreenIntent');
 });
 
-it('tells an iPhone that its server has no APNs key', async () => {
+it('shows a notice on iOS if the server has no APNs key', async () => {
   mockRoute('PUT /v1/push/token');
   mockRoute('GET /v1/push/status', () => ({ isApnsConfigured: false }));
 

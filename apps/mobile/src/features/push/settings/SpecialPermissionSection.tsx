@@ -6,7 +6,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import type { SpecialPermissions } from '../permissions/use-special-permissions';
 
-const ROWS = [
+const PERMISSION_ROWS = [
   {
     permission: 'batteryExemption',
     title: 'Run in the background',
@@ -25,7 +25,7 @@ export function SpecialPermissionSection({
 }: SpecialPermissions): ReactElement {
   return (
     <Section title="On this phone">
-      {ROWS.map(({ permission, title, subtitle }) => (
+      {PERMISSION_ROWS.map(({ permission, title, subtitle }) => (
         <ListRow
           key={permission}
           title={title}

@@ -16,8 +16,8 @@ function getSequence({ data }: DisplayedNotification): number {
  * catch-up all change the cache, so none of them needs a rule of its own.
  */
 export class LocalNotificationSync {
-  /** Starts with what an earlier process left on display. */
-  private displayed?: DisplayedNotification[];
+  /** Initialized with the notifications that an earlier process displayed. */
+  private displayedNotifications?: DisplayedNotification[];
 
   constructor(
     private readonly session: Session,
@@ -25,32 +25,39 @@ export class LocalNotificationSync {
   ) {}
 
   async syncNotifications(): Promise<void> {
-    this.displayed ??= await this.notifications.listNotifications();
+    this.displayedNotifications ??= await this.notifications.listNotifications();
     const isPermitted = (await this.notifications.getPermission()) === 'granted';
-    const due = await this.selectDueNotifications();
-    const expected = isPermitted ? due : [];
-    const obsolete = this.displayed.filter(({ id }) => !expected.some((item) => item.id === id));
+    const activeNotifications = await this.selectActiveNotifications();
+    const expectedNotifications = isPermitted ? activeNotifications : [];
+    const obsoleteNotifications = this.displayedNotifications.filter(
+      ({ id }) => !expectedNotifications.some((item) => item.id === id),
+    );
 
-    for (const { id } of obsolete) await this.notifications.cancelNotification(id);
-    for (const notification of expected) await this.showIfChanged(notification);
-    this.displayed = expected;
+    for (const { id } of obsoleteNotifications) await this.notifications.cancelNotification(id);
+    for (const notification of expectedNotifications) {
+      await this.showNotificationIfChanged(notification);
+    }
+    this.displayedNotifications = expectedNotifications;
     await this.syncServiceMode();
   }
 
   /** In the foreground, the app itself rings and shows messages and events, which dismisses them. */
-  private async selectDueNotifications(): Promise<LocalNotification[]> {
+  private async selectActiveNotifications(): Promise<LocalNotification[]> {
     const candidates = await listLocalNotifications(this.session);
     if (!isForeground()) return candidates;
 
-    const seenInApp = candidates.filter(
-      ({ id, kind }) => (kind === 'messages' || kind === 'circleEvent') && !this.findDisplayed(id),
+    const inAppNotifications = candidates.filter(
+      ({ id, kind }) =>
+        (kind === 'messages' || kind === 'circleEvent') && !this.findDisplayedNotification(id),
     );
-    for (const { data } of seenInApp) await this.session.push.dismissNotification(data);
-    return candidates.filter((item) => item.kind !== 'incomingCall' && !seenInApp.includes(item));
+    for (const { data } of inAppNotifications) await this.session.push.dismissNotification(data);
+    return candidates.filter(
+      (item) => item.kind !== 'incomingCall' && !inAppNotifications.includes(item),
+    );
   }
 
-  private async showIfChanged(notification: LocalNotification): Promise<void> {
-    const previous = this.findDisplayed(notification.id);
+  private async showNotificationIfChanged(notification: LocalNotification): Promise<void> {
+    const previous = this.findDisplayedNotification(notification.id);
     if (JSON.stringify(previous) === JSON.stringify(notification)) return;
     const isNew = !previous || getSequence(notification) > getSequence(previous);
     const hasSound = isNew && (!isForeground() || notification.kind === 'sos');
@@ -62,7 +69,7 @@ export class LocalNotificationSync {
     else if (isForeground()) await this.notifications.setServiceMode('call');
   }
 
-  private findDisplayed(id: string): DisplayedNotification | undefined {
-    return this.displayed?.find((notification) => notification.id === id);
+  private findDisplayedNotification(id: string): DisplayedNotification | undefined {
+    return this.displayedNotifications?.find((notification) => notification.id === id);
   }
 }

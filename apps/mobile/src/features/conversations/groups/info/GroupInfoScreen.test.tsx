@@ -86,7 +86,7 @@ it('mutes the group', async () => {
   await waitFor(() => expect(conversation.isMuted).toBe(true));
 });
 
-it('changes the message lifetime', async () => {
+it('changes the message TTL', async () => {
   const { conversation } = await openGroupInfo();
   mockRoute('PATCH /v1/conversations/:id', ({ body }) => Object.assign(conversation, body));
 
@@ -148,7 +148,7 @@ it.each([
   ['the owner', TRAIL_CREW, /^Maya Lind will become the owner/],
   ['a member', BOOK_CLUB, /^The group and its messages will be removed/],
   ['the last member', createGroup(91, 'Solo', [ALEX]), /^You're the last member/],
-])('tells %s what leaving does', async (_role, group, expectedText) => {
+])('describes the effect of leaving to %s', async (_role, group, expectedText) => {
   await openGroupInfo(group);
 
   await pressButton('Leave group');

@@ -21,7 +21,7 @@ export function SelectedChips({ contacts, onRemove }: SelectedChipsProps): React
   const scrollRef = useRef<ScrollView>(null);
   const contentWidthRef = useRef(0);
 
-  function revealNewChip(contentWidth: number): void {
+  function scrollToNewChip(contentWidth: number): void {
     if (contentWidth > contentWidthRef.current) scrollRef.current?.scrollToEnd();
     contentWidthRef.current = contentWidth;
   }
@@ -32,8 +32,8 @@ export function SelectedChips({ contacts, onRemove }: SelectedChipsProps): React
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={revealNewChip}
-      style={styles.strip}
+      onContentSizeChange={scrollToNewChip}
+      style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
       {contacts.length === 0 && (
@@ -61,7 +61,7 @@ export function SelectedChips({ contacts, onRemove }: SelectedChipsProps): React
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  strip: { flexGrow: 0, flexShrink: 0, height: 48 },
+  scrollView: { flexGrow: 0, flexShrink: 0, height: 48 },
   content: { alignItems: 'center', gap: 8, paddingHorizontal: SIZES.screenMargin },
   chip: {
     flexDirection: 'row',
