@@ -36,5 +36,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   // minHeight keeps the frame still when the height of `children` changes.
-  overlay: { justifyContent: 'flex-end', minHeight: 148, padding: 10 },
+  overlay: { justifyContent: 'flex-end', minHeight: 160, padding: 10 },
 }));

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE, type ColorName } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { STATUS_ICONS } from '../../messages/bubble/metadata-text';
 import type { RowContent } from './row-content';
 
@@ -24,9 +25,15 @@ interface RowTitleLineProps {
 
 export function RowTitleLine({ conversation, content }: RowTitleLineProps): ReactElement {
   const { title, time, status } = content;
+  const titleLineCount = useHasLargeText() ? 2 : 1;
   return (
     <View style={styles.line}>
-      <Text variant="headline" numberOfLines={1} directionFrom={title} style={styles.title}>
+      <Text
+        variant="headline"
+        numberOfLines={titleLineCount}
+        directionFrom={title}
+        style={styles.title}
+      >
         {title}
       </Text>
       {conversation.defaultTtlSeconds !== null && (
@@ -44,6 +51,6 @@ export function RowTitleLine({ conversation, content }: RowTitleLineProps): Reac
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   spacer: { flexGrow: 1 },
 });

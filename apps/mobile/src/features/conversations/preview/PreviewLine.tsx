@@ -22,36 +22,40 @@ interface PreviewLineProps {
 /** The prefix is its own paragraph, so that it does not set the direction of the text. */
 export function PreviewLine({ preview, children }: PreviewLineProps): ReactElement {
   const { kind, prefix, icon, text } = preview;
-  const lineCount = useHasLargeText() && prefix === undefined ? 2 : 1;
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.line}>
+    <View style={[styles.preview, !hasLargeText && styles.row]}>
       {prefix !== undefined && (
         <Text
           variant="subhead"
           color={kind === 'draft' ? 'danger' : 'text'}
           numberOfLines={1}
-          style={styles.prefix}
+          style={[styles.prefix, !hasLargeText && styles.inlinePrefix]}
         >
           {prefix}:
         </Text>
       )}
-      {icon && <Icon icon={icon} color={COLORS_BY_KIND[kind]} size={16} />}
-      <Text
-        variant="subhead"
-        color={COLORS_BY_KIND[kind]}
-        weight={kind === 'talking' ? 'medium' : 'regular'}
-        numberOfLines={lineCount}
-        directionFrom={text}
-        style={styles.text}
-      >
-        {children ?? text}
-      </Text>
+      <View style={[styles.row, styles.shrinkable]}>
+        {icon && <Icon icon={icon} color={COLORS_BY_KIND[kind]} size={16} />}
+        <Text
+          variant="subhead"
+          color={COLORS_BY_KIND[kind]}
+          weight={kind === 'talking' ? 'medium' : 'regular'}
+          numberOfLines={hasLargeText ? 2 : 1}
+          directionFrom={text}
+          style={styles.shrinkable}
+        >
+          {children ?? text}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  prefix: { flexShrink: 0, maxWidth: '50%', writingDirection: 'ltr' },
-  text: { flexShrink: 1 },
+  preview: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  prefix: { writingDirection: 'ltr' },
+  inlinePrefix: { flexShrink: 0, maxWidth: '50%' },
+  shrinkable: { flexShrink: 1, minWidth: 0 },
 });

@@ -9,6 +9,7 @@ import { Button } from '../../../ui/Button';
 import { OrbitIllustration } from '../../../ui/OrbitIllustration';
 import { Sheet } from '../../../ui/Sheet';
 import { SIZES } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 
 const CONTENT_BY_PERMISSION = {
   notifications: {
@@ -41,9 +42,12 @@ export function PermissionSheet({
   onClose,
 }: PermissionSheetProps): ReactElement {
   const { title, description, label, icon } = CONTENT_BY_PERMISSION[permission];
+  const hasLargeText = useHasLargeText();
   return (
     <Sheet isOpen={isOpen} title={title} description={description} onClose={onClose}>
-      <OrbitIllustration icon={icon} satelliteIcons={[Radio, MessageCircle, Phone]} />
+      {!hasLargeText && (
+        <OrbitIllustration icon={icon} satelliteIcons={[Radio, MessageCircle, Phone]} />
+      )}
       <View style={styles.buttons}>
         <Button label={label} onPress={onAllow} />
         <Button label="Not now" variant="plain" onPress={onClose} />
