@@ -37,7 +37,7 @@ it('signs in with a pasted code that has spaces and leading zeros', async () => 
   expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
 });
 
-it('says so when the clipboard has no code', async () => {
+it('shows an error when the clipboard has no code', async () => {
   await openCodeEntry();
 
   await userEvent.press(screen.getByRole('button', { name: 'Paste code' }));
@@ -47,7 +47,7 @@ it('says so when the clipboard has no code', async () => {
 
 it.each([
   ['invalid_code', "That code isn't right. Check it and try again."],
-  ['code_expired', 'That code no longer works. Request a new one.'],
+  ['code_expired', 'A code expires after 10 minutes or 5 tries. Request a new one.'],
 ])('explains %s and keeps the typed code', async (errorCode, expectedMessage) => {
   const { codeField } = await openCodeEntry();
   mockRoute('POST /v1/auth/sessions', () => createErrorResponse(errorCode));

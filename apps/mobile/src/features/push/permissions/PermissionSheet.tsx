@@ -1,12 +1,17 @@
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Bell from 'lucide-react-native/icons/bell';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import Radio from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
+import { OrbitIllustration } from '../../../ui/OrbitIllustration';
 import { Sheet } from '../../../ui/Sheet';
 import { SIZES } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 
-const CONTENT = {
+const CONTENT_BY_PERMISSION = {
   notifications: {
     title: 'Never miss a message or call',
     description:
@@ -24,7 +29,7 @@ const CONTENT = {
 };
 
 export interface PermissionSheetProps {
-  permission: keyof typeof CONTENT;
+  permission: keyof typeof CONTENT_BY_PERMISSION;
   isOpen: boolean;
   onAllow: () => void;
   onClose: () => void;
@@ -36,11 +41,15 @@ export function PermissionSheet({
   onAllow,
   onClose,
 }: PermissionSheetProps): ReactElement {
-  const { title, description, label, icon } = CONTENT[permission];
+  const { title, description, label, icon } = CONTENT_BY_PERMISSION[permission];
+  const hasLargeText = useHasLargeText();
   return (
     <Sheet isOpen={isOpen} title={title} description={description} onClose={onClose}>
+      {!hasLargeText && (
+        <OrbitIllustration icon={icon} satelliteIcons={[Radio, MessageCircle, Phone]} />
+      )}
       <View style={styles.buttons}>
-        <Button label={label} icon={icon} onPress={onAllow} />
+        <Button label={label} onPress={onAllow} />
         <Button label="Not now" variant="plain" onPress={onClose} />
       </View>
     </Sheet>
@@ -48,5 +57,5 @@ export function PermissionSheet({
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: 4, paddingHorizontal: SIZES.screenMargin, paddingTop: 8 },
+  buttons: { gap: 4, paddingHorizontal: SIZES.screenMargin, paddingTop: 16 },
 });

@@ -12,7 +12,7 @@ export interface DeliveryNoticeProps {
   isApnsMissing: boolean;
 }
 
-/** Says why notifications cannot reach this phone, if they cannot. */
+/** Shows why notifications cannot be delivered to this device, or nothing if they can. */
 export function DeliveryNotice({
   permission,
   isApnsMissing,
@@ -30,6 +30,7 @@ export function DeliveryNotice({
     return (
       <Notice
         icon={Bell}
+        tone="accent"
         title="Notifications aren't on yet"
         description="Your phone won't ring or show new messages unless the app is open."
       >

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { mockRoute } from '../../../../../test/fake-api';
 import { pressButton } from '../../../../../test/press-button';
 import { renderSignedInApp } from '../../../../../test/render-app';
@@ -26,6 +26,13 @@ async function openGroupInfo(group = TRAIL_CREW) {
   return { account, conversation, network: services.network };
 }
 
+function createOwnedGroup(memberCount) {
+  const profiles = Array.from({ length: memberCount - 1 }, (_, index) =>
+    createProfile(100 + index, `Hiker ${index + 1}`),
+  );
+  return createGroup(90, 'Hikers', [ALEX, ...profiles]);
+}
+
 async function selectContact(name) {
   await userEvent.press(await screen.findByRole('checkbox', { name }));
 }
@@ -44,10 +51,15 @@ it('marks the members who are online', async () => {
   expect(await screen.findByLabelText('Maya Lind, Online')).toBeOnTheScreen();
 });
 
-it("offers a member none of the owner's actions", async () => {
+it('hides Edit group and Add members from a member who is not the owner', async () => {
   await openGroupInfo(BOOK_CLUB);
+
   expect(screen.queryByLabelText('Edit group')).not.toBeOnTheScreen();
   expect(screen.queryByText('Add members')).not.toBeOnTheScreen();
+});
+
+it('hides Remove from group from a member who is not the owner', async () => {
+  await openGroupInfo(BOOK_CLUB);
 
   await pressButton('Sam Weber');
   await screen.findByText('View profile');
@@ -55,7 +67,26 @@ it("offers a member none of the owner's actions", async () => {
   expect(screen.queryByText('Remove from group')).not.toBeOnTheScreen();
 });
 
-it('changes the message lifetime', async () => {
+it('lists the last member of a large group after Show all', async () => {
+  await openGroupInfo(createOwnedGroup(8));
+
+  await pressButton('Show all 8');
+
+  expect(screen.getByText('Hiker 7')).toBeOnTheScreen();
+});
+
+it('mutes the group', async () => {
+  const { conversation } = await openGroupInfo();
+  mockRoute('PATCH /v1/conversations/:id/membership', ({ body }) =>
+    Object.assign(conversation, body),
+  );
+
+  await userEvent.press(screen.getByRole('switch', { name: 'Mute' }));
+
+  await waitFor(() => expect(conversation.isMuted).toBe(true));
+});
+
+it('changes the message TTL', async () => {
   const { conversation } = await openGroupInfo();
   mockRoute('PATCH /v1/conversations/:id', ({ body }) => Object.assign(conversation, body));
 
@@ -91,8 +122,7 @@ it('adds a contact as a member', async () => {
 });
 
 it('refuses a 51st member with the reason', async () => {
-  const profiles = Array.from({ length: 48 }, (_, index) => createProfile(100 + index, 'Hiker'));
-  await openGroupInfo(createGroup(90, 'Hikers', [ALEX, ...profiles]));
+  await openGroupInfo(createOwnedGroup(49));
   await userEvent.press(screen.getByText('Add members'));
   await selectContact('Sam Weber');
 
@@ -118,7 +148,7 @@ it.each([
   ['the owner', TRAIL_CREW, /^Maya Lind will become the owner/],
   ['a member', BOOK_CLUB, /^The group and its messages will be removed/],
   ['the last member', createGroup(91, 'Solo', [ALEX]), /^You're the last member/],
-])('tells %s what leaving does', async (_role, group, expectedText) => {
+])('describes the effect of leaving to %s', async (_role, group, expectedText) => {
   await openGroupInfo(group);
 
   await pressButton('Leave group');
