@@ -10,19 +10,23 @@ export const INVITE_CODE_ALPHABET = 'ACDEFHJKMNPRTWXY3479';
 const GROUP_LENGTH = INVITE_CODE_LENGTH / 2;
 const GROUP_PATTERN = `[${INVITE_CODE_ALPHABET}]{${GROUP_LENGTH}}`;
 const FORMATTED_CODE_PATTERN = new RegExp(`\\b${GROUP_PATTERN}-${GROUP_PATTERN}\\b`, 'g');
+const PUNCTUATION_PATTERN = /[,/:;_]/g;
 
 export function formatInviteCode(code: string): string {
   return `${code.slice(0, GROUP_LENGTH)}-${code.slice(GROUP_LENGTH)}`;
 }
 
+/** Prefers a match in capitals, because words such as "next-week" fit the alphabet too. */
 export function findFormattedInviteCode(text: string): string | undefined {
-  return text.match(FORMATTED_CODE_PATTERN)?.at(-1);
+  const matches =
+    text.match(FORMATTED_CODE_PATTERN) ?? text.toUpperCase().match(FORMATTED_CODE_PATTERN);
+  return matches?.at(-1);
 }
 
 /** Accepts any letter case and separators, and a whole message that contains a formatted code. */
 function normalizeInviteCode(text: string): string {
   const code = findFormattedInviteCode(text) ?? text;
-  return normalizeDigits(code.normalize('NFKC')).toUpperCase();
+  return normalizeDigits(code.normalize('NFKC')).replace(PUNCTUATION_PATTERN, '').toUpperCase();
 }
 
 export const inviteCodeSchema = z
