@@ -34,7 +34,7 @@ export function isVoiceAttachment(attachment: Attachment): attachment is VoiceAt
  * An `avatar` is cropped to a small square. Group photos use it too. `voice` takes a WAV file, and
  * so does `speech`, which is a spoken request to the assistant.
  */
-export const attachmentPurposeSchema = z.enum(['message', 'avatar', 'voice', 'speech']);
+const attachmentPurposeSchema = z.enum(['message', 'avatar', 'voice', 'speech']);
 export type AttachmentPurpose = z.infer<typeof attachmentPurposeSchema>;
 export type ImagePurpose = Exclude<AttachmentPurpose, 'voice' | 'speech'>;
 

@@ -5,7 +5,7 @@ import { createDigitsSchema, createSingleLineSchema } from './text';
 import { currentUserSchema } from './users';
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
-export const signInCodeSchema = createDigitsSchema(SIGN_IN_CODE_LENGTH);
+const signInCodeSchema = createDigitsSchema(SIGN_IN_CODE_LENGTH);
 
 export const signInCodeRequestSchema = z.object({ email: emailSchema });
 
@@ -24,7 +24,7 @@ export type SignInResponse = z.infer<typeof signInResponseSchema>;
 
 export const refreshTokenRequestSchema = tokensSchema.pick({ refreshToken: true });
 
-export const deviceSchema = z.object({
+const deviceSchema = z.object({
   id: idSchema,
   /** Empty if the device gave no name. */
   name: z.string(),

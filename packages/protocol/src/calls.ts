@@ -13,14 +13,14 @@ export const callEndReasonSchema = z.enum([
 ]);
 export type CallEndReason = z.infer<typeof callEndReasonSchema>;
 
-export const callParticipantSchema = z.object({
+const callParticipantSchema = z.object({
   userId: idSchema,
   state: z.enum(['ringing', 'joined', 'left', 'declined', 'missed', 'busy']),
 });
 export type CallParticipant = z.infer<typeof callParticipantSchema>;
 
 /** What only the participant may know about their part in a call. */
-export const ownParticipationSchema = callParticipantSchema.pick({ state: true }).extend({
+const ownParticipationSchema = callParticipantSchema.pick({ state: true }).extend({
   /** The user who rang this participant. */
   inviterId: idSchema,
   /** The call does not ring, but can be joined and counts as missed. */
@@ -32,7 +32,7 @@ export const ownParticipationSchema = callParticipantSchema.pick({ state: true }
 });
 
 /** Only `owner` is verified: the owner chooses the label, and the phone chooses the caller name. */
-export const sipCallerSchema = z.object({
+const sipCallerSchema = z.object({
   endpointLabel: z.string(),
   callerName: z.string().nullable(),
   owner: profileSchema,

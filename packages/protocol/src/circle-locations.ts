@@ -11,7 +11,7 @@ export const CIRCLE_PING_TTL_MS = DAY_MS;
 export const MAX_PINGS_PER_REPORT = 100;
 export const MAX_PING_ACCURACY_METERS = 100_000;
 
-export const circlePingSchema = coordinatesSchema.extend({
+const circlePingSchema = coordinatesSchema.extend({
   /** The radius within which the device probably is. */
   accuracyMeters: z.number().min(0).max(MAX_PING_ACCURACY_METERS),
   batteryPercent: z.int().min(0).max(100).nullable(),

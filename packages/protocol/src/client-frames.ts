@@ -21,7 +21,7 @@ export const commandEnvelopeSchema = z.object({ requestId: requestIdSchema.optio
 /** An omitted `ttlSeconds` selects the conversation's default. */
 const newMessageSchema = messageParamsSchema.extend({ ttlSeconds: ttlSecondsSchema.optional() });
 
-export const sendCommandSchema = newMessageSchema
+const sendCommandSchema = newMessageSchema
   .extend({
     type: z.literal('message.send'),
     kind: z.enum(['text', 'image', 'voice']),
@@ -43,7 +43,7 @@ export const sendCommandSchema = newMessageSchema
   });
 export type SendCommand = z.infer<typeof sendCommandSchema>;
 
-export const forwardCommandSchema = newMessageSchema.extend({
+const forwardCommandSchema = newMessageSchema.extend({
   type: z.literal('message.forward'),
   source: messageParamsSchema,
 });
@@ -55,7 +55,7 @@ export const editCommandSchema = messageParamsSchema.extend({
 });
 export type EditCommand = z.infer<typeof editCommandSchema>;
 
-export const deleteCommandSchema = messageParamsSchema.extend({
+const deleteCommandSchema = messageParamsSchema.extend({
   type: z.literal('message.delete'),
 });
 export type DeleteCommand = z.infer<typeof deleteCommandSchema>;
@@ -66,17 +66,17 @@ export const reactCommandSchema = messageParamsSchema.extend({
 });
 export type ReactCommand = z.infer<typeof reactCommandSchema>;
 
-export const readCommandSchema = conversationParamsSchema.extend({
+const readCommandSchema = conversationParamsSchema.extend({
   type: z.literal('conversation.read'),
   sequence: counterSchema,
 });
 export type ReadCommand = z.infer<typeof readCommandSchema>;
 
-export const typingCommandSchema = conversationParamsSchema.extend({
+const typingCommandSchema = conversationParamsSchema.extend({
   type: z.literal('conversation.typing'),
 });
 
-export const presenceCommandSchema = z.object({
+const presenceCommandSchema = z.object({
   type: z.literal('presence.update'),
   /** Whether the app is in the foreground. A socket starts as active. */
   isActive: z.boolean(),

@@ -15,7 +15,7 @@ const otherMemberIdsSchema = z
   .min(1)
   .max(MAX_GROUP_MEMBERS - 1, `A group has at most ${MAX_GROUP_MEMBERS} members, with the caller`);
 
-export const memberSchema = profileSchema.extend({
+const memberSchema = profileSchema.extend({
   role: z.enum(['owner', 'member']),
   /** The member sees only messages with a higher sequence. */
   joinedSequence: counterSchema,
@@ -71,7 +71,7 @@ export const conversationSnapshotSchema = conversationListSchema.pick({ syncEpoc
 });
 export type ConversationSnapshot = z.infer<typeof conversationSnapshotSchema>;
 
-export const createGroupRequestSchema = z.object({
+const createGroupRequestSchema = z.object({
   type: z.literal('group'),
   memberIds: otherMemberIdsSchema,
   title: titleSchema,

@@ -19,7 +19,7 @@ export interface MediaServerClaims {
 export const mediaServerRegistrationSchema = z.object({ registrationId: idSchema });
 export type MediaServerRegistration = z.infer<typeof mediaServerRegistrationSchema>;
 
-export const roomDescriptorSchema = z.object({
+const roomDescriptorSchema = z.object({
   id: idSchema,
   mode: roomModeSchema,
   /** Null for a SIP call. */
@@ -28,7 +28,7 @@ export const roomDescriptorSchema = z.object({
 export type RoomDescriptor = z.infer<typeof roomDescriptorSchema>;
 
 /** `participantId` is the id of a device or SIP session. A second join with it replaces the first. */
-export const participantIdentitySchema = audioSourceSchema.extend({ participantId: idSchema });
+const participantIdentitySchema = audioSourceSchema.extend({ participantId: idSchema });
 export type ParticipantIdentity = z.infer<typeof participantIdentitySchema>;
 
 export interface RoomTokenClaims extends ParticipantIdentity {
@@ -45,7 +45,7 @@ export const roomReportSchema = z.object({
 });
 export type RoomReport = z.infer<typeof roomReportSchema>;
 
-export const roomGrantSchema = z.object({
+const roomGrantSchema = z.object({
   participantId: idSchema,
   /** The participant neither hears nor sees these users. */
   blockedUserIds: z.array(idSchema),

@@ -19,7 +19,7 @@ export const messageBodySchema = createTextSchema(MAX_MESSAGE_LENGTH);
 export const emojiSchema = z.string().regex(SINGLE_EMOJI_PATTERN, 'Expected one emoji');
 
 /** What a system message reports. The message's sender is the user who did it. */
-export const systemEventSchema = z.discriminatedUnion('type', [
+const systemEventSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('assistant_failed'),
     reason: assistantFailureReasonSchema,
@@ -43,7 +43,7 @@ export const systemEventSchema = z.discriminatedUnion('type', [
 ]);
 export type SystemEvent = z.infer<typeof systemEventSchema>;
 
-export const reactionSchema = z.object({ userId: idSchema, emoji: z.string() });
+const reactionSchema = z.object({ userId: idSchema, emoji: z.string() });
 export type Reaction = z.infer<typeof reactionSchema>;
 
 export const messageSchema = z.object({

@@ -17,7 +17,7 @@ export const nearbyRadiusKmSchema = z.int().min(MIN_NEARBY_RADIUS_KM).max(MAX_NE
 export const nearbySearchSchema = coordinatesSchema.extend({ radiusKm: nearbyRadiusKmSchema });
 export type NearbySearch = z.infer<typeof nearbySearchSchema>;
 
-export const nearbyUserSchema = z.object({
+const nearbyUserSchema = z.object({
   userId: idSchema,
   /** Null before profile setup. */
   displayName: z.string().nullable(),

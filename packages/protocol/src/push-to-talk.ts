@@ -3,7 +3,7 @@ import { conversationParamsSchema } from './primitives';
 import { audioSourceSchema } from './rooms';
 
 /** Another member, or any member's SIP endpoint, that holds a conversation's speaker lock. */
-export const activeSpeakerSchema = conversationParamsSchema.extend(audioSourceSchema.shape);
+const activeSpeakerSchema = conversationParamsSchema.extend(audioSourceSchema.shape);
 export type ActiveSpeaker = z.infer<typeof activeSpeakerSchema>;
 
 export const activeSpeakerListSchema = z.object({ speakers: z.array(activeSpeakerSchema) });

@@ -3,7 +3,7 @@ import { MAX_REPORT_DETAILS_LENGTH } from './limits';
 import { idSchema } from './primitives';
 import { createSingleLineSchema } from './text';
 
-export const reportReasonSchema = z.enum(['spam', 'harassment', 'impersonation', 'other']);
+const reportReasonSchema = z.enum(['spam', 'harassment', 'impersonation', 'other']);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 export const reportRequestSchema = z.object({

@@ -13,7 +13,7 @@ export const TRACK_COUNT_BY_ROOM_MODE: Record<RoomMode, number> = {
   'push-to-talk': 1,
 };
 
-export const iceServerSchema = z.object({
+const iceServerSchema = z.object({
   urls: z.array(z.string()),
   username: z.string(),
   credential: z.string(),
@@ -60,7 +60,7 @@ export const audioSourceSchema = z.object({
 });
 export type AudioSource = z.infer<typeof audioSourceSchema>;
 
-export const roomParticipantSchema = audioSourceSchema.extend({
+const roomParticipantSchema = audioSourceSchema.extend({
   isMuted: z.boolean(),
   /** In a call, whether the audio is loud. In push-to-talk, whether it holds the speaker lock. */
   isSpeaking: z.boolean(),
@@ -69,15 +69,10 @@ export const roomParticipantSchema = audioSourceSchema.extend({
 });
 export type RoomParticipant = z.infer<typeof roomParticipantSchema>;
 
-export const transmissionEndReasonSchema = z.enum([
-  'released',
-  'discarded',
-  'time_limit',
-  'speaker_lost',
-]);
+const transmissionEndReasonSchema = z.enum(['released', 'discarded', 'time_limit', 'speaker_lost']);
 export type TransmissionEndReason = z.infer<typeof transmissionEndReasonSchema>;
 
-export const roomEventSchema = z.discriminatedUnion('type', [
+const roomEventSchema = z.discriminatedUnion('type', [
   // Includes the receiver.
   z.object({ type: z.literal('participants'), participants: z.array(roomParticipantSchema) }),
   z.object({ type: z.literal('transmission.granted'), messageId: idSchema }),

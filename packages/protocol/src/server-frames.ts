@@ -10,7 +10,7 @@ export const UNAUTHORIZED_CLOSE_CODE = 4401;
 /** The socket's `protocolVersion` is older than the server's. */
 export const APP_OUTDATED_CLOSE_CODE = 4426;
 
-export const eventFrameSchema = z.discriminatedUnion('type', [
+const eventFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message.changed'), message: messageSchema }),
   z.object({ type: z.literal('push'), payload: pushPayloadSchema }),
   // From here to `conversation.changed`, an event names a resource to fetch again.

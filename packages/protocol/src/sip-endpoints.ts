@@ -17,10 +17,10 @@ export const MAX_SIP_ATTEMPTS = 20;
 export const SIP_ATTEMPT_TTL_MS = 7 * DAY_MS;
 export const MAX_SIP_SESSIONS_PER_GROUP = 8;
 
-export const sipEndpointStateSchema = z.enum(['pending', 'active', 'failing', 'disabled']);
+const sipEndpointStateSchema = z.enum(['pending', 'active', 'failing', 'disabled']);
 export type SipEndpointState = z.infer<typeof sipEndpointStateSchema>;
 
-export const sipEndpointSchema = z.object({
+const sipEndpointSchema = z.object({
   id: idSchema,
   label: z.string(),
   sipUsername: z.string(),
@@ -45,7 +45,7 @@ export const sipEndpointListSchema = z.object({
 });
 export type SipEndpointList = z.infer<typeof sipEndpointListSchema>;
 
-export const sipAttemptOutcomeSchema = z.enum([
+const sipAttemptOutcomeSchema = z.enum([
   // Authentication. `unknown_source` is a wrong digest from an address that is not allowed.
   'registered',
   'wrong_password',
@@ -66,7 +66,7 @@ export const sipAttemptOutcomeSchema = z.enum([
 export type SipAttemptOutcome = z.infer<typeof sipAttemptOutcomeSchema>;
 
 /** One or more requests that had the same source, number and outcome. */
-export const sipAttemptSchema = z.object({
+const sipAttemptSchema = z.object({
   id: idSchema,
   sourceAddress: z.string(),
   /** Empty unless the request was an authenticated INVITE. */
@@ -100,7 +100,7 @@ export const updateSipEndpointRequestSchema = createSipEndpointRequestSchema
 export type UpdateSipEndpointRequest = z.infer<typeof updateSipEndpointRequestSchema>;
 
 /** What the members of a group see of one member's endpoint. */
-export const groupSipEndpointSchema = z.object({
+const groupSipEndpointSchema = z.object({
   id: idSchema,
   label: z.string(),
   ownerId: idSchema,

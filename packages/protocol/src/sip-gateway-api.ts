@@ -38,7 +38,7 @@ export const sipAuthenticationRequestSchema = z.object({
 export type SipAuthenticationRequest = z.infer<typeof sipAuthenticationRequestSchema>;
 
 /** `allowedIps` holds addresses and CIDR ranges. The gateway exchanges RTP only with those. */
-export const authenticatedSipEndpointSchema = z.object({
+const authenticatedSipEndpointSchema = z.object({
   id: idSchema,
   allowedIps: z.array(z.string()),
 });
