@@ -14,8 +14,9 @@ async function removeFromActiveCall(
   if (!call) return;
   const participants = await listParticipants(transaction, call.id);
   const ownParticipant = participants.find((participant) => participant.userId === userId);
-  if (ownParticipant && isActiveParticipant(ownParticipant))
+  if (ownParticipant && isActiveParticipant(ownParticipant)) {
     await endParticipation(transaction, ownParticipant);
+  }
   await advanceCall(transaction, call, now);
 
   await sql`

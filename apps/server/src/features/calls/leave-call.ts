@@ -14,11 +14,8 @@ export function leaveCall(
   return runInActiveCall(database, caller, callId, async (transaction, call) => {
     const participants = await listParticipants(transaction, callId);
     const ownParticipant = participants.find(({ userId }) => userId === caller.userId);
-    if (
-      !ownParticipant ||
-      (ownParticipant.state !== 'ringing' && ownParticipant.deviceId !== caller.deviceId)
-    )
-      return;
+    if (!ownParticipant) return;
+    if (ownParticipant.state !== 'ringing' && ownParticipant.deviceId !== caller.deviceId) return;
 
     await endParticipation(transaction, ownParticipant, 'declined');
     await advanceCall(transaction, call, clock.now(), hasFailed);

@@ -6,7 +6,8 @@ import { useAssistantStatus } from '../use-assistant-status';
 export function useAuthorizationOutcome(authorizationId: string | null): AuthorizationOutcome {
   const latestAuthorization = useAssistantStatus()?.authorization;
   const [authorization, setAuthorization] = useState(latestAuthorization);
-  if (latestAuthorization !== authorization && latestAuthorization?.id === authorizationId)
+  if (latestAuthorization !== authorization && latestAuthorization?.id === authorizationId) {
     setAuthorization(latestAuthorization);
+  }
   return authorization?.id === authorizationId ? authorization.outcome : 'pending';
 }
