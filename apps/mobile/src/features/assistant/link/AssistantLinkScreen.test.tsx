@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, mockRoute } from '../../../../test/fake-api';
+import { createFakeServices } from '../../../../test/fake-services';
 import { pressButton } from '../../../../test/press-button';
+import { renderSignedInApp } from '../../../../test/render-app';
 import { renderSettings } from '../../../../test/render-settings';
 import { createLinkStatus, UNLINKED_STATUS } from '../assistant.fixtures';
 
@@ -92,6 +94,16 @@ it('completes a sign-in that the user finishes in the browser', async () => {
 
   expect(await screen.findByRole('button', { name: 'Open Assistant' })).toBeOnTheScreen();
   expect(services.links.openUrl).toHaveBeenCalledWith(AUTHORIZATION.url);
+});
+
+it('completes a sign-in whose response launches the app', async () => {
+  const completeAuthorization = mockRoute(COMPLETION_ROUTE);
+  const services = createFakeServices();
+  services.links.getInitialUrl.mockResolvedValue(RESPONSE_URL);
+
+  await renderSignedInApp({}, services);
+
+  await waitFor(() => expect(completeAuthorization).toHaveBeenCalled());
 });
 
 it('says that access was denied', async () => {
