@@ -1,4 +1,4 @@
 export * from './audio-packet';
 export * from './node-room-peer';
 export * from './packet-rewriter';
-export * from './rtp-header';
+export { hasValidRtpHeaderSize } from './rtp-header';

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { AudioPeerOptions, RoomPeer } from '@all-one/room-client';
 import { Audio, PeerConnection, type Track } from 'node-datachannel';
-import { type AudioPacket, createPacketSerializer, parseAudioPacket } from './audio-packet';
+import { type AudioPacket, parseOpusPacket, serializeRtpPacket } from './audio-packet';
 
 const OPUS_FORMAT = { opusPayloadType: 111 };
 
@@ -14,8 +14,10 @@ export interface NodeRoomPeerOptions extends Omit<AudioPeerOptions, 'iceServers'
 /** A Node process's peer connection to a media server. It carries Opus packets, and uses no TURN. */
 export class NodeRoomPeer implements RoomPeer {
   private readonly connection: PeerConnection;
-  private readonly ssrc = randomInt(1, 2 ** 31);
-  private readonly serializePacket = createPacketSerializer(OPUS_FORMAT.opusPayloadType, this.ssrc);
+  private readonly stream = {
+    payloadType: OPUS_FORMAT.opusPayloadType,
+    ssrc: randomInt(1, 2 ** 31),
+  };
   private readonly tracks: Track[];
 
   constructor(private readonly options: NodeRoomPeerOptions) {
@@ -46,7 +48,7 @@ export class NodeRoomPeer implements RoomPeer {
 
   sendPacket(packet: AudioPacket): void {
     try {
-      this.tracks[0]?.sendMessageBinary(this.serializePacket(packet));
+      this.tracks[0]?.sendMessageBinary(serializeRtpPacket(packet, this.stream));
     } catch {
       // The track is not open. A native thread can close it even after isOpen().
     }
@@ -60,12 +62,12 @@ export class NodeRoomPeer implements RoomPeer {
   private addTrack(trackIndex: number): Track {
     const media = new Audio(String(trackIndex), trackIndex === 0 ? 'SendRecv' : 'RecvOnly');
     media.addOpusCodec(OPUS_FORMAT.opusPayloadType);
-    if (trackIndex === 0) media.addSSRC(this.ssrc, 'microphone');
+    if (trackIndex === 0) media.addSSRC(this.stream.ssrc, 'microphone');
     const track = this.connection.addTrack(media);
     // As in the media server's AudioTrack, the callback keeps the track alive until it is closed.
     track.onClosed(() => track.close());
-    track.onMessage((buffer) => {
-      const packet = parseAudioPacket(buffer, OPUS_FORMAT);
+    track.onMessage((data) => {
+      const packet = parseOpusPacket(data, OPUS_FORMAT);
       if (packet) this.options.onPacket(packet, trackIndex);
     });
     return track;

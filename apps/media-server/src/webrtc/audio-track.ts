@@ -1,9 +1,9 @@
 import {
   type AudioPacket,
-  createPacketSerializer,
   PacketRewriter,
-  parseAudioPacket,
-  type SerializePacket,
+  parseOpusPacket,
+  type RtpStream,
+  serializeRtpPacket,
 } from '@all-one/node-media';
 import {
   Audio,
@@ -29,11 +29,11 @@ export interface AudioTrackOptions {
 /** One audio section of a peer connection. */
 export class AudioTrack {
   private readonly track: Track;
-  private readonly serializePacket: SerializePacket;
+  private readonly stream: RtpStream;
   private readonly rewriter = new PacketRewriter();
 
   constructor(connection: PeerConnection, { offer, mid, ssrc, onPacket }: AudioTrackOptions) {
-    this.serializePacket = createPacketSerializer(offer.opusPayloadType, ssrc);
+    this.stream = { payloadType: offer.opusPayloadType, ssrc };
     const name = `audio-${ssrc}`;
     const media = new Audio(mid, onPacket ? 'SendRecv' : 'SendOnly');
     media.addOpusCodec(offer.opusPayloadType, OPUS_FORMAT_PARAMETERS);
@@ -55,8 +55,8 @@ export class AudioTrack {
     // node-datachannel unregisters a track only after this callback. The reference to `this` keeps
     // the track from being garbage-collected earlier, which would leave a dangling pointer.
     this.track.onClosed(() => this.close());
-    this.track.onMessage((buffer) => {
-      const packet = onPacket && parseAudioPacket(buffer, offer);
+    this.track.onMessage((data) => {
+      const packet = onPacket && parseOpusPacket(data, offer);
       if (packet) onPacket(packet);
     });
   }
@@ -66,7 +66,7 @@ export class AudioTrack {
     const rewritten = this.rewriter.rewritePacket(sourceKey, packet, performance.now());
     if (!rewritten) return;
     try {
-      this.track.sendMessageBinary(this.serializePacket(rewritten));
+      this.track.sendMessageBinary(serializeRtpPacket(rewritten, this.stream));
     } catch {
       // A native thread has closed the track. The connection's state change follows.
     }

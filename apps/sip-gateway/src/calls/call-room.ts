@@ -39,8 +39,17 @@ export class CallRoom implements AudioOutput {
     private readonly listeners: RoomListeners,
   ) {
     this.unusedAccess = session.room;
-    this.reorderBuffer = new ReorderBuffer(context.clocks.audio, (packet, sourceKey) =>
-      listeners.onAudio({ ...packet, codecName: 'OPUS', sourceKey }),
+    this.reorderBuffer = new ReorderBuffer(
+      context.clocks.audio,
+      ({ sequenceNumber, timestamp, marker, payload }, sourceKey) =>
+        listeners.onAudio({
+          sequenceNumber,
+          timestamp,
+          marker,
+          payload,
+          codecName: 'OPUS',
+          sourceKey,
+        }),
     );
     this.link = new RoomLink(this.createLinkDependencies(), {
       fetchRoomAccess: () => this.fetchRoomAccess(),

@@ -1,5 +1,6 @@
+import type { ParsedRtpPacket } from '@all-one/node-media';
 import { SECOND_MS } from '@all-one/protocol';
-import { RtcpReceiverInfo, type RtpHeader } from 'werift-rtp';
+import { RtcpReceiverInfo } from 'werift-rtp';
 import { estimatePacketIndex } from './sequence-numbers';
 
 const JITTER_SMOOTHING_FACTOR = 16;
@@ -18,19 +19,19 @@ export class ReceptionStatistics {
   private jitterTicks = 0;
   private senderReport: { ntpTimestamp: bigint; arrivalTimeMs: number } | null = null;
 
-  constructor({ ssrc, sequenceNumber }: RtpHeader) {
+  constructor({ ssrc, sequenceNumber }: ParsedRtpPacket) {
     this.ssrc = ssrc;
     this.firstIndex = sequenceNumber;
     this.highestIndex = sequenceNumber;
   }
 
-  recordPacket({ sequenceNumber }: RtpHeader): void {
+  recordPacket({ sequenceNumber }: ParsedRtpPacket): void {
     const index = estimatePacketIndex(sequenceNumber, this.highestIndex);
     this.highestIndex = Math.max(this.highestIndex, index);
     this.receivedCount += 1;
   }
 
-  recordArrivalTime({ timestamp }: RtpHeader, clockRateHz: number, timeMs: number): void {
+  recordArrivalTime({ timestamp }: ParsedRtpPacket, clockRateHz: number, timeMs: number): void {
     const transitTicks = Math.round((timeMs * clockRateHz) / SECOND_MS) - timestamp;
     const deviationTicks = Math.abs((transitTicks - (this.transitTicks ?? transitTicks)) | 0);
     this.jitterTicks += (deviationTicks - this.jitterTicks) / JITTER_SMOOTHING_FACTOR;

@@ -1,6 +1,6 @@
 import type { Clock } from '@all-one/common';
-import type { AudioPacket } from '@all-one/node-media';
-import { type RtcpPacket, type RtcpReceiverInfo, RtcpSrPacket, type RtpPacket } from 'werift-rtp';
+import type { AudioPacket, ParsedRtpPacket } from '@all-one/node-media';
+import { type RtcpPacket, type RtcpReceiverInfo, RtcpSrPacket } from 'werift-rtp';
 import type { InputPacket } from '../audio/audio-relay';
 import { TIMESTAMP_RATE_HZ } from '../audio/codecs';
 import { type Format, isAudioFormat } from '../sdp/formats';
@@ -33,13 +33,13 @@ export class RtpReceiver {
     );
   }
 
-  receiveRtp({ header, payload }: RtpPacket, formats: Format[]): void {
-    const { ssrc, sequenceNumber, timestamp, marker } = header;
-    const format = formats.find(({ payloadType }) => payloadType === header.payloadType);
-    if (this.statistics?.ssrc !== ssrc) this.statistics = new ReceptionStatistics(header);
-    this.statistics.recordPacket(header);
+  receiveRtp(packet: ParsedRtpPacket, formats: Format[]): void {
+    const { ssrc, sequenceNumber, timestamp, marker, payload } = packet;
+    const format = formats.find(({ payloadType }) => payloadType === packet.payloadType);
+    if (this.statistics?.ssrc !== ssrc) this.statistics = new ReceptionStatistics(packet);
+    this.statistics.recordPacket(packet);
     if (format && isAudioFormat(format)) {
-      this.statistics.recordArrivalTime(header, format.clockRateHz, this.clock.getMonotonicTime());
+      this.statistics.recordArrivalTime(packet, format.clockRateHz, this.clock.getMonotonicTime());
     }
     this.reorderBuffer.addPacket(ssrc, { sequenceNumber, timestamp, marker, payload, format });
   }
@@ -61,11 +61,20 @@ export class RtpReceiver {
     this.reorderBuffer.clear();
   }
 
-  private deliverPacket({ format, ...packet }: ReceivedPacket, sourceKey: object): void {
-    if (!format || packet.payload.length === 0) return;
+  private deliverPacket(packet: ReceivedPacket, sourceKey: object): void {
+    const { format, sequenceNumber, marker, payload } = packet;
+    if (!format || payload.length === 0) return;
     if (isAudioFormat(format)) {
       const timestamp = (packet.timestamp * (TIMESTAMP_RATE_HZ / format.clockRateHz)) >>> 0;
-      return this.listeners.onAudio({ ...packet, timestamp, codecName: format.name, sourceKey });
+      const codecName = format.name;
+      return this.listeners.onAudio({
+        sequenceNumber,
+        timestamp,
+        marker,
+        payload,
+        codecName,
+        sourceKey,
+      });
     }
     const key = this.dtmfDecoder.findNewKey(packet);
     if (key) this.listeners.onKey(key);

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Clock } from '@all-one/common';
-import { hasValidRtpHeaderSize } from '@all-one/node-media';
+import { hasRtpVersion, type ParsedRtpPacket, parseRtpPacket } from '@all-one/node-media';
 import { SECOND_MS } from '@all-one/protocol';
-import { isRtcp, type RtcpPacket, RtcpPacketConverter, RtpPacket } from 'werift-rtp';
+import { isRtcp, type RtcpPacket, RtcpPacketConverter, type RtpPacket } from 'werift-rtp';
 import type { CallAddresses } from '../access/call-addresses';
 import { RateCounter } from '../access/rate-counter';
 import type { RemoteAudio } from '../sdp/remote-description';
@@ -11,7 +11,6 @@ import { LatchedSocket } from './latched-socket';
 import type { MediaSockets } from './port-pool';
 import { SrtpReceiver, SrtpSender } from './srtp';
 
-const RTP_VERSION = 2;
 const MAX_PACKET_BYTES = 1500;
 /** Three times the rate of a phone that sends 10 ms packets. */
 const MAX_PACKETS_PER_SECOND = 300;
@@ -21,7 +20,7 @@ export interface RtpTransportOptions {
   sockets: MediaSockets;
   addresses: CallAddresses;
   localKeyingMaterial: Buffer;
-  onRtp(packet: RtpPacket): void;
+  onRtp(packet: ParsedRtpPacket): void;
   onRtcp(packets: RtcpPacket[]): void;
 }
 
@@ -74,19 +73,18 @@ export class RtpTransport {
     const packet = this.packetRate.countEvent() ? this.parsePacket(data) : null;
     if (!packet) return;
     socket.latchSource(source);
-    if (packet instanceof RtpPacket) this.options.onRtp(packet);
-    else this.options.onRtcp(packet);
+    if (Array.isArray(packet)) this.options.onRtcp(packet);
+    else this.options.onRtp(packet);
   }
 
   /** Returns null for a malformed, forged or replayed packet. */
-  private parsePacket(data: Buffer): RtpPacket | RtcpPacket[] | null {
-    if (data.length > MAX_PACKET_BYTES || (data[0] ?? 0) >> 6 !== RTP_VERSION) return null;
+  private parsePacket(data: Buffer): ParsedRtpPacket | RtcpPacket[] | null {
+    if (data.length > MAX_PACKET_BYTES || !hasRtpVersion(data)) return null;
     try {
       if (isRtcp(data)) {
         return RtcpPacketConverter.deSerialize(this.srtpReceiver?.decryptRtcp(data) ?? data);
       }
-      if (!hasValidRtpHeaderSize(data)) return null;
-      return RtpPacket.deSerialize(this.srtpReceiver?.decryptRtp(data) ?? data);
+      return parseRtpPacket(this.srtpReceiver?.decryptRtp(data) ?? data);
     } catch {
       return null;
     }

@@ -1,3 +1,4 @@
+import { hasValidRtpHeaderSize } from '@all-one/node-media';
 import {
   ProtectionProfileAes128CmHmacSha1_80,
   RtpHeader,
@@ -73,10 +74,13 @@ export class SrtpReceiver {
   }
 
   decryptRtp(data: Buffer): Buffer {
-    const { ssrc, sequenceNumber } = RtpHeader.deSerialize(data);
+    // werift-rtp takes quadratic time in the claimed size, even past the end of the packet.
+    if (!hasValidRtpHeaderSize(data)) throw new Error('The RTP header has an invalid size');
+    const header = RtpHeader.deSerialize(data);
+    const { ssrc, sequenceNumber } = header;
     const highestIndex = this.rtpWindows.get(ssrc)?.highestIndex ?? sequenceNumber;
     const index = estimatePacketIndex(sequenceNumber, highestIndex);
-    const [plainData] = this.cipher.decryptRtp(data, getRolloverCount(index));
+    const [plainData] = this.cipher.decryptRtp(data, getRolloverCount(index), header);
     recordPacket(this.rtpWindows, ssrc, index);
     return plainData;
   }
