@@ -5,12 +5,7 @@ import {
   UNKNOWN_NUMBER,
   waitForFinalStatus,
 } from '@all-one/test-support/desk-phone-calls';
-import {
-  HAS_SECOND_LOOPBACK_ADDRESS,
-  SECOND_LOOPBACK_ADDRESS,
-  startServersForFile,
-  startTestSipGateway,
-} from '@all-one/test-support/test-sip-gateway';
+import { startServersForFile, startTestSipGateway } from '@all-one/test-support/test-sip-gateway';
 import { expect, it } from 'vitest';
 import { MAX_BODY_LENGTH } from './handle-request';
 import { createRequest } from './sip/dialog';
@@ -66,13 +61,13 @@ it.each([
   expect(await phone.sendRequest(method, content)).toMatchObject({ status });
 });
 
-it.runIf(HAS_SECOND_LOOPBACK_ADDRESS).each([
-  ['an unlisted address', SECOND_LOOPBACK_ADDRESS, {}],
-  ['a sender that lacks the To tag', '127.0.0.1', { to: { uri: 'sip:a', params: { tag: '1' } } }],
-])('keeps a call after a BYE from %s', async (_description, localAddress, headers) => {
-  const gateway = await startTestSipGateway(server);
+it.each([
+  ['an unlisted address behind a trusted proxy', { 'x-forwarded-for': '192.0.2.7' }],
+  ['a sender that lacks the To tag', { to: { uri: 'sip:a', params: { tag: '1' } } }],
+])('keeps a call after a BYE from %s', async (_description, headers) => {
+  const gateway = await startTestSipGateway(server, { SIP_TRUSTED_PROXIES: '127.0.0.1' });
   const { endpoint, call, device } = await createConnectedDeskCall(gateway);
-  const { userAgent } = await gateway.startPhone(endpoint, { localAddress });
+  const { userAgent } = await gateway.startPhone(endpoint);
 
   const response = await userAgent.sendRequest(createRequest(call.dialog, 'BYE', { headers }));
 

@@ -8,12 +8,7 @@ import {
   createGroupWithSipEndpoint,
   createUserWithSipEndpoint,
 } from '@all-one/test-support/test-sip';
-import {
-  HAS_SECOND_LOOPBACK_ADDRESS,
-  SECOND_LOOPBACK_ADDRESS,
-  startServersForFile,
-  startTestSipGateway,
-} from '@all-one/test-support/test-sip-gateway';
+import { startServersForFile, startTestSipGateway } from '@all-one/test-support/test-sip-gateway';
 import { expect, it } from 'vitest';
 import { answerChallenge } from '../../../../dev/fakes/sip-phone/answer-challenge';
 import { createRequest } from '../sip/dialog';
@@ -21,6 +16,7 @@ import { MAX_REFUSALS_PER_MINUTE } from './authenticator';
 import { NONCE_GENERATION_MS } from './nonce-store';
 
 const { server } = await startServersForFile();
+const UNLISTED_ADDRESS = '192.0.2.7';
 
 async function repeatAction(count: number, runAction: () => Promise<unknown>) {
   for (let index = 0; index < count; index++) await runAction();
@@ -40,7 +36,7 @@ async function captureAuthorization(gateway) {
 it.each([
   ['a wrong password', { password: 'wrong' }],
   ['an unknown username', { sipUsername: 'unknown' }],
-  ['an unlisted address', { allowedIps: [SECOND_LOOPBACK_ADDRESS] }],
+  ['an unlisted address', { allowedIps: ['198.51.100.1'] }],
 ])('refuses a call with %s', async (_description, options) => {
   const { phone } = await createDeskPhone(await startTestSipGateway(server), options);
 
@@ -88,27 +84,22 @@ it('makes an endpoint failing after five wrong passwords from its address', asyn
   expect(await endpoint.getState()).toBe('failing');
 });
 
-it.runIf(HAS_SECOND_LOOPBACK_ADDRESS)(
-  'keeps an endpoint active after ten challenged calls and five wrong passwords from elsewhere',
-  async () => {
-    const gateway = await startTestSipGateway(server);
-    const { endpoint, phoneNumber } = await createGroupWithSipEndpoint(server);
-    const phone = await gateway.startPhone(endpoint);
-    const otherPhone = await gateway.startPhone(endpoint, {
-      password: 'wrong',
-      localAddress: SECOND_LOOPBACK_ADDRESS,
-    });
+it('keeps an endpoint active after ten challenged calls and five wrong passwords from an unlisted address', async () => {
+  const gateway = await startTestSipGateway(server, { SIP_TRUSTED_PROXIES: '127.0.0.1' });
+  const { endpoint, phoneNumber } = await createGroupWithSipEndpoint(server);
+  const phone = await gateway.startPhone(endpoint);
+  const otherPhone = await gateway.startPhone(endpoint, { password: 'wrong' });
+  const headers = { 'x-forwarded-for': UNLISTED_ADDRESS };
 
-    await repeatAction(10, async () => {
-      const call = await phone.dialNumber(phoneNumber);
-      await waitForCallState(call, 'connected');
-      await call.hangUp();
-    });
-    await repeatAction(5, () => otherPhone.sendRequest('REGISTER'));
+  await repeatAction(10, async () => {
+    const call = await phone.dialNumber(phoneNumber);
+    await waitForCallState(call, 'connected');
+    await call.hangUp();
+  });
+  await repeatAction(5, () => otherPhone.sendRequest('REGISTER', { headers }));
 
-    expect(await endpoint.getState()).toBe('active');
-  },
-);
+  expect(await endpoint.getState()).toBe('active');
+});
 
 it('stops checking the passwords of an address that keeps failing', async () => {
   const { phone } = await createDeskPhone(await startTestSipGateway(server), { password: 'wrong' });

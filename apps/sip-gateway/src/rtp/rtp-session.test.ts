@@ -1,3 +1,4 @@
+import { Socket } from 'node:dgram';
 import { MINUTE_MS } from '@all-one/protocol';
 import {
   createConnectedDeskCall,
@@ -8,14 +9,9 @@ import {
   waitForTone,
 } from '@all-one/test-support/desk-phone-calls';
 import { listCalls } from '@all-one/test-support/test-calls';
-import {
-  HAS_SECOND_LOOPBACK_ADDRESS,
-  SECOND_LOOPBACK_ADDRESS,
-  startServersForFile,
-  startTestSipGateway,
-} from '@all-one/test-support/test-sip-gateway';
+import { startServersForFile, startTestSipGateway } from '@all-one/test-support/test-sip-gateway';
 import { waitUntil } from '@all-one/test-support/wait-until';
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { RtcpPacketConverter } from 'werift-rtp';
 import { DESK_PHONE_TONE_HZ } from '../../../../dev/fakes/sip-phone/fake-phone-audio';
 import { INACTIVITY_TIMEOUT_MS, REPORT_INTERVAL_MS } from './rtp-session';
@@ -26,6 +22,18 @@ function advanceReportIntervals({ clock }, durationMs: number) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += REPORT_INTERVAL_MS) {
     clock.advanceTime(REPORT_INTERVAL_MS);
   }
+}
+
+/** Collects what this process sends to `address`. On macOS, no socket can bind 127.0.0.2. */
+function interceptDatagrams(address: string) {
+  const datagrams = [];
+  const { send } = Socket.prototype;
+  const spy = vi.spyOn(Socket.prototype, 'send').mockImplementation(function (data, ...options) {
+    if (options.includes(address)) datagrams.push(data);
+    else send.call(this, data, ...options);
+  });
+  onTestFinished(() => spy.mockRestore());
+  return datagrams;
 }
 
 it.each([
@@ -53,15 +61,16 @@ it('sends audio to the port that the phone sends from, not the one that it adver
   await expectTwoWayAudio(call, device);
 });
 
-it.runIf(HAS_SECOND_LOOPBACK_ADDRESS).each([
+it.each([
   ['is not listed', ['127.0.0.1']],
   ['is listed, but has sent nothing', ['127.0.0.0/24']],
 ])('sends nothing to an advertised address that %s', async (_description, allowedIps) => {
-  const { socket, datagrams } = await openUdpSocket(SECOND_LOOPBACK_ADDRESS);
+  const advertisedAddress = { address: '127.0.0.2', port: 4000 };
+  const datagrams = interceptDatagrams(advertisedAddress.address);
 
   const { call, device } = await createConnectedDeskCall(await startTestSipGateway(server), {
     allowedIps,
-    advertisedAddress: socket.address(),
+    advertisedAddress,
   });
 
   await expectTwoWayAudio(call, device);
