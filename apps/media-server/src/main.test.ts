@@ -2,7 +2,9 @@ import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { spawnBundle, startBundle } from '@all-one/test-support/test-bundle';
 import { createConnectedCall } from '@all-one/test-support/test-calls';
+import { createDirectConversation } from '@all-one/test-support/test-conversations';
 import { createTestMediaConfig } from '@all-one/test-support/test-media-server';
+import { connectToPushToTalkRoom } from '@all-one/test-support/test-room';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { createBundleDirectory } from '../../../benchmarks/support/production-server';
@@ -22,6 +24,23 @@ it('unregisters and exits with status 0 on SIGTERM during a call', async () => {
 
   expect(result).toMatchObject({ exitCode: 0, stderr: '' });
   expect(await server.queryRows('SELECT FROM media_servers')).toEqual([]);
+});
+
+it('delivers the spooled part of a transmission after SIGKILL and a restart', async () => {
+  const stopProcess = await startBundle(bundleDirectory, config);
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const speaker = await connectToPushToTalkRoom(sender, conversationId);
+  const listener = await connectToPushToTalkRoom(recipient, conversationId);
+  const { messageId } = await speaker.requestSpeakerLock();
+  await speaker.startMicrophone();
+  await listener.audio.waitForAudioFrom(sender.id);
+
+  await stopProcess('SIGKILL');
+  await startBundle(bundleDirectory, config);
+
+  await expect
+    .poll(() => recipient.listMessages(conversationId))
+    .toMatchObject([{ id: messageId, kind: 'voice', senderId: sender.id }]);
 });
 
 it('exits with one line if its UDP port is in use', async () => {
