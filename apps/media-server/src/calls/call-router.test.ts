@@ -7,9 +7,10 @@ import {
 } from '@all-one/test-support/test-calls';
 import { createLargeGroup } from '@all-one/test-support/test-conversations';
 import { startTestMediaServer } from '@all-one/test-support/test-media-server';
+import { fetchPushToTalkAccess, TestRoomClient } from '@all-one/test-support/test-room';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { waitUntil } from '@all-one/test-support/wait-until';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, vi } from 'vitest';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -21,6 +22,18 @@ async function createFullCall() {
   const { callId } = await startCall(users[0], conversationId);
   const clients = await Promise.all(users.slice(0, -1).map((user) => connectToCall(user, callId)));
   return { callId, clients, ninthUser: users.at(-1) };
+}
+
+/** Connects `users` in order, and returns whether the answer to each asks for DTX. */
+async function listDtxRequests(users, fetchAccess) {
+  const dtxRequests = [];
+  for (const user of users) {
+    const { connection } = new TestRoomClient(user, await fetchAccess(user));
+    const acceptAnswer = vi.spyOn(connection.peer, 'acceptAnswer');
+    await connection.open();
+    dtxRequests.push(acceptAnswer.mock.lastCall[0].includes('usedtx=1'));
+  }
+  return dtxRequests;
 }
 
 function listUserIds(clients) {
@@ -62,4 +75,18 @@ it('does not forward a muted participant who keeps sending', async () => {
   await waitUntil(() => ownerClient.listParticipants().some(({ isMuted }) => isMuted));
 
   expect(await listener.audio.listUserIdsHeardWith(owner.id)).toEqual([owner.id]);
+});
+
+it("asks for DTX from a call's third participant on", async () => {
+  const { users, conversationId } = await createLargeGroup(server, 3);
+  const fetchAccess = async (user) => (await startCall(user, conversationId)).room;
+
+  expect(await listDtxRequests(users, fetchAccess)).toEqual([false, false, true]);
+});
+
+it('asks for no DTX in a push-to-talk room, which records every packet', async () => {
+  const { users, conversationId } = await createLargeGroup(server, 3);
+  const fetchAccess = (user) => fetchPushToTalkAccess(user, conversationId);
+
+  expect(await listDtxRequests(users, fetchAccess)).toEqual([false, false, false]);
 });

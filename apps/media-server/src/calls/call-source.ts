@@ -3,7 +3,7 @@ import type { AudioPacket } from '@all-one/node-media';
 const SPEECH_THRESHOLD_DECIBELS = -45;
 /** Bridges the pauses between words, so that the speaking indicator does not flicker. */
 export const SPEECH_HOLD_MS = 600;
-/** A client sends packets also while it is silent or muted, so a gap means a network problem. */
+/** A silent or muted client still sends a packet every 400 ms, so a gap means a network problem. */
 export const INTERRUPTION_TIMEOUT_MS = 1500;
 
 /** The state of one call participant's microphone. */

@@ -10,6 +10,11 @@ import { getAudioSource, type Participant } from './participant';
 
 /** Joins and leaves are announced in batches: a transmission can bring 49 listeners at once. */
 const BROADCAST_DELAY_MS = 100;
+/**
+ * In a group call, most forwarded packets would be silence. A call of two has little to save, and
+ * may lead to a SIP phone, which needs a continuous stream.
+ */
+const MIN_DTX_PARTICIPANT_COUNT = 3;
 
 export interface RoomDependencies {
   serverApi: ServerApi;
@@ -62,6 +67,11 @@ export class Room {
     if (wasConnected) this.router.removeParticipant(participant);
     this.scheduleBroadcast();
     this.scheduleReport();
+  }
+
+  /** Whether a participant who joins now is asked for Opus DTX. */
+  shouldRequestDtx(): boolean {
+    return this.descriptor.mode === 'call' && this.participants.length >= MIN_DTX_PARTICIPANT_COUNT;
   }
 
   hasAnyUser(userIds: string[]): boolean {

@@ -85,7 +85,8 @@ export class SignallingSession {
     await room.admitParticipant(participant);
     if (this.isClosed) return;
 
-    participant.sendFrame({ type: 'answer', answerSdp: await this.transport.acceptOffer(offer) });
+    const answerSdp = await this.transport.acceptOffer(offer, room.shouldRequestDtx());
+    participant.sendFrame({ type: 'answer', answerSdp });
   }
 
   private handleConnect(): void {

@@ -17,11 +17,14 @@ import { RTP_EXTENSION_URI } from 'werift-rtp';
 import { type Offer, OPUS_CLOCK_RATE_HZ } from './offer';
 
 const OPUS_FORMAT_PARAMETERS = 'minptime=10;useinbandfec=1';
+const DTX_PARAMETER = ';usedtx=1';
 
 export interface AudioTrackOptions {
   offer: Offer;
   mid: string;
   ssrc: number;
+  /** Asks the client for discontinuous transmission: a few packets a second during silence. */
+  shouldUseDtx: boolean;
   /** Given only for the track that carries the client's microphone. */
   onPacket: ((packet: AudioPacket) => void) | null;
 }
@@ -32,11 +35,15 @@ export class AudioTrack {
   private readonly stream: RtpStream;
   private readonly rewriter = new PacketRewriter();
 
-  constructor(connection: PeerConnection, { offer, mid, ssrc, onPacket }: AudioTrackOptions) {
+  constructor(connection: PeerConnection, options: AudioTrackOptions) {
+    const { offer, mid, ssrc, shouldUseDtx, onPacket } = options;
     this.stream = { payloadType: offer.opusPayloadType, ssrc };
     const name = `audio-${ssrc}`;
     const media = new Audio(mid, onPacket ? 'SendRecv' : 'SendOnly');
-    media.addOpusCodec(offer.opusPayloadType, OPUS_FORMAT_PARAMETERS);
+    media.addOpusCodec(
+      offer.opusPayloadType,
+      OPUS_FORMAT_PARAMETERS + (shouldUseDtx ? DTX_PARAMETER : ''),
+    );
     media.addSSRC(ssrc, name, name, name);
     if (offer.audioLevelExtensionId !== undefined) {
       media.parseSdpLine(

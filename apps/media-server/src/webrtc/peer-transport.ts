@@ -40,7 +40,7 @@ export class PeerTransport {
   }
 
   /** Returns the answer's SDP, with all candidates. */
-  async acceptOffer(offer: Offer): Promise<string> {
+  async acceptOffer(offer: Offer, shouldUseDtx: boolean): Promise<string> {
     const { connection, config } = this;
     const gatheringComplete = new Promise<void>((resolve) => {
       connection.onGatheringStateChange((state) => {
@@ -48,7 +48,7 @@ export class PeerTransport {
       });
     });
 
-    this.addTracks(offer);
+    this.addTracks(offer, shouldUseDtx);
     connection.setRemoteDescription(serializeOffer(offer), 'offer');
     connection.setLocalDescription('answer');
     await gatheringComplete;
@@ -69,7 +69,7 @@ export class PeerTransport {
     this.connection.close();
   }
 
-  private addTracks(offer: Offer): void {
+  private addTracks(offer: Offer, shouldUseDtx: boolean): void {
     const { onConnect, onPacket } = this.listeners;
     const firstSsrc = randomInt(1, 2 ** 31);
     for (const [index, mid] of offer.mids.entries()) {
@@ -77,6 +77,7 @@ export class PeerTransport {
         offer,
         mid,
         ssrc: firstSsrc + index,
+        shouldUseDtx,
         onPacket: index === 0 ? onPacket : null,
       };
       this.tracks.push(new AudioTrack(this.connection, options));
