@@ -3,7 +3,7 @@ import { MAX_TRANSMISSION_DURATION_MS } from '@all-one/protocol';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { MAX_REPLAY_DELAY_MS } from './listener-stream';
 import { PushToTalkRouter } from './push-to-talk-router';
-import { RELEASE_TAIL_MS } from './transmission';
+import { MAX_PACKET_COUNT, MAX_PAYLOAD_BYTES, RELEASE_TAIL_MS } from './transmission';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
@@ -43,11 +43,14 @@ class FakeParticipant {
     this.router.handleCommand(this, { type: 'transmission.stop', messageId: 'first', isDiscarded });
   }
 
-  sendAudio(packetCount: number) {
+  sendAudio(packetCount: number, payloadBytes = 80, intervalMs = FRAME_DURATION_MS) {
     for (let index = 0; index < packetCount; index++) {
-      const packet = { sequenceNumber: this.sentPacketCount++, payload: Buffer.alloc(80) };
+      const packet = {
+        sequenceNumber: this.sentPacketCount++,
+        payload: Buffer.alloc(payloadBytes),
+      };
       this.router.handlePacket(this, packet);
-      vi.advanceTimersByTime(FRAME_DURATION_MS);
+      vi.advanceTimersByTime(intervalMs);
     }
   }
 }
@@ -109,6 +112,49 @@ it('grants a speaker who presses again during their own release tail', () => {
 
   expect(speaker.startTransmission('second')).toBe('transmission.granted');
   expect(uploadedPacketCounts).toEqual([5]);
+});
+
+it("denies another participant during the speaker's release tail", () => {
+  const { speaker, listener } = createRoomWithSpeaker();
+
+  speaker.stopTransmission();
+
+  expect(listener.startTransmission()).toBe('transmission.denied');
+});
+
+it('denies a second request of the speaker, which would restart the time limit', () => {
+  const { speaker } = createRoomWithSpeaker();
+
+  expect(speaker.startTransmission('second')).toBe('transmission.denied');
+});
+
+it("ignores a late command to stop the speaker's previous transmission", () => {
+  const { router, speaker } = createRoomWithSpeaker();
+  speaker.stopTransmission();
+  speaker.startTransmission('second');
+
+  speaker.stopTransmission(true);
+
+  expect(router.getActiveSpeaker()).toBe(speaker);
+});
+
+it('keeps the lock when a listener leaves', () => {
+  const { router, speaker, listener } = createRoomWithSpeaker();
+
+  router.removeParticipant(listener);
+
+  expect(router.getActiveSpeaker()).toBe(speaker);
+});
+
+it.each([
+  ['MAX_PACKET_COUNT', MAX_PACKET_COUNT, 1],
+  ['MAX_PAYLOAD_BYTES', 2, MAX_PAYLOAD_BYTES / 2],
+])('ends a transmission that exceeds %s', (_name, packetCount, payloadBytes) => {
+  const { speaker, uploadedPacketCounts } = createRoomWithSpeaker();
+
+  speaker.sendAudio(packetCount + 1, payloadBytes, 0);
+
+  expect(uploadedPacketCounts).toEqual([packetCount]);
 });
 
 it("ignores another participant's command to stop", () => {

@@ -8,8 +8,8 @@ export const SPEAKER_TIMEOUT_MS = 2500;
 /** Audio lags behind the release command, so forwarding continues for this long. */
 export const RELEASE_TAIL_MS = 200;
 // Twice what a client sends in the longest transmission at the shortest frame size and 128 kbit/s.
-const MAX_PACKET_COUNT = 12_000;
-const MAX_PAYLOAD_BYTES = 2_000_000;
+export const MAX_PACKET_COUNT = 12_000;
+export const MAX_PAYLOAD_BYTES = 2_000_000;
 
 export interface ReceivedPacket {
   packet: AudioPacket;

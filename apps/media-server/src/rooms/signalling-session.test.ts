@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { deriveMediaKeys, signToken } from '@all-one/node-service';
 import { ROOM_TOKEN_TTL_MS } from '@all-one/server/features/rooms/room-access';
 import {
   connectToCall,
@@ -34,10 +35,14 @@ function sendMuteCommands({ connection }: TestRoomClient, commandCount: number) 
 it.each([
   ['a malformed token', () => 'not a token'],
   ['an access token', ({ caller }) => caller.accessToken],
+  [
+    "a media server's token",
+    () => signToken({}, deriveMediaKeys(server.config.MEDIA_SECRET).mediaServerToken),
+  ],
 ])('refuses %s', async (_description, getToken) => {
   const call = await createRingingCall(server);
 
-  const result = connectToRoom(call.caller, { ...call.room, token: getToken(call) });
+  const result = connectToRoom(call.caller, { ...call.room, token: await getToken(call) });
 
   await expect(result).rejects.toMatchObject({ code: 'unauthorized' });
 });

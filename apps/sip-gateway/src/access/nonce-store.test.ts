@@ -39,6 +39,15 @@ it('accepts a nonce of the previous generation', () => {
   expect(store.consumeNonce(nonce, '1', ADDRESS)).toBe(true);
 });
 
+it('refuses a replay after the next generation has started', () => {
+  const { clock, store, nonce } = createStoreWithNonce();
+  store.consumeNonce(nonce, '1', ADDRESS);
+  clock.advanceTime(NONCE_GENERATION_MS);
+  store.issueNonce(ADDRESS, REQUEST_ID);
+
+  expect(store.consumeNonce(nonce, '1', ADDRESS)).toBe(false);
+});
+
 it('refuses an expired nonce', () => {
   const { clock, store, nonce } = createStoreWithNonce();
 

@@ -95,6 +95,14 @@ it.each(['SIP_MAX_CALLS', 'SIP_MAX_CALLS_PER_ENDPOINT'])('responds 503 at %s', a
   await expect.poll(() => endpoint.listOutcomes()).toContain('gateway_full');
 });
 
+it("does not count another endpoint's calls toward SIP_MAX_CALLS_PER_ENDPOINT", async () => {
+  const gateway = await startTestSipGateway(server, { SIP_MAX_CALLS_PER_ENDPOINT: 1 });
+  await createRingingDeskCall(gateway);
+  const { phone } = await createDeskPhone(gateway);
+
+  expect(await waitForFinalStatus(await phone.dialNumber(UNKNOWN_NUMBER))).toBe(404);
+});
+
 it('counts neither ended nor refused calls toward SIP_MAX_CALLS', async () => {
   const gateway = await startTestSipGateway(server, { SIP_MAX_CALLS: 1 });
   const { phone, call } = await createConnectedDeskCall(gateway);

@@ -20,6 +20,15 @@ it.each([
   expect(createSocket().isAcceptedSource({ address, port: 4000 })).toBe(expected);
 });
 
+it('refuses a signalled address that is not listed', () => {
+  const socket = createSocket();
+  const unlistedAddress = { address: '198.51.100.1', port: 4000 };
+
+  socket.resetAddress(unlistedAddress);
+
+  expect(socket.isAcceptedSource(unlistedAddress)).toBe(false);
+});
+
 it.each([
   ['accepts the signalled address', SIGNALLED, 0, true],
   ['refuses another port while the latched one is active', { ...LATCHED, port: 1 }, 0, false],

@@ -13,7 +13,7 @@ import { SrtpReceiver, SrtpSender } from './srtp';
 
 const MAX_PACKET_BYTES = 1500;
 /** Three times the rate of a phone that sends 10 ms packets. */
-const MAX_PACKETS_PER_SECOND = 300;
+export const MAX_PACKETS_PER_SECOND = 300;
 
 export interface RtpTransportOptions {
   clock: Clock;
