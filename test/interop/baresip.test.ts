@@ -45,7 +45,7 @@ it.each([
     const { baresip, device } = await connectCall(options);
 
     await waitForTone(device, BARESIP_TONE_HZ);
-    await expect.poll(baresip.listHeardTones).toContain(APP_TONE_HZ);
+    await expect.poll(baresip.listDetectedTonesHz).toContain(APP_TONE_HZ);
   },
 );
 
@@ -76,5 +76,5 @@ it("takes a group's speaker lock with *", async () => {
   baresip.sendCommand('sndcode', '*');
 
   await waitForTone(device, BARESIP_TONE_HZ);
-  await expect.poll(baresip.listHeardTones).toEqual([READY_TONE_HZ]);
+  await expect.poll(baresip.listDetectedTonesHz).toEqual([READY_TONE_HZ]);
 });

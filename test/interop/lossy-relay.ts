@@ -5,7 +5,7 @@ import { sample, subarray } from 'fast-check';
 const MAX_LOSSES_PER_MESSAGE = 2;
 const PERIOD_LENGTH = 100;
 
-/** Relays datagrams between one client and a loopback port, and loses some in both directions. */
+/** Relays datagrams between one client and a loopback port, and drops some in both directions. */
 export async function startLossyRelay(targetPort: number, lossPercent: number) {
   const { socket, datagrams } = await openUdpSocket();
   const lostDatagrams: Buffer[] = [];

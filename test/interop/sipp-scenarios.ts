@@ -33,82 +33,82 @@ function formatRequest(
   return `<![CDATA[\n${method} sip:[field0]@[remote_ip] SIP/2.0\n${headers.join('\n')}\n\n${sdp}\n]]>`;
 }
 
-function sendRequest(method: string, cseq: number, fields = {}) {
+function createRequestStep(method: string, cseq: number, fields = {}) {
   return `<send retrans="500" start_txn="${cseq}">${formatRequest(method, cseq, fields)}</send>`;
 }
 
-function sendAck(cseq: number, fields = {}) {
+function createAckStep(cseq: number, fields = {}) {
   const ack = formatRequest('ACK', cseq, { toTag: '[peer_tag_param]', ...fields });
   return `<send ack_txn="${cseq}">${ack}</send>`;
 }
 
-function receiveResponse(status: number, cseq: number, isOptional = false) {
+function createResponseStep(status: number, cseq: number, isOptional = false) {
   return `<recv response="${status}" response_txn="${cseq}" optional="${isOptional}"/>`;
 }
 
-function sendAuthenticatedInvite(sdp: string) {
+function createInviteSteps(sdp: string) {
   return [
-    sendRequest('INVITE', 1, { sdp }),
+    createRequestStep('INVITE', 1, { sdp }),
     '<recv response="401" response_txn="1" auth="true"/>',
-    sendAck(1),
-    sendRequest('INVITE', 2, { sdp, header: '[authentication]' }),
-    receiveResponse(100, 2, true),
+    createAckStep(1),
+    createRequestStep('INVITE', 2, { sdp, header: '[authentication]' }),
+    createResponseStep(100, 2, true),
   ];
 }
 
 /** A late response would change `[peer_tag_param]`, so the dialog's tag is kept in a variable. */
 const DIALOG_FIELDS = { toTag: '[$toTag]' };
 
-function connectCall(offerSdp: string, answerSdp = '') {
+function createConnectSteps(offerSdp: string, answerSdp = '') {
   return [
-    ...sendAuthenticatedInvite(offerSdp),
-    receiveResponse(180, 2, true),
+    ...createInviteSteps(offerSdp),
+    createResponseStep(180, 2, true),
     '<recv response="200" response_txn="2"><action>',
     '<ereg regexp=";tag=.*" search_in="hdr" header="To:" assign_to="toTag"/>',
     '</action></recv>',
-    sendAck(2, { ...DIALOG_FIELDS, branch: '2-ack', sdp: answerSdp }),
+    createAckStep(2, { ...DIALOG_FIELDS, branch: '2-ack', sdp: answerSdp }),
   ];
 }
 
-function hangUp(cseq: number) {
-  return [sendRequest('BYE', cseq, DIALOG_FIELDS), receiveResponse(200, cseq)];
+function createByeSteps(cseq: number) {
+  return [createRequestStep('BYE', cseq, DIALOG_FIELDS), createResponseStep(200, cseq)];
 }
 
 export function createRefusalScenario(status: number, sdp = createSdp()) {
   return [
-    ...sendAuthenticatedInvite(sdp),
-    receiveResponse(180, 2, true),
-    receiveResponse(status, 2),
-    sendAck(2),
+    ...createInviteSteps(sdp),
+    createResponseStep(180, 2, true),
+    createResponseStep(status, 2),
+    createAckStep(2),
   ];
 }
 
 export const REGISTRATION_SCENARIO = [
-  sendRequest('REGISTER', 1),
+  createRequestStep('REGISTER', 1),
   '<recv response="401" response_txn="1" auth="true"/>',
-  sendRequest('REGISTER', 2, { header: '[authentication]' }),
-  receiveResponse(200, 2),
-  sendRequest('OPTIONS', 3),
-  receiveResponse(200, 3),
+  createRequestStep('REGISTER', 2, { header: '[authentication]' }),
+  createResponseStep(200, 2),
+  createRequestStep('OPTIONS', 3),
+  createResponseStep(200, 3),
 ];
 
-export const CALL_SCENARIO = [...connectCall(createSdp()), ...hangUp(3)];
+export const CALL_SCENARIO = [...createConnectSteps(createSdp()), ...createByeSteps(3)];
 
 export const LATE_OFFER_AND_HOLD_SCENARIO = [
-  ...connectCall('', createSdp()),
-  sendRequest('INVITE', 3, { ...DIALOG_FIELDS, sdp: createSdp(0, 'sendonly') }),
-  receiveResponse(200, 3),
-  sendAck(3, { ...DIALOG_FIELDS, branch: '3-ack' }),
-  sendRequest('UPDATE', 4, { ...DIALOG_FIELDS, sdp: createSdp() }),
-  receiveResponse(200, 4),
-  ...hangUp(5),
+  ...createConnectSteps('', createSdp()),
+  createRequestStep('INVITE', 3, { ...DIALOG_FIELDS, sdp: createSdp(0, 'sendonly') }),
+  createResponseStep(200, 3),
+  createAckStep(3, { ...DIALOG_FIELDS, branch: '3-ack' }),
+  createRequestStep('UPDATE', 4, { ...DIALOG_FIELDS, sdp: createSdp() }),
+  createResponseStep(200, 4),
+  ...createByeSteps(5),
 ];
 
 export const CANCEL_SCENARIO = [
-  ...sendAuthenticatedInvite(createSdp()),
-  receiveResponse(180, 2),
+  ...createInviteSteps(createSdp()),
+  createResponseStep(180, 2),
   `<send>${formatRequest('CANCEL', 2, {})}</send>`,
   '<recv response="200"/>',
-  receiveResponse(487, 2),
-  sendAck(2),
+  createResponseStep(487, 2),
+  createAckStep(2),
 ];

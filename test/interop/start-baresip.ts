@@ -55,7 +55,7 @@ function createAccount({ sipUsername, password }: TestSipEndpoint, options: Bare
 }
 
 /** Reads the audio that baresip has decoded so far, which its sndfile module writes as WAV. */
-function listHeardTones(directory: string) {
+function listDetectedTonesHz(directory: string) {
   const fileName = readdirSync(directory).find((name) => name.endsWith('-dec.wav'));
   const wav = fileName ? readFileSync(join(directory, fileName)) : Buffer.alloc(0);
   if (wav.length < WAV_HEADER_BYTES) return [];
@@ -98,7 +98,7 @@ export async function startBaresip(endpoint: TestSipEndpoint, options: BaresipOp
 
   return {
     waitForOutput,
-    listHeardTones: () => listHeardTones(directory),
+    listDetectedTonesHz: () => listDetectedTonesHz(directory),
     sendCommand(command: string, params = '') {
       const json = JSON.stringify({ command, params });
       connect(controlPort, '127.0.0.1').end(`${json.length}:${json},`).resume();

@@ -40,14 +40,14 @@ export async function startSeaweedFs() {
 
   const bucketUrl = `http://127.0.0.1:${options['s3.port']}/attachments`;
   const client = new AwsClient({ accessKeyId, secretAccessKey, service: 's3', retries: 0 });
-  async function tryPut(url: string, body?: string) {
+  async function tryPutRequest(url: string, body?: string) {
     const response = await client.fetch(url, { method: 'PUT', body }).catch(() => null);
     return response?.ok;
   }
-  await waitUntil(() => tryPut(bucketUrl), START_TIMEOUT_MS);
+  await waitUntil(() => tryPutRequest(bucketUrl), START_TIMEOUT_MS);
   // One of a new cluster's first writes blocks for longer than the server's storage timeout.
   for (const key of ['first', 'second', 'third']) {
-    await waitUntil(() => tryPut(`${bucketUrl}/${key}`, key), START_TIMEOUT_MS);
+    await waitUntil(() => tryPutRequest(`${bucketUrl}/${key}`, key), START_TIMEOUT_MS);
   }
 
   return {

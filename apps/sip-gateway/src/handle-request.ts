@@ -12,7 +12,7 @@ import type { ServerTransaction } from './sip/server-transaction';
 
 export const MAX_BODY_LENGTH = 8192;
 
-/** Sends a final response if the request asks for something that the gateway does not do. */
+/** Sends a final response for an unsupported method, body size, extension or session interval. */
 function refuseUnsupportedRequest(transaction: ServerTransaction): void {
   const { request } = transaction;
   const unsupported = parseTokenList(request.headers.require)

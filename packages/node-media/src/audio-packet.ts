@@ -1,4 +1,4 @@
-// werift-rtp can do the same, but its parser alone took a fifth of the media server's CPU time.
+// werift-rtp is not used here: its parser would take a fifth of the media server's CPU time.
 
 import {
   findRtpExtensionByte,

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { AudioPacket } from './audio-packet';
+import { subtractSequenceNumbers } from './sequence-numbers';
 
 export const FRAME_DURATION_MS = 20;
 export const FRAME_SAMPLE_COUNT = 960;
@@ -14,11 +15,6 @@ interface SourceMapping {
   timestampOffset: number;
 }
 
-/** Compares 16-bit sequence numbers, which wrap around. */
-function isLaterSequenceNumber(first: number, second: number): boolean {
-  return ((first - second) << 16) >> 16 > 0;
-}
-
 /** Compares 32-bit timestamps, which wrap around. */
 function isEarlierTimestamp(first: number, second: number): boolean {
   return ((first - second) | 0) < 0;
@@ -30,7 +26,11 @@ function isEarlierTimestamp(first: number, second: number): boolean {
  */
 export class PacketRewriter {
   private mapping: SourceMapping | null = null;
-  private latest = { sequenceNumber: randomInt(2 ** 15), timestamp: randomInt(2 ** 31), timeMs: 0 };
+  private latestOutput = {
+    sequenceNumber: randomInt(2 ** 15),
+    timestamp: randomInt(2 ** 31),
+    timeMs: 0,
+  };
 
   /** A new `sourceKey` starts a new mapping. Returns null for a packet that must be dropped. */
   rewritePacket(sourceKey: object, packet: AudioPacket, timeMs: number): AudioPacket | null {
@@ -46,8 +46,8 @@ export class PacketRewriter {
 
     const sequenceNumber = (packet.sequenceNumber + sequenceOffset) & 0xffff;
     const timestamp = (packet.timestamp + timestampOffset) >>> 0;
-    if (isLaterSequenceNumber(sequenceNumber, this.latest.sequenceNumber)) {
-      this.latest = { sequenceNumber, timestamp, timeMs };
+    if (subtractSequenceNumbers(sequenceNumber, this.latestOutput.sequenceNumber) > 0) {
+      this.latestOutput = { sequenceNumber, timestamp, timeMs };
     }
     const marker = packet.marker || this.mapping !== previousMapping;
     return { sequenceNumber, timestamp, marker, payload: packet.payload };
@@ -56,15 +56,15 @@ export class PacketRewriter {
   private createMapping(sourceKey: object, packet: AudioPacket, timeMs: number): SourceMapping {
     const elapsedFrameCount = Math.max(
       1,
-      Math.round((timeMs - this.latest.timeMs) / FRAME_DURATION_MS),
+      Math.round((timeMs - this.latestOutput.timeMs) / FRAME_DURATION_MS),
     );
     return {
       sourceKey,
       startTimeMs: timeMs,
       firstTimestamp: packet.timestamp,
-      sequenceOffset: this.latest.sequenceNumber + 1 - packet.sequenceNumber,
+      sequenceOffset: this.latestOutput.sequenceNumber + 1 - packet.sequenceNumber,
       timestampOffset:
-        this.latest.timestamp + elapsedFrameCount * FRAME_SAMPLE_COUNT - packet.timestamp,
+        this.latestOutput.timestamp + elapsedFrameCount * FRAME_SAMPLE_COUNT - packet.timestamp,
     };
   }
 }

@@ -36,6 +36,6 @@ export function parseEnvironment<Output>(
   const result = schema.safeParse(Object.fromEntries(entries));
   if (result.success) return result.data;
 
-  const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
-  throw new StartupError(`Invalid configuration. ${problems.join('; ')}.`);
+  const messages = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+  throw new StartupError(`Invalid configuration. ${messages.join('; ')}.`);
 }

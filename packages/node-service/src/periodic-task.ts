@@ -2,7 +2,7 @@ import type { Logger } from './logger';
 
 export type StopTask = () => Promise<void>;
 
-/** Runs `task` every `intervalMs`, skipping a turn while it is still running. Logs its failures. */
+/** Runs `task` every `intervalMs`, unless its previous run is unfinished. Logs its failures. */
 export function startPeriodicTask(
   logger: Logger,
   taskName: string,

@@ -32,7 +32,7 @@ export interface RoomConnectionOptions<Peer> {
 }
 
 /**
- * One visit to a room: a signalling socket and a peer connection, which end together. The media
+ * A signalling socket and a peer connection to one room, which close together. The media
  * server has no ICE restart, so recovering from a network change takes a new `RoomConnection`.
  */
 export class RoomConnection<Peer extends RoomPeer = AudioPeer> {

@@ -27,7 +27,7 @@ export interface RoomLinkOptions<Peer = AudioPeer> {
   onEvent(event: RoomEvent): void;
   onConnect(): void;
   onDisconnect(): void;
-  /** The server or the media server has refused this device for good. */
+  /** The server or the media server has refused this device permanently. */
   onRefusal(error: ApiError): void;
 }
 

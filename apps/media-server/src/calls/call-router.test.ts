@@ -40,7 +40,7 @@ function listUserIds(clients) {
   return clients.map(({ user }) => user.id).sort();
 }
 
-it('plays each of eight participants the other seven, and not themselves', async () => {
+it('forwards to each of eight participants the audio of the other seven only', async () => {
   const { clients } = await createFullCall();
   const expected = clients.map((client) => listUserIds(clients.filter((item) => item !== client)));
 

@@ -23,7 +23,7 @@ function replaceSender(
   if (trackIndex >= 0) senderByTrackIndex[trackIndex] = next;
 }
 
-/** Forwards everyone to everyone else, on tracks that were all negotiated at the join. */
+/** Forwards each participant's audio to all others, on tracks that were negotiated at the join. */
 export class CallRouter implements AudioRouter {
   private readonly members = new Map<Participant, CallMember>();
 

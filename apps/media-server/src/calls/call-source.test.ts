@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { CallSource, INTERRUPTION_TIMEOUT_MS, SPEECH_HOLD_MS } from './call-source';
+import { CallSource, INTERRUPTION_TIMEOUT_MS, SPEECH_HANGOVER_MS } from './call-source';
 
 const LOUD_PACKET = { levelDecibels: -20 };
 const QUIET_PACKET = { levelDecibels: -70 };
@@ -8,8 +8,8 @@ beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 it.each([
-  [SPEECH_HOLD_MS - 1, true],
-  [SPEECH_HOLD_MS, false],
+  [SPEECH_HANGOVER_MS - 1, true],
+  [SPEECH_HANGOVER_MS, false],
 ])('after a pause of %i ms has isSpeaking=%s', (pauseMs, expected) => {
   const source = new CallSource(vi.fn());
   source.recordPacket(LOUD_PACKET);

@@ -1,8 +1,8 @@
 import type { AudioPacket } from '@all-one/node-media';
 
 const SPEECH_THRESHOLD_DECIBELS = -45;
-/** Bridges the pauses between words, so that the speaking indicator does not flicker. */
-export const SPEECH_HOLD_MS = 600;
+/** Longer than the pauses between words, so that the speaking indicator does not flicker. */
+export const SPEECH_HANGOVER_MS = 600;
 /** A silent or muted client still sends a packet every 400 ms, so a gap means a network problem. */
 export const INTERRUPTION_TIMEOUT_MS = 1500;
 
@@ -11,7 +11,7 @@ export class CallSource {
   isMuted = false;
   isSpeaking = false;
   isInterrupted = false;
-  /** Replaced at each unmute, which makes receivers map the timestamps anew. */
+  /** Replaced at each unmute, which makes receivers remap the timestamps. */
   sourceKey = {};
   private lastSpeechTimeMs = -Infinity;
   private readonly interruptionTimer = setTimeout(
@@ -25,7 +25,7 @@ export class CallSource {
     const timeMs = performance.now();
     if (levelDecibels > SPEECH_THRESHOLD_DECIBELS) this.lastSpeechTimeMs = timeMs;
     this.interruptionTimer.refresh();
-    this.updateState(!this.isMuted && timeMs - this.lastSpeechTimeMs < SPEECH_HOLD_MS, false);
+    this.updateState(!this.isMuted && timeMs - this.lastSpeechTimeMs < SPEECH_HANGOVER_MS, false);
   }
 
   setMuted(isMuted: boolean): void {

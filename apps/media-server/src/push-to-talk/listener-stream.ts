@@ -3,7 +3,7 @@ import { SECOND_MS } from '@all-one/protocol';
 import type { Participant } from '../rooms/participant';
 import type { ReceivedPacket, Transmission } from './transmission';
 
-/** A listener who connects later than this after the first word hears the rest live instead. */
+/** A listener who connects later than this after the first packet gets live audio, with no replay. */
 export const MAX_REPLAY_DELAY_MS = 5 * SECOND_MS;
 
 /** A user's devices are usually beside each other, but anyone can be at the user's SIP endpoint. */
@@ -13,7 +13,7 @@ function wouldCauseFeedback(listener: Participant, speaker: Participant): boolea
 }
 
 /**
- * Sends transmissions to one listener. A listener who had to join the room first hears the whole
+ * Sends transmissions to one listener. A listener who had to join the room first gets the whole
  * transmission at its original pace, delayed by the time that joining took.
  */
 export class ListenerStream {

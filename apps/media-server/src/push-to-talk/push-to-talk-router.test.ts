@@ -11,7 +11,7 @@ afterEach(() => vi.useRealTimers());
 /** Numbers its packets from 0, and records the numbers that it receives. */
 class FakeParticipant {
   readonly frames = [];
-  readonly receivedNumbers = [];
+  readonly receivedSequenceNumbers = [];
   private sentPacketCount = 0;
 
   constructor(
@@ -31,7 +31,7 @@ class FakeParticipant {
   }
 
   sendPacket(_trackIndex, _sourceKey, { sequenceNumber }) {
-    this.receivedNumbers.push(sequenceNumber);
+    this.receivedSequenceNumbers.push(sequenceNumber);
   }
 
   startTransmission(messageId = 'first') {
@@ -81,7 +81,7 @@ it('frees the lock and saves the recording within 3 s of the last packet', () =>
   expect(uploadedPacketCounts).toEqual([5]);
 });
 
-it('stops a hold of 65 s at 60 s, and saves one recording', () => {
+it('ends a transmission of 65 s at 60 s, and saves one recording', () => {
   const { speaker, listener, uploadedPacketCounts } = createRoomWithSpeaker();
   const expectedCount = MAX_TRANSMISSION_DURATION_MS / FRAME_DURATION_MS;
 
@@ -90,7 +90,7 @@ it('stops a hold of 65 s at 60 s, and saves one recording', () => {
   vi.runAllTimers();
 
   expect(speaker.frames.at(-1)).toMatchObject({ reason: 'time_limit' });
-  expect(listener.receivedNumbers).toHaveLength(expectedCount);
+  expect(listener.receivedSequenceNumbers).toHaveLength(expectedCount);
   expect(uploadedPacketCounts).toEqual([expectedCount]);
 });
 
@@ -101,7 +101,7 @@ it('forwards and records until the end of the release tail', () => {
   speaker.stopTransmission();
   speaker.sendAudio(2 * expectedCount);
 
-  expect(listener.receivedNumbers).toHaveLength(expectedCount);
+  expect(listener.receivedSequenceNumbers).toHaveLength(expectedCount);
   expect(uploadedPacketCounts).toEqual([expectedCount]);
 });
 
@@ -182,26 +182,26 @@ it.each([
 it.each([
   ["the speaker's other device", 'speaker', undefined],
   ['a participant who has blocked the speaker', 'blocker', 'speaker'],
-])('plays nothing to %s', (_description, userId, blockedUserId) => {
+])('forwards nothing to %s', (_description, userId, blockedUserId) => {
   const { router, speaker } = createRoomWithSpeaker();
   const participant = new FakeParticipant(router, userId, blockedUserId);
 
   speaker.sendAudio(5);
 
-  expect(participant.receivedNumbers).toEqual([]);
+  expect(participant.receivedSequenceNumbers).toEqual([]);
 });
 
-it('plays a late joiner the transmission from its first packet, at its original pace', () => {
+it('replays a transmission to a late joiner from its first packet, at its original pace', () => {
   const { router, speaker } = createRoomWithSpeaker();
   speaker.sendAudio(20);
 
   const lateJoiner = new FakeParticipant(router, 'late joiner');
   vi.advanceTimersByTime(2 * FRAME_DURATION_MS);
 
-  expect(lateJoiner.receivedNumbers).toEqual([0, 1, 2]);
+  expect(lateJoiner.receivedSequenceNumbers).toEqual([0, 1, 2]);
 });
 
-it('plays a late joiner the whole transmission before the next one', () => {
+it('finishes a replay before it forwards the next transmission', () => {
   const { router, speaker, listener } = createRoomWithSpeaker();
   speaker.sendAudio(4);
   const lateJoiner = new FakeParticipant(router, 'late joiner');
@@ -211,10 +211,10 @@ it('plays a late joiner the whole transmission before the next one', () => {
   listener.sendAudio(3);
   vi.runAllTimers();
 
-  expect(lateJoiner.receivedNumbers).toEqual([0, 1, 2, 3, 0, 1, 2]);
+  expect(lateJoiner.receivedSequenceNumbers).toEqual([0, 1, 2, 3, 0, 1, 2]);
 });
 
-it('plays a late joiner no more of a transmission once it is discarded', () => {
+it('stops the replay of a discarded transmission', () => {
   const { router, speaker } = createRoomWithSpeaker();
   speaker.sendAudio(20);
   const lateJoiner = new FakeParticipant(router, 'late joiner');
@@ -223,10 +223,10 @@ it('plays a late joiner no more of a transmission once it is discarded', () => {
   speaker.stopTransmission(true);
   vi.runAllTimers();
 
-  expect(lateJoiner.receivedNumbers).toEqual([0, 1]);
+  expect(lateJoiner.receivedSequenceNumbers).toEqual([0, 1]);
 });
 
-it('plays one replay to a listener who pauses and resumes during a replay', () => {
+it('sends one replay to a listener who pauses and resumes during a replay', () => {
   const { router, speaker } = createRoomWithSpeaker();
   speaker.sendAudio(3);
   const lateJoiner = new FakeParticipant(router, 'late joiner');
@@ -235,10 +235,10 @@ it('plays one replay to a listener who pauses and resumes during a replay', () =
   router.handleCommand(lateJoiner, { type: 'listen', isListening: true });
   vi.runAllTimers();
 
-  expect(lateJoiner.receivedNumbers).toEqual([0, 1, 2]);
+  expect(lateJoiner.receivedSequenceNumbers).toEqual([0, 1, 2]);
 });
 
-it('plays live audio to a participant who joins after the replay limit', () => {
+it('forwards live audio to a participant who joins after the replay limit', () => {
   const { router, speaker } = createRoomWithSpeaker();
   const missedCount = MAX_REPLAY_DELAY_MS / FRAME_DURATION_MS + 1;
   speaker.sendAudio(missedCount);
@@ -246,5 +246,5 @@ it('plays live audio to a participant who joins after the replay limit', () => {
   const lateJoiner = new FakeParticipant(router, 'late joiner');
   speaker.sendAudio(1);
 
-  expect(lateJoiner.receivedNumbers).toEqual([missedCount]);
+  expect(lateJoiner.receivedSequenceNumbers).toEqual([missedCount]);
 });

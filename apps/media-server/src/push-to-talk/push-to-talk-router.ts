@@ -28,19 +28,19 @@ export class PushToTalkRouter implements AudioRouter {
     if (this.transmission?.speaker === participant) this.transmission.end('speaker_lost');
   }
 
-  handlePacket(source: Participant, packet: AudioPacket): void {
+  handlePacket(sender: Participant, packet: AudioPacket): void {
     const { transmission } = this;
-    if (transmission?.speaker !== source) return;
+    if (transmission?.speaker !== sender) return;
     const receivedPacket = transmission.addPacket(packet);
     if (!receivedPacket) return;
     for (const stream of this.streams.values()) stream.schedulePacket(transmission, receivedPacket);
   }
 
-  handleCommand(source: Participant, command: RoomCommand): void {
-    if (command.type === 'listen') this.setListening(source, command.isListening);
-    if (command.type === 'transmission.start') this.acquireSpeakerLock(source, command);
+  handleCommand(sender: Participant, command: RoomCommand): void {
+    if (command.type === 'listen') this.setListening(sender, command.isListening);
+    if (command.type === 'transmission.start') this.acquireSpeakerLock(sender, command);
     if (command.type === 'transmission.stop') {
-      this.releaseSpeakerLock(source, command.messageId, command.isDiscarded);
+      this.releaseSpeakerLock(sender, command.messageId, command.isDiscarded);
     }
   }
 

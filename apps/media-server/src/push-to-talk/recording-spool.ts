@@ -10,8 +10,8 @@ import type { RecordingUploader } from './recording-uploader';
 const FILE_EXTENSION = '.jsonl';
 
 /**
- * Keeps each transmission on disk until the server has it. A file that an earlier process left
- * behind is uploaded like any other.
+ * Keeps each transmission on disk until the server has it. The files of an earlier process are
+ * uploaded too, including one that it was still writing when it crashed.
  */
 export class RecordingSpool {
   private readonly openPaths = new Set<string>();

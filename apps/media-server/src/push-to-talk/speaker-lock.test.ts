@@ -27,7 +27,7 @@ async function connectUsers(users, conversationId: string) {
   return clients;
 }
 
-/** Returns once `listener` hears `speaker`. */
+/** Returns once `listener` has received audio from `speaker`. */
 async function startTransmission() {
   const { owner, member, otherMember, conversationId } = await createGroup(server);
   const [speaker, listener, otherListener] = await connectUsers(
@@ -48,7 +48,7 @@ async function waitForRecordedUserIds(messageId: string) {
   return [...new Set(payloads.map(readSenderId))];
 }
 
-it('grants exactly one of fifty simultaneous presses', { timeout: 120_000 }, async () => {
+it('grants exactly one of fifty concurrent lock requests', { timeout: 120_000 }, async () => {
   const { users, conversationId } = await createLargeGroup(server, MAX_GROUP_MEMBERS);
   const clients = await connectUsers(users, conversationId);
 
@@ -86,7 +86,7 @@ it('uploads a transmission that ended while the server was restarting', async ()
   expect(await waitForRecordedUserIds(messageId)).toEqual([speaker.user.id]);
 });
 
-it('uploads a transmission that a restart of both servers cut off', async () => {
+it('uploads a transmission that a restart of both servers interrupted', async () => {
   const { speaker, messageId } = await startTransmission();
 
   await server.restart(() => mediaServer.restart());

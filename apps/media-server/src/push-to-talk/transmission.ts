@@ -16,7 +16,7 @@ export interface ReceivedPacket {
   receivedTimeMs: number;
 }
 
-/** One hold of the speaker lock, from the grant to its end. */
+/** One speaker's audio, from the grant of the speaker lock to its release. */
 export class Transmission {
   readonly packets: ReceivedPacket[] = [];
   /** Identifies the transmission to receiving tracks, without keeping its packets in memory. */

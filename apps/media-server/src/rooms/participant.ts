@@ -40,9 +40,9 @@ export class Participant implements ParticipantIdentity {
     this.sipEndpointLabel = identity.sipEndpointLabel;
   }
 
-  /** Whether this participant may hear and see `source`. */
-  canReceiveFrom(source: Participant): boolean {
-    return this.grant !== null && !this.grant.blockedUserIds.includes(source.userId);
+  /** Whether this participant may receive the audio and the state of `sender`. */
+  canReceiveFrom(sender: Participant): boolean {
+    return this.grant !== null && !this.grant.blockedUserIds.includes(sender.userId);
   }
 
   sendPacket(trackIndex: number, sourceKey: object, packet: AudioPacket): void {

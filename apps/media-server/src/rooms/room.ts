@@ -22,7 +22,7 @@ export interface RoomDependencies {
   logger: Logger;
 }
 
-/** Tracks a room's participants, and keeps them equal to those whom the server allows. */
+/** Tracks a room's participants, and disconnects those to whom the server gives no grant. */
 export class Room {
   readonly router: AudioRouter;
   /** True while the server's view of the room is out of date, because a report failed. */

@@ -11,7 +11,7 @@ import { connectToRoom, TestRoomClient } from '@all-one/test-support/test-room';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { afterAll, expect, it } from 'vitest';
 import { WebSocket } from 'ws';
-import { MAX_COMMAND_COUNT } from './signalling-session';
+import { MAX_COMMANDS_PER_HEARTBEAT } from './signalling-session';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -105,7 +105,7 @@ it('disconnects a client that exceeds the command limit', async () => {
   const { callerClient } = await createConnectedCall(server);
 
   // The commands can span two intervals.
-  sendMuteCommands(callerClient, 2 * MAX_COMMAND_COUNT + 1);
+  sendMuteCommands(callerClient, 2 * MAX_COMMANDS_PER_HEARTBEAT + 1);
 
   expect(await callerClient.waitForDisconnectError()).toMatchObject({ code: 'rate_limited' });
 });

@@ -20,9 +20,9 @@ import type { Room } from './room';
 import type { RoomRegistry } from './room-registry';
 
 const MAX_MISSED_PONG_COUNT = 3;
-// Per heartbeat interval. A client sends a few commands, and 50 or 100 packets a second.
-export const MAX_COMMAND_COUNT = 100;
-const MAX_PACKET_COUNT = 1000;
+// A client sends a few commands, and 50 or 100 packets a second.
+export const MAX_COMMANDS_PER_HEARTBEAT = 100;
+const MAX_PACKETS_PER_HEARTBEAT = 1000;
 
 export interface SignallingDependencies {
   config: Config;
@@ -95,7 +95,8 @@ export class SignallingSession {
   }
 
   private handlePacket(packet: AudioPacket): void {
-    if (!this.membership?.participant.isConnected || ++this.packetCount > MAX_PACKET_COUNT) return;
+    if (!this.membership?.participant.isConnected || ++this.packetCount > MAX_PACKETS_PER_HEARTBEAT)
+      return;
     this.membership.room.router.handlePacket(this.membership.participant, packet);
   }
 
@@ -105,8 +106,8 @@ export class SignallingSession {
       const message = 'Expected a room command, after the first participants frame';
       return this.close(new ApiError('invalid_request', message));
     }
-    if (++this.commandCount > MAX_COMMAND_COUNT) {
-      const message = `The limit is ${MAX_COMMAND_COUNT} commands in ${ROOM_HEARTBEAT_INTERVAL_MS} ms`;
+    if (++this.commandCount > MAX_COMMANDS_PER_HEARTBEAT) {
+      const message = `The limit is ${MAX_COMMANDS_PER_HEARTBEAT} commands in ${ROOM_HEARTBEAT_INTERVAL_MS} ms`;
       return this.close(new ApiError('rate_limited', message));
     }
     this.membership.room.router.handleCommand(this.membership.participant, command);

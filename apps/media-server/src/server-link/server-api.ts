@@ -52,7 +52,7 @@ export class ServerApi {
     return roomGrantListSchema.parse(JSON.parse(text)).grants;
   }
 
-  /** Resolves once the server has stored the voice message, or has refused it for good. */
+  /** Resolves once the server has stored the voice message, or has refused it permanently. */
   async uploadRecording(content: Buffer<ArrayBuffer>): Promise<void> {
     const body = new Blob([content], { type: 'text/plain' });
     await this.sendRequest('POST', '/internal/recordings', body, UPLOAD_TIMEOUT_MS);

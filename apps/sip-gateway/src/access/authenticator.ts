@@ -6,7 +6,7 @@ import { findDigest, formatChallenge } from './digest';
 import { NonceStore } from './nonce-store';
 import { RateCounter } from './rate-counter';
 
-/** Far above the retry rate of a misconfigured phone, which must not lock its neighbours out. */
+/** Far above the retry rate of a misconfigured phone, which may share its address with others. */
 export const MAX_REFUSALS_PER_MINUTE = 60;
 
 /** Challenges requests and checks their nonces. The server checks the address and the digest. */

@@ -15,7 +15,7 @@ export const ANONYMOUS_CONNECTION_TIMEOUT_MS = 30 * SECOND_MS;
 
 /**
  * Bounds the messages and connections of each source address, before any parsing. An address is
- * anonymous until it has authenticated. Anonymous addresses share one allowance, so that a flood
+ * anonymous until it has authenticated. Anonymous addresses share one quota, so that a flood
  * from many of them does not affect the others.
  */
 export class SourceLimits {

@@ -79,7 +79,7 @@ it('drops a corrupt Opus payload', () => {
   expect(packets).toEqual([]);
 });
 
-it('continues the stream with silence only once the input has paused for long', () => {
+it('continues the stream with silence only once the input has paused for SILENCE_DELAY_MS', () => {
   const { clock, relay, relayPackets, listOutput } = createRelay();
   relay.startSilence();
   relayPackets([0]);

@@ -41,7 +41,7 @@ export class Transcoder {
     return packets;
   }
 
-  /** Passes missing audio on as loss, which the receiver conceals. Returns the next timestamp. */
+  /** Signals missing audio as loss, which the receiver conceals. Returns the next timestamp. */
   private skipGap(packet: AudioPacket): number {
     if (this.timestamp === null) return packet.timestamp;
     const elapsedTicks = (packet.timestamp - this.timestamp) | 0;

@@ -9,7 +9,7 @@ import { KEYING_MATERIAL_BYTES } from '../rtp/srtp';
 import { isOnHold } from '../sdp/remote-description';
 import type { NegotiatedAudio } from '../sdp/sdp-negotiator';
 import { CallRoom } from './call-room';
-import { TalkKey } from './talk-key';
+import { PushToTalkKey } from './push-to-talk-key';
 import type { SipSession } from './watch-session';
 
 export interface CallMediaOptions {
@@ -29,11 +29,11 @@ export class CallMedia {
   readonly localKeyingMaterial = randomBytes(KEYING_MATERIAL_BYTES);
   readonly room: CallRoom;
   /** Null unless the room is a push-to-talk room. */
-  readonly talkKey: TalkKey | null = null;
-  private readonly phone: RtpSession;
+  readonly pushToTalkKey: PushToTalkKey | null = null;
+  private readonly rtpSession: RtpSession;
   private readonly relayToPhone: AudioRelay;
   private readonly relayToRoom: AudioRelay;
-  private hasStarted = false;
+  private hasStartedSilence = false;
 
   constructor(
     context: GatewayContext,
@@ -43,23 +43,23 @@ export class CallMedia {
     const { session, sockets, addresses } = options;
     this.room = new CallRoom(context, session, {
       onAudio: (packet) => this.relayToPhone.relayPacket(packet),
-      onEvent: (event) => this.talkKey?.handleRoomEvent(event),
+      onEvent: (event) => this.pushToTalkKey?.handleRoomEvent(event),
       onConnect: () => listeners.onRoomConnect(),
-      onDisconnect: () => this.talkKey?.releaseSpeakerLock(),
+      onDisconnect: () => this.pushToTalkKey?.releaseSpeakerLock(),
       onTimeout: () => listeners.onFailure('media_unavailable'),
     });
-    this.phone = new RtpSession(context.clocks, {
+    this.rtpSession = new RtpSession(context.clocks, {
       sockets,
       addresses,
       localKeyingMaterial: this.localKeyingMaterial,
       onAudio: (packet) => this.handlePhoneAudio(packet),
-      onKey: (key) => this.talkKey?.handleKey(key, 'rtp'),
+      onKey: (key) => this.pushToTalkKey?.handleKey(key, 'rtp'),
       onInactivity: () => listeners.onFailure('no_audio'),
     });
-    this.relayToPhone = new AudioRelay(context.clocks.audio, this.phone);
+    this.relayToPhone = new AudioRelay(context.clocks.audio, this.rtpSession);
     this.relayToRoom = new AudioRelay(context.clocks.audio, this.room);
     if (session.room.mode === 'push-to-talk') {
-      this.talkKey = new TalkKey({
+      this.pushToTalkKey = new PushToTalkKey({
         sendCommand: (command) => this.room.sendCommand(command),
         playTone: (samples) => this.relayToPhone.playTone(samples),
       });
@@ -67,27 +67,28 @@ export class CallMedia {
   }
 
   applyNegotiation(audio: NegotiatedAudio): void {
-    this.phone.applyNegotiation(audio);
+    this.rtpSession.applyNegotiation(audio);
     // The group must not hear the PBX's music on hold.
-    if (isOnHold(audio.remote)) this.talkKey?.releaseSpeakerLock();
-    if (this.hasStarted) return;
+    if (isOnHold(audio.remote)) this.pushToTalkKey?.releaseSpeakerLock();
+    if (this.hasStartedSilence) return;
 
-    // A PBX and the app both take a pause in the packets for a lost connection. In a push-to-talk
-    // room that is intended: it frees the speaker lock of a phone that has vanished.
-    this.hasStarted = true;
+    // A PBX and the app both treat a gap in the packets as a lost connection. In a push-to-talk
+    // room that is intended: it frees the speaker lock of a phone that is unreachable.
+    this.hasStartedSilence = true;
     this.relayToPhone.startSilence();
-    if (!this.talkKey) this.relayToRoom.startSilence();
+    if (!this.pushToTalkKey) this.relayToRoom.startSilence();
   }
 
   stop(): void {
     this.room.stop();
-    this.phone.stop();
+    this.rtpSession.stop();
     this.relayToPhone.stop();
     this.relayToRoom.stop();
     this.options.sockets.close();
   }
 
   private handlePhoneAudio(packet: InputPacket): void {
-    if (!this.talkKey || this.talkKey.hasSpeakerLock()) this.relayToRoom.relayPacket(packet);
+    if (!this.pushToTalkKey || this.pushToTalkKey.hasSpeakerLock())
+      this.relayToRoom.relayPacket(packet);
   }
 }

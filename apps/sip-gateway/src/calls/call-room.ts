@@ -30,7 +30,7 @@ export interface RoomListeners {
 export class CallRoom implements AudioOutput {
   private readonly link: RoomLink<NodeRoomPeer>;
   private readonly reorderBuffer: ReorderBuffer<AudioPacket>;
-  private unusedAccess: RoomAccess | null;
+  private initialAccess: RoomAccess | null;
   private cancelTimeout: CancelTimer | null = null;
 
   constructor(
@@ -38,7 +38,7 @@ export class CallRoom implements AudioOutput {
     private readonly session: SipSession,
     private readonly listeners: RoomListeners,
   ) {
-    this.unusedAccess = session.room;
+    this.initialAccess = session.room;
     this.reorderBuffer = new ReorderBuffer(
       context.clocks.audio,
       ({ sequenceNumber, timestamp, marker, payload }, sourceKey) =>
@@ -114,8 +114,8 @@ export class CallRoom implements AudioOutput {
   }
 
   private async fetchRoomAccess(): Promise<RoomAccess> {
-    const access = this.unusedAccess;
-    this.unusedAccess = null;
+    const access = this.initialAccess;
+    this.initialAccess = null;
     return access ?? this.context.serverApi.fetchRoomAccess(this.session.sessionId);
   }
 

@@ -16,8 +16,8 @@ import { T1_MS, TRANSACTION_TIMEOUT_MS } from '../sip/retransmission';
 
 const { server } = await startServersForFile();
 
-/** Loses the next message that starts with `prefix`, and resolves with it. */
-function loseNextMessage({ userAgent }, prefix: string) {
+/** Drops the next message that starts with `prefix`, and resolves with it. */
+function dropNextMessage({ userAgent }, prefix: string) {
   return new Promise<string>((resolve) => {
     userAgent.filterMessage = (text) => {
       if (!text.startsWith(prefix)) return true;
@@ -96,7 +96,7 @@ it('refuses a request with an old CSeq', async () => {
 
 it('does not ring twice for a retransmitted INVITE', async () => {
   const { phone, call, callee } = await createRingingDeskCall(await startTestSipGateway(server));
-  const repeatedResponse = loseNextMessage(phone, 'SIP/2.0');
+  const repeatedResponse = dropNextMessage(phone, 'SIP/2.0');
 
   phone.userAgent.getFlow().sendData(serializeMessage(call.invite));
 
@@ -110,7 +110,7 @@ it.each([
 ])('repeats a lost %i response', async (status, respondInApp) => {
   const gateway = await startTestSipGateway(server);
   const deskCall = await createRingingDeskCall(gateway);
-  await Promise.all([loseNextMessage(deskCall.phone, `SIP/2.0 ${status}`), respondInApp(deskCall)]);
+  await Promise.all([dropNextMessage(deskCall.phone, `SIP/2.0 ${status}`), respondInApp(deskCall)]);
 
   gateway.clock.advanceTime(T1_MS);
 
@@ -120,7 +120,7 @@ it.each([
 it('repeats a lost BYE', async () => {
   const gateway = await startTestSipGateway(server);
   const { phone, call, device } = await createConnectedDeskCall(gateway);
-  await Promise.all([loseNextMessage(phone, 'BYE'), device.calls.hangUp()]);
+  await Promise.all([dropNextMessage(phone, 'BYE'), device.calls.hangUp()]);
 
   gateway.clock.advanceTime(T1_MS);
 
@@ -130,7 +130,7 @@ it('repeats a lost BYE', async () => {
 it('ends a call whose answer is never acknowledged', async () => {
   const gateway = await startTestSipGateway(server);
   const { endpoint, phone, call, device } = await createRingingDeskCall(gateway);
-  await Promise.all([loseNextMessage(phone, 'ACK'), device.acceptIncomingCall()]);
+  await Promise.all([dropNextMessage(phone, 'ACK'), device.acceptIncomingCall()]);
 
   gateway.clock.advanceTime(TRANSACTION_TIMEOUT_MS);
 

@@ -68,7 +68,7 @@ export class CallSignalling {
     this.state = 'terminated';
     this.sessionTimer.stop();
     if (!wasConfirmed) return this.invite.sendResponse(status);
-    // A BYE must not overtake the 200 response (RFC 3261 section 15).
+    // A BYE must not arrive before the 200 response (RFC 3261 section 15).
     await this.acknowledgement;
     await this.sendRequest('BYE');
   }

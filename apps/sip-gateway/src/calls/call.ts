@@ -57,11 +57,11 @@ export class Call implements RegisteredCall {
     });
     this.signalling = new CallSignalling(context, invite, negotiator, {
       onEnd: (failure) => this.endCall(487, failure),
-      onKey: (key) => this.media.talkKey?.handleKey(key, 'info'),
+      onKey: (key) => this.media.pushToTalkKey?.handleKey(key, 'info'),
     });
   }
 
-  /** Joins the room at once: the server ends a session that stays outside it. */
+  /** Joins the room at once: the server ends a session that does not join in time. */
   start(): void {
     if (!this.isAccepted) this.startRinging();
     this.media.room.start();

@@ -72,7 +72,7 @@ async function openCallSockets(
   return sockets;
 }
 
-/** Dials the number, unless the call could not work anyway, and starts the call. */
+/** Checks the offer and the call limits, dials the number and starts the call. */
 export async function handleInvite(
   context: GatewayContext,
   invite: AuthenticatedInvite,

@@ -36,7 +36,7 @@ function selectIntervalSeconds({ headers }: SipRequest): number {
 }
 
 /**
- * Detects a phone that has vanished, even on hold (RFC 4028). Every call has a timer: the gateway
+ * Detects an unreachable phone, even on hold (RFC 4028). Every call has a timer: the gateway
  * refreshes the session itself if the phone cannot.
  */
 export class SessionTimer {

@@ -7,7 +7,7 @@ const RETRY_DELAY_MS = SECOND_MS;
 /** The server's record of one call to a user or a group. */
 export type SipSession = Exclude<SipDialResponse, { state: 'refused' }>;
 
-/** Reports the session's status until `signal` aborts. It outlasts a restart of the server. */
+/** Reports the session's status until `signal` aborts. It retries a failed request. */
 export async function watchSession(
   { serverApi, logger }: GatewayContext,
   { sessionId, state }: SipSession,

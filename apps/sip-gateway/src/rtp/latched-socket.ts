@@ -13,7 +13,7 @@ function isSameAddress(first: SocketAddress, second: SocketAddress | null): bool
 
 /**
  * Sends to where the phone's packets come from (symmetric RTP, RFC 4961), because the address in
- * the SDP of a phone behind NAT is unreachable. Only allowed addresses are heard or sent to.
+ * the SDP of a phone behind NAT is unreachable. Sources and destinations must be allowed.
  */
 export class LatchedSocket {
   private signalledAddress: SocketAddress | null = null;

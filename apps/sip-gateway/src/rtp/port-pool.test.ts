@@ -10,7 +10,7 @@ async function openPort(pool: PortPool) {
   return sockets?.rtpSocket.address().port;
 }
 
-it('hands out even ports until none is free', async () => {
+it('allocates even ports until none is free', async () => {
   const pool = createPool();
 
   const ports = [await openPort(pool), await openPort(pool), await openPort(pool)];

@@ -11,7 +11,7 @@ export interface MediaSockets {
   close(): void;
 }
 
-/** Hands out the ports that have been free longest, so that stray packets miss the next call. */
+/** Allocates the least recently used ports, so that a call's late packets do not reach the next. */
 export class PortPool {
   private readonly freePorts: number[];
 

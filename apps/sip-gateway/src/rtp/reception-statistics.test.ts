@@ -1,11 +1,10 @@
 import { expect, it } from 'vitest';
-import { RtpHeader } from 'werift-rtp';
 import { ReceptionStatistics } from './reception-statistics';
 
 function createStatistics(sequenceNumbers = [1]) {
-  const headers = sequenceNumbers.map((sequenceNumber) => new RtpHeader({ sequenceNumber }));
-  const statistics = new ReceptionStatistics(headers[0]);
-  for (const header of headers) statistics.recordPacket(header);
+  const packets = sequenceNumbers.map((sequenceNumber) => ({ sequenceNumber }));
+  const statistics = new ReceptionStatistics(packets[0]);
+  for (const packet of packets) statistics.recordPacket(packet);
   return statistics;
 }
 
@@ -27,8 +26,8 @@ it('reports the fraction lost since the previous report', () => {
 it('adds a sixteenth of a change in transit time to the jitter', () => {
   const statistics = createStatistics();
 
-  statistics.recordArrivalTime(new RtpHeader({ timestamp: 0 }), 8000, 0);
-  statistics.recordArrivalTime(new RtpHeader({ timestamp: 160 }), 8000, 40);
+  statistics.recordArrivalTime({ timestamp: 0 }, 8000, 0);
+  statistics.recordArrivalTime({ timestamp: 160 }, 8000, 40);
 
   expect(statistics.createReportBlock(0).jitter).toBe(10);
 });

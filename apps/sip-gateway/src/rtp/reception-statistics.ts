@@ -1,7 +1,6 @@
-import type { ParsedRtpPacket } from '@all-one/node-media';
+import { estimatePacketIndex, type ParsedRtpPacket } from '@all-one/node-media';
 import { SECOND_MS } from '@all-one/protocol';
 import { RtcpReceiverInfo } from 'werift-rtp';
-import { estimatePacketIndex } from './sequence-numbers';
 
 const JITTER_SMOOTHING_FACTOR = 16;
 const MAX_LOST_COUNT = 0x7f_ffff;

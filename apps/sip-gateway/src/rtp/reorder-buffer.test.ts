@@ -29,7 +29,7 @@ it('drops duplicates', () => {
   expect(createBufferWith([1, 1, 3, 3, 2, 2]).delivered).toEqual([1, 2, 3]);
 });
 
-it('gives up on a missing packet after the timeout, and drops it if it still arrives', () => {
+it('skips a missing packet after the timeout, and drops it if it still arrives', () => {
   const { clock, buffer, delivered } = createBufferWith([1, 3, 4]);
 
   clock.advanceTime(REORDER_TIMEOUT_MS);

@@ -1,5 +1,5 @@
 import type { CancelTimer, Clock } from '@all-one/common';
-import { subtractSequenceNumbers } from './sequence-numbers';
+import { subtractSequenceNumbers } from '@all-one/node-media';
 
 export const REORDER_TIMEOUT_MS = 60;
 /** A sequence number further than this from the expected one starts a new run. */

@@ -18,7 +18,7 @@ interface ReceivedPacket extends AudioPacket {
   format: Format | undefined;
 }
 
-/** Turns the phone's decrypted packets into ordered audio and key presses. */
+/** Converts the phone's decrypted packets to ordered audio and key presses. */
 export class RtpReceiver {
   private readonly reorderBuffer: ReorderBuffer<ReceivedPacket>;
   private readonly dtmfDecoder = new DtmfEventDecoder();

@@ -31,7 +31,7 @@ export class RtpSender {
   private readonly cname = randomBytes(CNAME_BYTES).toString('base64');
   /** Reused, because constructing one is slow. */
   private readonly rtpPacket = new RtpPacket(new RtpHeader({ ssrc: this.ssrc }), Buffer.alloc(0));
-  private latest: { inputTimestamp: number; clockRateHz: number; timeMs: number } | null = null;
+  private latestInput: { timestamp: number; clockRateHz: number; timeMs: number } | null = null;
   private packetCount = 0;
   private octetCount = 0;
   private skippedPacketCount = 0;
@@ -42,7 +42,7 @@ export class RtpSender {
   /** The result is valid until the next call. */
   createPacket(packet: AudioPacket, { payloadType, clockRateHz }: Format): RtpPacket {
     const { header } = this.rtpPacket;
-    const elapsedTicks = (packet.timestamp - (this.latest?.inputTimestamp ?? 0)) | 0;
+    const elapsedTicks = (packet.timestamp - (this.latestInput?.timestamp ?? 0)) | 0;
     header.timestamp = (header.timestamp + (elapsedTicks * clockRateHz) / TIMESTAMP_RATE_HZ) >>> 0;
     header.sequenceNumber = (packet.sequenceNumber - this.skippedPacketCount) & 0xffff;
     header.payloadType = payloadType;
@@ -50,13 +50,13 @@ export class RtpSender {
     this.rtpPacket.payload = packet.payload;
 
     const timeMs = this.clock.getMonotonicTime();
-    this.latest = { inputTimestamp: packet.timestamp, clockRateHz, timeMs };
+    this.latestInput = { timestamp: packet.timestamp, clockRateHz, timeMs };
     this.packetCount += 1;
     this.octetCount += packet.payload.length;
     return this.rtpPacket;
   }
 
-  /** Leaves out a packet without a gap in the sequence numbers, which would count as loss. */
+  /** Omits a packet without a gap in the sequence numbers, which would count as loss. */
   skipPacket(): void {
     this.skippedPacketCount += 1;
   }
@@ -78,9 +78,9 @@ export class RtpSender {
 
   /** Returns null if nothing was sent since the previous report. */
   private createSenderInfo(): RtcpSenderInfo | null {
-    if (!this.latest || this.packetCount === this.reportedPacketCount) return null;
-    const elapsedMs = this.clock.getMonotonicTime() - this.latest.timeMs;
-    const elapsedTicks = (elapsedMs * this.latest.clockRateHz) / SECOND_MS;
+    if (!this.latestInput || this.packetCount === this.reportedPacketCount) return null;
+    const elapsedMs = this.clock.getMonotonicTime() - this.latestInput.timeMs;
+    const elapsedTicks = (elapsedMs * this.latestInput.clockRateHz) / SECOND_MS;
     return new RtcpSenderInfo({
       ntpTimestamp: convertToNtpTimestamp(this.clock.now()),
       rtpTimestamp: (this.rtpPacket.header.timestamp + elapsedTicks) >>> 0,

@@ -1,4 +1,8 @@
-import { hasValidRtpHeaderSize } from '@all-one/node-media';
+import {
+  estimatePacketIndex,
+  hasValidRtpHeaderSize,
+  SEQUENCE_NUMBER_COUNT,
+} from '@all-one/node-media';
 import {
   ProtectionProfileAes128CmHmacSha1_80,
   RtpHeader,
@@ -6,7 +10,6 @@ import {
   SrtpSession,
 } from 'werift-rtp';
 import { ReplayWindow } from './replay-window';
-import { estimatePacketIndex, SEQUENCE_NUMBER_COUNT } from './sequence-numbers';
 
 export const SRTP_SUITE = 'AES_CM_128_HMAC_SHA1_80';
 /** The master key, followed by the master salt. */
@@ -21,8 +24,8 @@ const MAX_STREAM_COUNT = 1000;
 type Cipher = SrtpSession['localContext']['cipher'];
 
 /**
- * Only the library's cipher is used. Its sessions have no replay protection, and lose count of
- * wrap-arounds if a stream pauses across one, as it does on hold.
+ * Only the library's cipher is used. Its sessions have no replay protection, and miss a
+ * rollover if a stream pauses across it, as it does on hold.
  */
 function createCipher(keyingMaterial: Buffer): Cipher {
   const key = keyingMaterial.subarray(0, MASTER_KEY_BYTES);
@@ -75,7 +78,8 @@ export class SrtpReceiver {
 
   decryptRtp(data: Buffer): Buffer {
     // werift-rtp takes quadratic time in the claimed size, even past the end of the packet.
-    if (!hasValidRtpHeaderSize(data)) throw new Error('The RTP header has an invalid size');
+    if (!hasValidRtpHeaderSize(data))
+      throw new Error(`Invalid RTP header size in a packet of ${data.length} bytes`);
     const header = RtpHeader.deSerialize(data);
     const { ssrc, sequenceNumber } = header;
     const highestIndex = this.rtpWindows.get(ssrc)?.highestIndex ?? sequenceNumber;
@@ -95,11 +99,12 @@ export class SrtpReceiver {
 
 /** Called only for an authentic packet, so that a forged one cannot move the window. */
 function recordPacket(windows: Map<number, ReplayWindow>, ssrc: number, index: number): void {
-  const window = windows.get(ssrc) ?? new ReplayWindow(index);
-  if (!window.isNewIndex(index)) throw new Error(`index=${index} of ssrc=${ssrc} is a replay`);
+  const replayWindow = windows.get(ssrc) ?? new ReplayWindow(index);
+  if (!replayWindow.isNewIndex(index))
+    throw new Error(`index=${index} of ssrc=${ssrc} is a replay`);
   if (!windows.has(ssrc) && windows.size >= MAX_STREAM_COUNT) {
     throw new Error(`ssrc=${ssrc} exceeds the limit of ${MAX_STREAM_COUNT} streams per key`);
   }
-  window.recordIndex(index);
-  windows.set(ssrc, window);
+  replayWindow.recordIndex(index);
+  windows.set(ssrc, replayWindow);
 }

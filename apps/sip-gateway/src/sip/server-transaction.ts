@@ -38,7 +38,7 @@ function addLocalTag(request: SipRequest): NameAddress {
 
 /**
  * One received request and its responses. It is stateless until `retainState` is called, so that a
- * request without credentials costs no memory and draws only one response.
+ * request without credentials costs no memory and gets only one response.
  */
 export class ServerTransaction {
   /** The To header of the responses. */

@@ -2,22 +2,22 @@ import { randomUUID } from 'node:crypto';
 import type { RoomCommand, RoomEvent } from '@all-one/protocol';
 import { BUSY_TONE, READY_TONE, RELEASE_TONE } from '../audio/tones';
 
-const TALK_KEY = '*';
+const PUSH_TO_TALK_KEY = '*';
 
 export type DtmfMethod = 'rtp' | 'info';
 
-export interface TalkKeyActions {
+export interface PushToTalkKeyActions {
   /** Returns false if the room is not connected. */
   sendCommand(command: RoomCommand): boolean;
   playTone(samples: Int16Array): void;
 }
 
 /** Makes `*` take and release the speaker lock of a push-to-talk room. */
-export class TalkKey {
+export class PushToTalkKey {
   private transmission: { messageId: string; isGranted: boolean } | null = null;
   private dtmfMethod?: DtmfMethod;
 
-  constructor(private readonly actions: TalkKeyActions) {}
+  constructor(private readonly actions: PushToTalkKeyActions) {}
 
   hasSpeakerLock(): boolean {
     return this.transmission?.isGranted ?? false;
@@ -26,7 +26,7 @@ export class TalkKey {
   handleKey(key: string, method: DtmfMethod): void {
     // Some phones send each press by both methods, which would release the lock at once.
     this.dtmfMethod ??= method;
-    if (key !== TALK_KEY || method !== this.dtmfMethod) return;
+    if (key !== PUSH_TO_TALK_KEY || method !== this.dtmfMethod) return;
     if (this.transmission) this.releaseSpeakerLock();
     else this.requestSpeakerLock();
   }

@@ -23,12 +23,12 @@ async function createTalkingDeskCall() {
   const otherClient = await connectToPushToTalkRoom(deskCall.otherMember, deskCall.conversationId);
   deskCall.call.audio.pressKey('*');
   await waitForTone(deskCall.device, DESK_PHONE_TONE_HZ);
-  const isLockFree = async () =>
+  const tryAcquireLock = async () =>
     (await otherClient.requestSpeakerLock()).type === 'transmission.granted';
-  return { ...deskCall, isLockFree };
+  return { ...deskCall, tryAcquireLock };
 }
 
-it('plays a member who talks to a phone that has dialled the group, and sends nothing', async () => {
+it("forwards the group's speaker to the phone, and nothing from a phone without the lock", async () => {
   const { call, device, conversationId } = await createGroupDeskCall(
     await startTestSipGateway(server),
   );
@@ -58,13 +58,13 @@ it.each([
 );
 
 it('releases the lock at the next *, and saves a voice message', async () => {
-  const { call, device, member, isLockFree } = await createTalkingDeskCall();
+  const { call, device, member, tryAcquireLock } = await createTalkingDeskCall();
 
   call.audio.pressKey('*');
 
   await waitForTone(call.audio, RELEASE_TONE_HZ);
   expect(await device.waitForVoiceMessage()).toMatchObject({ senderId: member.id });
-  expect(await isLockFree()).toBe(true);
+  expect(await tryAcquireLock()).toBe(true);
 });
 
 it('plays a busy tone, and then the speaker again, if a member has the lock', async () => {
@@ -83,14 +83,14 @@ it.each([
   ['another key', (call) => call.audio.pressKey('#')],
   ['the same press repeated as INFO', (call) => call.sendRequest('INFO', STAR_INFO)],
 ])('keeps the lock after %s', async (_description, sendKey) => {
-  const { call, device, isLockFree } = await createTalkingDeskCall();
+  const { call, device, tryAcquireLock } = await createTalkingDeskCall();
 
   await sendKey(call);
 
   await expect.poll(() => call.audio.toneDetector.currentToneHz).toBeNull();
   await waitForTone(device, DESK_PHONE_TONE_HZ);
   expect(call.audio.toneDetector.detectedTonesHz).not.toContain(RELEASE_TONE_HZ);
-  expect(await isLockFree()).toBe(false);
+  expect(await tryAcquireLock()).toBe(false);
 });
 
 it.each([
@@ -98,11 +98,11 @@ it.each([
   ['goes on hold', (call) => call.setDirection('sendonly')],
   ['stops sending', (call) => (call.audio.isSending = false)],
 ])('frees the lock when the phone %s', async (_description, interruptCall) => {
-  const { call, isLockFree } = await createTalkingDeskCall();
+  const { call, tryAcquireLock } = await createTalkingDeskCall();
 
   await interruptCall(call);
 
-  await expect.poll(isLockFree, { interval: 200 }).toBe(true);
+  await expect.poll(tryAcquireLock, { interval: 200 }).toBe(true);
 });
 
 it("responds 403 to a member's endpoint that the group has not permitted", async () => {
