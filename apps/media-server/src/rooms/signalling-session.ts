@@ -95,8 +95,9 @@ export class SignallingSession {
   }
 
   private handlePacket(packet: AudioPacket): void {
-    if (!this.membership?.participant.isConnected || ++this.packetCount > MAX_PACKETS_PER_HEARTBEAT)
+    if (!this.membership?.participant.isConnected || ++this.packetCount > MAX_PACKETS_PER_HEARTBEAT) {
       return;
+    }
     this.membership.room.router.handlePacket(this.membership.participant, packet);
   }
 

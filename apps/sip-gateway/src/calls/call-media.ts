@@ -88,7 +88,8 @@ export class CallMedia {
   }
 
   private handlePhoneAudio(packet: InputPacket): void {
-    if (!this.pushToTalkKey || this.pushToTalkKey.hasSpeakerLock())
+    if (!this.pushToTalkKey || this.pushToTalkKey.hasSpeakerLock()) {
       this.relayToRoom.relayPacket(packet);
+    }
   }
 }

@@ -78,8 +78,9 @@ export class SrtpReceiver {
 
   decryptRtp(data: Buffer): Buffer {
     // werift-rtp takes quadratic time in the claimed size, even past the end of the packet.
-    if (!hasValidRtpHeaderSize(data))
+    if (!hasValidRtpHeaderSize(data)) {
       throw new Error(`Invalid RTP header size in a packet of ${data.length} bytes`);
+    }
     const header = RtpHeader.deSerialize(data);
     const { ssrc, sequenceNumber } = header;
     const highestIndex = this.rtpWindows.get(ssrc)?.highestIndex ?? sequenceNumber;
@@ -100,8 +101,9 @@ export class SrtpReceiver {
 /** Called only for an authentic packet, so that a forged one cannot move the window. */
 function recordPacket(windows: Map<number, ReplayWindow>, ssrc: number, index: number): void {
   const replayWindow = windows.get(ssrc) ?? new ReplayWindow(index);
-  if (!replayWindow.isNewIndex(index))
+  if (!replayWindow.isNewIndex(index)) {
     throw new Error(`index=${index} of ssrc=${ssrc} is a replay`);
+  }
   if (!windows.has(ssrc) && windows.size >= MAX_STREAM_COUNT) {
     throw new Error(`ssrc=${ssrc} exceeds the limit of ${MAX_STREAM_COUNT} streams per key`);
   }
