@@ -95,9 +95,8 @@ export class SignallingSession {
   }
 
   private handlePacket(packet: AudioPacket): void {
-    if (!this.membership?.participant.isConnected || ++this.packetCount > MAX_PACKETS_PER_HEARTBEAT) {
-      return;
-    }
+    if (!this.membership?.participant.isConnected) return;
+    if (++this.packetCount > MAX_PACKETS_PER_HEARTBEAT) return;
     this.membership.room.router.handlePacket(this.membership.participant, packet);
   }
 
