@@ -1,4 +1,5 @@
 export * from './audio-packet';
 export * from './node-room-peer';
 export * from './packet-rewriter';
-export * from './rtp-header';
+export { hasValidRtpHeaderSize } from './rtp-header';
+export * from './sequence-numbers';

@@ -3,7 +3,7 @@ import { MAX_TRANSMISSION_DURATION_MS } from '@all-one/protocol';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { MAX_REPLAY_DELAY_MS } from './listener-stream';
 import { PushToTalkRouter } from './push-to-talk-router';
-import { RELEASE_TAIL_MS } from './transmission';
+import { MAX_PACKET_COUNT, MAX_PAYLOAD_BYTES, RELEASE_TAIL_MS } from './transmission';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
@@ -11,7 +11,7 @@ afterEach(() => vi.useRealTimers());
 /** Numbers its packets from 0, and records the numbers that it receives. */
 class FakeParticipant {
   readonly frames = [];
-  readonly receivedNumbers = [];
+  readonly receivedSequenceNumbers = [];
   private sentPacketCount = 0;
 
   constructor(
@@ -31,7 +31,7 @@ class FakeParticipant {
   }
 
   sendPacket(_trackIndex, _sourceKey, { sequenceNumber }) {
-    this.receivedNumbers.push(sequenceNumber);
+    this.receivedSequenceNumbers.push(sequenceNumber);
   }
 
   startTransmission(messageId = 'first') {
@@ -43,11 +43,14 @@ class FakeParticipant {
     this.router.handleCommand(this, { type: 'transmission.stop', messageId: 'first', isDiscarded });
   }
 
-  sendAudio(packetCount: number) {
+  sendAudio(packetCount: number, payloadBytes = 80, intervalMs = FRAME_DURATION_MS) {
     for (let index = 0; index < packetCount; index++) {
-      const packet = { sequenceNumber: this.sentPacketCount++, payload: Buffer.alloc(80) };
+      const packet = {
+        sequenceNumber: this.sentPacketCount++,
+        payload: Buffer.alloc(payloadBytes),
+      };
       this.router.handlePacket(this, packet);
-      vi.advanceTimersByTime(FRAME_DURATION_MS);
+      vi.advanceTimersByTime(intervalMs);
     }
   }
 }
@@ -78,7 +81,7 @@ it('frees the lock and saves the recording within 3 s of the last packet', () =>
   expect(uploadedPacketCounts).toEqual([5]);
 });
 
-it('stops a hold of 65 s at 60 s, and saves one recording', () => {
+it('ends a transmission of 65 s at 60 s, and saves one recording', () => {
   const { speaker, listener, uploadedPacketCounts } = createRoomWithSpeaker();
   const expectedCount = MAX_TRANSMISSION_DURATION_MS / FRAME_DURATION_MS;
 
@@ -87,7 +90,7 @@ it('stops a hold of 65 s at 60 s, and saves one recording', () => {
   vi.runAllTimers();
 
   expect(speaker.frames.at(-1)).toMatchObject({ reason: 'time_limit' });
-  expect(listener.receivedNumbers).toHaveLength(expectedCount);
+  expect(listener.receivedSequenceNumbers).toHaveLength(expectedCount);
   expect(uploadedPacketCounts).toEqual([expectedCount]);
 });
 
@@ -98,7 +101,7 @@ it('forwards and records until the end of the release tail', () => {
   speaker.stopTransmission();
   speaker.sendAudio(2 * expectedCount);
 
-  expect(listener.receivedNumbers).toHaveLength(expectedCount);
+  expect(listener.receivedSequenceNumbers).toHaveLength(expectedCount);
   expect(uploadedPacketCounts).toEqual([expectedCount]);
 });
 
@@ -109,6 +112,49 @@ it('grants a speaker who presses again during their own release tail', () => {
 
   expect(speaker.startTransmission('second')).toBe('transmission.granted');
   expect(uploadedPacketCounts).toEqual([5]);
+});
+
+it("denies another participant during the speaker's release tail", () => {
+  const { speaker, listener } = createRoomWithSpeaker();
+
+  speaker.stopTransmission();
+
+  expect(listener.startTransmission()).toBe('transmission.denied');
+});
+
+it('denies a second request of the speaker, which would restart the time limit', () => {
+  const { speaker } = createRoomWithSpeaker();
+
+  expect(speaker.startTransmission('second')).toBe('transmission.denied');
+});
+
+it("ignores a late command to stop the speaker's previous transmission", () => {
+  const { router, speaker } = createRoomWithSpeaker();
+  speaker.stopTransmission();
+  speaker.startTransmission('second');
+
+  speaker.stopTransmission(true);
+
+  expect(router.getActiveSpeaker()).toBe(speaker);
+});
+
+it('keeps the lock when a listener leaves', () => {
+  const { router, speaker, listener } = createRoomWithSpeaker();
+
+  router.removeParticipant(listener);
+
+  expect(router.getActiveSpeaker()).toBe(speaker);
+});
+
+it.each([
+  ['MAX_PACKET_COUNT', MAX_PACKET_COUNT, 1],
+  ['MAX_PAYLOAD_BYTES', 2, MAX_PAYLOAD_BYTES / 2],
+])('ends a transmission that exceeds %s', (_name, packetCount, payloadBytes) => {
+  const { speaker, uploadedPacketCounts } = createRoomWithSpeaker();
+
+  speaker.sendAudio(packetCount + 1, payloadBytes, 0);
+
+  expect(uploadedPacketCounts).toEqual([packetCount]);
 });
 
 it("ignores another participant's command to stop", () => {
@@ -136,26 +182,26 @@ it.each([
 it.each([
   ["the speaker's other device", 'speaker', undefined],
   ['a participant who has blocked the speaker', 'blocker', 'speaker'],
-])('plays nothing to %s', (_description, userId, blockedUserId) => {
+])('forwards nothing to %s', (_description, userId, blockedUserId) => {
   const { router, speaker } = createRoomWithSpeaker();
   const participant = new FakeParticipant(router, userId, blockedUserId);
 
   speaker.sendAudio(5);
 
-  expect(participant.receivedNumbers).toEqual([]);
+  expect(participant.receivedSequenceNumbers).toEqual([]);
 });
 
-it('plays a late joiner the transmission from its first packet, at its original pace', () => {
+it('replays a transmission to a late joiner from its first packet, at its original pace', () => {
   const { router, speaker } = createRoomWithSpeaker();
   speaker.sendAudio(20);
 
   const lateJoiner = new FakeParticipant(router, 'late joiner');
   vi.advanceTimersByTime(2 * FRAME_DURATION_MS);
 
-  expect(lateJoiner.receivedNumbers).toEqual([0, 1, 2]);
+  expect(lateJoiner.receivedSequenceNumbers).toEqual([0, 1, 2]);
 });
 
-it('plays a late joiner the whole transmission before the next one', () => {
+it('finishes a replay before it forwards the next transmission', () => {
   const { router, speaker, listener } = createRoomWithSpeaker();
   speaker.sendAudio(4);
   const lateJoiner = new FakeParticipant(router, 'late joiner');
@@ -165,10 +211,10 @@ it('plays a late joiner the whole transmission before the next one', () => {
   listener.sendAudio(3);
   vi.runAllTimers();
 
-  expect(lateJoiner.receivedNumbers).toEqual([0, 1, 2, 3, 0, 1, 2]);
+  expect(lateJoiner.receivedSequenceNumbers).toEqual([0, 1, 2, 3, 0, 1, 2]);
 });
 
-it('plays a late joiner no more of a transmission once it is discarded', () => {
+it('stops the replay of a discarded transmission', () => {
   const { router, speaker } = createRoomWithSpeaker();
   speaker.sendAudio(20);
   const lateJoiner = new FakeParticipant(router, 'late joiner');
@@ -177,10 +223,10 @@ it('plays a late joiner no more of a transmission once it is discarded', () => {
   speaker.stopTransmission(true);
   vi.runAllTimers();
 
-  expect(lateJoiner.receivedNumbers).toEqual([0, 1]);
+  expect(lateJoiner.receivedSequenceNumbers).toEqual([0, 1]);
 });
 
-it('plays one replay to a listener who pauses and resumes during a replay', () => {
+it('sends one replay to a listener who pauses and resumes during a replay', () => {
   const { router, speaker } = createRoomWithSpeaker();
   speaker.sendAudio(3);
   const lateJoiner = new FakeParticipant(router, 'late joiner');
@@ -189,10 +235,10 @@ it('plays one replay to a listener who pauses and resumes during a replay', () =
   router.handleCommand(lateJoiner, { type: 'listen', isListening: true });
   vi.runAllTimers();
 
-  expect(lateJoiner.receivedNumbers).toEqual([0, 1, 2]);
+  expect(lateJoiner.receivedSequenceNumbers).toEqual([0, 1, 2]);
 });
 
-it('plays live audio to a participant who joins after the replay limit', () => {
+it('forwards live audio to a participant who joins after the replay limit', () => {
   const { router, speaker } = createRoomWithSpeaker();
   const missedCount = MAX_REPLAY_DELAY_MS / FRAME_DURATION_MS + 1;
   speaker.sendAudio(missedCount);
@@ -200,5 +246,5 @@ it('plays live audio to a participant who joins after the replay limit', () => {
   const lateJoiner = new FakeParticipant(router, 'late joiner');
   speaker.sendAudio(1);
 
-  expect(lateJoiner.receivedNumbers).toEqual([missedCount]);
+  expect(lateJoiner.receivedSequenceNumbers).toEqual([missedCount]);
 });

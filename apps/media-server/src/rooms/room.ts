@@ -10,6 +10,11 @@ import { getAudioSource, type Participant } from './participant';
 
 /** Joins and leaves are announced in batches: a transmission can bring 49 listeners at once. */
 const BROADCAST_DELAY_MS = 100;
+/**
+ * In a group call, most forwarded packets would be silence. A call of two has little to save, and
+ * may lead to a SIP phone, which needs a continuous stream.
+ */
+const MIN_DTX_PARTICIPANT_COUNT = 3;
 
 export interface RoomDependencies {
   serverApi: ServerApi;
@@ -17,7 +22,7 @@ export interface RoomDependencies {
   logger: Logger;
 }
 
-/** Tracks a room's participants, and keeps them equal to those whom the server allows. */
+/** Tracks a room's participants, and disconnects those to whom the server gives no grant. */
 export class Room {
   readonly router: AudioRouter;
   /** True while the server's view of the room is out of date, because a report failed. */
@@ -62,6 +67,11 @@ export class Room {
     if (wasConnected) this.router.removeParticipant(participant);
     this.scheduleBroadcast();
     this.scheduleReport();
+  }
+
+  /** Whether a participant who joins now is asked for Opus DTX. */
+  shouldRequestDtx(): boolean {
+    return this.descriptor.mode === 'call' && this.participants.length >= MIN_DTX_PARTICIPANT_COUNT;
   }
 
   hasAnyUser(userIds: string[]): boolean {

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { deriveMediaKeys, signToken } from '@all-one/node-service';
 import { ROOM_TOKEN_TTL_MS } from '@all-one/server/features/rooms/room-access';
 import {
   connectToCall,
@@ -10,7 +11,7 @@ import { connectToRoom, TestRoomClient } from '@all-one/test-support/test-room';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { afterAll, expect, it } from 'vitest';
 import { WebSocket } from 'ws';
-import { MAX_COMMAND_COUNT } from './signalling-session';
+import { MAX_COMMANDS_PER_HEARTBEAT } from './signalling-session';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -34,10 +35,14 @@ function sendMuteCommands({ connection }: TestRoomClient, commandCount: number) 
 it.each([
   ['a malformed token', () => 'not a token'],
   ['an access token', ({ caller }) => caller.accessToken],
+  [
+    "a media server's token",
+    () => signToken({}, deriveMediaKeys(server.config.MEDIA_SECRET).mediaServerToken),
+  ],
 ])('refuses %s', async (_description, getToken) => {
   const call = await createRingingCall(server);
 
-  const result = connectToRoom(call.caller, { ...call.room, token: getToken(call) });
+  const result = connectToRoom(call.caller, { ...call.room, token: await getToken(call) });
 
   await expect(result).rejects.toMatchObject({ code: 'unauthorized' });
 });
@@ -100,7 +105,7 @@ it('disconnects a client that exceeds the command limit', async () => {
   const { callerClient } = await createConnectedCall(server);
 
   // The commands can span two intervals.
-  sendMuteCommands(callerClient, 2 * MAX_COMMAND_COUNT + 1);
+  sendMuteCommands(callerClient, 2 * MAX_COMMANDS_PER_HEARTBEAT + 1);
 
   expect(await callerClient.waitForDisconnectError()).toMatchObject({ code: 'rate_limited' });
 });

@@ -1,9 +1,9 @@
 import {
   type AudioPacket,
-  createPacketSerializer,
   PacketRewriter,
-  parseAudioPacket,
-  type SerializePacket,
+  parseOpusPacket,
+  type RtpStream,
+  serializeRtpPacket,
 } from '@all-one/node-media';
 import {
   Audio,
@@ -17,11 +17,14 @@ import { RTP_EXTENSION_URI } from 'werift-rtp';
 import { type Offer, OPUS_CLOCK_RATE_HZ } from './offer';
 
 const OPUS_FORMAT_PARAMETERS = 'minptime=10;useinbandfec=1';
+const DTX_PARAMETER = ';usedtx=1';
 
 export interface AudioTrackOptions {
   offer: Offer;
   mid: string;
   ssrc: number;
+  /** Asks the client for discontinuous transmission: a few packets a second during silence. */
+  shouldUseDtx: boolean;
   /** Given only for the track that carries the client's microphone. */
   onPacket: ((packet: AudioPacket) => void) | null;
 }
@@ -29,14 +32,18 @@ export interface AudioTrackOptions {
 /** One audio section of a peer connection. */
 export class AudioTrack {
   private readonly track: Track;
-  private readonly serializePacket: SerializePacket;
+  private readonly stream: RtpStream;
   private readonly rewriter = new PacketRewriter();
 
-  constructor(connection: PeerConnection, { offer, mid, ssrc, onPacket }: AudioTrackOptions) {
-    this.serializePacket = createPacketSerializer(offer.opusPayloadType, ssrc);
+  constructor(connection: PeerConnection, options: AudioTrackOptions) {
+    const { offer, mid, ssrc, shouldUseDtx, onPacket } = options;
+    this.stream = { payloadType: offer.opusPayloadType, ssrc };
     const name = `audio-${ssrc}`;
     const media = new Audio(mid, onPacket ? 'SendRecv' : 'SendOnly');
-    media.addOpusCodec(offer.opusPayloadType, OPUS_FORMAT_PARAMETERS);
+    media.addOpusCodec(
+      offer.opusPayloadType,
+      OPUS_FORMAT_PARAMETERS + (shouldUseDtx ? DTX_PARAMETER : ''),
+    );
     media.addSSRC(ssrc, name, name, name);
     if (offer.audioLevelExtensionId !== undefined) {
       media.parseSdpLine(
@@ -55,8 +62,8 @@ export class AudioTrack {
     // node-datachannel unregisters a track only after this callback. The reference to `this` keeps
     // the track from being garbage-collected earlier, which would leave a dangling pointer.
     this.track.onClosed(() => this.close());
-    this.track.onMessage((buffer) => {
-      const packet = onPacket && parseAudioPacket(buffer, offer);
+    this.track.onMessage((data) => {
+      const packet = onPacket && parseOpusPacket(data, offer);
       if (packet) onPacket(packet);
     });
   }
@@ -66,7 +73,7 @@ export class AudioTrack {
     const rewritten = this.rewriter.rewritePacket(sourceKey, packet, performance.now());
     if (!rewritten) return;
     try {
-      this.track.sendMessageBinary(this.serializePacket(rewritten));
+      this.track.sendMessageBinary(serializeRtpPacket(rewritten, this.stream));
     } catch {
       // A native thread has closed the track. The connection's state change follows.
     }
