@@ -7,8 +7,7 @@ import { Icon } from '../../../ui/Icon';
 import { Pressable } from '../../../ui/Pressable';
 import { createThemedStyles, DURATIONS_MS, SIZES } from '../../../ui/theme';
 
-// The delay keeps the button from flashing while the list follows a tall new message.
-const ENTERING_ANIMATION = ZoomIn.duration(DURATIONS_MS.fast).delay(DURATIONS_MS.normal);
+const ENTERING_ANIMATION = ZoomIn.duration(DURATIONS_MS.fast);
 
 interface ScrollToBottomButtonProps {
   unreadCount: number;

@@ -1,16 +1,15 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { useIsAppActive } from '../../../platform/use-is-app-active';
 import { HistoryStatus } from './HistoryStatus';
 import { findInitialIndex } from './initial-index';
 import { ScrollToBottomButton } from './ScrollToBottomButton';
 import type { TimelineItem } from './timeline-items';
 import { TimelineRow } from './TimelineRow';
+import { useAutoScroll } from './use-auto-scroll';
 import type { OlderMessages } from './use-older-messages';
 import type { TimelineScroll } from './use-timeline-scroll';
-
-/** Within this fraction of its height from the end, the list follows new messages. */
-const FOLLOW_THRESHOLD = 0.15;
 
 export interface TimelineListProps
   extends OlderMessages, Pick<TimelineScroll, 'listRef' | 'initialPosition' | 'highlightedId'> {
@@ -25,25 +24,18 @@ export interface TimelineListProps
 
 export function TimelineList({ listRef, ...props }: TimelineListProps): ReactElement {
   const { items, hasNewer, highlightedId, unreadCount, onViewportChange } = props;
-  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  // Following would scroll past messages that nobody sees, or undo the jump to a highlighted one.
+  const isPaused = !useIsAppActive() || highlightedId !== null;
+  const { isAtEnd, listProps } = useAutoScroll(listRef, { hasNewer, isPaused, onViewportChange });
   const renderItem = useCallback<ListRenderItem<TimelineItem>>(
     ({ item }) => <TimelineRow item={item} isHighlighted={item.key === highlightedId} />,
     [highlightedId],
   );
 
-  function handleScroll({
-    contentOffset,
-    contentSize,
-    layoutMeasurement,
-  }: NativeScrollEvent): void {
-    const distance = (contentSize.height - contentOffset.y) / layoutMeasurement.height - 1;
-    setIsScrolledUp(distance > FOLLOW_THRESHOLD);
-    onViewportChange();
-  }
-
   return (
     <View style={styles.container}>
       <FlashList
+        {...listProps}
         ref={listRef}
         testID="timeline"
         data={items}
@@ -51,10 +43,7 @@ export function TimelineList({ listRef, ...props }: TimelineListProps): ReactEle
         keyExtractor={(item) => item.key}
         getItemType={(item) => (item.type === 'message' ? item.message.kind : item.type)}
         initialScrollIndex={findInitialIndex(items, props.initialPosition.itemKey)}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOW_THRESHOLD,
-        }}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         ListHeaderComponent={
           <HistoryStatus
             hasOlder={props.hasOlder}
@@ -69,10 +58,8 @@ export function TimelineList({ listRef, ...props }: TimelineListProps): ReactEle
         onStartReachedThreshold={1}
         onEndReached={hasNewer ? props.onLoadNewer : undefined}
         onEndReachedThreshold={1}
-        onLoad={() => onViewportChange()}
-        onScroll={(event) => handleScroll(event.nativeEvent)}
       />
-      {(isScrolledUp || hasNewer) && (
+      {(isAtEnd === false || hasNewer) && (
         <ScrollToBottomButton unreadCount={unreadCount} onPress={props.onScrollToNewest} />
       )}
     </View>

@@ -2,6 +2,7 @@ import type { Timeline } from '@all-one/client';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { UNREAD_DIVIDER_KEY, type TimelineItem } from './timeline-items';
 
 const HIGHLIGHT_DURATION_MS = 2000;
@@ -25,6 +26,7 @@ export interface TimelineScroll {
 
 export function useTimelineScroll(timeline: Timeline, anchorMessageId?: string): TimelineScroll {
   const listRef: TimelineListRef = useRef(null);
+  const isAnimated = !useReducedMotion();
   const [highlightedId, setHighlightedId] = useState(anchorMessageId ?? null);
   const [initialPosition, setInitialPosition] = useState<InitialPosition>({
     version: 0,
@@ -42,14 +44,14 @@ export function useTimelineScroll(timeline: Timeline, anchorMessageId?: string):
       Keyboard.dismiss();
       const item = listRef.current?.props.data?.find(({ key }) => key === messageId);
       if (item) {
-        listRef.current?.scrollToItem({ item, viewPosition: 0.3, animated: true });
+        listRef.current?.scrollToItem({ item, viewPosition: 0.3, animated: isAnimated });
       } else {
         await timeline.loadAround(messageId);
         setInitialPosition(({ version }) => ({ version: version + 1, itemKey: messageId }));
       }
       setHighlightedId(messageId);
     },
-    [timeline],
+    [timeline, isAnimated],
   );
 
   const scrollToNewest = useCallback(async () => {
@@ -57,8 +59,8 @@ export function useTimelineScroll(timeline: Timeline, anchorMessageId?: string):
     // This also waits for the row of a message that was just sent.
     await timeline.loadNewest();
     if (hasNewer) setInitialPosition(({ version }) => ({ version: version + 1, itemKey: null }));
-    else listRef.current?.scrollToEnd({ animated: true });
-  }, [timeline]);
+    else listRef.current?.scrollToEnd({ animated: isAnimated });
+  }, [timeline, isAnimated]);
 
   return { listRef, initialPosition, highlightedId, scrollToMessage, scrollToNewest };
 }
