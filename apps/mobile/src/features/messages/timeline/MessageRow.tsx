@@ -15,8 +15,8 @@ import { PressableBubble } from '../bubble/PressableBubble';
 import { ReactionPills } from '../bubble/ReactionPills';
 import { SendFailure } from '../bubble/SendFailure';
 import { TtlCover } from '../TtlCover';
+import { MessageTransition } from './MessageTransition';
 import type { MessageItem } from './timeline-items';
-import { useMessageAnimation } from './use-message-animation';
 
 const HIGHLIGHT_EXITING_ANIMATION = FadeOut.duration(DURATIONS_MS.slow);
 
@@ -28,7 +28,6 @@ interface MessageRowProps {
 export function MessageRow({ item, isHighlighted }: MessageRowProps): ReactElement {
   const { message, isSenderShown, isGroupedWithNext } = item;
   const styles = useStyles();
-  const animation = useMessageAnimation(message);
   const hasLargeText = useHasLargeText();
   return (
     <View style={isGroupedWithNext ? styles.groupedRow : styles.row}>
@@ -40,7 +39,7 @@ export function MessageRow({ item, isHighlighted }: MessageRowProps): ReactEleme
         />
       )}
       <SwipeToReply message={message}>
-        <Animated.View style={[styles.content, animation]}>
+        <MessageTransition message={message} style={styles.content}>
           <View style={[styles.line, message.isOwn && styles.ownLine]}>
             {isSenderShown && (
               <View style={styles.senderColumn}>
@@ -62,7 +61,7 @@ export function MessageRow({ item, isHighlighted }: MessageRowProps): ReactEleme
             </TtlCover>
           )}
           <SendFailure message={message} />
-        </Animated.View>
+        </MessageTransition>
       </SwipeToReply>
     </View>
   );

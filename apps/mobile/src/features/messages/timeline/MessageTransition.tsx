@@ -1,15 +1,15 @@
-import type { LocalMessage } from '@all-one/client';
 import { SECOND_MS } from '@all-one/protocol';
 import { useRecyclingState } from '@shopify/flash-list';
-import { useEffect } from 'react';
-import { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { DURATIONS_MS } from '../../../ui/theme';
-import { useMessageContext } from '../message-context';
+import { useMessageContext, type MessageProps } from '../message-context';
 
 type AnimationPhase = 'entering' | 'expiring';
 
-/** A message this young has just arrived. An older one is scrolling into view. */
-const MAX_ENTERING_AGE_MS = SECOND_MS;
+/** Allows for a slow delivery. An older message is scrolling into view, not arriving. */
+const MAX_ENTERING_AGE_MS = 3 * SECOND_MS;
 
 const ANIMATIONS: Record<AnimationPhase, CSSAnimationProperties> = {
   entering: {
@@ -30,11 +30,20 @@ const ANIMATIONS: Record<AnimationPhase, CSSAnimationProperties> = {
   },
 };
 
+interface MessageTransitionProps extends MessageProps {
+  style: ViewStyle;
+  children: ReactNode;
+}
+
 /**
- * Returns the style that fades a row in on arrival, and out just before it expires. Reanimated's
- * `entering` and `exiting` would not run, because the list recycles rows and does not mount them.
+ * Fades a row in on arrival, and out just before it expires. Reanimated's `entering` and `exiting`
+ * would not run, because the list recycles rows and does not mount them.
  */
-export function useMessageAnimation(message: LocalMessage): CSSAnimationProperties | null {
+export function MessageTransition({
+  message,
+  style,
+  children,
+}: MessageTransitionProps): ReactElement {
   const { id, createdAt, expiresAt } = message;
   const { getServerTime } = useMessageContext();
   const isMotionReduced = useReducedMotion();
@@ -43,6 +52,13 @@ export function useMessageAnimation(message: LocalMessage): CSSAnimationProperti
     [id],
   );
 
+  // An animation restarts only when the style changes, so a row drops it before it is recycled.
+  useEffect(() => {
+    if (phase !== 'entering') return;
+    const timer = setTimeout(() => setPhase(null), 2 * DURATIONS_MS.slow);
+    return () => clearTimeout(timer);
+  }, [phase, setPhase]);
+
   useEffect(() => {
     if (expiresAt === null) return;
     const delayMs = Date.parse(expiresAt) - getServerTime() - DURATIONS_MS.slow;
@@ -50,5 +66,6 @@ export function useMessageAnimation(message: LocalMessage): CSSAnimationProperti
     return () => clearTimeout(timer);
   }, [expiresAt, getServerTime, setPhase]);
 
-  return phase === null || isMotionReduced ? null : ANIMATIONS[phase];
+  const animation = phase === null || isMotionReduced ? null : ANIMATIONS[phase];
+  return <Animated.View style={[style, animation]}>{children}</Animated.View>;
 }
