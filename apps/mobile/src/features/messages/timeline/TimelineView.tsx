@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardGestureArea } from 'react-native-keyboard-controller';
 import { AboveKeyboard } from '../AboveKeyboard';
 import { EmptyTimeline, type EmptyTimelineProps } from './EmptyTimeline';
 import { TimelineList, type TimelineListProps } from './TimelineList';
@@ -23,9 +24,12 @@ export function TimelineView({
     // a keyboard that is already open when it mounts, as it is for a chat's first message.
     return (
       <View style={styles.viewport}>
-        <AboveKeyboard style={styles.list}>
-          <TimelineList key={listProps.initialPosition.version} {...listProps} />
-        </AboveKeyboard>
+        {/* Android's scroll view ignores keyboardDismissMode="interactive". */}
+        <KeyboardGestureArea interpolator="ios" style={styles.list}>
+          <AboveKeyboard style={styles.list}>
+            <TimelineList key={listProps.initialPosition.version} {...listProps} />
+          </AboveKeyboard>
+        </KeyboardGestureArea>
       </View>
     );
   }
