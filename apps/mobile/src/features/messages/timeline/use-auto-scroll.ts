@@ -37,19 +37,21 @@ export function useAutoScroll(
   const isFollowingRef = useRef(false);
   const lastPositionRef = useRef({ offset: 0, endDistance: 0 });
 
-  function measurePosition(): void {
+  /** During `onLayout`, the list still reports its previous `viewportHeight`. */
+  function measurePosition(viewportHeight?: number): void {
     const list = listRef.current;
     if (!list) return;
     const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
-    const viewportBottom = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
+    const viewportBottom =
+      list.getAbsoluteLastScrollOffset() + (viewportHeight ?? list.getWindowSize().height);
     setIsAtEnd(!hasNewer && contentHeight - viewportBottom <= END_TOLERANCE);
     onViewportChange();
   }
 
-  function handleResize(): void {
+  function handleResize(viewportHeight?: number): void {
     if (isAtEnd === null) return;
     isFollowingRef.current = isAtEnd && !isPaused;
-    if (!isFollowingRef.current) return measurePosition();
+    if (!isFollowingRef.current) return measurePosition(viewportHeight);
     // The native view has its new size by the next frame.
     requestAnimationFrame(() =>
       listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: !isMotionReduced }),
@@ -72,10 +74,10 @@ export function useAutoScroll(
   return {
     isAtEnd,
     listProps: {
-      onLoad: measurePosition,
+      onLoad: () => measurePosition(),
       onScroll: (event) => handleScroll(event.nativeEvent),
-      onLayout: handleResize,
-      onContentSizeChange: handleResize,
+      onLayout: (event) => handleResize(event.nativeEvent.layout.height),
+      onContentSizeChange: () => handleResize(),
     },
   };
 }
