@@ -95,3 +95,13 @@ it('ends an edit when another device deletes the message', async () => {
 
   await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
 });
+
+it('asks before leaving discards an edit', async () => {
+  await renderConversation([OWN_MESSAGE]);
+  await selectAction('At five', 'Edit');
+  typeMessage('At six');
+
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});

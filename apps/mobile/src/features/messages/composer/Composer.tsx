@@ -1,4 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { DiscardChangesDialog } from '../../../ui/DiscardChangesDialog';
+import { useDiscardConfirmation } from '../../../ui/use-discard-confirmation';
 import { TalkButton } from '../../push-to-talk/hold/TalkButton';
 import { TalkOverlays } from '../../push-to-talk/hold/TalkOverlays';
 import { useTalkControl } from '../../push-to-talk/hold/use-talk-control';
@@ -9,7 +11,8 @@ import { useComposer, type ComposerProps } from './use-composer';
 /** Holds the typed text, so that a keystroke renders nothing outside the composer. */
 export function Composer(props: ComposerProps): ReactElement {
   const { conversation, onClearTarget } = props;
-  const { input, target, sendMessage } = useComposer(props);
+  const { input, target, hasUnsavedEdit, sendMessage } = useComposer(props);
+  const discardDialog = useDiscardConfirmation(hasUnsavedEdit);
   const talkControl = useTalkControl(conversation, handleVoiceSent, target?.message.id);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -35,6 +38,7 @@ export function Composer(props: ComposerProps): ReactElement {
         onClosePicker={() => setIsPickerOpen(false)}
         onSend={sendMessage}
       />
+      <DiscardChangesDialog {...discardDialog} />
     </>
   );
 }

@@ -20,6 +20,7 @@ export interface ComposerProps {
 interface ComposerModel {
   input: ComposerInput;
   target: ComposerTarget | null;
+  hasUnsavedEdit: boolean;
   /** Sends `content`, as a reply if one was started. */
   sendMessage: (content: MessageContent) => Promise<void>;
 }
@@ -54,5 +55,10 @@ export function useComposer({
     if (newText.trim() !== '') typing.reportTyping(conversationId);
   }
 
-  return { input: editInput ?? { ...draftInput, onChangeText: changeDraft }, target, sendMessage };
+  return {
+    input: editInput ?? { ...draftInput, onChangeText: changeDraft },
+    target,
+    hasUnsavedEdit: editInput?.hasChanges ?? false,
+    sendMessage,
+  };
 }
