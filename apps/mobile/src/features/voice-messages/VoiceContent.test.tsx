@@ -26,11 +26,14 @@ async function playMessage() {
   return services.audioPlayer;
 }
 
-it('is marked as not played until a screen reader plays it', async () => {
+it.each([
+  ['VoiceOver', 'accessibilityTap'],
+  ['TalkBack', 'accessibilityAction'],
+])('is marked as not played until a double tap in %s plays it', async (_name, eventName) => {
   await renderConversation([VOICE_MESSAGE]);
   const bubble = await findBubble(`${LABEL}, Not played`);
 
-  fireEvent(bubble, 'accessibilityAction', { nativeEvent: { actionName: 'Play or pause' } });
+  fireEvent(bubble, eventName, { nativeEvent: { actionName: 'activate' } });
 
   await waitFor(() => expect(bubble).not.toHaveAccessibleName(/Not played/));
 });

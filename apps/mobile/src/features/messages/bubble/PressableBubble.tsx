@@ -3,7 +3,7 @@ import type { StyleProp, View, ViewStyle } from 'react-native';
 import { Pressable } from '../../../ui/Pressable';
 import { useMessageContext } from '../message-context';
 import type { MessageItem } from '../timeline/timeline-items';
-import { getBubbleLabel, listAccessibilityActions } from './bubble-accessibility';
+import { getBubbleAccessibilityProps } from './bubble-accessibility';
 import { MessageBubble } from './MessageBubble';
 
 const LONG_PRESS_DELAY_MS = 350;
@@ -15,11 +15,9 @@ interface PressableBubbleProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** To a screen reader, a bubble is one element whose actions replace its gestures and buttons. */
 export function PressableBubble({ item, style }: PressableBubbleProps): ReactElement {
   const context = useMessageContext();
   const bubbleRef = useRef<View>(null);
-  const actions = listAccessibilityActions(item, context);
 
   function openMenu(): void {
     bubbleRef.current?.measure((_left, _top, width, height, x, y) =>
@@ -31,11 +29,7 @@ export function PressableBubble({ item, style }: PressableBubbleProps): ReactEle
     <Pressable
       ref={bubbleRef}
       role="article"
-      aria-label={getBubbleLabel(item)}
-      accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-      onAccessibilityAction={({ nativeEvent }) =>
-        actions.find(({ label }) => label === nativeEvent.actionName)?.runAction()
-      }
+      {...getBubbleAccessibilityProps(item, context)}
       disabled={item.message.deletedAt !== null}
       unstable_pressDelay={PRESS_DELAY_MS}
       delayLongPress={LONG_PRESS_DELAY_MS - PRESS_DELAY_MS}

@@ -1,3 +1,4 @@
+import type { AccessibilityProps } from 'react-native';
 import { getVoiceLabel } from '../../voice-messages/voice-labels';
 import {
   canReact,
@@ -13,12 +14,32 @@ import { formatTtl } from '../ttl-labels';
 import { getTimeLabel, hasStatusIcon, STATUS_LABELS } from './metadata-text';
 import { splitTextAtLinks } from './text-segments';
 
+/** The name of the action that TalkBack runs for a double tap. */
+const DEFAULT_ACTION_NAME = 'activate';
+
 interface AccessibilityAction {
+  name: string;
   label: string;
   runAction: () => void;
 }
 
-export function getBubbleLabel({ message, senderName, quote }: MessageItem): string {
+/** To a screen reader, a bubble is one element whose actions replace its gestures and buttons. */
+export function getBubbleAccessibilityProps(
+  item: MessageItem,
+  context: MessageContextValue,
+): AccessibilityProps {
+  const actions = listAccessibilityActions(item, context);
+  const findAction = (name: string): AccessibilityAction | undefined =>
+    actions.find((action) => action.name === name);
+  return {
+    'aria-label': getBubbleLabel(item),
+    accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
+    onAccessibilityAction: (event) => findAction(event.nativeEvent.actionName)?.runAction(),
+    onAccessibilityTap: findAction(DEFAULT_ACTION_NAME)?.runAction,
+  };
+}
+
+function getBubbleLabel({ message, senderName, quote }: MessageItem): string {
   const parts = [
     senderName,
     message.isForwarded && 'Forwarded',
@@ -35,7 +56,7 @@ export function getBubbleLabel({ message, senderName, quote }: MessageItem): str
   return parts.filter(Boolean).join(', ');
 }
 
-export function listAccessibilityActions(
+function listAccessibilityActions(
   { message, quote }: MessageItem,
   { canSend, onAction, onOpenLink }: MessageContextValue,
 ): AccessibilityAction[] {
@@ -48,11 +69,16 @@ export function listAccessibilityActions(
   }
 
   const linkActions = splitTextAtLinks(message.body ?? '').flatMap(({ text, url }) =>
-    url === null ? [] : [{ label: `Open ${text}`, runAction: () => onOpenLink(url) }],
+    url === null ? [] : [{ name: url, label: `Open ${text}`, runAction: () => onOpenLink(url) }],
   );
-  const messageActions = actions.map((action) => ({
-    label: getActionLabel(action, message),
-    runAction: () => onAction(action, message),
-  }));
+  const messageActions = actions.map((action) => {
+    const label = getActionLabel(action, message);
+    const isDefault = action === 'openImage' || action === 'togglePlayback';
+    return {
+      name: isDefault ? DEFAULT_ACTION_NAME : label,
+      label,
+      runAction: () => onAction(action, message),
+    };
+  });
   return [...linkActions, ...messageActions];
 }

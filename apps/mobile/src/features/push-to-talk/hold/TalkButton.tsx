@@ -8,11 +8,10 @@ import { Icon } from '../../../ui/Icon';
 import { createThemedStyles, SIZES } from '../../../ui/theme';
 import { DISCARD_DISTANCE, type TalkControl } from './talk-control';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
-
 export function TalkButton(props: TalkControl): ReactElement {
   const { isHolding, slideDistance, isOtherUserTalking, onStart, onEnd } = props;
   const styles = useStyles();
+  const label = isHolding ? 'Stop talking' : 'Talk';
 
   // A button that has left the screen can never be released.
   useEffect(() => () => onEnd('interrupted'), [onEnd]);
@@ -41,10 +40,13 @@ export function TalkButton(props: TalkControl): ReactElement {
         testID="talk-button"
         accessible
         role="button"
-        aria-label={isHolding ? 'Stop talking' : 'Talk'}
+        aria-label={label}
+        accessibilityHint={
+          isHolding ? undefined : 'Opens the microphone until you activate it again'
+        }
         // VoiceOver sends the tap, and TalkBack the action.
         onAccessibilityTap={toggleHold}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={[{ name: 'activate', label }]}
         onAccessibilityAction={toggleHold}
         style={[styles.button, isOtherUserTalking && styles.busyButton]}
       >
