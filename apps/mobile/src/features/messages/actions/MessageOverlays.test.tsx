@@ -11,6 +11,7 @@ import { ALEX, createMessage, MAYA } from '../../conversations/conversation.fixt
 import { MAYA_CONVERSATION } from '../message.fixtures';
 
 const HELLO = createMessage(MAYA_CONVERSATION, MAYA, 'Hello');
+const LIKED_MESSAGE = { ...HELLO, reactions: [{ userId: ALEX.id, emoji: '👍' }] };
 
 it('copies the text', async () => {
   const { services } = await renderConversation([HELLO]);
@@ -31,9 +32,7 @@ it('adds a quick reaction before the server answers', async () => {
 });
 
 it("removes the user's reaction when its pill is pressed", async () => {
-  const { waitForCommand } = await renderConversation([
-    { ...HELLO, reactions: [{ userId: ALEX.id, emoji: '👍' }] },
-  ]);
+  const { waitForCommand } = await renderConversation([LIKED_MESSAGE]);
 
   fireEvent.press(await screen.findByLabelText('👍, 1 reaction'));
 
@@ -69,4 +68,16 @@ it('offers an action to a screen reader', async () => {
   });
 
   expect(await screen.findByText('Message info')).toBeOnTheScreen();
+});
+
+it.each([
+  ['a bubble', /^Maya Lind, Hello/, 'Message actions'],
+  ['a reaction', '👍, 1 reaction', 'Message info'],
+])('opens an overlay with a haptic on a long press of %s', async (_name, label, overlayLabel) => {
+  const { services } = await renderConversation([LIKED_MESSAGE]);
+
+  fireEvent(await screen.findByLabelText(label), 'longPress');
+
+  expect(await screen.findByLabelText(overlayLabel)).toBeOnTheScreen();
+  expect(services.haptics.playEffect.mock.calls).toEqual([['impact']]);
 });

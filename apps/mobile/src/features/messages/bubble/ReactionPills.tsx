@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useServices } from '../../../platform/services';
 import { Pressable } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
@@ -14,9 +15,16 @@ interface ReactionPillsProps extends MessageProps {
 
 export function ReactionPills({ message, style }: ReactionPillsProps): ReactElement {
   const { currentUserId, canSend, onToggleReaction, onAction } = useMessageContext();
+  const { haptics } = useServices();
   const styles = useStyles();
   const ownEmoji = findReactionEmoji(message, currentUserId);
   const emojis = message.reactions.map((reaction) => reaction.emoji);
+
+  function openInfo(): void {
+    haptics.playEffect('impact');
+    onAction('info', message);
+  }
+
   return (
     <View style={[styles.pills, message.isOwn && styles.ownPills, style]}>
       {[...new Set(emojis)].map((emoji) => {
@@ -31,7 +39,7 @@ export function ReactionPills({ message, style }: ReactionPillsProps): ReactElem
             hitSlop={HIT_SLOP}
             disabled={!canReact(message, canSend)}
             onPress={() => onToggleReaction(message, emoji)}
-            onLongPress={() => onAction('info', message)}
+            onLongPress={openInfo}
             style={[styles.pill, isSelected && styles.selectedPill]}
           >
             <Text variant="footnote">{emoji}</Text>

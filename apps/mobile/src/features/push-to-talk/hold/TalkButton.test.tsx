@@ -44,12 +44,13 @@ it('becomes Send when there is text', async () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
 });
 
-it('queues a voice message on release', async () => {
-  await startRecording();
+it('queues a voice message on release, with a haptic at the start and the end', async () => {
+  const { haptics } = await startRecording();
 
   await fireTalkGesture('onFinalize', { state: State.FAILED });
 
   expect(await findQueuedVoiceMessage()).toBeOnTheScreen();
+  await waitFor(() => expect(haptics.playEffect.mock.calls).toEqual([['impact'], ['success']]));
 });
 
 it('quotes the message of a reply that was started before the press', async () => {
@@ -100,11 +101,12 @@ it('works as a toggle for a screen reader', async () => {
   expect(await findQueuedVoiceMessage()).toBeOnTheScreen();
 });
 
-it('explains a denied microphone', async () => {
+it('refuses with a dialog and a haptic if the microphone is denied', async () => {
   const { services } = await renderOfflineConversation();
   services.audioRecorder.isAllowed = false;
 
   await fireTalkGesture('onBegin');
 
   expect(await screen.findByText('Microphone is turned off')).toBeOnTheScreen();
+  expect(services.haptics.playEffect.mock.calls).toEqual([['error']]);
 });
