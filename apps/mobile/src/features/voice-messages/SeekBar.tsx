@@ -44,7 +44,9 @@ export function SeekBar({
     .enabled(playedFraction !== null)
     .activeOffsetX([-DRAG_DISTANCE, DRAG_DISTANCE])
     .onUpdate((event) => setDraggedFraction(getFraction(event)))
-    .onEnd((event) => onSeek(getFraction(event)))
+    .onEnd((event, hasSucceeded) => {
+      if (hasSucceeded) onSeek(getFraction(event));
+    })
     .onFinalize(() => setDraggedFraction(null));
 
   const brightFraction = draggedFraction ?? playedFraction ?? Number(isUnplayed);
