@@ -72,3 +72,20 @@ export const IMAGE_MESSAGES = createTimelineMessages(MAYA_CONVERSATION, [
   [MAYA, 'Worth the early start', { image: EXAMPLE_IMAGE }],
   [ALEX, null, { image: { ...EXAMPLE_IMAGE, width: 600 }, sequence: null, status: 'sending' }],
 ]);
+
+export const ITINERARY = [
+  'Here is the plan for the week, so that nobody has to search the chat for it later.',
+  ...['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'].map(
+    (day, index) =>
+      `${day}: stage ${index + 1} is ${14 + index} km. Breakfast is at seven and we leave the hut ` +
+      'at eight. Fill both bottles before we go, keep a rain jacket at the top of your pack, and ' +
+      'wait for the others at every fork in the path.',
+  ),
+  'Maps and bookings: example.org/ridge',
+].join('\n\n');
+
+export const LONG_MESSAGES = createTimelineMessages(TRAIL_CREW, [
+  [ALEX, 'Does anyone have the route?'],
+  [PRIYA, ITINERARY],
+  [OMAR, 'Perfect, thank you'],
+]);

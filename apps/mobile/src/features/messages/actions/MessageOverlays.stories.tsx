@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { ignoreEvent, type Story } from '../../../ui/story';
 import { ALEX, MAYA, OMAR, PRIYA, TRAIL_CREW } from '../../conversations/conversation.fixtures';
 import { ExampleConversation } from '../ExampleConversation.fixtures';
-import { GROUP_MESSAGES } from '../history.fixtures';
+import { GROUP_MESSAGES, ITINERARY } from '../history.fixtures';
 import { createMessageItem } from '../message.fixtures';
 import { DeleteMessageDialog } from './DeleteMessageDialog';
 import { EmojiSheet } from './EmojiSheet';
+import { FullTextSheet } from './FullTextSheet';
 import { MessageInfoSheet } from './MessageInfoSheet';
 import { MessageMenu } from './MessageMenu';
 
@@ -51,6 +52,15 @@ export const MenuOfLongMessage: Story = () =>
 
 export const Emoji: Story = () =>
   renderOverGroup(<EmojiSheet isOpen message={OWN_ITEM.message} onClose={ignoreEvent} />);
+
+export const FullText: Story = () =>
+  renderOverGroup(
+    <FullTextSheet
+      isOpen
+      item={createMessageItem(TRAIL_CREW, PRIYA, ITINERARY)}
+      onClose={ignoreEvent}
+    />,
+  );
 
 export const Info: Story = () =>
   renderOverGroup(

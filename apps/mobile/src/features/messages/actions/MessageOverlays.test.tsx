@@ -81,3 +81,11 @@ it.each([
   expect(await screen.findByLabelText(overlayLabel)).toBeOnTheScreen();
   expect(services.haptics.playEffect.mock.calls).toEqual([['impact']]);
 });
+
+it('shows the whole of a collapsed text on Read more', async () => {
+  await renderConversation([{ ...HELLO, body: `${'Item\n'.repeat(40)}\nThat is all` }]);
+
+  fireEvent.press(await screen.findByText('Read more'));
+
+  expect(await screen.findByText('That is all')).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import { ImageViewer } from '../images/ImageViewer';
 import type { MessageItem, TimelineItem } from '../timeline/timeline-items';
 import { DeleteMessageDialog } from './DeleteMessageDialog';
 import { EmojiSheet } from './EmojiSheet';
+import { FullTextSheet } from './FullTextSheet';
 import { MessageInfoSheet } from './MessageInfoSheet';
 import { MessageMenu } from './MessageMenu';
 import type { MessageSelection } from './use-message-actions';
@@ -64,6 +65,11 @@ export function MessageOverlays({
         />
       )}
       <EmojiSheet isOpen={selection.overlay === 'react'} message={message} onClose={closeOverlay} />
+      <FullTextSheet
+        isOpen={selection.overlay === 'showFullText'}
+        item={item}
+        onClose={closeOverlay}
+      />
       <MessageInfoSheet
         isOpen={selection.overlay === 'info'}
         conversation={conversation}

@@ -7,6 +7,7 @@ export type MessageAction =
   | MenuAction
   | 'react'
   | 'openImage'
+  | 'showFullText'
   | 'showOriginal'
   | 'cancelUpload'
   | 'togglePlayback'
@@ -22,6 +23,7 @@ const ACTION_LABELS: Record<MessageAction, string> = {
   delete: 'Delete for everyone',
   react: 'React',
   openImage: 'Open photo',
+  showFullText: 'Read more',
   showOriginal: 'Show original message',
   cancelUpload: 'Cancel upload',
   togglePlayback: 'Play or pause',

@@ -14,7 +14,10 @@ import { findReactionEmoji, type MessageAction } from './message-actions';
 /** The overlay that is open. `none` keeps the message, for a sheet's closing animation. */
 export type MessageSelection =
   | { overlay: 'menu'; messageId: string; bubbleFrame: LayoutRectangle }
-  | { overlay: 'react' | 'info' | 'delete' | 'openImage' | 'none'; messageId: string };
+  | {
+      overlay: 'react' | 'info' | 'delete' | 'openImage' | 'showFullText' | 'none';
+      messageId: string;
+    };
 
 export interface MessageActions {
   /** Keeps its identity for as long as the hook's arguments do. */

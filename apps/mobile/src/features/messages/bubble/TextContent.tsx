@@ -5,7 +5,9 @@ import { getTextDirectionStyle } from '../../../ui/text-direction';
 import { MAX_FONT_SCALES, TYPOGRAPHY } from '../../../ui/theme';
 import type { ContentProps } from '../message-context';
 import { BUBBLE_PADDING, getBubbleColors } from './bubble-style';
+import { CollapsedTextContent } from './CollapsedTextContent';
 import { LinkedText } from './LinkedText';
+import { isLongText } from './long-text';
 import { MessageMetadata } from './MessageMetadata';
 import { getMetadataSpacer } from './metadata-text';
 
@@ -15,6 +17,8 @@ import { getMetadataSpacer } from './metadata-text';
  */
 export function TextContent({ message, onLongPress }: ContentProps): ReactElement {
   const text = message.body ?? '';
+  if (isLongText(text)) return <CollapsedTextContent message={message} onLongPress={onLongPress} />;
+
   const colors = getBubbleColors(message);
   // A right-to-left line starts in the corner where the metadata is.
   const canShareLine = text

@@ -1,7 +1,12 @@
 import type { Story } from '../../../ui/story';
 import { TRAIL_CREW } from '../../conversations/conversation.fixtures';
 import { ExampleConversation } from '../ExampleConversation.fixtures';
-import { GROUP_MESSAGES, IMAGE_MESSAGES, VARIED_MESSAGES } from '../history.fixtures';
+import {
+  GROUP_MESSAGES,
+  IMAGE_MESSAGES,
+  LONG_MESSAGES,
+  VARIED_MESSAGES,
+} from '../history.fixtures';
 import { MAYA_CONVERSATION } from '../message.fixtures';
 
 const GROUP = { conversation: TRAIL_CREW, messages: GROUP_MESSAGES };
@@ -65,6 +70,8 @@ export const LongTitle: Story = () => (
     }}
   />
 );
+
+export const LongMessage: Story = () => <ExampleConversation {...GROUP} messages={LONG_MESSAGES} />;
 
 export const Loading: Story = () => (
   <ExampleConversation messages={[]} timeline={{ isLoading: true }} />
