@@ -1,11 +1,13 @@
 import { findPeerProfile } from '@all-one/client';
 import type { Conversation } from '@all-one/protocol';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SectionTitle } from '../../../ui/SectionTitle';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, RADII } from '../../../ui/theme';
 import { getConversationTitle } from '../../conversations/conversation-title';
 import { ConversationAvatar } from '../../conversations/ConversationAvatar';
+import { useMessageContext } from '../message-context';
+import { FeatureTips } from './FeatureTips';
 
 export interface EmptyTimelineProps {
   conversation: Conversation;
@@ -13,7 +15,7 @@ export interface EmptyTimelineProps {
 }
 
 export function EmptyTimeline({ conversation, currentUserId }: EmptyTimelineProps): ReactElement {
-  const styles = useStyles();
+  const { canSend } = useMessageContext();
   const title = getConversationTitle(conversation, currentUserId);
   const bio = findPeerProfile(conversation, currentUserId)?.bio;
   return (
@@ -27,24 +29,15 @@ export function EmptyTimeline({ conversation, currentUserId }: EmptyTimelineProp
           {bio}
         </Text>
       ) : null}
-      <View style={styles.hint}>
-        <Text variant="footnote" color="secondaryText" align="center">
-          No messages yet
-        </Text>
-      </View>
+      <SectionTitle style={styles.status}>No messages yet</SectionTitle>
+      {canSend && <FeatureTips />}
     </ScrollView>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   // Near the top, where the keyboard does not cover it.
-  content: { alignItems: 'center', gap: 4, padding: 32, paddingTop: 72 },
+  content: { alignItems: 'center', gap: 4, padding: 20, paddingTop: 48 },
   title: { marginTop: 10 },
-  hint: {
-    marginTop: 16,
-    paddingHorizontal: 14,
-    paddingVertical: 7,
-    borderRadius: RADII.card,
-    backgroundColor: colors.inputBackground,
-  },
-}));
+  status: { marginTop: 28, textAlign: 'center' },
+});
