@@ -19,7 +19,7 @@ interface BubbleHeaderProps {
 /** The sender's name, the "Forwarded" mark and the quote, where the message has them. */
 export function BubbleHeader({ item, onLongPress }: BubbleHeaderProps): ReactElement | null {
   const { message, senderName, quote } = item;
-  const { onAction } = useMessageContext();
+  const { onAction, Thumbnail } = useMessageContext();
   const { hueTextColors } = useTheme();
   const colors = getBubbleColors(message);
   const hasName = item.isSenderShown && !item.isGroupedWithPrevious;
@@ -54,7 +54,7 @@ export function BubbleHeader({ item, onLongPress }: BubbleHeaderProps): ReactEle
           onLongPress={onLongPress}
           style={styles.quote}
         >
-          <QuoteBox quote={quote} colors={colors} />
+          <QuoteBox quote={quote} colors={colors} Thumbnail={Thumbnail} />
         </Pressable>
       )}
     </View>

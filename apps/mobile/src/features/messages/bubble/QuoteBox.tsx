@@ -2,18 +2,24 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
-import { useMessageContext } from '../message-context';
+import type { MessageContextValue } from '../message-context';
 import type { Quote } from '../quote';
 import type { BubbleColors } from './bubble-style';
 
-interface QuoteBoxProps {
+/** At the default text size. */
+export const QUOTE_HEIGHT = 46;
+
+interface QuoteBoxProps extends Pick<MessageContextValue, 'Thumbnail'> {
   quote: Quote;
   colors: BubbleColors;
 }
 
-export function QuoteBox({ quote: { message, title, text }, colors }: QuoteBoxProps): ReactElement {
+export function QuoteBox({
+  quote: { message, title, text },
+  colors,
+  Thumbnail,
+}: QuoteBoxProps): ReactElement {
   const theme = useTheme();
-  const { Thumbnail } = useMessageContext();
   return (
     <View style={[styles.box, { backgroundColor: theme.colors[colors.quoteBackground] }]}>
       <View style={[styles.bar, { backgroundColor: theme.colors[colors.accent] }]} />
@@ -51,5 +57,5 @@ const styles = StyleSheet.create({
   box: { flexDirection: 'row', borderRadius: 11, overflow: 'hidden' },
   bar: { width: 3 },
   text: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8, paddingVertical: 5 },
-  thumbnail: { width: 46 },
+  thumbnail: { width: QUOTE_HEIGHT },
 });

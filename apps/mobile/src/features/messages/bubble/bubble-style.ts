@@ -24,6 +24,12 @@ export const NEUTRAL_BUBBLE_COLORS: BubbleColors = {
   quoteBackground: 'pressHighlight',
 };
 
+/** For a quote outside a bubble, where it must differ from the input beside it. */
+export const STANDALONE_QUOTE_COLORS: BubbleColors = {
+  ...NEUTRAL_BUBBLE_COLORS,
+  quoteBackground: 'accentTint',
+};
+
 const OWN_BUBBLE_COLORS: BubbleColors = {
   background: 'accentFill',
   text: 'onFill',

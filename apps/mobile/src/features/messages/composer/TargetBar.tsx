@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { createThemedStyles } from '../../../ui/theme';
-import { NEUTRAL_BUBBLE_COLORS } from '../bubble/bubble-style';
+import { STANDALONE_QUOTE_COLORS } from '../bubble/bubble-style';
 import { QuoteBox } from '../bubble/QuoteBox';
 import { useMessageContext } from '../message-context';
 import { createQuote } from '../quote';
@@ -21,7 +21,7 @@ interface TargetBarProps {
 
 export function TargetBar({ conversation, target, onCancel }: TargetBarProps): ReactElement {
   const styles = useStyles();
-  const { currentUserId } = useMessageContext();
+  const { currentUserId, Thumbnail } = useMessageContext();
   const quote = createQuote(target.message, conversation, currentUserId);
   const isEdit = target.action === 'edit';
   const replyTitle = `Reply to ${target.message.isOwn ? 'yourself' : quote.title}`;
@@ -33,7 +33,8 @@ export function TargetBar({ conversation, target, onCancel }: TargetBarProps): R
       <View accessible style={styles.quote}>
         <QuoteBox
           quote={{ ...quote, title: isEdit ? 'Edit message' : replyTitle }}
-          colors={NEUTRAL_BUBBLE_COLORS}
+          colors={STANDALONE_QUOTE_COLORS}
+          Thumbnail={Thumbnail}
         />
       </View>
       <IconButton

@@ -29,10 +29,16 @@ it('forwards to chats that were selected across searches', async () => {
   await waitForCommand('message.forward', { conversationId: TRAIL_CREW.id });
 });
 
+it('shows the message to forward', async () => {
+  await renderPicker();
+
+  expect(await screen.findByText('Hello')).toBeOnTheScreen();
+});
+
 it('omits the chat with a blocked user', async () => {
   await renderPicker([MAYA]);
 
-  expect(screen.queryByText('Maya Lind')).not.toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox', { name: 'Maya Lind' })).not.toBeOnTheScreen();
 });
 
 it('closes when the message is deleted', async () => {

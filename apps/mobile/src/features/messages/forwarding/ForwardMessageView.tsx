@@ -4,15 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { PickerHeader } from '../../../ui/PickerHeader';
 import { Screen } from '../../../ui/Screen';
 import { SearchBar } from '../../../ui/SearchBar';
+import { Skeleton } from '../../../ui/Skeleton';
+import { RADII, SIZES } from '../../../ui/theme';
+import { STANDALONE_QUOTE_COLORS } from '../bubble/bubble-style';
+import { QUOTE_HEIGHT, QuoteBox } from '../bubble/QuoteBox';
+import type { MessageContextValue } from '../message-context';
+import type { Quote } from '../quote';
 import { RecipientList, type RecipientSource } from './RecipientList';
 
-export interface ForwardMessageViewProps extends RecipientSource {
+export interface ForwardMessageViewProps
+  extends RecipientSource, Pick<MessageContextValue, 'Thumbnail'> {
+  /** The message to forward. Null while it loads. */
+  quote: Quote | null;
   isForwarding: boolean;
   onForward: (recipients: Conversation[]) => void;
   onBack: () => void;
 }
 
 export function ForwardMessageView({
+  quote,
+  Thumbnail,
   isForwarding,
   onForward,
   onBack,
@@ -38,9 +49,14 @@ export function ForwardMessageView({
         onSubmit={() => onForward(recipients)}
         onBack={onBack}
       />
-      <View style={styles.search}>
-        <SearchBar label="Search chats" query={query} onChangeQuery={setQuery} />
+      <View accessible style={styles.quote}>
+        {quote ? (
+          <QuoteBox quote={quote} colors={STANDALONE_QUOTE_COLORS} Thumbnail={Thumbnail} />
+        ) : (
+          <Skeleton width="100%" height={QUOTE_HEIGHT} radius={RADII.small} />
+        )}
       </View>
+      <SearchBar label="Search chats" query={query} onChangeQuery={setQuery} />
       <RecipientList
         {...source}
         query={query}
@@ -52,5 +68,5 @@ export function ForwardMessageView({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingTop: 4 },
+  quote: { marginHorizontal: SIZES.screenMargin, marginTop: 6, marginBottom: 12 },
 });

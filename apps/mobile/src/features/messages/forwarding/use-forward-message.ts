@@ -8,8 +8,11 @@ import { useSession } from '../../../session/use-session';
 import { useToast } from '../../../ui/use-toast';
 import { useContactList } from '../../contacts/use-contact-list';
 import { getConversationTitle } from '../../conversations/conversation-title';
+import { useConversation } from '../../conversations/use-conversation';
 import { useConversationSummaries } from '../../conversations/use-conversation-summaries';
 import { findSendRestriction } from '../../conversations/use-send-restriction';
+import { Thumbnail } from '../images/Thumbnail';
+import { createQuote } from '../quote';
 import { useLiveMessage } from '../use-live-message';
 import type { ForwardMessageViewProps } from './ForwardMessageView';
 
@@ -22,6 +25,7 @@ export function useForwardMessage(
   const showToast = useToast();
   const summaries = useConversationSummaries();
   const blockedUsers = useContactList().data?.blockedUsers ?? [];
+  const { data: sourceConversation } = useConversation(conversationId);
   const message = useLiveMessage(conversationId, messageId);
   const isMessageGone = message === null || Boolean(message?.deletedAt);
 
@@ -42,6 +46,8 @@ export function useForwardMessage(
   }, useErrorToast());
 
   return {
+    quote: message && sourceConversation ? createQuote(message, sourceConversation, userId) : null,
+    Thumbnail,
     conversations: summaries.data
       ?.map((summary) => summary.conversation)
       .filter((conversation) => conversation.type !== 'assistant')
