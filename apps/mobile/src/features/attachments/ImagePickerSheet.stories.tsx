@@ -1,22 +1,26 @@
 import { PermissionDialog } from '../../session/PermissionDialog';
-import { Screen } from '../../ui/Screen';
 import { ignoreEvent, type Story } from '../../ui/story';
+import { TRAIL_CREW } from '../conversations/conversation.fixtures';
+import { ExampleConversation } from '../messages/ExampleConversation.fixtures';
+import { GROUP_MESSAGES } from '../messages/history.fixtures';
 import { ImageSourceSheet } from './ImageSourceSheet';
 
+const SHEET_PROPS = { isOpen: true, onSelect: ignoreEvent, onClose: ignoreEvent };
+
 export const Sources: Story = () => (
-  <Screen>
-    <ImageSourceSheet
-      isOpen
-      title="Profile photo"
-      canRemove
-      onSelect={ignoreEvent}
-      onClose={ignoreEvent}
-    />
-  </Screen>
+  <ExampleConversation>
+    <ImageSourceSheet {...SHEET_PROPS} title="Add photos" canRemove={false} />
+  </ExampleConversation>
+);
+
+export const Removable: Story = () => (
+  <ExampleConversation conversation={TRAIL_CREW} messages={GROUP_MESSAGES}>
+    <ImageSourceSheet {...SHEET_PROPS} title="Group photo" canRemove />
+  </ExampleConversation>
 );
 
 export const PermissionDenied: Story = () => (
-  <Screen>
+  <ExampleConversation>
     <PermissionDialog permission="camera" isOpen onClose={ignoreEvent} />
-  </Screen>
+  </ExampleConversation>
 );

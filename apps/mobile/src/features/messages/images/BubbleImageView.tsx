@@ -2,16 +2,22 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 import { Icon } from '../../../ui/Icon';
 import { Pressable } from '../../../ui/Pressable';
+import { Spinner } from '../../../ui/Spinner';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, MAX_BAR_FONT_SCALE } from '../../../ui/theme';
+import { createThemedStyles, DURATIONS_MS, MAX_BAR_FONT_SCALE } from '../../../ui/theme';
 import { getActionLabel } from '../actions/message-actions';
 import { useMessageContext, type ContentProps } from '../message-context';
 import { ProgressRing } from '../ProgressRing';
 import { MessageImage, type MessageImageProps } from './MessageImage';
 
 const CONTROL_SIZE = 48;
+// A cached file is found within the delay, which Reduce Motion would otherwise skip.
+const SPINNER_ENTERING_ANIMATION = FadeIn.duration(DURATIONS_MS.fast)
+  .delay(DURATIONS_MS.normal)
+  .reduceMotion(ReduceMotion.Never);
 
 export interface BubbleImageViewProps extends ContentProps, MessageImageProps {
   uploadProgress: number;
@@ -23,6 +29,8 @@ export function BubbleImageView(props: BubbleImageViewProps): ReactElement {
   const { message, uploadProgress, hasDownloadFailed } = props;
   const { onAction } = useMessageContext();
   const styles = useStyles();
+  const isUploading = message.status === 'sending' && !hasDownloadFailed;
+  const isDownloading = props.uri === null && !isUploading && !hasDownloadFailed;
   return (
     <View style={styles.frame}>
       <Pressable
@@ -33,7 +41,12 @@ export function BubbleImageView(props: BubbleImageViewProps): ReactElement {
       >
         <MessageImage message={message} uri={props.uri} />
       </Pressable>
-      {message.status === 'sending' && !hasDownloadFailed && (
+      {isDownloading && (
+        <Animated.View entering={SPINNER_ENTERING_ANIMATION} style={styles.control}>
+          <Spinner color="onFill" />
+        </Animated.View>
+      )}
+      {isUploading && (
         <Pressable
           aria-label={getActionLabel('cancelUpload', message)}
           onPress={() => onAction('cancelUpload', message)}

@@ -10,6 +10,7 @@ const MAX_IMAGE_COUNT = 10;
 
 interface ImageComposerProps {
   isPickerOpen: boolean;
+  recipientName: string;
   defaultTtlSeconds: number | null;
   onClosePicker: () => void;
   onSend: (content: MessageContent) => Promise<void>;
@@ -18,6 +19,7 @@ interface ImageComposerProps {
 /** Picks and reviews images, and sends each as one message. The last one has the caption. */
 export function ImageComposer({
   isPickerOpen,
+  recipientName,
   defaultTtlSeconds,
   onClosePicker,
   onSend,
@@ -42,6 +44,7 @@ export function ImageComposer({
       {images.length > 0 && (
         <ImageReview
           images={images}
+          recipientName={recipientName}
           defaultTtlSeconds={defaultTtlSeconds}
           isSending={send.isPending}
           onSend={send.runAction}

@@ -1,36 +1,48 @@
 import type { ReactElement } from 'react';
-import { ignoreEvent, STORY_TIME_MS, type Story } from '../../../ui/story';
-import { MAYA } from '../../conversations/conversation.fixtures';
+import { ignoreEvent, type Story } from '../../../ui/story';
+import { getPastTimestamp, MAYA } from '../../conversations/conversation.fixtures';
 import { EXAMPLE_PHOTO_URI } from '../../users/profile-form.fixtures';
-import { ExampleImage } from '../ExampleConversation.fixtures';
+import { createExampleContext, ExampleImage } from '../ExampleConversation.fixtures';
+import { MessageContext } from '../message-context';
 import { createMessageItem, EXAMPLE_IMAGE, MAYA_CONVERSATION } from '../message.fixtures';
 import { ImageOverlay } from './ImageOverlay';
 import { ImageReview } from './ImageReview';
-import { ImageViewerView } from './ImageViewerView';
+import { ImageViewerView, type ImageViewerViewProps } from './ImageViewerView';
 
 const ITEM = createMessageItem(MAYA_CONVERSATION, MAYA, 'Worth the early start', {
   image: EXAMPLE_IMAGE,
 });
 
-function ExampleViewer({ hasDownloadFailed }: { hasDownloadFailed: boolean }): ReactElement {
+const EXPIRING_ITEM = createMessageItem(MAYA_CONVERSATION, MAYA, null, {
+  image: EXAMPLE_IMAGE,
+  ttlSeconds: 3600,
+  expiresAt: getPastTimestamp(-42),
+});
+
+function ExampleViewer({
+  currentItem = ITEM,
+  ...viewProps
+}: Partial<ImageViewerViewProps>): ReactElement {
   return (
     <ImageOverlay label="Photo" onClose={ignoreEvent}>
-      <ImageViewerView
-        items={[ITEM]}
-        currentItem={ITEM}
-        FullImage={ExampleImage}
-        nowMs={STORY_TIME_MS}
-        hasDownloadFailed={hasDownloadFailed}
-        onRetryDownload={ignoreEvent}
-        onPageChange={ignoreEvent}
-        onShare={hasDownloadFailed ? null : ignoreEvent}
-        onClose={ignoreEvent}
-      />
+      <MessageContext value={createExampleContext({})}>
+        <ImageViewerView
+          items={[currentItem]}
+          currentItem={currentItem}
+          FullImage={ExampleImage}
+          hasDownloadFailed={false}
+          onRetryDownload={ignoreEvent}
+          onPageChange={ignoreEvent}
+          onShare={ignoreEvent}
+          onClose={ignoreEvent}
+          {...viewProps}
+        />
+      </MessageContext>
     </ImageOverlay>
   );
 }
 
-function ExampleReview({ imageCount }: { imageCount: number }): ReactElement {
+function renderReview(imageCount: number, ttlSeconds: number | null): ReactElement {
   const images = Array.from({ length: imageCount }, (_, index) => ({
     ...EXAMPLE_IMAGE,
     uri: `${EXAMPLE_PHOTO_URI}#${index}`,
@@ -39,7 +51,8 @@ function ExampleReview({ imageCount }: { imageCount: number }): ReactElement {
   return (
     <ImageReview
       images={images}
-      defaultTtlSeconds={null}
+      recipientName="Maya Lind"
+      defaultTtlSeconds={ttlSeconds}
       isSending={false}
       onSend={ignoreEvent}
       onRemove={ignoreEvent}
@@ -47,10 +60,14 @@ function ExampleReview({ imageCount }: { imageCount: number }): ReactElement {
   );
 }
 
-export const Viewer: Story = () => <ExampleViewer hasDownloadFailed={false} />;
+export const Viewer: Story = () => <ExampleViewer />;
 
-export const ViewerDownloadFailed: Story = () => <ExampleViewer hasDownloadFailed />;
+export const ViewerOfExpiringImage: Story = () => (
+  <ExampleViewer currentItem={EXPIRING_ITEM} onShare={null} />
+);
 
-export const ReviewOne: Story = () => <ExampleReview imageCount={1} />;
+export const ViewerDownloadFailed: Story = () => <ExampleViewer hasDownloadFailed onShare={null} />;
 
-export const ReviewSeveral: Story = () => <ExampleReview imageCount={3} />;
+export const ReviewOne: Story = () => renderReview(1, null);
+
+export const ReviewSeveral: Story = () => renderReview(3, 3600);

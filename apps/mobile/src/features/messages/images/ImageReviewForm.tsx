@@ -5,14 +5,17 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
 import { StackHeader } from '../../../ui/StackHeader';
+import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
 import { InputBar } from '../composer/InputBar';
 import { getLengthError } from '../composer/message-length';
 import { SendButton } from '../composer/SendButton';
 import { ComposerLayout } from '../ComposerLayout';
+import { formatShortTtl } from '../ttl-labels';
 import { ImageStrip } from './ImageStrip';
 
 export interface ImageReviewFormProps {
   images: LocalImage[];
+  recipientName: string;
   defaultTtlSeconds: number | null;
   isSending: boolean;
   onChangeCaption: (caption: string) => void;
@@ -64,11 +67,14 @@ export function ImageReviewForm({ images, ...props }: ImageReviewFormProps): Rea
 
   return (
     <ComposerLayout footer={footer}>
-      <StackHeader
-        title={hasSeveral ? `${images.length} photos` : '1 photo'}
-        actions={removeButton}
-        onBack={props.onClose}
-      />
+      <StackHeader actions={removeButton} onBack={props.onClose}>
+        <Text role="heading" variant="headline" {...BAR_LINE_PROPS}>
+          Send to {props.recipientName}
+        </Text>
+        <Text variant="footnote" color="secondaryText" {...BAR_LINE_PROPS}>
+          {formatSummary(images.length, props.defaultTtlSeconds)}
+        </Text>
+      </StackHeader>
       <Image
         source={{ uri: selectedImage?.uri }}
         contentFit="contain"
@@ -77,6 +83,12 @@ export function ImageReviewForm({ images, ...props }: ImageReviewFormProps): Rea
       />
     </ComposerLayout>
   );
+}
+
+function formatSummary(imageCount: number, ttlSeconds: number | null): string {
+  const [subject, verb] =
+    imageCount === 1 ? ['1 photo', 'disappears'] : [`${imageCount} photos`, 'disappear'];
+  return ttlSeconds === null ? subject : `${subject} · ${verb} after ${formatShortTtl(ttlSeconds)}`;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useServices } from '../../../platform/services';
 import { useErrorToast } from '../../../session/use-error-toast';
-import { useSession } from '../../../session/use-session';
 import { useAttachmentUri } from '../../attachments/use-attachment-uri';
-import type { MessageProps } from '../message-context';
+import { MessageContext, useMessageContext, type MessageProps } from '../message-context';
 import { ImageOverlay } from './ImageOverlay';
 import { ImageViewerView, type ImageViewerViewProps } from './ImageViewerView';
 import { MessageImage } from './MessageImage';
@@ -17,23 +16,24 @@ type ImageViewerProps = Pick<
 export function ImageViewer(props: ImageViewerProps): ReactElement {
   const { image, ttlSeconds } = props.currentItem.message;
   const { sharing } = useServices();
-  const { serverClock } = useSession();
+  const context = useMessageContext();
   const showErrorToast = useErrorToast();
   const { uri, hasFailed, retryDownload } = useAttachmentUri(image?.attachmentId ?? null, 'full');
   // A shared copy would outlive the message, as a forwarded one would.
   const canShare = uri !== null && ttlSeconds === null;
   return (
     <ImageOverlay label="Photo" onClose={props.onClose}>
-      <ImageViewerView
-        {...props}
-        FullImage={FullImage}
-        nowMs={serverClock.now()}
-        hasDownloadFailed={hasFailed}
-        onRetryDownload={retryDownload}
-        onShare={
-          canShare ? () => void sharing.shareFile(uri, 'image/jpeg').catch(showErrorToast) : null
-        }
-      />
+      <MessageContext value={context}>
+        <ImageViewerView
+          {...props}
+          FullImage={FullImage}
+          hasDownloadFailed={hasFailed}
+          onRetryDownload={retryDownload}
+          onShare={
+            canShare ? () => void sharing.shareFile(uri, 'image/jpeg').catch(showErrorToast) : null
+          }
+        />
+      </MessageContext>
     </ImageOverlay>
   );
 }

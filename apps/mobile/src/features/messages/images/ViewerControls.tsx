@@ -6,13 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
-import { createThemedStyles, SIZES } from '../../../ui/theme';
+import { createThemedStyles, RADII, SIZES } from '../../../ui/theme';
 import { formatDayAndTime } from '../../../ui/time-format';
+import { CountdownBadge } from '../bubble/CountdownBadge';
+import { useMessageContext } from '../message-context';
 import type { MessageItem } from '../timeline/timeline-items';
 
 export interface ViewerControlsProps {
   currentItem: MessageItem;
-  nowMs: number;
   hasDownloadFailed: boolean;
   onRetryDownload: () => void;
   /** Null if the image cannot be shared. */
@@ -23,6 +24,8 @@ export interface ViewerControlsProps {
 export function ViewerControls(props: ViewerControlsProps): ReactElement {
   const { hasDownloadFailed, onShare } = props;
   const { senderName, message } = props.currentItem;
+  const { ttlSeconds, expiresAt } = message;
+  const { getServerTime } = useMessageContext();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -34,9 +37,14 @@ export function ViewerControls(props: ViewerControlsProps): ReactElement {
             {senderName}
           </Text>
           <Text variant="footnote" color="secondaryOnFill" {...BAR_LINE_PROPS}>
-            {formatDayAndTime(message.createdAt, props.nowMs)}
+            {formatDayAndTime(message.createdAt, getServerTime())}
           </Text>
         </View>
+        {ttlSeconds !== null && (
+          <View style={styles.countdown}>
+            <CountdownBadge ttlSeconds={ttlSeconds} expiresAt={expiresAt} color="text" />
+          </View>
+        )}
         {onShare && <IconButton icon={Share} label="Share" onPress={onShare} />}
       </View>
       {(message.body !== null || hasDownloadFailed) && (
@@ -67,6 +75,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 6,
     padding: 6,
     backgroundColor: colors.scrim,
+  },
+  countdown: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    marginRight: 10,
+    paddingHorizontal: 10,
+    paddingVertical: 7,
+    borderRadius: RADII.control,
+    backgroundColor: colors.inputBackground,
   },
   footer: { gap: 8, padding: SIZES.screenMargin, backgroundColor: colors.scrim },
   failure: { flexDirection: 'row', alignItems: 'center', gap: 12 },
