@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Flag from 'lucide-react-native/icons/flag';
-import Hand from 'lucide-react-native/icons/hand';
 import Heart from 'lucide-react-native/icons/heart';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import PawPrint from 'lucide-react-native/icons/paw-print';
@@ -13,12 +12,10 @@ import { StyleSheet } from 'react-native';
 // Inside a sheet, Android scrolls only the lists of the gesture handler.
 import { ScrollView } from 'react-native-gesture-handler';
 import { IconButton } from '../../../ui/IconButton';
-
-export const DEFAULT_EMOJI_CATEGORY = 'Smileys & Emotion';
+import { DEFAULT_EMOJI_CATEGORY } from './emoji-catalog';
 
 const CATEGORY_ICONS: Record<string, LucideIcon> = {
   [DEFAULT_EMOJI_CATEGORY]: Smile,
-  'People & Body': Hand,
   'Animals & Nature': PawPrint,
   'Food & Drink': Utensils,
   'Travel & Places': Plane,

@@ -5,9 +5,9 @@ import { FlatList } from 'react-native-gesture-handler';
 import { SearchField } from '../../../ui/SearchField';
 import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme';
-import { listCategoryEmojis, searchEmojis } from './emoji-catalog';
+import { DEFAULT_EMOJI_CATEGORY, listCategoryEmojis, searchEmojis } from './emoji-catalog';
 import { EmojiButton } from './EmojiButton';
-import { DEFAULT_EMOJI_CATEGORY, EmojiCategoryTabs } from './EmojiCategoryTabs';
+import { EmojiCategoryTabs } from './EmojiCategoryTabs';
 
 const ROW_COUNT = 5;
 
