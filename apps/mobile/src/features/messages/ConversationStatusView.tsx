@@ -43,7 +43,10 @@ export function ConversationStatusView({
 function ConversationSkeleton({ onBack }: { onBack: () => void }): ReactElement {
   const footer = (
     <View style={styles.composer}>
-      <Skeleton width="100%" height={SIZES.touchTarget} />
+      <View style={styles.input}>
+        <Skeleton width="100%" height={SIZES.touchTarget} />
+      </View>
+      <Skeleton width={SIZES.touchTarget} height={SIZES.touchTarget} />
     </View>
   );
   return (
@@ -61,5 +64,6 @@ function ConversationSkeleton({ onBack }: { onBack: () => void }): ReactElement 
 
 const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  composer: { paddingHorizontal: 12, paddingVertical: 6 },
+  composer: { flexDirection: 'row', gap: 8, paddingLeft: 52, paddingRight: 12, paddingVertical: 6 },
+  input: { flex: 1 },
 });
