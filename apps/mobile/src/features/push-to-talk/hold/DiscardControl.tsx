@@ -6,8 +6,8 @@ import { Icon } from '../../../ui/Icon';
 import { Pressable } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE } from '../../../ui/theme';
+import { useIsNarrow } from '../use-is-narrow';
 import type { TalkControl } from './talk-control';
-import { useIsNarrow } from './use-is-narrow';
 
 const HIT_SLOP = 13;
 

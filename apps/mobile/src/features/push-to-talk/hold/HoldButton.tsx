@@ -1,12 +1,13 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Mic from 'lucide-react-native/icons/mic';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Icon } from '../../../ui/Icon';
 import { Pressable } from '../../../ui/Pressable';
 import { DURATIONS_MS, useTheme, type ColorName } from '../../../ui/theme';
-import type { TalkControl } from './talk-control';
+import { getDiscardProgress, type TalkControl } from './talk-control';
 
 const BUTTON_SIZE = 72;
 const TIMING = { duration: DURATIONS_MS.fast };
@@ -25,10 +26,14 @@ export function HoldButton({
   color,
   onEnd,
 }: HoldButtonProps): ReactElement {
-  const fill = { backgroundColor: useTheme().colors[color] };
+  const { colors } = useTheme();
+  const fill = { backgroundColor: colors[color] };
   const ringWidth = level === null ? 0 : 0.12 + 0.12 * level;
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -slideDistance.get() }],
+  }));
+  const discardStyle = useAnimatedStyle(() => ({
+    opacity: getDiscardProgress(slideDistance.get()),
   }));
   const innerStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(1 + ringWidth, TIMING) }],
@@ -46,6 +51,16 @@ export function HoldButton({
         style={[styles.circle, fill]}
       >
         <Icon icon={mode === 'toggle' ? ArrowUp : Mic} color="onFill" size={30} />
+        <Animated.View
+          style={[
+            styles.circle,
+            styles.discardIcon,
+            { backgroundColor: colors.dangerFill },
+            discardStyle,
+          ]}
+        >
+          <Icon icon={Trash} color="onFill" size={30} />
+        </Animated.View>
       </Pressable>
     </Animated.View>
   );
@@ -59,6 +74,7 @@ const styles = StyleSheet.create({
     height: BUTTON_SIZE,
     borderRadius: BUTTON_SIZE / 2,
   },
+  discardIcon: { position: 'absolute' },
   innerRing: { position: 'absolute', opacity: 0.2 },
   outerRing: { position: 'absolute', opacity: 0.1 },
 });

@@ -1,6 +1,6 @@
 import type { HoldState } from '@all-one/client';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATIONS_MS, RADII, useTheme } from '../../../ui/theme';
@@ -10,7 +10,7 @@ import { DiscardControl } from './DiscardControl';
 import { HoldButton } from './HoldButton';
 import { HoldStatus } from './HoldStatus';
 import { getMeterLevel, getMeterLevels } from './meter-levels';
-import { DISCARD_DISTANCE, type TalkControl } from './talk-control';
+import { getDiscardProgress, type TalkControl } from './talk-control';
 
 const ENTERING_ANIMATION = FadeIn.duration(DURATIONS_MS.fast);
 const LIVE_COLORS = {
@@ -33,7 +33,7 @@ export function HoldPanel({ hold, ...control }: HoldPanelProps): ReactElement {
   const { accent, fill, tint } = isLocal ? LOCAL_COLORS : LIVE_COLORS;
   const level = hold.phase === 'starting' ? null : getMeterLevel(hold.levels.at(-1) ?? 0);
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: 1 - slideDistance.get() / DISCARD_DISTANCE,
+    opacity: 1 - getDiscardProgress(slideDistance.get()),
   }));
   const frame = {
     marginBottom: -insets.bottom,
@@ -42,16 +42,18 @@ export function HoldPanel({ hold, ...control }: HoldPanelProps): ReactElement {
   };
   return (
     <Animated.View entering={ENTERING_ANIMATION} style={[styles.panel, frame]}>
-      <Animated.View style={[styles.details, fadeStyle]}>
-        <HoldStatus hold={hold} color={accent} />
-        <Waveform
-          levels={getMeterLevels(hold.levels)}
-          height={32}
-          color={accent}
-          isBarDimmed={(index) => index >= hold.levels.length}
-        />
+      <View style={styles.details}>
+        <Animated.View style={[styles.meter, fadeStyle]}>
+          <HoldStatus hold={hold} color={accent} />
+          <Waveform
+            levels={getMeterLevels(hold.levels)}
+            height={32}
+            color={accent}
+            isBarDimmed={(index) => index >= hold.levels.length}
+          />
+        </Animated.View>
         <DiscardControl {...control} />
-      </Animated.View>
+      </View>
       <HoldButton {...control} level={level} color={fill} />
     </Animated.View>
   );
@@ -70,4 +72,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.sheet,
   },
   details: { flex: 1, gap: 7 },
+  meter: { gap: 7 },
 });

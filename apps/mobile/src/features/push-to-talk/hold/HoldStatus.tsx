@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, MAX_BAR_FONT_SCALE, type ColorName } from '../../../ui/theme';
+import { useIsNarrow } from '../use-is-narrow';
 import { getHoldTime, getHoldTitle, isNearTimeLimit } from './hold-labels';
-import { useIsNarrow } from './use-is-narrow';
 
 interface HoldStatusProps {
   hold: HoldState;

@@ -1,7 +1,9 @@
 import type { HoldEndReason } from '@all-one/client';
-import type { SharedValue } from 'react-native-reanimated';
+import { interpolate, type SharedValue } from 'react-native-reanimated';
 
 export const DISCARD_DISTANCE = 120;
+/** A finger that rests on the button drifts by less than the start of this range. */
+const DISCARD_FADE_RANGE = [12, DISCARD_DISTANCE / 2];
 
 /** `toggle` needs no finger on the button: one activation starts the hold and another ends it. */
 export type HoldMode = 'press' | 'toggle';
@@ -19,4 +21,10 @@ export interface TalkControl {
   /** Keeps its identity between renders. */
   onEnd: (reason: HoldEndReason) => void;
   onClosePermissionDialog: () => void;
+}
+
+/** Returns how far the hold panel has changed to its discard look, from 0 to 1. */
+export function getDiscardProgress(slideDistance: number): number {
+  'worklet';
+  return interpolate(slideDistance, DISCARD_FADE_RANGE, [0, 1], 'clamp');
 }

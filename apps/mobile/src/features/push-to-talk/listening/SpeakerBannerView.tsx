@@ -7,10 +7,10 @@ import { IconButton } from '../../../ui/IconButton';
 import { Pressable } from '../../../ui/Pressable';
 import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
 import { createThemedStyles, DURATIONS_MS, FLOATING_SHADOW, RADII } from '../../../ui/theme';
-import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { SipEndpointAvatar } from '../../sip-endpoints/SipEndpointAvatar';
 import { UserAvatar } from '../../users/UserAvatar';
 import { getSpeakerLabel, type SpeakerProfile } from '../speaker-label';
+import { useIsNarrow } from '../use-is-narrow';
 import { SpeakingBars } from './SpeakingBars';
 
 const AVATAR_SIZE = 36;
@@ -30,7 +30,7 @@ export interface SpeakerBannerViewProps {
 export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
   const { speaker, isSilenced, link } = props;
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const summary = (
     <>
       <View style={styles.ring}>
@@ -61,7 +61,7 @@ export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
           </Text>
         )}
       </View>
-      {!isSilenced && !hasLargeText && <SpeakingBars />}
+      {!isSilenced && !isNarrow && <SpeakingBars />}
     </>
   );
   return (

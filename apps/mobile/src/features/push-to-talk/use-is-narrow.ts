@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_FULL_LABEL_WIDTH = 375;
 
-/** Whether the hold panel needs its short labels, on a small phone or with large text. */
+/** Whether a one-line label could be truncated, on a small phone or with large text. */
 export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_FULL_LABEL_WIDTH;
