@@ -1,3 +1,4 @@
+import type { PlaybackState } from '@all-one/client';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ignoreEvent, STORY_TIME_MS } from '../../ui/story';
@@ -9,7 +10,7 @@ import {
   type TalkOverlaysViewProps,
 } from '../push-to-talk/hold/TalkOverlaysView';
 import { EXAMPLE_PHOTO_URI } from '../users/profile-form.fixtures';
-import { VoiceContentView, type VoiceContentViewProps } from '../voice-messages/VoiceContentView';
+import { VoiceContentView } from '../voice-messages/VoiceContentView';
 import { ComposerView, type ComposerViewProps } from './composer/ComposerView';
 import { ComposerLayout } from './ComposerLayout';
 import {
@@ -29,8 +30,7 @@ interface ExampleConversationProps extends Partial<TimelineSource> {
   timeline?: Partial<TimelineViewProps>;
   composer?: Partial<ComposerViewProps> | null;
   image?: Partial<BubbleImageViewProps>;
-  /** The state of every voice message. */
-  playback?: VoiceContentViewProps['playback'];
+  playback?: PlaybackState;
   talk?: Partial<TalkOverlaysViewProps>;
   speakerBanner?: ReactNode;
   /** A bar below the header. */
@@ -47,7 +47,7 @@ export function ExampleImage({ message }: MessageProps): ReactElement {
 
 export function createExampleContext({
   image,
-  playback = null,
+  playback,
 }: ExampleConversationProps): MessageContextValue {
   return {
     currentUserId: ALEX.id,
@@ -68,7 +68,7 @@ export function createExampleContext({
     VoiceContent: (props) => (
       <VoiceContentView
         {...props}
-        playback={playback}
+        playback={playback?.message.id === props.message.id ? playback : null}
         onToggle={ignoreEvent}
         onSeek={ignoreEvent}
         onCycleRate={ignoreEvent}

@@ -69,6 +69,9 @@ export const VARIED_MESSAGES = createTimelineMessages(MAYA_CONVERSATION, [
 ]);
 
 export const IMAGE_MESSAGES = createTimelineMessages(MAYA_CONVERSATION, [
+  [ALEX, 'Did you make it up in time?'],
+  [MAYA, 'With ten minutes to spare'],
+  [ALEX, 'Show me!'],
   [MAYA, 'Worth the early start', { image: EXAMPLE_IMAGE }],
   [ALEX, null, { image: { ...EXAMPLE_IMAGE, width: 600 }, sequence: null, status: 'sending' }],
 ]);

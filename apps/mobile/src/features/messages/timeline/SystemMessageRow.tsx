@@ -47,6 +47,6 @@ export function SystemMessageRow({ eventType, text }: SystemMessageRowProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 24, paddingTop: 2, paddingBottom: 12, writingDirection: 'ltr' },
+  row: { paddingHorizontal: 12, paddingTop: 2, paddingBottom: 12, writingDirection: 'ltr' },
   icon: { width: 20, height: 14, transform: [{ translateY: 2 }] },
 });

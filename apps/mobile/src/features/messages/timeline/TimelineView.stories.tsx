@@ -1,5 +1,11 @@
 import type { Story } from '../../../ui/story';
-import { TRAIL_CREW } from '../../conversations/conversation.fixtures';
+import {
+  ALEX,
+  createGroup,
+  createProfile,
+  LONG_NAME_PROFILE,
+  TRAIL_CREW,
+} from '../../conversations/conversation.fixtures';
 import { ExampleConversation } from '../ExampleConversation.fixtures';
 import {
   GROUP_MESSAGES,
@@ -7,10 +13,18 @@ import {
   LONG_MESSAGES,
   VARIED_MESSAGES,
 } from '../history.fixtures';
-import { MAYA_CONVERSATION } from '../message.fixtures';
+import { createTimelineMessages, MAYA_CONVERSATION } from '../message.fixtures';
 
 const GROUP = { conversation: TRAIL_CREW, messages: GROUP_MESSAGES };
 const PARTIAL_HISTORY = { ...GROUP, messages: GROUP_MESSAGES.slice(2), hasOlder: true };
+const HEBREW_PROFILE = createProfile(81, 'נועה לוי');
+const ARABIC_PROFILE = createProfile(82, 'ليلى حسن');
+const HEBREW_GROUP = createGroup(41, 'טיול בשבת', [
+  ALEX,
+  HEBREW_PROFILE,
+  ARABIC_PROFILE,
+  LONG_NAME_PROFILE,
+]);
 
 export const Direct: Story = () => (
   <ExampleConversation
@@ -40,12 +54,12 @@ export const Highlighted: Story = () => (
 export const Uploading: Story = () => <ExampleConversation messages={IMAGE_MESSAGES} />;
 
 export const Downloading: Story = () => (
-  <ExampleConversation messages={IMAGE_MESSAGES.slice(0, 1)} image={{ uri: null }} />
+  <ExampleConversation messages={IMAGE_MESSAGES.slice(0, -1)} image={{ uri: null }} />
 );
 
 export const DownloadFailed: Story = () => (
   <ExampleConversation
-    messages={IMAGE_MESSAGES.slice(0, 1)}
+    messages={IMAGE_MESSAGES.slice(0, -1)}
     image={{ uri: null, hasDownloadFailed: true }}
   />
 );
@@ -68,6 +82,19 @@ export const LongTitle: Story = () => (
       title: 'Saturday morning trail running and coffee',
       defaultTtlSeconds: 604_800,
     }}
+  />
+);
+
+export const RightToLeft: Story = () => (
+  <ExampleConversation
+    conversation={HEBREW_GROUP}
+    messages={createTimelineMessages(HEBREW_GROUP, [
+      [LONG_NAME_PROFILE, 'Who is coming on Saturday?'],
+      [HEBREW_PROFILE, 'אני באה! ניפגש בחניון בשמונה בבוקר, ומשם נמשיך ברגל.'],
+      [ARABIC_PROFILE, 'سأحضر القهوة للجميع ☕'],
+      [ALEX, 'מעולה, אביא את ה-GPS!'],
+    ])}
+    composer={{ text: 'נתראה בשבת!' }}
   />
 );
 
