@@ -7,12 +7,12 @@ interface AttachmentAvatarProps extends Omit<AvatarProps, 'imageUri'> {
   attachmentId: string | null;
 }
 
-/** Shows initials until the photo loads. With a null id it needs no session, so stories can use it. */
+/** Shows initials until the image loads. With a null id it needs no session, so stories can use it. */
 export function AttachmentAvatar(props: AttachmentAvatarProps): ReactElement {
-  return props.attachmentId === null ? <Avatar {...props} /> : <PhotoAvatar {...props} />;
+  return props.attachmentId === null ? <Avatar {...props} /> : <DownloadedAvatar {...props} />;
 }
 
-function PhotoAvatar({ attachmentId, ...avatarProps }: AttachmentAvatarProps): ReactElement {
+function DownloadedAvatar({ attachmentId, ...avatarProps }: AttachmentAvatarProps): ReactElement {
   const { uri } = useAttachmentUri(attachmentId, 'full');
   return <Avatar {...avatarProps} imageUri={uri} />;
 }

@@ -25,10 +25,10 @@ export function usePhotoField({
   onChange,
 }: PhotoFieldOptions): PhotoField {
   const { imagePicker } = useServices();
-  const savedPhoto = useAttachmentUri(savedAttachmentId, 'full');
+  const savedImage = useAttachmentUri(savedAttachmentId, 'full');
   const [image, setImage] = useState<LocalImage | null>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const uri = image === undefined ? savedPhoto.uri : (image?.uri ?? null);
+  const uri = image === undefined ? savedImage.uri : (image?.uri ?? null);
 
   useEffect(() => {
     if (image) return () => imagePicker.releaseImage(image);

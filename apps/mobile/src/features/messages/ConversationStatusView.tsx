@@ -19,7 +19,7 @@ interface ConversationStatusViewProps extends MembershipEndedStateProps {
   onBack: () => void;
 }
 
-/** Stands in for a conversation that is loading, failed to load, or that the user is not in. */
+/** The screen while its conversation loads, after that fails, or after the membership ends. */
 export function ConversationStatusView({
   isLoading,
   hasFailed,

@@ -102,7 +102,7 @@ export function createExampleTimeline(
   };
 }
 
-/** The views of the conversation screen, put together without a session. */
+/** The views of the conversation screen, composed without a session. */
 export function ExampleConversation(props: ExampleConversationProps): ReactElement {
   const { conversation = MAYA_CONVERSATION, messages = DIRECT_MESSAGES, composer } = props;
   const listRef = useRef(null);

@@ -8,7 +8,7 @@ interface TtlCoverProps {
 }
 
 /**
- * Hides content that has a lifetime while the app is not active, and keeps its layout. The system
+ * Hides content that has a TTL while the app is not active, and keeps its layout. The system
  * shows the last frame in the app switcher and on resume, when the content may have expired.
  */
 export function TtlCover({ ttlSeconds, children }: TtlCoverProps): ReactElement {

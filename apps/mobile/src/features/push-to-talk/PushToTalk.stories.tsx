@@ -13,8 +13,8 @@ import { ExampleConversationList } from '../conversations/list/ExampleConversati
 import { ExampleConversation } from '../messages/ExampleConversation.fixtures';
 import { createTimelineMessages } from '../messages/message.fixtures';
 import { createSpeechLevels, createVoice } from '../voice-messages/voice.fixtures';
-import { getOutcomeHint } from './hold/hold-labels';
-import { ConnectedPhonesView } from './listening/ConnectedPhonesView';
+import { getOutcomeHint } from './hold/outcome-hints';
+import { SipEndpointBarView } from './listening/SipEndpointBarView';
 import { SpeakerBannerView } from './listening/SpeakerBannerView';
 
 const MESSAGES = createTimelineMessages(TRAIL_CREW, [
@@ -35,7 +35,7 @@ const HOLD: HoldState = {
 const BANNER_PROPS = { speaker: OMAR, isSilenced: false, onChangeSilenced: ignoreEvent };
 const LONG_FIRST_NAME_PROFILE = createProfile(72, 'Maximiliana-Featherstonehaugh Montgomery');
 
-function TrailCrew(props: ComponentProps<typeof ExampleConversation>): ReactElement {
+function ExampleGroup(props: ComponentProps<typeof ExampleConversation>): ReactElement {
   return (
     <ExampleConversation
       {...props}
@@ -47,44 +47,46 @@ function TrailCrew(props: ComponentProps<typeof ExampleConversation>): ReactElem
 }
 
 export const Connecting: Story = () => (
-  <TrailCrew talk={{ hold: { ...HOLD, phase: 'starting', durationMs: 0, levels: [] } }} />
+  <ExampleGroup talk={{ hold: { ...HOLD, phase: 'starting', durationMs: 0, levels: [] } }} />
 );
 
-export const Holding: Story = () => <TrailCrew talk={{ hold: HOLD }} />;
+export const Holding: Story = () => <ExampleGroup talk={{ hold: HOLD }} />;
 
 export const Sliding: Story = () => (
-  <TrailCrew talk={{ hold: HOLD, slideDistance: makeMutable(60) }} />
+  <ExampleGroup talk={{ hold: HOLD, slideDistance: makeMutable(60) }} />
 );
 
 export const NearTimeLimit: Story = () => (
-  <TrailCrew talk={{ hold: { ...HOLD, durationMs: 56_000, levels: createSpeechLevels(560) } }} />
+  <ExampleGroup talk={{ hold: { ...HOLD, durationMs: 56_000, levels: createSpeechLevels(560) } }} />
 );
 
-export const Offline: Story = () => <TrailCrew talk={{ hold: { ...HOLD, phase: 'local' } }} />;
+export const Offline: Story = () => <ExampleGroup talk={{ hold: { ...HOLD, phase: 'local' } }} />;
 
-export const Toggled: Story = () => <TrailCrew talk={{ hold: HOLD, mode: 'toggle' }} />;
+export const Toggled: Story = () => <ExampleGroup talk={{ hold: HOLD, mode: 'toggle' }} />;
 
 export const ShortTap: Story = () => (
-  <TrailCrew talk={{ hint: getOutcomeHint('too_short', null) }} />
+  <ExampleGroup talk={{ hint: getOutcomeHint('too_short', null) }} />
 );
 
-export const MicrophoneDenied: Story = () => <TrailCrew talk={{ isPermissionDialogOpen: true }} />;
+export const MicrophoneDenied: Story = () => (
+  <ExampleGroup talk={{ isPermissionDialogOpen: true }} />
+);
 
 export const Listening: Story = () => (
-  <TrailCrew
-    talk={{ isOtherUserTalking: true }}
+  <ExampleGroup
+    talk={{ hasOtherSpeaker: true }}
     speakerBanner={<SpeakerBannerView {...BANNER_PROPS} />}
   />
 );
 
-export const DeskPhoneConnected: Story = () => (
-  <TrailCrew banner={<ConnectedPhonesView label="Front desk is listening" />} />
+export const SipEndpointConnected: Story = () => (
+  <ExampleGroup banner={<SipEndpointBarView label="Front desk is listening" />} />
 );
 
-export const DeskPhoneTalking: Story = () => (
-  <TrailCrew
-    banner={<ConnectedPhonesView label="Front desk is connected" />}
-    talk={{ isOtherUserTalking: true }}
+export const SipEndpointSpeaking: Story = () => (
+  <ExampleGroup
+    banner={<SipEndpointBarView label="Front desk is connected" />}
+    talk={{ hasOtherSpeaker: true }}
     speakerBanner={
       <SpeakerBannerView {...BANNER_PROPS} speaker={{ ...OMAR, sipEndpointLabel: 'Front desk' }} />
     }
@@ -92,9 +94,9 @@ export const DeskPhoneTalking: Story = () => (
 );
 
 export const SilencedAndRefused: Story = () => (
-  <TrailCrew
+  <ExampleGroup
     talk={{
-      isOtherUserTalking: true,
+      hasOtherSpeaker: true,
       hint: getOutcomeHint('speaker_busy', LONG_FIRST_NAME_PROFILE),
     }}
     speakerBanner={

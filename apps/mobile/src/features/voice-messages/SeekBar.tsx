@@ -49,7 +49,7 @@ export function SeekBar({
     })
     .onFinalize(() => setDraggedFraction(null));
 
-  const brightFraction = draggedFraction ?? playedFraction ?? Number(isUnplayed);
+  const highlightedFraction = draggedFraction ?? playedFraction ?? Number(isUnplayed);
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View
@@ -61,7 +61,7 @@ export function SeekBar({
           levels={computePeaks(waveform, BAR_COUNT).map((peak) => peak / MAX_WAVEFORM_PEAK)}
           height={HEIGHT}
           color={color}
-          isBarDimmed={(index) => index >= brightFraction * BAR_COUNT}
+          isBarDimmed={(index) => index >= highlightedFraction * BAR_COUNT}
         />
       </View>
     </GestureDetector>

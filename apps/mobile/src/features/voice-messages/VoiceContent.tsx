@@ -14,7 +14,7 @@ export function VoiceContent(props: VoiceContentProps): ReactElement {
   const showErrorToast = usePlaybackErrorToast();
   const playback = useSessionValue('playbackChanged', () => voicePlayer.getState(message.id));
 
-  // Downloading ahead makes Play instant, and possible offline. Play repeats a failed download.
+  // Prefetching makes Play instant, and possible offline. Play repeats a failed download.
   useEffect(() => {
     if (attachmentId) files.getVoiceAttachmentUri(attachmentId, format).catch(logUnexpectedError);
   }, [files, attachmentId, format]);

@@ -8,7 +8,7 @@ import { Text } from '../../../ui/Text';
 import { getMemberName } from '../../conversations/member-name';
 import { UserAvatar } from '../../users/UserAvatar';
 import { useMessageContext, type MessageProps } from '../message-context';
-import { formatMessageTimes, listPeopleSections } from './message-details';
+import { formatMessageTimes, listMemberSections } from './message-details';
 
 interface MessageInfoSheetProps extends MessageProps {
   conversation: Conversation;
@@ -28,10 +28,10 @@ export function MessageInfoSheet({
       title="Message info"
       description={formatMessageTimes(message, getServerTime())}
     >
-      {listPeopleSections(message, conversation).map(({ title, people }) => (
+      {listMemberSections(message, conversation).map(({ title, members }) => (
         <View key={title} role="group" aria-label={title} style={styles.section}>
           <SectionTitle>{title}</SectionTitle>
-          {people.map(({ profile, emoji }) => (
+          {members.map(({ profile, emoji }) => (
             <PersonRow
               key={profile.id}
               avatar={<UserAvatar profile={profile} size={PERSON_ROW_AVATAR_SIZE} />}

@@ -31,7 +31,8 @@ export function MessageMenu({
   const insets = useSafeAreaInsets();
   const maxBubbleHeight = useWindowDimensions().height * 0.4;
   const hasReactions = canReact(message, context.canSend);
-  const topSpace = bubbleFrame.y - insets.top - GAP - (hasReactions ? QUICK_REACTIONS_HEIGHT : 0);
+  const spacerHeight =
+    bubbleFrame.y - insets.top - GAP - (hasReactions ? QUICK_REACTIONS_HEIGHT : 0);
   const marginLeft = message.isOwn ? 0 : bubbleFrame.x - ROW_MARGIN;
 
   function selectAction(action: MessageAction): void {
@@ -55,7 +56,7 @@ export function MessageMenu({
             { paddingTop: insets.top, paddingBottom: insets.bottom + GAP },
           ]}
         >
-          <View style={[styles.topSpace, { height: Math.max(topSpace, 0) }]} />
+          <View style={[styles.topSpacer, { height: Math.max(spacerHeight, 0) }]} />
           {hasReactions && (
             <QuickReactions
               selectedEmoji={findReactionEmoji(message, context.currentUserId)}
@@ -84,7 +85,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   ownMenu: { alignItems: 'flex-end' },
-  // It holds the bubble where it was, and is the first to shrink if the actions need the room.
-  topSpace: { flexShrink: 1000 },
+  // It keeps the bubble at bubbleFrame.y, and shrinks first if the actions would overflow.
+  topSpacer: { flexShrink: 1000 },
   bubble: { marginVertical: GAP, pointerEvents: 'none' },
 });

@@ -6,7 +6,7 @@ const OWN_MESSAGE = createLocalMessage(TRAIL_CREW, ALEX, 'Hello');
 it.each([
   ['an own message', {}, ['reply', 'forward', 'copy', 'edit', 'info', 'delete']],
   ["another's message", { isOwn: false }, ['reply', 'forward', 'copy', 'info']],
-  ['a message with a lifetime', { ttlSeconds: 30 }, ['copy', 'edit', 'info', 'delete']],
+  ['a message with a TTL', { ttlSeconds: 30 }, ['copy', 'edit', 'info', 'delete']],
   ['a failed message', { sequence: null, status: 'failed' }, ['retry', 'copy', 'delete']],
   ['a deleted message', { body: null, deletedAt: OWN_MESSAGE.createdAt }, []],
 ])('lists the actions of %s', (_name, overrides, expected) => {

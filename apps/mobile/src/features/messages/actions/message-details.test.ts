@@ -7,7 +7,7 @@ import {
   PRIYA,
   TRAIL_CREW,
 } from '../../conversations/conversation.fixtures';
-import { listPeopleSections } from './message-details';
+import { listMemberSections } from './message-details';
 
 const GROUP = {
   ...TRAIL_CREW,
@@ -20,9 +20,9 @@ const GROUP = {
 };
 
 it('divides the members who received an own message by whether they have read it', () => {
-  expect(listPeopleSections(createLocalMessage(GROUP, ALEX, 'Hello'), GROUP)).toMatchObject([
-    { title: 'Read by', people: [{ profile: MAYA }] },
-    { title: 'Sent to', people: [{ profile: OMAR }] },
+  expect(listMemberSections(createLocalMessage(GROUP, ALEX, 'Hello'), GROUP)).toMatchObject([
+    { title: 'Read by', members: [{ profile: MAYA }] },
+    { title: 'Sent to', members: [{ profile: OMAR }] },
   ]);
 });
 
@@ -31,7 +31,7 @@ it("lists only the reactions of another's message", () => {
     reactions: [{ userId: MAYA.id, emoji: '👍' }],
   });
 
-  expect(listPeopleSections(message, GROUP)).toMatchObject([
-    { title: 'Reactions', people: [{ profile: MAYA, emoji: '👍' }] },
+  expect(listMemberSections(message, GROUP)).toMatchObject([
+    { title: 'Reactions', members: [{ profile: MAYA, emoji: '👍' }] },
   ]);
 });

@@ -2,9 +2,9 @@ import { findConversationProfile, listMessageReaders, type LocalMessage } from '
 import type { Conversation, Profile } from '@all-one/protocol';
 import { formatDayAndTime } from '../../../ui/time-format';
 
-export interface PeopleSection {
+export interface MemberSection {
   title: string;
-  people: { profile: Profile; emoji?: string }[];
+  members: { profile: Profile; emoji?: string }[];
 }
 
 /** Returns one line each for when the message was sent, was edited and disappears. */
@@ -20,16 +20,16 @@ export function formatMessageTimes(message: LocalMessage, nowMs: number): string
 }
 
 /** Lists who reacted and, for the sender only, who has and has not read the message. */
-export function listPeopleSections(
+export function listMemberSections(
   message: LocalMessage,
   conversation: Conversation,
-): PeopleSection[] {
+): MemberSection[] {
   const readers = listMessageReaders(conversation, message);
   const recipients = conversation.members.filter(
     ({ id, joinedSequence }) =>
       message.isOwn && id !== message.senderId && joinedSequence < (message.sequence ?? 0),
   );
-  const listRecipients = (hasRead: boolean): PeopleSection['people'] =>
+  const listRecipients = (hasRead: boolean): MemberSection['members'] =>
     recipients
       .filter((member) => readers.includes(member) === hasRead)
       .map((profile) => ({ profile }));
@@ -39,8 +39,8 @@ export function listPeopleSections(
   });
 
   return [
-    { title: 'Reactions', people: reactions },
-    { title: 'Read by', people: listRecipients(true) },
-    { title: 'Sent to', people: listRecipients(false) },
-  ].filter((section) => section.people.length > 0);
+    { title: 'Reactions', members: reactions },
+    { title: 'Read by', members: listRecipients(true) },
+    { title: 'Sent to', members: listRecipients(false) },
+  ].filter((section) => section.members.length > 0);
 }

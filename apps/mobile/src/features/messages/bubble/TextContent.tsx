@@ -12,7 +12,7 @@ import { MessageMetadata } from './MessageMetadata';
 import { getMetadataSpacer } from './metadata-text';
 
 /**
- * The text ends with an invisible spacer, and the metadata lies over it. The spacer wraps like a
+ * The text ends with an invisible spacer, and the metadata overlays it. The spacer wraps like a
  * word, so the metadata shares the last line exactly when it fits.
  */
 export function TextContent({ message, onLongPress }: ContentProps): ReactElement {

@@ -42,7 +42,7 @@ export function getBubbleColors({ isOwn, deletedAt }: LocalMessage): BubbleColor
   return isOwn && deletedAt === null ? OWN_BUBBLE_COLORS : NEUTRAL_BUBBLE_COLORS;
 }
 
-/** Tightens the corners on the sender's side where the bubble meets another of its group. */
+/** Reduces the radius on the sender's side where the bubble adjoins another of its group. */
 export function getBubbleCorners(item: MessageItem): ViewStyle {
   const top = item.isGroupedWithPrevious ? GROUPED_RADIUS : BUBBLE_RADIUS;
   const bottom = item.isGroupedWithNext ? GROUPED_RADIUS : BUBBLE_RADIUS;

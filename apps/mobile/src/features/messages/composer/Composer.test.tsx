@@ -1,5 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
+  findBubble,
   markDeleted,
   renderConversation,
   selectAction,
@@ -63,6 +65,28 @@ it('shows why a message was refused, and sends it again on Retry', async () => {
 
   await waitFor(() => expect(listCommands('message.send')).toHaveLength(2));
 });
+
+it.each([
+  [55, 0],
+  [56, 1],
+])(
+  'a swipe of %i points starts %i replies, each with a haptic',
+  async (distance, expectedCount) => {
+    const { services } = await renderConversation([HELLO]);
+    await findBubble('Hello');
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId(`swipe:${HELLO.id}`), [
+        { translationX: 0 },
+        { translationX: -20 },
+        { translationX: -distance },
+      ]),
+    );
+
+    expect(screen.queryAllByText('Reply to Maya Lind')).toHaveLength(expectedCount);
+    expect(services.haptics.playEffect).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 it('sends a reply', async () => {
   const { waitForCommand } = await renderConversation([HELLO]);

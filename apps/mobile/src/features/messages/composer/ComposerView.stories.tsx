@@ -6,14 +6,16 @@ import { createMessageItem, EXAMPLE_IMAGE, MAYA_CONVERSATION } from '../message.
 import { RequestBarView } from './RequestBarView';
 import { RestrictionBar } from './RestrictionBar';
 
-const PHOTO = createMessageItem(MAYA_CONVERSATION, MAYA, null, { image: EXAMPLE_IMAGE }).message;
+const IMAGE_MESSAGE = createMessageItem(MAYA_CONVERSATION, MAYA, null, {
+  image: EXAMPLE_IMAGE,
+}).message;
 const OWN_MESSAGE = createMessageItem(MAYA_CONVERSATION, ALEX, 'On my way 🚗').message;
 const DELETED_PEER = { ...MAYA, displayName: null, isDeleted: true };
 
 export const Replying: Story = () => (
   <ExampleConversation
     composer={{
-      target: { action: 'reply', message: PHOTO },
+      target: { action: 'reply', message: IMAGE_MESSAGE },
       text: 'Is that the ridge we climbed last year, or the one behind it?',
     }}
   />

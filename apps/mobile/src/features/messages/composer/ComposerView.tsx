@@ -22,7 +22,7 @@ export interface ComposerInput {
 export interface ComposerViewProps extends ComposerInput {
   conversation: Conversation;
   target: ComposerTarget | null;
-  /** Takes the place of Send while there is no text or edit. */
+  /** Replaces Send while there is no text or edit. */
   talkButton: ReactElement;
   onClearTarget: () => void;
   onAttach: () => void;

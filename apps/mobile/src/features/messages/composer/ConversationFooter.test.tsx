@@ -39,7 +39,7 @@ it('blocks the inviter of a group request, and leaves the group', async () => {
   expect(blockUser).toHaveBeenCalledWith({ params: { userId: ELENA.id } });
 });
 
-it('brings the composer back after Unblock', async () => {
+it('restores the composer after Unblock', async () => {
   const { account } = await renderConversation([HELLO], { blockedUsers: [MAYA] });
   mockRoute('DELETE /v1/blocks/:userId', () => void (account.blockedUsers = []));
 
@@ -49,7 +49,7 @@ it('brings the composer back after Unblock', async () => {
   expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });
 
-it('has a notice in place of the composer for a deleted account', async () => {
+it('replaces the composer with a notice for a deleted account', async () => {
   const conversation = createDirectConversation({ ...MAYA, displayName: null, isDeleted: true });
 
   await renderConversation([HELLO], { conversations: [conversation] });

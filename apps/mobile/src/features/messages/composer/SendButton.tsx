@@ -12,7 +12,7 @@ interface SendButtonProps {
   onSend: (ttlSeconds: number | null) => void;
 }
 
-/** A long press offers another lifetime for this one message. */
+/** A long press offers another TTL for this message only. */
 export function SendButton({
   defaultTtlSeconds,
   isDisabled,

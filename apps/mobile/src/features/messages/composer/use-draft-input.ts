@@ -3,7 +3,7 @@ import { useErrorToast } from '../../../session/use-error-toast';
 import type { ComposerInput } from './ComposerView';
 import { useDraft } from './use-draft';
 
-/** An input for the conversation's draft. Its text comes back if `sendMessage` fails. */
+/** An input for the conversation's draft. Its text is restored if `sendMessage` fails. */
 export function useDraftInput(
   conversationId: string,
   sendMessage: (content: Pick<NewMessage, 'body' | 'ttlSeconds'>) => Promise<void>,
@@ -15,7 +15,7 @@ export function useDraftInput(
   function sendDraft(ttlSeconds: number | null): void {
     setDraft('');
     sendMessage({ body: text, ttlSeconds }).catch((error: unknown) => {
-      setDraft((laterText) => text + (laterText ?? ''));
+      setDraft((currentText) => text + (currentText ?? ''));
       showErrorToast(error);
     });
   }

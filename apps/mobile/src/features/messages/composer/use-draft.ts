@@ -26,7 +26,7 @@ export function useDraft(
   useEffect(() => {
     if (draft === null) return;
     saveDraft(draft);
-    // A sent message must not come back as a draft if the app is closed at once.
+    // A sent message must not be restored as a draft if the app is closed at once.
     if (draft === '') saveDraft.flush();
   }, [saveDraft, draft]);
 

@@ -2,8 +2,8 @@ import { useLiveMessage } from '../use-live-message';
 import type { ComposerTarget } from './composer-target';
 
 /**
- * Returns `target` with its message's current content. If the message is gone, an edit ends, and a
- * reply quotes "Message deleted".
+ * Returns `target` with its message's current content. If the message is deleted, an edit ends, and
+ * a reply quotes "Message deleted".
  */
 export function useLiveTarget(
   conversationId: string,

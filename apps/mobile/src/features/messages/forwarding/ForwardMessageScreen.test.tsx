@@ -17,7 +17,7 @@ async function renderPicker(blockedUsers = []) {
   return result;
 }
 
-it('forwards to chats that were selected across searches', async () => {
+it('forwards to conversations that were selected across searches', async () => {
   const { waitForCommand } = await renderPicker();
   fireEvent.press(screen.getByText('Family'));
   fireEvent.changeText(screen.getByLabelText('Search chats'), ' TRAIL ');
@@ -35,7 +35,7 @@ it('shows the message to forward', async () => {
   expect(await screen.findByText('Hello')).toBeOnTheScreen();
 });
 
-it('omits the chat with a blocked user', async () => {
+it('omits the conversation with a blocked user', async () => {
   await renderPicker([MAYA]);
 
   expect(screen.queryByRole('checkbox', { name: 'Maya Lind' })).not.toBeOnTheScreen();

@@ -27,13 +27,13 @@ export function useForwardMessage(
   const blockedUsers = useContactList().data?.blockedUsers ?? [];
   const { data: sourceConversation } = useConversation(conversationId);
   const message = useLiveMessage(conversationId, messageId);
-  const isMessageGone = message === null || Boolean(message?.deletedAt);
+  const isMessageUnavailable = message === null || Boolean(message?.deletedAt);
 
   useEffect(() => {
-    if (!isMessageGone) return;
+    if (!isMessageUnavailable) return;
     showToast(getFailureMessage('message_deleted'), 'error');
     navigation.goBack();
-  }, [isMessageGone, showToast, navigation]);
+  }, [isMessageUnavailable, showToast, navigation]);
 
   const forward = useAsyncAction(async (recipients: Conversation[]) => {
     if (!message) return;

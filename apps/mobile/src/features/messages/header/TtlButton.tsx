@@ -15,7 +15,7 @@ interface TtlButtonProps {
   onChange: (ttlSeconds: number | null) => void;
 }
 
-/** Shows the conversation's default lifetime, and opens the sheet that changes it. */
+/** Shows the conversation's default TTL, and opens the sheet that changes it. */
 export function TtlButton({ ttlSeconds, onChange }: TtlButtonProps): ReactElement {
   const styles = useStyles();
   const ttlSheet = useOptionSheet(ttlSeconds, onChange);

@@ -22,7 +22,7 @@ export function useConversationHeader(conversation: Conversation): ConversationH
     useCallback(() => presence.watchConversation(conversationId), [presence, conversationId]),
   );
 
-  function openInfo(): void {
+  function openConversationInfo(): void {
     const peer = findPeerProfile(conversation, userId);
     if (peer) navigation.navigate('PublicProfile', { userId: peer.id });
     else navigation.navigate('GroupInfo', { conversationId });
@@ -41,7 +41,7 @@ export function useConversationHeader(conversation: Conversation): ConversationH
     ),
     canSend,
     onCall: () => onCall(conversationId),
-    onOpenInfo: openInfo,
+    onOpenInfo: openConversationInfo,
     onChangeTtl: (ttlSeconds) =>
       void conversations.setDefaultTtl(conversationId, ttlSeconds).catch(showErrorToast),
     onBack: () => navigation.goBack(),

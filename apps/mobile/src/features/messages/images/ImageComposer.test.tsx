@@ -30,7 +30,7 @@ it.each([
   expect(screen.queryByLabelText('Review photos')).not.toBeOnTheScreen();
 });
 
-it("shows the server's reason for refusing a photo", async () => {
+it("shows the server's reason for refusing an image", async () => {
   await renderWithPickedImages();
   mockRoute('POST /v1/attachments', () => createErrorResponse('invalid_image'));
 
@@ -39,7 +39,7 @@ it("shows the server's reason for refusing a photo", async () => {
   expect(await screen.findByText("This file is damaged or isn't a photo.")).toBeOnTheScreen();
 });
 
-it("deletes the picker's files of both sent and removed photos", async () => {
+it("deletes the picker's files of both sent and removed images", async () => {
   const removedImage = { ...PICKED_IMAGE, uri: 'file:///removed.jpg' };
   const { imagePicker, network } = await renderWithPickedImages([removedImage, PICKED_IMAGE]);
   act(() => network.setOnline(false));

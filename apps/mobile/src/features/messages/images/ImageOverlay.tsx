@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Overlay, type OverlayProps } from '../../../ui/Overlay';
 import { ColorSchemeContext } from '../../../ui/theme';
 
-/** Photos are shown on a dark ground in both themes. */
+/** An overlay that uses the dark theme whatever the app's theme is. */
 export function ImageOverlay({ children, ...overlayProps }: OverlayProps): ReactElement {
   return (
     <Overlay {...overlayProps}>

@@ -29,14 +29,14 @@ export function ImageReviewForm({ images, ...props }: ImageReviewFormProps): Rea
   const [caption, setCaption] = useState('');
   const [selectedIndex, setSelectedIndex] = useState(0);
   const selectedImage = images[selectedIndex] ?? images.at(-1);
-  const hasSeveral = images.length > 1;
+  const hasMultipleImages = images.length > 1;
 
   function changeCaption(text: string): void {
     setCaption(text);
     props.onChangeCaption(text);
   }
 
-  const removeButton = hasSeveral && selectedImage && (
+  const removeButton = hasMultipleImages && selectedImage && (
     <IconButton
       icon={Trash}
       label="Remove this photo"
@@ -53,7 +53,7 @@ export function ImageReviewForm({ images, ...props }: ImageReviewFormProps): Rea
   );
   const footer = (
     <>
-      {hasSeveral && (
+      {hasMultipleImages && (
         <ImageStrip images={images} selectedImage={selectedImage} onSelect={setSelectedIndex} />
       )}
       <InputBar

@@ -6,7 +6,7 @@ import { EXAMPLE_IMAGE, MAYA_CONVERSATION } from '../message.fixtures';
 
 const DOWNLOAD_ROUTE = 'GET /v1/attachments/:id';
 const HELLO = createMessage(MAYA_CONVERSATION, MAYA, 'Hello');
-const PHOTO = createMessage(MAYA_CONVERSATION, MAYA, null, {
+const IMAGE_MESSAGE = createMessage(MAYA_CONVERSATION, MAYA, null, {
   sequence: 2,
   kind: 'image',
   attachment: { ...EXAMPLE_IMAGE, id: 'a77a0000-0000-4000-8000-000000000001' },
@@ -15,7 +15,7 @@ const PHOTO = createMessage(MAYA_CONVERSATION, MAYA, null, {
 it('downloads a thumbnail again after a failure', async () => {
   const { receiveMessage } = await renderConversation([HELLO]);
   mockRoute(DOWNLOAD_ROUTE, () => createErrorResponse('internal_error'));
-  receiveMessage(PHOTO);
+  receiveMessage(IMAGE_MESSAGE);
   const retryButton = await screen.findByText('Retry download');
   const download = mockRoute(DOWNLOAD_ROUTE, () => new Response('image bytes'));
 
@@ -26,7 +26,7 @@ it('downloads a thumbnail again after a failure', async () => {
 });
 
 it('offers Share once a failed full-size download is retried', async () => {
-  await renderConversation([HELLO, PHOTO]);
+  await renderConversation([HELLO, IMAGE_MESSAGE]);
   mockRoute(DOWNLOAD_ROUTE, () => createErrorResponse('internal_error'));
   fireEvent.press(await screen.findByLabelText('Open photo'));
   await screen.findByText("Couldn't load the full-size photo.");
@@ -37,12 +37,12 @@ it('offers Share once a failed full-size download is retried', async () => {
   expect(await screen.findByLabelText('Share')).toBeOnTheScreen();
 });
 
-it('closes the viewer when its photo is deleted', async () => {
-  const { receiveMessage } = await renderConversation([HELLO, PHOTO]);
+it('closes the viewer when its message is deleted', async () => {
+  const { receiveMessage } = await renderConversation([HELLO, IMAGE_MESSAGE]);
   fireEvent.press(await screen.findByLabelText('Open photo'));
   await screen.findByLabelText('Share');
 
-  receiveMessage(markDeleted(PHOTO));
+  receiveMessage(markDeleted(IMAGE_MESSAGE));
 
   await waitFor(() => expect(screen.queryByLabelText('Close')).not.toBeOnTheScreen());
 });

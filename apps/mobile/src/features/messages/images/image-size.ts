@@ -1,7 +1,7 @@
 import { fitContainer, type Size } from 'react-native-zoom-toolkit';
 
 const MAX_BUBBLE_IMAGE_SIZE = { width: 250, height: 320 };
-// A narrower or flatter image is cropped, to leave room for its caption and controls.
+// A narrower or flatter image is cropped, so that its caption and controls fit.
 const MIN_ASPECT_RATIO = 9 / 16;
 const MAX_ASPECT_RATIO = 2.4;
 

@@ -7,7 +7,7 @@ import { useToast } from '../../../ui/use-toast';
 
 interface PickedImages {
   images: LocalImage[];
-  /** Leaves out the images that the server would refuse, and says why. */
+  /** Omits the images that the server would refuse, and shows the reason in a toast. */
   selectImages: (images: LocalImage[]) => void;
   removeImage: (image: LocalImage) => void;
 }

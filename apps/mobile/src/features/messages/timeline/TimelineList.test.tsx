@@ -30,12 +30,15 @@ it('marks a message on screen as read', async () => {
 
 it.each([
   ['the app is in the background', () => setAppState('background')],
-  ['another screen covers the chat', () => fireEvent.press(screen.getByLabelText('Chat info'))],
-])('does not mark a message as read while %s', async (_name, hideChat) => {
+  [
+    'another screen covers the conversation',
+    () => fireEvent.press(screen.getByLabelText('Chat info')),
+  ],
+])('does not mark a message as read while %s', async (_name, hideConversation) => {
   const { listCommands, receiveMessage, waitForCommand } = await renderConversation([HELLO]);
   await waitForCommand('conversation.read');
   mockRoute('GET /v1/users/:id', () => MAYA);
-  hideChat();
+  hideConversation();
 
   receiveMessage(LATER_MESSAGE);
   await screen.findByLabelText(/^Maya Lind, Still there, [^,]+$/, { includeHiddenElements: true });
@@ -44,7 +47,7 @@ it.each([
   expect(listCommands('conversation.read').at(-1)).toMatchObject({ sequence: 1 });
 });
 
-it('covers a message with a lifetime in the app switcher', async () => {
+it('covers a message with a TTL in the app switcher', async () => {
   await renderConversation([createExpiringMessage(), LATER_MESSAGE]);
   await findBubble('Secret');
 
@@ -54,7 +57,7 @@ it('covers a message with a lifetime in the app switcher', async () => {
   expect(screen.getByText('Still there')).toBeVisible();
 });
 
-it('covers the reactions to a message with a lifetime in the app switcher', async () => {
+it('covers the reactions to a message with a TTL in the app switcher', async () => {
   const reactions = [{ userId: ALEX.id, emoji: '😍' }];
   await renderConversation([{ ...createExpiringMessage(), reactions }]);
   await findBubble('Secret');

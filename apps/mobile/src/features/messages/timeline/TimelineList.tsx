@@ -66,7 +66,7 @@ export function TimelineList({ listRef, ...props }: TimelineListProps): ReactEle
   );
 }
 
-/** While the list is lifted, its first rows cannot be scrolled into view. */
+/** While the keyboard translates the list upward, its first rows cannot be scrolled into view. */
 function dismissKeyboardAtTop({ contentOffset }: NativeScrollEvent): void {
   if (contentOffset.y <= 0) Keyboard.dismiss();
 }

@@ -21,7 +21,7 @@ export function TimelineView({
 }: TimelineViewProps): ReactElement {
   if (listProps.items.length > 0 || listProps.hasOlder) {
     // The whole list moves with the composer. KeyboardChatScrollView is not used, because it misses
-    // a keyboard that is already open when it mounts, as it is for a chat's first message.
+    // a keyboard that is already open when it mounts, as for a conversation's first message.
     return (
       <View style={styles.viewport}>
         {/* Android's scroll view ignores keyboardDismissMode="interactive". */}

@@ -15,7 +15,7 @@ function mockPage(body, sequence) {
   mockRoute(HISTORY_ROUTE, () => ({ messages, revision: 2, hasMore: sequence > 1 }));
 }
 
-/** Opens a chat whose newest page is cached, and whose older page gets `createResponse`. */
+/** Opens a conversation whose newest page is cached, and whose older page gets `createResponse`. */
 async function renderPartialHistory(createResponse) {
   const services = createFakeServices();
   const members = [createMember(ALEX, { lastReadSequence: 2 }), createMember(MAYA)];
@@ -38,7 +38,7 @@ it('loads history on Retry after a server error', async () => {
   expect(await findBubble('Older')).toBeOnTheScreen();
 });
 
-it('loads history by itself when the network returns', async () => {
+it('loads history automatically when the network returns', async () => {
   const { network } = await renderPartialHistory(() => HttpResponse.error());
   act(() => network.setOnline(false));
   await screen.findByText('Connect to see older messages.');

@@ -9,7 +9,7 @@ const HIGHLIGHT_DURATION_MS = 2000;
 
 export type TimelineListRef = RefObject<FlashListRef<TimelineItem> | null>;
 
-export interface InitialPosition {
+interface InitialPosition {
   /** Changes when a jump replaces all messages, so that the list is mounted again. */
   version: number;
   /** The list opens at its end if no item has this key. */

@@ -24,7 +24,7 @@ interface HoldPanelProps extends TalkControl {
   hold: HoldState;
 }
 
-/** Follows the input bar and covers it, so that the talk button stays mounted under the finger. */
+/** Covers the preceding input bar, so that the talk button stays mounted under the finger. */
 export function HoldPanel({ hold, ...control }: HoldPanelProps): ReactElement {
   const { slideDistance } = control;
   const { colors } = useTheme();

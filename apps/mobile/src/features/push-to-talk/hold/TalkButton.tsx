@@ -9,11 +9,11 @@ import { createThemedStyles, SIZES } from '../../../ui/theme';
 import { DISCARD_DISTANCE, type TalkControl } from './talk-control';
 
 export function TalkButton(props: TalkControl): ReactElement {
-  const { isHolding, slideDistance, isOtherUserTalking, onStart, onEnd } = props;
+  const { isHolding, slideDistance, hasOtherSpeaker, onStart, onEnd } = props;
   const styles = useStyles();
   const label = isHolding ? 'Stop talking' : 'Talk';
 
-  // A button that has left the screen can never be released.
+  // An unmounted button receives no release.
   useEffect(() => () => onEnd('interrupted'), [onEnd]);
 
   const gesture = Gesture.Pan()
@@ -48,9 +48,9 @@ export function TalkButton(props: TalkControl): ReactElement {
         onAccessibilityTap={toggleHold}
         accessibilityActions={[{ name: 'activate', label }]}
         onAccessibilityAction={toggleHold}
-        style={[styles.button, isOtherUserTalking && styles.busyButton]}
+        style={[styles.button, hasOtherSpeaker && styles.busyButton]}
       >
-        <Icon icon={Mic} color={isOtherUserTalking ? 'secondaryText' : 'onFill'} />
+        <Icon icon={Mic} color={hasOtherSpeaker ? 'secondaryText' : 'onFill'} />
       </View>
     </GestureDetector>
   );

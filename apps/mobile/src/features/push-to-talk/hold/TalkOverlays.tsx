@@ -4,7 +4,7 @@ import type { TalkControl } from './talk-control';
 import { TalkOverlaysView } from './TalkOverlaysView';
 import { useHoldFeedback } from './use-hold-feedback';
 
-/** Follows the hold by itself, so that the meter's updates do not render the composer. */
+/** Subscribes to the hold itself, so that the meter's updates do not render the composer. */
 export function TalkOverlays(control: TalkControl): ReactElement {
   const hold = useSessionValue('holdChanged', ({ pushToTalk }) =>
     control.isHolding ? pushToTalk.getHoldState() : null,

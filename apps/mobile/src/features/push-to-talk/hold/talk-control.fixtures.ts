@@ -6,7 +6,7 @@ export const IDLE_TALK_CONTROL: TalkControl = {
   isHolding: false,
   mode: 'press',
   slideDistance: makeMutable(0),
-  isOtherUserTalking: false,
+  hasOtherSpeaker: false,
   hint: null,
   isPermissionDialogOpen: false,
   onStart: ignoreEvent,

@@ -14,7 +14,7 @@ export interface TalkControl {
   mode: HoldMode;
   /** How far the finger has moved toward discarding. */
   slideDistance: SharedValue<number>;
-  isOtherUserTalking: boolean;
+  hasOtherSpeaker: boolean;
   hint: string | null;
   isPermissionDialogOpen: boolean;
   onStart: (mode: HoldMode) => void;

@@ -10,7 +10,7 @@ import { useSession } from '../../../session/use-session';
 import { useSessionValue } from '../../../session/use-session-value';
 import { findSpeakerProfile } from '../speaker-label';
 import { useSpeaker } from '../use-speaker';
-import { ASSISTANT_OUTCOME_HINTS, getOutcomeHint } from './hold-labels';
+import { ASSISTANT_OUTCOME_HINTS, getOutcomeHint } from './outcome-hints';
 import type { HoldMode, TalkControl } from './talk-control';
 
 const HINT_TIMEOUT_MS = 3000;
@@ -32,7 +32,7 @@ export function useTalkControl(
   const [mode, setMode] = useState<HoldMode>('press');
   const [hint, setHint] = useState<string | null>(null);
   const [isPermissionDialogOpen, setIsPermissionDialogOpen] = useState(false);
-  const hideHintLater = useDebouncedCallback(() => setHint(null), HINT_TIMEOUT_MS);
+  const scheduleHintDismissal = useDebouncedCallback(() => setHint(null), HINT_TIMEOUT_MS);
   const isHolding = useSessionValue(
     'holdChanged',
     () => pushToTalk.getHoldState()?.conversationId === conversation.id,
@@ -43,7 +43,7 @@ export function useTalkControl(
     haptics.playEffect(OUTCOME_EFFECTS[outcome] ?? 'error');
     const isAssistant = conversation.type === 'assistant';
     setHint(isAssistant ? ASSISTANT_OUTCOME_HINTS[outcome] : getOutcomeHint(outcome, speaker));
-    hideHintLater();
+    scheduleHintDismissal();
     setIsPermissionDialogOpen(outcome === 'microphone_denied');
     if (isSavedOutcome(outcome)) onSent();
   }
@@ -58,7 +58,7 @@ export function useTalkControl(
     isHolding,
     mode,
     slideDistance: useSharedValue(0),
-    isOtherUserTalking: useSpeaker(conversation) !== null,
+    hasOtherSpeaker: useSpeaker(conversation) !== null,
     hint,
     isPermissionDialogOpen,
     onStart: startHold,

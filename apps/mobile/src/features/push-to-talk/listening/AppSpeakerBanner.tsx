@@ -5,7 +5,7 @@ import { useConversation } from '../../conversations/use-conversation';
 import { useOpenConversation } from '../../conversations/use-open-conversation';
 import { SpeakerBanner } from './SpeakerBanner';
 
-/** Names the speaker who is heard from a conversation that is not on screen, and leads there. */
+/** Shows the audible speaker of a conversation that is not on screen, and links to it. */
 export function AppSpeakerBanner(): ReactElement | null {
   const conversationId = useSessionValue('liveAudioChanged', ({ pushToTalk: { liveAudio } }) => {
     const selectedId = liveAudio.getSelectedConversationId();

@@ -21,7 +21,7 @@ it('is off until the user turns it on', async () => {
   expect(await screen.findByRole('switch', { name: SWITCH_NAME, checked: true })).toBeOnTheScreen();
 });
 
-it("says what this phone's system allows", async () => {
+it("describes the platform's limit", async () => {
   await renderGroupInfo();
 
   const expectedText = Platform.select({ ios: /iOS pauses the app/, android: /Android lets/ });

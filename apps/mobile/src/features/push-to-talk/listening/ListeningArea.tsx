@@ -3,7 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../../session/use-session';
-import { ConnectedPhones } from './ConnectedPhones';
+import { SipEndpointBar } from './SipEndpointBar';
 import { SpeakerBanner } from './SpeakerBanner';
 
 interface ListeningAreaProps {
@@ -30,7 +30,7 @@ export function ListeningArea({ conversation, children }: ListeningAreaProps): R
 
   return (
     <>
-      <ConnectedPhones conversationId={conversationId} />
+      <SipEndpointBar conversationId={conversationId} />
       <View style={styles.area}>
         {children}
         <SpeakerBanner conversation={conversation} />

@@ -8,8 +8,8 @@ import { createThemedStyles, DURATIONS_MS, MAX_BAR_FONT_SCALE, SIZES } from '../
 const ENTERING_ANIMATION = FadeIn.duration(DURATIONS_MS.fast);
 const EXITING_ANIMATION = FadeOut.duration(DURATIONS_MS.fast);
 
-/** A phone can stay connected for hours, so this bar does not float over the messages. */
-export function ConnectedPhonesView({ label }: { label: string }): ReactElement {
+/** An endpoint can stay connected for hours, so this bar does not float over the messages. */
+export function SipEndpointBarView({ label }: { label: string }): ReactElement {
   const styles = useStyles();
   return (
     <Animated.View

@@ -1,23 +1,26 @@
 import type { ReactElement } from 'react';
 import { useSessionValue } from '../../../session/use-session-value';
-import { ConnectedPhonesView } from './ConnectedPhonesView';
+import { SipEndpointBarView } from './SipEndpointBarView';
 
-function formatConnectedPhones(endpointLabels: string[], isPhoneTalking: boolean): string | null {
-  const activity = isPhoneTalking ? 'connected' : 'listening';
+function formatEndpointStatus(
+  endpointLabels: string[],
+  isEndpointSpeaking: boolean,
+): string | null {
+  const activity = isEndpointSpeaking ? 'connected' : 'listening';
   if (endpointLabels.length > 1) return `${endpointLabels.length} desk phones are ${activity}`;
   return endpointLabels[0] ? `${endpointLabels[0]} is ${activity}` : null;
 }
 
 /** Tells members that a SIP endpoint is in the conversation's room. */
-export function ConnectedPhones({
+export function SipEndpointBar({
   conversationId,
 }: {
   conversationId: string;
 }): ReactElement | null {
   const label = useSessionValue('roomParticipantsChanged', ({ pushToTalk }) => {
     const room = pushToTalk.liveAudio.rooms.findRoom(conversationId);
-    const isPhoneTalking = room?.findSpeaker()?.sipEndpointLabel !== undefined;
-    return formatConnectedPhones(room?.listSipEndpointLabels() ?? [], isPhoneTalking);
+    const isEndpointSpeaking = room?.findSpeaker()?.sipEndpointLabel !== undefined;
+    return formatEndpointStatus(room?.listSipEndpointLabels() ?? [], isEndpointSpeaking);
   });
-  return label === null ? null : <ConnectedPhonesView label={label} />;
+  return label === null ? null : <SipEndpointBarView label={label} />;
 }
