@@ -53,7 +53,7 @@ export const Connecting: Story = () => (
 export const Holding: Story = () => <ExampleGroup talk={{ hold: HOLD }} />;
 
 export const Sliding: Story = () => (
-  <ExampleGroup talk={{ hold: HOLD, slideDistance: makeMutable(60) }} />
+  <ExampleGroup talk={{ hold: HOLD, slideDistance: makeMutable(76) }} />
 );
 
 export const NearTimeLimit: Story = () => (

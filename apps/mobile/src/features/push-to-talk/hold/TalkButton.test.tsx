@@ -8,7 +8,7 @@ import {
 } from '../../../../test/render-conversation';
 import { createMessage, MAYA } from '../../conversations/conversation.fixtures';
 import { MAYA_CONVERSATION } from '../../messages/message.fixtures';
-import { DISCARD_DISTANCE } from './talk-control';
+import { DISCARD_DISTANCE, RELEASE_DISCARD_DISTANCE } from './talk-control';
 
 const HELLO = createMessage(MAYA_CONVERSATION, MAYA, 'Hello');
 
@@ -81,6 +81,15 @@ it('discards the recording on a slide', async () => {
 
   expect(await screen.findByText('Recording discarded')).toBeOnTheScreen();
   expect(screen.queryByRole('article', { name: /Voice message/ })).toBeNull();
+});
+
+it('discards the recording on a release at the discard icon', async () => {
+  await startRecording();
+  await fireTalkGesture('onUpdate', { translationX: -RELEASE_DISCARD_DISTANCE });
+
+  await fireTalkGesture('onFinalize', { state: State.END });
+
+  expect(await screen.findByText('Recording discarded')).toBeOnTheScreen();
 });
 
 it('shows a hint after a short tap', async () => {

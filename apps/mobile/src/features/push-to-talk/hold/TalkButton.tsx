@@ -6,7 +6,7 @@ import { clamp } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../../ui/Icon';
 import { createThemedStyles, SIZES } from '../../../ui/theme';
-import { DISCARD_DISTANCE, type TalkControl } from './talk-control';
+import { DISCARD_DISTANCE, RELEASE_DISCARD_DISTANCE, type TalkControl } from './talk-control';
 
 export function TalkButton(props: TalkControl): ReactElement {
   const { isHolding, slideDistance, hasOtherSpeaker, onStart, onEnd } = props;
@@ -25,8 +25,10 @@ export function TalkButton(props: TalkControl): ReactElement {
       if (-translationX >= DISCARD_DISTANCE) scheduleOnRN(onEnd, 'discarded');
     })
     .onFinalize(({ state }) => {
+      const releaseReason =
+        slideDistance.get() >= RELEASE_DISCARD_DISTANCE ? 'discarded' : 'released';
       slideDistance.set(0);
-      scheduleOnRN(onEnd, state === State.CANCELLED ? 'interrupted' : 'released');
+      scheduleOnRN(onEnd, state === State.CANCELLED ? 'interrupted' : releaseReason);
     });
 
   function toggleHold(): void {
