@@ -3,6 +3,7 @@ import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/theme';
 import { ProgressRing } from '../ProgressRing';
 import { formatShortTtl } from '../ttl-labels';
+import { useMetadataScale } from './use-metadata-scale';
 import { useRemainingSeconds } from './use-remaining-seconds';
 
 interface CountdownBadgeProps {
@@ -18,12 +19,13 @@ export function CountdownBadge({
   color,
 }: CountdownBadgeProps): ReactElement {
   const remainingSeconds = Math.min(useRemainingSeconds(expiresAt) ?? ttlSeconds, ttlSeconds);
+  const scale = useMetadataScale();
   return (
     <>
       <ProgressRing
         fraction={remainingSeconds / ttlSeconds}
-        size={11}
-        strokeWidth={1.8}
+        size={11 * scale}
+        strokeWidth={1.8 * scale}
         color={color}
       />
       <Text role="timer" variant="metadata" color={color} isTabular>

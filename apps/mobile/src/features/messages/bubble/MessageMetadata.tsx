@@ -6,6 +6,7 @@ import type { ColorName } from '../../../ui/theme';
 import type { MessageProps } from '../message-context';
 import { CountdownBadge } from './CountdownBadge';
 import { getTimeLabel, hasStatusIcon, STATUS_ICONS, STATUS_LABELS } from './metadata-text';
+import { useMetadataScale } from './use-metadata-scale';
 
 interface MessageMetadataProps extends MessageProps {
   color: ColorName;
@@ -15,6 +16,7 @@ interface MessageMetadataProps extends MessageProps {
 /** The countdown, time and ticks. `getMetadataSpacer` must reserve the width of each part. */
 export function MessageMetadata({ message, color, style }: MessageMetadataProps): ReactElement {
   const { ttlSeconds, expiresAt, status } = message;
+  const scale = useMetadataScale();
   return (
     <View style={[styles.metadata, style]}>
       {ttlSeconds !== null && (
@@ -25,7 +27,12 @@ export function MessageMetadata({ message, color, style }: MessageMetadataProps)
         {getTimeLabel(message)}
       </Text>
       {hasStatusIcon(message) && (
-        <Icon icon={STATUS_ICONS[status]} label={STATUS_LABELS[status]} color={color} size={14} />
+        <Icon
+          icon={STATUS_ICONS[status]}
+          label={STATUS_LABELS[status]}
+          color={color}
+          size={14 * scale}
+        />
       )}
     </View>
   );

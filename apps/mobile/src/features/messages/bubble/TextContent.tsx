@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/Text';
 import { getTextDirectionStyle } from '../../../ui/text-direction';
 import { MAX_FONT_SCALES, TYPOGRAPHY } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import type { ContentProps } from '../message-context';
 import { BUBBLE_PADDING, getBubbleColors } from './bubble-style';
 import { CollapsedTextContent } from './CollapsedTextContent';
@@ -16,14 +17,16 @@ import { getMetadataSpacer } from './metadata-text';
  * word, so the metadata shares the last line exactly when it fits.
  */
 export function TextContent({ message, onLongPress }: ContentProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const text = message.body ?? '';
   if (isLongText(text)) return <CollapsedTextContent message={message} onLongPress={onLongPress} />;
 
   const colors = getBubbleColors(message);
-  // A right-to-left line starts in the corner where the metadata is.
-  const canShareLine = text
-    .split('\n')
-    .every((line) => getTextDirectionStyle(line).writingDirection === 'ltr');
+  // With large text a wrapped spacer adds a tall blank line, and a right-to-left line starts in
+  // the metadata's corner.
+  const canShareLine =
+    !hasLargeText &&
+    text.split('\n').every((line) => getTextDirectionStyle(line).writingDirection === 'ltr');
   return (
     <View style={BUBBLE_PADDING}>
       <Text directionFrom={text} textBreakStrategy="simple">

@@ -12,8 +12,15 @@ const MAX_LARGE_LINE_COUNT = 3;
 const { lineHeight } = TYPOGRAPHY.body;
 const VERTICAL_PADDING = (SIZES.touchTarget - lineHeight) / 2;
 const BAR_PADDING = 6;
-/** With one line of text at the default size. */
-export const INPUT_BAR_HEIGHT = SIZES.touchTarget + 2 * BAR_PADDING;
+
+function getInputHeight(lineCount: number, fontScale: number): number {
+  return Math.max(lineCount * lineHeight * fontScale + 2 * VERTICAL_PADDING, SIZES.touchTarget);
+}
+
+/** Returns the bar's height with one line of text. */
+export function useInputBarHeight(): number {
+  return getInputHeight(1, useWindowDimensions().fontScale) + 2 * BAR_PADDING;
+}
 
 interface InputBarProps extends Pick<TextInputProps, 'ref' | 'value' | 'onChangeText'> {
   label: string;
@@ -33,7 +40,7 @@ export function InputBar({
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const lineCount = useHasLargeText() ? MAX_LARGE_LINE_COUNT : MAX_LINE_COUNT;
-  const maxHeight = lineCount * lineHeight * fontScale + 2 * VERTICAL_PADDING;
+  const maxHeight = getInputHeight(lineCount, fontScale);
   const lengthError = getLengthError(inputProps.value, maxTextLength);
   return (
     <View>

@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   // Near the top, where the keyboard does not cover it.
   content: { alignItems: 'center', gap: 4, padding: 20, paddingTop: 48 },
   title: { marginTop: 10 },
-  status: { marginTop: 28, textAlign: 'center' },
+  status: { marginTop: 24, marginBottom: 8, textAlign: 'center' },
 });

@@ -46,5 +46,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: SIZES.touchTarget / 2,
     backgroundColor: colors.cardBackground,
   },
-  badge: { position: 'absolute', top: -13, left: -10, right: -10, alignItems: 'center' },
+  badge: { position: 'absolute', bottom: 33, left: -10, right: -10, alignItems: 'center' },
 }));

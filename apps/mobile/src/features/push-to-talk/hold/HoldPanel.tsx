@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATIONS_MS, RADII, useTheme } from '../../../ui/theme';
-import { INPUT_BAR_HEIGHT } from '../../messages/composer/InputBar';
+import { useInputBarHeight } from '../../messages/composer/InputBar';
 import { Waveform } from '../../voice-messages/Waveform';
 import { DiscardControl } from './DiscardControl';
 import { HoldButton } from './HoldButton';
@@ -29,6 +29,7 @@ export function HoldPanel({ hold, ...control }: HoldPanelProps): ReactElement {
   const { slideDistance } = control;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const inputBarHeight = useInputBarHeight();
   const isLocal = hold.phase === 'local' || hold.isAssistantRequest;
   const { accent, fill, tint } = isLocal ? LOCAL_COLORS : LIVE_COLORS;
   const level = hold.phase === 'starting' ? null : getMeterLevel(hold.levels.at(-1) ?? 0);
@@ -36,6 +37,7 @@ export function HoldPanel({ hold, ...control }: HoldPanelProps): ReactElement {
     opacity: 1 - getDiscardProgress(slideDistance.get()),
   }));
   const frame = {
+    marginTop: -inputBarHeight,
     marginBottom: -insets.bottom,
     paddingBottom: Math.max(insets.bottom + 4, styles.panel.paddingTop),
     backgroundColor: colors[tint],
@@ -64,7 +66,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 24,
-    marginTop: -INPUT_BAR_HEIGHT,
     paddingTop: 18,
     paddingLeft: 20,
     paddingRight: 24,

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, DURATIONS_MS, RADII } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
-import { INPUT_BAR_HEIGHT } from '../../messages/composer/InputBar';
+import { useInputBarHeight } from '../../messages/composer/InputBar';
 
 const ENTERING_ANIMATION = FadeIn.duration(DURATIONS_MS.fast);
 const EXITING_ANIMATION = FadeOut.duration(DURATIONS_MS.fast);
@@ -14,12 +14,13 @@ const EXITING_ANIMATION = FadeOut.duration(DURATIONS_MS.fast);
 export function TalkHint({ text }: { text: string }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const inputBarHeight = useInputBarHeight();
   useAnnouncement(text);
   return (
     <Animated.View
       entering={ENTERING_ANIMATION}
       exiting={EXITING_ANIMATION}
-      style={[styles.anchor, { bottom: insets.bottom + INPUT_BAR_HEIGHT + 6 }]}
+      style={[styles.anchor, { bottom: insets.bottom + inputBarHeight + 6 }]}
     >
       <View style={styles.pointer} />
       <View accessible role="alert" style={styles.tooltip}>

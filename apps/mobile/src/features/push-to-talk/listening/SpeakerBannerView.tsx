@@ -69,7 +69,7 @@ export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
       role="status"
       entering={ENTERING_ANIMATION}
       exiting={EXITING_ANIMATION}
-      style={[styles.banner, link && styles.raised, props.style]}
+      style={[styles.banner, props.style]}
     >
       {link ? (
         <Pressable
@@ -103,8 +103,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: 2,
     borderRadius: RADII.card,
     backgroundColor: colors.pushToTalkTint,
+    boxShadow: FLOATING_SHADOW,
   },
-  raised: { boxShadow: FLOATING_SHADOW },
   summary: {
     flex: 1,
     flexDirection: 'row',
