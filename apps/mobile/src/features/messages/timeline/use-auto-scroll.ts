@@ -48,14 +48,17 @@ export function useAutoScroll(
     onViewportChange();
   }
 
+  function followEnd(): void {
+    if (!isFollowingRef.current) return;
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: !isMotionReduced });
+  }
+
   function handleResize(viewportHeight?: number): void {
     if (isAtEnd === null) return;
     isFollowingRef.current = isAtEnd && !isPaused;
-    if (!isFollowingRef.current) return measurePosition(viewportHeight);
     // The native view has its new size by the next frame.
-    requestAnimationFrame(() =>
-      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: !isMotionReduced }),
-    );
+    if (isFollowingRef.current) requestAnimationFrame(followEnd);
+    else measurePosition(viewportHeight);
   }
 
   function handleScroll(event: NativeScrollEvent): void {
