@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import { useIsAppActive } from '../../../platform/use-is-app-active';
@@ -7,7 +8,7 @@ import { useSession } from '../../../session/use-session';
 import type { TimelineItem } from './timeline-items';
 import type { TimelineListRef } from './use-timeline-scroll';
 
-const MARK_INTERVAL_MS = 300;
+const SAMPLE_INTERVAL_MS = 200;
 /** How much of a row must be on screen for its message to count as read. */
 const MIN_VISIBLE_HEIGHT = 20;
 
@@ -25,18 +26,20 @@ export function useReadMarker(
   const isFocused = useIsFocused();
   const isOnScreen = useIsAppActive() && isFocused;
 
+  // The list's offset lags behind its layout while it measures rows, so one sample can include
+  // messages that were never on screen.
+  function confirmSample(firstSample: number): void {
+    const sequence = Math.min(firstSample, getLastVisibleSequence(listRef.current));
+    if (sequence > 0) readState.markRead(conversationId, sequence).catch(logUnexpectedError);
+  }
+
   const markVisibleMessages = useThrottledCallback(
     () => {
-      const list = listRef.current;
-      if (!list || !isOnScreen) return;
-      const top = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
-      const bottom = top + list.getWindowSize().height - MIN_VISIBLE_HEIGHT;
-      const sequence = items
-        .map((item) => ('message' in item ? item.message.sequence : null))
-        .findLast((value, index) => value && (list.getLayout(index)?.y ?? Infinity) < bottom);
-      if (sequence) readState.markRead(conversationId, sequence).catch(logUnexpectedError);
+      if (!isOnScreen) return;
+      const firstSample = getLastVisibleSequence(listRef.current);
+      setTimeout(() => confirmSample(firstSample), SAMPLE_INTERVAL_MS);
     },
-    MARK_INTERVAL_MS,
+    SAMPLE_INTERVAL_MS,
     { leading: false },
   );
 
@@ -45,4 +48,15 @@ export function useReadMarker(
   }, [markVisibleMessages, items, isOnScreen]);
 
   return markVisibleMessages;
+}
+
+/** Returns 0 if no sent message is on screen. */
+function getLastVisibleSequence(list: FlashListRef<TimelineItem> | null): number {
+  if (!list?.props.data) return 0;
+  const top = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+  const bottom = top + list.getWindowSize().height - MIN_VISIBLE_HEIGHT;
+  const sequence = list.props.data
+    .map((item) => ('message' in item ? item.message.sequence : null))
+    .findLast((value, index) => value && (list.getLayout(index)?.y ?? Infinity) < bottom);
+  return sequence ?? 0;
 }
