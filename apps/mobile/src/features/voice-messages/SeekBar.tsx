@@ -44,10 +44,12 @@ export function SeekBar({
     .enabled(playedFraction !== null)
     .activeOffsetX([-DRAG_DISTANCE, DRAG_DISTANCE])
     .onUpdate((event) => setDraggedFraction(getFraction(event)))
-    .onEnd((event) => onSeek(getFraction(event)))
+    .onEnd((event, hasSucceeded) => {
+      if (hasSucceeded) onSeek(getFraction(event));
+    })
     .onFinalize(() => setDraggedFraction(null));
 
-  const brightFraction = draggedFraction ?? playedFraction ?? Number(isUnplayed);
+  const highlightedFraction = draggedFraction ?? playedFraction ?? Number(isUnplayed);
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View
@@ -59,7 +61,7 @@ export function SeekBar({
           levels={computePeaks(waveform, BAR_COUNT).map((peak) => peak / MAX_WAVEFORM_PEAK)}
           height={HEIGHT}
           color={color}
-          isBarDimmed={(index) => index >= brightFraction * BAR_COUNT}
+          isBarDimmed={(index) => index >= highlightedFraction * BAR_COUNT}
         />
       </View>
     </GestureDetector>

@@ -24,6 +24,12 @@ export const NEUTRAL_BUBBLE_COLORS: BubbleColors = {
   quoteBackground: 'pressHighlight',
 };
 
+/** For a quote outside a bubble, where it must differ from the input beside it. */
+export const STANDALONE_QUOTE_COLORS: BubbleColors = {
+  ...NEUTRAL_BUBBLE_COLORS,
+  quoteBackground: 'accentTint',
+};
+
 const OWN_BUBBLE_COLORS: BubbleColors = {
   background: 'accentFill',
   text: 'onFill',
@@ -36,7 +42,7 @@ export function getBubbleColors({ isOwn, deletedAt }: LocalMessage): BubbleColor
   return isOwn && deletedAt === null ? OWN_BUBBLE_COLORS : NEUTRAL_BUBBLE_COLORS;
 }
 
-/** Tightens the corners on the sender's side where the bubble meets another of its group. */
+/** Reduces the radius on the sender's side where the bubble adjoins another of its group. */
 export function getBubbleCorners(item: MessageItem): ViewStyle {
   const top = item.isGroupedWithPrevious ? GROUPED_RADIUS : BUBBLE_RADIUS;
   const bottom = item.isGroupedWithNext ? GROUPED_RADIUS : BUBBLE_RADIUS;

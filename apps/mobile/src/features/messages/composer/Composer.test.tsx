@@ -1,5 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
+  findBubble,
   markDeleted,
   renderConversation,
   selectAction,
@@ -64,6 +66,28 @@ it('shows why a message was refused, and sends it again on Retry', async () => {
   await waitFor(() => expect(listCommands('message.send')).toHaveLength(2));
 });
 
+it.each([
+  [55, 0],
+  [56, 1],
+])(
+  'a swipe of %i points starts %i replies, each with a haptic',
+  async (distance, expectedCount) => {
+    const { services } = await renderConversation([HELLO]);
+    await findBubble('Hello');
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId(`swipe:${HELLO.id}`), [
+        { translationX: 0 },
+        { translationX: -20 },
+        { translationX: -distance },
+      ]),
+    );
+
+    expect(screen.queryAllByText('Reply to Maya Lind')).toHaveLength(expectedCount);
+    expect(services.haptics.playEffect).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
 it('sends a reply', async () => {
   const { waitForCommand } = await renderConversation([HELLO]);
   await selectAction('Hello', 'Reply');
@@ -94,4 +118,14 @@ it('ends an edit when another device deletes the message', async () => {
   receiveMessage(markDeleted(OWN_MESSAGE));
 
   await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
+});
+
+it('asks before leaving discards an edit', async () => {
+  await renderConversation([OWN_MESSAGE]);
+  await selectAction('At five', 'Edit');
+  typeMessage('At six');
+
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ async function renderPicker(blockedUsers = []) {
   return result;
 }
 
-it('forwards to chats that were selected across searches', async () => {
+it('forwards to conversations that were selected across searches', async () => {
   const { waitForCommand } = await renderPicker();
   fireEvent.press(screen.getByText('Family'));
   fireEvent.changeText(screen.getByLabelText('Search chats'), ' TRAIL ');
@@ -29,10 +29,16 @@ it('forwards to chats that were selected across searches', async () => {
   await waitForCommand('message.forward', { conversationId: TRAIL_CREW.id });
 });
 
-it('omits the chat with a blocked user', async () => {
+it('shows the message to forward', async () => {
+  await renderPicker();
+
+  expect(await screen.findByText('Hello')).toBeOnTheScreen();
+});
+
+it('omits the conversation with a blocked user', async () => {
   await renderPicker([MAYA]);
 
-  expect(screen.queryByText('Maya Lind')).not.toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox', { name: 'Maya Lind' })).not.toBeOnTheScreen();
 });
 
 it('closes when the message is deleted', async () => {

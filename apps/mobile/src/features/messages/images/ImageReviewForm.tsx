@@ -5,14 +5,17 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
 import { StackHeader } from '../../../ui/StackHeader';
+import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
 import { InputBar } from '../composer/InputBar';
 import { getLengthError } from '../composer/message-length';
 import { SendButton } from '../composer/SendButton';
 import { ComposerLayout } from '../ComposerLayout';
+import { formatShortTtl } from '../ttl-labels';
 import { ImageStrip } from './ImageStrip';
 
 export interface ImageReviewFormProps {
   images: LocalImage[];
+  recipientName: string;
   defaultTtlSeconds: number | null;
   isSending: boolean;
   onChangeCaption: (caption: string) => void;
@@ -26,14 +29,14 @@ export function ImageReviewForm({ images, ...props }: ImageReviewFormProps): Rea
   const [caption, setCaption] = useState('');
   const [selectedIndex, setSelectedIndex] = useState(0);
   const selectedImage = images[selectedIndex] ?? images.at(-1);
-  const hasSeveral = images.length > 1;
+  const hasMultipleImages = images.length > 1;
 
   function changeCaption(text: string): void {
     setCaption(text);
     props.onChangeCaption(text);
   }
 
-  const removeButton = hasSeveral && selectedImage && (
+  const removeButton = hasMultipleImages && selectedImage && (
     <IconButton
       icon={Trash}
       label="Remove this photo"
@@ -50,7 +53,7 @@ export function ImageReviewForm({ images, ...props }: ImageReviewFormProps): Rea
   );
   const footer = (
     <>
-      {hasSeveral && (
+      {hasMultipleImages && (
         <ImageStrip images={images} selectedImage={selectedImage} onSelect={setSelectedIndex} />
       )}
       <InputBar
@@ -64,11 +67,14 @@ export function ImageReviewForm({ images, ...props }: ImageReviewFormProps): Rea
 
   return (
     <ComposerLayout footer={footer}>
-      <StackHeader
-        title={hasSeveral ? `${images.length} photos` : '1 photo'}
-        actions={removeButton}
-        onBack={props.onClose}
-      />
+      <StackHeader actions={removeButton} onBack={props.onClose}>
+        <Text role="heading" variant="headline" {...BAR_LINE_PROPS}>
+          Send to {props.recipientName}
+        </Text>
+        <Text variant="footnote" color="secondaryText" {...BAR_LINE_PROPS}>
+          {formatSummary(images.length, props.defaultTtlSeconds)}
+        </Text>
+      </StackHeader>
       <Image
         source={{ uri: selectedImage?.uri }}
         contentFit="contain"
@@ -77,6 +83,12 @@ export function ImageReviewForm({ images, ...props }: ImageReviewFormProps): Rea
       />
     </ComposerLayout>
   );
+}
+
+function formatSummary(imageCount: number, ttlSeconds: number | null): string {
+  const [subject, verb] =
+    imageCount === 1 ? ['1 photo', 'disappears'] : [`${imageCount} photos`, 'disappear'];
+  return ttlSeconds === null ? subject : `${subject} · ${verb} after ${formatShortTtl(ttlSeconds)}`;
 }
 
 const styles = StyleSheet.create({

@@ -7,8 +7,7 @@ import { Icon } from '../../../ui/Icon';
 import { Pressable } from '../../../ui/Pressable';
 import { createThemedStyles, DURATIONS_MS, SIZES } from '../../../ui/theme';
 
-// The delay keeps the button from flashing while the list follows a tall new message.
-const ENTERING_ANIMATION = ZoomIn.duration(DURATIONS_MS.fast).delay(DURATIONS_MS.normal);
+const ENTERING_ANIMATION = ZoomIn.duration(DURATIONS_MS.fast);
 
 interface ScrollToBottomButtonProps {
   unreadCount: number;
@@ -47,5 +46,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: SIZES.touchTarget / 2,
     backgroundColor: colors.cardBackground,
   },
-  badge: { position: 'absolute', top: -13, left: -10, right: -10, alignItems: 'center' },
+  badge: { position: 'absolute', bottom: 33, left: -10, right: -10, alignItems: 'center' },
 }));

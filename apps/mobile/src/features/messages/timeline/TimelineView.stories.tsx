@@ -1,11 +1,30 @@
 import type { Story } from '../../../ui/story';
-import { TRAIL_CREW } from '../../conversations/conversation.fixtures';
+import {
+  ALEX,
+  createGroup,
+  createProfile,
+  LONG_NAME_PROFILE,
+  TRAIL_CREW,
+} from '../../conversations/conversation.fixtures';
 import { ExampleConversation } from '../ExampleConversation.fixtures';
-import { GROUP_MESSAGES, IMAGE_MESSAGES, VARIED_MESSAGES } from '../history.fixtures';
-import { MAYA_CONVERSATION } from '../message.fixtures';
+import {
+  GROUP_MESSAGES,
+  IMAGE_MESSAGES,
+  LONG_MESSAGES,
+  VARIED_MESSAGES,
+} from '../history.fixtures';
+import { createTimelineMessages, MAYA_CONVERSATION } from '../message.fixtures';
 
 const GROUP = { conversation: TRAIL_CREW, messages: GROUP_MESSAGES };
 const PARTIAL_HISTORY = { ...GROUP, messages: GROUP_MESSAGES.slice(2), hasOlder: true };
+const HEBREW_PROFILE = createProfile(81, 'נועה לוי');
+const ARABIC_PROFILE = createProfile(82, 'ليلى حسن');
+const HEBREW_GROUP = createGroup(41, 'טיול בשבת', [
+  ALEX,
+  HEBREW_PROFILE,
+  ARABIC_PROFILE,
+  LONG_NAME_PROFILE,
+]);
 
 export const Direct: Story = () => (
   <ExampleConversation
@@ -35,12 +54,12 @@ export const Highlighted: Story = () => (
 export const Uploading: Story = () => <ExampleConversation messages={IMAGE_MESSAGES} />;
 
 export const Downloading: Story = () => (
-  <ExampleConversation messages={IMAGE_MESSAGES.slice(0, 1)} image={{ uri: null }} />
+  <ExampleConversation messages={IMAGE_MESSAGES.slice(0, -1)} image={{ uri: null }} />
 );
 
 export const DownloadFailed: Story = () => (
   <ExampleConversation
-    messages={IMAGE_MESSAGES.slice(0, 1)}
+    messages={IMAGE_MESSAGES.slice(0, -1)}
     image={{ uri: null, hasDownloadFailed: true }}
   />
 );
@@ -65,6 +84,21 @@ export const LongTitle: Story = () => (
     }}
   />
 );
+
+export const RightToLeft: Story = () => (
+  <ExampleConversation
+    conversation={HEBREW_GROUP}
+    messages={createTimelineMessages(HEBREW_GROUP, [
+      [LONG_NAME_PROFILE, 'Who is coming on Saturday?'],
+      [HEBREW_PROFILE, 'אני באה! ניפגש בחניון בשמונה בבוקר, ומשם נמשיך ברגל.'],
+      [ARABIC_PROFILE, 'سأحضر القهوة للجميع ☕'],
+      [ALEX, 'מעולה, אביא את ה-GPS!'],
+    ])}
+    composer={{ text: 'נתראה בשבת!' }}
+  />
+);
+
+export const LongMessage: Story = () => <ExampleConversation {...GROUP} messages={LONG_MESSAGES} />;
 
 export const Loading: Story = () => (
   <ExampleConversation messages={[]} timeline={{ isLoading: true }} />

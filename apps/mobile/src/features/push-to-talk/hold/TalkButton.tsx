@@ -6,15 +6,14 @@ import { clamp } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../../ui/Icon';
 import { createThemedStyles, SIZES } from '../../../ui/theme';
-import { DISCARD_DISTANCE, type TalkControl } from './talk-control';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+import { DISCARD_DISTANCE, RELEASE_DISCARD_DISTANCE, type TalkControl } from './talk-control';
 
 export function TalkButton(props: TalkControl): ReactElement {
-  const { isHolding, slideDistance, isOtherUserTalking, onStart, onEnd } = props;
+  const { isHolding, slideDistance, hasOtherSpeaker, onStart, onEnd } = props;
   const styles = useStyles();
+  const label = isHolding ? 'Stop talking' : 'Talk';
 
-  // A button that has left the screen can never be released.
+  // An unmounted button receives no release.
   useEffect(() => () => onEnd('interrupted'), [onEnd]);
 
   const gesture = Gesture.Pan()
@@ -26,8 +25,10 @@ export function TalkButton(props: TalkControl): ReactElement {
       if (-translationX >= DISCARD_DISTANCE) scheduleOnRN(onEnd, 'discarded');
     })
     .onFinalize(({ state }) => {
+      const releaseReason =
+        slideDistance.get() >= RELEASE_DISCARD_DISTANCE ? 'discarded' : 'released';
       slideDistance.set(0);
-      scheduleOnRN(onEnd, state === State.CANCELLED ? 'interrupted' : 'released');
+      scheduleOnRN(onEnd, state === State.CANCELLED ? 'interrupted' : releaseReason);
     });
 
   function toggleHold(): void {
@@ -41,14 +42,17 @@ export function TalkButton(props: TalkControl): ReactElement {
         testID="talk-button"
         accessible
         role="button"
-        aria-label={isHolding ? 'Stop talking' : 'Talk'}
+        aria-label={label}
+        accessibilityHint={
+          isHolding ? undefined : 'Opens the microphone until you activate it again'
+        }
         // VoiceOver sends the tap, and TalkBack the action.
         onAccessibilityTap={toggleHold}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={[{ name: 'activate', label }]}
         onAccessibilityAction={toggleHold}
-        style={[styles.button, isOtherUserTalking && styles.busyButton]}
+        style={[styles.button, hasOtherSpeaker && styles.busyButton]}
       >
-        <Icon icon={Mic} color={isOtherUserTalking ? 'secondaryText' : 'onFill'} />
+        <Icon icon={Mic} color={hasOtherSpeaker ? 'secondaryText' : 'onFill'} />
       </View>
     </GestureDetector>
   );

@@ -7,10 +7,10 @@ import { IconButton } from '../../../ui/IconButton';
 import { Pressable } from '../../../ui/Pressable';
 import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
 import { createThemedStyles, DURATIONS_MS, FLOATING_SHADOW, RADII } from '../../../ui/theme';
-import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { SipEndpointAvatar } from '../../sip-endpoints/SipEndpointAvatar';
 import { UserAvatar } from '../../users/UserAvatar';
 import { getSpeakerLabel, type SpeakerProfile } from '../speaker-label';
+import { useIsNarrow } from '../use-is-narrow';
 import { SpeakingBars } from './SpeakingBars';
 
 const AVATAR_SIZE = 36;
@@ -30,7 +30,7 @@ export interface SpeakerBannerViewProps {
 export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
   const { speaker, isSilenced, link } = props;
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const summary = (
     <>
       <View style={styles.ring}>
@@ -61,7 +61,7 @@ export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
           </Text>
         )}
       </View>
-      {!isSilenced && !hasLargeText && <SpeakingBars />}
+      {!isSilenced && !isNarrow && <SpeakingBars />}
     </>
   );
   return (
@@ -69,7 +69,7 @@ export function SpeakerBannerView(props: SpeakerBannerViewProps): ReactElement {
       role="status"
       entering={ENTERING_ANIMATION}
       exiting={EXITING_ANIMATION}
-      style={[styles.banner, link && styles.raised, props.style]}
+      style={[styles.banner, props.style]}
     >
       {link ? (
         <Pressable
@@ -103,8 +103,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: 2,
     borderRadius: RADII.card,
     backgroundColor: colors.pushToTalkTint,
+    boxShadow: FLOATING_SHADOW,
   },
-  raised: { boxShadow: FLOATING_SHADOW },
   summary: {
     flex: 1,
     flexDirection: 'row',
