@@ -11,13 +11,15 @@ import { useContactList } from '../contacts/use-contact-list';
 import { useMapStatus } from '../maps/use-map-status';
 import type { NearbyMode } from './ModeSwitch';
 import type { NearbyViewProps } from './NearbyView';
+import { useDiscovery } from './use-discovery';
 
 /** Searches while the screen is visible. Requires discovery and the location permission. */
-export function useNearbySearch(): Omit<NearbyViewProps, 'onDisableDiscovery'> {
+export function useNearbySearch(): NearbyViewProps {
   const navigation = useAppNavigation();
   const { nearby } = useSession();
   const { location } = useServices();
   const showErrorToast = useErrorToast();
+  const discovery = useDiscovery();
   const [poller] = useState(() => nearby.createPoller(location));
   const { result, failure, isSearching } = useSyncExternalStore(poller.subscribe, poller.getState);
   const [radiusKm, setRadiusKm] = useState(useCurrentUser().nearbyRadiusKm);
@@ -35,18 +37,20 @@ export function useNearbySearch(): Omit<NearbyViewProps, 'onDisableDiscovery'> {
   }
 
   return {
-    result: useUnblockedResult(result),
+    result: useFilteredResult(result, radiusKm),
     failure,
     radiusKm,
     mode,
     isSearching,
     isRefreshing,
+    isDisablingDiscovery: discovery.isSaving,
     isMapAvailable: useMapStatus() !== 'unavailable',
     onChangeRadius: setRadiusKm,
     onChangeMode: setMode,
     onRefresh: refreshResults,
     onRetry: () => void poller.start(radiusKm),
     onOpenServicesSettings: () => void location.openServicesSettings().catch(showErrorToast),
+    onDisableDiscovery: discovery.onDisable,
     onOpenUser: ({ userId, distanceKm }) =>
       navigation.navigate('PublicProfile', { userId, distanceKm }),
   };
@@ -69,12 +73,17 @@ function usePollingWhileVisible(poller: NearbyPoller, radiusKm: number): void {
   }, [poller, isFocused, radiusKm]);
 }
 
-/** Hides a user as soon as they are blocked, before the next search omits them. */
-function useUnblockedResult(result: NearbyResult | null): NearbyResult | null {
+/** Applies a new block or a smaller `radiusKm` at once, because the next search can fail. */
+function useFilteredResult(result: NearbyResult | null, radiusKm: number): NearbyResult | null {
   const blockedUsers = useContactList().data?.blockedUsers;
   return useMemo(() => {
     if (!result) return null;
     const blockedIds = new Set(blockedUsers?.map((user) => user.id));
-    return { ...result, users: result.users.filter((user) => !blockedIds.has(user.userId)) };
-  }, [result, blockedUsers]);
+    return {
+      search: { ...result.search, radiusKm: Math.min(result.search.radiusKm, radiusKm) },
+      users: result.users.filter(
+        ({ userId, distanceKm }) => distanceKm <= radiusKm && !blockedIds.has(userId),
+      ),
+    };
+  }, [result, radiusKm, blockedUsers]);
 }

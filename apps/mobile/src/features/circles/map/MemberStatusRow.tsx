@@ -17,7 +17,7 @@ interface MemberStatusRowProps {
   onPress?: () => void;
 }
 
-/** Unlike `PersonRow`, it wraps its second line, so that a long place name never hides the age. */
+/** Unlike `PersonRow`, it wraps `statusText`, so that a long geofence name never hides the age. */
 export function MemberStatusRow({
   summary,
   trailing,
@@ -32,7 +32,12 @@ export function MemberStatusRow({
       <MemberAvatar summary={summary} size={PERSON_ROW_AVATAR_SIZE} />
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <Text variant="headline" numberOfLines={1} directionFrom={name} style={styles.name}>
+          <Text
+            variant="headline"
+            numberOfLines={hasLargeText ? 2 : 1}
+            directionFrom={name}
+            style={styles.name}
+          >
             {name}
           </Text>
           {hasSos(member) && <Badge text="SOS" tone="danger" />}

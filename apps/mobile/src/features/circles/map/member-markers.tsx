@@ -3,11 +3,11 @@ import type { MapMarker } from '../../../platform/maps';
 import { MapPin, PIN_AVATAR_SIZE, PIN_FRAME } from '../../maps/MapPin';
 import { AvatarStack } from '../AvatarStack';
 import { hasSos } from '../circle-members';
+import { clusterPins, getOldestSummary, type PinCluster } from './cluster-pins';
 import type { MemberSummary } from './member-summaries';
 import { MemberAvatar } from './MemberAvatar';
-import { groupPins } from './pin-groups';
 
-const GROUP_AVATAR_SIZE = 30;
+const CLUSTER_AVATAR_SIZE = 30;
 
 function MemberPin({
   summary,
@@ -36,12 +36,13 @@ function MemberPin({
   );
 }
 
-function GroupPin({ summaries }: { summaries: MemberSummary[] }): ReactElement {
+function ClusterPin({ summaries }: Pick<PinCluster, 'summaries'>): ReactElement {
+  const { ageLabel, isStale } = getOldestSummary(summaries);
   return (
-    <MapPin caption={`${summaries.length} people`}>
+    <MapPin caption={ageLabel} captionColor={isStale ? 'warning' : undefined}>
       <AvatarStack
         profiles={summaries.map(({ member }) => member)}
-        size={GROUP_AVATAR_SIZE}
+        size={CLUSTER_AVATAR_SIZE}
         maxCount={3}
       />
     </MapPin>
@@ -53,8 +54,8 @@ export function createMemberMarkers(
   selectedUserId: string | undefined,
   onSelectMember: (userId: string) => void,
 ): MapMarker[] {
-  return groupPins(allSummaries, selectedUserId).map(({ coordinates, summaries }) => {
-    const [summary] = summaries;
+  return clusterPins(allSummaries, selectedUserId).map(({ coordinates, summaries }) => {
+    const summary = summaries.find(({ isCurrentUser }) => !isCurrentUser) ?? summaries[0];
     const { id } = summary.member;
     return {
       id,
@@ -63,7 +64,7 @@ export function createMemberMarkers(
       frame: PIN_FRAME,
       content:
         summaries.length > 1 ? (
-          <GroupPin summaries={summaries} />
+          <ClusterPin summaries={summaries} />
         ) : (
           <MemberPin summary={summary} isSelected={id === selectedUserId} />
         ),

@@ -1,5 +1,6 @@
 import { SOS_COUNTDOWN_SECONDS } from '@all-one/protocol';
 import { StatusBar } from 'expo-status-bar';
+import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,9 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { Screen } from '../../../ui/Screen';
-import { Spinner } from '../../../ui/Spinner';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, SIZES } from '../../../ui/theme';
+import { ColorSchemeContext, createThemedStyles, SIZES } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { ProgressRing } from '../../messages/ProgressRing';
@@ -33,7 +33,10 @@ export function SosView(props: SosViewProps): ReactElement {
   return (
     <View testID="sos-countdown" style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar style="light" />
-      <Countdown {...props} />
+      {/* The red background is the same in both themes, so its buttons are too. */}
+      <ColorSchemeContext value="light">
+        <Countdown {...props} />
+      </ColorSchemeContext>
     </View>
   );
 }
@@ -60,7 +63,7 @@ function Countdown({
             />
           </View>
           {isSending ? (
-            <Spinner color="onFill" />
+            <Icon icon={Siren} color="onFill" size={76} strokeWidth={1.6} />
           ) : (
             <Text color="onFill" weight="bold" allowFontScaling={false} style={styles.seconds}>
               {remainingSeconds}
@@ -71,15 +74,15 @@ function Countdown({
           {isSending ? 'Sending SOS…' : 'About to send an SOS'}
         </Text>
         <Text color="onFill" align="center">
-          Everyone in {circleName} will be alerted, and your location is shared even if you had
-          paused it. This does not call emergency services.
+          This does not call emergency services. It alerts everyone in {circleName} and shares your
+          location, even if paused.
         </Text>
       </ScrollView>
       <Footer>
         <Button
           label="Send now"
           variant="destructive"
-          isDisabled={isSending}
+          isLoading={isSending}
           onPress={onSend}
           style={styles.outlinedButton}
         />
@@ -94,7 +97,7 @@ function Countdown({
   );
 }
 
-/** Drops the red ground, so that it cannot be mistaken for an SOS that is under way. */
+/** Has no red background, so that it cannot be mistaken for an active SOS. */
 function Failure({ error, onSend, onClose }: SosViewProps): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();

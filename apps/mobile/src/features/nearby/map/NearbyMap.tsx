@@ -6,11 +6,11 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconNote } from '../../../ui/IconNote';
 import { SIZES } from '../../../ui/theme';
+import { TopFade } from '../../maps/TopFade';
 import { RadiusCard, type RadiusCardProps } from '../radius/RadiusCard';
+import type { UserCluster } from './cluster-users';
+import { ClusterSheet } from './ClusterSheet';
 import { DistanceMap } from './DistanceMap';
-import type { UserGroup } from './group-users';
-import { GroupSheet } from './GroupSheet';
-import { HeaderFade } from './HeaderFade';
 
 interface NearbyMapProps extends RadiusCardProps {
   result: NearbyResult;
@@ -23,11 +23,11 @@ export function NearbyMap(props: NearbyMapProps): ReactElement {
   const headerBottom = useSafeAreaInsets().top + SIZES.header;
   const [layout, setLayout] = useState<LayoutRectangle>();
   const [cardHeight, setCardHeight] = useState(0);
-  const [sheet, setSheet] = useState<{ group: UserGroup; isOpen: boolean }>();
+  const [sheet, setSheet] = useState<{ cluster: UserCluster; isOpen: boolean }>();
 
-  function openGroup(group: UserGroup): void {
-    if (group.users.length === 1) onOpenUser(group.users[0]);
-    else setSheet({ group, isOpen: true });
+  function openCluster(cluster: UserCluster): void {
+    if (cluster.users.length === 1) onOpenUser(cluster.users[0]);
+    else setSheet({ cluster, isOpen: true });
   }
 
   return (
@@ -43,10 +43,10 @@ export function NearbyMap(props: NearbyMapProps): ReactElement {
           height={layout.height}
           topInset={headerBottom}
           bottomInset={cardHeight}
-          onPressGroup={openGroup}
+          onPressCluster={openCluster}
         />
       )}
-      <HeaderFade headerBottom={headerBottom} />
+      <TopFade coveredHeight={headerBottom} />
       <View onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}>
         <RadiusCard
           {...props}
@@ -55,7 +55,7 @@ export function NearbyMap(props: NearbyMapProps): ReactElement {
         />
       </View>
       {sheet && (
-        <GroupSheet
+        <ClusterSheet
           {...sheet}
           onOpenUser={onOpenUser}
           onClose={() => setSheet({ ...sheet, isOpen: false })}

@@ -3,31 +3,29 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
-import { StatusCard, type StatusCardProps } from '../StatusCard';
+import { Button } from '../../../ui/Button';
+import { Notice, type NoticeProps } from '../../../ui/Notice';
 
 export type SharingIssue = Exclude<LocationAccess, 'always'> | 'otherDevice';
 
-const CONTENT_BY_ISSUE: Record<SharingIssue, Omit<StatusCardProps, 'onAction'>> = {
+const CONTENT_BY_ISSUE: Record<SharingIssue, NoticeProps & { actionLabel: string }> = {
   undetermined: {
-    tone: 'warning',
     icon: MapPinOff,
     title: 'Location is off',
     description: 'Allow it so your circles can see you, even when the app is closed.',
     actionLabel: 'Allow',
   },
   denied: {
-    tone: 'warning',
     icon: MapPinOff,
     title: 'Location is off',
     description: "Your circles can't see you until you allow location for All One.",
-    actionLabel: 'Settings',
+    actionLabel: 'Open Settings',
   },
   servicesOff: {
-    tone: 'warning',
     icon: MapPinOff,
     title: 'Location services are off',
-    description: "Your circles can't see you until you turn them on.",
-    actionLabel: 'Settings',
+    description: 'Turn them on so your circles can see you.',
+    actionLabel: 'Open Settings',
   },
   whileInUse: {
     tone: 'accent',
@@ -45,16 +43,21 @@ const CONTENT_BY_ISSUE: Record<SharingIssue, Omit<StatusCardProps, 'onAction'>> 
   },
 };
 
-export interface SharingIssueRowProps {
+export interface SharingIssueNoticeProps {
   issue: SharingIssue;
   isResolving: boolean;
   onResolve: () => void;
 }
 
-export function SharingIssueRow({
+export function SharingIssueNotice({
   issue,
   isResolving,
   onResolve,
-}: SharingIssueRowProps): ReactElement {
-  return <StatusCard {...CONTENT_BY_ISSUE[issue]} isLoading={isResolving} onAction={onResolve} />;
+}: SharingIssueNoticeProps): ReactElement {
+  const { actionLabel, ...noticeProps } = CONTENT_BY_ISSUE[issue];
+  return (
+    <Notice {...noticeProps}>
+      <Button label={actionLabel} isCompact isLoading={isResolving} onPress={onResolve} />
+    </Notice>
+  );
 }
