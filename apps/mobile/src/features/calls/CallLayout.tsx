@@ -5,7 +5,7 @@ import { useSessionValue } from '../../session/use-session-value';
 import { DialogsHiddenContext } from '../../ui/ConfirmationDialog';
 import { CallBar } from './bar/CallBar';
 import { CallBarInset } from './bar/CallBarInset';
-import { MicrophonePrompt } from './MicrophonePrompt';
+import { MicrophoneDialog } from './MicrophoneDialog';
 import { useHasDeviceCall, useIncomingCall } from './use-device-call';
 import { useEndedCallDismissal } from './use-ended-call-dismissal';
 
@@ -15,7 +15,7 @@ interface CallLayoutProps {
   children: ReactNode;
 }
 
-/** Surrounds the root stack. It opens the Call screen, and shows the call bar over all others. */
+/** Wraps the root stack. It opens the Call screen, and shows the call bar over all others. */
 export function CallLayout({ state, navigation, children }: CallLayoutProps): ReactElement {
   const hasCall = useHasDeviceCall();
   const incomingCallId = useIncomingCall()?.id;
@@ -37,7 +37,7 @@ export function CallLayout({ state, navigation, children }: CallLayoutProps): Re
         <DialogsHiddenContext value={isCallScreenOpen}>{children}</DialogsHiddenContext>
       </CallBarInset>
       {isMinimized && <CallBar onPress={openCallScreen} />}
-      {!isCallScreenOpen && <MicrophonePrompt />}
+      {!isCallScreenOpen && <MicrophoneDialog />}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { createCall, createCurrentCall, OUTGOING_CALL } from './call.fixtures';
 
 jest.useFakeTimers();
 
-const SILENCE = { activeUse: null, playingSounds: new Set() };
+const IDLE_AUDIO_STATE = { activeUse: null, playingSounds: new Set() };
 
 function startAudio(appState = 'active') {
   AppState.currentState = appState;
@@ -39,7 +39,7 @@ it('leaves the ringing to the notification in the background', async () => {
 
   await setCalls({ incoming: createCall() });
 
-  expect(audioState).toEqual(SILENCE);
+  expect(audioState).toEqual(IDLE_AUDIO_STATE);
 });
 
 it('stops ringing and holds the session when the call is answered', async () => {
@@ -73,7 +73,7 @@ it.each([
   expect(audioState).toEqual({ activeUse: 'call', playingSounds: new Set([soundName]) });
 });
 
-it('releases the session for good after the end tone, while the ending is still shown', async () => {
+it('does not claim the session again after the end tone, while the ending is still shown', async () => {
   const { audioState, setCalls } = startAudio();
   const endedCall = createCurrentCall({ endReason: 'busy' });
   await setCalls({ current: createCurrentCall() });
@@ -82,7 +82,7 @@ it('releases the session for good after the end tone, while the ending is still 
   await jest.advanceTimersByTimeAsync(END_TONE_DURATION_MS);
   await setCalls({ current: endedCall });
 
-  expect(audioState).toEqual(SILENCE);
+  expect(audioState).toEqual(IDLE_AUDIO_STATE);
 });
 
 it('interrupts a recording when a call arrives', async () => {
@@ -102,5 +102,5 @@ it('stops ringing at sign-out', async () => {
   stopAudio();
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(audioState).toEqual(SILENCE);
+  expect(audioState).toEqual(IDLE_AUDIO_STATE);
 });

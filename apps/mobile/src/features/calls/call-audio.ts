@@ -11,7 +11,7 @@ const STATUS_SOUNDS: Partial<Record<CallStatus, SoundName>> = {
   reconnecting: 'reconnecting',
 };
 
-/** Holds the audio session and plays the tones of `session`'s calls. Returns a function that stops. */
+/** Claims the audio session and plays the tones of `session`'s calls. Returns the cleanup. */
 export function startCallAudio(session: Session, services: AudioServices): () => void {
   const player = new CallAudioPlayer(services);
   const updatePlayer = (): void => player.setState(getAudioState(session));

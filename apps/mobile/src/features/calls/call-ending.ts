@@ -2,7 +2,7 @@ import type { LocalCallEndReason } from '@all-one/client';
 import { MAX_CALL_PARTICIPANTS } from '@all-one/protocol';
 
 export interface CallEnding {
-  /** A `normal` ending closes by itself. A `retryable` one offers to call again. */
+  /** A `normal` ending is dismissed automatically. A `retryable` one offers to call again. */
   kind: 'normal' | 'retryable' | 'final';
   title: string;
   description?: string;

@@ -9,7 +9,7 @@ import {
 } from './call.fixtures';
 
 it.each([
-  ['calling', 'the server has not answered', { call: null, phase: 'connecting' }],
+  ['calling', 'the server has not responded', { call: null, phase: 'connecting' }],
   ['calling', 'the caller has not reached the room', { call: OUTGOING_CALL, phase: 'connecting' }],
   ['ringing', 'nobody has answered', { call: OUTGOING_CALL }],
   ['connecting', 'this device has just accepted', { phase: 'connecting' }],
@@ -20,8 +20,8 @@ it.each([
     'the peer is muted',
     { roomParticipants: [createRoomParticipant(MAYA, { isMuted: true })] },
   ],
-  ['reconnecting', 'this device has lost the room', { phase: 'reconnecting' }],
-  ['reconnecting', 'the peer has dropped out of the room', { roomParticipants: [] }],
+  ['reconnecting', 'this device has disconnected from the room', { phase: 'reconnecting' }],
+  ['reconnecting', 'the peer has disconnected from the room', { roomParticipants: [] }],
   [
     'reconnecting',
     "the peer's audio has stopped",
@@ -32,7 +32,7 @@ it.each([
   expect(getCallStatus(createCurrentCall(overrides), ALEX.id)).toBe(expectedStatus);
 });
 
-it('stays live when one of two other participants drops out', () => {
+it('stays live when one of two other participants disconnects', () => {
   const currentCall = createCurrentCall({
     call: createCall({ participants: createParticipants('joined', ALEX, MAYA, OMAR) }),
     roomParticipants: [createRoomParticipant(OMAR)],

@@ -13,7 +13,7 @@ import {
   MAYA,
 } from '../conversations/conversation.fixtures';
 import { getCallStatus } from './call-status';
-import { describeCurrentCall, type DisplayedCall } from './displayed-call';
+import { getDisplayedCurrentCall, type DisplayedCall } from './displayed-call';
 
 export const DIRECT_CONVERSATION = createDirectConversation(MAYA);
 
@@ -91,5 +91,5 @@ export function createDisplayedCall(
 ): DisplayedCall {
   const context = { conversation, currentUserId: ALEX.id };
   const currentCall = createCurrentCall(overrides);
-  return describeCurrentCall(currentCall, context, getCallStatus(currentCall, ALEX.id), 727);
+  return getDisplayedCurrentCall(currentCall, context, getCallStatus(currentCall, ALEX.id), 727);
 }

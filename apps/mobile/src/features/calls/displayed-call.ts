@@ -42,7 +42,7 @@ export function getCallTitle({ conversation, currentUserId, sipCaller }: Display
   return conversation ? getConversationTitle(conversation, currentUserId) : 'All One';
 }
 
-export function describeIncomingCall(call: Call, context: CallContext): DisplayedCall {
+export function getDisplayedIncomingCall(call: Call, context: CallContext): DisplayedCall {
   const { conversation, currentUserId } = context;
   const inviterId = call.ownParticipation?.inviterId ?? call.initiatorId;
   const statusText =
@@ -60,7 +60,7 @@ export function describeIncomingCall(call: Call, context: CallContext): Displaye
   };
 }
 
-export function describeCurrentCall(
+export function getDisplayedCurrentCall(
   currentCall: CurrentCall,
   context: CallContext,
   status: CallStatus,

@@ -5,7 +5,11 @@ import { useDebounce } from 'use-debounce';
 import { useSession } from '../../session/use-session';
 import { useConversation } from '../conversations/use-conversation';
 import { getCallStatus, type CallStatus } from './call-status';
-import { describeCurrentCall, describeIncomingCall, type DisplayedCall } from './displayed-call';
+import {
+  getDisplayedCurrentCall,
+  getDisplayedIncomingCall,
+  type DisplayedCall,
+} from './displayed-call';
 import { useCallConversationId, useCurrentCall, useIncomingCall } from './use-device-call';
 
 const RECONNECTING_DELAY_MS = 500;
@@ -23,8 +27,8 @@ export function useDisplayedCall(): DisplayedCall | null {
 
   if (isLoading) return null;
   const context = { conversation, currentUserId };
-  if (incomingCall) return describeIncomingCall(incomingCall, context);
-  return currentCall && describeCurrentCall(currentCall, context, status, durationSeconds);
+  if (incomingCall) return getDisplayedIncomingCall(incomingCall, context);
+  return currentCall && getDisplayedCurrentCall(currentCall, context, status, durationSeconds);
 }
 
 /** Delays `reconnecting`, because a peer who hangs up leaves the room just before the call ends. */

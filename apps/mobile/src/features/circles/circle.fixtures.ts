@@ -22,7 +22,7 @@ import {
   PRIYA,
   SAM,
 } from '../conversations/conversation.fixtures';
-import type { SharingIssue, SharingIssueRowProps } from './sharing/SharingIssueRow';
+import type { SharingIssue, SharingIssueNoticeProps } from './sharing/SharingIssueNotice';
 
 function createId(index: number): string {
   return `c19c1e00-0000-4000-8000-${String(index).padStart(12, '0')}`;
@@ -157,7 +157,7 @@ export const FAMILY_LOCATIONS: CircleLocations = {
   locationOffUserIds: [],
 };
 
-export function createSharingIssue(issue: SharingIssue): SharingIssueRowProps {
+export function createSharingIssue(issue: SharingIssue): SharingIssueNoticeProps {
   return { issue, isResolving: false, onResolve: ignoreEvent };
 }
 

@@ -6,6 +6,8 @@ import {
 } from '@all-one/protocol';
 import type { MapArea } from '../../platform/maps';
 
+export const WORLD_AREA: MapArea = { center: { lat: 35, lng: 10 }, radiusMeters: 4_000_000 };
+
 const MIN_RADIUS_METERS = 300;
 /** Leaves room for the pins at the edge. */
 const MARGIN_FACTOR = 1.35;

@@ -15,7 +15,7 @@ interface NearbyConsentViewProps {
   permission: Permission;
 }
 
-/** Asks for discovery and the permission, unless a denial makes discovery pointless. */
+/** Asks for discovery, then for the permission. A denied permission takes precedence. */
 export function NearbyConsentView({ discovery, permission }: NearbyConsentViewProps): ReactElement {
   function enableDiscovery(): void {
     discovery.onEnable();

@@ -3,7 +3,7 @@ import { ApiError, MINUTE_MS } from '@all-one/protocol';
 import type { ReactElement } from 'react';
 import { ExampleTabs } from '../../app/navigation/ExampleTabs.fixtures';
 import { ignoreEvent, type Story } from '../../ui/story';
-import { GroupSheet } from './map/GroupSheet';
+import { ClusterSheet } from './map/ClusterSheet';
 import {
   AIKO,
   createNearbyUser,
@@ -55,11 +55,11 @@ export const MapOffline: Story = () => <Example mode="map" failure={OFFLINE} />;
 export const MapWithNobody: Story = () => (
   <Example mode="map" radiusKm={1} result={createResult([], 1)} />
 );
-export const MapGroup: Story = () => (
+export const MapCluster: Story = () => (
   <>
     <Example mode="map" result={FOURTEEN_USERS} />
-    <GroupSheet
-      group={{ users: [NOOR, LEO, AIKO], minKm: 1, maxKm: 4 }}
+    <ClusterSheet
+      cluster={{ users: [NOOR, LEO, AIKO], minKm: 1, maxKm: 4 }}
       isOpen
       onOpenUser={ignoreEvent}
       onClose={ignoreEvent}

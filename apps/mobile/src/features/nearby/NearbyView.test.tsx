@@ -81,7 +81,7 @@ describe('map', () => {
     expect(onOpenUser).toHaveBeenCalledWith(NOOR);
   });
 
-  it("opens a user's profile from their group", async () => {
+  it("opens a user's profile from their cluster", async () => {
     const onOpenUser = jest.fn();
     const users = createUsersAt(Array(8).fill(3));
     renderMap({ result: createResult(users), onOpenUser });

@@ -21,7 +21,7 @@ export interface NearbyViewProps extends RadiusCardProps, Omit<NearbyListProps, 
 
 export function NearbyView(props: NearbyViewProps): ReactElement {
   const { result, failure, mode, isMapAvailable, onChangeMode } = props;
-  // Other failures end by themselves, so earlier results stay on screen under a notice.
+  // Other failures are transient, so earlier results stay on screen under a notice.
   if (failure && (!result || failure.type === 'servicesDisabled')) {
     return (
       <Screen>

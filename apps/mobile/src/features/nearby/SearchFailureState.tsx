@@ -2,13 +2,11 @@ import { getFailureCode, type NearbyFailure } from '@all-one/client';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { getErrorMessage } from '../../session/error-messages';
 import { Button } from '../../ui/Button';
 import { ErrorState } from '../../ui/ErrorState';
-import { NearbyEmptyState } from './NearbyEmptyState';
+import { NEARBY_SATELLITE_ICONS, NearbyEmptyState } from './NearbyEmptyState';
 
 interface SearchFailureStateProps {
   failure: NearbyFailure;
@@ -21,52 +19,47 @@ export function SearchFailureState({
   onRetry,
   onOpenServicesSettings,
 }: SearchFailureStateProps): ReactElement {
-  const retryButton = <Button label="Retry" icon={RotateCw} onPress={onRetry} />;
-
-  if (failure.type === 'servicesDisabled') {
-    return (
-      <NearbyEmptyState
-        icon={MapPinOff}
-        title="Location services are off"
-        description="Turn on location services in your phone's settings to see who is around you."
-      >
-        <Button label="Open Settings" onPress={onOpenServicesSettings} />
-      </NearbyEmptyState>
-    );
-  }
-  if (failure.type === 'positionNotFound') {
-    return (
-      <NearbyEmptyState
-        icon={LocateOff}
-        title="Couldn't find your location"
-        description="Your phone can't tell where it is. It helps to turn on Wi-Fi or move near a window."
-      >
-        {retryButton}
-      </NearbyEmptyState>
-    );
-  }
-
-  const description = getErrorMessage(failure.error);
-  switch (getFailureCode(failure.error)) {
-    case 'network_error':
+  switch (failure.type) {
+    case 'servicesDisabled':
       return (
         <NearbyEmptyState
-          icon={WifiOff}
-          title="No connection"
-          description="Nearby will search again as soon as it can reach the server."
+          icon={MapPinOff}
+          title="Location services are off"
+          description="Turn on location services in your phone's settings to see who is around you."
         >
-          {retryButton}
+          <Button label="Open Settings" onPress={onOpenServicesSettings} />
         </NearbyEmptyState>
       );
+    case 'positionNotFound':
+      return (
+        <ErrorState
+          icon={LocateOff}
+          satelliteIcons={NEARBY_SATELLITE_ICONS}
+          title="Couldn't find your location"
+          description="Your phone can't tell where it is. It helps to turn on Wi-Fi or move near a window."
+          onRetry={onRetry}
+        />
+      );
+    case 'error':
+      return <ErrorState {...describeError(failure.error)} onRetry={onRetry} />;
+  }
+}
+
+function describeError(error: unknown): Omit<ComponentProps<typeof ErrorState>, 'onRetry'> {
+  switch (getFailureCode(error)) {
+    case 'network_error':
+      return {
+        title: 'No connection',
+        description: 'Nearby will search again as soon as it can reach the server.',
+      };
     case 'rate_limited':
-      return (
-        <NearbyEmptyState icon={Hourglass} title="Searching is paused" description={description}>
-          {retryButton}
-        </NearbyEmptyState>
-      );
+      return {
+        icon: Hourglass,
+        satelliteIcons: NEARBY_SATELLITE_ICONS,
+        title: 'Searching is paused',
+        description: getErrorMessage(error),
+      };
     default:
-      return (
-        <ErrorState title="Couldn't search nearby" description={description} onRetry={onRetry} />
-      );
+      return { title: "Couldn't search nearby", description: getErrorMessage(error) };
   }
 }

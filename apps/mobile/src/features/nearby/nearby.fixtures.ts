@@ -29,7 +29,7 @@ export const NOOR = createNearbyUser(
 export const LEO = createNearbyUser(104, 'Leo Brandt', 'New in town. Coffee and chess', 2);
 export const AIKO = createNearbyUser(105, 'Aiko Kato', 'Runs by the river at seven', 4);
 
-export const NEARBY_USERS = [
+const NEARBY_USERS = [
   NOOR,
   LEO,
   AIKO,

@@ -6,7 +6,7 @@ import { Icon } from '../../ui/Icon';
 import { RowContainer } from '../../ui/RowContainer';
 import { Text } from '../../ui/Text';
 
-/** A value has no spaces, and a line break inside it invites typing errors. */
+/** Keeps `value` on one line, because a line break in it can be mistaken for a space. */
 const MAX_VALUE_FONT_SCALE = 1.6;
 
 /** A value to enter in a phone's settings. Pressing the row copies it. */

@@ -17,7 +17,7 @@ export function NotConfiguredState(): ReactElement {
   return <EmptyState {...CONTENT} satelliteIcons={[PhoneOff, Building2, Headset]} />;
 }
 
-/** Stands above what was created before the operator removed the gateway. */
+/** For a screen whose data was created before the operator removed the gateway. */
 export function NotConfiguredNotice(): ReactElement {
   return <Notice {...CONTENT} />;
 }

@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import useSWR, { type KeyedMutator } from 'swr';
 import { getErrorMessage } from '../../session/error-messages';
 
-/** Someone who is setting up a phone watches the screen for the result of each try. */
+/** The server sends no event for an attempt, and an owner who sets up a phone waits for each. */
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
 
 export interface SipResource<Data> {

@@ -21,7 +21,7 @@ function Example(currentCall: Partial<CurrentCall>): ReactElement {
 export const Live: Story = () => <Example />;
 export const RingingAndMuted: Story = () => <Example call={OUTGOING_CALL} isMuted />;
 export const Reconnecting: Story = () => <Example phase="reconnecting" />;
-export const DeskPhone: Story = () => (
+export const SipCall: Story = () => (
   <Example call={createSipCall()} roomParticipants={SIP_ROOM_PARTICIPANTS} />
 );
 export const Failed: Story = () => <Example endReason="failed" />;

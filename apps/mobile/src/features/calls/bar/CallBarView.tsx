@@ -6,18 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../../ui/Icon';
 import { Pressable } from '../../../ui/Pressable';
-import { Text, type TextProps } from '../../../ui/Text';
-import { MAX_BAR_FONT_SCALE, SIZES, useTheme } from '../../../ui/theme';
+import { BAR_LINE_PROPS, Text, type TextProps } from '../../../ui/Text';
+import { SIZES, useTheme } from '../../../ui/theme';
 import { getCallTitle, type DisplayedCall } from '../displayed-call';
 
 export const CALL_BAR_HEIGHT = SIZES.touchTarget;
 
-const TEXT_PROPS: TextProps = {
-  variant: 'subhead',
-  color: 'onFill',
-  numberOfLines: 1,
-  maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
-};
+const TEXT_PROPS: TextProps = { ...BAR_LINE_PROPS, variant: 'subhead', color: 'onFill' };
 
 interface CallBarViewProps {
   call: DisplayedCall;

@@ -13,7 +13,7 @@ interface SipCallRowProps extends Omit<ActivityRowLayoutProps, 'avatar' | 'title
   onOpenOwner: (ownerId: string) => void;
 }
 
-/** An endpoint cannot be called back, so the row leads to its owner, who can be asked or blocked. */
+/** An endpoint cannot be called back, so the row opens its owner's profile. */
 export function SipCallRow({
   sipCaller: { endpointLabel, callerName, owner },
   currentUserId,

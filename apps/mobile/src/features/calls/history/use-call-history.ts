@@ -15,9 +15,9 @@ export function useCallHistory(): CallHistoryViewProps {
   const navigation = useAppNavigation();
   const { userId: currentUserId } = useSession();
   const { data: entries, hasFailed, retryQuery } = useCallHistoryEntries();
-  useSeenMarker(countUnseenEntries(entries ?? []));
+  useMarkHistorySeen(countUnseenEntries(entries ?? []));
 
-  function openOwner(userId: string): void {
+  function openEndpointOwner(userId: string): void {
     if (userId === currentUserId) navigation.navigate('SipEndpointList');
     else navigation.navigate('PublicProfile', { userId });
   }
@@ -31,13 +31,13 @@ export function useCallHistory(): CallHistoryViewProps {
     connectionLabel: useConnectionLabel(),
     onCall: useCallConversation(),
     onOpenConversation: (conversationId) => navigation.navigate('Conversation', { conversationId }),
-    onOpenOwner: openOwner,
+    onOpenOwner: openEndpointOwner,
     onNewCall: () => navigation.navigate('NewCall'),
     onRetry: retryQuery,
   };
 }
 
-function useSeenMarker(unseenCount: number): void {
+function useMarkHistorySeen(unseenCount: number): void {
   const { calls } = useSession();
   const isFocused = useIsFocused();
   const isVisible = useIsAppActive() && isFocused;

@@ -21,13 +21,13 @@ export function AudioRouteButton(props: AudioRouteProps): ReactElement {
   const { availableRoutes, selectedRoute } = props.routes;
   if (availableRoutes.includes('bluetooth')) return <AudioRoutePicker {...props} />;
 
-  const privateRoute = availableRoutes.includes('wired') ? 'wired' : 'earpiece';
+  const nonSpeakerRoute = availableRoutes.includes('wired') ? 'wired' : 'earpiece';
   return (
     <CallSwitch
       icon={ROUTE_ICONS.speaker}
       label={ROUTE_LABELS.speaker}
       isOn={selectedRoute === 'speaker'}
-      onChange={(isOn) => props.onSelectRoute(isOn ? 'speaker' : privateRoute)}
+      onChange={(isOn) => props.onSelectRoute(isOn ? 'speaker' : nonSpeakerRoute)}
     />
   );
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Pressable, type PressableProps } from '../../../ui/Pressable';
-import { Text } from '../../../ui/Text';
-import { MAX_BAR_FONT_SCALE, useTheme, type ColorName } from '../../../ui/theme';
+import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
+import { useTheme, type ColorName } from '../../../ui/theme';
 
 const BUTTON_SIZE = 68;
 
@@ -44,7 +44,7 @@ export function CallButton({
       <View style={[styles.circle, { backgroundColor: colors[background] }]}>
         <Icon icon={icon} color={foreground} size={28} strokeWidth={1.9} />
       </View>
-      <Text variant="footnote" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Text {...BAR_LINE_PROPS} variant="footnote">
         {label}
       </Text>
     </Pressable>

@@ -45,7 +45,7 @@ export function CallControls({ call, ...props }: CallControlsProps): ReactElemen
       {call.ending.kind === 'retryable' && (
         <CallButton icon={Phone} label="Call again" variant="accept" onPress={props.onCallAgain} />
       )}
-      {/* Close takes the place of End, so that a late tap on End does not start a new call. */}
+      {/* Close has the position of End, so that a late tap on End does not start a new call. */}
       <CallButton icon={X} label="Close" onPress={props.onClose} />
     </View>
   );

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../app/navigation/routes';
 import { Overlay } from '../../../ui/Overlay';
-import { MicrophonePrompt } from '../MicrophonePrompt';
+import { MicrophoneDialog } from '../MicrophoneDialog';
 import { useHasDeviceCall } from '../use-device-call';
 import { useDisplayedCall } from '../use-displayed-call';
 import { CallBackground } from './CallBackground';
@@ -25,14 +25,14 @@ export function CallScreen({ navigation }: ScreenProps<'Call'>): ReactElement {
   );
 }
 
-/** Sheets and the photo viewer lie above the stack. As a later overlay, the call covers them. */
+/** Sheets and the photo viewer render above the stack. As a later overlay, the call covers them. */
 function CallOverlay(): ReactElement {
   const call = useDisplayedCall();
   const controls = useCallControls();
   return (
     <Overlay label="Call" onClose={controls.onClose}>
       {call && <CallView {...controls} call={call} />}
-      <MicrophonePrompt />
+      <MicrophoneDialog />
     </Overlay>
   );
 }

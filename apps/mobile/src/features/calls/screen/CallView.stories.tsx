@@ -16,7 +16,7 @@ import {
   DIRECT_CONVERSATION,
   OUTGOING_CALL,
 } from '../call.fixtures';
-import { describeIncomingCall } from '../displayed-call';
+import { getDisplayedIncomingCall } from '../displayed-call';
 import { ExampleCall } from './ExampleCall.fixtures';
 
 const LONG_NAME_CONVERSATION = createDirectConversation(LONG_NAME_PROFILE);
@@ -24,7 +24,7 @@ const LONG_NAME_CONVERSATION = createDirectConversation(LONG_NAME_PROFILE);
 function IncomingCall({ conversation }: { conversation: Conversation | null }): ReactElement {
   return (
     <ExampleCall
-      call={describeIncomingCall(createCall(), { conversation, currentUserId: ALEX.id })}
+      call={getDisplayedIncomingCall(createCall(), { conversation, currentUserId: ALEX.id })}
     />
   );
 }

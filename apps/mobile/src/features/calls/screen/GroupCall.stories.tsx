@@ -26,7 +26,7 @@ const LAYLA = createProfile(71, 'ليلى حداد');
 const OTHERS = [OMAR, PRIYA, JONAS, MAYA, SAM, ELENA, LAYLA, LONG_NAME_PROFILE];
 const GROUP = createGroup(13, 'Trail crew', [ALEX, ...OTHERS]);
 
-/** MAYA has dropped out of the room, and SAM has not reached it yet. */
+/** MAYA has disconnected from the room, and SAM has not connected yet. */
 const ROOM_PARTICIPANTS = [
   createRoomParticipant(OMAR, { isSpeaking: true }),
   ...[PRIYA, LONG_NAME_PROFILE].map((profile) => createRoomParticipant(profile, { isMuted: true })),

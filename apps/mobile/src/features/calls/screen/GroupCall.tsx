@@ -3,18 +3,11 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
-import { Text, type TextProps } from '../../../ui/Text';
-import { MAX_BAR_FONT_SCALE } from '../../../ui/theme';
+import { BAR_LINE_PROPS, Text } from '../../../ui/Text';
 import { getCallTitle, type DisplayedCall } from '../displayed-call';
 import { CallHeader } from './CallHeader';
 import { InviteSheet } from './InviteSheet';
 import { ParticipantGrid } from './ParticipantGrid';
-
-const TEXT_PROPS: TextProps = {
-  align: 'center',
-  numberOfLines: 1,
-  maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
-};
 
 interface GroupCallProps {
   call: DisplayedCall;
@@ -36,11 +29,18 @@ export function GroupCall({
     <>
       <CallHeader onMinimize={onMinimize}>
         <View style={styles.title}>
-          <Text {...TEXT_PROPS} role="heading" variant="headline" directionFrom={title}>
+          <Text
+            {...BAR_LINE_PROPS}
+            align="center"
+            role="heading"
+            variant="headline"
+            directionFrom={title}
+          >
             {title}
           </Text>
           <Text
-            {...TEXT_PROPS}
+            {...BAR_LINE_PROPS}
+            align="center"
             variant="footnote"
             color={status === 'reconnecting' ? 'warning' : 'secondaryOnFill'}
             isTabular

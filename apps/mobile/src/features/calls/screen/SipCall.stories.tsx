@@ -2,13 +2,13 @@ import type { SipCaller } from '@all-one/protocol';
 import type { ReactElement } from 'react';
 import type { Story } from '../../../ui/story';
 import { ALEX, LONG_NAME_PROFILE } from '../../conversations/conversation.fixtures';
-import { describeIncomingCall } from '../displayed-call';
+import { getDisplayedIncomingCall } from '../displayed-call';
 import { createDisplayedSipCall, createSipCall } from '../sip-call.fixtures';
 import { ExampleCall } from './ExampleCall.fixtures';
 
 function IncomingCall(sipCaller: Partial<SipCaller>): ReactElement {
   const context = { conversation: null, currentUserId: ALEX.id };
-  return <ExampleCall call={describeIncomingCall(createSipCall(sipCaller), context)} />;
+  return <ExampleCall call={getDisplayedIncomingCall(createSipCall(sipCaller), context)} />;
 }
 
 export const Incoming: Story = () => <IncomingCall />;

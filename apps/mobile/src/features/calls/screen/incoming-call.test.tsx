@@ -4,7 +4,7 @@ import { findCallDuration, renderCalls } from '../../../../test/render-calls';
 import { TRAIL_CREW } from '../../conversations/conversation.fixtures';
 import { createOwnParticipation } from '../call.fixtures';
 
-it('opens by itself, rings and names the member who calls the group', async () => {
+it('opens automatically, rings and names the member who calls the group', async () => {
   const { ringDevice, services } = await renderCalls({ conversations: [TRAIL_CREW] });
 
   await ringDevice();

@@ -39,7 +39,7 @@ it('offers every route while a Bluetooth device is connected', async () => {
   expect(audioRouting.getRoutes().selectedRoute).toBe('bluetooth');
 });
 
-it('shows Reconnecting when the peer drops out of the room', async () => {
+it('shows Reconnecting when the peer disconnects from the room', async () => {
   const { services } = await renderLiveCall();
 
   act(() => services.network.room.setParticipants([]));
@@ -47,7 +47,7 @@ it('shows Reconnecting when the peer drops out of the room', async () => {
   expect(await screen.findByText('Reconnecting…')).toBeOnTheScreen();
 });
 
-it('closes by itself after End, with the microphone and the audio session released', async () => {
+it('closes automatically after End, with the microphone and the audio session released', async () => {
   const { services } = await renderLiveCall();
 
   await pressButton('End');

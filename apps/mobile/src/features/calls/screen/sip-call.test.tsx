@@ -33,7 +33,7 @@ it('minimizes to a bar with the label', async () => {
   expect(bar).toHaveTextContent(/^Front desk/);
 });
 
-it("leads from a missed call to its owner's profile", async () => {
+it("opens the owner's profile from a missed call", async () => {
   const { endCall } = await renderRingingSipCall();
   mockRoute('GET /v1/users/:userId', () => SAM);
   endCall('missed', 'missed');

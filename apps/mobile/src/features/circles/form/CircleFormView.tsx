@@ -41,7 +41,7 @@ export function CircleFormView(props: CircleFormViewProps): ReactElement {
           characterLimit={MAX_TITLE_LENGTH}
           invalidMessage={INVALID_NAME_MESSAGE}
           error={error}
-          // For a new circle, the key only closes the keyboard, which covers the terms.
+          // For a new circle, the Enter key only closes the keyboard, which covers the terms.
           onSubmitEditing={isNew ? undefined : onSubmit}
         />
         {isNew && <SharingTerms />}

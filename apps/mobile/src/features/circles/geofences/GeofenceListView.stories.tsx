@@ -15,6 +15,6 @@ function Example(props: Partial<GeofenceListViewProps>): ReactElement {
   );
 }
 
-export const WithPlaces: Story = () => <Example />;
+export const WithGeofences: Story = () => <Example />;
 
 export const Empty: Story = () => <Example geofences={[]} />;

@@ -6,8 +6,8 @@ import { useAsyncAction } from '../../../session/use-async-action';
 import { useErrorToast } from '../../../session/use-error-toast';
 import { useSession } from '../../../session/use-session';
 import { useToast } from '../../../ui/use-toast';
+import { WORLD_AREA } from '../../maps/enclosing-area';
 import { useMapStatus } from '../../maps/use-map-status';
-import { WORLD_AREA } from '../map/use-focus-area';
 import { useCircleLocations } from '../use-circle-locations';
 import type { AreaPickerProps } from './AreaPicker';
 
@@ -33,7 +33,7 @@ export function useAreaPicker(circle: Circle, geofence: Geofence | undefined): A
     getFocusArea(center ?? circle.geofences[0], radiusMeters),
   );
 
-  const locating = useAsyncAction(async () => {
+  const locateAction = useAsyncAction(async () => {
     const position =
       (await location.requestPermission()) === 'granted' && (await location.findPosition());
     if (!position) return showToast("Couldn't find you. Check that location is on.", 'error');
@@ -46,10 +46,10 @@ export function useAreaPicker(circle: Circle, geofence: Geofence | undefined): A
     center,
     radiusMeters,
     focusArea,
-    isLocating: locating.isPending,
+    isLocating: locateAction.isPending,
     onChangeCenter: setCenter,
     onChangeRadius: setRadiusMeters,
     onReleaseRadius: (value) => setFocusArea(getFocusArea(center, value)),
-    onLocate: locating.runAction,
+    onLocate: locateAction.runAction,
   };
 }

@@ -44,7 +44,7 @@ export function useGeofenceEditor(
   );
   const goBack = (): void => navigation.goBack();
 
-  const saving = useAsyncAction(async (name: string) => {
+  const save = useAsyncAction(async (name: string) => {
     const { center, radiusMeters } = areaPicker;
     if (!center) return;
     await circles.saveGeofence(circle.id, { ...center, id, name, radiusMeters });
@@ -59,11 +59,11 @@ export function useGeofenceEditor(
     isNew: !geofence,
     control,
     areaPicker,
-    isSaving: saving.isPending,
-    error: saving.errorMessage,
+    isSaving: save.isPending,
+    error: save.errorMessage,
     deleteDialog: deletion.dialog,
     discardDialog,
-    onSave: () => void handleSubmit(({ name }) => saving.runAction(name))(),
+    onSave: () => void handleSubmit(({ name }) => save.runAction(name))(),
     onDelete: deletion.openDialog,
     onBack: goBack,
   };

@@ -49,9 +49,9 @@ export function CircleDialogs(props: CircleDialogsProps): ReactElement {
 }
 
 function describeLeaving(circle: Circle, currentUserId: string): string {
-  const successor = listJoinedMembers(circle).find((member) => member.id !== currentUserId);
-  if (!successor) return "You're the last member, so the circle and its places will be deleted.";
+  const nextOwner = listJoinedMembers(circle).find((member) => member.id !== currentUserId);
+  if (!nextOwner) return "You're the last member, so the circle and its places will be deleted.";
   const consequence = "You'll stop seeing each other's locations.";
   if (circle.ownerId !== currentUserId) return consequence;
-  return `${getDisplayName(successor)} will become the owner. ${consequence}`;
+  return `${getDisplayName(nextOwner)} will become the owner. ${consequence}`;
 }

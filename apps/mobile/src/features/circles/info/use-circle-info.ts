@@ -17,11 +17,11 @@ export function useCircleInfo(circle: Circle): CircleInfoViewProps {
   const [memberToRemove, setMemberToRemove] = useState<CircleMember | null>(null);
   const [requestedIsMuted, setRequestedIsMuted] = useState(false);
 
-  const muting = useAsyncAction((isMuted: boolean) => {
+  const muteAction = useAsyncAction((isMuted: boolean) => {
     setRequestedIsMuted(isMuted);
     return circles.setMuted(circleId, isMuted);
   }, useErrorToast());
-  const leaving = useConfirmedAction(() => circles.leaveCircle(circleId).then(openCircleList));
+  const leaveAction = useConfirmedAction(() => circles.leaveCircle(circleId).then(openCircleList));
   const deletion = useConfirmedAction(() => circles.deleteCircle(circleId).then(openCircleList));
   const removal = useConfirmedAction(async () => {
     if (memberToRemove) await circles.removeMember(circleId, memberToRemove.id);
@@ -30,21 +30,21 @@ export function useCircleInfo(circle: Circle): CircleInfoViewProps {
   return {
     circle,
     currentUserId,
-    isMuted: muting.isPending ? requestedIsMuted : circle.isMuted,
+    isMuted: muteAction.isPending ? requestedIsMuted : circle.isMuted,
     nowMs: useServerTime(),
     memberToRemove,
-    leaveDialog: leaving.dialog,
+    leaveDialog: leaveAction.dialog,
     deleteDialog: deletion.dialog,
     removeDialog: removal.dialog,
     onRename: () => navigation.navigate('RenameCircle', { circleId, name }),
     onOpenGeofences: () => navigation.navigate('GeofenceList', { circleId }),
-    onChangeMuted: muting.runAction,
+    onChangeMuted: muteAction.runAction,
     onInvite: () => navigation.navigate('CircleInvite', { circleId }),
     onRemoveMember: (member) => {
       setMemberToRemove(member);
       removal.openDialog();
     },
-    onLeave: leaving.openDialog,
+    onLeave: leaveAction.openDialog,
     onDelete: deletion.openDialog,
     onBack: () => navigation.goBack(),
   };

@@ -41,11 +41,11 @@ export function useInvitationConsent(circle: Circle): CircleConsentViewProps {
   const navigation = useAppNavigation();
   const { circles } = useSession();
   const requestPermissions = useSharingPermissions();
-  const acceptance = useAsyncAction(async () => {
+  const acceptAction = useAsyncAction(async () => {
     await requestPermissions();
     await circles.acceptInvitation(circle.id);
   });
-  const refusal = useAsyncAction(async () => {
+  const declineAction = useAsyncAction(async () => {
     await circles.leaveCircle(circle.id);
     if (navigation.isFocused()) navigation.goBack();
   });
@@ -54,11 +54,11 @@ export function useInvitationConsent(circle: Circle): CircleConsentViewProps {
     name: circle.name,
     members: listJoinedMembers(circle),
     inviter: circle.members.find((member) => member.id === circle.inviterId),
-    isAccepting: acceptance.isPending,
-    isDeclining: refusal.isPending,
-    error: acceptance.errorMessage ?? refusal.errorMessage,
-    onAccept: acceptance.runAction,
-    onDecline: refusal.runAction,
+    isAccepting: acceptAction.isPending,
+    isDeclining: declineAction.isPending,
+    error: acceptAction.errorMessage ?? declineAction.errorMessage,
+    onAccept: acceptAction.runAction,
+    onDecline: declineAction.runAction,
     onOpenProfile: (userId) => navigation.navigate('PublicProfile', { userId }),
     onBack: () => navigation.goBack(),
   };

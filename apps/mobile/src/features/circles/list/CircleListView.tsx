@@ -17,14 +17,14 @@ import { LargeTitleHeader } from '../../../ui/LargeTitleHeader';
 import { ListRow } from '../../../ui/ListRow';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
-import { SharingIssueRow, type SharingIssueRowProps } from '../sharing/SharingIssueRow';
+import { SharingIssueNotice, type SharingIssueNoticeProps } from '../sharing/SharingIssueNotice';
 import { CircleCard, type CircleCardProps, CircleCardSkeleton } from './CircleCard';
 
 export interface CircleListViewProps extends Omit<CircleCardProps, 'circle'> {
   /** Undefined while loading. */
   circles: Circle[] | undefined;
   hasFailed: boolean;
-  sharingIssue: SharingIssueRowProps | null;
+  sharingIssue: SharingIssueNoticeProps | null;
   connectionLabel: string | null;
   onCreate: () => void;
   onJoin: () => void;
@@ -68,7 +68,7 @@ function Content(props: CircleListViewProps): ReactElement {
   const joinedCircles = circles?.filter((circle) => circle.ownStatus !== 'invited') ?? [];
   return (
     <FormScrollView contentStyle={styles.content}>
-      {sharingIssue && <SharingIssueRow {...sharingIssue} />}
+      {sharingIssue && <SharingIssueNotice {...sharingIssue} />}
       {!circles && <CircleCardSkeleton />}
       {[...invitations, ...joinedCircles].map((circle) => (
         <CircleCard key={circle.id} {...props} circle={circle} />

@@ -28,7 +28,7 @@ export function CircleMapView(props: CircleMapViewProps): ReactElement {
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      {/* A covered screen can have no height, from which neither map nor sheet recovers. */}
+      {/* A covered screen can have height 0, which breaks the map and sheet until a remount. */}
       {height > 0 && <MapLayout {...props} height={height} />}
     </View>
   );
@@ -61,7 +61,7 @@ function MapLayout({ height, ...props }: CircleMapViewProps & { height: number }
         style={styles.sheet}
         handleIndicatorStyle={styles.handle}
       >
-        {/* The key returns to the top when the content changes. */}
+        {/* The key resets the scroll offset when the selection changes. */}
         <BottomSheetScrollView
           key={props.selectedUserId}
           contentContainerStyle={{ paddingBottom: insets.bottom }}

@@ -6,7 +6,7 @@ import { Button } from '../../../ui/Button';
 import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme';
-import { SharingIssueRow, type SharingIssueRowProps } from '../sharing/SharingIssueRow';
+import { SharingIssueNotice, type SharingIssueNoticeProps } from '../sharing/SharingIssueNotice';
 import { StatusCard } from '../StatusCard';
 import type { MemberSummary } from './member-summaries';
 import { type MemberActions, MemberDetails } from './MemberDetails';
@@ -18,7 +18,7 @@ export interface CirclePanelProps {
   selectedUserId: string | undefined;
   loadStatus: 'loading' | 'loaded' | 'failed' | 'offline';
   sharingControl: SharingControlProps;
-  sharingIssue: SharingIssueRowProps | null;
+  sharingIssue: SharingIssueNoticeProps | null;
   memberActions: MemberActions;
   onSelectMember: (userId: string | undefined) => void;
   onInvite: () => void;
@@ -36,7 +36,7 @@ export function CirclePanel(props: CirclePanelProps): ReactElement {
       <View style={styles.cards}>
         {/* A paused user who opens an SOS needs the switch to see where it came from. */}
         {(!selectedSummary || isPaused) && <SharingControl {...sharingControl} />}
-        {!selectedSummary && !isPaused && sharingIssue && <SharingIssueRow {...sharingIssue} />}
+        {!selectedSummary && !isPaused && sharingIssue && <SharingIssueNotice {...sharingIssue} />}
         {(loadStatus === 'failed' || loadStatus === 'offline') && (
           <StatusCard
             tone="warning"

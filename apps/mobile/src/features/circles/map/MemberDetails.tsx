@@ -1,5 +1,4 @@
 import type { Coordinates } from '@all-one/protocol';
-import type { LucideIcon } from 'lucide-react-native';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -8,16 +7,13 @@ import Phone from 'lucide-react-native/icons/phone';
 import Siren from 'lucide-react-native/icons/siren';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon } from '../../../ui/Icon';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
 import { ListRow } from '../../../ui/ListRow';
-import { Pressable } from '../../../ui/Pressable';
-import { Spinner } from '../../../ui/Spinner';
-import { Text } from '../../../ui/Text';
-import { createThemedStyles, MAX_BAR_FONT_SCALE, RADII, SIZES } from '../../../ui/theme';
+import { SIZES } from '../../../ui/theme';
 import { formatTime } from '../../../ui/time-format';
 import { formatMeters } from '../location-labels';
+import { ActionTile } from './ActionTile';
 import type { MemberSummary } from './member-summaries';
 import { MemberStatusRow } from './MemberStatusRow';
 
@@ -36,7 +32,6 @@ interface MemberDetailsProps extends MemberActions {
 
 export function MemberDetails({ summary, ...actions }: MemberDetailsProps): ReactElement {
   const { member, location, isCurrentUser } = summary;
-  const styles = useStyles();
   const closeButton = (
     <IconButton icon={X} label="Close" color="secondaryText" onPress={actions.onClose} />
   );
@@ -88,43 +83,11 @@ export function MemberDetails({ summary, ...actions }: MemberDetailsProps): Reac
   );
 }
 
-interface ActionTileProps {
-  icon: LucideIcon;
-  label: string;
-  isLoading?: boolean;
-  onPress: () => void;
-}
-
-function ActionTile({ icon, label, isLoading = false, onPress }: ActionTileProps): ReactElement {
-  return (
-    <Pressable aria-label={label} aria-busy={isLoading} onPress={onPress} style={useStyles().tile}>
-      {isLoading ? <Spinner color="accent" /> : <Icon icon={icon} color="accent" />}
-      <Text
-        variant="footnote"
-        weight="semibold"
-        color="accent"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      >
-        {label}
-      </Text>
-    </Pressable>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   tiles: {
     flexDirection: 'row',
     gap: 8,
     paddingHorizontal: SIZES.screenMargin,
     paddingVertical: 6,
   },
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-    minHeight: 68,
-    borderRadius: RADII.control,
-    backgroundColor: colors.accentTint,
-  },
-}));
+});

@@ -46,7 +46,7 @@ export function MemberMap(props: MemberMapProps & { panelHeight: number }): Reac
     createGeofenceCircle(geofence, colors),
   );
 
-  function showEveryone(): void {
+  function fitAllMembers(): void {
     onSelectMember(undefined);
     refitMap();
   }
@@ -86,7 +86,7 @@ export function MemberMap(props: MemberMapProps & { panelHeight: number }): Reac
             label="Show everyone"
             variant="floating"
             color="accent"
-            onPress={showEveryone}
+            onPress={fitAllMembers}
           />
         </View>
       </View>

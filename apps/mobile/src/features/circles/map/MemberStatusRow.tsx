@@ -17,7 +17,7 @@ interface MemberStatusRowProps {
   onPress?: () => void;
 }
 
-/** Unlike `PersonRow`, it wraps its second line, so that a long place name never hides the age. */
+/** Unlike `PersonRow`, it wraps `statusText`, so that a long geofence name never hides the age. */
 export function MemberStatusRow({
   summary,
   trailing,

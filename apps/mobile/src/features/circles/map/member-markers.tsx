@@ -5,9 +5,9 @@ import { AvatarStack } from '../AvatarStack';
 import { hasSos } from '../circle-members';
 import type { MemberSummary } from './member-summaries';
 import { MemberAvatar } from './MemberAvatar';
-import { groupPins } from './pin-groups';
+import { clusterPins } from './cluster-pins';
 
-const GROUP_AVATAR_SIZE = 30;
+const CLUSTER_AVATAR_SIZE = 30;
 
 function MemberPin({
   summary,
@@ -36,12 +36,12 @@ function MemberPin({
   );
 }
 
-function GroupPin({ summaries }: { summaries: MemberSummary[] }): ReactElement {
+function ClusterPin({ summaries }: { summaries: MemberSummary[] }): ReactElement {
   return (
     <MapPin caption={`${summaries.length} people`}>
       <AvatarStack
         profiles={summaries.map(({ member }) => member)}
-        size={GROUP_AVATAR_SIZE}
+        size={CLUSTER_AVATAR_SIZE}
         maxCount={3}
       />
     </MapPin>
@@ -53,7 +53,7 @@ export function createMemberMarkers(
   selectedUserId: string | undefined,
   onSelectMember: (userId: string) => void,
 ): MapMarker[] {
-  return groupPins(allSummaries, selectedUserId).map(({ coordinates, summaries }) => {
+  return clusterPins(allSummaries, selectedUserId).map(({ coordinates, summaries }) => {
     const [summary] = summaries;
     const { id } = summary.member;
     return {
@@ -63,7 +63,7 @@ export function createMemberMarkers(
       frame: PIN_FRAME,
       content:
         summaries.length > 1 ? (
-          <GroupPin summaries={summaries} />
+          <ClusterPin summaries={summaries} />
         ) : (
           <MemberPin summary={summary} isSelected={id === selectedUserId} />
         ),

@@ -28,7 +28,7 @@ export interface MemberSummary {
 
 export interface CircleSnapshot {
   circle: Circle;
-  /** Undefined until the server has answered. */
+  /** Undefined until the server has responded. */
   circleLocations: CircleLocations | undefined;
   currentUserId: string;
   nowMs: number;

@@ -1,35 +1,17 @@
 import type { Circle } from '@all-one/protocol';
 import { useIsFocused } from '@react-navigation/native';
 import { useAppNavigation } from '../../../app/navigation/routes';
-import { useAsyncAction } from '../../../session/use-async-action';
-import { useErrorToast } from '../../../session/use-error-toast';
 import { useSession } from '../../../session/use-session';
 import { useSessionValue } from '../../../session/use-session-value';
 import { useAndroidBack } from '../../../ui/use-android-back';
 import { useMapStatus } from '../../maps/use-map-status';
-import { hasSos } from '../circle-members';
 import { useSharingIssue } from '../sharing/use-sharing-issue';
-import { useSharingState } from '../sharing/use-sharing-state';
 import { useCircleLocations } from '../use-circle-locations';
 import { useServerTime } from '../use-server-time';
 import type { CircleMapViewProps } from './CircleMapView';
 import { summarizeMembers } from './member-summaries';
-import type { SharingControlProps } from './SharingControl';
 import { useMemberActions } from './use-member-actions';
-
-function useSharingControl({ id, ownStatus, members }: Circle): SharingControlProps {
-  const { circles, userId } = useSession();
-  const showErrorToast = useErrorToast();
-  const sosEnding = useAsyncAction(() => circles.endSos(id), showErrorToast);
-  return {
-    isPaused: ownStatus === 'paused',
-    isLocationOff: useSharingState().status === 'locationOff',
-    isSosActive: members.some((member) => member.id === userId && hasSos(member)),
-    isEndingSos: sosEnding.isPending,
-    onChangePaused: (isPaused) => void circles.setPaused(id, isPaused).catch(showErrorToast),
-    onEndSos: sosEnding.runAction,
-  };
-}
+import { useSharingControl } from './use-sharing-control';
 
 export function useCircleMap(
   circle: Circle,

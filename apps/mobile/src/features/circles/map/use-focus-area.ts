@@ -1,10 +1,8 @@
 import type { Geofence, MemberLocation } from '@all-one/protocol';
 import { useState } from 'react';
 import type { MapArea } from '../../../platform/maps';
-import { getEnclosingArea } from '../../maps/enclosing-area';
+import { getEnclosingArea, WORLD_AREA } from '../../maps/enclosing-area';
 import type { MemberSummary } from './member-summaries';
-
-export const WORLD_AREA: MapArea = { center: { lat: 35, lng: 10 }, radiusMeters: 4_000_000 };
 
 /** Keeps the lowest pin's caption above the map's attribution. */
 const CAPTION_MARGIN_FACTOR = 1.2;

@@ -3,7 +3,7 @@ import { useServices } from '../../../platform/services';
 import { useAsyncAction } from '../../../session/use-async-action';
 import { useErrorToast } from '../../../session/use-error-toast';
 import { useSession } from '../../../session/use-session';
-import type { SharingIssue, SharingIssueRowProps } from './SharingIssueRow';
+import type { SharingIssue, SharingIssueNoticeProps } from './SharingIssueNotice';
 import { useSharingPermissions } from './use-sharing-permissions';
 import { useSharingState } from './use-sharing-state';
 
@@ -14,7 +14,7 @@ function findSharingIssue({ status, access }: SharingState): SharingIssue | null
 }
 
 /** What limits this device's sharing, and the action that resolves it. Null if nothing does. */
-export function useSharingIssue(): SharingIssueRowProps | null {
+export function useSharingIssue(): SharingIssueNoticeProps | null {
   const { backgroundLocation, links, location } = useServices();
   const { circles } = useSession();
   const issue = findSharingIssue(useSharingState());

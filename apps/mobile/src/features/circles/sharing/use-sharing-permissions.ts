@@ -3,7 +3,7 @@ import { useSession } from '../../../session/use-session';
 
 /**
  * Returns a function that asks for location, and then for the notifications that show sharing is
- * on. Call it after an explanation. `SharingIssueRow` then explains and asks for "all the time".
+ * on. Call it after an explanation. `SharingIssueNotice` then explains and asks for "all the time".
  */
 export function useSharingPermissions(): () => Promise<void> {
   const { location, notifications } = useServices();

@@ -28,7 +28,7 @@ export function useSos({ circleId, name }: CircleParamList['Sos']): SosViewProps
     else runAction();
   });
   useEffect(() => handleTick(remainingSeconds), [remainingSeconds]);
-  // Locking the phone can stop timers, and must not cancel a call for help.
+  // Locking the phone can suspend the countdown's timer, so it sends the SOS at once.
   useEffect(() => subscribeToForeground(() => handleTick(0)), []);
 
   return {

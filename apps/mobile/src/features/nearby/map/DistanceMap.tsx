@@ -7,7 +7,7 @@ import { LOCATION_DOT_FRAME, LocationDot } from '../../maps/LocationDot';
 import { PIN_FRAME } from '../../maps/MapPin';
 import { OfflineMap } from '../../maps/OfflineMap';
 import { formatDistanceRange, formatUserCount, getUserLabel } from '../nearby-labels';
-import type { UserGroup } from './group-users';
+import type { UserCluster } from './cluster-users';
 import { NearbyPin } from './NearbyPin';
 import { layOutPins, MIN_CENTER_DISTANCE } from './pin-layout';
 
@@ -22,7 +22,7 @@ interface DistanceMapProps {
   /** The height that other views cover at the top. */
   topInset: number;
   bottomInset: number;
-  onPressGroup: (group: UserGroup) => void;
+  onPressCluster: (cluster: UserCluster) => void;
 }
 
 /** A full result says nothing about the area beyond its last user, so the map ends there. */
@@ -30,7 +30,7 @@ function getMapRadiusKm({ search, users }: NearbyResult): number {
   return users[MAX_NEARBY_USERS - 1]?.distanceKm ?? search.radiusKm;
 }
 
-function getGroupLabel({ users, minKm, maxKm }: UserGroup): string {
+function getClusterLabel({ users, minKm, maxKm }: UserCluster): string {
   if (users.length === 1) return getUserLabel(users[0]);
   return `${formatUserCount(users.length)}, ${formatDistanceRange(minKm, maxKm)} away`;
 }
@@ -42,7 +42,7 @@ export function DistanceMap({
   height,
   topInset,
   bottomInset,
-  onPressGroup,
+  onPressCluster,
 }: DistanceMapProps): ReactElement {
   const { colors } = useTheme();
   const { lat, lng } = result.search;
@@ -71,13 +71,13 @@ export function DistanceMap({
     content: <LocationDot />,
   };
   const userMarkers = layOutPins(result.users, { radiusKm, radiusPoints }).map(
-    ({ group, distancePoints, bearingDegrees }): MapMarker => ({
-      id: group.users[0].userId,
+    ({ cluster, distancePoints, bearingDegrees }): MapMarker => ({
+      id: cluster.users[0].userId,
       coordinates: getDestination(center, distancePoints * metersPerPoint, bearingDegrees),
-      label: getGroupLabel(group),
+      label: getClusterLabel(cluster),
       frame: PIN_FRAME,
-      content: <NearbyPin {...group} />,
-      onPress: () => onPressGroup(group),
+      content: <NearbyPin {...cluster} />,
+      onPress: () => onPressCluster(cluster),
     }),
   );
   const circles = RING_FRACTIONS.map((fraction) => ({

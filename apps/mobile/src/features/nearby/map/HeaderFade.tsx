@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../../ui/theme';
 
-const OVERHANG = 24;
+const HEIGHT_BELOW_HEADER = 24;
 
 /** Keeps the map's labels from showing through the status bar and the title. */
 export function HeaderFade({ headerBottom }: { headerBottom: number }): ReactElement {
@@ -12,7 +12,7 @@ export function HeaderFade({ headerBottom }: { headerBottom: number }): ReactEle
     <LinearGradient
       colors={[mapLand, `${mapLand}00`]}
       locations={[0.68, 1]}
-      style={[styles.fade, { height: headerBottom + OVERHANG }]}
+      style={[styles.fade, { height: headerBottom + HEIGHT_BELOW_HEADER }]}
     />
   );
 }

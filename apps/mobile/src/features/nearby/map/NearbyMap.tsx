@@ -8,8 +8,8 @@ import { IconNote } from '../../../ui/IconNote';
 import { SIZES } from '../../../ui/theme';
 import { RadiusCard, type RadiusCardProps } from '../radius/RadiusCard';
 import { DistanceMap } from './DistanceMap';
-import type { UserGroup } from './group-users';
-import { GroupSheet } from './GroupSheet';
+import type { UserCluster } from './cluster-users';
+import { ClusterSheet } from './ClusterSheet';
 import { HeaderFade } from './HeaderFade';
 
 interface NearbyMapProps extends RadiusCardProps {
@@ -23,11 +23,11 @@ export function NearbyMap(props: NearbyMapProps): ReactElement {
   const headerBottom = useSafeAreaInsets().top + SIZES.header;
   const [layout, setLayout] = useState<LayoutRectangle>();
   const [cardHeight, setCardHeight] = useState(0);
-  const [sheet, setSheet] = useState<{ group: UserGroup; isOpen: boolean }>();
+  const [sheet, setSheet] = useState<{ cluster: UserCluster; isOpen: boolean }>();
 
-  function openGroup(group: UserGroup): void {
-    if (group.users.length === 1) onOpenUser(group.users[0]);
-    else setSheet({ group, isOpen: true });
+  function openCluster(cluster: UserCluster): void {
+    if (cluster.users.length === 1) onOpenUser(cluster.users[0]);
+    else setSheet({ cluster, isOpen: true });
   }
 
   return (
@@ -43,7 +43,7 @@ export function NearbyMap(props: NearbyMapProps): ReactElement {
           height={layout.height}
           topInset={headerBottom}
           bottomInset={cardHeight}
-          onPressGroup={openGroup}
+          onPressCluster={openCluster}
         />
       )}
       <HeaderFade headerBottom={headerBottom} />
@@ -55,7 +55,7 @@ export function NearbyMap(props: NearbyMapProps): ReactElement {
         />
       </View>
       {sheet && (
-        <GroupSheet
+        <ClusterSheet
           {...sheet}
           onOpenUser={onOpenUser}
           onClose={() => setSheet({ ...sheet, isOpen: false })}

@@ -6,9 +6,9 @@ import { MapPin, PIN_AVATAR_SIZE } from '../../maps/MapPin';
 import { UserAvatar } from '../../users/UserAvatar';
 import { formatDistanceRange } from '../nearby-labels';
 import { convertToProfile } from '../nearby-profile';
-import type { UserGroup } from './group-users';
+import type { UserCluster } from './cluster-users';
 
-export function NearbyPin({ users, minKm, maxKm }: UserGroup): ReactElement {
+export function NearbyPin({ users, minKm, maxKm }: UserCluster): ReactElement {
   return (
     <MapPin caption={formatDistanceRange(minKm, maxKm)}>
       {users.length === 1 ? (

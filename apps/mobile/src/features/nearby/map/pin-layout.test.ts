@@ -5,7 +5,7 @@ import { getPinOffset, layOutPins, type Pin, PIN_SPACING } from './pin-layout';
 const SCALE = { radiusKm: 25, radiusPoints: 160 };
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };
 
-const anySearch = fc.integer({ min: 1, max: 100 }).chain((radiusKm) =>
+const searchArbitrary = fc.integer({ min: 1, max: 100 }).chain((radiusKm) =>
   fc.record({
     users: fc
       .array(fc.integer({ min: 1, max: radiusKm }), { maxLength: 200, size: 'max' })
@@ -27,7 +27,7 @@ function getMinSpacing(pins: Pin[]) {
 
 it('never overlaps two pins', () => {
   fc.assert(
-    fc.property(anySearch, ({ users, scale }) => {
+    fc.property(searchArbitrary, ({ users, scale }) => {
       expect(getMinSpacing(layOutPins(users, scale))).toBeGreaterThanOrEqual(PIN_SPACING);
     }),
     PROPERTY_OPTIONS,
@@ -36,14 +36,14 @@ it('never overlaps two pins', () => {
 
 it('puts every user in exactly one pin, in order', () => {
   fc.assert(
-    fc.property(anySearch, ({ users, scale }) => {
-      expect(layOutPins(users, scale).flatMap((pin) => pin.group.users)).toEqual(users);
+    fc.property(searchArbitrary, ({ users, scale }) => {
+      expect(layOutPins(users, scale).flatMap((pin) => pin.cluster.users)).toEqual(users);
     }),
     PROPERTY_OPTIONS,
   );
 });
 
-it('places a pin in proportion to its distance', () => {
+it('positions a pin in proportion to its distance', () => {
   const pins = layOutPins(createUsersAt([15, 25]), SCALE);
 
   expect(pins.map((pin) => pin.distancePoints)).toEqual([96, 160]);
@@ -53,9 +53,9 @@ it('gives a few users at the same distance a pin each', () => {
   expect(layOutPins(createUsersAt([20, 20, 20]), SCALE)).toHaveLength(3);
 });
 
-it('groups the users whose distances are closest', () => {
+it('clusters the users whose distances are closest', () => {
   const pins = layOutPins(createUsersAt([10, 12, 14, 17, 18, 21, 23, 25]), SCALE);
 
-  const groups = pins.map((pin) => pin.group).filter((group) => group.users.length > 1);
-  expect(groups).toMatchObject([{ minKm: 17, maxKm: 18 }]);
+  const clusters = pins.map((pin) => pin.cluster).filter((cluster) => cluster.users.length > 1);
+  expect(clusters).toMatchObject([{ minKm: 17, maxKm: 18 }]);
 });

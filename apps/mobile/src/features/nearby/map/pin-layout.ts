@@ -1,5 +1,5 @@
 import { convertToRadians, type NearbyUser } from '@all-one/protocol';
-import { groupUsers, type UserGroup } from './group-users';
+import { clusterUsers, type UserCluster } from './cluster-users';
 
 const MAX_PIN_COUNT = 7;
 /** The golden angle spreads any number of pins evenly around the centre. */
@@ -19,7 +19,7 @@ export interface MapScale {
 }
 
 export interface Pin {
-  group: UserGroup;
+  cluster: UserCluster;
   distancePoints: number;
   /** Chosen for legibility. The app never learns a real direction. */
   bearingDegrees: number;
@@ -37,15 +37,18 @@ function arePinsOverlapping(firstPin: Pin, secondPin: Pin): boolean {
   return Math.abs(first.x - second.x) < PIN_SPACING && Math.abs(first.y - second.y) < PIN_SPACING;
 }
 
-/** Returns null if some group has no free bearing at its distance. */
-function placeGroups(groups: UserGroup[], { radiusKm, radiusPoints }: MapScale): Pin[] | null {
+/** Returns null if some cluster has no free bearing at its distance. */
+function positionClusters(
+  clusters: UserCluster[],
+  { radiusKm, radiusPoints }: MapScale,
+): Pin[] | null {
   const pins: Pin[] = [];
-  for (const [index, group] of groups.entries()) {
-    const middleKm = (group.minKm + group.maxKm) / 2;
+  for (const [index, cluster] of clusters.entries()) {
+    const middleKm = (cluster.minKm + cluster.maxKm) / 2;
     const distancePoints = Math.max(MIN_CENTER_DISTANCE, (middleKm / radiusKm) * radiusPoints);
     const preferredDegrees = FIRST_BEARING_DEGREES + index * GOLDEN_ANGLE_DEGREES;
     const freePin = BEARING_OFFSETS_DEGREES.map((offsetDegrees) => ({
-      group,
+      cluster,
       distancePoints,
       bearingDegrees: (preferredDegrees + offsetDegrees) % 360,
     })).find((candidate) => !pins.some((pin) => arePinsOverlapping(pin, candidate)));
@@ -55,7 +58,7 @@ function placeGroups(groups: UserGroup[], { radiusKm, radiusPoints }: MapScale):
   return pins;
 }
 
-/** Places every user by distance alone, grouping as many as it takes for no two pins to overlap. */
+/** Positions `users` by distance alone, and merges them into clusters until no pins overlap. */
 export function layOutPins(
   users: NearbyUser[],
   scale: MapScale,
@@ -63,6 +66,7 @@ export function layOutPins(
 ): Pin[] {
   // A single pin always fits, which ends the recursion.
   return (
-    placeGroups(groupUsers(users, maxPinCount), scale) ?? layOutPins(users, scale, maxPinCount - 1)
+    positionClusters(clusterUsers(users, maxPinCount), scale) ??
+    layOutPins(users, scale, maxPinCount - 1)
   );
 }

@@ -13,7 +13,7 @@ export interface RadiusCardProps extends NearbyState {
 }
 
 interface CardLayoutProps {
-  /** `floating` lies on the map. */
+  /** `floating` overlays the map. */
   variant: 'inline' | 'floating';
   /** With large text, a failure replaces it, because both would cover the map. */
   footer?: ReactNode;

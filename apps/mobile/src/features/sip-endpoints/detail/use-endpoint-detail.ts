@@ -24,7 +24,7 @@ export function useEndpointDetail({
   const [selectedAddress, setSelectedAddress] = useState('');
 
   const update = useAsyncAction(updateEndpoint, useErrorToast());
-  const disabling = useConfirmedAction(() => updateEndpoint({ isDisabled: true }));
+  const disableAction = useConfirmedAction(() => updateEndpoint({ isDisabled: true }));
   const addressRemoval = useConfirmedAction(() =>
     updateEndpoint({ allowedIps: allowedIps.filter((address) => address !== selectedAddress) }),
   );
@@ -56,7 +56,7 @@ export function useEndpointDetail({
     startOfTodayMs: useStartOfToday(),
     removeAddressDialog: addressRemoval.dialog,
     resetPasswordDialog: passwordReset.dialog,
-    disableDialog: disabling.dialog,
+    disableDialog: disableAction.dialog,
     deleteDialog: deletion.dialog,
     onRename: () => openForm('rename'),
     onAddAddress: () => openForm('addAddresses'),
@@ -66,7 +66,7 @@ export function useEndpointDetail({
       addressRemoval.openDialog();
     },
     onResetPassword: passwordReset.openDialog,
-    onDisable: disabling.openDialog,
+    onDisable: disableAction.openDialog,
     onEnable: () => update.runAction({ isDisabled: false }),
     onDelete: deletion.openDialog,
     onRetry: () => void mutate(),

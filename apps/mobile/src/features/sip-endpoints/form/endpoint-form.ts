@@ -31,8 +31,8 @@ export function useEndpointForm(
 
 /** Says why the schema has refused `text`. */
 export function getAllowedIpsMessage(text: string): string {
-  const badEntry = splitAllowedIps(text).find((entry) => normalizeAllowedIp(entry) === null);
-  if (badEntry === undefined) return `Use up to ${MAX_ALLOWED_IPS} addresses or ranges`;
-  const quotedEntry = Array.from(badEntry).slice(0, MAX_QUOTED_ENTRY_LENGTH).join('');
+  const invalidEntry = splitAllowedIps(text).find((entry) => normalizeAllowedIp(entry) === null);
+  if (invalidEntry === undefined) return `Use up to ${MAX_ALLOWED_IPS} addresses or ranges`;
+  const quotedEntry = Array.from(invalidEntry).slice(0, MAX_QUOTED_ENTRY_LENGTH).join('');
   return `"${quotedEntry}" isn't an IP address or range. Use a form like 203.0.113.7 or 203.0.113.0/28.`;
 }

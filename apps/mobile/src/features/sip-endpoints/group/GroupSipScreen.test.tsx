@@ -5,7 +5,7 @@ import { renderSignedInApp } from '../../../../test/render-app';
 import { BOOK_CLUB, TRAIL_CREW } from '../../conversations/conversation.fixtures';
 import { GROUP_SETTINGS } from '../endpoint.fixtures';
 
-async function openDeskPhones(group = TRAIL_CREW) {
+async function openGroupSipSettings(group = TRAIL_CREW) {
   await renderSignedInApp({ conversations: [group] });
   const settings = { ...GROUP_SETTINGS };
   mockRoute('GET /v1/conversations/:id/sip', () => settings);
@@ -17,14 +17,14 @@ async function openDeskPhones(group = TRAIL_CREW) {
 }
 
 it('gives a member who does not own the group no controls', async () => {
-  await openDeskPhones(BOOK_CLUB);
+  await openGroupSipSettings(BOOK_CLUB);
 
   expect(screen.queryByRole('switch')).toBeNull();
   expect(screen.queryByText('Remove group number')).toBeNull();
 });
 
 it('turns a switch back when the server refuses', async () => {
-  await openDeskPhones();
+  await openGroupSipSettings();
   mockRoute('PUT /v1/conversations/:id/sip/endpoints/:endpointId', () =>
     createErrorResponse('not_found'),
   );
@@ -36,7 +36,7 @@ it('turns a switch back when the server refuses', async () => {
 });
 
 it('offers a new number after the owner removes it', async () => {
-  const settings = await openDeskPhones();
+  const settings = await openGroupSipSettings();
   mockRoute('DELETE /v1/conversations/:id/sip/number', () =>
     Object.assign(settings, { phoneNumber: null, endpoints: [] }),
   );

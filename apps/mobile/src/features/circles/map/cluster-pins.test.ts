@@ -3,9 +3,9 @@ import { STORY_TIME_MS } from '../../../ui/story';
 import { ALEX, JONAS, MAYA } from '../../conversations/conversation.fixtures';
 import { createMemberLocation, FAMILY_CIRCLE, HOME, SOS_CIRCLE } from '../circle.fixtures';
 import { summarizeMembers } from './member-summaries';
-import { groupPins } from './pin-groups';
+import { clusterPins } from './cluster-pins';
 
-function listGroupedNames(circle: Circle, selectedUserId?: string) {
+function listClusteredNames(circle: Circle, selectedUserId?: string) {
   const locations = [ALEX, JONAS, MAYA].map((profile) => createMemberLocation(profile, HOME));
   const summaries = summarizeMembers({
     circle,
@@ -13,22 +13,22 @@ function listGroupedNames(circle: Circle, selectedUserId?: string) {
     currentUserId: ALEX.id,
     nowMs: STORY_TIME_MS,
   });
-  return groupPins(summaries, selectedUserId).map((group) =>
-    group.summaries.map(({ name }) => name),
+  return clusterPins(summaries, selectedUserId).map((cluster) =>
+    cluster.summaries.map(({ name }) => name),
   );
 }
 
 it('gives members at one position one pin', () => {
-  expect(listGroupedNames(FAMILY_CIRCLE)).toEqual([['You', 'Jonas Okafor', 'Maya Lind']]);
+  expect(listClusteredNames(FAMILY_CIRCLE)).toEqual([['You', 'Jonas Okafor', 'Maya Lind']]);
 });
 
 it('puts the selected member on top, in a pin of their own', () => {
-  expect(listGroupedNames(FAMILY_CIRCLE, JONAS.id)).toEqual([
+  expect(listClusteredNames(FAMILY_CIRCLE, JONAS.id)).toEqual([
     ['You', 'Maya Lind'],
     ['Jonas Okafor'],
   ]);
 });
 
-it('never hides an SOS in a group', () => {
-  expect(listGroupedNames(SOS_CIRCLE).at(-1)).toEqual(['Maya Lind']);
+it('never hides an SOS in a cluster', () => {
+  expect(listClusteredNames(SOS_CIRCLE).at(-1)).toEqual(['Maya Lind']);
 });

@@ -4,22 +4,27 @@ import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';
 import { NearbyUserRow } from '../list/NearbyUserRow';
 import { formatDistanceRange, formatUserCount } from '../nearby-labels';
-import type { UserGroup } from './group-users';
+import type { UserCluster } from './cluster-users';
 
 /** A sheet mounts all its rows, and each row downloads an avatar. */
 const PAGE_SIZE = 25;
 
-interface GroupRowsProps {
-  group: UserGroup;
+interface ClusterRowsProps {
+  cluster: UserCluster;
   onOpenUser: (user: NearbyUser) => void;
 }
 
-interface GroupSheetProps extends GroupRowsProps {
+interface ClusterSheetProps extends ClusterRowsProps {
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function GroupSheet({ group, isOpen, onOpenUser, onClose }: GroupSheetProps): ReactElement {
+export function ClusterSheet({
+  cluster,
+  isOpen,
+  onOpenUser,
+  onClose,
+}: ClusterSheetProps): ReactElement {
   function openUser(user: NearbyUser): void {
     onClose();
     onOpenUser(user);
@@ -28,23 +33,23 @@ export function GroupSheet({ group, isOpen, onOpenUser, onClose }: GroupSheetPro
   return (
     <Sheet
       isOpen={isOpen}
-      title={`${formatDistanceRange(group.minKm, group.maxKm)} away`}
-      description={formatUserCount(group.users.length)}
+      title={`${formatDistanceRange(cluster.minKm, cluster.maxKm)} away`}
+      description={formatUserCount(cluster.users.length)}
       onClose={onClose}
     >
-      <GroupRows group={group} onOpenUser={openUser} />
+      <ClusterRows cluster={cluster} onOpenUser={openUser} />
     </Sheet>
   );
 }
 
-function GroupRows({ group, onOpenUser }: GroupRowsProps): ReactElement {
+function ClusterRows({ cluster, onOpenUser }: ClusterRowsProps): ReactElement {
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   return (
     <>
-      {group.users.slice(0, rowCount).map((user) => (
+      {cluster.users.slice(0, rowCount).map((user) => (
         <NearbyUserRow key={user.userId} user={user} onPress={onOpenUser} />
       ))}
-      {rowCount < group.users.length && (
+      {rowCount < cluster.users.length && (
         <Button
           label="Show more"
           variant="plain"

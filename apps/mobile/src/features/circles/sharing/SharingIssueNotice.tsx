@@ -45,16 +45,16 @@ const CONTENT_BY_ISSUE: Record<SharingIssue, Omit<StatusCardProps, 'onAction'>> 
   },
 };
 
-export interface SharingIssueRowProps {
+export interface SharingIssueNoticeProps {
   issue: SharingIssue;
   isResolving: boolean;
   onResolve: () => void;
 }
 
-export function SharingIssueRow({
+export function SharingIssueNotice({
   issue,
   isResolving,
   onResolve,
-}: SharingIssueRowProps): ReactElement {
+}: SharingIssueNoticeProps): ReactElement {
   return <StatusCard {...CONTENT_BY_ISSUE[issue]} isLoading={isResolving} onAction={onResolve} />;
 }
