@@ -1,14 +1,15 @@
 import { TILE_SIZE_PIXELS } from '@all-one/mobile/src/platform/tile-format';
 import { createCanvas } from '@napi-rs/canvas';
+import type { BBox } from 'geojson';
 import sharp from 'sharp';
 import { expandBox, type LabelIndex } from './label-layout';
 import { LABEL_STYLES, setLabelFont } from './label-styles';
-import { MIN_REGION_ZOOM, TILE_EXTENT, type Layer } from './map-source';
-import { TILE_SIZE_POINTS, type TileAddress } from './mercator';
+import { MIN_REGION_ZOOM, type Layer } from './map-source';
+import { projectPosition, TILE_SIZE_POINTS, type TileAddress } from './mercator';
 import type { Palette, PaletteColor } from './palettes';
+import { tracePath, traceRoundedPath, type Vertex } from './trace-path';
 
 const HALO_WIDTH_POINTS = 3;
-const POINTS_PER_UNIT = TILE_SIZE_POINTS / TILE_EXTENT;
 
 export interface Scene {
   /** Null leaves the tile transparent where no layer covers it. */
@@ -44,6 +45,8 @@ export function drawTile(tile: TileAddress, scene: Scene): Promise<Buffer> {
 
 function drawLayer({ zoom, x, y }: TileAddress, layer: Layer, palette: Palette): void {
   if (zoom < (layer.minZoom ?? zoom) || zoom > (layer.maxZoom ?? zoom)) return;
+  context.save();
+  if (layer.clipBounds) clipToBounds({ zoom, x, y }, layer.clipBounds);
   context.fillStyle = palette[layer.color];
   context.strokeStyle = palette[layer.color];
 
@@ -51,7 +54,9 @@ function drawLayer({ zoom, x, y }: TileAddress, layer: Layer, palette: Palette):
     // Natural Earth gives each feature the zoom level from which it is worth drawing.
     if (zoom < Math.floor(Number(tags?.min_zoom))) continue;
     // The declared type is that of a point feature. Lines and polygons have one more level.
-    tracePath(geometry as unknown as [number, number][][]);
+    const lines = geometry as unknown as Vertex[][];
+    if (layer.isRounded) traceRoundedPath(context, lines);
+    else tracePath(context, lines);
     if (layer.getLineWidth) {
       context.lineWidth = layer.getLineWidth(zoom);
       context.stroke();
@@ -59,16 +64,20 @@ function drawLayer({ zoom, x, y }: TileAddress, layer: Layer, palette: Palette):
       context.fill('evenodd');
     }
   }
+  context.restore();
 }
 
-function tracePath(lines: [number, number][][]): void {
+function clipToBounds({ zoom, x, y }: TileAddress, [west, south, east, north]: BBox): void {
+  const topLeft = projectPosition([west, north], zoom);
+  const bottomRight = projectPosition([east, south], zoom);
   context.beginPath();
-  for (const line of lines) {
-    for (const [index, [x, y]] of line.entries()) {
-      if (index === 0) context.moveTo(x * POINTS_PER_UNIT, y * POINTS_PER_UNIT);
-      else context.lineTo(x * POINTS_PER_UNIT, y * POINTS_PER_UNIT);
-    }
-  }
+  context.rect(
+    topLeft.x - x * TILE_SIZE_POINTS,
+    topLeft.y - y * TILE_SIZE_POINTS,
+    bottomRight.x - topLeft.x,
+    bottomRight.y - topLeft.y,
+  );
+  context.clip();
 }
 
 function drawLabels(tile: TileAddress, { labels, palette }: Scene): void {

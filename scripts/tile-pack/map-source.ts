@@ -1,11 +1,13 @@
 import { MAX_TILE_ZOOM } from '@all-one/mobile/src/platform/tile-format';
-import type { Feature, Position } from 'geojson';
+import type { BBox, Feature, Position } from 'geojson';
 import createTileIndex from 'geojson-vt';
 import type { LabelStyleName } from './label-styles';
 import type { PaletteColor } from './palettes';
 
 /** The side of a tile in the coordinates of a layer's index. */
 export const TILE_EXTENT = 4096;
+/** The margin that a tile's geometry includes, so that no line or curve is cut at its edge. */
+export const TILE_BUFFER = 768;
 
 /** The zoom level from which regions are drawn. Natural Earth's roads are too coarse there. */
 export const MIN_REGION_ZOOM = 11;
@@ -16,10 +18,13 @@ interface LayerStyle {
   maxZoom?: number;
   /** Returns a width in points. A layer without it is filled. */
   getLineWidth?: (zoom: number) => number;
+  /** Rounds the corners of polygons that were simplified for a lower zoom level. */
+  isRounded?: boolean;
 }
 
 export interface Layer extends LayerStyle {
   index: ReturnType<typeof createTileIndex>;
+  clipBounds?: BBox;
 }
 
 export interface Label {
@@ -42,8 +47,7 @@ export interface MapSource {
 export function createLayer(features: Feature[], style: LayerStyle): Layer {
   const index = createTileIndex(
     { type: 'FeatureCollection', features },
-    // The buffer is wider than any line, so that no line is cut at a tile's edge.
-    { maxZoom: MAX_TILE_ZOOM, extent: TILE_EXTENT, buffer: 256 },
+    { maxZoom: MAX_TILE_ZOOM, extent: TILE_EXTENT, buffer: TILE_BUFFER },
   );
   return { ...style, index };
 }

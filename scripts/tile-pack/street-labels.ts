@@ -1,4 +1,5 @@
-import type { LineString, Position } from 'geojson';
+import type { Position } from 'geojson';
+import { joinLines } from './join-lines';
 import type { Label } from './map-source';
 import { projectPosition } from './mercator';
 import type { TaggedFeature } from './read-features';
@@ -9,17 +10,16 @@ const MIN_STRAIGHTNESS = 0.999;
 
 /** Returns a label for each straight part of each street, longest first. */
 export function createStreetLabels(streets: TaggedFeature[]): Label[] {
-  const linesByName = new Map<string, Position[][]>();
-  for (const { properties, geometry } of streets) {
-    const name = String(properties.name);
-    linesByName.set(
-      name,
-      addLine(linesByName.get(name) ?? [], (geometry as LineString).coordinates),
-    );
+  const streetsByName = new Map<string, TaggedFeature[]>();
+  for (const street of streets) {
+    const name = String(street.properties.name);
+    streetsByName.set(name, [...(streetsByName.get(name) ?? []), street]);
   }
 
-  const parts = [...linesByName].flatMap(([text, lines]) =>
-    lines.flatMap(splitIntoStraightParts).map((baseline) => ({ text, baseline })),
+  const parts = [...streetsByName].flatMap(([text, features]) =>
+    joinLines(features)
+      .flatMap(splitIntoStraightParts)
+      .map((baseline) => ({ text, baseline })),
   );
   parts.sort((first, second) => getLength(...second.baseline) - getLength(...first.baseline));
   return parts.map(({ text, baseline }) => {
@@ -27,16 +27,6 @@ export function createStreetLabels(streets: TaggedFeature[]): Label[] {
     const position = start.map((value, axis) => (value + (end[axis] ?? value)) / 2);
     return { text, style: 'street', minZoom: MIN_ZOOM, position, baseline };
   });
-}
-
-/** Joins `line` to those that it continues, because OpenStreetMap splits a street into many. */
-function addLine(lines: Position[][], line: Position[]): Position[][] {
-  const previous = lines.find((other) => String(other.at(-1)) === String(line[0]));
-  const next = lines.find(
-    (other) => other !== previous && String(other[0]) === String(line.at(-1)),
-  );
-  const otherLines = lines.filter((other) => other !== previous && other !== next);
-  return [...otherLines, [...(previous ?? []), ...line, ...(next ?? [])]];
 }
 
 function splitIntoStraightParts([firstPoint, ...points]: Position[]): [Position, Position][] {
