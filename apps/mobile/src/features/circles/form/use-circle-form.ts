@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useAppNavigation } from '../../../app/navigation/routes';
 import { useAsyncAction } from '../../../session/use-async-action';
-import { useFormExit } from '../use-form-exit';
+import { useFormExit } from '../../../ui/use-form-exit';
 import type { CircleFormViewProps } from './CircleFormView';
 
 /** `saveName` returns the circle's id. */

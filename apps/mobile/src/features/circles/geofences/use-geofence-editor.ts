@@ -12,7 +12,7 @@ import { useServices } from '../../../platform/services';
 import { useAsyncAction } from '../../../session/use-async-action';
 import { useConfirmedAction } from '../../../session/use-confirmed-action';
 import { useSession } from '../../../session/use-session';
-import { useFormExit } from '../use-form-exit';
+import { useFormExit } from '../../../ui/use-form-exit';
 import type { AreaPickerProps } from './AreaPicker';
 import type { GeofenceEditorViewProps } from './GeofenceEditorView';
 import { useAreaPicker } from './use-area-picker';

@@ -3,11 +3,11 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
 import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Text } from '../../../ui/Text';
 import { SIZES } from '../../../ui/theme';
 import { SharingIssueNotice, type SharingIssueNoticeProps } from '../sharing/SharingIssueNotice';
-import { StatusCard } from '../StatusCard';
 import type { MemberSummary } from './member-summaries';
 import { type MemberActions, MemberDetails } from './MemberDetails';
 import { MemberStatusRow } from './MemberStatusRow';
@@ -38,14 +38,13 @@ export function CirclePanel(props: CirclePanelProps): ReactElement {
         {(!selectedSummary || isPaused) && <SharingControl {...sharingControl} />}
         {!selectedSummary && !isPaused && sharingIssue && <SharingIssueNotice {...sharingIssue} />}
         {(loadStatus === 'failed' || loadStatus === 'offline') && (
-          <StatusCard
-            tone="warning"
+          <Notice
             icon={CloudOff}
             title={loadStatus === 'offline' ? "You're offline" : "Couldn't load locations"}
             description="The map may be out of date."
-            actionLabel="Retry"
-            onAction={props.onRetry}
-          />
+          >
+            <Button label="Retry" isCompact onPress={props.onRetry} />
+          </Notice>
         )}
       </View>
       {selectedSummary ? (

@@ -2,10 +2,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
+import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { Notice } from '../../../ui/Notice';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { createThemedStyles } from '../../../ui/theme';
-import { StatusCard } from '../StatusCard';
 
 export interface SharingControlProps {
   isPaused: boolean;
@@ -22,15 +23,20 @@ export function SharingControl(props: SharingControlProps): ReactElement {
   const styles = useStyles();
   if (props.isSosActive) {
     return (
-      <StatusCard
+      <Notice
         tone="danger"
         icon={Siren}
         title="Your SOS is on"
         description="Your circle has been alerted."
-        actionLabel="End SOS"
-        isLoading={props.isEndingSos}
-        onAction={props.onEndSos}
-      />
+      >
+        <Button
+          label="End SOS"
+          variant="destructive"
+          isCompact
+          isLoading={props.isEndingSos}
+          onPress={props.onEndSos}
+        />
+      </Notice>
     );
   }
   const activeTitle = isLocationOff ? 'Share when location is on' : 'Sharing your location';

@@ -3,27 +3,25 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
-import { StatusCard, type StatusCardProps } from '../StatusCard';
+import { Button } from '../../../ui/Button';
+import { Notice, type NoticeProps } from '../../../ui/Notice';
 
 export type SharingIssue = Exclude<LocationAccess, 'always'> | 'otherDevice';
 
-const CONTENT_BY_ISSUE: Record<SharingIssue, Omit<StatusCardProps, 'onAction'>> = {
+const CONTENT_BY_ISSUE: Record<SharingIssue, NoticeProps & { actionLabel: string }> = {
   undetermined: {
-    tone: 'warning',
     icon: MapPinOff,
     title: 'Location is off',
     description: 'Allow it so your circles can see you, even when the app is closed.',
     actionLabel: 'Allow',
   },
   denied: {
-    tone: 'warning',
     icon: MapPinOff,
     title: 'Location is off',
     description: "Your circles can't see you until you allow location for All One.",
     actionLabel: 'Settings',
   },
   servicesOff: {
-    tone: 'warning',
     icon: MapPinOff,
     title: 'Location services are off',
     description: "Your circles can't see you until you turn them on.",
@@ -56,5 +54,10 @@ export function SharingIssueNotice({
   isResolving,
   onResolve,
 }: SharingIssueNoticeProps): ReactElement {
-  return <StatusCard {...CONTENT_BY_ISSUE[issue]} isLoading={isResolving} onAction={onResolve} />;
+  const { actionLabel, ...noticeProps } = CONTENT_BY_ISSUE[issue];
+  return (
+    <Notice {...noticeProps}>
+      <Button label={actionLabel} isCompact isLoading={isResolving} onPress={onResolve} />
+    </Notice>
+  );
 }

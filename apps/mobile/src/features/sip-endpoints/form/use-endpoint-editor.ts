@@ -1,10 +1,9 @@
 import type { CreateSipEndpointRequest } from '@all-one/protocol';
-import { StackActions, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { StackActions } from '@react-navigation/native';
 import { useAppNavigation } from '../../../app/navigation/routes';
 import { useAsyncAction } from '../../../session/use-async-action';
 import { useSession } from '../../../session/use-session';
-import { useDiscardConfirmation } from '../../../ui/use-discard-confirmation';
+import { useFormExit } from '../../../ui/use-form-exit';
 import type { EndpointEdit } from '../routes';
 import { useEndpointForm } from './endpoint-form';
 import type { EndpointFormViewProps } from './EndpointFormView';
@@ -16,23 +15,19 @@ export function useEndpointEditor(edit: EndpointEdit | undefined): EndpointFormV
     { label: edit?.endpoint.label ?? '', allowedIps: '' },
     edit?.endpoint.allowedIps,
   );
-  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
+  const { discardDialog, exitSavedForm } = useFormExit(formState.isDirty);
+  const goBack = (): void => navigation.goBack();
 
   const save = useAsyncAction(async ({ label, allowedIps }: CreateSipEndpointRequest) => {
     if (edit) {
       const changes = edit.mode === 'rename' ? { label } : { allowedIps };
       await sipEndpoints.updateEndpoint(edit.endpoint.id, changes);
-      return setExitAction(StackActions.pop());
+      return exitSavedForm(goBack);
     }
     const { id: endpointId, password } = await sipEndpoints.createEndpoint({ label, allowedIps });
-    setExitAction(StackActions.replace('SipEndpointDetail', { endpointId, password }));
+    const action = StackActions.replace('SipEndpointDetail', { endpointId, password });
+    exitSavedForm(() => navigation.dispatch(action));
   });
-  const discardDialog = useDiscardConfirmation(formState.isDirty && exitAction === null);
-
-  // Leaving waits for the render that turns the discard confirmation off.
-  useEffect(() => {
-    if (exitAction) navigation.dispatch(exitAction);
-  }, [navigation, exitAction]);
 
   return {
     control,
@@ -41,6 +36,6 @@ export function useEndpointEditor(edit: EndpointEdit | undefined): EndpointFormV
     isSaving: save.isPending,
     error: save.errorMessage,
     onSave: () => void handleSubmit((request) => save.runAction(request))(),
-    onBack: () => navigation.goBack(),
+    onBack: goBack,
   };
 }
