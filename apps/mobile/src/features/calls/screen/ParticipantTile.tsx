@@ -1,7 +1,10 @@
 import type { Profile } from '@all-one/protocol';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import type { ReactElement } from 'react';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../../ui/Avatar';
 import { Icon } from '../../../ui/Icon';
@@ -11,13 +14,21 @@ import { getFirstName } from '../../users/first-name';
 import { UserAvatar } from '../../users/UserAvatar';
 import type { ParticipantStatus } from '../call-participants';
 import { PROGRESS_TEXTS } from '../displayed-call';
+import type { TileMetrics } from './tile-layout';
 
-interface ParticipantTileProps {
+const STATUS_ICONS: Partial<Record<ParticipantStatus, ComponentProps<typeof Icon>>> = {
+  ringing: { icon: BellRing, color: 'secondaryOnFill' },
+  connecting: { icon: Ellipsis, color: 'secondaryOnFill' },
+  reconnecting: { icon: WifiOff, color: 'warning' },
+  muted: { icon: MicOff, color: 'secondaryOnFill' },
+  speaking: { icon: AudioLines, color: 'success' },
+};
+
+interface ParticipantTileProps extends TileMetrics {
   /** Null until a new member is synced. */
   profile: Profile | null;
   isCurrentUser: boolean;
   status: ParticipantStatus;
-  avatarSize: number;
 }
 
 export function ParticipantTile({
@@ -25,11 +36,14 @@ export function ParticipantTile({
   isCurrentUser,
   status,
   avatarSize,
+  hasStatusLine,
 }: ParticipantTileProps): ReactElement {
   const styles = useStyles();
   const firstName = profile ? getFirstName(profile) : 'Someone';
   const name = isCurrentUser ? 'You' : firstName;
   const progressText = PROGRESS_TEXTS[status];
+  const statusLine = hasStatusLine ? progressText : undefined;
+  const statusIcon = statusLine === undefined ? STATUS_ICONS[status] : undefined;
   return (
     <View
       accessible
@@ -45,14 +59,21 @@ export function ParticipantTile({
         )}
       </View>
       <View style={styles.caption}>
-        <Text {...BAR_LINE_PROPS} variant="headline" directionFrom={name} style={styles.name}>
-          {name}
-        </Text>
-        {status === 'speaking' && <Icon icon={AudioLines} color="success" size={16} />}
-        {status === 'muted' && <Icon icon={MicOff} color="secondaryOnFill" size={16} />}
-        {progressText !== undefined && (
-          <Text {...BAR_LINE_PROPS} variant="footnote" color="secondaryOnFill">
-            {progressText}
+        <View style={styles.nameLine}>
+          <Text {...BAR_LINE_PROPS} variant="headline" directionFrom={name} style={styles.name}>
+            {name}
+          </Text>
+          {statusIcon && <Icon {...statusIcon} size={16} />}
+        </View>
+        {statusLine !== undefined && (
+          <Text
+            {...BAR_LINE_PROPS}
+            variant="footnote"
+            color="secondaryOnFill"
+            align="center"
+            style={styles.statusLine}
+          >
+            {statusLine}
           </Text>
         )}
       </View>
@@ -65,21 +86,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 6,
+    paddingHorizontal: 8,
     borderWidth: 2.5,
     borderColor: 'transparent',
-    borderRadius: 24,
+    borderRadius: 22,
     backgroundColor: colors.tintOnFill,
   },
   speakingTile: { borderColor: colors.success },
   absentAvatar: { opacity: 0.45 },
-  caption: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: 6,
-  },
-  name: { maxWidth: '80%' },
+  caption: { alignSelf: 'stretch' },
+  nameLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+  statusLine: { position: 'absolute', top: '100%', width: '100%' },
 }));

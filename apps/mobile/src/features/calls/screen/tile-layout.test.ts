@@ -1,4 +1,4 @@
-import { getTileLayout } from './tile-layout';
+import { getTileLayout, getTileMetrics } from './tile-layout';
 
 function createParticipants(status, count) {
   return Array.from({ length: count }, (_, index) => ({ userId: `${status}-${index}`, status }));
@@ -22,4 +22,13 @@ it('hides those who are being rung before anyone who has joined', () => {
 
   expect(rows.flat()).toEqual([invitees[0], ...joined]);
   expect(hiddenCount).toBe(19);
+});
+
+it.each([
+  [260, 1, { avatarSize: 88, hasStatusLine: true }],
+  [127, 1, { avatarSize: 47, hasStatusLine: true }],
+  [127, 1.3, { avatarSize: 44, hasStatusLine: false }],
+  [72, 1.3, { avatarSize: 26, hasStatusLine: false }],
+])('fits tileHeight=%d at fontScale=%d with %j', (tileHeight, fontScale, expected) => {
+  expect(getTileMetrics(tileHeight, fontScale)).toEqual(expected);
 });

@@ -1,5 +1,18 @@
 import { MAX_CALL_PARTICIPANTS } from '@all-one/protocol';
+import { TYPOGRAPHY } from '../../../ui/theme';
 import type { Participant } from '../call-participants';
+
+const MAX_AVATAR_SIZE = 88;
+const MIN_AVATAR_SIZE = 26;
+const MIN_AVATAR_SIZE_WITH_STATUS_LINE = 44;
+/** The tile's border and padding, and the gap below its avatar. */
+const TILE_SPACING = 22;
+
+export interface TileMetrics {
+  avatarSize: number;
+  /** Without room for a status line, a tile shows its status as an icon beside the name. */
+  hasStatusLine: boolean;
+}
 
 interface TileLayout {
   rows: Participant[][];
@@ -18,4 +31,15 @@ export function getTileLayout(participants: Participant[]): TileLayout {
     tiles.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
   return { rows, hiddenCount };
+}
+
+export function getTileMetrics(tileHeight: number, fontScale: number): TileMetrics {
+  const freeHeight = tileHeight - TILE_SPACING - TYPOGRAPHY.headline.lineHeight * fontScale;
+  // The avatar and name are centred, so the status line's height is also left free above them.
+  const sizeWithStatusLine = freeHeight - 2 * TYPOGRAPHY.footnote.lineHeight * fontScale;
+  const hasStatusLine = sizeWithStatusLine >= MIN_AVATAR_SIZE_WITH_STATUS_LINE;
+  const avatarSize = hasStatusLine
+    ? Math.min(sizeWithStatusLine, MAX_AVATAR_SIZE)
+    : Math.max(Math.min(freeHeight, MIN_AVATAR_SIZE_WITH_STATUS_LINE), MIN_AVATAR_SIZE);
+  return { avatarSize: Math.floor(avatarSize), hasStatusLine };
 }
