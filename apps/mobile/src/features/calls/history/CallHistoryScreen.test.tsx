@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/press-button';
 import { renderCalls } from '../../../../test/render-calls';
-import { CONTACTS, MAYA } from '../../conversations/conversation.fixtures';
+import { CONTACTS, MAYA, TRAIL_CREW } from '../../conversations/conversation.fixtures';
 
 async function openCallsTab(name) {
   await pressButton('Back');
@@ -43,4 +43,15 @@ it('calls a contact from the empty history', async () => {
   await pressButton('Maya Lind');
 
   expect(await screen.findByText('Ringing…')).toBeOnTheScreen();
+});
+
+it('calls a group from New call', async () => {
+  const { startRoute } = await renderCalls({ conversations: [TRAIL_CREW] });
+  await openCallsTab('Calls');
+
+  await pressButton('New call');
+  await pressButton('Trail crew');
+  await screen.findByRole('button', { name: 'End' });
+
+  expect(startRoute).toHaveBeenCalledWith({ params: { id: TRAIL_CREW.id } });
 });
