@@ -1,14 +1,11 @@
-import House from 'lucide-react-native/icons/house';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { CacheErrorState } from '../../ui/CacheErrorState';
-import { EmptyState } from '../../ui/EmptyState';
 import { PersonListSkeleton } from '../../ui/PersonListSkeleton';
 import { Screen } from '../../ui/Screen';
 import { StackHeader } from '../../ui/StackHeader';
+import { CircleEmptyState } from './CircleEmptyState';
 
 export interface CirclePlaceholderViewProps {
   isUnavailable: boolean;
@@ -33,13 +30,13 @@ function Content(props: CirclePlaceholderViewProps): ReactElement {
   if (hasFailed) return <CacheErrorState title="Couldn't load this circle" onRetry={onRetry} />;
   if (!isUnavailable) return <PersonListSkeleton rowCount={4} />;
   return (
-    <EmptyState
+    <CircleEmptyState
       icon={MapPinOff}
-      satelliteIcons={[UsersRound, House, ShieldCheck]}
+
       title="You're not in this circle"
       description="It was deleted, or you left or were removed. Its members can't see your location."
     >
       <Button label="Back to Circles" onPress={onOpenCircleList} />
-    </EmptyState>
+    </CircleEmptyState>
   );
 }

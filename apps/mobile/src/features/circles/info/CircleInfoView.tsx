@@ -4,7 +4,6 @@ import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { FormScrollView } from '../../../ui/FormScrollView';
 import { IconButton } from '../../../ui/IconButton';
 import { ListRow } from '../../../ui/ListRow';
@@ -12,9 +11,9 @@ import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { StackHeader } from '../../../ui/StackHeader';
 import { SwitchRow } from '../../../ui/SwitchRow';
-import { Text } from '../../../ui/Text';
 import { formatMemberCount } from '../../conversations/groups/member-count';
 import { listJoinedMembers } from '../circle-members';
+import { CircleHeading } from '../CircleHeading';
 import { CircleDialogs, type CircleDialogsProps } from './CircleDialogs';
 import { CircleEventSection } from './CircleEventSection';
 import { CircleMemberSection, type CircleMemberSectionProps } from './CircleMemberSection';
@@ -33,6 +32,7 @@ export interface CircleInfoViewProps extends CircleMemberSectionProps, CircleDia
 export function CircleInfoView(props: CircleInfoViewProps): ReactElement {
   const { circle, currentUserId } = props;
   const isOwner = circle.ownerId === currentUserId;
+  const members = listJoinedMembers(circle);
   return (
     <Screen variant="grouped">
       <StackHeader
@@ -50,14 +50,11 @@ export function CircleInfoView(props: CircleInfoViewProps): ReactElement {
         onBack={props.onBack}
       />
       <FormScrollView>
-        <View>
-          <Text role="heading" variant="largeTitle" align="center" directionFrom={circle.name}>
-            {circle.name}
-          </Text>
-          <Text variant="subhead" color="secondaryText" align="center">
-            {formatMemberCount(listJoinedMembers(circle).length)}
-          </Text>
-        </View>
+        <CircleHeading
+          name={circle.name}
+          members={members}
+          description={formatMemberCount(members.length)}
+        />
         <Section footer="An SOS always alerts you, even with place alerts off.">
           <ListRow
             title="Places"

@@ -8,10 +8,10 @@ import { PersonRow } from '../../../ui/PersonRow';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { StackHeader } from '../../../ui/StackHeader';
-import { Text } from '../../../ui/Text';
 import { createThemedStyles, SIZES } from '../../../ui/theme';
 import { getDisplayName } from '../../users/display-name';
 import { UserAvatar } from '../../users/UserAvatar';
+import { CircleHeading } from '../CircleHeading';
 import { SharingTerms } from '../sharing/SharingTerms';
 
 export interface CircleConsentViewProps {
@@ -32,19 +32,16 @@ export function CircleConsentView(props: CircleConsentViewProps): ReactElement {
   const { name, members, inviter, isAccepting, isDeclining, error } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const inviterLine = inviter ? `${getDisplayName(inviter)} invited you to this circle.\n` : '';
   return (
     <Screen variant="grouped">
       <StackHeader title="Invitation" onBack={props.onBack} />
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.heading}>
-          <Text role="heading" variant="largeTitle" align="center" directionFrom={name}>
-            {name}
-          </Text>
-          <Text variant="subhead" color="secondaryText" align="center">
-            {inviter && `${getDisplayName(inviter)} invited you to this circle.\n`}
-            Nothing is shared until you accept.
-          </Text>
-        </View>
+        <CircleHeading
+          name={name}
+          members={members}
+          description={`${inviterLine}Nothing is shared until you accept.`}
+        />
         <Section
           title="Who will see your location"
           footer="Members can invite more people. You're told when someone joins."
@@ -82,8 +79,7 @@ export function CircleConsentView(props: CircleConsentViewProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { gap: 20, padding: SIZES.screenMargin, paddingTop: 4 },
-  heading: { gap: 6 },
+  content: { gap: 16, padding: SIZES.screenMargin, paddingTop: 0 },
   footer: {
     gap: 6,
     paddingHorizontal: SIZES.screenMargin,

@@ -2,10 +2,10 @@ import { INVITE_CODE_LENGTH } from '@all-one/protocol';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { Button } from '../../../ui/Button';
-import { FormScrollView } from '../../../ui/FormScrollView';
 import { Screen } from '../../../ui/Screen';
 import { StackHeader } from '../../../ui/StackHeader';
 import { TextField } from '../../../ui/TextField';
+import { CircleEmptyState } from '../CircleEmptyState';
 
 export interface JoinCircleViewProps {
   text: string;
@@ -18,15 +18,16 @@ export interface JoinCircleViewProps {
 
 export function JoinCircleView(props: JoinCircleViewProps): ReactElement {
   return (
-    <Screen variant="grouped">
-      <StackHeader title="Join a circle" onBack={props.onBack} />
-      <FormScrollView>
+    <Screen>
+      <StackHeader onBack={props.onBack} />
+      <CircleEmptyState
+        icon={Ticket}
+        title="Join a circle"
+        description="Ask any member for its invite code. You'll see who is in it before you join."
+      >
         <TextField
           label="Invite code"
-          icon={Ticket}
-          variant="card"
           placeholder={`${INVITE_CODE_LENGTH} letters and digits`}
-          hint="You'll see who is in it before you join."
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
@@ -38,7 +39,7 @@ export function JoinCircleView(props: JoinCircleViewProps): ReactElement {
           onSubmitEditing={props.onSubmit}
         />
         <Button label="Continue" isLoading={props.isSubmitting} onPress={props.onSubmit} />
-      </FormScrollView>
+      </CircleEmptyState>
     </Screen>
   );
 }

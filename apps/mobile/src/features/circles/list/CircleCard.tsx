@@ -1,4 +1,4 @@
-import type { Circle } from '@all-one/protocol';
+import { type Circle, getCircleEventText } from '@all-one/protocol';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,13 +13,15 @@ import { formatMemberCount } from '../../conversations/groups/member-count';
 import { getDisplayName } from '../../users/display-name';
 import { AvatarStack } from '../AvatarStack';
 import { getMemberName, hasSos, listJoinedMembers } from '../circle-members';
+import { LatestEventLine } from './LatestEventLine';
 
-const AVATAR_SIZE = 40;
+const AVATAR_SIZE = 48;
 
 export interface CircleCardProps {
   circle: Circle;
   currentUserId: string;
   isLocationOff: boolean;
+  startOfTodayMs: number;
   onOpenCircle: (circleId: string) => void;
 }
 
@@ -48,31 +50,39 @@ function describeCircle({ circle, currentUserId, isLocationOff }: CircleCardProp
 }
 
 export function CircleCard(props: CircleCardProps): ReactElement {
-  const { circle, onOpenCircle } = props;
+  const { circle, startOfTodayMs, onOpenCircle } = props;
   const { status, subtitle } = describeCircle(props);
+  // For an SOS or an invitation, the subtitle already describes the latest event.
+  const latestEvent = status === 'sos' || status === 'invited' ? undefined : circle.events[0];
   return (
     <Card>
       <Pressable
         aria-label={`${circle.name}, ${subtitle}, ${BADGES[status].text}`}
+        aria-valuetext={latestEvent && getCircleEventText(latestEvent)}
         feedback="highlight"
         onPress={() => onOpenCircle(circle.id)}
         style={styles.card}
       >
         <View style={styles.row}>
-          <View style={styles.text}>
-            <Text variant="title" align="left" numberOfLines={1} directionFrom={circle.name}>
-              {circle.name}
-            </Text>
-            <Text variant="subhead" color={status === 'sos' ? 'danger' : 'secondaryText'}>
-              {subtitle}
-            </Text>
-          </View>
+          <AvatarStack profiles={listJoinedMembers(circle)} size={AVATAR_SIZE} maxCount={4} />
           <Icon icon={ChevronRight} color="secondaryText" size={18} />
         </View>
-        <View style={styles.row}>
-          <AvatarStack profiles={listJoinedMembers(circle)} size={AVATAR_SIZE} maxCount={4} />
-          <Badge {...BADGES[status]} />
+        <View>
+          <Text variant="title" align="left" numberOfLines={2} directionFrom={circle.name}>
+            {circle.name}
+          </Text>
+          <View style={styles.row}>
+            <Text
+              variant="subhead"
+              color={status === 'sos' ? 'danger' : 'secondaryText'}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </Text>
+            <Badge {...BADGES[status]} />
+          </View>
         </View>
+        {latestEvent && <LatestEventLine event={latestEvent} startOfTodayMs={startOfTodayMs} />}
       </Pressable>
     </Card>
   );
@@ -81,15 +91,21 @@ export function CircleCard(props: CircleCardProps): ReactElement {
 export function CircleCardSkeleton(): ReactElement {
   return (
     <Card accessible role="progressbar" aria-label="Loading" style={styles.card}>
-      <Skeleton width="40%" height={22} />
-      <Skeleton width="28%" height={14} />
       <Skeleton width={3 * AVATAR_SIZE} height={AVATAR_SIZE} />
+      <Skeleton width="40%" height={24} />
+      <Skeleton width="28%" height={14} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12, padding: SIZES.screenMargin, paddingEnd: 12 },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
-  text: { flex: 1 },
+  card: { gap: 12, padding: SIZES.screenMargin },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
+  subtitle: { flexShrink: 1 },
 });

@@ -1,22 +1,19 @@
 import type { Circle } from '@all-one/protocol';
-import House from 'lucide-react-native/icons/house';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Plus from 'lucide-react-native/icons/plus';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Ticket from 'lucide-react-native/icons/ticket';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { CacheErrorState } from '../../../ui/CacheErrorState';
 import { ConnectionStatus } from '../../../ui/ConnectionStatus';
-import { EmptyState } from '../../../ui/EmptyState';
 import { FormScrollView } from '../../../ui/FormScrollView';
 import { IconButton } from '../../../ui/IconButton';
 import { LargeTitleHeader } from '../../../ui/LargeTitleHeader';
 import { ListRow } from '../../../ui/ListRow';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
+import { CircleEmptyState } from '../CircleEmptyState';
 import { SharingIssueNotice, type SharingIssueNoticeProps } from '../sharing/SharingIssueNotice';
 import { CircleCard, type CircleCardProps, CircleCardSkeleton } from './CircleCard';
 
@@ -32,7 +29,7 @@ export interface CircleListViewProps extends Omit<CircleCardProps, 'circle'> {
 }
 
 export function CircleListView(props: CircleListViewProps): ReactElement {
-  const { circles, connectionLabel, onCreate } = props;
+  const { circles, hasFailed, connectionLabel, onCreate } = props;
   const actions = (
     <>
       {connectionLabel !== null && <ConnectionStatus label={connectionLabel} />}
@@ -40,7 +37,7 @@ export function CircleListView(props: CircleListViewProps): ReactElement {
     </>
   );
   return (
-    <Screen variant={circles?.length === 0 ? 'plain' : 'grouped'}>
+    <Screen variant={hasFailed || circles?.length === 0 ? 'plain' : 'grouped'}>
       <LargeTitleHeader title="Circles" actions={actions} />
       <Content {...props} />
     </Screen>
@@ -52,15 +49,15 @@ function Content(props: CircleListViewProps): ReactElement {
   if (hasFailed) return <CacheErrorState title="Couldn't load your circles" onRetry={onRetry} />;
   if (circles?.length === 0) {
     return (
-      <EmptyState
+      <CircleEmptyState
         icon={MapPinned}
-        satelliteIcons={[UsersRound, House, ShieldCheck]}
+
         title="No circles yet"
         description="See family and close friends on a private map. Create a circle and invite them, or join one with its code."
       >
         <Button label="Create circle" icon={Plus} onPress={onCreate} />
         <Button label="Join with a code" icon={Ticket} variant="tinted" onPress={onJoin} />
-      </EmptyState>
+      </CircleEmptyState>
     );
   }
 

@@ -1,6 +1,7 @@
 import { useAppNavigation } from '../../../app/navigation/routes';
 import { useConnectionLabel } from '../../../session/use-connection-label';
 import { useSession } from '../../../session/use-session';
+import { useStartOfToday } from '../../../session/use-start-of-today';
 import { useSharingIssue } from '../sharing/use-sharing-issue';
 import { useSharingState } from '../sharing/use-sharing-state';
 import { useCircles } from '../use-circles';
@@ -14,6 +15,7 @@ export function useCircleList(): CircleListViewProps {
     hasFailed,
     currentUserId: useSession().userId,
     isLocationOff: useSharingState().status === 'locationOff',
+    startOfTodayMs: useStartOfToday(),
     sharingIssue: useSharingIssue(),
     connectionLabel: useConnectionLabel(),
     onOpenCircle: (circleId) => navigation.navigate('Circle', { circleId }),
