@@ -1,6 +1,7 @@
 import type { Circle } from '@all-one/protocol';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../app/navigation/routes';
+import { useConnectionLabel } from '../../session/use-connection-label';
 import { useSessionValue } from '../../session/use-session-value';
 import { CirclePlaceholderView } from './CirclePlaceholderView';
 import { useCircles } from './use-circles';
@@ -16,6 +17,7 @@ export function CircleLoader({ circleId, renderCircle }: CircleLoaderProps): Rea
   const navigation = useAppNavigation();
   const openCircleList = useOpenCircleList();
   const { data: circles, hasFailed, retryQuery } = useCircles();
+  const connectionLabel = useConnectionLabel();
   const isOnline = useSessionValue(
     'connectionChanged',
     ({ connection }) => connection.getState() === 'online',
@@ -27,6 +29,7 @@ export function CircleLoader({ circleId, renderCircle }: CircleLoaderProps): Rea
       // A notification can open a circle that the device has not fetched yet.
       isUnavailable={circles !== undefined && isOnline}
       hasFailed={hasFailed}
+      connectionLabel={connectionLabel}
       onRetry={retryQuery}
       onOpenCircleList={openCircleList}
       onBack={() => navigation.goBack()}

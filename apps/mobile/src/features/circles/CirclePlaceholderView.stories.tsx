@@ -7,6 +7,7 @@ function Example(props: Partial<CirclePlaceholderViewProps>): ReactElement {
     <CirclePlaceholderView
       isUnavailable={false}
       hasFailed={false}
+      connectionLabel={null}
       onRetry={ignoreEvent}
       onOpenCircleList={ignoreEvent}
       onBack={ignoreEvent}
@@ -16,6 +17,8 @@ function Example(props: Partial<CirclePlaceholderViewProps>): ReactElement {
 }
 
 export const Loading: Story = () => <Example />;
+
+export const Offline: Story = () => <Example connectionLabel="Waiting for network…" />;
 
 export const Unavailable: Story = () => <Example isUnavailable />;
 

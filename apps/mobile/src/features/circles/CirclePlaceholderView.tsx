@@ -2,6 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { CacheErrorState } from '../../ui/CacheErrorState';
+import { ConnectionStatus } from '../../ui/ConnectionStatus';
 import { PersonListSkeleton } from '../../ui/PersonListSkeleton';
 import { Screen } from '../../ui/Screen';
 import { StackHeader } from '../../ui/StackHeader';
@@ -10,6 +11,7 @@ import { CircleEmptyState } from './CircleEmptyState';
 export interface CirclePlaceholderViewProps {
   isUnavailable: boolean;
   hasFailed: boolean;
+  connectionLabel: string | null;
   onRetry: () => void;
   onOpenCircleList: () => void;
   onBack: () => void;
@@ -17,9 +19,13 @@ export interface CirclePlaceholderViewProps {
 
 /** What a circle's screens show without the circle: loading, failed, or no longer a member. */
 export function CirclePlaceholderView(props: CirclePlaceholderViewProps): ReactElement {
+  const { connectionLabel, onBack } = props;
   return (
     <Screen>
-      <StackHeader onBack={props.onBack} />
+      <StackHeader
+        actions={connectionLabel !== null && <ConnectionStatus label={connectionLabel} />}
+        onBack={onBack}
+      />
       <Content {...props} />
     </Screen>
   );

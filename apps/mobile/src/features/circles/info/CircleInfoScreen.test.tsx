@@ -25,6 +25,15 @@ it('renames the circle', async () => {
   expect(await screen.findByRole('heading', { name: 'Cousins' })).toBeOnTheScreen();
 });
 
+it("opens a member's profile, from which they can be blocked", async () => {
+  await renderCircleInfo();
+  mockRoute('GET /v1/users/:userId', () => SAM);
+
+  await pressButton(/^Sam Weber/);
+
+  expect(await screen.findByRole('button', { name: /^Block/ })).toBeOnTheScreen();
+});
+
 it('removes a member after a confirmation', async () => {
   await renderCircleInfo();
   const removeMember = mockRoute(`DELETE /v1/circles/:id/members/${SAM.id}`);

@@ -27,6 +27,7 @@ function Example(props: Partial<CircleInfoViewProps>): ReactElement {
       onOpenGeofences={ignoreEvent}
       onChangeMuted={ignoreEvent}
       onInvite={ignoreEvent}
+      onOpenProfile={ignoreEvent}
       onRemoveMember={ignoreEvent}
       onLeave={ignoreEvent}
       onDelete={ignoreEvent}

@@ -7,6 +7,7 @@ import {
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getFailureMessage } from '../../../session/error-messages';
 import { ActionRow } from '../../../ui/ActionRow';
 import { Badge } from '../../../ui/Badge';
@@ -27,6 +28,7 @@ export interface CircleMemberSectionProps {
   circle: Circle;
   currentUserId: string;
   onInvite: () => void;
+  onOpenProfile: (userId: string) => void;
   onRemoveMember: (member: CircleMember) => void;
 }
 
@@ -37,32 +39,45 @@ export function CircleMemberSection(props: CircleMemberSectionProps): ReactEleme
     <Section title="Members" footer={isFull ? getFailureMessage('circle_full') : undefined}>
       {!isFull && <ActionRow icon={UserRoundPlus} title="Invite people" onPress={onInvite} />}
       {circle.members.map((member) => (
-        <PersonRow
-          key={member.id}
-          avatar={<UserAvatar profile={member} size={PERSON_ROW_AVATAR_SIZE} />}
-          title={getMemberName(member, currentUserId)}
-          subtitle={STATUS_LABELS[member.status]}
-          trailing={<MemberControl {...props} member={member} />}
-        />
+        <MemberRow key={member.id} {...props} member={member} />
       ))}
     </Section>
   );
 }
 
-function MemberControl({
+function MemberRow({
   circle,
   currentUserId,
   member,
+  onOpenProfile,
   onRemoveMember,
-}: CircleMemberSectionProps & { member: CircleMember }): ReactElement | null {
-  if (member.id === circle.ownerId) return <Badge text="Owner" tone="accent" />;
-  if (currentUserId !== circle.ownerId) return null;
+}: CircleMemberSectionProps & { member: CircleMember }): ReactElement {
+  const isCurrentUser = member.id === currentUserId;
   return (
-    <IconButton
-      icon={UserRoundMinus}
-      label={`Remove ${getDisplayName(member)}`}
-      color="secondaryText"
-      onPress={() => onRemoveMember(member)}
-    />
+    <View style={styles.row}>
+      <PersonRow
+        avatar={<UserAvatar profile={member} size={PERSON_ROW_AVATAR_SIZE} />}
+        title={getMemberName(member, currentUserId)}
+        subtitle={STATUS_LABELS[member.status]}
+        trailing={member.id === circle.ownerId && <Badge text="Owner" tone="accent" />}
+        onPress={isCurrentUser ? undefined : () => onOpenProfile(member.id)}
+        style={styles.person}
+      />
+      {currentUserId === circle.ownerId && !isCurrentUser && (
+        <IconButton
+          icon={UserRoundMinus}
+          label={`Remove ${getDisplayName(member)}`}
+          color="secondaryText"
+          onPress={() => onRemoveMember(member)}
+          style={styles.removeButton}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  person: { flex: 1 },
+  removeButton: { marginEnd: 8 },
+});

@@ -40,6 +40,7 @@ export function useCircleInfo(circle: Circle): CircleInfoViewProps {
     onOpenGeofences: () => navigation.navigate('GeofenceList', { circleId }),
     onChangeMuted: muteAction.runAction,
     onInvite: () => navigation.navigate('CircleInvite', { circleId }),
+    onOpenProfile: (userId) => navigation.navigate('PublicProfile', { userId }),
     onRemoveMember: (member) => {
       setMemberToRemove(member);
       removal.openDialog();

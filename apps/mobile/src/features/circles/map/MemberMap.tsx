@@ -8,6 +8,7 @@ import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { MAP_SHADOW, SIZES, useTheme } from '../../../ui/theme';
 import { OfflineMap } from '../../maps/OfflineMap';
+import { TopFade } from '../../maps/TopFade';
 import { createGeofenceCircle, createGeofenceMarker } from '../geofences/geofence-overlays';
 import { createMemberMarkers } from './member-markers';
 import type { MemberSummary } from './member-summaries';
@@ -63,6 +64,7 @@ export function MemberMap(props: MemberMapProps & { panelHeight: number }): Reac
         circles={[...geofenceCircles, ...accuracyCircles]}
         isInteractive
       />
+      <TopFade coveredHeight={insets.top} />
       <View style={[styles.buttons, { bottom: panelHeight + ATTRIBUTION_HEIGHT }]}>
         {onStartSos && (
           <Button

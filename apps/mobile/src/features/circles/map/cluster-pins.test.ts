@@ -1,19 +1,26 @@
 import type { Circle } from '@all-one/protocol';
 import { STORY_TIME_MS } from '../../../ui/story';
-import { ALEX, JONAS, MAYA } from '../../conversations/conversation.fixtures';
+import { ALEX, getPastTimestamp, JONAS, MAYA } from '../../conversations/conversation.fixtures';
 import { createMemberLocation, FAMILY_CIRCLE, HOME, SOS_CIRCLE } from '../circle.fixtures';
 import { summarizeMembers } from './member-summaries';
-import { clusterPins } from './cluster-pins';
+import { clusterPins, getOldestSummary } from './cluster-pins';
 
-function listClusteredNames(circle: Circle, selectedUserId?: string) {
-  const locations = [ALEX, JONAS, MAYA].map((profile) => createMemberLocation(profile, HOME));
-  const summaries = summarizeMembers({
+function summarizeMembersAtHome(circle: Circle) {
+  const locations = [
+    createMemberLocation(ALEX, HOME),
+    createMemberLocation(JONAS, HOME, { recordedAt: getPastTimestamp(42) }),
+    createMemberLocation(MAYA, HOME),
+  ];
+  return summarizeMembers({
     circle,
     circleLocations: { locations, locationOffUserIds: [] },
     currentUserId: ALEX.id,
     nowMs: STORY_TIME_MS,
   });
-  return clusterPins(summaries, selectedUserId).map((cluster) =>
+}
+
+function listClusteredNames(circle: Circle, selectedUserId?: string) {
+  return clusterPins(summarizeMembersAtHome(circle), selectedUserId).map((cluster) =>
     cluster.summaries.map(({ name }) => name),
   );
 }
@@ -31,4 +38,8 @@ it('puts the selected member on top, in a pin of their own', () => {
 
 it('never hides an SOS in a cluster', () => {
   expect(listClusteredNames(SOS_CIRCLE).at(-1)).toEqual(['Maya Lind']);
+});
+
+it('labels a cluster with the age of its oldest location', () => {
+  expect(getOldestSummary(summarizeMembersAtHome(FAMILY_CIRCLE)).ageLabel).toBe('42 min ago');
 });

@@ -30,3 +30,11 @@ export function clusterPins(
   }
   return [...clusters, ...topClusters];
 }
+
+/** A cluster shows its oldest age, so that no location appears more recent than it is. */
+export function getOldestSummary(summaries: PinCluster['summaries']): MemberSummary {
+  const getRecordedAt = ({ location }: MemberSummary): string => location?.recordedAt ?? '';
+  return summaries.reduce((oldest, summary) =>
+    getRecordedAt(summary) < getRecordedAt(oldest) ? summary : oldest,
+  );
+}

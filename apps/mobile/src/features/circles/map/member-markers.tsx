@@ -5,7 +5,7 @@ import { AvatarStack } from '../AvatarStack';
 import { hasSos } from '../circle-members';
 import type { MemberSummary } from './member-summaries';
 import { MemberAvatar } from './MemberAvatar';
-import { clusterPins } from './cluster-pins';
+import { clusterPins, getOldestSummary, type PinCluster } from './cluster-pins';
 
 const CLUSTER_AVATAR_SIZE = 30;
 
@@ -36,9 +36,10 @@ function MemberPin({
   );
 }
 
-function ClusterPin({ summaries }: { summaries: MemberSummary[] }): ReactElement {
+function ClusterPin({ summaries }: Pick<PinCluster, 'summaries'>): ReactElement {
+  const { ageLabel, isStale } = getOldestSummary(summaries);
   return (
-    <MapPin caption={`${summaries.length} people`}>
+    <MapPin caption={ageLabel} captionColor={isStale ? 'warning' : undefined}>
       <AvatarStack
         profiles={summaries.map(({ member }) => member)}
         size={CLUSTER_AVATAR_SIZE}
@@ -54,7 +55,7 @@ export function createMemberMarkers(
   onSelectMember: (userId: string) => void,
 ): MapMarker[] {
   return clusterPins(allSummaries, selectedUserId).map(({ coordinates, summaries }) => {
-    const [summary] = summaries;
+    const summary = summaries.find(({ isCurrentUser }) => !isCurrentUser) ?? summaries[0];
     const { id } = summary.member;
     return {
       id,

@@ -6,11 +6,11 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconNote } from '../../../ui/IconNote';
 import { SIZES } from '../../../ui/theme';
+import { TopFade } from '../../maps/TopFade';
 import { RadiusCard, type RadiusCardProps } from '../radius/RadiusCard';
 import { DistanceMap } from './DistanceMap';
 import type { UserCluster } from './cluster-users';
 import { ClusterSheet } from './ClusterSheet';
-import { HeaderFade } from './HeaderFade';
 
 interface NearbyMapProps extends RadiusCardProps {
   result: NearbyResult;
@@ -46,7 +46,7 @@ export function NearbyMap(props: NearbyMapProps): ReactElement {
           onPressCluster={openCluster}
         />
       )}
-      <HeaderFade headerBottom={headerBottom} />
+      <TopFade coveredHeight={headerBottom} />
       <View onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}>
         <RadiusCard
           {...props}

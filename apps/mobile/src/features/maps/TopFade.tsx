@@ -1,18 +1,18 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTheme } from '../../../ui/theme';
+import { useTheme } from '../../ui/theme';
 
-const HEIGHT_BELOW_HEADER = 24;
+const EXTRA_HEIGHT = 24;
 
-/** Keeps the map's labels from showing through the status bar and the title. */
-export function HeaderFade({ headerBottom }: { headerBottom: number }): ReactElement {
+/** Keeps the map's labels from showing through the status bar or header above `coveredHeight`. */
+export function TopFade({ coveredHeight }: { coveredHeight: number }): ReactElement {
   const { mapLand } = useTheme().colors;
   return (
     <LinearGradient
       colors={[mapLand, `${mapLand}00`]}
       locations={[0.68, 1]}
-      style={[styles.fade, { height: headerBottom + HEIGHT_BELOW_HEADER }]}
+      style={[styles.fade, { height: coveredHeight + EXTRA_HEIGHT }]}
     />
   );
 }
