@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FormScrollView } from '../../../ui/FormScrollView';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
+import { StackHeader } from '../../../ui/StackHeader';
 import { ignoreEvent, STORY_TIME_MS, type Story } from '../../../ui/story';
 import { createAttempt, REFUSED_ADDRESS_ATTEMPT } from '../endpoint.fixtures';
 import { AttemptRow } from './AttemptRow';
@@ -16,6 +17,7 @@ function createCalls(...outcomes: SipAttemptOutcome[]): SipAttempt[] {
 function Example({ attempts }: { attempts: SipAttempt[] }): ReactElement {
   return (
     <Screen variant="grouped">
+      <StackHeader title="Front desk" onBack={ignoreEvent} />
       <FormScrollView>
         <Section title="Recent attempts">
           {attempts.map((attempt) => (

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, mockRoute } from '../../../../test/fake-api';
 import { pressButton } from '../../../../test/press-button';
 import { renderSipEndpoints } from '../../../../test/render-sip-endpoints';
-import { EXAMPLE_PASSWORD } from '../endpoint.fixtures';
+import { createAttempt, EXAMPLE_PASSWORD, REFUSED_ADDRESS_ATTEMPT } from '../endpoint.fixtures';
 
 it('discards a reset password when the screen closes', async () => {
   const { endpoint } = await renderSipEndpoints();
@@ -31,6 +31,29 @@ it('removes one address and keeps the others', async () => {
 
   await waitFor(() => expect(screen.queryByText('10.0.0.1')).not.toBeOnTheScreen());
   expect(await screen.findByText('10.0.0.2')).toBeOnTheScreen();
+});
+
+it('allows the address of the latest refused attempt from the notice', async () => {
+  const { endpoint } = await renderSipEndpoints({
+    allowedIps: ['10.0.0.1'],
+    attempts: [REFUSED_ADDRESS_ATTEMPT],
+  });
+  await pressButton(/^Front desk/);
+
+  await pressButton('Allow');
+
+  await screen.findByRole('button', { name: 'Remove 198.51.100.24' });
+  expect(endpoint.allowedIps).toEqual(['10.0.0.1', '198.51.100.24']);
+});
+
+it('shows the attempts after the third on request', async () => {
+  const attempts = [1, 2, 3, 4, 5].map((ageMinutes) => createAttempt('busy', ageMinutes));
+  await renderSipEndpoints({ attempts });
+  await pressButton(/^Front desk/);
+
+  await pressButton('Show 2 more');
+
+  expect(screen.getAllByText('Busy')).toHaveLength(5);
 });
 
 it('shows why disabling failed', async () => {

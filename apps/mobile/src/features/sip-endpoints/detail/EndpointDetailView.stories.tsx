@@ -22,6 +22,7 @@ function Example(props: Partial<EndpointDetailViewProps>): ReactElement {
       endpoint={createEndpoint({ attempts: ATTEMPTS })}
       startOfTodayMs={STORY_TIME_MS}
       selectedAddress="203.0.113.0/28"
+      isUpdating={false}
       removeAddressDialog={CLOSED_DIALOG}
       resetPasswordDialog={CLOSED_DIALOG}
       disableDialog={CLOSED_DIALOG}

@@ -15,9 +15,9 @@ import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
 import { StackHeader } from '../../../ui/StackHeader';
 import { STATUS_ROW_HEIGHT } from '../../../ui/StatusRow';
+import { SectionSkeleton } from '../SectionSkeleton';
 import { EndpointDialogs, type EndpointDialogsProps } from './EndpointDialogs';
 import { EndpointSections, type EndpointSectionsProps } from './EndpointSections';
-import { SectionSkeleton } from './SectionSkeleton';
 
 export interface EndpointDetailViewProps
   extends Omit<EndpointSectionsProps, 'endpoint'>, EndpointDialogsProps {

@@ -53,6 +53,7 @@ export function useEndpointDetail({
     password,
     error,
     selectedAddress,
+    isUpdating: update.isPending,
     startOfTodayMs: useStartOfToday(),
     removeAddressDialog: addressRemoval.dialog,
     resetPasswordDialog: passwordReset.dialog,

@@ -1,11 +1,9 @@
 import type { GroupSipSettings } from '@all-one/protocol';
 import type { ReactElement } from 'react';
-import { Card } from '../../../ui/Card';
 import { ConfirmationDialog, type ConfirmationState } from '../../../ui/ConfirmationDialog';
 import { ErrorState } from '../../../ui/ErrorState';
 import { FormScrollView } from '../../../ui/FormScrollView';
 import { ListRow } from '../../../ui/ListRow';
-import { PersonListSkeleton } from '../../../ui/PersonListSkeleton';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { StackHeader } from '../../../ui/StackHeader';
@@ -14,6 +12,7 @@ import { isGroupOwner } from '../../conversations/groups/group-owner';
 import { formatPhoneNumber } from '../../users/phone-number';
 import { CopyRow } from '../CopyRow';
 import { NotConfiguredNotice, NotConfiguredState } from '../NotConfigured';
+import { SectionSkeleton } from '../SectionSkeleton';
 import { GroupEndpointSection, type GroupEndpointSectionProps } from './GroupEndpointSection';
 import { NoGroupNumber, type NoGroupNumberProps } from './NoGroupNumber';
 
@@ -53,9 +52,8 @@ function Content({ settings, error, ...props }: GroupSipViewProps): ReactElement
   if (!settings) {
     return (
       <FormScrollView>
-        <Card>
-          <PersonListSkeleton rowCount={2} avatarSize={30} rowHeight={58} />
-        </Card>
+        <SectionSkeleton rowCount={2} />
+        <SectionSkeleton title="Allowed phones" rowCount={2} />
       </FormScrollView>
     );
   }

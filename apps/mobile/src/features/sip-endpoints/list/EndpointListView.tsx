@@ -95,7 +95,7 @@ function NoEndpoints({ onAdd }: { onAdd: () => void }): ReactElement {
       icon={Building2}
       satelliteIcons={[Phone, Server, Headset]}
       title="No endpoints yet"
-      description="Connect a desk phone, softphone or PBX, and call anyone on this server by their 8-digit number."
+      description="Connect a desk phone, softphone or PBX, and call anyone on this server by dialling their number."
     >
       <Button label="Add endpoint" icon={Plus} onPress={onAdd} />
     </EmptyState>
