@@ -1,46 +1,81 @@
 import type { Profile } from '@all-one/protocol';
-import type { ReactElement } from 'react';
+import { PortalProvider } from '@gorhom/portal';
+import type { ReactElement, ReactNode } from 'react';
 import { PermissionDialog } from '../../../session/PermissionDialog';
+import { Overlay } from '../../../ui/Overlay';
 import { ignoreEvent, type Story } from '../../../ui/story';
-import {
-  ALEX,
-  createProfile,
-  JONAS,
-  OMAR,
-  TRAIL_CREW,
-} from '../../conversations/conversation.fixtures';
-import type { Participant } from '../call-participants';
+import { ColorSchemeContext } from '../../../ui/theme';
+import { ALEX, JONAS, OMAR, PRIYA, TRAIL_CREW } from '../../conversations/conversation.fixtures';
+import { ExampleCallHistory } from '../history/ExampleCallHistory.fixtures';
 import { AudioRouteSheet } from './AudioRouteSheet';
+import { BLUETOOTH_ROUTES, ExampleCall } from './ExampleCall.fixtures';
+import { createGroupCall, LARGE_GROUP, OTHER_MEMBERS } from './group-call.fixtures';
 import { InviteSheet } from './InviteSheet';
 
-const EIGHT_GUESTS = Array.from({ length: 8 }, (_, index) => createProfile(100 + index, 'Guest'));
-
-function Invitations({ joined }: { joined: Profile[] }): ReactElement {
-  const participants = joined.map(({ id }): Participant => ({ userId: id, status: 'silent' }));
+/** Equals CallView's portal host, because CallView opens a sheet only on a press. */
+function SheetHost({ children }: { children: ReactNode }): ReactElement {
   return (
-    <InviteSheet
-      isOpen
-      members={TRAIL_CREW.members}
-      participants={[...participants, { userId: JONAS.id, status: 'ringing' }]}
-      onInvite={ignoreEvent}
-      onClose={ignoreEvent}
-    />
+    <Overlay label="Sheet" onClose={ignoreEvent}>
+      <ColorSchemeContext value="dark">
+        <PortalProvider>{children}</PortalProvider>
+      </ColorSchemeContext>
+    </Overlay>
   );
 }
 
-export const Invite: Story = () => <Invitations joined={[ALEX, OMAR]} />;
-export const InviteWhenFull: Story = () => <Invitations joined={EIGHT_GUESTS} />;
-export const InviteWhenAllJoined: Story = () => <Invitations joined={TRAIL_CREW.members} />;
+function InviteExample({
+  members,
+  joined,
+  ringing,
+}: Record<'members' | 'joined' | 'ringing', Profile[]>): ReactElement {
+  const call = createGroupCall(joined, ringing);
+  return (
+    <>
+      <ExampleCall call={call} />
+      <SheetHost>
+        <InviteSheet
+          isOpen
+          members={members}
+          participants={call.participants}
+          onInvite={ignoreEvent}
+          onClose={ignoreEvent}
+        />
+      </SheetHost>
+    </>
+  );
+}
+
+export const Invite: Story = () => (
+  <InviteExample members={TRAIL_CREW.members} joined={[OMAR]} ringing={[JONAS]} />
+);
+export const InviteWhenFull: Story = () => (
+  <InviteExample
+    members={LARGE_GROUP.members}
+    joined={OTHER_MEMBERS.filter((member) => member !== JONAS)}
+    ringing={[]}
+  />
+);
+export const InviteWhenAllJoined: Story = () => (
+  <InviteExample members={[ALEX, OMAR, PRIYA]} joined={[OMAR, PRIYA]} ringing={[]} />
+);
 
 export const AudioRoutes: Story = () => (
-  <AudioRouteSheet
-    isOpen
-    routes={{ selectedRoute: 'bluetooth', availableRoutes: ['earpiece', 'speaker', 'bluetooth'] }}
-    onSelectRoute={ignoreEvent}
-    onClose={ignoreEvent}
-  />
+  <>
+    <ExampleCall routes={BLUETOOTH_ROUTES} />
+    <SheetHost>
+      <AudioRouteSheet
+        isOpen
+        routes={BLUETOOTH_ROUTES}
+        onSelectRoute={ignoreEvent}
+        onClose={ignoreEvent}
+      />
+    </SheetHost>
+  </>
 );
 
 export const MicrophoneDenied: Story = () => (
-  <PermissionDialog permission="microphone" isOpen onClose={ignoreEvent} />
+  <>
+    <ExampleCallHistory />
+    <PermissionDialog permission="microphone" isOpen onClose={ignoreEvent} />
+  </>
 );

@@ -17,7 +17,7 @@ import {
   OUTGOING_CALL,
 } from '../call.fixtures';
 import { getDisplayedIncomingCall } from '../displayed-call';
-import { ExampleCall } from './ExampleCall.fixtures';
+import { BLUETOOTH_ROUTES, ExampleCall } from './ExampleCall.fixtures';
 
 const LONG_NAME_CONVERSATION = createDirectConversation(LONG_NAME_PROFILE);
 
@@ -48,11 +48,7 @@ export const PeerSpeaking: Story = () => (
 export const BothMuted: Story = () => (
   <DirectCall isMuted roomParticipants={[createRoomParticipant(MAYA, { isMuted: true })]} />
 );
-export const Bluetooth: Story = () => (
-  <ExampleCall
-    routes={{ selectedRoute: 'bluetooth', availableRoutes: ['earpiece', 'speaker', 'bluetooth'] }}
-  />
-);
+export const Bluetooth: Story = () => <ExampleCall routes={BLUETOOTH_ROUTES} />;
 
 export const Ended: Story = () => <DirectCall endReason="completed" />;
 export const Declined: Story = () => <DirectCall endReason="declined" />;
