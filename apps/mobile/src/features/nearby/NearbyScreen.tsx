@@ -14,9 +14,9 @@ export function NearbyScreen(): ReactElement {
     return <NearbyConsentView discovery={discovery} permission={permission} />;
   }
   // The key moves the slider to a new default.
-  return <NearbySearch key={nearbyRadiusKm} onDisableDiscovery={discovery.onDisable} />;
+  return <NearbySearch key={nearbyRadiusKm} />;
 }
 
-function NearbySearch({ onDisableDiscovery }: { onDisableDiscovery: () => void }): ReactElement {
-  return <NearbyView {...useNearbySearch()} onDisableDiscovery={onDisableDiscovery} />;
+function NearbySearch(): ReactElement {
+  return <NearbyView {...useNearbySearch()} />;
 }

@@ -58,6 +58,7 @@ export const NEARBY_VIEW_PROPS: NearbyViewProps = {
   mode: 'list',
   isSearching: false,
   isRefreshing: false,
+  isDisablingDiscovery: false,
   isMapAvailable: true,
   onChangeRadius: ignoreEvent,
   onChangeMode: ignoreEvent,

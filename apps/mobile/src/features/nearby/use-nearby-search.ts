@@ -11,13 +11,15 @@ import { useContactList } from '../contacts/use-contact-list';
 import { useMapStatus } from '../maps/use-map-status';
 import type { NearbyMode } from './ModeSwitch';
 import type { NearbyViewProps } from './NearbyView';
+import { useDiscovery } from './use-discovery';
 
 /** Searches while the screen is visible. Requires discovery and the location permission. */
-export function useNearbySearch(): Omit<NearbyViewProps, 'onDisableDiscovery'> {
+export function useNearbySearch(): NearbyViewProps {
   const navigation = useAppNavigation();
   const { nearby } = useSession();
   const { location } = useServices();
   const showErrorToast = useErrorToast();
+  const discovery = useDiscovery();
   const [poller] = useState(() => nearby.createPoller(location));
   const { result, failure, isSearching } = useSyncExternalStore(poller.subscribe, poller.getState);
   const [radiusKm, setRadiusKm] = useState(useCurrentUser().nearbyRadiusKm);
@@ -41,12 +43,14 @@ export function useNearbySearch(): Omit<NearbyViewProps, 'onDisableDiscovery'> {
     mode,
     isSearching,
     isRefreshing,
+    isDisablingDiscovery: discovery.isSaving,
     isMapAvailable: useMapStatus() !== 'unavailable',
     onChangeRadius: setRadiusKm,
     onChangeMode: setMode,
     onRefresh: refreshResults,
     onRetry: () => void poller.start(radiusKm),
     onOpenServicesSettings: () => void location.openServicesSettings().catch(showErrorToast),
+    onDisableDiscovery: discovery.onDisable,
     onOpenUser: ({ userId, distanceKm }) =>
       navigation.navigate('PublicProfile', { userId, distanceKm }),
   };

@@ -1,5 +1,6 @@
 import { SOS_COUNTDOWN_SECONDS } from '@all-one/protocol';
 import { StatusBar } from 'expo-status-bar';
+import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { Screen } from '../../../ui/Screen';
-import { Spinner } from '../../../ui/Spinner';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, SIZES } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
@@ -60,7 +60,7 @@ function Countdown({
             />
           </View>
           {isSending ? (
-            <Spinner color="onFill" />
+            <Icon icon={Siren} color="onFill" size={76} strokeWidth={1.6} />
           ) : (
             <Text color="onFill" weight="bold" allowFontScaling={false} style={styles.seconds}>
               {remainingSeconds}
@@ -79,7 +79,7 @@ function Countdown({
         <Button
           label="Send now"
           variant="destructive"
-          isDisabled={isSending}
+          isLoading={isSending}
           onPress={onSend}
           style={styles.outlinedButton}
         />
@@ -94,7 +94,7 @@ function Countdown({
   );
 }
 
-/** Drops the red ground, so that it cannot be mistaken for an SOS that is under way. */
+/** Has no red background, so that it cannot be mistaken for an active SOS. */
 function Failure({ error, onSend, onClose }: SosViewProps): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();

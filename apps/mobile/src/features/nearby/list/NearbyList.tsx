@@ -15,6 +15,7 @@ import { NearbyUserRow } from './NearbyUserRow';
 export interface NearbyListProps {
   result: NearbyResult;
   isRefreshing: boolean;
+  isDisablingDiscovery: boolean;
   onRefresh: () => void;
   onChangeRadius: (radiusKm: number) => void;
   onOpenUser: (user: NearbyUser) => void;
@@ -25,7 +26,13 @@ export function NearbyList(props: NearbyListProps): ReactElement {
   const { result, isRefreshing, onRefresh, onOpenUser, onDisableDiscovery } = props;
   const { colors } = useTheme();
   const hideButton = (
-    <Button label="Hide me from Nearby" variant="plain" isCompact onPress={onDisableDiscovery} />
+    <Button
+      label="Hide me from Nearby"
+      variant="plain"
+      isCompact
+      isLoading={props.isDisablingDiscovery}
+      onPress={onDisableDiscovery}
+    />
   );
 
   if (result.users.length === 0) {
