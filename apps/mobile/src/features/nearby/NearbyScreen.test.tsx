@@ -7,7 +7,7 @@ import { pressButton } from '../../../test/press-button';
 import { renderSignedInApp } from '../../../test/render-app';
 import { setAppState } from '../../../test/set-app-state';
 import { convertToProfile } from './nearby-profile';
-import { NOOR } from './nearby.fixtures';
+import { AIKO, NOOR } from './nearby.fixtures';
 
 const NOOR_ROW = 'Noor Haddad, 1 km away';
 
@@ -50,6 +50,19 @@ it('searches again on a pull', async () => {
 
   await screen.findByText('1 person');
   expect(searches).toHaveLength(2);
+});
+
+it('omits users beyond a smaller radius when its search fails', async () => {
+  const { services } = await renderSignedInApp({ user: { discoverable: true } });
+  mockRoute('POST /v1/nearby/searches', () => ({ users: [NOOR, AIKO] }));
+  await openTab('Nearby');
+  await screen.findByText('2 people');
+  act(() => services.network.setOnline(false));
+
+  fireEvent(screen.getByLabelText('Radius'), 'valueChange', 1);
+
+  await screen.findByText(/^No connection/);
+  expect(screen.getByRole('button', { name: /km away$/ })).toHaveAccessibleName(NOOR_ROW);
 });
 
 it('searches on return from turning on location services', async () => {

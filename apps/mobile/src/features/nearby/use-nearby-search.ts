@@ -37,7 +37,7 @@ export function useNearbySearch(): NearbyViewProps {
   }
 
   return {
-    result: useUnblockedResult(result),
+    result: useFilteredResult(result, radiusKm),
     failure,
     radiusKm,
     mode,
@@ -73,12 +73,17 @@ function usePollingWhileVisible(poller: NearbyPoller, radiusKm: number): void {
   }, [poller, isFocused, radiusKm]);
 }
 
-/** Hides a user as soon as they are blocked, before the next search omits them. */
-function useUnblockedResult(result: NearbyResult | null): NearbyResult | null {
+/** Applies a new block or a smaller `radiusKm` at once, because the next search can fail. */
+function useFilteredResult(result: NearbyResult | null, radiusKm: number): NearbyResult | null {
   const blockedUsers = useContactList().data?.blockedUsers;
   return useMemo(() => {
     if (!result) return null;
     const blockedIds = new Set(blockedUsers?.map((user) => user.id));
-    return { ...result, users: result.users.filter((user) => !blockedIds.has(user.userId)) };
-  }, [result, blockedUsers]);
+    return {
+      search: { ...result.search, radiusKm: Math.min(result.search.radiusKm, radiusKm) },
+      users: result.users.filter(
+        ({ userId, distanceKm }) => distanceKm <= radiusKm && !blockedIds.has(userId),
+      ),
+    };
+  }, [result, radiusKm, blockedUsers]);
 }
