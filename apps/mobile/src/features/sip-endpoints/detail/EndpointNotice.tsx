@@ -41,7 +41,13 @@ export function EndpointNotice({
         title="This endpoint is disabled"
         description="It can't connect or call."
       >
-        <Button label="Enable" isCompact isLoading={isUpdating} onPress={onEnable} />
+        <Button
+          label="Enable"
+          aria-label="Enable endpoint"
+          isCompact
+          isLoading={isUpdating}
+          onPress={onEnable}
+        />
       </Notice>
     );
   }
@@ -63,7 +69,7 @@ export function EndpointNotice({
     <Notice
       icon={ShieldAlert}
       title={`Is ${sourceAddress} yours?`}
-      description="The right password came from there. If it isn't, reset the password."
+      description="It sent the right password. If it isn't yours, reset the password."
     >
       <Button
         label="Allow"

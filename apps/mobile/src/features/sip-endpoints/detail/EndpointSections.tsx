@@ -54,7 +54,11 @@ export function EndpointSections(props: EndpointSectionsProps): ReactElement {
       )}
       <AttemptSection {...props} attempts={attempts} />
       <Section>
-        {state !== 'disabled' && <ListRow title="Disable" onPress={props.onDisable} />}
+        {state === 'disabled' ? (
+          <ListRow title="Enable" tone="accent" onPress={props.onEnable} />
+        ) : (
+          <ListRow title="Disable" onPress={props.onDisable} />
+        )}
         <ListRow title="Delete" tone="destructive" onPress={props.onDelete} />
       </Section>
     </FormScrollView>

@@ -70,3 +70,13 @@ it('adds pasted addresses to the saved ones, without repeats', async () => {
   await screen.findByRole('button', { name: 'Remove 10.0.0.2' });
   expect(endpoint.allowedIps).toEqual(['10.0.0.1', '10.0.0.2']);
 });
+
+it('requires an address in Add address', async () => {
+  await renderSipEndpoints();
+  await pressButton(/^Front desk/);
+  await pressButton('Add address');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter an address or range')).toBeOnTheScreen();
+});

@@ -13,7 +13,7 @@ export function useEndpointEditor(edit: EndpointEdit | undefined): EndpointFormV
   const { sipEndpoints } = useSession();
   const { control, handleSubmit, formState } = useEndpointForm(
     { label: edit?.endpoint.label ?? '', allowedIps: '' },
-    edit?.endpoint.allowedIps,
+    edit?.mode === 'addAddresses' ? edit.endpoint.allowedIps : undefined,
   );
   const { discardDialog, exitSavedForm } = useFormExit(formState.isDirty);
   const goBack = (): void => navigation.goBack();
