@@ -70,7 +70,7 @@ function OutcomeLine({ outcome }: { outcome: CallOutcome }): ReactElement {
   return (
     <>
       <OutcomeIcon outcome={outcome} size={14} />
-      <Text variant="subhead" color="secondaryText" numberOfLines={1} style={styles.outcome}>
+      <Text variant="subhead" color="secondaryText" numberOfLines={2} style={styles.outcome}>
         {appendDetail(outcome.label, outcome)}
       </Text>
     </>

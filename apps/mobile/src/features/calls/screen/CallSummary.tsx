@@ -10,8 +10,9 @@ import { getCallTitle, type DisplayedCall } from '../displayed-call';
 import { AvatarRings } from './AvatarRings';
 import { SipCallerDetails } from './SipCallerDetails';
 
-const DEFAULT_LAYOUT = { avatarSize: 128, paddingHorizontal: 32 };
+const DEFAULT_LAYOUT = { avatarSize: 128, paddingHorizontal: 24 };
 const LARGE_TEXT_LAYOUT = { avatarSize: 56, paddingHorizontal: 12 };
+const MAX_LARGE_TITLE_LENGTH = 24;
 const PULSING_STATUSES: CallStatus[] = ['incoming', 'calling', 'ringing'];
 
 /** Who the call is with, and its status. */
@@ -33,9 +34,9 @@ export function CallSummary({ call }: { call: DisplayedCall }): ReactElement {
       <View style={styles.text}>
         <Text
           role="heading"
-          variant="largeTitle"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
           align="center"
-          numberOfLines={2}
+          numberOfLines={3}
           directionFrom={title}
         >
           {title}

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, RADII, SIZES } from '../../../ui/theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, RADII, SIZES } from '../../../ui/theme';
 
 export interface InviteCodeCardProps {
   code: string;
@@ -39,7 +39,12 @@ export function InviteCodeCard(props: InviteCodeCardProps): ReactElement {
         >
           {props.code}
         </Text>
-        <Text variant="footnote" color="secondaryText" align="center">
+        <Text
+          variant="footnote"
+          color="secondaryText"
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {describeValidity(props.remainingMs)}
         </Text>
       </View>

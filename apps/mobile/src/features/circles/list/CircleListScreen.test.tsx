@@ -18,7 +18,7 @@ it('opens the system settings when the permission is denied', async () => {
   services.backgroundLocation.access = 'denied';
   await renderCircleList({}, services);
 
-  await pressButton('Settings');
+  await pressButton('Open Settings');
 
   expect(services.links.openSystemSettings).toHaveBeenCalled();
 });

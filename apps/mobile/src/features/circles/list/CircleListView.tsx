@@ -53,7 +53,7 @@ function Content(props: CircleListViewProps): ReactElement {
         icon={MapPinned}
 
         title="No circles yet"
-        description="See family and close friends on a private map. Create a circle and invite them, or join one with its code."
+        description="See family and friends on a private map. Create a circle, or join one with its code."
       >
         <Button label="Create circle" icon={Plus} onPress={onCreate} />
         <Button label="Join with a code" icon={Ticket} variant="tinted" onPress={onJoin} />

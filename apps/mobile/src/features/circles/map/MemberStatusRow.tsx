@@ -32,7 +32,12 @@ export function MemberStatusRow({
       <MemberAvatar summary={summary} size={PERSON_ROW_AVATAR_SIZE} />
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <Text variant="headline" numberOfLines={1} directionFrom={name} style={styles.name}>
+          <Text
+            variant="headline"
+            numberOfLines={hasLargeText ? 2 : 1}
+            directionFrom={name}
+            style={styles.name}
+          >
             {name}
           </Text>
           {hasSos(member) && <Badge text="SOS" tone="danger" />}

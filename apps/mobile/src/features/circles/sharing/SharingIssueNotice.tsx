@@ -19,13 +19,13 @@ const CONTENT_BY_ISSUE: Record<SharingIssue, NoticeProps & { actionLabel: string
     icon: MapPinOff,
     title: 'Location is off',
     description: "Your circles can't see you until you allow location for All One.",
-    actionLabel: 'Settings',
+    actionLabel: 'Open Settings',
   },
   servicesOff: {
     icon: MapPinOff,
     title: 'Location services are off',
     description: "Your circles can't see you until you turn them on.",
-    actionLabel: 'Settings',
+    actionLabel: 'Open Settings',
   },
   whileInUse: {
     tone: 'accent',

@@ -71,8 +71,8 @@ function Countdown({
           {isSending ? 'Sending SOS…' : 'About to send an SOS'}
         </Text>
         <Text color="onFill" align="center">
-          Everyone in {circleName} will be alerted, and your location is shared even if you had
-          paused it. This does not call emergency services.
+          This does not call emergency services. It alerts everyone in {circleName} and shares your
+          location, even if paused.
         </Text>
       </ScrollView>
       <Footer>
