@@ -1,18 +1,15 @@
-import { MAX_TITLE_LENGTH } from '@all-one/protocol';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
-import { Button } from '../../../ui/Button';
 import {
   DiscardChangesDialog,
   type DiscardChangesDialogProps,
 } from '../../../ui/DiscardChangesDialog';
 import { FormScrollView } from '../../../ui/FormScrollView';
-import { FormTextField } from '../../../ui/FormTextField';
 import { Screen } from '../../../ui/Screen';
 import { StackHeader } from '../../../ui/StackHeader';
+import { SubmitButton } from '../../../ui/SubmitButton';
 import { SharingTerms } from '../sharing/SharingTerms';
-
-export const INVALID_NAME_MESSAGE = `Enter a name of up to ${MAX_TITLE_LENGTH} characters.`;
+import { NameField } from './NameField';
 
 export interface CircleFormViewProps {
   isNew: boolean;
@@ -30,24 +27,20 @@ export function CircleFormView(props: CircleFormViewProps): ReactElement {
     <Screen variant="grouped">
       <StackHeader title={isNew ? 'New circle' : 'Rename circle'} onBack={props.onBack} />
       <FormScrollView>
-        <FormTextField
+        <NameField
           control={control}
-          name="name"
           label="Circle name"
           placeholder="Family"
-          variant="card"
+          emptyMessage="Give the circle a name"
           autoFocus
-          enterKeyHint="done"
-          characterLimit={MAX_TITLE_LENGTH}
-          invalidMessage={INVALID_NAME_MESSAGE}
-          error={error}
           // For a new circle, the Enter key only closes the keyboard, which covers the terms.
           onSubmitEditing={isNew ? undefined : onSubmit}
         />
         {isNew && <SharingTerms />}
-        <Button
+        <SubmitButton
           label={isNew ? 'Create and share location' : 'Save'}
           isLoading={isSubmitting}
+          error={error}
           onPress={onSubmit}
         />
       </FormScrollView>

@@ -9,13 +9,12 @@ import {
   DiscardChangesDialog,
   type DiscardChangesDialogProps,
 } from '../../../ui/DiscardChangesDialog';
-import { FormTextField } from '../../../ui/FormTextField';
 import { IconButton } from '../../../ui/IconButton';
 import { InlineError } from '../../../ui/InlineError';
 import { Screen } from '../../../ui/Screen';
 import { StackHeader } from '../../../ui/StackHeader';
 import { SIZES } from '../../../ui/theme';
-import { INVALID_NAME_MESSAGE } from '../form/CircleFormView';
+import { NameField } from '../form/NameField';
 import { AreaPicker, type AreaPickerProps } from './AreaPicker';
 
 export interface GeofenceEditorViewProps {
@@ -52,14 +51,11 @@ export function GeofenceEditorView(props: GeofenceEditorViewProps): ReactElement
         onBack={props.onBack}
       />
       <View style={[styles.form, { paddingBottom: insets.bottom + 8 }]}>
-        <FormTextField
+        <NameField
           control={props.control}
-          name="name"
           label="Place name"
           placeholder="Home, School, Work…"
-          variant="card"
-          enterKeyHint="done"
-          invalidMessage={INVALID_NAME_MESSAGE}
+          emptyMessage="Give the place a name"
         />
         <AreaPicker {...areaPicker} />
         {error !== undefined && <InlineError message={error} />}

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../ui/Button';
 import {
   DiscardChangesDialog,
   type DiscardChangesDialogProps,
 } from '../../../ui/DiscardChangesDialog';
 import { FormScrollView } from '../../../ui/FormScrollView';
-import { InlineError } from '../../../ui/InlineError';
 import { Screen } from '../../../ui/Screen';
 import { StackHeader } from '../../../ui/StackHeader';
+import { SubmitButton } from '../../../ui/SubmitButton';
 import { EndpointFields, type EndpointFieldsProps } from './EndpointFields';
 
 const TITLES = { create: 'New endpoint', rename: 'Rename endpoint', addAddresses: 'Add address' };
@@ -27,12 +26,12 @@ export function EndpointFormView(props: EndpointFormViewProps): ReactElement {
       <StackHeader title={TITLES[mode]} onBack={props.onBack} />
       <FormScrollView>
         <EndpointFields control={control} mode={mode} />
-        <Button
+        <SubmitButton
           label={mode === 'create' ? 'Create endpoint' : 'Save'}
           isLoading={props.isSaving}
+          error={error}
           onPress={props.onSave}
         />
-        {error !== undefined && <InlineError message={error} />}
       </FormScrollView>
       <DiscardChangesDialog {...props.discardDialog} />
     </Screen>
