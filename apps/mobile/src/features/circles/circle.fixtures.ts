@@ -150,7 +150,7 @@ export const FAMILY_LOCATIONS: CircleLocations = {
     createMemberLocation(JONAS, SCHOOL),
     createMemberLocation(
       MAYA,
-      { lat: 60.1712, lng: 24.9422 },
+      { lat: 60.1719, lng: 24.9388 },
       { accuracyMeters: 90, batteryPercent: 9, recordedAt: getPastTimestamp(3) },
     ),
   ],

@@ -56,7 +56,7 @@ function describeError(error: unknown): Omit<ComponentProps<typeof ErrorState>, 
       return {
         icon: Hourglass,
         satelliteIcons: NEARBY_SATELLITE_ICONS,
-        title: 'Searching is paused',
+        title: 'Too many searches',
         description: getErrorMessage(error),
       };
     default:

@@ -6,8 +6,8 @@ import { Icon } from '../../ui/Icon';
 import { RowContainer } from '../../ui/RowContainer';
 import { Text } from '../../ui/Text';
 
-/** Keeps `value` on one line, because a line break in it can be mistaken for a space. */
-const MAX_VALUE_FONT_SCALE = 1.6;
+/** Fits a password on one line of a 390-point screen. A line break can be mistaken for a space. */
+const MAX_VALUE_FONT_SCALE = 1.4;
 
 /** A value to enter in a phone's settings. Pressing the row copies it. */
 export function CopyRow({ label, value }: { label: string; value: string }): ReactElement {

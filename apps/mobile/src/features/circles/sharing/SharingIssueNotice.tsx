@@ -24,7 +24,7 @@ const CONTENT_BY_ISSUE: Record<SharingIssue, NoticeProps & { actionLabel: string
   servicesOff: {
     icon: MapPinOff,
     title: 'Location services are off',
-    description: "Your circles can't see you until you turn them on.",
+    description: 'Turn them on so your circles can see you.',
     actionLabel: 'Open Settings',
   },
   whileInUse: {

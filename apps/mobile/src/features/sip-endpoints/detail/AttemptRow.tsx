@@ -34,7 +34,7 @@ export function AttemptRow({ attempt, ...props }: AttemptRowProps): ReactElement
   const hasLargeText = useHasLargeText();
   return (
     <RowContainer style={styles.row}>
-      <Icon {...TONE_ICONS[tone]} />
+      {!hasLargeText && <Icon {...TONE_ICONS[tone]} />}
       <View style={styles.fill}>
         <View accessible>
           <View style={!hasLargeText && styles.titleLine}>
