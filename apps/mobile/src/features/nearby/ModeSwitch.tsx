@@ -46,7 +46,7 @@ export function ModeSwitch({ mode, onChange }: ModeSwitchProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
   track: {
     flexDirection: 'row',
     marginEnd: 2,
@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: THUMB_INSET,
     width: SEGMENT_WIDTH,
     borderRadius: RADII.small - THUMB_INSET,
-    backgroundColor: colors.cardBackground,
+    backgroundColor: colorScheme === 'dark' ? colors.sliderTrack : colors.cardBackground,
     boxShadow: MAP_SHADOW,
   },
   segment: {

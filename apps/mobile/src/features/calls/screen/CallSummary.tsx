@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../ui/Avatar';
 import { Text } from '../../../ui/Text';
+import { MAX_BAR_FONT_SCALE } from '../../../ui/theme';
 import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { ConversationAvatar } from '../../conversations/ConversationAvatar';
 import { SipEndpointAvatar } from '../../sip-endpoints/SipEndpointAvatar';
@@ -37,6 +38,7 @@ export function CallSummary({ call }: { call: DisplayedCall }): ReactElement {
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
           align="center"
           numberOfLines={3}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           directionFrom={title}
         >
           {title}

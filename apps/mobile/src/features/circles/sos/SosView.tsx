@@ -9,7 +9,7 @@ import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, SIZES } from '../../../ui/theme';
+import { ColorSchemeContext, createThemedStyles, SIZES } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { ProgressRing } from '../../messages/ProgressRing';
@@ -33,7 +33,10 @@ export function SosView(props: SosViewProps): ReactElement {
   return (
     <View testID="sos-countdown" style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar style="light" />
-      <Countdown {...props} />
+      {/* The red background is the same in both themes, so its buttons are too. */}
+      <ColorSchemeContext value="light">
+        <Countdown {...props} />
+      </ColorSchemeContext>
     </View>
   );
 }
