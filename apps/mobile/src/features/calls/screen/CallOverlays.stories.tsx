@@ -1,7 +1,7 @@
 import type { Profile } from '@all-one/protocol';
-import { PortalProvider } from '@gorhom/portal';
 import type { ReactElement, ReactNode } from 'react';
 import { PermissionDialog } from '../../../session/PermissionDialog';
+import { ModalLayerHost } from '../../../ui/ModalLayerHost';
 import { Overlay } from '../../../ui/Overlay';
 import { ignoreEvent, type Story } from '../../../ui/story';
 import { ColorSchemeContext } from '../../../ui/theme';
@@ -12,12 +12,12 @@ import { BLUETOOTH_ROUTES, ExampleCall } from './ExampleCall.fixtures';
 import { createGroupCall, LARGE_GROUP, OTHER_MEMBERS } from './group-call.fixtures';
 import { InviteSheet } from './InviteSheet';
 
-/** Equals CallView's portal host, because CallView opens a sheet only on a press. */
+/** Equals CallView's own host, because CallView opens a sheet only on a press. */
 function SheetHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <Overlay label="Sheet" onClose={ignoreEvent}>
       <ColorSchemeContext value="dark">
-        <PortalProvider>{children}</PortalProvider>
+        <ModalLayerHost>{children}</ModalLayerHost>
       </ColorSchemeContext>
     </Overlay>
   );

@@ -1,8 +1,8 @@
-import { PortalProvider } from '@gorhom/portal';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalLayerHost } from '../../../ui/ModalLayerHost';
 import { ColorSchemeContext } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { CallBackground } from './CallBackground';
@@ -15,7 +15,7 @@ export interface CallViewProps extends CallControlsProps {
   onInvite: (userId: string) => void;
 }
 
-/** Dark in both themes. Its own portal host makes its sheets dark too. */
+/** Dark in both themes. Its own ModalLayerHost makes its sheets dark too. */
 export function CallView(props: CallViewProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const { status, statusText } = props.call;
@@ -24,12 +24,12 @@ export function CallView(props: CallViewProps): ReactElement {
     <ColorSchemeContext value="dark">
       <StatusBar style="light" />
       <CallBackground />
-      <PortalProvider>
+      <ModalLayerHost>
         <View style={[styles.content, { paddingTop: top, paddingBottom: bottom }]}>
           <Content {...props} />
           <CallControls {...props} />
         </View>
-      </PortalProvider>
+      </ModalLayerHost>
     </ColorSchemeContext>
   );
 }
