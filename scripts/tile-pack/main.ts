@@ -36,10 +36,10 @@ async function main(): Promise<void> {
   if (!naturalEarthDirectory || !seasPath) throw new StartupError(USAGE);
 
   const regions = positionals.map(loadRegion);
-  const world = loadWorld(naturalEarthDirectory, seasPath);
+  const worldSource = loadWorld(naturalEarthDirectory, seasPath);
   await mkdir(values.output, { recursive: true });
   for (const [colorScheme, palette] of Object.entries(PALETTES)) {
-    const tiles = await renderTiles(world, regions, palette);
+    const tiles = await renderTiles(worldSource, regions, palette);
     const archive = zipSync(Object.fromEntries(tiles), ZIP_OPTIONS);
     const archivePath = join(values.output, `${colorScheme}.zip`);
     await writeFile(archivePath, archive);

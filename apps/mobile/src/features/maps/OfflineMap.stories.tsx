@@ -37,4 +37,4 @@ export const Street = createMapStory(120);
 export const District = createMapStory(450);
 export const City = createMapStory(4000);
 export const Region = createMapStory(28_000);
-export const World = createMapStory(700_000);
+export const Continent = createMapStory(700_000);
