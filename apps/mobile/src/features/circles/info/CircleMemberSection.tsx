@@ -33,7 +33,7 @@ export interface CircleMemberSectionProps {
 }
 
 export function CircleMemberSection(props: CircleMemberSectionProps): ReactElement {
-  const { circle, currentUserId, onInvite } = props;
+  const { circle, onInvite } = props;
   const isFull = circle.members.length >= MAX_CIRCLE_MEMBERS;
   return (
     <Section title="Members" footer={isFull ? getFailureMessage('circle_full') : undefined}>

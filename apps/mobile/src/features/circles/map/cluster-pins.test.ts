@@ -2,8 +2,8 @@ import type { Circle } from '@all-one/protocol';
 import { STORY_TIME_MS } from '../../../ui/story';
 import { ALEX, getPastTimestamp, JONAS, MAYA } from '../../conversations/conversation.fixtures';
 import { createMemberLocation, FAMILY_CIRCLE, HOME, SOS_CIRCLE } from '../circle.fixtures';
-import { summarizeMembers } from './member-summaries';
 import { clusterPins, getOldestSummary } from './cluster-pins';
+import { summarizeMembers } from './member-summaries';
 
 function summarizeMembersAtHome(circle: Circle) {
   const locations = [

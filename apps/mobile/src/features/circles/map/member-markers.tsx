@@ -3,9 +3,9 @@ import type { MapMarker } from '../../../platform/maps';
 import { MapPin, PIN_AVATAR_SIZE, PIN_FRAME } from '../../maps/MapPin';
 import { AvatarStack } from '../AvatarStack';
 import { hasSos } from '../circle-members';
+import { clusterPins, getOldestSummary, type PinCluster } from './cluster-pins';
 import type { MemberSummary } from './member-summaries';
 import { MemberAvatar } from './MemberAvatar';
-import { clusterPins, getOldestSummary, type PinCluster } from './cluster-pins';
 
 const CLUSTER_AVATAR_SIZE = 30;
 

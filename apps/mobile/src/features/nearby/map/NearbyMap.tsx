@@ -8,9 +8,9 @@ import { IconNote } from '../../../ui/IconNote';
 import { SIZES } from '../../../ui/theme';
 import { TopFade } from '../../maps/TopFade';
 import { RadiusCard, type RadiusCardProps } from '../radius/RadiusCard';
-import { DistanceMap } from './DistanceMap';
 import type { UserCluster } from './cluster-users';
 import { ClusterSheet } from './ClusterSheet';
+import { DistanceMap } from './DistanceMap';
 
 interface NearbyMapProps extends RadiusCardProps {
   result: NearbyResult;

@@ -36,8 +36,9 @@ export function getAllowedIpsMessage(text: string): string {
   const entries = splitAllowedIps(text);
   if (entries.length === 0) return 'Enter an address or range';
   const invalidEntry = entries.find((entry) => normalizeAllowedIp(entry) === null);
-  if (invalidEntry === undefined)
+  if (invalidEntry === undefined) {
     return `Use up to ${MAX_ALLOWED_IPS} addresses or ranges per endpoint`;
+  }
   const quotedEntry = Array.from(invalidEntry).slice(0, MAX_QUOTED_ENTRY_LENGTH).join('');
   return `"${quotedEntry}" isn't an IP address or range. Use a form like 203.0.113.7 or 203.0.113.0/28.`;
 }
