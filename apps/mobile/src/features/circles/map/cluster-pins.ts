@@ -33,8 +33,9 @@ export function clusterPins(
 
 /** A cluster shows its oldest age, so that no location appears more recent than it is. */
 export function getOldestSummary(summaries: PinCluster['summaries']): MemberSummary {
-  const getRecordedAt = ({ location }: MemberSummary): string => location?.recordedAt ?? '';
+  const getRecordedAtMs = ({ location }: MemberSummary): number =>
+    location ? Date.parse(location.recordedAt) : Infinity;
   return summaries.reduce((oldest, summary) =>
-    getRecordedAt(summary) < getRecordedAt(oldest) ? summary : oldest,
+    getRecordedAtMs(summary) < getRecordedAtMs(oldest) ? summary : oldest,
   );
 }
