@@ -22,6 +22,7 @@ function createRefusal(maxCount: number, windowSeconds: number) {
     code: 'rate_limited',
     message: expect.stringContaining(`allows ${maxCount} uses in ${windowSeconds} s`),
     retryAfterMs: expect.any(Number),
+    limit: { name: expect.any(String), maxCount, windowMs: windowSeconds * 1000 },
   };
 }
 

@@ -73,11 +73,16 @@ export const HTTP_STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
   media_unavailable: 503,
 };
 
+const exceededLimitSchema = z.object({ name: z.string(), maxCount: z.int(), windowMs: z.int() });
+export type ExceededLimit = z.infer<typeof exceededLimitSchema>;
+
 export const errorBodySchema = z.object({
   code: errorCodeSchema,
   /** For developers and logs. The app shows its own text for `code`. */
   message: z.string(),
   retryAfterMs: z.number().optional(),
+  /** The rate limit that refused the request. */
+  limit: exceededLimitSchema.optional(),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;
 
@@ -89,16 +94,18 @@ export class ApiError extends Error {
     readonly code: ErrorCode,
     message: string,
     readonly retryAfterMs?: number,
+    readonly limit?: ExceededLimit,
   ) {
     super(message);
   }
 
   static fromBody(body: ErrorBody): ApiError {
-    return new ApiError(body.code, body.message, body.retryAfterMs);
+    return new ApiError(body.code, body.message, body.retryAfterMs, body.limit);
   }
 
   toBody(): ErrorBody {
-    return { code: this.code, message: this.message, retryAfterMs: this.retryAfterMs };
+    const { code, message, retryAfterMs, limit } = this;
+    return { code, message, retryAfterMs, limit };
   }
 }
 

@@ -1,5 +1,5 @@
 import { NetworkError } from '@all-one/client';
-import { ApiError } from '@all-one/protocol';
+import { ApiError, DAY_MS, HOUR_MS, MINUTE_MS } from '@all-one/protocol';
 import { getErrorMessage } from './error-messages';
 
 it.each([
@@ -18,6 +18,17 @@ it.each([
   const error = new ApiError('rate_limited', 'Limit exceeded', retryAfterMs);
 
   expect(getErrorMessage(error)).toBe(`Too many attempts. Try again in ${expectedDelay}.`);
+});
+
+it.each([
+  ['nearbySearches', 60, MINUTE_MS, '60 searches a minute'],
+  ['signInCodesPerEmail', 20, HOUR_MS, '20 sign-in codes an hour'],
+  ['conversationRequests', 30, DAY_MS, '30 chats with new people a day'],
+])('names the rate limit %s', (name, maxCount, windowMs, expectedLimit) => {
+  const limit = { name, maxCount, windowMs };
+  const error = ApiError.fromBody({ code: 'rate_limited', message: '', retryAfterMs: 1, limit });
+
+  expect(getErrorMessage(error)).toBe(`The limit is ${expectedLimit}. Try again in a minute.`);
 });
 
 it("prefers a screen's own words", () => {

@@ -1,7 +1,6 @@
 import { type FailureCode, getFailureCode } from '@all-one/client';
 import {
   ApiError,
-  HOUR_MS,
   MAX_CALL_PARTICIPANTS,
   MAX_CIRCLE_MEMBERS,
   MAX_GEOFENCES_PER_CIRCLE,
@@ -9,8 +8,8 @@ import {
   MAX_IMAGE_BYTES,
   MAX_IMAGE_PIXELS,
   MAX_SIP_ENDPOINTS,
-  MINUTE_MS,
 } from '@all-one/protocol';
+import { getRateLimitMessage } from './rate-limit-message';
 
 const IMAGE_LIMITS = `${MAX_IMAGE_BYTES / 2 ** 20} MB and ${MAX_IMAGE_PIXELS / 1e6} megapixels`;
 
@@ -67,14 +66,8 @@ export function getFailureMessage(code: FailureCode, overrides: MessageOverrides
 /** Returns the text that users see for `error`. `error.message` is only for developers. */
 export function getErrorMessage(error: unknown, overrides?: MessageOverrides): string {
   if (error instanceof ApiError && error.retryAfterMs !== undefined) {
-    const message = `Too many attempts. Try again in ${formatDelay(error.retryAfterMs)}.`;
+    const message = getRateLimitMessage(error.retryAfterMs, error.limit);
     return getFailureMessage(error.code, { rate_limited: message, ...overrides });
   }
   return getFailureMessage(getFailureCode(error), overrides);
-}
-
-function formatDelay(delayMs: number): string {
-  if (delayMs <= MINUTE_MS) return 'a minute';
-  if (delayMs <= HOUR_MS) return `${Math.ceil(delayMs / MINUTE_MS)} minutes`;
-  return `${Math.ceil(delayMs / HOUR_MS)} hours`;
 }

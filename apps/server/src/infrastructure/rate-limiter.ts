@@ -57,7 +57,8 @@ export class RateLimiter {
     const { consumedPoints, msBeforeNext } = await counter.penalty(this.getStoredKey(name, key));
     if (consumedPoints <= counter.points) return;
     const message = `Rate limit ${name} allows ${counter.points} uses in ${counter.duration} s`;
-    throw new ApiError('rate_limited', message, msBeforeNext);
+    const limit = { name, maxCount: counter.points, windowMs: RATE_LIMITS[name].windowMs };
+    throw new ApiError('rate_limited', message, msBeforeNext, limit);
   }
 
   /** Reverses one call of `consumeLimit`. */

@@ -75,6 +75,14 @@ export const PositionNotFound: Story = () => (
 );
 export const Offline: Story = () => <Example result={null} failure={OFFLINE} />;
 export const RateLimited: Story = () => (
-  <FailedExample error={new ApiError('rate_limited', '', 12 * MINUTE_MS)} />
+  <FailedExample
+    error={
+      new ApiError('rate_limited', '', MINUTE_MS, {
+        name: 'nearbySearches',
+        maxCount: 60,
+        windowMs: MINUTE_MS,
+      })
+    }
+  />
 );
 export const Failed: Story = () => <FailedExample error={new ApiError('internal_error', '')} />;
