@@ -12,19 +12,20 @@ interface SubmitButtonProps {
   onPress: () => void;
 }
 
+/** The error is above the button, because the keyboard or the screen's edge can be right below it. */
 export function SubmitButton({ error, ...buttonProps }: SubmitButtonProps): ReactElement {
   return (
     <View>
-      <Button {...buttonProps} />
       {error !== undefined && (
         <View style={styles.error}>
           <InlineError message={error} />
         </View>
       )}
+      <Button {...buttonProps} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  error: { paddingTop: 10, paddingHorizontal: SIZES.screenMargin },
+  error: { paddingBottom: 12, paddingHorizontal: SIZES.screenMargin },
 });

@@ -1,10 +1,10 @@
 import { SIGN_IN_CODE_RESEND_DELAY_MS } from '@all-one/protocol';
 import { useAuthClient } from '../../session/auth-client-context';
 import { useAsyncAction } from '../../session/use-async-action';
+import { useCountdown } from '../../ui/use-countdown';
 import { useToast } from '../../ui/use-toast';
 import type { ResendButtonProps } from './ResendButton';
 import { getSignInErrorMessage } from './sign-in-error';
-import { useCountdown } from './use-countdown';
 import type { SignInValues } from './use-sign-in-form';
 
 export function useCodeResend(

@@ -31,6 +31,17 @@ it('notifies of an arrival in the background, and opens the map at that member',
   expect(screen.getByText('Jonas Okafor')).toBeOnTheScreen();
 });
 
+it("opens a notification's circle after an unsaved form is discarded", async () => {
+  const { services } = await renderCircleList({ circles: [ARRIVAL_CIRCLE] });
+  await pressButton('Create circle');
+  await userEvent.paste(screen.getByLabelText('Circle name'), 'Cousins');
+  await services.notifications.emitEvent({ type: 'open', data: ARRIVAL_NOTIFICATION.data });
+
+  await pressButton('Discard');
+
+  expect(await screen.findByRole('button', { name: 'Directions' })).toBeOnTheScreen();
+});
+
 it('opens the consent screen from an invitation', async () => {
   const { services } = await renderAppWithCircles({ circles: [CIRCLE_INVITATION] });
   const { data } = createCircleNotification(

@@ -6,13 +6,11 @@ import {
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EditableAvatar } from '../../ui/EditableAvatar';
 import { FormTextField } from '../../ui/FormTextField';
-import { InlineError } from '../../ui/InlineError';
+import { SubmitButton } from '../../ui/SubmitButton';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { SIZES } from '../../ui/theme';
 import type { ProfileValues } from './use-profile-form';
 
 export interface ProfileFormProps {
@@ -78,19 +76,12 @@ export function ProfileForm({
           onChange={discoverable.onChange}
         />
       </Card>
-      {error !== undefined && (
-        <View style={styles.error}>
-          <InlineError message={error} />
-        </View>
-      )}
-      <Button label={saveLabel} isLoading={isSaving} onPress={onSave} style={styles.button} />
+      <SubmitButton label={saveLabel} isLoading={isSaving} error={error} onPress={onSave} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: 8, paddingTop: 8 },
-  discoverable: { marginVertical: 6 },
-  button: { marginTop: 8 },
-  error: { paddingHorizontal: SIZES.screenMargin },
+  discoverable: { marginTop: 6, marginBottom: 14 },
 });

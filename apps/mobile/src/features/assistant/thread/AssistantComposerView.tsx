@@ -1,10 +1,10 @@
 import { MAX_ASSISTANT_TEXT_LENGTH } from '@all-one/protocol';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
+import { ComposerButton } from '../../messages/composer/ComposerButton';
 import type { ComposerInput } from '../../messages/composer/ComposerView';
 import { InputBar } from '../../messages/composer/InputBar';
 import { getLengthError } from '../../messages/composer/message-length';
-import { SubmitButton } from '../../messages/composer/SubmitButton';
 
 interface AssistantComposerViewProps extends ComposerInput {
   /** Replaces Send while there is no text. */
@@ -19,7 +19,7 @@ export function AssistantComposerView({
 }: AssistantComposerViewProps): ReactElement {
   const isDisabled = text.trim() === '' || getLengthError(text, MAX_ASSISTANT_TEXT_LENGTH) !== null;
   const sendButton = (
-    <SubmitButton
+    <ComposerButton
       icon={ArrowUp}
       label="Send"
       isDisabled={isDisabled}

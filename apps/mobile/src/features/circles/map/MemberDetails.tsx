@@ -8,12 +8,12 @@ import Siren from 'lucide-react-native/icons/siren';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ActionTile } from '../../../ui/ActionTile';
 import { IconButton } from '../../../ui/IconButton';
 import { ListRow } from '../../../ui/ListRow';
 import { SIZES } from '../../../ui/theme';
 import { formatTime } from '../../../ui/time-format';
 import { formatMeters } from '../location-labels';
-import { ActionTile } from './ActionTile';
 import type { MemberSummary } from './member-summaries';
 import { MemberStatusRow } from './MemberStatusRow';
 

@@ -5,7 +5,7 @@ import { subscribeToForeground } from '../../../platform/foreground';
 import { useServices } from '../../../platform/services';
 import { useAsyncAction } from '../../../session/use-async-action';
 import { useSession } from '../../../session/use-session';
-import { useCountdown } from '../../auth/use-countdown';
+import { useCountdown } from '../../../ui/use-countdown';
 import type { CircleParamList } from '../routes';
 import type { SosViewProps } from './SosView';
 

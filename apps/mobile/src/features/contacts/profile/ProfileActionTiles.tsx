@@ -2,7 +2,7 @@ import type { Conversation } from '@all-one/protocol';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { ActionTile, ActionTileRow } from '../../conversations/info/ActionTile';
+import { ActionTile, ActionTileRow } from '../../../ui/ActionTile';
 import { MuteTile } from '../../conversations/info/MuteTile';
 import type { ProfileActions } from './use-profile-actions';
 
@@ -20,7 +20,7 @@ export function ProfileActionTiles({
       <ActionTile
         label="Message"
         icon={MessageCircle}
-        isPrimary
+        variant="filled"
         isLoading={actions.isOpeningConversation}
         onPress={actions.onOpenConversation}
       />

@@ -5,11 +5,11 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatServerAddress } from '../../../session/server-address';
+import { ActionTile, ActionTileRow } from '../../../ui/ActionTile';
 import { FormScrollView } from '../../../ui/FormScrollView';
 import { Screen } from '../../../ui/Screen';
 import { StackHeader } from '../../../ui/StackHeader';
 import { Text } from '../../../ui/Text';
-import { ActionTile, ActionTileRow } from '../../conversations/info/ActionTile';
 import { formatContactLink } from '../contact-link';
 import { ContactCodeCard } from './ContactCodeCard';
 
@@ -45,7 +45,7 @@ export function ContactCodeView({
           <ActionTile
             label="Share link"
             icon={Share}
-            isPrimary
+            variant="filled"
             onPress={() => onShareLink(linkUrl)}
           />
           <ActionTile

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ACTION_TILE_HEIGHT } from '../../../ui/ActionTile';
 import { Skeleton } from '../../../ui/Skeleton';
 import { Text } from '../../../ui/Text';
 import { RADII, SIZES } from '../../../ui/theme';
-import { ACTION_TILE_HEIGHT } from './ActionTile';
 
 export const INFO_AVATAR_SIZE = 104;
 

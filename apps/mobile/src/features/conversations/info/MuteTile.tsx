@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
-import { ActionTile } from './ActionTile';
+import { ActionTile } from '../../../ui/ActionTile';
 
 interface MuteTileProps {
   isMuted: boolean;

@@ -6,10 +6,10 @@ import type { TextInput } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
 import { TtlCover } from '../TtlCover';
 import type { ComposerTarget } from './composer-target';
+import { ComposerButton } from './ComposerButton';
 import { InputBar } from './InputBar';
 import { getLengthError } from './message-length';
 import { SendButton } from './SendButton';
-import { SubmitButton } from './SubmitButton';
 import { TargetBar } from './TargetBar';
 
 export interface ComposerInput {
@@ -44,7 +44,7 @@ export function ComposerView(props: ComposerViewProps): ReactElement {
     <IconButton icon={Plus} label="Add photos" color="secondaryText" onPress={props.onAttach} />
   );
   const trailingButton = editedMessage ? (
-    <SubmitButton
+    <ComposerButton
       icon={Check}
       label="Save"
       isDisabled={isDisabled}

@@ -2,7 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../../platform/services';
 import { TtlSheet } from '../TtlSheet';
-import { SubmitButton } from './SubmitButton';
+import { ComposerButton } from './ComposerButton';
 
 const SHEET_TITLE = 'Send with a timer';
 
@@ -34,7 +34,7 @@ export function SendButton({
 
   return (
     <>
-      <SubmitButton
+      <ComposerButton
         icon={ArrowUp}
         label="Send"
         isDisabled={isDisabled}

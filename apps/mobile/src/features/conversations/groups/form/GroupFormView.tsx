@@ -3,15 +3,13 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../../ui/Button';
 import { EditableAvatar } from '../../../../ui/EditableAvatar';
 import { FormScrollView } from '../../../../ui/FormScrollView';
 import { FormTextField } from '../../../../ui/FormTextField';
-import { InlineError } from '../../../../ui/InlineError';
 import { Screen } from '../../../../ui/Screen';
 import { Section } from '../../../../ui/Section';
 import { StackHeader } from '../../../../ui/StackHeader';
-import { SIZES } from '../../../../ui/theme';
+import { SubmitButton } from '../../../../ui/SubmitButton';
 import { ContactRow } from '../../../contacts/ContactRow';
 import type { GroupValues } from './use-group-form';
 
@@ -64,12 +62,12 @@ export function GroupFormView({ form, invitees, onBack }: GroupFormViewProps): R
                 : `Use up to ${MAX_TITLE_LENGTH} characters`
             }
           />
-          {error !== undefined && (
-            <View style={styles.error}>
-              <InlineError message={error} />
-            </View>
-          )}
-          <Button label={isNew ? 'Create group' : 'Save'} isLoading={isSaving} onPress={onSave} />
+          <SubmitButton
+            label={isNew ? 'Create group' : 'Save'}
+            isLoading={isSaving}
+            error={error}
+            onPress={onSave}
+          />
         </View>
         {invitees && (
           <Section
@@ -87,5 +85,4 @@ export function GroupFormView({ form, invitees, onBack }: GroupFormViewProps): R
 
 const styles = StyleSheet.create({
   form: { gap: 12, paddingTop: 8 },
-  error: { paddingHorizontal: SIZES.screenMargin },
 });

@@ -4,6 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
+import { ActionTile, ActionTileRow } from '../../../../ui/ActionTile';
 import { FormScrollView } from '../../../../ui/FormScrollView';
 import { IconButton } from '../../../../ui/IconButton';
 import { ListRow } from '../../../../ui/ListRow';
@@ -12,7 +13,6 @@ import { Section } from '../../../../ui/Section';
 import { StackHeader } from '../../../../ui/StackHeader';
 import { getConversationTitle } from '../../conversation-title';
 import { ConversationAvatar } from '../../ConversationAvatar';
-import { ActionTile, ActionTileRow } from '../../info/ActionTile';
 import {
   ConversationSettingsSection,
   type ConversationSettingsSectionProps,
@@ -57,7 +57,7 @@ export function GroupInfoView(props: GroupInfoViewProps): ReactElement {
           <ActionTile
             label="Message"
             icon={MessageCircle}
-            isPrimary
+            variant="filled"
             onPress={props.onOpenConversation}
           />
           <ActionTile label="Call" icon={Phone} onPress={props.onCall} />

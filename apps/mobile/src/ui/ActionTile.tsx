@@ -1,18 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../../ui/Icon';
-import { Pressable, type PressableProps } from '../../../ui/Pressable';
-import { Spinner } from '../../../ui/Spinner';
-import { Text } from '../../../ui/Text';
-import { createThemedStyles, MAX_BAR_FONT_SCALE, RADII, SIZES } from '../../../ui/theme';
+import { Icon } from './Icon';
+import { Pressable, type PressableProps } from './Pressable';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, RADII, SIZES } from './theme';
 
 export const ACTION_TILE_HEIGHT = 66;
 
 interface ActionTileProps extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> {
   label: string;
   icon: LucideIcon;
-  isPrimary?: boolean;
+  /** `card` is for the grouped background, and `tinted` for a sheet. */
+  variant?: 'card' | 'tinted' | 'filled';
   /** Replaces the icon with a spinner and ignores presses. */
   isLoading?: boolean;
   onPress: () => void;
@@ -21,13 +22,13 @@ interface ActionTileProps extends Pick<PressableProps, 'role' | 'aria-label' | '
 export function ActionTile({
   label,
   icon,
-  isPrimary = false,
+  variant = 'card',
   isLoading = false,
   onPress,
   ...accessibilityProps
 }: ActionTileProps): ReactElement {
   const styles = useStyles();
-  const color = isPrimary ? 'onFill' : 'accent';
+  const color = variant === 'filled' ? 'onFill' : 'accent';
   return (
     <Pressable
       aria-label={label}
@@ -35,7 +36,7 @@ export function ActionTile({
       aria-busy={isLoading}
       disabled={isLoading}
       onPress={() => onPress()}
-      style={[styles.tile, isPrimary && styles.primaryTile]}
+      style={[styles.tile, styles[variant]]}
     >
       <View style={styles.icon}>
         {isLoading ? <Spinner color={color} /> : <Icon icon={icon} color={color} />}
@@ -53,7 +54,7 @@ export function ActionTile({
   );
 }
 
-/** Lays out up to three ActionTiles with equal widths, on the grouped background. */
+/** Lays out up to three ActionTiles with equal widths. */
 export function ActionTileRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={useStyles().row}>{children}</View>;
 }
@@ -68,8 +69,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: 12,
     paddingBottom: 10,
     borderRadius: RADII.card,
-    backgroundColor: colors.cardBackground,
   },
-  primaryTile: { backgroundColor: colors.accentFill },
+  card: { backgroundColor: colors.cardBackground },
+  tinted: { backgroundColor: colors.accentTint },
+  filled: { backgroundColor: colors.accentFill },
   icon: { justifyContent: 'center', height: SIZES.icon },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
 
 /** A filled button with the height of the composer's input. */
-export function SubmitButton(props: ComponentProps<typeof IconButton>): ReactElement {
+export function ComposerButton(props: ComponentProps<typeof IconButton>): ReactElement {
   return <IconButton {...props} variant="filled" style={styles.button} />;
 }
 
