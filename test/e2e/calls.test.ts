@@ -2,7 +2,7 @@ import { MAX_CALL_PARTICIPANTS } from '@all-one/protocol';
 import { createTestUsers } from '../support/test-user';
 import { ALEX_HZ, getCallScreen, getMuteSwitch, JONAS_HZ, MAYA_HZ, test } from './support/calls';
 import { Chat } from './support/chat';
-import { startConversation } from './support/friends';
+import { startConversation } from './support/contacts';
 import { expect, expectHeardTones } from './support/media';
 
 const NETWORK_GAP_MS = 5000;

@@ -1,6 +1,6 @@
 import { createTestUser } from '../support/test-user';
+import { startConversation } from './support/contacts';
 import { expect, test } from './support/fixtures';
-import { startConversation } from './support/friends';
 import type { Phone } from './support/phone';
 
 async function openContactCode(phone: Phone) {

@@ -1,6 +1,6 @@
 import { Chat, longPress } from './support/chat';
+import { createMutualContact, startConversation } from './support/contacts';
 import { expect, test } from './support/fixtures';
-import { createFriend, startConversation } from './support/friends';
 
 test('acceptance 1: a fresh account sees the empty state and its buttons', async ({
   openSignedInPhone,
@@ -41,7 +41,7 @@ test('a chat that is deleted by long press returns with the next message', async
   openSignedInPhone,
 }) => {
   const phone = await openSignedInPhone('Alex Novak');
-  const maya = await createFriend(phone.user, 'Maya Lind');
+  const maya = await createMutualContact(phone.user, 'Maya Lind');
   const conversationId = await startConversation(maya, [phone.user]);
   await maya.sendMessage(conversationId, { body: 'Old news' });
   await longPress(phone.getButton(/^Maya Lind/));

@@ -2,8 +2,8 @@ import { DESK_PHONE_TONE_HZ } from '../../dev/fakes/sip-phone/fake-phone-audio';
 import { createSipEndpoint, createUserWithSipEndpoint } from '../support/test-sip';
 import { createTestUser } from '../support/test-user';
 import { getCallScreen, MAYA_HZ } from './support/calls';
+import { startConversation } from './support/contacts';
 import { test } from './support/desk-phone';
-import { startConversation } from './support/friends';
 import { expect, expectHeardTones } from './support/media';
 import { PushToTalkChat } from './support/push-to-talk';
 

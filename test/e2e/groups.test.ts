@@ -1,5 +1,5 @@
+import { createMutualContact, startConversation } from './support/contacts';
 import { expect, test } from './support/fixtures';
-import { createFriend, startConversation } from './support/friends';
 
 async function openGroupInfo(phone) {
   await phone.getButton(/^Trail crew/).click();
@@ -8,7 +8,7 @@ async function openGroupInfo(phone) {
 
 test('a new group reaches its members and the chat list', async ({ openSignedInPhone }) => {
   const phone = await openSignedInPhone('Alex Novak');
-  const maya = await createFriend(phone.user, 'Maya Lind');
+  const maya = await createMutualContact(phone.user, 'Maya Lind');
 
   await phone.screen.getByText('New chat').click();
   await phone.getButton('New group').click();
@@ -27,7 +27,7 @@ test('a new group reaches its members and the chat list', async ({ openSignedInP
 
 test('a member whom the owner removes loses the group', async ({ openSignedInPhone }) => {
   const phone = await openSignedInPhone('Alex Novak');
-  const maya = await createFriend(phone.user, 'Maya Lind');
+  const maya = await createMutualContact(phone.user, 'Maya Lind');
   await startConversation(phone.user, [maya], 'Trail crew');
   await openGroupInfo(phone);
 
@@ -42,7 +42,7 @@ test('a member whom the owner removes loses the group', async ({ openSignedInPho
 
 test('Group info tells a member that they were removed', async ({ openSignedInPhone }) => {
   const phone = await openSignedInPhone('Alex Novak');
-  const maya = await createFriend(phone.user, 'Maya Lind');
+  const maya = await createMutualContact(phone.user, 'Maya Lind');
   const conversationId = await startConversation(maya, [phone.user], 'Trail crew');
   await openGroupInfo(phone);
 
@@ -57,8 +57,8 @@ test('an owner who leaves passes the group to the member that the dialog names',
   openSignedInPhone,
 }) => {
   const phone = await openSignedInPhone('Alex Novak');
-  const maya = await createFriend(phone.user, 'Maya Lind');
-  const jonas = await createFriend(phone.user, 'Jonas Okafor');
+  const maya = await createMutualContact(phone.user, 'Maya Lind');
+  const jonas = await createMutualContact(phone.user, 'Jonas Okafor');
   const conversationId = await startConversation(phone.user, [maya, jonas], 'Trail crew');
   await openGroupInfo(phone);
 

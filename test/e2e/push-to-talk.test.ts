@@ -1,5 +1,5 @@
 import { acceptConversation } from '../support/test-conversations';
-import { startConversation } from './support/friends';
+import { startConversation } from './support/contacts';
 import { test as base, expect, expectHeardTones } from './support/media';
 import { PushToTalkChat, recordHeardTones } from './support/push-to-talk';
 

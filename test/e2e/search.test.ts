@@ -1,9 +1,9 @@
+import { createMutualContact, startConversation } from './support/contacts';
 import { expect, test } from './support/fixtures';
-import { createFriend, startConversation } from './support/friends';
 
 test('a search result opens its chat at that message', async ({ openSignedInPhone }) => {
   const phone = await openSignedInPhone('Alex Novak');
-  const maya = await createFriend(phone.user, 'Maya Lind');
+  const maya = await createMutualContact(phone.user, 'Maya Lind');
   const conversationId = await startConversation(phone.user, [maya]);
   await phone.user.sendMessage(conversationId, { body: 'Meet at the Café' });
   await Promise.all(Array.from({ length: 60 }, () => phone.user.sendMessage(conversationId)));

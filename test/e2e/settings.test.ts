@@ -1,5 +1,5 @@
 import { expect, test } from './support/chat';
-import { createFriend, startConversation } from './support/friends';
+import { createMutualContact, startConversation } from './support/contacts';
 import type { Phone } from './support/phone';
 
 async function openSetting(phone: Phone, name: string | RegExp) {
@@ -31,7 +31,7 @@ test("an offline sign-out leaves nothing for the phone's next user to see or sen
   directChat,
 }) => {
   const { chat, phone, peer, conversationId } = directChat;
-  const nextUser = await createFriend(peer, 'Jonas Okafor');
+  const nextUser = await createMutualContact(peer, 'Jonas Okafor');
   await peer.sendMessage(await startConversation(peer, [nextUser]), { body: 'Hello Jonas' });
   await peer.sendMessage(conversationId, { body: 'Private question' });
   await chat.open();

@@ -1,6 +1,6 @@
 import { createSipEndpoint, TestSipEndpoint } from '../support/test-sip';
+import { createMutualContact, startConversation } from './support/contacts';
 import { expect, test } from './support/fixtures';
-import { createFriend, startConversation } from './support/friends';
 import type { Phone } from './support/phone';
 
 async function openEndpointList(phone: Phone) {
@@ -65,7 +65,7 @@ test('an endpoint can be disabled, enabled and deleted', async ({ openSignedInPh
 
 test("a group's owner allows a member's endpoint", async ({ openSignedInPhone }) => {
   const phone = await openSignedInPhone('Alex Novak');
-  const maya = await createFriend(phone.user, 'Maya Lind');
+  const maya = await createMutualContact(phone.user, 'Maya Lind');
   await createSipEndpoint(maya, { label: 'Cabin' });
   const conversationId = await startConversation(phone.user, [maya], 'Trail crew');
   await phone.getButton(/^Trail crew/).click();

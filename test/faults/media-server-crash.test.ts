@@ -5,7 +5,7 @@ import {
   waitForCallState,
 } from '@all-one/test-support/desk-phone-calls';
 import { createDevicesInCall, createRingingDevices } from '@all-one/test-support/media-device';
-import { createTalkingPair } from '@all-one/test-support/push-to-talk-device';
+import { createTransmittingPair } from '@all-one/test-support/push-to-talk-device';
 import { waitUntil } from '@all-one/test-support/wait-until';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { listMediaState } from './support/list-media-state';
@@ -40,7 +40,7 @@ describe('when the media server is killed and stays down', () => {
   });
 
   it("ends a transmission, closes the speaker's microphone and frees the lock", async () => {
-    const { speaker, listener, outcome } = await createTalkingPair(server);
+    const { speaker, listener, outcome } = await createTransmittingPair(server);
 
     await mediaServer.stop('SIGKILL');
 
@@ -51,7 +51,7 @@ describe('when the media server is killed and stays down', () => {
   });
 
   it('tells the speaker that the recording is lost', async () => {
-    const { speaker, outcome } = await createTalkingPair(server);
+    const { speaker, outcome } = await createTransmittingPair(server);
     const handleRefusal = vi.fn();
     speaker.session.events.on('commandRefused', handleRefusal);
 
@@ -63,12 +63,12 @@ describe('when the media server is killed and stays down', () => {
   });
 
   it('sends the next hold as a voice message', async () => {
-    const { speaker, listener, conversationId, outcome } = await createTalkingPair(server);
+    const { speaker, listener, conversationId, outcome } = await createTransmittingPair(server);
     runClocks([speaker]);
     await mediaServer.stop('SIGKILL');
     await outcome;
 
-    await speaker.startTalking(conversationId);
+    await speaker.startTransmission(conversationId);
     speaker.advanceTime(1000);
     speaker.pushToTalk.endHold('released');
 
@@ -78,13 +78,13 @@ describe('when the media server is killed and stays down', () => {
 
 describe('when the media server is killed and restarted', () => {
   it('lets the listener of the interrupted transmission talk live', async () => {
-    const { speaker, listener, conversationId } = await createTalkingPair(server);
+    const { speaker, listener, conversationId } = await createTransmittingPair(server);
     await listener.openConversation(conversationId);
 
     await mediaServer.killAndRestart();
     runClocks([speaker, listener]);
     await waitUntil(() => listener.isInRoom(conversationId) && speaker.isInRoom(conversationId));
-    await listener.startTalking(conversationId);
+    await listener.startTransmission(conversationId);
 
     expect(await speaker.audio.listUserIdsHeardWith(listener.userId)).toEqual([listener.userId]);
   });

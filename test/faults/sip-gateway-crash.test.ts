@@ -48,7 +48,7 @@ describe('when the gateway is killed and stays down', () => {
     const { device, conversationId } = await killDuringTransmission();
     await expect.poll(() => listMediaState(server)).toEqual([]);
 
-    await device.startTalking(conversationId);
+    await device.startTransmission(conversationId);
 
     expect(device.pushToTalk.getHoldState().phase).toBe('live');
   });

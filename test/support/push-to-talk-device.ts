@@ -42,7 +42,7 @@ export class PushToTalkDevice extends MediaDevice {
   }
 
   /** Presses the button, and waits until the microphone is open. */
-  async startTalking(conversationId: string, defaultTtlSeconds?: number, replyToId?: string) {
+  async startTransmission(conversationId: string, defaultTtlSeconds?: number, replyToId?: string) {
     const outcome = this.pressButton(conversationId, defaultTtlSeconds, replyToId);
     await waitUntil(() => ['live', 'local'].includes(this.pushToTalk.getHoldState()?.phase));
     return { outcome };
@@ -88,11 +88,11 @@ export async function createPushToTalkPair(server: TestServer) {
 }
 
 /** Creates a pair in which the listener hears the speaker, one second into a hold. */
-export async function createTalkingPair(server: TestServer, defaultTtlSeconds?: number) {
+export async function createTransmittingPair(server: TestServer, defaultTtlSeconds?: number) {
   const pair = await createPushToTalkPair(server);
   const { speaker, listener, conversationId } = pair;
   await speaker.openConversation(conversationId);
-  const { outcome } = await speaker.startTalking(conversationId, defaultTtlSeconds);
+  const { outcome } = await speaker.startTransmission(conversationId, defaultTtlSeconds);
   await listener.audio.waitForAudioFrom(speaker.userId);
   speaker.advanceTime(1000);
   return { ...pair, outcome };

@@ -18,10 +18,6 @@ import { createTestDirectory } from './test-directory';
 import { startTestMediaServer } from './test-media-server';
 import { startTestServer, type TestServer } from './test-server';
 
-export const SECOND_LOOPBACK_ADDRESS = '127.0.0.2';
-/** macOS assigns only 127.0.0.1 to its loopback interface. */
-export const HAS_SECOND_LOOPBACK_ADDRESS = process.platform !== 'darwin';
-
 const ERROR_LOG_LEVEL = 50;
 const certificate = await generateLoopbackCertificate();
 

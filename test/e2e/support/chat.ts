@@ -1,8 +1,8 @@
 import type { Locator } from '@playwright/test';
 import { acceptConversation } from '../../support/test-conversations';
 import type { TestUser } from '../../support/test-user';
+import { startConversation } from './contacts';
 import { test as base, expect } from './fixtures';
-import { startConversation } from './friends';
 import { createPeer } from './peer';
 import type { Phone } from './phone';
 

@@ -33,7 +33,7 @@ it("forwards the group's speaker to the phone, and nothing from a phone without 
     await startTestSipGateway(server),
   );
 
-  await device.startTalking(conversationId);
+  await device.startTransmission(conversationId);
 
   await waitForTone(call.audio, APP_TONE_HZ);
   expect(device.toneDetector.detectedTonesHz).toEqual([]);
@@ -71,7 +71,7 @@ it('plays a busy tone, and then the speaker again, if a member has the lock', as
   const { call, device, conversationId } = await createGroupDeskCall(
     await startTestSipGateway(server),
   );
-  await device.startTalking(conversationId);
+  await device.startTransmission(conversationId);
 
   call.audio.pressKey('*');
 

@@ -1,4 +1,7 @@
-import { createPushToTalkPair, createTalkingPair } from '@all-one/test-support/push-to-talk-device';
+import {
+  createPushToTalkPair,
+  createTransmittingPair,
+} from '@all-one/test-support/push-to-talk-device';
 import { startTestMediaServer } from '@all-one/test-support/test-media-server';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { afterAll, expect, it, vi } from 'vitest';
@@ -20,7 +23,7 @@ it('leaves the audio session to other apps in an open, quiet conversation', asyn
 });
 
 it('plays a speaker on another screen, with the microphone closed', async () => {
-  const { speaker, listener } = await createTalkingPair(server);
+  const { speaker, listener } = await createTransmittingPair(server);
 
   expect(listener.audio.listHeardUserIds()).toEqual([speaker.userId]);
   expect(listener.webRtc.openMicrophones.size).toBe(0);
@@ -31,7 +34,7 @@ it('plays an open conversation from the first word when the audio session comes 
   await listener.openConversation(conversationId);
   const earlierClaim = listener.platform.audioSession.claimAudio('call', () => undefined);
   const getFrameLabel = vi.spyOn(speaker.audio, 'getUserId').mockReturnValueOnce('first');
-  await speaker.startTalking(conversationId);
+  await speaker.startTransmission(conversationId);
   await expect.poll(() => getFrameLabel.mock.calls.length).toBeGreaterThan(10);
 
   earlierClaim.release();
@@ -45,7 +48,7 @@ it('plays a muted conversation while it is open', async () => {
   await listener.session.conversations.updateMembership(conversationId, { isMuted: true });
   await listener.openConversation(conversationId);
 
-  await speaker.startTalking(conversationId);
+  await speaker.startTransmission(conversationId);
 
   expect(await listener.audio.listUserIdsHeardWith(speaker.userId)).toEqual([speaker.userId]);
 });
@@ -53,7 +56,7 @@ it('plays a muted conversation while it is open', async () => {
 it('plays a speaker who started while the device was offline', async () => {
   const { speaker, listener, conversationId } = await createPushToTalkPair(server);
   listener.goOffline();
-  await speaker.startTalking(conversationId);
+  await speaker.startTransmission(conversationId);
 
   await listener.goOnline();
 
@@ -65,7 +68,7 @@ it('plays in the background when the switch is on', async () => {
   await listener.pushToTalk.autoplay.setBackgroundListening(conversationId, true);
   listener.session.setForeground(false);
 
-  await speaker.startTalking(conversationId);
+  await speaker.startTransmission(conversationId);
 
   expect(await listener.audio.listUserIdsHeardWith(speaker.userId)).toEqual([speaker.userId]);
 });
@@ -80,7 +83,7 @@ it.each([
 ])(
   'leaves the room, and still shows the speaker, when the listener %s',
   async (_title, stopListening) => {
-    const { speaker, listener, conversationId } = await createTalkingPair(server);
+    const { speaker, listener, conversationId } = await createTransmittingPair(server);
 
     await stopListening(listener.session, conversationId);
 
@@ -90,7 +93,7 @@ it.each([
 );
 
 it('stays in the room after the speaker ends, until the idle timeout', async () => {
-  const { speaker, listener, conversationId } = await createTalkingPair(server);
+  const { speaker, listener, conversationId } = await createTransmittingPair(server);
   await speaker.releaseButton();
   await listener.waitForVoiceMessage();
   const wasInRoom = listener.isInRoom(conversationId);

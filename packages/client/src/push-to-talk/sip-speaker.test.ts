@@ -34,7 +34,7 @@ it('counts the endpoint as a listener', async () => {
   const { device, conversationId } = await createDeviceAndEndpoint();
   await device.openConversation(conversationId);
 
-  await device.startTalking(conversationId);
+  await device.startTransmission(conversationId);
 
   expect(device.pushToTalk.getHoldState()).toMatchObject({ listenerCount: 1 });
 });

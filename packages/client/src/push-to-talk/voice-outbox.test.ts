@@ -15,7 +15,7 @@ it('reports a transmission whose voice message never arrives', async () => {
   const { speaker, conversationId } = await createPushToTalkPair(server);
   const refusals = [];
   speaker.session.events.on('commandRefused', (refusal) => refusals.push(refusal));
-  const { outcome } = await speaker.startTalking(conversationId);
+  const { outcome } = await speaker.startTransmission(conversationId);
   const connection = speaker.pushToTalk.liveAudio.rooms
     .findRoom(conversationId)
     .link.findOpenConnection();

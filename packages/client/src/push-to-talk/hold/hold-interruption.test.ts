@@ -1,4 +1,4 @@
-import { createTalkingPair } from '@all-one/test-support/push-to-talk-device';
+import { createTransmittingPair } from '@all-one/test-support/push-to-talk-device';
 import { startTestMediaServer } from '@all-one/test-support/test-media-server';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { waitUntil } from '@all-one/test-support/wait-until';
@@ -15,7 +15,7 @@ it.each([
   ['the touch is cancelled', (session) => session.pushToTalk.endHold('interrupted')],
   ['the app leaves the foreground', (session) => session.setForeground(false)],
 ])('closes the microphone and keeps the clip when %s', async (_title, interruptHold) => {
-  const { speaker, outcome } = await createTalkingPair(server);
+  const { speaker, outcome } = await createTransmittingPair(server);
 
   interruptHold(speaker.session);
 
@@ -24,7 +24,7 @@ it.each([
 });
 
 it('saves one clip, releases the lock and becomes idle at 60 s', async () => {
-  const { speaker, listener, outcome } = await createTalkingPair(server);
+  const { speaker, listener, outcome } = await createTransmittingPair(server);
 
   speaker.advanceTime(64_000);
 
@@ -36,7 +36,7 @@ it('saves one clip, releases the lock and becomes idle at 60 s', async () => {
 });
 
 it('saves the clip and releases the lock when a call arrives', async () => {
-  const { speaker, listener, conversationId, outcome } = await createTalkingPair(server);
+  const { speaker, listener, conversationId, outcome } = await createTransmittingPair(server);
 
   await listener.calls.startCall(conversationId);
 
@@ -46,7 +46,7 @@ it('saves the clip and releases the lock when a call arrives', async () => {
 });
 
 it('gives a call that interrupted a hold audio both ways', async () => {
-  const { speaker, listener, conversationId } = await createTalkingPair(server);
+  const { speaker, listener, conversationId } = await createTransmittingPair(server);
   await listener.calls.startCall(conversationId);
 
   await speaker.calls.joinCall(await speaker.waitForIncomingCall());
@@ -56,7 +56,7 @@ it('gives a call that interrupted a hold audio both ways', async () => {
 });
 
 it("lets another member talk after the speaker's app has stopped responding", async () => {
-  const { speaker, listener, conversationId } = await createTalkingPair(server);
+  const { speaker, listener, conversationId } = await createTransmittingPair(server);
   const { peer } = speaker.pushToTalk.liveAudio.rooms
     .findRoom(conversationId)
     .link.findOpenConnection();
@@ -64,13 +64,13 @@ it("lets another member talk after the speaker's app has stopped responding", as
   speaker.network.routeFrame = () => undefined;
   await peer.setMicrophone(null);
   await waitUntil(() => listener.pushToTalk.speakers.getSpeakers().length === 0);
-  await listener.startTalking(conversationId);
+  await listener.startTransmission(conversationId);
 
   expect(listener.pushToTalk.getHoldState().phase).toBe('live');
 });
 
 it("creates one message with the TTL when the speaker's connection is lost", async () => {
-  const { speaker, listener, conversationId, outcome } = await createTalkingPair(server, 300);
+  const { speaker, listener, conversationId, outcome } = await createTransmittingPair(server, 300);
 
   speaker.goOffline();
   await listener.waitForVoiceMessage();
@@ -82,7 +82,7 @@ it("creates one message with the TTL when the speaker's connection is lost", asy
 });
 
 it('creates one message with the TTL when the server restarts', async () => {
-  const { speaker, listener } = await createTalkingPair(server, 300);
+  const { speaker, listener } = await createTransmittingPair(server, 300);
 
   await server.restart(async () => {
     await speaker.releaseButton();

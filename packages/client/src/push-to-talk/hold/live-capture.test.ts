@@ -1,4 +1,7 @@
-import { createPushToTalkPair, createTalkingPair } from '@all-one/test-support/push-to-talk-device';
+import {
+  createPushToTalkPair,
+  createTransmittingPair,
+} from '@all-one/test-support/push-to-talk-device';
 import { startTestMediaServer } from '@all-one/test-support/test-media-server';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -15,7 +18,7 @@ describe('a press', () => {
   it('goes live once a room that is still connecting is joined', async () => {
     const { speaker, conversationId } = await createPushToTalkPair(server);
 
-    await speaker.startTalking(conversationId);
+    await speaker.startTransmission(conversationId);
 
     expect(speaker.pushToTalk.getHoldState().phase).toBe('live');
   });
@@ -23,7 +26,7 @@ describe('a press', () => {
   it('records locally if joining the room times out', async () => {
     const { speaker, conversationId } = await createPushToTalkPair(server);
     const responses = speaker.network.holdResponses(/room$/);
-    const start = speaker.startTalking(conversationId);
+    const start = speaker.startTransmission(conversationId);
     await responses.waitForResponse();
 
     speaker.clock.advanceTime(LIVE_START_TIMEOUT_MS);
@@ -40,7 +43,7 @@ describe('a press', () => {
   });
 
   it('is refused while another member talks', async () => {
-    const { listener, conversationId } = await createTalkingPair(server);
+    const { listener, conversationId } = await createTransmittingPair(server);
 
     expect(await listener.pressButton(conversationId)).toBe('speaker_busy');
   });
@@ -60,13 +63,13 @@ describe('a press', () => {
 
 describe('a live hold', () => {
   it('reports its duration and listeners', async () => {
-    const { speaker } = await createTalkingPair(server);
+    const { speaker } = await createTransmittingPair(server);
 
     expect(speaker.pushToTalk.getHoldState()).toMatchObject({ durationMs: 1000, listenerCount: 1 });
   });
 
   it('becomes a voice message with the TTL of its conversation', async () => {
-    const { speaker, listener } = await createTalkingPair(server, 300);
+    const { speaker, listener } = await createTransmittingPair(server, 300);
 
     await speaker.releaseButton();
 
@@ -79,7 +82,7 @@ describe('a live hold', () => {
   it('becomes a reply to the message that was chosen at the press', async () => {
     const { speaker, listener, conversationId } = await createPushToTalkPair(server);
     const question = await listener.sendMessage({ conversationId, body: 'Where are you?' });
-    await speaker.startTalking(conversationId, null, question.id);
+    await speaker.startTransmission(conversationId, null, question.id);
     await listener.audio.waitForAudioFrom(speaker.userId);
     speaker.advanceTime(1000);
 
@@ -89,7 +92,7 @@ describe('a live hold', () => {
   });
 
   it('is shown as sending from the release until its message arrives', async () => {
-    const { speaker, conversationId } = await createTalkingPair(server);
+    const { speaker, conversationId } = await createTransmittingPair(server);
     const timeline = await speaker.openTimeline(conversationId);
     const statuses = new Set();
     timeline.subscribe(() =>
@@ -114,14 +117,14 @@ describe('a live hold', () => {
     async (reason, durationMs, expectedOutcome) => {
       const { speaker, listener, conversationId } = await createPushToTalkPair(server);
       await speaker.openConversation(conversationId);
-      const { outcome } = await speaker.startTalking(conversationId);
+      const { outcome } = await speaker.startTransmission(conversationId);
       await listener.audio.waitForAudioFrom(speaker.userId);
       speaker.advanceTime(durationMs);
 
       speaker.pushToTalk.endHold(reason);
 
       // Recordings are uploaded in order, so a later one arrives after any from the first hold.
-      await speaker.startTalking(conversationId, 300);
+      await speaker.startTransmission(conversationId, 300);
       await listener.audio.listUserIdsHeardWith(speaker.userId);
       speaker.advanceTime(1000);
       await speaker.releaseButton();

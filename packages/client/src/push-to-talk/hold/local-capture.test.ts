@@ -8,7 +8,7 @@ afterAll(() => server.stop());
 
 it('sends a local recording when there is no media server', async () => {
   const { speaker, listener, conversationId } = await createPushToTalkPair(server);
-  await speaker.startTalking(conversationId, 300);
+  await speaker.startTransmission(conversationId, 300);
 
   speaker.advanceTime(2000);
   await speaker.releaseButton();
@@ -22,7 +22,7 @@ it('sends a local recording when there is no media server', async () => {
 it('sends a local recording as a reply', async () => {
   const { speaker, listener, conversationId } = await createPushToTalkPair(server);
   const question = await listener.sendMessage({ conversationId, body: 'Where are you?' });
-  await speaker.startTalking(conversationId, null, question.id);
+  await speaker.startTransmission(conversationId, null, question.id);
 
   speaker.advanceTime(1000);
   await speaker.releaseButton();
@@ -33,7 +33,7 @@ it('sends a local recording as a reply', async () => {
 it('sends an offline hold after a restart and a reconnect', async () => {
   const { speaker, listener, conversationId } = await createPushToTalkPair(server);
   speaker.goOffline();
-  const { outcome } = await speaker.startTalking(conversationId);
+  const { outcome } = await speaker.startTransmission(conversationId);
   speaker.advanceTime(1000);
   await speaker.releaseButton();
   await outcome;
@@ -47,7 +47,7 @@ it('sends an offline hold after a restart and a reconnect', async () => {
 
 it('cuts a local recording off at 60 s', async () => {
   const { speaker, listener, conversationId } = await createPushToTalkPair(server);
-  await speaker.startTalking(conversationId);
+  await speaker.startTransmission(conversationId);
 
   speaker.advanceTime(65_000);
 
@@ -62,7 +62,7 @@ it.each([
 ])('after %i ms, has an active hold: %s', async (durationMs, expected) => {
   const { speaker, conversationId } = await createPushToTalkPair(server);
   speaker.goOffline();
-  const { outcome } = await speaker.startTalking(conversationId);
+  const { outcome } = await speaker.startTransmission(conversationId);
   onTestFinished(() => {
     speaker.pushToTalk.endHold('discarded');
     return outcome;
@@ -76,7 +76,7 @@ it.each([
 it('closes the microphone and stores nothing when discarded', async () => {
   const { speaker, conversationId } = await createPushToTalkPair(server);
   speaker.goOffline();
-  const { outcome } = await speaker.startTalking(conversationId);
+  const { outcome } = await speaker.startTransmission(conversationId);
   speaker.advanceTime(1000);
 
   speaker.pushToTalk.endHold('discarded');

@@ -2,11 +2,11 @@ import type { TestUser } from '../../support/test-user';
 import { createPeer } from './peer';
 
 /** Creates an API-only user, and makes that user and `user` contacts of each other. */
-export async function createFriend(user: TestUser, displayName: string) {
-  const friend = await createPeer(user.server, displayName);
-  await friend.callApi('POST', '/v1/contacts', { phoneNumber: user.phoneNumber });
-  await user.callApi('POST', '/v1/contacts', { phoneNumber: friend.phoneNumber });
-  return friend;
+export async function createMutualContact(user: TestUser, displayName: string) {
+  const contact = await createPeer(user.server, displayName);
+  await contact.callApi('POST', '/v1/contacts', { phoneNumber: user.phoneNumber });
+  await user.callApi('POST', '/v1/contacts', { phoneNumber: contact.phoneNumber });
+  return contact;
 }
 
 /** Returns the new conversation's id. A `title` makes it a group. */
