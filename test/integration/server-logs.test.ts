@@ -4,6 +4,7 @@ import { createConnectedDeskCall, createDeskPhone } from '@all-one/test-support/
 import { sendRequest } from '@all-one/test-support/send-request';
 import {
   attachFakeAmazon,
+  completeAuthorization,
   createTestThread,
   startAuthorization,
 } from '@all-one/test-support/test-assistant';
@@ -23,7 +24,7 @@ import { connectToRoom } from '@all-one/test-support/test-room';
 import { startTestSipGateway } from '@all-one/test-support/test-sip-gateway';
 import { createTestUser, generateEmail } from '@all-one/test-support/test-user';
 import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { submitConsent } from '../../dev/fakes/amazon/fake-amazon';
+import { followCallback, submitConsent } from '../../dev/fakes/amazon/fake-amazon';
 
 /** Every token here is or contains a JWT: the users', the rooms', the services' and Amazon's. */
 const TOKEN_PATTERN = /eyJ[\w-]+\.|Atz[ar]\|/;
@@ -190,16 +191,24 @@ describe('locations', () => {
 });
 
 describe('the assistant', () => {
+  async function completeSignIn(callbackUrl: string, user) {
+    await completeAuthorization(user, await followCallback(callbackUrl));
+  }
+
   it.each([
-    ['a callback', (url) => fetch(url)],
-    ['a callback whose code Amazon refuses', (url) => fetch(url.replace('code=', 'code=x'))],
+    ['a sign-in', completeSignIn],
+    [
+      'a sign-in whose code Amazon refuses',
+      (url, user) => completeSignIn(url.replace('code=', 'code=x'), user),
+    ],
     ["a HEAD request for a callback's URL", (url) => fetch(url, { method: 'HEAD' })],
     ['a callback with a trailing slash', (url) => fetch(url.replace('?', '/?'))],
   ])('logs neither code nor state of %s', async (_name, requestUrl) => {
-    const { url } = await startAuthorization(await createTestUser(server));
+    const user = await createTestUser(server);
+    const { url } = await startAuthorization(user);
     const { href, searchParams } = new URL(await submitConsent(url));
 
-    await requestUrl(href);
+    await requestUrl(href, user);
 
     expect(listLoggedTexts([searchParams.get('code'), searchParams.get('state')])).toEqual([]);
   });

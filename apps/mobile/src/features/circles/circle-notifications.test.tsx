@@ -1,8 +1,9 @@
 import { createCircleNotification } from '@all-one/protocol';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { expectNotifications, receiveFrame } from '../../../test/notification-support';
-import { renderAppWithCircles } from '../../../test/render-circles';
+import { pressButton } from '../../../test/press-button';
+import { renderAppWithCircles, renderCircleList } from '../../../test/render-circles';
 import { ALEX, JONAS, PRIYA } from '../conversations/conversation.fixtures';
 import {
   CIRCLE_INVITATION,
