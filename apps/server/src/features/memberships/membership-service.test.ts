@@ -57,6 +57,15 @@ describe('a request from a non-contact', () => {
     expect(await getReadSequence(sender, conversationId, recipient.id)).toBe(sequence);
   });
 
+  it('sends no read event when it is accepted unread', async () => {
+    const { sender, recipient, conversationId } = await createDirectRequest(server);
+    await sender.sendMessage(conversationId);
+
+    await acceptConversation(recipient, conversationId);
+
+    expect(await sender.listEvents('conversation.read')).toEqual([]);
+  });
+
   it('withholds the online state until it is accepted', async () => {
     const { sender, recipient, conversationId } = await createDirectRequest(server);
     await expect

@@ -9,7 +9,9 @@ import { publishConversationChange, updateMembershipRow } from './membership-rep
 /** Publishes the read sequence and the online state, which are hidden while isAccepted=false. */
 async function completeAcceptance(transaction: Transaction, membership: Membership): Promise<void> {
   const { userId, inviterId, lastReadSequence } = membership;
-  await advanceReadSequence(transaction, { ...membership, isAccepted: true }, lastReadSequence);
+  if (lastReadSequence > 0) {
+    await advanceReadSequence(transaction, { ...membership, isAccepted: true }, lastReadSequence);
+  }
   await publishPresenceChange(transaction, [userId]);
   if (membership.type === 'direct') {
     await saveContact(transaction, {
