@@ -15,6 +15,9 @@ function createConfiguration(network: Network): ComponentProps<typeof SWRConfig>
   return {
     // SWR calls initFocus and initReconnect only for a custom cache.
     provider: () => new Map(),
+    // Screens miss events while they are closed or in the background, however briefly.
+    dedupingInterval: 0,
+    focusThrottleInterval: 0,
     isVisible: isForeground,
     isOnline: () => network.isOnline(),
     initFocus: (revalidate) => subscribeToForeground(() => revalidate()),

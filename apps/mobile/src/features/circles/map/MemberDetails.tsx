@@ -41,12 +41,14 @@ export function MemberDetails({ summary, ...actions }: MemberDetailsProps): Reac
       {!isCurrentUser && (
         <View style={styles.tiles}>
           <ActionTile
+            variant="tinted"
             icon={MessageCircle}
             label="Message"
             isLoading={actions.isOpeningConversation}
             onPress={() => actions.onMessage(member.id)}
           />
           <ActionTile
+            variant="tinted"
             icon={Phone}
             label="Call"
             isLoading={actions.isStartingCall}
@@ -54,6 +56,7 @@ export function MemberDetails({ summary, ...actions }: MemberDetailsProps): Reac
           />
           {location && (
             <ActionTile
+              variant="tinted"
               icon={Navigation}
               label="Directions"
               onPress={() => actions.onOpenDirections(location)}
