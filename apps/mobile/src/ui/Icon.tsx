@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SIZES, useTheme, type ColorName } from './theme';
 
@@ -12,7 +12,8 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({
+/** Memoized, because each render of a glyph converts the attributes of all its shapes. */
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = SIZES.icon,
@@ -26,4 +27,4 @@ export function Icon({
       <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
