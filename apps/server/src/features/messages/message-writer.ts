@@ -14,7 +14,7 @@ import {
 const FOREIGN_KEY_VIOLATION_CODE = '23503';
 // With two small batches, PostgreSQL writes one while this process delivers the other.
 // A batch's ids go into one event, so maxBatchSize cannot exceed MAX_IDS_PER_EVENT.
-const BATCH_LIMITS = { maxBatchSize: 64, maxConcurrentBatches: 2 };
+const BATCH_LIMITS = { maxBatchSize: 32, maxConcurrentBatches: 2 };
 
 interface WrittenMessage extends MessageDelivery {
   isSenderAccepted: boolean;
