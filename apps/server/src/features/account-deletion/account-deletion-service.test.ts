@@ -69,6 +69,15 @@ it('deletes messages in a group that the user has left', async () => {
   expect(await locateOnServer(server, [body])).toEqual([]);
 });
 
+it('erases the email address, also from an unused sign-in code', async () => {
+  const user = await createTestUser(server);
+  await server.issueSignInCode(user.email);
+
+  await user.callApi('DELETE', '/v1/me');
+
+  expect(await locateOnServer(server, [user.email])).toEqual([]);
+});
+
 it('keeps the phone number reserved', async () => {
   const user = await createTestUser(server);
 
