@@ -8,7 +8,7 @@ import { onTestFinished } from 'vitest';
 import { findFreeSipPort } from '../../dev/find-free-sip-port';
 import { findProgram } from './find-program';
 
-export const MAX_CONCURRENT_CALLS = 20;
+const MAX_CONCURRENT_CALLS = 20;
 
 interface SippOptions {
   port: number;

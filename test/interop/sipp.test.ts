@@ -8,7 +8,7 @@ import { createTestUser, type TestUser } from '@all-one/test-support/test-user';
 import { createToneDevice } from '@all-one/test-support/tone-device';
 import { expect, it } from 'vitest';
 import { startLossyRelay } from './lossy-relay';
-import { MAX_CONCURRENT_CALLS, runSipp } from './run-sipp';
+import { runSipp } from './run-sipp';
 import {
   CALL_SCENARIO,
   CANCEL_SCENARIO,
@@ -22,8 +22,7 @@ const { server } = await startServersForFile();
 const G722_PAYLOAD_TYPE = 9;
 
 async function startGatewayWithEndpoint() {
-  const settings = { SIP_MAX_CALLS_PER_ENDPOINT: MAX_CONCURRENT_CALLS };
-  const { config } = await startTestSipGateway(server, settings, systemClock);
+  const { config } = await startTestSipGateway(server, {}, systemClock);
   return { port: config.SIP_PORT, endpoint: await createUserWithSipEndpoint(server) };
 }
 

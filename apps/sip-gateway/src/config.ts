@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 const ALL_INTERFACES_HOST = '0.0.0.0';
 /** One thread carries all calls. The `sip` benchmark measures loss and timing at this count. */
-export const DEFAULT_MAX_CALLS = 20;
+export const DEFAULT_MAX_CALLS = 40;
 
 const ipv4Schema = z.ipv4('expected an IPv4 address');
 const countSchema = z.coerce.number().int().min(1);
@@ -31,7 +31,7 @@ export const environmentSchema = z
     SIP_RTP_MAX_PORT: portSchema.default(10_999),
     SIP_TRUSTED_PROXIES: addressListSchema.default([]),
     SIP_MAX_CALLS: countSchema.default(DEFAULT_MAX_CALLS),
-    SIP_MAX_CALLS_PER_ENDPOINT: countSchema.default(DEFAULT_MAX_CALLS / 2),
+    SIP_MAX_CALLS_PER_ENDPOINT: countSchema.default(20),
     SIP_MAX_MESSAGES_PER_SECOND: countSchema.default(200),
     LOG_LEVEL: logLevelSchema,
   })
