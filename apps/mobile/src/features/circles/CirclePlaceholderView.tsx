@@ -22,10 +22,9 @@ export function CirclePlaceholderView(props: CirclePlaceholderViewProps): ReactE
   const { connectionLabel, onBack } = props;
   return (
     <Screen>
-      <StackHeader
-        actions={connectionLabel !== null && <ConnectionStatus label={connectionLabel} />}
-        onBack={onBack}
-      />
+      <StackHeader onBack={onBack}>
+        {connectionLabel !== null && <ConnectionStatus label={connectionLabel} />}
+      </StackHeader>
       <Content {...props} />
     </Screen>
   );
