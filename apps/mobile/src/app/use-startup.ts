@@ -30,14 +30,14 @@ export function useStartup(runtime: AppRuntime): Startup {
     );
   }, [restoreState]);
 
-  const recovery = useAsyncAction(async (recoverState: () => Promise<void>) => {
+  const recoverAction = useAsyncAction(async (recoverState: () => Promise<void>) => {
     await recoverState();
     setStatus('ready');
   }, showErrorToast);
 
   return {
     status,
-    onRetry: () => recovery.runAction(restoreState),
-    onErase: () => recovery.runAction(() => runtime.eraseDevice()),
+    onRetry: () => recoverAction.runAction(restoreState),
+    onErase: () => recoverAction.runAction(() => runtime.eraseDevice()),
   };
 }

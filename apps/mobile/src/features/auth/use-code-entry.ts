@@ -26,16 +26,16 @@ export function useCodeEntry({ serverUrl, email }: SignInValues): CodeEntryViewP
   const showErrorToast = useErrorToast();
   const [code, setCode] = useState('');
 
-  const verification = useAsyncAction(async (completeCode: string) => {
+  const verifyAction = useAsyncAction(async (completeCode: string) => {
     await activateSession(await authClient.signIn(serverUrl, email, completeCode));
   });
 
   function changeCode(nextCode: string): void {
     // Submitting an unchanged code would count toward MAX_SIGN_IN_ATTEMPTS.
-    if (verification.isPending || nextCode === code) return;
+    if (verifyAction.isPending || nextCode === code) return;
     setCode(nextCode);
-    verification.clearError();
-    if (nextCode.length === SIGN_IN_CODE_LENGTH) verification.runAction(nextCode);
+    verifyAction.clearError();
+    if (nextCode.length === SIGN_IN_CODE_LENGTH) verifyAction.runAction(nextCode);
   }
 
   async function pasteCode(): Promise<void> {
@@ -47,11 +47,11 @@ export function useCodeEntry({ serverUrl, email }: SignInValues): CodeEntryViewP
   return {
     email,
     code,
-    state: getEntryState(verification.isPending, verification.error),
+    state: getEntryState(verifyAction.isPending, verifyAction.error),
     resend: useCodeResend({ serverUrl, email }, () => changeCode('')),
     onChangeText: (text) => changeCode(applyCodeInput(code, text)),
     onPaste: () => void pasteCode().catch(showErrorToast),
-    onRetry: () => verification.runAction(code),
+    onRetry: () => verifyAction.runAction(code),
     onBack: () => navigation.goBack(),
   };
 }

@@ -15,7 +15,7 @@ export function useCodeResend(
   const showToast = useToast();
   const { remainingSeconds, restartCountdown } = useCountdown(SIGN_IN_CODE_RESEND_DELAY_MS);
 
-  const codeRequest = useAsyncAction(
+  const requestCodeAction = useAsyncAction(
     async () => {
       await authClient.requestSignInCode(serverUrl, email);
       restartCountdown();
@@ -25,5 +25,9 @@ export function useCodeResend(
     (error) => showToast(getSignInErrorMessage(error), 'error'),
   );
 
-  return { remainingSeconds, isResending: codeRequest.isPending, onResend: codeRequest.runAction };
+  return {
+    remainingSeconds,
+    isResending: requestCodeAction.isPending,
+    onResend: requestCodeAction.runAction,
+  };
 }

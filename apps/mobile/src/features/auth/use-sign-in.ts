@@ -12,7 +12,7 @@ export function useSignIn(): SignInViewProps {
   const navigation = useAppNavigation();
   const { control, handleSubmit, setFocus } = useSignInForm(defaultServerUrl);
 
-  const codeRequest = useAsyncAction(async ({ serverUrl, email }: SignInValues) => {
+  const requestCodeAction = useAsyncAction(async ({ serverUrl, email }: SignInValues) => {
     await authClient.requestSignInCode(serverUrl, email);
     navigation.navigate('CodeEntry', { serverUrl, email });
   });
@@ -20,9 +20,9 @@ export function useSignIn(): SignInViewProps {
   return {
     control,
     defaultServerUrl,
-    isSubmitting: codeRequest.isPending,
-    error: codeRequest.error ? getSignInErrorMessage(codeRequest.error) : undefined,
+    isSubmitting: requestCodeAction.isPending,
+    error: requestCodeAction.error ? getSignInErrorMessage(requestCodeAction.error) : undefined,
     onFocusEmail: () => setFocus('email'),
-    onSubmit: () => void handleSubmit(codeRequest.runAction)(),
+    onSubmit: () => void handleSubmit(requestCodeAction.runAction)(),
   };
 }

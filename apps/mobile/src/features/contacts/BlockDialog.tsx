@@ -19,14 +19,14 @@ export function BlockDialog({
   onBlocked,
 }: BlockDialogProps): ReactElement {
   const { contacts } = useSession();
-  const block = useAsyncAction(async () => {
+  const blockAction = useAsyncAction(async () => {
     await contacts.blockUser(profile.id);
     onClose();
     onBlocked?.();
   });
 
   function cancelBlock(): void {
-    block.clearError();
+    blockAction.clearError();
     onClose();
   }
 
@@ -34,9 +34,9 @@ export function BlockDialog({
     <BlockDialogView
       profile={profile}
       isOpen={isOpen}
-      isConfirming={block.isPending}
-      error={block.errorMessage}
-      onConfirm={block.runAction}
+      isConfirming={blockAction.isPending}
+      error={blockAction.errorMessage}
+      onConfirm={blockAction.runAction}
       onCancel={cancelBlock}
     />
   );

@@ -18,7 +18,7 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
   const showToast = useToast();
   // The form is outside the sheet, whose content unmounts when it closes.
   const { control, handleSubmit, reset } = useReportForm();
-  const report = useAsyncAction(async (values: ReportValues) => {
+  const reportAction = useAsyncAction(async (values: ReportValues) => {
     await contacts.reportUser({ ...values, userId: profile.id });
     showToast('Report sent');
     reset();
@@ -26,7 +26,7 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
   });
 
   function cancelReport(): void {
-    report.clearError();
+    reportAction.clearError();
     onClose();
   }
 
@@ -35,9 +35,9 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
       profile={profile}
       isOpen={isOpen}
       control={control}
-      isSending={report.isPending}
-      error={report.errorMessage}
-      onSend={() => void handleSubmit(report.runAction)()}
+      isSending={reportAction.isPending}
+      error={reportAction.errorMessage}
+      onSend={() => void handleSubmit(reportAction.runAction)()}
       onClose={cancelReport}
     />
   );

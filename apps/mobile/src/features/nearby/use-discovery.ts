@@ -12,14 +12,14 @@ export interface Discovery {
 /** A change is not optimistic: a user must not appear hidden before the server has hidden them. */
 export function useDiscovery(): Discovery {
   const { account } = useSession();
-  const update = useAsyncAction(
+  const updateAction = useAsyncAction(
     (discoverable: boolean) => account.updateCurrentUser({ discoverable }),
     useErrorToast(),
   );
   return {
     isEnabled: useCurrentUser().discoverable,
-    isSaving: update.isPending,
-    onEnable: () => update.runAction(true),
-    onDisable: () => update.runAction(false),
+    isSaving: updateAction.isPending,
+    onEnable: () => updateAction.runAction(true),
+    onDisable: () => updateAction.runAction(false),
   };
 }

@@ -19,7 +19,7 @@ export function useSettings(): SettingsViewProps {
   const { settings, updateSettings } = useAccountSettings();
   const [isSignOutDialogOpen, setIsSignOutDialogOpen] = useState(false);
   // The session ends even if erasing fails, which unmounts this screen, so the error is a toast.
-  const signOut = useAsyncAction(() => session.signOut(), useErrorToast());
+  const signOutAction = useAsyncAction(() => session.signOut(), useErrorToast());
 
   return {
     user: useCurrentUser(),
@@ -44,8 +44,8 @@ export function useSettings(): SettingsViewProps {
     },
     signOutDialog: {
       isOpen: isSignOutDialogOpen,
-      isConfirming: signOut.isPending,
-      onConfirm: signOut.runAction,
+      isConfirming: signOutAction.isPending,
+      onConfirm: signOutAction.runAction,
       onCancel: () => setIsSignOutDialogOpen(false),
     },
     onEditProfile: () => navigation.navigate('Profile'),

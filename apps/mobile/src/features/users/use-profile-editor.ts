@@ -22,7 +22,7 @@ export function useProfileEditor(onSaved?: () => void): ProfileEditor {
   const showToast = useToast();
   const { control, handleSubmit, formState } = useProfileForm(user);
 
-  const update = useAsyncAction(async (changes: UserChanges, onSuccess: () => void) => {
+  const updateAction = useAsyncAction(async (changes: UserChanges, onSuccess: () => void) => {
     await account.updateCurrentUser(changes);
     showToast('Profile saved');
     onSuccess();
@@ -30,7 +30,7 @@ export function useProfileEditor(onSaved?: () => void): ProfileEditor {
   const avatar = usePhotoField({
     savedAttachmentId: user.avatarId,
     sheetTitle: 'Profile photo',
-    onChange: update.clearError,
+    onChange: updateAction.clearError,
   });
   const hasChanges = formState.isDirty || avatar.image !== undefined;
   const { discardDialog, exitSavedForm } = useFormExit(hasChanges);
@@ -39,7 +39,7 @@ export function useProfileEditor(onSaved?: () => void): ProfileEditor {
     // An untouched switch must not undo an opt-out that another device made in the meantime.
     const isToggled = discoverable !== formState.defaultValues?.discoverable;
     const changes = { ...values, ...(isToggled && { discoverable }), avatar: avatar.image };
-    update.runAction(changes, () => exitSavedForm(() => onSaved?.()));
+    updateAction.runAction(changes, () => exitSavedForm(() => onSaved?.()));
   }
 
   return {
@@ -47,8 +47,8 @@ export function useProfileEditor(onSaved?: () => void): ProfileEditor {
       control,
       userId: user.id,
       avatarUri: avatar.uri,
-      isSaving: update.isPending,
-      error: update.errorMessage,
+      isSaving: updateAction.isPending,
+      error: updateAction.errorMessage,
       onEditPhoto: avatar.openSheet,
       onSave: () => void handleSubmit(saveProfile)(),
     },

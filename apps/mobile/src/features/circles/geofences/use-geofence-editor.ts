@@ -44,13 +44,13 @@ export function useGeofenceEditor(
   );
   const goBack = (): void => navigation.goBack();
 
-  const save = useAsyncAction(async (name: string) => {
+  const saveAction = useAsyncAction(async (name: string) => {
     const { center, radiusMeters } = areaPicker;
     if (!center) return;
     await circles.saveGeofence(circle.id, { ...center, id, name, radiusMeters });
     exitSavedForm(goBack);
   });
-  const deletion = useConfirmedAction(async () => {
+  const deleteAction = useConfirmedAction(async () => {
     await circles.deleteGeofence(circle.id, id);
     exitSavedForm(goBack);
   });
@@ -59,12 +59,12 @@ export function useGeofenceEditor(
     isNew: !geofence,
     control,
     areaPicker,
-    isSaving: save.isPending,
-    error: save.errorMessage,
-    deleteDialog: deletion.dialog,
+    isSaving: saveAction.isPending,
+    error: saveAction.errorMessage,
+    deleteDialog: deleteAction.dialog,
     discardDialog,
-    onSave: () => void handleSubmit(({ name }) => save.runAction(name))(),
-    onDelete: deletion.openDialog,
+    onSave: () => void handleSubmit(({ name }) => saveAction.runAction(name))(),
+    onDelete: deleteAction.openDialog,
     onBack: goBack,
   };
 }

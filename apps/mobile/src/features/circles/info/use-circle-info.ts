@@ -22,8 +22,10 @@ export function useCircleInfo(circle: Circle): CircleInfoViewProps {
     return circles.setMuted(circleId, isMuted);
   }, useErrorToast());
   const leaveAction = useConfirmedAction(() => circles.leaveCircle(circleId).then(openCircleList));
-  const deletion = useConfirmedAction(() => circles.deleteCircle(circleId).then(openCircleList));
-  const removal = useConfirmedAction(async () => {
+  const deleteAction = useConfirmedAction(() =>
+    circles.deleteCircle(circleId).then(openCircleList),
+  );
+  const removeAction = useConfirmedAction(async () => {
     if (memberToRemove) await circles.removeMember(circleId, memberToRemove.id);
   });
 
@@ -34,8 +36,8 @@ export function useCircleInfo(circle: Circle): CircleInfoViewProps {
     nowMs: useServerTime(),
     memberToRemove,
     leaveDialog: leaveAction.dialog,
-    deleteDialog: deletion.dialog,
-    removeDialog: removal.dialog,
+    deleteDialog: deleteAction.dialog,
+    removeDialog: removeAction.dialog,
     onRename: () => navigation.navigate('RenameCircle', { circleId, name }),
     onOpenGeofences: () => navigation.navigate('GeofenceList', { circleId }),
     onChangeMuted: muteAction.runAction,
@@ -43,10 +45,10 @@ export function useCircleInfo(circle: Circle): CircleInfoViewProps {
     onOpenProfile: (userId) => navigation.navigate('PublicProfile', { userId }),
     onRemoveMember: (member) => {
       setMemberToRemove(member);
-      removal.openDialog();
+      removeAction.openDialog();
     },
     onLeave: leaveAction.openDialog,
-    onDelete: deletion.openDialog,
+    onDelete: deleteAction.openDialog,
     onBack: () => navigation.goBack(),
   };
 }

@@ -14,7 +14,7 @@ export function useInviteCode({ id, name, invite }: Circle): InviteCodeCardProps
   const copyText = useCopyText();
   const showErrorToast = useErrorToast();
   const nowMs = useServerTime();
-  const renewal = useAsyncAction(() => circles.renewInviteCode(id), showErrorToast);
+  const renewAction = useAsyncAction(() => circles.renewInviteCode(id), showErrorToast);
 
   const code = formatInviteCode(invite?.code ?? '');
   const message =
@@ -24,9 +24,9 @@ export function useInviteCode({ id, name, invite }: Circle): InviteCodeCardProps
   return {
     code,
     remainingMs: invite ? Date.parse(invite.expiresAt) - nowMs : 0,
-    isRenewing: renewal.isPending,
+    isRenewing: renewAction.isPending,
     onShare: () => void sharing.shareText(message).catch(showErrorToast),
     onCopy: () => copyText('Code', code),
-    onRenew: renewal.runAction,
+    onRenew: renewAction.runAction,
   };
 }

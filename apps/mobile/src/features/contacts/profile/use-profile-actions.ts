@@ -51,11 +51,11 @@ export function useProfileActions(userId: string): {
   }
 
   const messageUser = useDirectConversationAction(openConversation);
-  const addContact = useAsyncAction(async () => {
+  const addContactAction = useAsyncAction(async () => {
     await contacts.addContact(userId);
     showToast('Added to contacts');
   }, showErrorToast);
-  const removeContact = useConfirmedAction(() => contacts.removeContact(userId));
+  const removeContactAction = useConfirmedAction(() => contacts.removeContact(userId));
   const callUser = useCallUser();
   const unblock = useUnblockUser();
 
@@ -63,7 +63,7 @@ export function useProfileActions(userId: string): {
     actions: {
       isOpeningConversation: messageUser.pendingUserId !== null,
       isStartingCall: callUser.pendingUserId !== null,
-      isAddingContact: addContact.isPending,
+      isAddingContact: addContactAction.isPending,
       isUnblocking: unblock.isPending,
       onOpenConversation: () => messageUser.runAction(userId),
       onCall: () => callUser.runAction(userId),
@@ -71,15 +71,15 @@ export function useProfileActions(userId: string): {
         conversations.updateMembership(conversationId, { isMuted }).catch(showErrorToast);
       },
       onOpenGroup: openConversation,
-      onAddContact: addContact.runAction,
-      onRemoveContact: removeContact.openDialog,
+      onAddContact: addContactAction.runAction,
+      onRemoveContact: removeContactAction.openDialog,
       onCopyPhoneNumber: useCopyPhoneNumber(),
       onBlock: () => setOpenOverlay('block'),
       onUnblock: unblock.runAction,
       onReport: () => setOpenOverlay('report'),
     },
     overlays: {
-      removeContactDialog: removeContact.dialog,
+      removeContactDialog: removeContactAction.dialog,
       openOverlay,
       onClose: () => setOpenOverlay(null),
     },

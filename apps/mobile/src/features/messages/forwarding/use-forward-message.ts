@@ -35,7 +35,7 @@ export function useForwardMessage(
     navigation.goBack();
   }, [isMessageUnavailable, showToast, navigation]);
 
-  const forward = useAsyncAction(async (recipients: Conversation[]) => {
+  const forwardAction = useAsyncAction(async (recipients: Conversation[]) => {
     if (!message) return;
     for (const recipient of recipients) await messages.forwardMessage(message, recipient.id);
     const titles = recipients.map((recipient) => getConversationTitle(recipient, userId));
@@ -54,9 +54,9 @@ export function useForwardMessage(
       .filter((conversation) => findSendRestriction(conversation, userId, blockedUsers) === null),
     currentUserId: userId,
     hasFailed: summaries.hasFailed,
-    isForwarding: forward.isPending,
+    isForwarding: forwardAction.isPending,
     onRetry: summaries.retryQuery,
-    onForward: forward.runAction,
+    onForward: forwardAction.runAction,
     onBack: () => navigation.goBack(),
   };
 }

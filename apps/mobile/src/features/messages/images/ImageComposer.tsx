@@ -25,7 +25,7 @@ export function ImageComposer({
   onSend,
 }: ImageComposerProps): ReactElement {
   const { images, selectImages, removeImage } = usePickedImages();
-  const send = useAsyncAction(async (caption: string, ttlSeconds: number | null) => {
+  const sendAction = useAsyncAction(async (caption: string, ttlSeconds: number | null) => {
     for (const image of images) {
       await onSend({ image, ttlSeconds, body: image === images.at(-1) ? caption : '' });
       removeImage(image);
@@ -46,8 +46,8 @@ export function ImageComposer({
           images={images}
           recipientName={recipientName}
           defaultTtlSeconds={defaultTtlSeconds}
-          isSending={send.isPending}
-          onSend={send.runAction}
+          isSending={sendAction.isPending}
+          onSend={sendAction.runAction}
           onRemove={removeImage}
         />
       )}

@@ -14,7 +14,7 @@ export function useAccountDeletion(): DeleteAccountViewProps {
   const [confirmationText, setConfirmationText] = useState('');
   const [hasMismatch, setHasMismatch] = useState(false);
 
-  const deletion = useAsyncAction(async () => {
+  const deleteAction = useAsyncAction(async () => {
     await session.deleteAccount();
     showToast('Your account is deleted');
   });
@@ -22,11 +22,11 @@ export function useAccountDeletion(): DeleteAccountViewProps {
   function changeConfirmationText(text: string): void {
     setConfirmationText(text);
     setHasMismatch(false);
-    deletion.clearError();
+    deleteAction.clearError();
   }
 
   function deleteAccount(): void {
-    if (normalizeDigits(confirmationText) === phoneNumber) deletion.runAction();
+    if (normalizeDigits(confirmationText) === phoneNumber) deleteAction.runAction();
     else setHasMismatch(true);
   }
 
@@ -34,8 +34,8 @@ export function useAccountDeletion(): DeleteAccountViewProps {
     phoneNumber,
     confirmationText,
     hasMismatch,
-    isDeleting: deletion.isPending,
-    error: deletion.errorMessage,
+    isDeleting: deleteAction.isPending,
+    error: deleteAction.errorMessage,
     onChangeConfirmationText: changeConfirmationText,
     onDelete: deleteAccount,
     onBack: () => navigation.goBack(),

@@ -16,7 +16,7 @@ export function useDevices(): DevicesViewProps {
   const { data: devices, error, isLoading, mutate } = useDeviceList();
   const [selectedDevice, setSelectedDevice] = useState<Device>();
 
-  const revocation = useConfirmedAction(async () => {
+  const revokeAction = useConfirmedAction(async () => {
     if (!selectedDevice) return;
     await account.revokeDevice(selectedDevice.id).catch((revokeError: unknown) => {
       // The device can have signed itself out since the list was fetched.
@@ -28,7 +28,7 @@ export function useDevices(): DevicesViewProps {
 
   function confirmRevocation(device: Device): void {
     setSelectedDevice(device);
-    revocation.openDialog();
+    revokeAction.openDialog();
   }
 
   return {
@@ -36,7 +36,7 @@ export function useDevices(): DevicesViewProps {
     error: error && !isLoading ? getErrorMessage(error) : undefined,
     nowMs: serverClock.now(),
     selectedDevice,
-    revokeDialog: revocation.dialog,
+    revokeDialog: revokeAction.dialog,
     onRevoke: confirmRevocation,
     onRetry: () => void mutate(),
     onBack: () => navigation.goBack(),

@@ -23,17 +23,17 @@ export function useEndpointDetail({
   const allowedIps = endpoint?.allowedIps ?? [];
   const [selectedAddress, setSelectedAddress] = useState('');
 
-  const update = useAsyncAction(updateEndpoint, useErrorToast());
+  const updateAction = useAsyncAction(updateEndpoint, useErrorToast());
   const disableAction = useConfirmedAction(() => updateEndpoint({ isDisabled: true }));
-  const addressRemoval = useConfirmedAction(() =>
+  const removeAddressAction = useConfirmedAction(() =>
     updateEndpoint({ allowedIps: allowedIps.filter((address) => address !== selectedAddress) }),
   );
-  const passwordReset = useConfirmedAction(async () => {
+  const resetPasswordAction = useConfirmedAction(async () => {
     const credentials = await sipEndpoints.resetPassword(endpointId);
     navigation.setParams({ password: credentials.password });
     await mutate();
   });
-  const deletion = useConfirmedAction(async () => {
+  const deleteAction = useConfirmedAction(async () => {
     await sipEndpoints.deleteEndpoint(endpointId);
     showToast('Endpoint deleted');
     if (navigation.isFocused()) navigation.goBack();
@@ -41,7 +41,7 @@ export function useEndpointDetail({
 
   function allowAddress(address: string): void {
     if (allowedIps.length >= MAX_ALLOWED_IPS) showToast(ADDRESS_LIMIT_MESSAGE, 'error');
-    else update.runAction({ allowedIps: [...allowedIps, address] });
+    else updateAction.runAction({ allowedIps: [...allowedIps, address] });
   }
 
   function openForm(mode: EndpointEdit['mode']): void {
@@ -53,23 +53,23 @@ export function useEndpointDetail({
     password,
     error,
     selectedAddress,
-    isUpdating: update.isPending,
+    isUpdating: updateAction.isPending,
     startOfTodayMs: useStartOfToday(),
-    removeAddressDialog: addressRemoval.dialog,
-    resetPasswordDialog: passwordReset.dialog,
+    removeAddressDialog: removeAddressAction.dialog,
+    resetPasswordDialog: resetPasswordAction.dialog,
     disableDialog: disableAction.dialog,
-    deleteDialog: deletion.dialog,
+    deleteDialog: deleteAction.dialog,
     onRename: () => openForm('rename'),
     onAddAddress: () => openForm('addAddresses'),
     onAllowAddress: allowAddress,
     onRemoveAddress: (address) => {
       setSelectedAddress(address);
-      addressRemoval.openDialog();
+      removeAddressAction.openDialog();
     },
-    onResetPassword: passwordReset.openDialog,
+    onResetPassword: resetPasswordAction.openDialog,
     onDisable: disableAction.openDialog,
-    onEnable: () => update.runAction({ isDisabled: false }),
-    onDelete: deletion.openDialog,
+    onEnable: () => updateAction.runAction({ isDisabled: false }),
+    onDelete: deleteAction.openDialog,
     onRetry: () => void mutate(),
     onBack: () => navigation.goBack(),
   };

@@ -18,7 +18,7 @@ export function useEndpointEditor(edit: EndpointEdit | undefined): EndpointFormV
   const { discardDialog, exitSavedForm } = useFormExit(formState.isDirty);
   const goBack = (): void => navigation.goBack();
 
-  const save = useAsyncAction(async ({ label, allowedIps }: CreateSipEndpointRequest) => {
+  const saveAction = useAsyncAction(async ({ label, allowedIps }: CreateSipEndpointRequest) => {
     if (edit) {
       const changes = edit.mode === 'rename' ? { label } : { allowedIps };
       await sipEndpoints.updateEndpoint(edit.endpoint.id, changes);
@@ -33,9 +33,9 @@ export function useEndpointEditor(edit: EndpointEdit | undefined): EndpointFormV
     control,
     discardDialog,
     mode: edit?.mode ?? 'create',
-    isSaving: save.isPending,
-    error: save.errorMessage,
-    onSave: () => void handleSubmit((request) => save.runAction(request))(),
+    isSaving: saveAction.isPending,
+    error: saveAction.errorMessage,
+    onSave: () => void handleSubmit((request) => saveAction.runAction(request))(),
     onBack: goBack,
   };
 }

@@ -14,11 +14,11 @@ export function useGroupSip(conversation: Conversation): GroupSipViewProps {
   const { id } = conversation;
   const { data: settings, error, mutate } = useGroupSipSettings(id, { shouldPoll: true });
 
-  const assignment = useAsyncAction(
+  const assignAction = useAsyncAction(
     () => mutate(sipEndpoints.setGroupHasNumber(id, true)),
     showErrorToast,
   );
-  const removal = useConfirmedAction(() => mutate(sipEndpoints.setGroupHasNumber(id, false)));
+  const removeAction = useConfirmedAction(() => mutate(sipEndpoints.setGroupHasNumber(id, false)));
 
   function setPermitted(endpointId: string, isPermitted: boolean): void {
     if (!settings) return;
@@ -35,10 +35,10 @@ export function useGroupSip(conversation: Conversation): GroupSipViewProps {
     settings,
     error,
     currentUserId: userId,
-    isAssigningNumber: assignment.isPending,
-    removeNumberDialog: removal.dialog,
-    onAssignNumber: assignment.runAction,
-    onRemoveNumber: removal.openDialog,
+    isAssigningNumber: assignAction.isPending,
+    removeNumberDialog: removeAction.dialog,
+    onAssignNumber: assignAction.runAction,
+    onRemoveNumber: removeAction.openDialog,
     onChangePermitted: setPermitted,
     onAddEndpoint: () => navigation.navigate('SipEndpointList'),
     onRetry: () => void mutate(),

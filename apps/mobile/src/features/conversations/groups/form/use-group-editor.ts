@@ -31,19 +31,19 @@ export function useGroupEditor({
   onSaved,
 }: GroupEditorOptions): GroupEditorState {
   const { control, handleSubmit, formState } = useGroupForm(conversation?.title ?? '');
-  const save = useAsyncAction(async (details: GroupDetails, onSuccess: typeof onSaved) => {
+  const saveAction = useAsyncAction(async (details: GroupDetails, onSuccess: typeof onSaved) => {
     onSuccess(await saveGroup(details));
   });
   const photo = usePhotoField({
     savedAttachmentId: conversation?.photoId ?? null,
     sheetTitle: 'Group photo',
-    onChange: save.clearError,
+    onChange: saveAction.clearError,
   });
   const hasChanges = formState.isDirty || photo.image !== undefined;
   const { discardDialog, exitSavedForm } = useFormExit(hasChanges);
 
   function submitValues({ title }: GroupValues): void {
-    save.runAction({ title, photo: photo.image }, (conversationId) =>
+    saveAction.runAction({ title, photo: photo.image }, (conversationId) =>
       exitSavedForm(() => onSaved(conversationId)),
     );
   }
@@ -53,8 +53,8 @@ export function useGroupEditor({
       control,
       conversationId: conversation?.id,
       photoUri: photo.uri,
-      isSaving: save.isPending,
-      error: save.errorMessage,
+      isSaving: saveAction.isPending,
+      error: saveAction.errorMessage,
       onEditPhoto: photo.openSheet,
       onSave: () => void handleSubmit(submitValues)(),
     },

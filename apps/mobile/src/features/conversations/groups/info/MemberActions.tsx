@@ -25,7 +25,9 @@ export function MemberActions({
 }: MemberActionsProps): ReactElement {
   const navigation = useAppNavigation();
   const { userId, conversations } = useSession();
-  const removal = useConfirmedAction(() => conversations.removeMember(conversation.id, member.id));
+  const removeAction = useConfirmedAction(() =>
+    conversations.removeMember(conversation.id, member.id),
+  );
   const callUser = useCallUser();
   const isBlocked = useContactList().data?.blockedUsers.some(({ id }) => id === member.id);
   return (
@@ -35,9 +37,9 @@ export function MemberActions({
         member={member}
         onViewProfile={() => navigation.navigate('PublicProfile', { userId: member.id })}
         onCall={isBlocked ? undefined : () => callUser.runAction(member.id)}
-        onRemove={isGroupOwner(conversation, userId) ? removal.openDialog : undefined}
+        onRemove={isGroupOwner(conversation, userId) ? removeAction.openDialog : undefined}
       />
-      <RemoveMemberDialog {...removal.dialog} member={member} />
+      <RemoveMemberDialog {...removeAction.dialog} member={member} />
     </>
   );
 }
