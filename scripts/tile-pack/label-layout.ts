@@ -28,8 +28,8 @@ export function layOutLabels(labels: Label[], zoom: number): LabelIndex {
     if (zoom < label.minZoom || zoom > (label.maxZoom ?? zoom)) continue;
     const candidate = positionLabel(label, zoom);
     if (!candidate || index.collides(expandBox(candidate, LABEL_GAP))) continue;
-    const neighbours = index.search(expandBox(candidate, REPEATED_TEXT_GAP));
-    if (neighbours.every(({ text }) => text !== candidate.text)) index.insert(candidate);
+    const nearbyLabels = index.search(expandBox(candidate, REPEATED_TEXT_GAP));
+    if (nearbyLabels.every(({ text }) => text !== candidate.text)) index.insert(candidate);
   }
   return index;
 }

@@ -11,7 +11,7 @@ async function startTraffic() {
   return { server, traffic: await ChatTraffic.start(server) };
 }
 
-async function cutTemporarily(proxy: TcpProxy) {
+async function disconnectTemporarily(proxy: TcpProxy) {
   proxy.cutConnections();
   await sleep(OUTAGE_DURATION_MS);
   proxy.restoreConnections();
@@ -54,7 +54,7 @@ describe('every message reaches every device once and in order', () => {
   it('when the PostgreSQL connections are cut', async () => {
     const { server, traffic } = await startTraffic();
 
-    await traffic.repeatFault(8, () => cutTemporarily(server.databaseProxy));
+    await traffic.repeatFault(8, () => disconnectTemporarily(server.databaseProxy));
 
     await expectExactDelivery(traffic);
   });
@@ -70,7 +70,7 @@ describe('every message reaches every device once and in order', () => {
   it("when the devices' connections are cut", async () => {
     const { server, traffic } = await startTraffic();
 
-    await traffic.repeatFault(8, () => cutTemporarily(server.clientProxy));
+    await traffic.repeatFault(8, () => disconnectTemporarily(server.clientProxy));
 
     await expectExactDelivery(traffic);
   });
