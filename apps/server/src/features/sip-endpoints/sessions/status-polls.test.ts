@@ -50,6 +50,18 @@ it("reports the callee's hang-up", async () => {
   expect(await poll).toEqual({ state: 'ended', endReason: 'completed' });
 });
 
+it('keeps waiting after a late event for the known state', async () => {
+  const { callee, callId, sessionId } = await createRingingSipCall(server);
+  const statusPolls = new SipStatusPolls(server.context.database);
+  const poll = statusPolls.waitForStatus(sessionId, 'ringing');
+
+  statusPolls.answerPolls(sessionId);
+  await leaveCall(callee, callId);
+  statusPolls.answerPolls(sessionId);
+
+  expect(await poll).toEqual({ state: 'ended', endReason: 'declined' });
+});
+
 it.each([
   [CALL_RING_TIMEOUT_MS - 1, null],
   [CALL_RING_TIMEOUT_MS, 'missed'],

@@ -18,38 +18,42 @@ async function getSessionStatus(database: Database, sessionId: string): Promise<
 export class SipStatusPolls {
   /** Each event's name is a session id. */
   private readonly changes = new EventEmitter().setMaxListeners(0);
+  private readonly pollControllers = new Set<AbortController>();
 
   constructor(private readonly database: Database) {}
 
-  /** Waits for a change or the timeout while the session is in `knownState`. */
+  /** Waits until the session leaves `knownState`, or until the timeout. */
   async waitForStatus(
     sessionId: string,
     knownState?: SipSessionStatus['state'],
   ): Promise<SipSessionStatus> {
-    // Subscribes before it reads, so that no change between the two is missed.
     const controller = new AbortController();
     const { signal } = controller;
-    const changeOrTimeout = once(this.changes, sessionId, { signal }).catch(() => undefined);
     const timer = setTimeout(() => controller.abort(), SIP_STATUS_TIMEOUT_MS);
+    this.pollControllers.add(controller);
     try {
-      const status = await getSessionStatus(this.database, sessionId);
-      if (status.state !== knownState) return status;
-      await changeOrTimeout;
-      return await getSessionStatus(this.database, sessionId);
+      // An event can be a late one for the change to `knownState`, so it does not end the wait.
+      while (true) {
+        // Subscribes before it reads, so that no change between the two is missed.
+        const changeOrAbort = once(this.changes, sessionId, { signal }).catch(() => undefined);
+        const status = await getSessionStatus(this.database, sessionId);
+        if (status.state !== knownState || signal.aborted) return status;
+        await changeOrAbort;
+      }
     } finally {
+      this.pollControllers.delete(controller);
       clearTimeout(timer);
       controller.abort();
     }
   }
 
+  /** Answers the session's polls whose `knownState` is out of date. */
   answerPolls(sessionId: string): void {
     this.changes.emit(sessionId);
   }
 
   /** Keeps the polls from delaying a shutdown. */
   answerAllPolls(): void {
-    // `once` also listens for `error`, which is not a session.
-    const sessionIds = this.changes.eventNames().filter((name) => name !== 'error');
-    for (const sessionId of sessionIds) this.changes.emit(sessionId);
+    for (const controller of this.pollControllers) controller.abort();
   }
 }
