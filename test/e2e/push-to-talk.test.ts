@@ -67,7 +67,7 @@ test('acceptance 9: a second presser sees who is talking, and sends no audio', a
 
   await expect(maya.phone.screen.getByRole('alert')).toContainText('Alex is talking');
   await expectHeardTones(omar.phone, [ALEX_TONE_HZ]);
-  await alex.setButtonHeld(false);
+  await alex.finishHold();
   await expect(maya.voiceMessages).toHaveAccessibleName(/^Alex Novak/);
   expect(await listHeardTones()).toEqual([ALEX_TONE_HZ]);
 });

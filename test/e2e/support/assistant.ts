@@ -1,7 +1,7 @@
 import { fastify } from 'fastify';
 import { allowPreviewOrigins } from '../../../dev/allow-preview-origins';
 import { registerAmazonControls } from '../../../dev/fakes/amazon/amazon-controls';
-import { attachFakeAmazon, linkAmazonAccount } from '../../support/test-assistant';
+import { linkAmazonAccount } from '../../support/test-assistant';
 import { Chat } from './chat';
 import { test as base, expect } from './fixtures';
 import type { Phone } from './phone';
@@ -28,23 +28,17 @@ interface AssistantFixtures {
   chat: AssistantChat;
 }
 
-export const test = base.extend<AssistantFixtures, { controlUrl: string }>({
-  controlUrl: [
-    async ({ server }, provideFixture) => {
-      const amazon = await attachFakeAmazon(server);
-      const controlApp = fastify({ forceCloseConnections: true });
-      allowPreviewOrigins(controlApp);
-      registerAmazonControls(controlApp, amazon);
-      await provideFixture(await controlApp.listen({ host: '127.0.0.1', port: 0 }));
-      await Promise.all([controlApp.close(), amazon.stop()]);
-    },
-    { scope: 'worker' },
-  ],
+export const test = base.extend<AssistantFixtures>({
+  async controlUrl({ amazon }, provideFixture) {
+    const controlApp = fastify({ forceCloseConnections: true });
+    allowPreviewOrigins(controlApp);
+    registerAmazonControls(controlApp, amazon);
+    await provideFixture(await controlApp.listen({ host: '127.0.0.1', port: 0 }));
+    await controlApp.close();
+  },
 
-  async phone({ controlUrl, openSignedInPhone }, provideFixture) {
-    const phone = await openSignedInPhone('Alex Novak');
-    await phone.page.goto(`${phone.page.url()}&controlUrl=${controlUrl}`);
-    await provideFixture(phone);
+  async phone({ openSignedInPhone }, provideFixture) {
+    await provideFixture(await openSignedInPhone('Alex Novak'));
   },
 
   async chat({ phone }, provideFixture) {

@@ -5,7 +5,6 @@ import { startSipGateway } from '@all-one/sip-gateway/start-sip-gateway';
 import type { Locator, Page } from '@playwright/test';
 import { startControlServer } from '../../../dev/control-server';
 import { DeskPhone } from '../../../dev/desk-phone/desk-phone';
-import { startFakeAmazon } from '../../../dev/fakes/amazon/fake-amazon';
 import { createGatewayEnvironment } from '../../support/sip-gateway-environment';
 import { test as base } from './media';
 
@@ -37,7 +36,7 @@ class DeskPhonePanel {
 }
 
 export const test = base.extend<{ deskPhone: DeskPhonePanel }>({
-  async deskPhone({ server, page }, provideFixture) {
+  async deskPhone({ amazon, server, page }, provideFixture) {
     const environment = await createGatewayEnvironment(server.url, server.config.SIP_SECRET);
     const config = environmentSchema.parse(environment);
     const gateway = await startSipGateway({
@@ -47,7 +46,6 @@ export const test = base.extend<{ deskPhone: DeskPhonePanel }>({
     });
     const address = { address: config.SIP_HOST, port: config.SIP_PORT };
     const deskPhone = new DeskPhone(address, { sipUsername: '', password: '' }, []);
-    const amazon = await startFakeAmazon(server.url);
     const controlServer = await startControlServer(amazon, server.smtp, deskPhone, 0);
     await page.goto(
       `${process.env.PREVIEW_URL}/?serverUrl=${server.url}&controlUrl=${controlServer.url}`,
@@ -57,6 +55,5 @@ export const test = base.extend<{ deskPhone: DeskPhonePanel }>({
 
     await gateway.stop();
     await controlServer.stop();
-    await amazon.stop();
   },
 });

@@ -3,18 +3,22 @@ import { test as base, expect } from './fixtures';
 import type { Phone } from './phone';
 
 interface MediaFixtures {
+  mediaServer: void;
   /** Signs a new device in, whose microphone sends a tone of `toneHz`. */
   openTonePhone: (displayName: string, toneHz: number) => Promise<Phone>;
 }
 
-export const test = base.extend<MediaFixtures, { mediaServer: void }>({
+export const test = base.extend<MediaFixtures>({
+  // A call and a transmission animate without end, which a browser without a GPU draws slowly.
+  reducedMotion: 'reduce',
+
   mediaServer: [
     async ({ server }, provideFixture) => {
       const mediaServer = await startTestMediaServer(server);
       await provideFixture();
       await mediaServer.stop();
     },
-    { scope: 'worker', auto: true },
+    { auto: true },
   ],
 
   async openTonePhone({ openSignedInPhone }, provideFixture) {

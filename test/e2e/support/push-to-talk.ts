@@ -11,6 +11,12 @@ export class PushToTalkChat extends Chat {
     await this.phone.page.getByRole('switch', { name: 'Hold the talk button' }).setChecked(isHeld);
   }
 
+  /** Releases the button once the hold is too long to be discarded as a tap. */
+  async finishHold() {
+    await expect(this.phone.screen.getByRole('timer')).not.toHaveText('0:00');
+    await this.setButtonHeld(false);
+  }
+
   /** Sends each tone in turn from the ready cue on, timed in the page so that load cannot skew it. */
   async transmitTones(tones: { toneHz: number; durationMs: number }[]) {
     const { page } = this.phone;
