@@ -12,6 +12,8 @@ afterAll(() => server.stop());
 async function createMemberDevice() {
   const { owner, member, conversationId } = await createGroup(server);
   const { body, attachment } = await sendImage(owner, conversationId, { body: 'Members only' });
+  // The device signs in after these events, so that it has no request in flight when a test starts.
+  await member.waitForPendingEvents();
   const device = await createTestDevice(server, member.email);
   await device.session.files.getAttachmentUri(attachment.id, 'full');
   return {
