@@ -1,8 +1,8 @@
 import { createTestThread, TIME_ANSWER_PATTERN } from '@all-one/test-support/test-assistant';
 import { createDirectConversation } from '@all-one/test-support/test-conversations';
-import getPort from 'get-port';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { startFakeAmazon } from '../../dev/fakes/amazon/fake-amazon';
+import { findFreePort } from '../../dev/find-free-port';
 import { startProductionServerForFile } from './support/production-server';
 import { runConcurrently } from './support/run-concurrently';
 import { TcpProxy } from './support/tcp-proxy';
@@ -10,7 +10,7 @@ import { TcpProxy } from './support/tcp-proxy';
 /** More than the server has database connections. */
 const STALLED_REQUEST_COUNT = 25;
 
-const port = await getPort({ host: '127.0.0.1' });
+const port = await findFreePort();
 const amazon = await startFakeAmazon(`http://127.0.0.1:${port}`);
 afterAll(() => amazon.stop());
 const { ALEXA_GATEWAY_URL, ALEXA_TOKEN_URL } = amazon.environment;

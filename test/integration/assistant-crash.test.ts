@@ -9,11 +9,11 @@ import {
 } from '@all-one/test-support/test-assistant';
 import { startTestServer, type TestServer } from '@all-one/test-support/test-server';
 import { createTestUser } from '@all-one/test-support/test-user';
-import getPort from 'get-port';
 import { afterAll, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { createBundleDirectory } from '../../benchmarks/support/production-server';
 import { startProcess } from '../../benchmarks/support/start-process';
 import { startFakeAmazon } from '../../dev/fakes/amazon/fake-amazon';
+import { findFreePort } from '../../dev/find-free-port';
 import { bundleServer } from '../../scripts/bundle-server';
 
 const bundleDirectory = await createBundleDirectory(afterAll);
@@ -29,7 +29,7 @@ beforeEach(async () => {
 
 /** Runs the production bundle on the database of `server`, as the only process with credentials. */
 async function startBundledProcess() {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const amazon = await startFakeAmazon(url);
   onTestFinished(() => amazon.stop());

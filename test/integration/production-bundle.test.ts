@@ -6,8 +6,8 @@ import { encodeWav, generateTone } from '@all-one/test-support/test-audio';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { createTestUser, createTestUsers } from '@all-one/test-support/test-user';
 import { execaNode } from 'execa';
-import getPort from 'get-port';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { findFreePort } from '../../dev/find-free-port';
 import { bundleServer } from '../../scripts/bundle-server';
 
 const DIST_DIRECTORY = join(import.meta.dirname, '../../apps/server/dist');
@@ -37,7 +37,7 @@ function runEntryPoint(name: string, parameters: string[], variables: object = {
 
 describe('the server', () => {
   async function startBundledServer() {
-    const port = await getPort({ host: '127.0.0.1' });
+    const port = await findFreePort();
     const url = `http://127.0.0.1:${port}`;
     const subprocess = runEntryPoint('main', [], { PORT: String(port) });
     await expect

@@ -5,7 +5,7 @@ import { createTestDirectory } from '@all-one/test-support/test-directory';
 import type { TestSipEndpoint } from '@all-one/test-support/test-sip';
 import { execa } from 'execa';
 import { onTestFinished } from 'vitest';
-import { findFreeSipPort } from '../../dev/find-free-sip-port';
+import { findFreePort } from '../../dev/find-free-port';
 import { findProgram } from './find-program';
 
 const MAX_CONCURRENT_CALLS = 20;
@@ -47,7 +47,7 @@ export async function runSipp({
     i: '127.0.0.1',
     mi: '127.0.0.1',
     ci: '127.0.0.1',
-    p: await findFreeSipPort(),
+    p: await findFreePort(),
     m: callCount,
     l: MAX_CONCURRENT_CALLS,
     r: MAX_CONCURRENT_CALLS,

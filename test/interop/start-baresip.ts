@@ -8,9 +8,9 @@ import { encodeWav, generateTone } from '@all-one/test-support/test-audio';
 import { createTestDirectory } from '@all-one/test-support/test-directory';
 import type { TestSipEndpoint } from '@all-one/test-support/test-sip';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { expect, onTestFinished } from 'vitest';
 import { ToneDetector } from '../../dev/fakes/sip-phone/tone-detector';
+import { findFreePort } from '../../dev/find-free-port';
 import { findProgram } from './find-program';
 
 export const BARESIP_TONE_HZ = 1000;
@@ -74,7 +74,7 @@ function listDetectedTonesHz(directory: string) {
 export async function startBaresip(endpoint: TestSipEndpoint, options: BaresipOptions) {
   const programPath = findProgram('baresip', 'baresip-core');
   const directory = await createTestDirectory();
-  const controlPort = await getPort({ host: '127.0.0.1' });
+  const controlPort = await findFreePort();
   const config = createConfig(directory, {
     modulePath: join(dirname(programPath), '../lib/baresip/modules'),
     controlPort,

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { waitUntil } from '@all-one/test-support/wait-until';
 import { execa } from 'execa';
-import getPort from 'get-port';
+import { findFreePort } from '../../dev/find-free-port';
 import { findProgram } from './find-program';
 
 function isListening(port: number) {
@@ -19,7 +19,7 @@ function isListening(port: number) {
 export async function startCoturn() {
   const executablePath = findProgram('turnserver', 'coturn');
   const directory = await mkdtemp(join(tmpdir(), 'all-one-coturn-'));
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   const secret = randomBytes(32).toString('hex');
   const settings = [
     'realm=example.com',

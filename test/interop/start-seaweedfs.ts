@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { waitUntil } from '@all-one/test-support/wait-until';
 import { AwsClient } from 'aws4fetch';
 import { execa } from 'execa';
-import getPort from 'get-port';
+import { findFreePort } from '../../dev/find-free-port';
 import { findProgram } from './find-program';
 
 const START_TIMEOUT_MS = 90_000;
@@ -32,8 +32,8 @@ export async function startSeaweedFs() {
     'volume.max': 32,
   };
   for (const service of ['master', 'volume', 'filer', 's3']) {
-    options[`${service}.port`] = await getPort({ host: '127.0.0.1' });
-    options[`${service}.port.grpc`] = await getPort({ host: '127.0.0.1' });
+    options[`${service}.port`] = await findFreePort();
+    options[`${service}.port.grpc`] = await findFreePort();
   }
   const flags = Object.entries(options).map(([name, value]) => `-${name}=${value}`);
   const child = execa(executablePath, ['server', ...flags], { cwd: directory, reject: false });

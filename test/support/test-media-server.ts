@@ -2,20 +2,19 @@ import { rm } from 'node:fs/promises';
 import { type Config, environmentSchema } from '@all-one/media-server/config';
 import { startMediaServer } from '@all-one/media-server/start-media-server';
 import { createLogger } from '@all-one/node-service';
-import getPort from 'get-port';
-import { findFreeUdpPort } from '../../dev/find-free-udp-port';
+import { findFreePort } from '../../dev/find-free-port';
 import { createTemporaryDirectory } from './temporary-directory';
 import type { TestServer } from './test-server';
 
 export async function createTestMediaConfig(server: TestServer, overrides: Partial<Config> = {}) {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   return environmentSchema.parse({
     MEDIA_SECRET: server.config.MEDIA_SECRET,
     SERVER_URL: server.url,
     MEDIA_PUBLIC_URL: `ws://127.0.0.1:${port}`,
     MEDIA_PORT: port,
     MEDIA_UDP_HOST: '127.0.0.1',
-    MEDIA_UDP_PORT: await findFreeUdpPort(),
+    MEDIA_UDP_PORT: await findFreePort(),
     ...overrides,
   });
 }

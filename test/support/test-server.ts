@@ -12,6 +12,7 @@ import {
   type TemporaryDatabase,
 } from '../../dev/database';
 import { FakeSmtpServer } from '../../dev/fakes/fake-smtp-server';
+import { findFreePort } from '../../dev/find-free-port';
 import { createTemporaryDirectory } from './temporary-directory';
 import { waitUntil } from './wait-until';
 
@@ -62,7 +63,7 @@ export class TestServer {
       RATE_LIMIT_MULTIPLIER: 1000,
       ...this.options.config,
     });
-    this.runningServer = await this.startProcess();
+    this.runningServer = await this.startProcess(await findFreePort());
   }
 
   async stop() {

@@ -10,7 +10,7 @@ import {
   type FakeSipPhoneOptions,
   startFakeSipPhone,
 } from '../../dev/fakes/sip-phone/fake-sip-phone';
-import { findFreeSipPort } from '../../dev/find-free-sip-port';
+import { findFreePort } from '../../dev/find-free-port';
 import { generateLoopbackCertificate } from '../../dev/loopback-certificate';
 import { FakeClock } from './fake-clock';
 import { createGatewayEnvironment } from './sip-gateway-environment';
@@ -36,7 +36,7 @@ async function createTlsEnvironment() {
   const path = join(await createTestDirectory(), 'gateway.pem');
   await writeFile(path, `${certificate.cert}\n${certificate.key}`);
   return {
-    SIP_TLS_PORT: await findFreeSipPort(),
+    SIP_TLS_PORT: await findFreePort(),
     SIP_TLS_CERTIFICATE_PATH: path,
     SIP_TLS_KEY_PATH: path,
   };

@@ -4,9 +4,9 @@ import { systemClock } from '@all-one/server/infrastructure/clock';
 import { createDatabase, createPool } from '@all-one/server/infrastructure/database/database';
 import { deriveSecretKeys } from '@all-one/server/infrastructure/secret-keys';
 import { TestServer } from '@all-one/test-support/test-server';
-import getPort from 'get-port';
 import pg from 'pg';
 import { afterAll, onTestFinished } from 'vitest';
+import { findFreePort } from '../../../dev/find-free-port';
 import { AppProcess } from './app-process';
 import { TcpProxy } from './tcp-proxy';
 
@@ -34,10 +34,10 @@ export class ProductionServer extends TestServer {
 
   override async startProcess() {
     const { DATABASE_URL, SMTP_URL, SECRET_KEY } = this.config;
-    const port = this.config.PORT || (await getPort({ host: '127.0.0.1' }));
+    const port = this.config.PORT || (await findFreePort());
     const url = `http://127.0.0.1:${port}`;
     const databaseAddress = new pg.Client(DATABASE_URL);
-    this.metricsPort = await getPort({ host: '127.0.0.1' });
+    this.metricsPort = await findFreePort();
     this.clientProxy = await this.startProxy(url);
     this.databaseProxy = await this.startProxy(
       `tcp://${databaseAddress.host}:${databaseAddress.port}`,

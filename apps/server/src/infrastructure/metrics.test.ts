@@ -1,10 +1,10 @@
 import { sendRequest } from '@all-one/test-support/send-request';
 import { createDirectConversation } from '@all-one/test-support/test-conversations';
 import { startTestServer } from '@all-one/test-support/test-server';
-import getPort from 'get-port';
 import { afterAll, expect, it } from 'vitest';
+import { findFreePort } from '../../../../dev/find-free-port';
 
-const metricsPort = await getPort({ host: '127.0.0.1' });
+const metricsPort = await findFreePort();
 const server = await startTestServer({ config: { METRICS_PORT: metricsPort } });
 afterAll(() => server.stop());
 
