@@ -1,5 +1,5 @@
 import type { AlexaSettings } from '../../../infrastructure/alexa-settings';
-import type { AlexaRegistration } from '../../../infrastructure/database/assistant-tables';
+import type { AlexaRegistration } from '../../../infrastructure/database/tables/assistant-tables';
 
 export interface AccessToken {
   value: string;

@@ -7,7 +7,6 @@ import type {
 } from '@all-one/protocol';
 import type { Generated, GeneratedAlways } from 'kysely';
 
-/** The part of `Tables` that `migrations/0008-circles.ts` creates. */
 export interface CircleTables {
   circles: {
     id: Generated<string>;
