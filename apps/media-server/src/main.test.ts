@@ -1,5 +1,6 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
+import { captureRecordings } from '@all-one/test-support/capture-recordings';
 import { spawnBundle, startBundle } from '@all-one/test-support/test-bundle';
 import { createConnectedCall } from '@all-one/test-support/test-calls';
 import { createDirectConversation } from '@all-one/test-support/test-conversations';
@@ -11,14 +12,7 @@ import { createBundleDirectory } from '../../../benchmarks/support/production-se
 import { bundleMediaServer } from '../../../scripts/bundle-server';
 
 const uploads: string[] = [];
-const server = await startTestServer({
-  extendApp: (app) =>
-    app.addHook('preHandler', async ({ url, body }, reply) => {
-      if (url !== '/internal/recordings') return;
-      uploads.push(body);
-      return reply.code(204).send();
-    }),
-});
+const server = await startTestServer({ extendApp: (app) => captureRecordings(app, uploads) });
 afterAll(() => server.stop());
 const bundleDirectory = await createBundleDirectory(afterAll);
 await bundleMediaServer(bundleDirectory);

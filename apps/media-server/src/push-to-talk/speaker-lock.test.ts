@@ -1,4 +1,5 @@
 import { MAX_GROUP_MEMBERS } from '@all-one/protocol';
+import { captureRecordings } from '@all-one/test-support/capture-recordings';
 import { readSenderId } from '@all-one/test-support/test-audio-device';
 import { createGroup, createLargeGroup } from '@all-one/test-support/test-conversations';
 import { startTestMediaServer } from '@all-one/test-support/test-media-server';
@@ -8,15 +9,7 @@ import { waitUntil } from '@all-one/test-support/wait-until';
 import { afterAll, expect, it } from 'vitest';
 
 const uploads: string[] = [];
-const server = await startTestServer({
-  extendApp: (app) =>
-    app.addHook('preHandler', async ({ url, body }, reply) => {
-      if (url !== '/internal/recordings') return;
-      // The tests read the packets themselves, so they need no voice message.
-      uploads.push(body);
-      return reply.code(204).send();
-    }),
-});
+const server = await startTestServer({ extendApp: (app) => captureRecordings(app, uploads) });
 afterAll(() => server.stop());
 const mediaServer = await startTestMediaServer(server);
 afterAll(() => mediaServer.stop());

@@ -10,11 +10,9 @@ import { MAX_AUTOPLAY_AGE_MS } from './reply-player';
 
 const server = await startTestServer();
 const amazon = await attachFakeAmazon(server);
+afterAll(() => Promise.all([server.stop(), amazon.stop()]));
 const mediaServer = await startTestMediaServer(server);
-afterAll(async () => {
-  await mediaServer.stop();
-  await Promise.all([server.stop(), amazon.stop()]);
-});
+afterAll(() => mediaServer.stop());
 
 async function openConversation() {
   const { device, thread, conversationId } = await createAssistantDevice(server, amazon);

@@ -8,11 +8,9 @@ import { afterAll, expect, it, vi } from 'vitest';
 import { ROOM_IDLE_TIMEOUT_MS } from './live-audio';
 
 const server = await startTestServer();
+afterAll(() => server.stop());
 const mediaServer = await startTestMediaServer(server);
-afterAll(async () => {
-  await mediaServer.stop();
-  await server.stop();
-});
+afterAll(() => mediaServer.stop());
 
 it('leaves the audio session to other apps in an open, quiet conversation', async () => {
   const { listener, conversationId } = await createPushToTalkPair(server);

@@ -5,11 +5,9 @@ import { afterAll, expect, it } from 'vitest';
 import { TRANSMISSION_ARRIVAL_TIMEOUT_MS } from './voice-outbox';
 
 const server = await startTestServer();
+afterAll(() => server.stop());
 const mediaServer = await startTestMediaServer(server);
-afterAll(async () => {
-  await mediaServer.stop();
-  await server.stop();
-});
+afterAll(() => mediaServer.stop());
 
 it('reports a transmission whose voice message never arrives', async () => {
   const { speaker, conversationId } = await createPushToTalkPair(server);

@@ -5,11 +5,9 @@ import { waitUntil } from '@all-one/test-support/wait-until';
 import { afterAll, expect, it } from 'vitest';
 
 const server = await startTestServer();
+afterAll(() => server.stop());
 const mediaServer = await startTestMediaServer(server);
-afterAll(async () => {
-  await mediaServer.stop();
-  await server.stop();
-});
+afterAll(() => mediaServer.stop());
 
 it.each([
   ['the touch is cancelled', (session) => session.pushToTalk.endHold('interrupted')],

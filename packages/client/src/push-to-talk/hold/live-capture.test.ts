@@ -8,11 +8,9 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { LIVE_START_TIMEOUT_MS } from './start-capture';
 
 const server = await startTestServer();
+afterAll(() => server.stop());
 const mediaServer = await startTestMediaServer(server);
-afterAll(async () => {
-  await mediaServer.stop();
-  await server.stop();
-});
+afterAll(() => mediaServer.stop());
 
 describe('a press', () => {
   it('goes live once a room that is still connecting is joined', async () => {
