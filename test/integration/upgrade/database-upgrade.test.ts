@@ -53,3 +53,12 @@ it('reserves the numbers of existing and deleted accounts', async () => {
     '71543260',
   ]);
 });
+
+it("dates existing call participants by their call's start", async () => {
+  const { pool, database } = await createFilledDatabase('0004-calls');
+
+  await migrateDatabase(database);
+
+  const { rows } = await pool.query('SELECT DISTINCT added_at FROM call_participants');
+  expect(rows).toEqual([{ added_at: new Date('2026-01-08T09:00Z') }]);
+});
