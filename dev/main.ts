@@ -1,7 +1,11 @@
-import { systemClock as systemTimerClock } from '@all-one/common';
+import { systemClock } from '@all-one/common';
 import { startMediaServer } from '@all-one/media-server/start-media-server';
-import { createLogger, exitWithError, waitForShutdownSignal } from '@all-one/node-service';
-import { systemClock } from '@all-one/server/infrastructure/clock';
+import {
+  createLogger,
+  exitWithError,
+  systemWallClock,
+  waitForShutdownSignal,
+} from '@all-one/node-service';
 import { startServer } from '@all-one/server/start-server';
 import { startSipGateway } from '@all-one/sip-gateway/start-sip-gateway';
 import getPort from 'get-port';
@@ -55,7 +59,7 @@ async function main(): Promise<void> {
       SIP_DOMAIN: sipConfig.SIP_DOMAIN,
     },
     apns: await apnsServer.start(),
-    clock: systemClock,
+    clock: systemWallClock,
     logger,
     extendApp: adaptAppForPreview,
   });
@@ -65,13 +69,13 @@ async function main(): Promise<void> {
   const mediaServer = await startMediaServer({
     config: createDevelopmentMediaConfig(config, server.url, mediaPort),
     logger,
-    getTime: () => new Date(),
+    clock: systemWallClock,
   });
   const stopSampleCirclePings = await startSampleCirclePings(server.context);
   const sipGateway = await startSipGateway({
     config: { ...sipConfig, SERVER_URL: server.url },
     logger,
-    clock: systemTimerClock,
+    clock: systemClock,
   });
   const controlServer = await startControlServer(
     amazon,

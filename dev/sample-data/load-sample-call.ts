@@ -1,8 +1,8 @@
+import { addMilliseconds } from '@all-one/node-service';
 import { SECOND_MS } from '@all-one/protocol';
 import { advanceCall } from '@all-one/server/features/calls/advance-call';
 import { saveParticipant } from '@all-one/server/features/calls/call-repository';
 import { listMemberIds } from '@all-one/server/features/memberships/membership-repository';
-import { addMilliseconds } from '@all-one/server/infrastructure/clock';
 import type { ServerContext } from '@all-one/server/infrastructure/server-context';
 
 /** Stores a call's last moment, and lets the server's state machine end it. Needs no media server. */

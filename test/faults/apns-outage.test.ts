@@ -1,4 +1,4 @@
-import { systemClock } from '@all-one/server/infrastructure/clock';
+import { systemWallClock } from '@all-one/node-service';
 import { createDirectConversation } from '@all-one/test-support/test-conversations';
 import { sendImage } from '@all-one/test-support/test-images';
 import { registerPushToken } from '@all-one/test-support/test-push';
@@ -15,7 +15,7 @@ async function startOutage(fault: string) {
   const proxy = await TcpProxy.start(`tcp://127.0.0.1:${settings.endpoint.port}`);
   const server = await startTestServer({
     apns: { ...settings, endpoint: { ...settings.endpoint, port: proxy.port } },
-    clock: systemClock,
+    clock: systemWallClock,
   });
   onTestFinished(async () => {
     proxy.cutConnections();

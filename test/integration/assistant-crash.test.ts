@@ -1,7 +1,7 @@
+import { systemWallClock } from '@all-one/node-service';
 import { findLink } from '@all-one/server/features/assistant/link-repository';
 import { REQUEST_TIMEOUT_MS } from '@all-one/server/features/assistant/link-session';
 import { deleteProcess } from '@all-one/server/features/presence/presence-repository';
-import { systemClock } from '@all-one/server/infrastructure/clock';
 import {
   createTestThread,
   TestThread,
@@ -22,7 +22,7 @@ await bundleServer(bundleDirectory);
 let server: TestServer;
 let bundledProcess: Awaited<ReturnType<typeof startBundledProcess>>;
 beforeEach(async () => {
-  server = await startTestServer({ clock: systemClock });
+  server = await startTestServer({ clock: systemWallClock });
   onTestFinished(() => server.stop());
   bundledProcess = await startBundledProcess();
 });

@@ -26,7 +26,7 @@ export async function startTestMediaServer(server: TestServer, overrides: Partia
     ...overrides,
   });
   const logger = createLogger('debug', { write: (line) => server.logLines.push(line) });
-  const startProcess = () => startMediaServer({ config, logger, getTime: () => server.getTime() });
+  const startProcess = () => startMediaServer({ config, logger, clock: server.clock });
   let mediaServer = await startProcess();
 
   return {

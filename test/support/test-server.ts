@@ -1,10 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { readdir, rm } from 'node:fs/promises';
-import { createLogger } from '@all-one/node-service';
+import { createLogger, type WallClock } from '@all-one/node-service';
 import { type Config, environmentSchema } from '@all-one/server/config';
 import { storeSignInCode } from '@all-one/server/features/auth/sign-in-code-repository';
 import { hashSignInCode } from '@all-one/server/features/auth/sign-in-service';
-import type { Clock } from '@all-one/server/infrastructure/clock';
 import { type RunningServer, type ServerOptions, startServer } from '@all-one/server/start-server';
 import {
   copyTemporaryDatabase,
@@ -20,7 +19,7 @@ interface TestServerOptions extends Pick<ServerOptions, 'apns' | 'extendApp'> {
   /** `RATE_LIMIT_MULTIPLIER` defaults to 1000, so that no test reaches a limit by accident. */
   config?: Partial<Config>;
   /** The base of the server's time. By default it is constant, except for `advanceTime`. */
-  clock?: Clock;
+  clock?: WallClock;
 }
 
 /** A benchmark runs without the global setup, and so has no template. */
@@ -33,6 +32,7 @@ function createTestDatabase() {
 export class TestServer {
   readonly smtp = new FakeSmtpServer();
   readonly logLines: string[] = [];
+  readonly clock: WallClock = { now: () => this.getTime() };
   config: Config;
   private database?: TemporaryDatabase;
   private runningServer: RunningServer;
@@ -78,7 +78,7 @@ export class TestServer {
     return startServer({
       config: { ...this.config, PORT: port },
       apns: this.options.apns,
-      clock: { now: () => this.getTime() },
+      clock: this.clock,
       logger: createLogger('debug', { write: (line) => this.logLines.push(line) }),
       extendApp: this.options.extendApp,
     });

@@ -3,6 +3,7 @@ import {
   exitWithError,
   loadEnvironmentFile,
   parseEnvironment,
+  systemWallClock,
   waitForShutdownSignal,
 } from '@all-one/node-service';
 import { cleanup as stopWebRtcThreads } from 'node-datachannel';
@@ -13,7 +14,7 @@ async function main(): Promise<void> {
   loadEnvironmentFile();
   const config = parseEnvironment(environmentSchema, process.env);
   const logger = createLogger(config.LOG_LEVEL);
-  const server = await startMediaServer({ config, logger, getTime: () => new Date() });
+  const server = await startMediaServer({ config, logger, clock: systemWallClock });
 
   await waitForShutdownSignal();
   await server.stop();

@@ -5,6 +5,7 @@ import {
   type Logger,
   startPeriodicTask,
   verifyToken,
+  type WallClock,
 } from '@all-one/node-service';
 import { MEDIA_SERVER_HEARTBEAT_INTERVAL_MS, SECOND_MS } from '@all-one/protocol';
 import type { Config } from './config';
@@ -22,8 +23,7 @@ const UPLOAD_INTERVAL_MS = SECOND_MS;
 export interface MediaServerOptions {
   config: Config;
   logger: Logger;
-  /** The time against which tokens expire. */
-  getTime: () => Date;
+  clock: WallClock;
 }
 
 export interface RunningMediaServer {
@@ -35,11 +35,11 @@ export interface RunningMediaServer {
 export async function startMediaServer({
   config,
   logger,
-  getTime,
+  clock,
 }: MediaServerOptions): Promise<RunningMediaServer> {
   const keys = deriveMediaKeys(config.MEDIA_SECRET);
   const claims = { mediaServerId: randomUUID(), url: config.MEDIA_PUBLIC_URL };
-  const serverApi = new ServerApi(config.SERVER_URL, claims, keys.mediaServerToken, getTime);
+  const serverApi = new ServerApi(config.SERVER_URL, claims, keys.mediaServerToken, clock);
   await mkdir(config.SPOOL_DIRECTORY, { recursive: true, mode: 0o700 });
   const uploader = new RecordingUploader(serverApi, logger);
   const spool = new RecordingSpool(config.SPOOL_DIRECTORY, uploader, logger);
@@ -56,7 +56,7 @@ export async function startMediaServer({
     logger,
     rooms,
     overloadDetector,
-    verifyRoomToken: (token) => verifyToken(token, keys.roomToken, getTime()),
+    verifyRoomToken: (token) => verifyToken(token, keys.roomToken, clock.now()),
   });
 
   let registrationId: string | undefined;

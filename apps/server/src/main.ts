@@ -3,10 +3,10 @@ import {
   exitWithError,
   loadEnvironmentFile,
   parseEnvironment,
+  systemWallClock,
   waitForShutdownSignal,
 } from '@all-one/node-service';
 import { createApnsSettings, environmentSchema } from './config';
-import { systemClock } from './infrastructure/clock';
 import { startServer } from './start-server';
 
 async function main(): Promise<void> {
@@ -15,7 +15,7 @@ async function main(): Promise<void> {
   const server = await startServer({
     config,
     apns: createApnsSettings(config),
-    clock: systemClock,
+    clock: systemWallClock,
     logger: createLogger(config.LOG_LEVEL),
   });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Logger, StartupError } from '@all-one/node-service';
+import { type Logger, StartupError, type WallClock } from '@all-one/node-service';
 import { startBackgroundWork } from './background-work';
 import { type Config, createMediaSettings, createS3Settings, getMailSender } from './config';
 import { createEventHandlers } from './event-handlers';
@@ -8,7 +8,6 @@ import { registerGauges } from './gauges';
 import { registerHttpRoutes } from './http-routes';
 import { createAlexaSettings } from './infrastructure/alexa-settings';
 import { type ApnsSettings, createApnsProvider } from './infrastructure/apns-provider';
-import type { Clock } from './infrastructure/clock';
 import { checkDatabaseConnection } from './infrastructure/database/connect-client';
 import { createDatabase, createPool } from './infrastructure/database/database';
 import { migrateDatabase } from './infrastructure/database/migrate-database';
@@ -36,7 +35,7 @@ export interface ServerOptions {
   config: Config;
   /** Without it, an iPhone is notified only while the app is open. */
   apns?: ApnsSettings;
-  clock: Clock;
+  clock: WallClock;
   logger: Logger;
   /** Adds plugins or hooks before any route is registered. */
   extendApp?: (app: App) => void;

@@ -8,3 +8,4 @@ export * from './periodic-task';
 export * from './shutdown-signal';
 export * from './signed-token';
 export * from './startup-error';
+export * from './wall-clock';

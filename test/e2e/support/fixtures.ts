@@ -1,4 +1,4 @@
-import { systemClock } from '@all-one/server/infrastructure/clock';
+import { systemWallClock } from '@all-one/node-service';
 import { test as base, expect } from '@playwright/test';
 import { adaptAppForPreview } from '../../../dev/adapt-app-for-preview';
 import type { FakeAmazon } from '../../../dev/fakes/amazon/fake-amazon';
@@ -30,7 +30,10 @@ let deviceCount = 0;
 export const test = base.extend<Fixtures, WorkerFixtures>({
   server: [
     async ({}, provideFixture) => {
-      const server = await startTestServer({ clock: systemClock, extendApp: adaptAppForPreview });
+      const server = await startTestServer({
+        clock: systemWallClock,
+        extendApp: adaptAppForPreview,
+      });
       await provideFixture(server);
       await server.stop();
     },

@@ -1,6 +1,5 @@
-import { createLogger } from '@all-one/node-service';
+import { createLogger, systemWallClock } from '@all-one/node-service';
 import type { Config } from '@all-one/server/config';
-import { systemClock } from '@all-one/server/infrastructure/clock';
 import { createDatabase, createPool } from '@all-one/server/infrastructure/database/database';
 import { deriveSecretKeys } from '@all-one/server/infrastructure/secret-keys';
 import { TestServer } from '@all-one/test-support/test-server';
@@ -23,7 +22,7 @@ export class ProductionServer extends TestServer {
     /** The hook in which the server, and what was started for it, stops. */
     readonly registerCleanup: typeof onTestFinished | typeof afterAll,
   ) {
-    super({ config, clock: systemClock });
+    super({ config, clock: systemWallClock });
   }
 
   override async start() {

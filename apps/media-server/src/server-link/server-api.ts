@@ -1,5 +1,5 @@
 import type { KeyObject } from 'node:crypto';
-import { signToken } from '@all-one/node-service';
+import { addMilliseconds, signToken, type WallClock } from '@all-one/node-service';
 import {
   type MediaServerClaims,
   mediaServerRegistrationSchema,
@@ -22,11 +22,11 @@ export class ServerApi {
     readonly serverUrl: string,
     private readonly claims: MediaServerClaims,
     private readonly tokenKey: KeyObject,
-    private readonly getTime: () => Date,
+    private readonly clock: WallClock,
   ) {}
 
   async createAuthorizationHeader(): Promise<{ authorization: string }> {
-    const expiresAt = new Date(this.getTime().getTime() + TOKEN_TTL_MS);
+    const expiresAt = addMilliseconds(this.clock.now(), TOKEN_TTL_MS);
     return { authorization: `Bearer ${await signToken(this.claims, this.tokenKey, expiresAt)}` };
   }
 

@@ -1,8 +1,7 @@
 import type { KeyObject } from 'node:crypto';
-import type { Logger, MediaKeys } from '@all-one/node-service';
+import type { Logger, MediaKeys, WallClock } from '@all-one/node-service';
 import type pg from 'pg';
 import type { AlexaSettings } from './alexa-settings';
-import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { FileStorage } from './file-storage';
 import type { Mailer } from './mailer';
@@ -25,7 +24,7 @@ export interface SipSettings {
 /** The dependencies that every feature shares. `startServer` builds them once per process. */
 export interface ServerContext {
   processId: string;
-  clock: Clock;
+  clock: WallClock;
   logger: Logger;
   metrics: Metrics;
   database: Database;

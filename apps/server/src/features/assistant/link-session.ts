@@ -1,5 +1,5 @@
+import { addMilliseconds } from '@all-one/node-service';
 import { MINUTE_MS, SECOND_MS } from '@all-one/protocol';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { AlexaClient } from './alexa/alexa-client';
 import { LinkExpiredError } from './alexa/alexa-errors';

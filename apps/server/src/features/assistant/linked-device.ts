@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { addMilliseconds } from '../../infrastructure/clock';
+import { addMilliseconds } from '@all-one/node-service';
 import { decryptSecret, encryptSecret } from '../../infrastructure/secret-encryption';
 import type { ServerContext } from '../../infrastructure/server-context';
 import type { AlexaDevice } from './alexa/alexa-device';

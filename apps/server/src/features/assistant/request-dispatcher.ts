@@ -1,8 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { coalesceRuns } from '@all-one/common';
-import { startPeriodicTask, type StopTask } from '@all-one/node-service';
+import { addMilliseconds, startPeriodicTask, type StopTask } from '@all-one/node-service';
 import { SECOND_MS } from '@all-one/protocol';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { failRequest } from './finish-request';
 import { type AssistantLink, claimLink, releaseLink } from './link-repository';

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { addMilliseconds } from '@all-one/node-service';
 import { ASSISTANT_AUTHORIZATION_TTL_MS, type AssistantAuthorization } from '@all-one/protocol';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { buildAuthorizationUrl, listSignInOrigins } from './alexa/login-with-amazon';
 import { getAlexaSettings } from './assistant-status';

@@ -1,3 +1,4 @@
+import { addMilliseconds } from '@all-one/node-service';
 import {
   ApiError,
   assistantTextSchema,
@@ -5,7 +6,6 @@ import {
   parseRequest,
   SECOND_MS,
 } from '@all-one/protocol';
-import { addMilliseconds } from '../../infrastructure/clock';
 import { publishEvents } from '../../infrastructure/events/publish-event';
 import type { FileStorage } from '../../infrastructure/file-storage';
 import type { ServerContext } from '../../infrastructure/server-context';

@@ -1,3 +1,4 @@
+import { addMilliseconds } from '@all-one/node-service';
 import {
   ApiError,
   type Attachment,
@@ -6,7 +7,6 @@ import {
   type ImagePurpose,
 } from '@all-one/protocol';
 import { type Insertable, sql } from 'kysely';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
 import { addJob } from '../../infrastructure/jobs';

@@ -1,10 +1,10 @@
+import { addMilliseconds } from '@all-one/node-service';
 import {
   MAX_SIGN_IN_ATTEMPTS,
   SIGN_IN_CODE_RESEND_DELAY_MS,
   SIGN_IN_CODE_TTL_MS,
 } from '@all-one/protocol';
 import { sql } from 'kysely';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { Database, Transaction } from '../../infrastructure/database/database';
 
 export type CodeCheckResult = 'accepted' | 'invalid_code' | 'code_expired';

@@ -1,7 +1,6 @@
-import { signToken, verifyToken } from '@all-one/node-service';
+import { addMilliseconds, signToken, verifyToken } from '@all-one/node-service';
 import { ACCESS_TOKEN_TTL_MS, type Tokens } from '@all-one/protocol';
 import type { Caller } from '../../infrastructure/caller';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { ServerContext } from '../../infrastructure/server-context';
 
 export interface RefreshClaims extends Caller {

@@ -1,6 +1,6 @@
+import { addMilliseconds } from '@all-one/node-service';
 import { CALL_RECONNECT_TIMEOUT_MS, type RoomGrant, type RoomReport } from '@all-one/protocol';
 import { sql } from 'kysely';
-import { addMilliseconds } from '../../infrastructure/clock';
 import { matchAnyId } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { lockActiveCall } from './call-repository';

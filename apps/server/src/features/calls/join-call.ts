@@ -1,3 +1,4 @@
+import { addMilliseconds } from '@all-one/node-service';
 import {
   ApiError,
   hasErrorCode,
@@ -8,7 +9,6 @@ import {
 } from '@all-one/protocol';
 import pg from 'pg';
 import type { Caller } from '../../infrastructure/caller';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { assertNotAssistantConversation, runAsMember } from '../memberships/membership-access';

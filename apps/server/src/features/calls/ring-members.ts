@@ -1,6 +1,6 @@
+import { addMilliseconds } from '@all-one/node-service';
 import { CALL_RING_TIMEOUT_MS } from '@all-one/protocol';
 import { type RawBuilder, sql } from 'kysely';
-import { addMilliseconds } from '../../infrastructure/clock';
 import { matchAnyId, type Transaction } from '../../infrastructure/database/database';
 import { buildBlockCondition } from '../contacts/block-service';
 import { pushRingStart } from './call-push';

@@ -1,3 +1,4 @@
+import { addMilliseconds } from '@all-one/node-service';
 import {
   CIRCLE_PING_STALE_AGE_MS,
   type CircleEventType,
@@ -5,7 +6,6 @@ import {
   getCircleEventCollapseKey,
   type PushPayload,
 } from '@all-one/protocol';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishFrame } from '../../infrastructure/events/publish-event';
 import type { QueuedPush } from '../../infrastructure/jobs';

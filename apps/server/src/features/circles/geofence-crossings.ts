@@ -1,6 +1,6 @@
+import { addMilliseconds } from '@all-one/node-service';
 import { CIRCLE_PING_INTERVAL_MS, type GeofenceSide, getGeofenceSide } from '@all-one/protocol';
 import type { NotNull } from 'kysely';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
 import { announceEvent } from './circle-push';

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { addMilliseconds } from '@all-one/node-service';
 import {
   ApiError,
   INVITE_CODE_ALPHABET,
@@ -6,7 +7,6 @@ import {
   INVITE_CODE_TTL_MS,
 } from '@all-one/protocol';
 import { sql } from 'kysely';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { Database, Transaction } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { buildBlockCondition } from '../contacts/block-service';

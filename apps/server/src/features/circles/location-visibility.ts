@@ -1,6 +1,6 @@
+import { addMilliseconds } from '@all-one/node-service';
 import { CIRCLE_PING_TTL_MS } from '@all-one/protocol';
 import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
 import { buildBlockCondition } from '../contacts/block-service';

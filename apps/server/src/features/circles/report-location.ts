@@ -1,6 +1,6 @@
+import { addMilliseconds } from '@all-one/node-service';
 import { type CirclePing, type LocationReport, MINUTE_MS } from '@all-one/protocol';
 import type { Caller } from '../../infrastructure/caller';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
 import { publishEvents } from '../../infrastructure/events/publish-event';

@@ -1,7 +1,7 @@
+import { addMilliseconds } from '@all-one/node-service';
 import { type Message, SECOND_MS } from '@all-one/protocol';
 import pg from 'pg';
 import { BatchQueue } from '../../infrastructure/batch-queue';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { ServerContext } from '../../infrastructure/server-context';
 import type { MessageDelivery } from './deliver-messages';
 import {

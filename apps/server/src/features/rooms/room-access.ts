@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { signToken } from '@all-one/node-service';
+import { addMilliseconds, signToken } from '@all-one/node-service';
 import {
   ApiError,
   DAY_MS,
@@ -13,7 +13,6 @@ import {
 } from '@all-one/protocol';
 import { sql } from 'kysely';
 import type { Caller } from '../../infrastructure/caller';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { Database } from '../../infrastructure/database/database';
 import type { MediaSettings, ServerContext } from '../../infrastructure/server-context';
 

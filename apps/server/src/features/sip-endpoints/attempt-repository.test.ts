@@ -1,8 +1,8 @@
+import { addMilliseconds } from '@all-one/node-service';
 import { MAX_SIP_ATTEMPTS, SIP_ATTEMPT_TTL_MS } from '@all-one/protocol';
 import { startTestServer } from '@all-one/test-support/test-server';
 import { createUserWithSipEndpoint, sendGatewayRequest } from '@all-one/test-support/test-sip';
 import { afterAll, expect, it } from 'vitest';
-import { addMilliseconds } from '../../infrastructure/clock';
 import { deleteExpiredSipAttempts } from './attempt-repository';
 
 const server = await startTestServer();

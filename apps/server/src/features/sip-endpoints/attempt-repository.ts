@@ -1,6 +1,6 @@
+import { addMilliseconds } from '@all-one/node-service';
 import { MAX_SIP_ATTEMPTS, SIP_ATTEMPT_TTL_MS, type SipAttempt } from '@all-one/protocol';
 import { sql } from 'kysely';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { Database, Transaction } from '../../infrastructure/database/database';
 import { buildAddressCondition } from './endpoint-repository';
 

@@ -1,3 +1,4 @@
+import { addMilliseconds } from '@all-one/node-service';
 import {
   type AuthenticatedSipEndpoint,
   SIP_FAILURE_THRESHOLD,
@@ -5,7 +6,6 @@ import {
   type SipAttemptOutcome,
   type SipAuthenticationRequest,
 } from '@all-one/protocol';
-import { addMilliseconds } from '../../infrastructure/clock';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { ServerContext } from '../../infrastructure/server-context';
 import { recordAttempt } from './attempt-repository';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { addMilliseconds, type WallClock } from '@all-one/node-service';
 import { SECOND_MS } from '@all-one/protocol';
-import { addMilliseconds, type Clock } from '../../../infrastructure/clock';
 import { readAnswer, type Speech } from './alexa-answer';
 import type { AlexaDevice } from './alexa-device';
 import {
@@ -29,7 +29,7 @@ export class AlexaClient {
 
   constructor(
     device: AlexaDevice,
-    private readonly clock: Clock,
+    private readonly clock: WallClock,
   ) {
     this.transport = new AlexaTransport(device, clock);
   }

@@ -1,5 +1,5 @@
+import { addMilliseconds, type WallClock } from '@all-one/node-service';
 import { MINUTE_MS } from '@all-one/protocol';
-import { addMilliseconds, type Clock } from '../../../infrastructure/clock';
 import { AlexaConnection } from './alexa-connection';
 import type { AccessToken, AlexaDevice } from './alexa-device';
 import { LinkExpiredError, StreamRefusedError, TokenRejectedError } from './alexa-errors';
@@ -20,7 +20,7 @@ export class AlexaTransport {
 
   constructor(
     private readonly device: AlexaDevice,
-    private readonly clock: Clock,
+    private readonly clock: WallClock,
   ) {}
 
   /** Tries once more only if Alexa certainly did not process the first attempt. */
