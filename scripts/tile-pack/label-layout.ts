@@ -9,7 +9,7 @@ const LABEL_GAP = 10;
 const REPEATED_TEXT_GAP = 130;
 
 /** A label's centre and bounding box, in points from the world's north-west corner. */
-export interface PositionedLabel extends BBox {
+interface PositionedLabel extends BBox {
   text: string;
   style: LabelStyleName;
   x: number;

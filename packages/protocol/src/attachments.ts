@@ -8,7 +8,6 @@ const imageAttachmentSchema = z.object({
   /** A base64 ThumbHash: the blurred placeholder that is shown while the image loads. */
   thumbhash: z.string(),
 });
-export type ImageAttachment = z.infer<typeof imageAttachmentSchema>;
 
 const voiceAttachmentSchema = z.object({
   id: idSchema,

@@ -83,7 +83,6 @@ const presenceCommandSchema = z.object({
   /** The conversation whose members' online state this socket receives. */
   conversationId: idSchema.nullable(),
 });
-export type PresenceCommand = z.infer<typeof presenceCommandSchema>;
 
 export const commandSchema = z.discriminatedUnion('type', [
   sendCommandSchema,
