@@ -1,4 +1,4 @@
-import { holdConversationLock } from '@all-one/test-support/hold-conversation-lock';
+import { holdConversationLock } from '@all-one/test-support/hold-row-lock';
 import { createDirectConversation } from '@all-one/test-support/test-conversations';
 import { expect, it } from 'vitest';
 import { startProductionServer } from './support/production-server';

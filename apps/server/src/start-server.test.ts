@@ -1,4 +1,4 @@
-import { holdConversationLock } from '@all-one/test-support/hold-conversation-lock';
+import { holdConversationLock } from '@all-one/test-support/hold-row-lock';
 import { sendRequest } from '@all-one/test-support/send-request';
 import { createDirectConversation } from '@all-one/test-support/test-conversations';
 import { startTestServer } from '@all-one/test-support/test-server';

@@ -1,5 +1,5 @@
 import { MAX_CALL_PARTICIPANTS } from '@all-one/protocol';
-import { holdConversationLock } from '@all-one/test-support/hold-conversation-lock';
+import { holdConversationLock } from '@all-one/test-support/hold-row-lock';
 import {
   createRingingCall,
   createRingingGroupCall,

@@ -1,4 +1,4 @@
-import { holdConversationLock } from '@all-one/test-support/hold-conversation-lock';
+import { holdConversationLock } from '@all-one/test-support/hold-row-lock';
 import { locateOnServer } from '@all-one/test-support/locate-content';
 import { createDirectConversation, createGroup } from '@all-one/test-support/test-conversations';
 import { sendImage } from '@all-one/test-support/test-images';

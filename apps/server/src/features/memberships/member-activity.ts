@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database, Transaction } from '../../infrastructure/database/database';
 import { publishFrame } from '../../infrastructure/events/publish-event';
 import { getMembership, type Membership } from './membership-access';
-import { listUnblockedPeerIds } from './membership-repository';
+import { listUnblockedPeerIds, lockMembershipRow } from './membership-repository';
 
 /** Lists who may see that this member reads or types: nobody until the request is accepted. */
 async function listActivityObserverIds(
@@ -45,6 +45,8 @@ export function markConversationRead(
   { conversationId, sequence }: ReadCommand,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
+    // Waits for a concurrent accept, so that isAccepted is current. Sends do not take this lock.
+    await lockMembershipRow(transaction, { conversationId, userId });
     const membership = await getMembership(transaction, conversationId, userId);
     await advanceReadSequence(transaction, membership, Math.min(sequence, membership.revision));
   });

@@ -1,5 +1,5 @@
 import { sql, type Updateable } from 'kysely';
-import type { Database } from '../../infrastructure/database/database';
+import type { Database, Transaction } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
 import { publishFrame } from '../../infrastructure/events/publish-event';
 import { buildBlockCondition } from '../contacts/block-service';
@@ -41,6 +41,19 @@ export async function isPeerUnreachable(
   if (membership.type !== 'direct') return false;
   const peerIds = await listUnblockedPeerIds(database, membership);
   return peerIds.length === 0;
+}
+
+export async function lockMembershipRow(
+  transaction: Transaction,
+  { conversationId, userId }: MembershipKey,
+): Promise<void> {
+  await transaction
+    .selectFrom('memberships')
+    .select('userId')
+    .where('conversationId', '=', conversationId)
+    .where('userId', '=', userId)
+    .forNoKeyUpdate()
+    .execute();
 }
 
 export async function updateMembershipRow(

@@ -1,3 +1,4 @@
+import { holdMembershipLock } from '@all-one/test-support/hold-row-lock';
 import {
   acceptConversation,
   createDirectConversation,
@@ -53,6 +54,29 @@ describe('a request from a non-contact', () => {
     expect(await getReadSequence(sender, conversationId, recipient.id)).toBe(0);
 
     await acceptConversation(recipient, conversationId);
+
+    expect(await getReadSequence(sender, conversationId, recipient.id)).toBe(sequence);
+  });
+
+  it.each([
+    ['markRead', 'accept'],
+    ['accept', 'markRead'],
+  ])('shares the read sequence if %s is in progress when %s starts', async (first, second) => {
+    const { sender, recipient, conversationId } = await createDirectRequest(server);
+    const { sequence } = await sender.sendMessage(conversationId);
+    const actions = {
+      markRead: () =>
+        recipient.executeCommand({ type: 'conversation.read', conversationId, sequence }),
+      accept: () => acceptConversation(recipient, conversationId),
+    };
+    const lock = await holdMembershipLock(server, conversationId, recipient.id);
+
+    const firstRequest = actions[first]();
+    await lock.waitForWaiters(1);
+    const secondRequest = actions[second]();
+    await lock.waitForWaiters(2);
+    await lock.releaseLock();
+    await Promise.all([firstRequest, secondRequest]);
 
     expect(await getReadSequence(sender, conversationId, recipient.id)).toBe(sequence);
   });

@@ -3,15 +3,18 @@ import type { Database, Transaction } from '../../infrastructure/database/databa
 import { publishPresenceChange } from '../../infrastructure/events/publish-event';
 import { saveContact } from '../contacts/contact-repository';
 import { advanceReadSequence } from './member-activity';
-import { assertNotAssistantConversation, type Membership, runAsMember } from './membership-access';
+import {
+  assertNotAssistantConversation,
+  getMembership,
+  type Membership,
+  runAsMember,
+} from './membership-access';
 import { publishConversationChange, updateMembershipRow } from './membership-repository';
 
 /** Publishes the read sequence and the online state, which are hidden while isAccepted=false. */
 async function completeAcceptance(transaction: Transaction, membership: Membership): Promise<void> {
   const { userId, inviterId, lastReadSequence } = membership;
-  if (lastReadSequence > 0) {
-    await advanceReadSequence(transaction, { ...membership, isAccepted: true }, lastReadSequence);
-  }
+  if (lastReadSequence > 0) await advanceReadSequence(transaction, membership, lastReadSequence);
   await publishPresenceChange(transaction, [userId]);
   if (membership.type === 'direct') {
     await saveContact(transaction, {
@@ -35,7 +38,9 @@ export function updateMembership(
     await updateMembershipRow(transaction, membership, changes);
     await publishConversationChange(transaction, conversationId, [userId]);
     if (changes.isAccepted && !membership.isAccepted) {
-      await completeAcceptance(transaction, membership);
+      // A concurrent read can raise lastReadSequence until the update has locked the row.
+      const acceptedMembership = await getMembership(transaction, conversationId, userId);
+      await completeAcceptance(transaction, acceptedMembership);
     }
   });
 }
