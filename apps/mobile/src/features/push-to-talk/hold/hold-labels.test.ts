@@ -10,6 +10,14 @@ it.each([
 });
 
 it.each([
+  [{ phase: 'local' }, 'Not live'],
+  [{ phase: 'live', listenerCount: 3 }, '3 listening'],
+  [{ phase: 'local', isAssistantRequest: true }, 'Speak'],
+])('titles the hold %j "%s" on a narrow screen', (hold, expected) => {
+  expect(getHoldTitle(hold, true)).toBe(expected);
+});
+
+it.each([
   [0, '0:00'],
   [54_999, '0:54'],
   [55_000, '5 s left'],

@@ -11,7 +11,10 @@ const ASSISTANT_WARNING_DURATION_MS = MAX_ASSISTANT_SPEECH_DURATION_MS - 2 * SEC
 /** The title is shorter near the time limit, because the countdown is wider than the timer. */
 export function getHoldTitle(hold: HoldState, isNarrow: boolean): string {
   const { phase, listenerCount } = hold;
-  if (hold.isAssistantRequest) return phase === 'starting' ? 'Starting…' : 'Listening…';
+  if (hold.isAssistantRequest) {
+    if (phase === 'starting') return 'Starting…';
+    return isNarrow ? 'Speak' : 'Listening…';
+  }
   if (phase === 'starting') return 'Connecting…';
   if (phase === 'local') {
     return isNarrow || isNearTimeLimit(hold) ? 'Not live' : 'Recording, not live';
